@@ -1,0 +1,49 @@
+/** `[along, across]` the roll, in millimetres. */
+export type Point = readonly [along: number, across: number];
+
+/** A simple closed polygon; the first point is not repeated. */
+export type Outline = readonly Point[];
+
+/** Degrees anticlockwise about the outline's own origin. Pieces are never mirrored. */
+export type Rotation = 0 | 90 | 180 | 270;
+
+export interface Piece {
+  /** The cut line, allowances included. */
+  outline: Outline;
+  rotations: readonly Rotation[];
+}
+
+export interface Job {
+  /** The width of the cloth. */
+  width: number;
+  pieces: readonly Piece[];
+  /** The least distance between two pieces. */
+  gap?: number;
+  /** Cloth left clear along each selvedge. */
+  margin?: number;
+  /** Every cut runs right across what is left of the cloth. Pieces are laid by their bounds. */
+  straightCuts?: boolean;
+}
+
+/** The piece's outline is turned by `rotation`, then moved `x` along and `y` across. */
+export interface Placement {
+  rotation: Rotation;
+  x: number;
+  y: number;
+}
+
+export interface Layout {
+  /** One for each piece of the job, in the same order. */
+  placements: readonly Placement[];
+  length: number;
+}
+
+/** A search that the caller drives, so that it repeats exactly for a seed and a number of steps. */
+export interface Search {
+  /** Does one small slice of work. */
+  step(): void;
+  /** The shortest layout so far; a new object whenever it improves. */
+  readonly best: Layout;
+  /** True once no shorter layout can exist. */
+  readonly finished: boolean;
+}
