@@ -1,0 +1,16 @@
+const USAGE = `Usage:
+  npm run -s loft -- plan JOBS.json --ms N
+  npm run -s loft -- read FILE [--roll-width MM] [--encoding NAME] [--unit U]`;
+
+async function run([command, ...args]: string[]): Promise<void> {
+  // npm starts scripts in the package's folder, but the paths were typed in the user's.
+  process.chdir(process.env.INIT_CWD ?? '.');
+  if (command === 'plan') return (await import('./plan')).plan(args);
+  if (command === 'read') return (await import('./read')).read(args);
+  throw new Error(USAGE);
+}
+
+run(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});
