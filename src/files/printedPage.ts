@@ -1,0 +1,2 @@
+/** 14 mm, which every printer reaches on both A4 and Letter. */
+export const PAGE_MARGIN_PT = 40;
