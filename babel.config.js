@@ -1,7 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
-    plugins: [['inline-import', { extensions: ['.sql', '.md'] }]],
-  };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro handles import() itself, and Jest cannot.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -1,12 +1,53 @@
+// Packages that ship only ES modules or untranspiled React Native code.
+const TRANSFORMED = [
+  '@exodus',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@expo',
+  'clipper2-ts',
+  'expo',
+  'fast-check',
+  'lucide-react-native',
+  'marked',
+  'mobx',
+  'pure-rand',
+  'react-native',
+  'standard-navigation',
+];
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/cli', '<rootDir>/test'],
+  moduleNameMapper: { '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const text = { '\\.(sql|md)$': '<rootDir>/test/textTransformer.js' };
+
+const screens = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/test/setupScreens.js'],
+  transform: { ...text, '\\.mjs$': 'babel-jest' },
+});
+
 module.exports = {
+  // A screen test's first render also compiles React Native when the cache is cold.
+  testTimeout: 60_000,
   projects: [
     {
+      ...shared,
       displayName: 'unit',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,cli,test}/**/*.test.ts'],
-      transform: { '\\.[cm]?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: ['/node_modules/(?!(marked|mobx|@exodus|fast-check|pure-rand)/)'],
-      moduleNameMapper: { '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts' },
+      testMatch: ['**/*.test.ts'],
+      transform: { ...text, '\\.[cm]?[jt]sx?$': 'babel-jest' },
     },
+    screens('ios'),
+    screens('android'),
   ],
 };

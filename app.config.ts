@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+
+// A development build loads its code from a computer, so it keeps the network. It installs beside the
+// release under another name and never opens the loft's real records.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const id = isDevelopment ? 'app.sailloft.dev' : 'app.sailloft';
+
+const PAGE = { light: '#F7F4EC', dark: '#0A1622' };
+const INK = '#0B1F33';
+
+/** Expo's template and modules ask for these, and nothing in the app uses them. */
+const UNUSED_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'VIBRATE'];
+const DEVELOPMENT_PERMISSIONS = ['INTERNET', 'SYSTEM_ALERT_WINDOW'];
+
+/** The development client declares these to find its server. */
+const withoutLocalNetwork: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plist) => {
+    delete plist.modResults.NSBonjourServices;
+    delete plist.modResults.NSLocalNetworkUsageDescription;
+    return plist;
+  });
+
+const config: ExpoConfig = {
+  name: isDevelopment ? 'Sail Loft Dev' : 'Sail Loft',
+  slug: 'sail-loft',
+  scheme: 'sailloft',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: id,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: INK },
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isDevelopment ? [] : DEVELOPMENT_PERMISSIONS)].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PAGE.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: PAGE.dark },
+      },
+    ],
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default isDevelopment ? config : withoutLocalNetwork(config);

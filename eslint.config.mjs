@@ -1,0 +1,142 @@
+import { builtinModules } from 'node:module';
+
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+
+/** What each folder of src may import from the others. Screens may also name the types of `data`. */
+const LAYERS = {
+  domain: [],
+  planner: ['domain/lengths'],
+  files: ['domain', 'planner/geometry.ts', 'planner/types.ts'],
+  notes: ['domain'],
+  platform: ['domain', 'files'],
+  data: ['domain', 'planner', 'files', 'platform'],
+  stores: ['domain', 'planner', 'files', 'notes', 'platform', 'data'],
+  ui: ['domain', 'planner/geometry.ts', 'files', 'platform'],
+  screens: ['domain', 'planner', 'files', 'notes', 'platform', 'data', 'stores', 'ui', 'navigation'],
+  navigation: ['domain', 'platform', 'stores', 'ui', 'screens'],
+};
+
+const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: [layer, ...allowed],
+  message: `From src/${layer}, import only: ${[layer, ...allowed].join(', ')}.`,
+}));
+
+const NODE = { regex: `^(node:.*|${builtinModules.join('|')})$`, message: 'A phone has no Node modules.' };
+const REACT = { regex: '^(@react|react|mobx-react|formik)', message: 'This layer knows no React.' };
+const EXPO = { regex: '^(@?expo|mobx)', message: 'This layer is plain TypeScript.' };
+const DATABASE = { regex: '^(drizzle-orm|expo-sqlite)', message: 'Only src/data touches the database.' };
+const DATA = { regex: '^(\\.\\./)+data(/|$)', allowTypeImports: true, message: 'Go through a store.' };
+const RAW_TEXT = {
+  regex: '^react-native(-gesture-handler)?$',
+  importNames: ['Text', 'TextInput'],
+  allowTypeImports: true,
+  message: 'Use the text and fields of src/ui, which carry the theme.',
+};
+const ALERT = { regex: '^react-native$', importNames: ['Alert'], message: 'It does nothing in a browser.' };
+
+const ban = (files, ...patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [NODE, ALERT, ...patterns] }] },
+});
+
+const named = (message, ...names) => names.map((name) => ({ name, message }));
+const NOT_ON_HERMES = "Hermes, the phone's engine, lacks this.";
+const NETWORK = named('The app makes no requests.', 'fetch', 'XMLHttpRequest', 'WebSocket');
+
+export default defineConfig(
+  globalIgnores(['dist', '.expo', 'ios', 'android', 'test-results']),
+  expo,
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // These parse every package imported, and tsc or the tests find the same mistakes.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['*.{js,mjs}', '{scripts,test,bench}/**/*.{js,mjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
+  },
+  {
+    // Playwright's fixtures start with `{}` and call `use`; Jest's mock factories cannot import.
+    files: TESTS,
+    rules: {
+      'no-empty-pattern': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['index.ts', 'app.config.ts', '{src,cli}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // Formik and React Navigation type their bound functions as methods.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  // Its numeric loops index arrays whose bounds they have just set.
+  { files: ['src/planner/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK,
+        ...named(NOT_ON_HERMES, 'WebAssembly', 'crypto', 'Buffer'),
+        ...named(
+          'Browser code belongs in a .web.ts twin.',
+          'window',
+          'document',
+          'navigator',
+          'localStorage',
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_ON_HERMES },
+        { object: 'Array', property: 'fromAsync', message: NOT_ON_HERMES },
+        ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames'].map(
+          (property) => ({
+            object: 'Intl',
+            property,
+            message: NOT_ON_HERMES,
+          }),
+        ),
+        { property: 'localeCompare', message: 'It is very slow on Hermes. Compare sort keys.' },
+      ],
+    },
+  },
+  ban('src/**', RAW_TEXT, DATABASE),
+  ban('src/{domain,planner,files}/**', REACT, EXPO, DATABASE),
+  ban('src/data/**', REACT),
+  ban('src/platform/**', RAW_TEXT),
+  ban('src/ui/**', DATABASE),
+  ban('src/screens/**', RAW_TEXT, DATABASE, DATA),
+
+  { files: ['src/platform/**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', ...NETWORK] } },
+  {
+    files: ['src/**/*.{web,native,ios,android}.{ts,tsx}'],
+    ignores: ['src/platform/**'],
+    rules: {
+      'no-restricted-syntax': ['error', { selector: 'Program', message: 'Twins live in src/platform.' }],
+    },
+  },
+);

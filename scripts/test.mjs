@@ -1,0 +1,63 @@
+// Runs every check, or those named: `npm test -- lint types`.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+
+import { limitAsync } from 'es-toolkit';
+
+import { root } from './paths.mjs';
+
+/** These mostly keep one core busy each, so they run side by side, the slowest first. */
+const SIDE_BY_SIDE = {
+  phone: 'node scripts/build-phone.mjs',
+  web: 'node scripts/build-web.mjs --if-changed',
+  lint: 'eslint --max-warnings 0',
+  types: 'tsc --noEmit',
+  format: 'prettier --check --log-level warn .',
+  unused: 'knip --no-progress',
+};
+
+/** These spread over every core themselves. */
+const ONE_BY_ONE = {
+  jest: `jest --maxWorkers ${Math.min(availableParallelism(), 8)}`,
+  e2e: 'playwright test',
+};
+
+const CHECKS = { ...SIDE_BY_SIDE, ...ONE_BY_ONE };
+const named = process.argv.slice(2);
+if (!named.every((name) => name in CHECKS)) {
+  console.error(`The checks are: ${Object.keys(CHECKS).join(', ')}`);
+  process.exit(1);
+}
+if (named.includes('e2e')) named.push('web');
+const chosen = (group) => Object.keys(group).filter((name) => named.length === 0 || named.includes(name));
+
+const failed = [];
+
+async function run(name) {
+  const started = Date.now();
+  const child = spawn(CHECKS[name], {
+    cwd: root,
+    shell: true,
+    env: { NODE_OPTIONS: '--disable-warning=ExperimentalWarning', ...process.env },
+    stdio: name in ONE_BY_ONE ? 'inherit' : 'pipe',
+  });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  if (status !== 0) {
+    failed.push(name);
+    process.stdout.write(Buffer.concat(output));
+  }
+  console.log(`${status === 0 ? 'ok' : 'FAILED'} ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
+}
+
+await Promise.all(chosen(SIDE_BY_SIDE).map(limitAsync(run, availableParallelism())));
+for (const name of chosen(ONE_BY_ONE)) {
+  if (name === 'e2e' && failed.includes('web')) failed.push('e2e (no build to test)');
+  else await run(name);
+}
+
+if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
+console.log(`\nchecks: ${chosen(CHECKS).length - failed.length} passed, ${failed.length} failed`);
+process.exitCode = failed.length > 0 ? 1 : 0;

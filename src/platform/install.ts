@@ -1,0 +1,2 @@
+/** On a phone, the system installs and updates the app. */
+export function keepInstalled(): void {}
