@@ -1,0 +1,33 @@
+import { useSyncExternalStore } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardEvents } from 'react-native-keyboard-controller';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+let height = 0;
+
+function subscribe(onChange: () => void) {
+  const follow = (next: number) => {
+    height = next;
+    onChange();
+  };
+  const listeners = [
+    KeyboardEvents.addListener('keyboardWillShow', (event) => follow(event.height)),
+    KeyboardEvents.addListener('keyboardWillHide', () => follow(0)),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/** How much of the window's bottom the keyboard covers, or is about to. */
+export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => height);
+
+export interface FieldScrollProps extends Omit<ScrollViewProps, 'ref'> {
+  /** The room to keep between the focused field and the keyboard. */
+  clearance: number;
+}
+
+/** Keeps the focused field in view. Its parent makes room for the keyboard, so it adds none. */
+export function FieldScroll({ clearance, ...props }: FieldScrollProps) {
+  const keyboard = useKeyboardHeight();
+  return <KeyboardAwareScrollView bottomOffset={clearance} extraKeyboardSpace={-keyboard} {...props} />;
+}

@@ -1,0 +1,34 @@
+import {
+  AccessibilityInfo,
+  Platform,
+  useWindowDimensions,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+
+/** The phone scales text itself, up to a text's `maxFontSizeMultiplier`. */
+export const textSize = (points: number, leading: number, _mostScale: number): TextStyle => ({
+  fontSize: points,
+  lineHeight: Math.round(points * leading),
+});
+
+export const useTextScale = () => useWindowDimensions().fontScale;
+
+/** The phone's navigators hide a covered screen, and show it again during a swipe back. */
+export const coveredStyle: ViewStyle = {};
+
+/** Spread on whatever can be pressed. */
+export const pressProps = {};
+
+/** Ties an input to the line beneath it. */
+export const describedBy = (_id: string, message: string | undefined, _invalid: boolean): object => ({
+  accessibilityHint: message,
+});
+
+/** Live regions speak for themselves everywhere but on iOS. */
+export function announce(message: string) {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Spread on the view that holds a field's label, input and message. */
+export const fieldProps = {};

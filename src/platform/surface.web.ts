@@ -1,0 +1,40 @@
+import type { KeyboardEvent, MouseEvent } from 'react';
+import type * as Phone from './surface';
+
+const ROOT_PX = 16;
+
+/** react-native-web passes on CSS that React Native's types do not know. */
+const css = (style: Record<string, string>): object => style;
+
+export const textSize: typeof Phone.textSize = (points, leading, mostScale) =>
+  css({ fontSize: `min(${points / ROOT_PX}rem, ${points * mostScale}px)`, lineHeight: String(leading) });
+
+let textScale: number | undefined;
+
+/** Read once, because asking makes the browser work out its styles. */
+export const useTextScale = () =>
+  (textScale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX);
+
+export const coveredStyle = css({ visibility: 'hidden' });
+
+export const pressProps = {
+  // As on a phone, a press leaves the focus in its field, so nothing moves before the release.
+  onMouseDown(event: MouseEvent) {
+    if (document.activeElement?.matches('input, textarea')) event.preventDefault();
+  },
+  // react-native-web gives the space bar to buttons only.
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ' || event.currentTarget.matches('button')) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
+
+export const describedBy: typeof Phone.describedBy = (id, message, invalid) => ({
+  'aria-describedby': message ? id : undefined,
+  'aria-invalid': invalid,
+});
+
+export const announce: typeof Phone.announce = () => {};
+
+export const fieldProps = { dataSet: { field: true } };

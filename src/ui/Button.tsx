@@ -1,0 +1,107 @@
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { makeStyles, RADIUS, SIZE, SPACE, useTheme, type ColorName } from './theme';
+import { Touch } from './Touch';
+
+const INKS = {
+  primary: 'onFill',
+  secondary: 'accent',
+  danger: 'danger',
+  quiet: 'accent',
+  add: 'onAdd',
+} as const;
+
+export type ButtonVariant = keyof typeof INKS;
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: ButtonVariant;
+  icon?: IconSource;
+  /** 48 pt rather than 56, for rows and cards. */
+  compact?: boolean;
+  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  /** A fuller name for screen readers, which starts with the label. */
+  name?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = 'primary', compact, disabled, busy, name, style } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const ink = INKS[variant];
+  const icon = props.icon ?? (variant === 'add' ? 'add' : undefined);
+  return (
+    <Touch
+      aria-label={name}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={busy ? undefined : () => onPress()}
+      filled={variant === 'primary' || variant === 'add'}
+      style={[styles.button, styles[variant], compact && styles.compact, style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      {!busy && icon && <Icon icon={icon} color={ink} size={compact ? 20 : 22} />}
+      <Text variant={compact ? 'label' : 'strong'} color={ink} center>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+interface IconButtonProps extends Action {
+  icon: IconSource;
+  color?: ColorName;
+  outlined?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ label, onPress, icon, color, outlined, disabled }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touch
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      filled={color === 'onFill'}
+      style={[styles.icon, outlined && styles.secondary]}
+    >
+      <Icon icon={icon} color={color ?? (outlined ? 'accent' : 'text')} />
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    minHeight: SIZE.control,
+    minWidth: SIZE.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, gap: 6 },
+  primary: { backgroundColor: colors.accent },
+  secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.accent },
+  danger: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.danger },
+  quiet: {},
+  add: { backgroundColor: colors.add },
+  icon: {
+    width: SIZE.target,
+    height: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+}));

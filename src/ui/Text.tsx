@@ -1,0 +1,70 @@
+import { mapValues } from 'es-toolkit/object';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { textSize } from '../platform/surface';
+import { makeStyles, type ColorName } from './theme';
+
+interface Face {
+  size: number;
+  weight: TextStyle['fontWeight'];
+  /** Large type grows less, so that a word still fits across a small phone. */
+  mostScale?: number;
+}
+
+const FACES = {
+  figure: { size: 34, weight: '700', mostScale: 1.4 },
+  title: { size: 28, weight: '700', mostScale: 1.3 },
+  heading: { size: 21, weight: '700', mostScale: 1.6 },
+  strong: { size: 18, weight: '600' },
+  body: { size: 18, weight: '400' },
+  label: { size: 16, weight: '600' },
+  detail: { size: 16, weight: '400' },
+  caption: { size: 14, weight: '600' },
+  /** Where five words share a phone's width. */
+  tab: { size: 14, weight: '600', mostScale: 1 },
+} satisfies Record<string, Face>;
+
+export type TextVariant = keyof typeof FACES;
+
+export const mostScaleOf = (variant: TextVariant) => (FACES[variant] as Face).mostScale ?? 2;
+
+export function typeStyle(variant: TextVariant): TextStyle {
+  const { size, weight } = FACES[variant];
+  return { ...textSize(size, size > 20 ? 1.2 : 1.35, mostScaleOf(variant)), fontWeight: weight };
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** `detail` and `caption` are `secondary` unless told otherwise, and the rest `text`. */
+  color?: ColorName;
+  center?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', color, center, level, style, ...props }: TextProps) {
+  const faces = useFaces();
+  const inks = useInks();
+  const ink = color ?? (variant === 'detail' || variant === 'caption' ? 'secondary' : 'text');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostScaleOf(variant)}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[faces[variant], inks[ink], center && faces.center, style]}
+      {...props}
+    />
+  );
+}
+
+/** A run inside a `Text`, which keeps that text's size and colour. */
+export const Span = NativeText;
+
+const useFaces = makeStyles(() => ({
+  ...mapValues(FACES, (_, variant): TextStyle => ({
+    ...typeStyle(variant),
+    flexShrink: 1,
+    ...(variant === 'figure' && { fontVariant: ['tabular-nums'] }),
+  })),
+  center: { textAlign: 'center' },
+}));
+
+const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));

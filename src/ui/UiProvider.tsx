@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '../platform/keyboard';
+import { GestureRoot } from '../platform/motion';
+import { AskProvider } from './overlays/ask';
+import { ToastProvider } from './overlays/toast';
+import { ThemeContext, THEMES } from './theme';
+
+/** Without first metrics, nothing is drawn until the insets have been measured. */
+const METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+export function UiProvider({ children }: { children: ReactNode }) {
+  const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return (
+    <ThemeContext value={theme}>
+      <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.page }}>
+        <SafeAreaProvider initialMetrics={METRICS}>
+          <KeyboardProvider>
+            <ToastProvider>
+              <AskProvider>{children}</AskProvider>
+            </ToastProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureRoot>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,76 @@
+import { createContext, useContext, useLayoutEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Button, type Action } from '../Button';
+import { useSlot, type Slot } from '../slot';
+import { Text } from '../Text';
+import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
+import { Touch } from '../Touch';
+
+export interface Key extends Action {
+  /** Units are set apart from fractions. */
+  tinted?: boolean;
+}
+
+export type Keys = readonly Key[];
+
+export const KeysContext = createContext<Slot<Keys | null> | null>(null);
+
+/** Offers keys on the strip of the screen or sheet around the caller. */
+export function useKeys(keys: Keys | undefined) {
+  const slot = useContext(KeysContext);
+  useLayoutEffect(() => {
+    if (!keys || !slot) return;
+    slot.set(keys);
+    return () => {
+      if (slot.get() === keys) slot.set(null);
+    };
+  }, [keys, slot]);
+}
+
+export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
+  const styles = useStyles();
+  const keys = useSlot(slot);
+  if (!keys) return null;
+  return (
+    <View role="toolbar" aria-label="Extra keys" style={styles.strip}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.keys}
+      >
+        {keys.map(({ label, onPress, tinted }) => (
+          <Touch key={label} filled onPress={onPress} style={[styles.key, tinted && styles.tinted]}>
+            <Text variant="strong" color={tinted ? 'accent' : 'text'}>
+              {label}
+            </Text>
+          </Touch>
+        ))}
+      </ScrollView>
+      <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.sunken,
+  },
+  keys: { gap: SPACE.xs, padding: SPACE.xs },
+  key: {
+    minWidth: SIZE.target,
+    minHeight: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS.tag,
+    backgroundColor: colors.card,
+  },
+  tinted: { backgroundColor: colors.accentTint },
+  done: { borderRadius: 0, borderLeftWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+}));

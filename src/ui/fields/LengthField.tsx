@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import {
+  formatExact,
+  formatLength,
+  METRIC_UNITS,
+  readEntry,
+  switchUnit,
+  type LengthEntry,
+  type LengthKind,
+  type MetricUnit,
+  type Unit,
+  type UnitSystem,
+} from '../../domain/lengths';
+import { Text } from '../Text';
+import { makeStyles, RADIUS, SIZE } from '../theme';
+import { Touch } from '../Touch';
+import { useUnits } from '../units';
+import type { Key } from './KeyStrip';
+import { IMPERIAL_KEYS, isFraction, namesUnit, pressKey } from './lengthKeys';
+import { Affix, Input, type TextFieldProps } from './TextField';
+
+interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'multiline' | 'inputMode'> {
+  kind: LengthKind;
+  value: LengthEntry;
+  onChange: (entry: LengthEntry) => void;
+}
+
+const nextUnit = (unit: Unit): MetricUnit => (unit === 'mm' ? 'cm' : unit === 'cm' ? 'm' : 'mm');
+
+/** The length as the app shows it, or in exact millimetres where that would only repeat or round the text. */
+function echo(mm: number, typedIn: Unit, kind: LengthKind, system: UnitSystem): string {
+  const exact = system === 'metric' && (typedIn !== 'mm' || kind === 'allowance');
+  return `= ${exact ? formatExact(mm) : formatLength(mm, kind, system)}`;
+}
+
+export function LengthField({
+  kind,
+  value,
+  onChange,
+  error,
+  hint,
+  onFocus,
+  onBlur,
+  ...props
+}: LengthFieldProps) {
+  const styles = useStyles();
+  const { system, decimalMark, unitFor, rememberUnit } = useUnits();
+  const [typing, setTyping] = useState(false);
+  const unit = value.text ? value.unit : unitFor(kind);
+  const reading = readEntry(value, decimalMark);
+
+  // A stored value stands for its text only in the unit that it was shown in.
+  const type = (text: string) => onChange(unit === value.unit ? { ...value, text } : { text, unit });
+
+  function chooseUnit(next: MetricUnit) {
+    rememberUnit(kind, next);
+    onChange(switchUnit(value, next));
+  }
+
+  const keys: Key[] =
+    system === 'metric'
+      ? METRIC_UNITS.map((label) => ({ label, tinted: label === unit, onPress: () => chooseUnit(label) }))
+      : IMPERIAL_KEYS[kind].map((label) => ({
+          label,
+          tinted: !isFraction(label),
+          onPress: () => type(pressKey(value.text, label)),
+        }));
+
+  const unitChip =
+    system === 'metric' && !props.disabled ? (
+      <Touch
+        aria-label={`${unit}, change unit`}
+        onPress={() => chooseUnit(nextUnit(unit))}
+        style={styles.unit}
+      >
+        <Text variant="label" color="accent">
+          {unit}
+        </Text>
+      </Touch>
+    ) : (
+      !namesUnit(value.text) && <Affix>{unit}</Affix>
+    );
+
+  return (
+    <Input
+      inputMode="decimal"
+      autoCapitalize="none"
+      autoCorrect={false}
+      keepLine
+      keys={keys}
+      after={unitChip}
+      value={value.text}
+      onChange={type}
+      // Half-typed text, such as `54 1/`, is not yet a mistake.
+      error={error ?? (reading && !reading.ok && !typing ? reading.error : undefined)}
+      hint={[reading?.ok && echo(reading.mm, reading.unit, kind, system), hint].filter(Boolean).join(' · ')}
+      onFocus={() => {
+        setTyping(true);
+        onFocus?.();
+      }}
+      onBlur={() => {
+        setTyping(false);
+        onBlur?.();
+      }}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  unit: {
+    minWidth: SIZE.target,
+    minHeight: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: 2.5,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.control - 3,
+    backgroundColor: colors.accentTint,
+  },
+}));

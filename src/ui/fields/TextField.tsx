@@ -1,0 +1,145 @@
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { describedBy } from '../../platform/surface';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { mostScaleOf, Text, typeStyle } from '../Text';
+import { makeStyles, SIZE, SPACE, useTheme } from '../theme';
+import { Box, Field, type FieldProps } from './Field';
+import { useKeys, type Key } from './KeyStrip';
+
+type Passed = 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'multiline' | 'inputMode';
+
+export interface TextFieldProps extends FieldProps, Pick<TextInputProps, Passed | 'enterKeyHint'> {
+  value: string;
+  onChange: (text: string) => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  /** The keyboard's return key. */
+  onSubmit?: () => void;
+  disabled?: boolean;
+  ref?: Ref<TextInputInstance>;
+}
+
+interface InputProps extends TextFieldProps {
+  before?: ReactNode;
+  after?: ReactNode;
+  hideLabel?: boolean;
+  keepLine?: boolean;
+  /** Shown above the keyboard while the input has the focus. */
+  keys?: Key[];
+  selectTextOnFocus?: boolean;
+}
+
+export function Input(props: InputProps) {
+  const { label, error, hint, fix, hideLabel, keepLine, before, after, keys, ...rest } = props;
+  const { onChange, onFocus, onBlur, onSubmit, disabled, ...native } = rest;
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const messageId = useId();
+  const [focused, setFocused] = useState(false);
+  useKeys(focused ? keys : undefined);
+  return (
+    <Field {...{ label, error, hint, fix, hideLabel, keepLine, messageId }}>
+      <Box focused={focused} invalid={!!error} locked={disabled}>
+        {before}
+        <TextInput
+          aria-label={label}
+          {...describedBy(messageId, error ?? hint, !!error)}
+          autoComplete="off"
+          readOnly={disabled}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.secondary}
+          maxFontSizeMultiplier={mostScaleOf('body')}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit && (() => onSubmit())}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, native.multiline && styles.multiline]}
+          {...native}
+        />
+        {after}
+      </Box>
+    </Field>
+  );
+}
+
+export const TextField = (props: TextFieldProps) => <Input {...props} />;
+
+export function Affix({ children }: { children: string }) {
+  const styles = useStyles();
+  return (
+    <Text variant="label" color="secondary" style={styles.affix}>
+      {children}
+    </Text>
+  );
+}
+
+interface NumberFieldProps extends TextFieldProps {
+  /** Shown after the number, such as `%`. */
+  unit?: string;
+  whole?: boolean;
+}
+
+/** The strip is shown even so, for its Done: the iOS number pad has no key that closes it. */
+const NO_KEYS: Key[] = [];
+
+/** Holds the text as typed; reading it is the form's job. */
+export const NumberField = ({ unit, whole, ...props }: NumberFieldProps) => (
+  <Input
+    inputMode={whole ? 'numeric' : 'decimal'}
+    keys={NO_KEYS}
+    after={unit ? <Affix>{unit}</Affix> : null}
+    {...props}
+  />
+);
+
+export function SearchField(props: Pick<TextFieldProps, 'label' | 'value' | 'onChange' | 'placeholder'>) {
+  const styles = useStyles();
+  return (
+    <Input
+      hideLabel
+      inputMode="search"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      placeholder={props.label}
+      before={
+        <View style={styles.lens}>
+          <Icon icon="search" color="secondary" size={22} />
+        </View>
+      }
+      after={
+        props.value ? (
+          <IconButton icon="close" label="Clear search" onPress={() => props.onChange('')} />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  input: {
+    // A line height would push a single line off centre on iOS.
+    fontSize: typeStyle('body').fontSize,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.target + SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    color: colors.text,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 112, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  affix: { flexShrink: 0, paddingRight: SPACE.md },
+  lens: { paddingLeft: SPACE.md },
+}));

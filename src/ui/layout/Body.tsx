@@ -1,0 +1,67 @@
+import { createContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FieldScroll } from '../../platform/keyboard';
+import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
+import { createSlot } from '../slot';
+import { makeStyles, SIZE, SPACE } from '../theme';
+
+/** The room that a scrolling child leaves after its end. */
+export const EndRoomContext = createContext<number>(SPACE.lg);
+
+/** The key strip, and a field's message beneath its input. */
+const FIELD_ROOM = SIZE.control + SIZE.target;
+
+interface BodyProps {
+  children: ReactNode;
+  scroll: boolean;
+  /** Takes all the height there is, rather than the content's. */
+  fill: boolean;
+  endRoom?: number;
+  /** Floats over the bottom of the content. */
+  floating?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** What a screen and a sheet share. The key strip comes and goes above the footer, so Save never moves. */
+export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, footer }: BodyProps) {
+  const styles = useStyles();
+  const [keys] = useState(() => createSlot<Keys | null>(null));
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <KeysContext value={keys}>
+      <View style={fill ? styles.fill : styles.shrink}>
+        {scroll ? (
+          <FieldScroll
+            clearance={footerHeight + FIELD_ROOM}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: endRoom }]}
+          >
+            {children}
+          </FieldScroll>
+        ) : (
+          <EndRoomContext value={endRoom}>{children}</EndRoomContext>
+        )}
+        {floating}
+      </View>
+      <KeyStrip slot={keys} />
+      {footer ? (
+        <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </View>
+      ) : null}
+    </KeysContext>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,0 +1,145 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../platform/keyboard';
+import { coveredStyle } from '../../platform/surface';
+import { IconButton, type Action } from '../Button';
+import { Icon, type IconSource } from '../Icon';
+import { ToastSlot } from '../overlays/toast';
+import { Text } from '../Text';
+import { FLOATING, makeStyles, SIZE, SPACE } from '../theme';
+import { Touch } from '../Touch';
+import { Body } from './Body';
+
+const NoticeContext = createContext<ReactNode>(null);
+
+/** Its value is shown above the header of every screen. */
+export const ScreenNoticeProvider = NoticeContext.Provider;
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** True goes back; a function is called instead. */
+  back?: boolean | (() => void);
+  actions?: (Action & { icon: IconSource })[];
+  /** False when the child is a `List`, or scrolls by itself. */
+  scroll?: boolean;
+  /** Uses more of a wide window than one column. */
+  wide?: boolean;
+  footer?: ReactNode;
+  add?: Action;
+  children?: ReactNode;
+}
+
+/** Unlike `useIsFocused`, this also works outside a navigator, where start-up failures are shown. */
+function useIsOnTop() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [navigation?.addListener('focus', onChange), navigation?.addListener('blur', onChange)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+export function Screen(props: ScreenProps) {
+  const { title, subtitle, back, actions, scroll = true, wide, footer, add, children } = props;
+  const styles = useStyles();
+  const navigation = useContext(NavigationContext);
+  const notice = useContext(NoticeContext);
+  const onTop = useIsOnTop();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  // The tab bar covers the bottom inset, and leaves when the keyboard comes.
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: keyboard || (inTabs ? 0 : insets.bottom),
+  };
+
+  const floating = (
+    <View style={styles.floating}>
+      {onTop && <ToastSlot />}
+      {add && !keyboard && (
+        <Touch filled aria-label={add.label} onPress={() => add.onPress()} style={styles.add}>
+          <Icon icon="add" size={32} color="onAdd" />
+        </Touch>
+      )}
+    </View>
+  );
+
+  return (
+    <View role="main" style={[styles.page, padding, !onTop && coveredStyle]}>
+      <View style={[styles.column, wide && styles.wide]}>
+        {onTop && notice}
+        <View style={[styles.header, back ? styles.afterBack : null]}>
+          {back && (
+            <IconButton
+              icon="back"
+              label="Back"
+              onPress={back === true ? () => navigation?.goBack() : back}
+            />
+          )}
+          <View style={styles.titles}>
+            <Text variant={back ? 'heading' : 'title'} level={1} numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions?.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
+        </View>
+        <Body fill scroll={scroll} endRoom={add ? ADD_ROOM : SPACE.xl} floating={floating} footer={footer}>
+          {children}
+        </Body>
+      </View>
+    </View>
+  );
+}
+
+const ADD_ROOM = SIZE.add + 2 * SPACE.lg;
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column },
+  wide: { maxWidth: SIZE.wide },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
+  afterBack: { paddingLeft: SPACE.xs },
+  titles: { flex: 1, paddingRight: SPACE.sm },
+  floating: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    bottom: SPACE.lg,
+    alignItems: 'flex-end',
+    gap: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  add: {
+    ...FLOATING,
+    width: SIZE.add,
+    height: SIZE.add,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZE.add / 2,
+    backgroundColor: colors.add,
+  },
+}));

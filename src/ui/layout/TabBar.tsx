@@ -1,0 +1,67 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useKeyboardHeight } from '../../platform/keyboard';
+import { Icon, type IconSource } from '../Icon';
+import { Text } from '../Text';
+import { makeStyles, SIZE } from '../theme';
+import { Touch } from '../Touch';
+
+interface TabBarProps extends BottomTabBarProps {
+  /** By route name. A tab's label is its `title` option, or else that name. */
+  icons: Record<string, IconSource>;
+  /** Leaves only the bottom inset, which screens inside the tabs rely on. */
+  hidden?: boolean;
+}
+
+export function TabBar({ state, descriptors, navigation, insets, icons, hidden }: TabBarProps) {
+  const styles = useStyles();
+  const keyboard = useKeyboardHeight();
+  if (keyboard) return null;
+  if (hidden) return <View style={{ height: insets.bottom }} />;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const selected = index === state.index;
+          const icon = icons[name];
+          const ink = selected ? 'accent' : 'secondary';
+          const open = () => {
+            const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            if (!selected && !press.defaultPrevented) navigation.navigate(name);
+          };
+          return (
+            <Touch
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              onPress={open}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              {icon && <Icon icon={icon} color={ink} size={26} />}
+              <Text variant="tab" color={ink}>
+                {descriptors[key]?.options.title ?? name}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
+  tab: {
+    flexGrow: 1,
+    flexBasis: SIZE.target,
+    minWidth: 'auto',
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTextScale } from '../../platform/surface';
+import { Button, type Action, type ButtonVariant } from '../Button';
+import type { IconSource } from '../Icon';
+import { Text } from '../Text';
+import { cardSurface, makeStyles, SPACE, type ColorName } from '../theme';
+import { Touch } from '../Touch';
+
+interface BlockProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface CardProps extends BlockProps {
+  /** Makes the whole card one button, which then holds no other control. */
+  onPress?: () => void;
+  name?: string;
+}
+
+export function Card({ children, style, onPress, name }: CardProps) {
+  const styles = useStyles();
+  if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
+  return (
+    <Touch aria-label={name} onPress={() => onPress()} style={[styles.card, style]}>
+      {children}
+    </Touch>
+  );
+}
+
+interface SectionProps {
+  title: string;
+  action?: Action & { variant?: ButtonVariant; icon?: IconSource };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <View style={styles.spread}>
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        {action && <Button variant="quiet" compact {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface FactProps {
+  label: string;
+  value: string;
+  /** A second reading of the value, such as its exact millimetres. */
+  detail?: string;
+  color?: ColorName;
+}
+
+export function Fact({ label, value, detail, color }: FactProps) {
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.spread, styles.fact]}>
+      <Text color="secondary">{label}</Text>
+      <Text variant="strong" color={color}>
+        {value}
+        {detail ? <Text variant="detail">{` · ${detail}`}</Text> : null}
+      </Text>
+    </View>
+  );
+}
+
+/** Things in a line, which wraps. `spread` pushes them to its two ends. */
+export function Inline({ children, style, spread }: BlockProps & { spread?: boolean }) {
+  const styles = useStyles();
+  return <View style={[spread ? styles.spread : styles.inline, style]}>{children}</View>;
+}
+
+interface ColumnsProps {
+  children: ReactNode[];
+  /** The narrowest that a column gets at the usual text size, before they stack. */
+  least?: number;
+}
+
+export function Columns({ children, least = 136 }: ColumnsProps) {
+  const styles = useStyles();
+  const column = { flexGrow: 1, flexShrink: 1, flexBasis: least * useTextScale() };
+  return (
+    <View style={styles.columns}>
+      {children.map(
+        (child, index) =>
+          child && (
+            <View key={index} style={column}>
+              {child}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { ...cardSurface(colors), padding: SPACE.lg, gap: SPACE.md },
+  section: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  fact: { alignItems: 'baseline' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+}));

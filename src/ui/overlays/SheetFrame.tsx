@@ -1,0 +1,78 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../platform/keyboard';
+import { GestureRoot, Rise } from '../../platform/motion';
+import { IconButton } from '../Button';
+import { Body } from '../layout/Body';
+import { Text } from '../Text';
+import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
+
+export interface SheetFrameProps {
+  title: string;
+  onClose: () => void;
+  /** False when the child is a `List`; the sheet is then as tall as it can be. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Mounted before the sheet's fields, so that one of them can still take the focus. */
+function DropKeyboard() {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
+export function SheetFrame({ title, onClose, scroll = true, footer, children }: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <DropKeyboard />
+      <GestureRoot style={[styles.root, { paddingTop: insets.top + SPACE.xl }]}>
+        <Rise
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, !scroll && styles.tall, { paddingBottom: keyboard || insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <Body scroll={scroll} fill={!scroll} footer={footer}>
+            {children}
+          </Body>
+        </Rise>
+        {/* Last, so that the focus lands in the sheet. */}
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  root: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZE.column,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  tall: { flexGrow: 1, maxHeight: 760 },
+  header: { flexDirection: 'row', paddingTop: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  title: { flex: 1, alignSelf: 'center', paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,106 @@
+import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Button, type ButtonVariant } from '../Button';
+import type { IconSource } from '../Icon';
+import { useRequired } from '../required';
+import { createSlot, useSlot } from '../slot';
+import { Text } from '../Text';
+import { SheetFrame } from './SheetFrame';
+
+export interface Choice<Value> {
+  label: string;
+  value: Value;
+  /** `secondary` unless it is the only choice. */
+  tone?: ButtonVariant;
+  icon?: IconSource;
+}
+
+export interface Question<Value> {
+  title: string;
+  message?: string;
+  choices: readonly Choice<Value>[];
+  cancelLabel?: string;
+}
+
+/** Resolves once the sheet has closed, with null if nothing was chosen. */
+export type Ask = <const Value>(question: Question<Value>) => Promise<Value | null>;
+
+interface Asked extends Question<unknown> {
+  answer: (index: number | null) => void;
+}
+
+/** iOS refuses to present anything until the last thing it presented has gone. */
+const CLOSING_MS = Platform.OS === 'ios' ? 80 : 0;
+
+function createAsker() {
+  const asked = createSlot<Asked | null>(null);
+  const hosts = createSlot<string[]>([]);
+
+  const ask: Ask = (question) =>
+    new Promise((resolve) => {
+      asked.get()?.answer(null);
+      const current: Asked = {
+        ...question,
+        answer(index) {
+          if (asked.get() !== current) return;
+          asked.set(null);
+          const choice = index === null ? undefined : question.choices[index];
+          setTimeout(() => resolve(choice ? choice.value : null), CLOSING_MS);
+        },
+      };
+      asked.set(current);
+    });
+
+  return { asked, hosts, ask };
+}
+
+const AskContext = createContext<ReturnType<typeof createAsker> | null>(null);
+
+const useAsker = () => useRequired(AskContext, 'UiProvider');
+
+export const useAsk = () => useAsker().ask;
+
+export function AskProvider({ children }: { children: ReactNode }) {
+  const [asker] = useState(createAsker);
+  return (
+    <AskContext value={asker}>
+      {children}
+      <QuestionSheet />
+    </AskContext>
+  );
+}
+
+/** Each open sheet has one, because iOS shows a second sheet only from inside the first. */
+export function AskHost() {
+  const { hosts } = useAsker();
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [hosts, id]);
+  return <QuestionSheet host={id} />;
+}
+
+function QuestionSheet({ host }: { host?: string }) {
+  const { asked, hosts } = useAsker();
+  const question = useSlot(asked);
+  const topHost = useSlot(hosts).at(-1);
+  if (!question || host !== topHost) return null;
+
+  const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
+  return (
+    <SheetFrame title={title} onClose={() => answer(null)}>
+      {message ? <Text>{message}</Text> : null}
+      {choices.map(({ label, tone, icon }, index) => (
+        <Button
+          key={label}
+          label={label}
+          icon={icon}
+          variant={tone ?? (choices.length === 1 ? 'primary' : 'secondary')}
+          onPress={() => answer(index)}
+        />
+      ))}
+      <Button variant="quiet" label={cancelLabel} onPress={() => answer(null)} />
+    </SheetFrame>
+  );
+}
