@@ -1,6 +1,7 @@
+import { groupBy, uniqBy } from 'es-toolkit/array';
 import { formatCount, MM_PER } from './lengths';
 import type { PriceUnit, RollDraft, WeightUnit } from './records';
-import { searchKey } from './text';
+import { codeKey, searchKey } from './text';
 
 const GRAMS_PER_M2: Record<WeightUnit, number> = { 'sm oz': 42.83, 'oz/yd²': 33.91, 'g/m²': 1 };
 
@@ -32,6 +33,22 @@ export const describeCloth = ({ material, color, weightOz, weightUnit }: Cloth) 
 /** Rolls hold the same cloth when their keys match. */
 export const clothKey = ({ material, color, weightOz }: Cloth) =>
   `${material}|${searchKey(color ?? '')}|${weightOz?.toFixed(1) ?? ''}`;
+
+interface Lot {
+  clothKey: string;
+  dyeLot: string;
+}
+
+/** For each cloth that comes from more than one dye lot, those lots. */
+export const mixedLots = (lots: readonly Lot[]): string[][] =>
+  Object.values(groupBy(lots, (lot) => lot.clothKey))
+    .map((same) =>
+      uniqBy(
+        same.map((lot) => lot.dyeLot),
+        codeKey,
+      ),
+    )
+    .filter((names) => names.length > 1);
 
 export type NumberReading = { ok: true; value: number } | { ok: false; error: string };
 

@@ -7,12 +7,15 @@ export const searchKey = (text: string) => deburr(text.trim()).toLowerCase().rep
 /** Two codes or labels are the same when their keys are. */
 export const codeKey = (code: string) => code.trim().normalize('NFC').toLowerCase();
 
-/** Sorts as people count, P2 before P10: each number is led by a character that says how long it is. */
-export const sortKey = (code: string) =>
-  codeKey(code).replace(
-    /0*(\d+)/g,
-    (_, digits: string) => `0${String.fromCharCode(64 + digits.length)}${digits}`,
-  );
+/**
+ * Sorts as people count, P2 before P10: each number is led by a character that says how long it is.
+ * The plain key follows, so that P02 and P2 stay different and one index both orders codes and keeps them unique.
+ */
+export function sortKey(code: string): string {
+  const key = codeKey(code);
+  const counted = key.replace(/0*(\d+)/g, (_, n: string) => `0${String.fromCharCode(64 + n.length)}${n}`);
+  return `${counted}\u0001${key}`;
+}
 
 /** Control characters are dropped: a NUL would cut the text short in the browser's database. */
 export const tidyNotes = (text: string) =>
@@ -48,4 +51,14 @@ export function countUp(first: string, count: number, takenKeys: ReadonlySet<str
   for (let code = first.trim(); codes.length < count; code = nextCode(code))
     if (!takenKeys.has(codeKey(code))) codes.push(code);
   return codes;
+}
+
+/** A draft with all its text tidied, and null for what is left empty. */
+export function tidied<Draft extends object>(draft: Draft, required: keyof Draft): Draft {
+  const entries = Object.entries(draft).map(([field, value]: [string, unknown]) => {
+    if (typeof value !== 'string') return [field, value];
+    const text = field === 'notes' ? tidyNotes(value) : tidyLine(value);
+    return [field, text || (field === required ? '' : null)];
+  });
+  return Object.fromEntries(entries) as Draft;
 }

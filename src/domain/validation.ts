@@ -37,6 +37,8 @@ export const textProblem = (text: string | null, most: number) =>
 const nameProblem = (text: string, what: string, most: number) =>
   text.trim() ? textProblem(text.trim(), most) : `Enter a ${what}`;
 
+export const reasonProblem = (reason: string) => nameProblem(reason, 'reason', LIMITS.line);
+
 const limitText = (mm: number, kind: LengthKind, system: UnitSystem) =>
   system === 'metric' ? formatExact(mm) : formatLength(mm, kind, system);
 

@@ -1,0 +1,50 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { PanelStatus } from '../../domain/records';
+import { countOf, nameSome } from '../../domain/text';
+import { among } from '../bulk';
+import { panels, projects, rolls, type Project, type Roll } from '../schema';
+import { refuse, type Transaction } from '../transaction';
+
+// A screen may be out of date, so a command starts by reading what is stored now.
+
+export async function findProject({ db }: Transaction, id: string): Promise<Project> {
+  const [project] = await db.select().from(projects).where(eq(projects.id, id));
+  return project ?? refuse('That project has been deleted');
+}
+
+export async function findRoll({ db }: Transaction, id: string): Promise<Roll> {
+  const [roll] = await db.select().from(rolls).where(eq(rolls.id, id));
+  return roll ?? refuse('That roll has been deleted');
+}
+
+export async function findOpenRoll(tx: Transaction, id: string): Promise<Roll> {
+  const roll = await findRoll(tx, id);
+  return roll.archivedAt === null ? roll : refuse(`${roll.label} is archived`);
+}
+
+export async function findPanels({ db }: Transaction, ids: readonly string[], status?: PanelStatus) {
+  const found = await db
+    .select({ ...getTableColumns(panels), projectName: projects.name })
+    .from(panels)
+    .innerJoin(projects, eq(projects.id, panels.projectId))
+    .where(among(panels.id, ids))
+    .orderBy(projects.createdAt, panels.sortKey);
+  if (!ids.length) refuse('No panels are selected');
+  if (found.length < new Set(ids).size)
+    refuse(ids.length > 1 ? 'Some of these panels have been deleted' : 'That panel has been deleted');
+  const moved = status && found.find((panel) => panel.status !== status);
+  return moved ? refuse(`${moved.code} is already ${moved.status}`) : found;
+}
+
+export type FoundPanel = Awaited<ReturnType<typeof findPanels>>[number];
+
+export async function findPanel(tx: Transaction, id: string): Promise<FoundPanel> {
+  const [panel] = await findPanels(tx, [id]);
+  return panel as FoundPanel;
+}
+
+/** `P3`, or `12 panels`. */
+export const namePanels = (named: readonly { code: string }[]) =>
+  named.length === 1 ? listCodes(named) : countOf(named.length, 'panel');
+
+export const listCodes = (named: readonly { code: string }[]) => nameSome(named.map(({ code }) => code));

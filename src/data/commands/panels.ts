@@ -1,0 +1,125 @@
+import { and, eq } from 'drizzle-orm';
+import { ROLL_LOCKED } from '../../domain/moves';
+import type { PanelDraft } from '../../domain/records';
+import { codeKey, countOf, countUp, sortKey, tidied } from '../../domain/text';
+import { DUPLICATE_CODE, LIMITS, panelProblems, quantityProblem, textProblem } from '../../domain/validation';
+import { among, insertAll } from '../bulk';
+import { takenCodes } from '../queries/panels';
+import { cuts, panels } from '../schema';
+import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
+import { findOpenRoll, findPanel, findPanels, findProject, listCodes, namePanels } from './find';
+
+export type PanelOnRoll = PanelDraft & { rollId: string | null };
+
+function checked(tx: Transaction, given: PanelOnRoll, detail?: string) {
+  const { code, widthMm, lengthMm, seamAllowanceMm, shape, freeToTurn, notes, rollId } = given;
+  const draft = tidied({ code, widthMm, lengthMm, seamAllowanceMm, shape, freeToTurn, notes }, 'code');
+  refuseProblems(panelProblems(draft, tx.system), detail);
+  return { ...draft, rollId, sortKey: sortKey(draft.code), updatedAt: tx.now };
+}
+
+/** All arrive, Marked, or none. Returns their ids. */
+export const addPanels =
+  (projectId: string, drafts: readonly PanelOnRoll[]): Command<string[]> =>
+  async (tx) => {
+    await findProject(tx, projectId);
+    for (const rollId of new Set(drafts.map((draft) => draft.rollId)))
+      if (rollId) await findOpenRoll(tx, rollId);
+    const taken = await takenCodes(projectId)(tx.db, tx.settings);
+    const added = drafts.map((draft) => {
+      const detail = drafts.length > 1 ? `Panel ${draft.code}` : undefined;
+      const panel = checked(tx, draft, detail);
+      if (taken.has(codeKey(panel.code))) refuse(DUPLICATE_CODE, { field: 'code', detail });
+      taken.add(codeKey(panel.code));
+      return { ...panel, id: tx.newId(), projectId, status: 'Marked' as const, createdAt: tx.now };
+    });
+    await insertAll(tx.db, panels, added);
+    tx.report(`${namePanels(added)} added`);
+    return added.map(({ id }) => id);
+  };
+
+/** The codes count up from the draft's own, passing over any that are taken. */
+export const addLikePanels =
+  (projectId: string, draft: PanelOnRoll, quantity: number): Command<string[]> =>
+  async (tx) => {
+    refuseProblems({ quantity: quantityProblem(quantity) });
+    const { code: first } = checked(tx, draft);
+    const taken = await takenCodes(projectId)(tx.db, tx.settings);
+    if (taken.has(codeKey(first))) refuse(DUPLICATE_CODE, { field: 'code' });
+    const codes = countUp(first, quantity, taken);
+    if (textProblem(codes.at(-1) ?? '', LIMITS.code))
+      refuse(`Use a shorter code: ${codes.at(-1)} would be over ${LIMITS.code} characters`, {
+        field: 'code',
+      });
+    return addPanels(
+      projectId,
+      codes.map((code) => ({ ...draft, code })),
+    )(tx);
+  };
+
+export const updatePanel =
+  (id: string, projectId: string, draft: PanelOnRoll): Command =>
+  async (tx) => {
+    const stored = await findPanel(tx, id);
+    const panel = checked(tx, draft);
+    if (panel.rollId !== stored.rollId) {
+      if (stored.status !== 'Marked') refuse(ROLL_LOCKED, { field: 'rollId' });
+      if (panel.rollId) await findOpenRoll(tx, panel.rollId);
+    }
+    const [twin] = await tx.db
+      .select({ id: panels.id })
+      .from(panels)
+      .where(and(eq(panels.projectId, projectId), eq(panels.sortKey, panel.sortKey)));
+    if (twin && twin.id !== id) refuse(DUPLICATE_CODE, { field: 'code' });
+    if (projectId !== stored.projectId) {
+      await findProject(tx, projectId);
+      await tx.db.update(cuts).set({ projectId }).where(eq(cuts.panelId, id));
+    }
+    await tx.db
+      .update(panels)
+      .set({ ...panel, projectId })
+      .where(eq(panels.id, id));
+  };
+
+export const assignRoll =
+  (panelIds: readonly string[], rollId: string | null): Command =>
+  async (tx) => {
+    const chosen = await findPanels(tx, panelIds);
+    const locked = chosen.filter((panel) => panel.status !== 'Marked' && panel.rollId !== rollId);
+    if (locked.length) refuse(ROLL_LOCKED, { detail: `Already cut: ${listCodes(locked)}.` });
+    const roll = rollId ? await findOpenRoll(tx, rollId) : null;
+    await tx.db.update(panels).set({ rollId, updatedAt: tx.now }).where(among(panels.id, panelIds));
+    tx.offerUndo(`${namePanels(chosen)} ${roll ? `assigned to ${roll.label}` : 'left without a roll'}`);
+  };
+
+/** Cut → Sewn, or back. No cloth moves. */
+export const setSewn =
+  (panelIds: readonly string[], sewn: boolean): Command =>
+  async (tx) => {
+    const chosen = await findPanels(tx, panelIds, sewn ? 'Cut' : 'Sewn');
+    await tx.db
+      .update(panels)
+      .set({ status: sewn ? 'Sewn' : 'Cut', sewnAt: sewn ? tx.now : null, updatedAt: tx.now })
+      .where(among(panels.id, panelIds));
+    tx.offerUndo(`${namePanels(chosen)} ${sewn ? 'sewn' : 'back to cut'}`);
+  };
+
+export const deletePanels =
+  (panelIds: readonly string[]): Command =>
+  async (tx) => {
+    const chosen = await findPanels(tx, panelIds);
+    const cutCount = chosen.filter((panel) => panel.status !== 'Marked').length;
+    const already = chosen.length === 1 ? 'It is' : countOf(cutCount, 'is', 'are');
+    tx.confirm(
+      `Delete ${namePanels(chosen)}?`,
+      [
+        cutCount > 0
+          ? `${already} already cut. Deleting restores no cloth to the roll.`
+          : 'No cloth has been cut yet.',
+      ],
+      'Delete',
+      'danger',
+    );
+    await tx.db.delete(panels).where(among(panels.id, panelIds));
+    tx.offerUndo(`${namePanels(chosen)} deleted`);
+  };

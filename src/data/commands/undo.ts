@@ -1,0 +1,97 @@
+import { desc, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { insertAll } from '../bulk';
+import { JOURNALLED, rowAsJson } from '../journal';
+import { entries } from '../schema';
+import { refuse, type Command, type Transaction } from '../transaction';
+import { lastEntryNo } from './ledger';
+
+const LEDGER = 'yardage_adjustments';
+
+const movedOn = () =>
+  refuse("Can't undo", { detail: 'These records have changed since. Nothing was undone.' });
+
+const inStep = (step: number, table: string) => sql`journal.step = ${step} and journal.tbl = ${table}`;
+
+const breaksRule = (error: unknown): boolean =>
+  error instanceof Error && (/constraint failed/i.test(error.message) || breaksRule(error.cause));
+
+/** Entries are never taken back: each that the step wrote gets its opposite, last first. */
+async function correctLedger(tx: Transaction, step: number): Promise<void> {
+  const written = await tx.db
+    .select()
+    .from(entries)
+    .where(sql`${entries.id} in (select id from journal where ${inStep(step, LEDGER)} and was is null)`)
+    .orderBy(desc(entries.entryNo));
+  for (const [rollId, onRoll] of Object.entries(groupBy(written, (entry) => entry.rollId))) {
+    const last = await lastEntryNo(tx, rollId);
+    await insertAll(
+      tx.db,
+      entries,
+      onRoll.map((entry, index) => ({
+        ...entry,
+        id: tx.newId(),
+        entryNo: last + 1 + index,
+        deltaMm: -entry.deltaMm,
+        originalDeltaMm: -entry.originalDeltaMm,
+        balanceMm: entry.balanceMm - entry.deltaMm - entry.originalDeltaMm,
+        reason: ({ Cut: 'Revert', Revert: 'Cut', Manual: 'Manual' } as const)[entry.reason],
+        note: entry.reason === 'Manual' && entry.note ? `Undo: ${entry.note}` : 'Undo',
+        createdAt: tx.now,
+      })),
+    );
+  }
+}
+
+async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
+  const kinds = await db.all<[string, 'deleted' | 'updated' | 'inserted']>(sql`
+    select distinct tbl, iif(was is null, 'inserted', iif(now is null, 'deleted', 'updated'))
+    from journal where step = ${step} and was is not now`);
+  if (!kinds.length) {
+    const [known] = await db.get<[number]>(sql`select exists (select 1 from journal where step = ${step})`);
+    if (!known) movedOn();
+  }
+  const tablesWith = (...wanted: string[]) =>
+    JOURNALLED.filter(({ name }) => kinds.some(([table, kind]) => table === name && wanted.includes(kind)));
+  const oldValues = (columns: string[]) => sql.raw(columns.map((column) => `was ->> '${column}'`).join());
+
+  for (const { name, columns } of tablesWith('deleted', 'updated', 'inserted')) {
+    const [differs] = await db.get<[number]>(sql`
+      select exists (select 1 from journal where ${inStep(step, name)} and now is not
+        (select ${sql.raw(`${rowAsJson(columns, name)} from ${name} where ${name}.id = journal.id`)}))`);
+    if (differs) movedOn();
+  }
+  for (const { name, columns } of tablesWith('deleted'))
+    await db.run(sql`
+      insert into ${sql.raw(`${name} (${columns.join()})`)} select ${oldValues(columns)}
+      from journal where ${inStep(step, name)} and now is null and was is not null`);
+  for (const { name, columns } of tablesWith('updated')) {
+    const fields = columns.filter((column) => column !== 'id');
+    await db.run(sql`
+      update ${sql.raw(`${name} set (${fields.join()})`)} = (${oldValues(fields)})
+      from journal where ${inStep(step, name)} and was <> now and journal.id = ${sql.raw(name)}.id`);
+  }
+  for (const { name } of tablesWith('inserted').reverse())
+    if (name !== LEDGER)
+      await db.run(sql`
+        delete from ${sql.raw(name)} where id in (select id from journal where ${inStep(step, name)} and was is null)`);
+
+  // A cascade that reached beyond the step has found a later record that depends on it.
+  const [strayed] = await db.get<[number]>(sql`
+    select exists (select 1 from journal as undone where step = 0 and not exists
+      (select 1 from journal where step = ${step} and tbl = undone.tbl and id = undone.id))`);
+  if (strayed) movedOn();
+}
+
+/** Puts back every row that a command changed, provided that none of them has changed since. */
+export const undo =
+  (token: number): Command =>
+  async (tx) => {
+    await putRowsBack(tx, token).catch((error: unknown) => {
+      if (breaksRule(error)) movedOn();
+      throw error;
+    });
+    await correctLedger(tx, token);
+    await tx.db.run(sql`delete from journal where step = ${token}`);
+    tx.report('Undone');
+  };

@@ -1,0 +1,70 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+
+export type Db = SqliteRemoteDatabase;
+
+const KEPT_STATEMENTS = 150;
+
+/** Drizzle over expo-sqlite's async API: one code path for the phone, the browser and the tests. */
+export class Connection {
+  readonly db: Db;
+  private readonly statements = new Map<string, SQLiteStatement>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(readonly sqlite: SQLiteDatabase) {
+    this.db = drizzle(async (source, params, method) => {
+      const rows = await this.execute(source, params);
+      return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+    });
+  }
+
+  /** All access takes its turn: a statement beside an open transaction would share its fate. */
+  inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(work);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async transaction<T>(work: () => Promise<T>): Promise<T> {
+    try {
+      await this.sqlite.execAsync('begin immediate');
+      const result = await work();
+      await this.sqlite.execAsync('commit');
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has rolled back already, and this second error would hide the first.
+      await this.sqlite.execAsync('rollback').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(async () => {
+      for (const source of [...this.statements.keys()]) await this.forget(source);
+      await this.sqlite.closeAsync();
+    });
+  }
+
+  private async execute(source: string, params: SQLiteBindValue[]): Promise<unknown[][]> {
+    const statement = this.statements.get(source) ?? (await this.sqlite.prepareAsync(source));
+    this.statements.delete(source);
+    this.statements.set(source, statement);
+    try {
+      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+      return await result.getAllAsync();
+    } catch (error) {
+      await this.forget(source);
+      throw error;
+    } finally {
+      const [oldest] = this.statements.keys();
+      if (oldest && this.statements.size > KEPT_STATEMENTS) await this.forget(oldest);
+    }
+  }
+
+  private async forget(source: string): Promise<void> {
+    const statement = this.statements.get(source);
+    this.statements.delete(source);
+    // Finalizing repeats the statement's last error, which has been reported already.
+    await statement?.finalizeAsync().catch(() => undefined);
+  }
+}

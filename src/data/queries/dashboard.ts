@@ -1,0 +1,86 @@
+import { and, count, eq, isNull, lte, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { addDays, startOf, weekOf } from '../../domain/days';
+import type { Day, Settings } from '../../domain/records';
+import type { Db } from '../connection';
+import { panelTally, projects, rolls } from '../schema';
+import { servedLines } from './lines';
+import { withAvailability } from './rolls';
+
+const DUE_SOON_DAYS = 7;
+const MOST_DUE = 50;
+
+export const loftTotals = () => async (db: Db) => {
+  const tally = await db.select().from(panelTally);
+  const jobs = await db
+    .select({
+      status: projects.status,
+      count: count(),
+      luffCount: count(projects.luffMm),
+      luffTotalMm: sql<number>`total(${projects.luffMm})`,
+    })
+    .from(projects)
+    .groupBy(projects.status);
+  const byStatus = (rows: { status: string; count: number }[]) =>
+    Object.fromEntries(rows.map((row) => [row.status, row.count]));
+  const luffCount = sumBy(jobs, (row) => row.luffCount);
+  return {
+    totalPanels: sumBy(tally, (row) => row.count),
+    panels: { Marked: 0, Cut: 0, Sewn: 0, ...byStatus(tally) },
+    totalProjects: sumBy(jobs, (row) => row.count),
+    projects: { Lofted: 0, Measured: 0, Sewn: 0, ...byStatus(jobs) },
+    averageLuffMm: luffCount ? Math.round(sumBy(jobs, (row) => row.luffTotalMm) / luffCount) : null,
+  };
+};
+
+async function workByDay(db: Db, today: Day) {
+  const days = weekOf(today);
+  const bounds = days.map((day) => [+startOf(day), +startOf(addDays(day, 1))]);
+  const counted = (column: string) =>
+    sql.raw(`(select count(*) from panels where ${column} >= value ->> 0 and ${column} < value ->> 1)`);
+  const counts = await db.all<[number, number]>(
+    sql`select ${counted('cut_at')}, ${counted('sewn_at')} from json_each(${JSON.stringify(bounds)}) order by key`,
+  );
+  return days.map((day, index) => ({ day, cut: counts[index]?.[0] ?? 0, sewn: counts[index]?.[1] ?? 0 }));
+}
+
+async function jobsShortOfCloth(db: Db, { unitSystem }: Settings) {
+  const overbooked = sql`${rolls.id} in (select roll_id from reservations group by roll_id
+    having sum(reserved_mm) > (select remaining_length_mm from rolls where id = roll_id))`;
+  const short = (await servedLines(db, overbooked, unitSystem)).filter((claim) => claim.shortMm);
+  return Object.entries(groupBy(short, (claim) => claim.projectId)).map(([id, claims]) => ({
+    id,
+    name: claims[0]?.projectName ?? '',
+    orders: claims.map(({ rollLabel, shortMm }) => ({ rollLabel, shortMm })),
+  }));
+}
+
+export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
+  const lowest = await db
+    .select()
+    .from(rolls)
+    .where(and(isNull(rolls.archivedAt), eq(rolls.isOffcut, false)))
+    .orderBy(rolls.remainingLengthMm)
+    .limit(3);
+  return {
+    today,
+    ...(await loftTotals()(db)),
+    lowestRolls: await withAvailability(db, lowest, settings),
+    week: await workByDay(db, today),
+    due: await db
+      .select({
+        id: projects.id,
+        name: projects.name,
+        type: projects.type,
+        dueDate: sql<Day>`${projects.dueDate}`,
+      })
+      .from(projects)
+      .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, addDays(today, DUE_SOON_DAYS))))
+      .orderBy(projects.dueDate)
+      .limit(MOST_DUE),
+    short: await jobsShortOfCloth(db, settings),
+  };
+};
+
+export type Dashboard = Awaited<ReturnType<ReturnType<typeof dashboard>>>;

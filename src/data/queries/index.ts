@@ -1,0 +1,4 @@
+export { dashboard } from './dashboard';
+export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, takenCodes } from './panels';
+export { lotsOf, projectById, projectDetail, projectPage } from './projects';
+export { offcutsNear, recentWaste, rollDetail, rollPage, statementPage } from './rolls';

@@ -1,0 +1,31 @@
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import type { UnitSystem } from '../../domain/lengths';
+import { remainingOn, serve } from '../../domain/stock';
+import type { Db } from '../connection';
+import { projects, reservations, rolls } from '../schema';
+
+/** The jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
+export async function servedLines(db: Db, whichRolls: SQL, system: UnitSystem) {
+  const claims = await db
+    .select({
+      rollId: rolls.id,
+      rollLabel: rolls.label,
+      remainingLengthMm: rolls.remainingLengthMm,
+      remainingSixteenths: rolls.remainingSixteenths,
+      projectId: projects.id,
+      projectName: projects.name,
+      holdLeftMm: reservations.holdLeftMm,
+      reserved: { mm: reservations.reservedMm, sixteenths: reservations.reservedSixteenths },
+    })
+    .from(rolls)
+    .innerJoin(reservations, eq(reservations.rollId, rolls.id))
+    .innerJoin(projects, eq(projects.id, reservations.projectId))
+    .where(and(whichRolls, gt(reservations.reservedMm, 0)))
+    .orderBy(reservations.place, reservations.id);
+  return Object.values(groupBy(claims, (claim) => claim.rollId)).flatMap((line) =>
+    line[0] ? serve(line, remainingOn(line[0]), system) : [],
+  );
+}
+
+export type ServedClaim = Awaited<ReturnType<typeof servedLines>>[number];

@@ -1,0 +1,172 @@
+import { and, count, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { formatNeed, longer, NOTHING, plus, span, type Span, type UnitSystem } from '../domain/lengths';
+import { layRows, lengthOfRows } from '../domain/rows';
+import { among, insertAll, updateAll } from './bulk';
+import type { Db } from './connection';
+import { servedLines } from './queries/lines';
+import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
+import type { Transaction } from './transaction';
+
+// After every command, plans and reservations are brought into line with the rows that it changed.
+
+export const reservationId = (rollId: string, projectId: string) => `${rollId}/${projectId}`;
+
+/** Everything about a panel that a plan depends on. */
+export const PLANNED_AS = sql<string>`json_array(panels.width_mm, panels.length_mm, panels.seam_allowance_mm,
+  panels.status, panels.roll_id, panels.free_to_turn, panels.shape)`;
+
+const changed = (table: string) => sql.raw(`from journal where step = 0 and tbl = '${table}'`);
+
+const TOUCHED_PLANS = sql`
+  select plan_id from plan_pieces where id in (select id ${changed('panels')})
+  union select was ->> 'plan_id' ${changed('plan_pieces')}
+  union select id ${changed('plans')}
+  union select id from plans where roll_id in (select id ${changed('rolls')})`;
+
+const TOUCHED_PROJECTS = sql`
+  select project_id from (
+    select was ->> 'project_id' as project_id from journal where step = 0 and tbl in ('panels', 'cuts', 'reservations')
+    union select now ->> 'project_id' from journal where step = 0 and tbl in ('panels', 'cuts', 'reservations')
+    union select id ${changed('projects')}
+    union select project_id from panels where id in (select id ${changed('plan_pieces')})
+    union select project_id from panels where id in
+      (select id from plan_pieces where plan_id in (select id ${changed('plans')}))
+    union select project_id from reservations where roll_id in
+      (select id ${changed('rolls')} and was ->> 'width_mm' <> now ->> 'width_mm')
+    union select project_id from (select 1 ${changed('settings')} and was ->> 'unit_system' <> now ->> 'unit_system')
+      cross join reservations
+  ) where project_id is not null`;
+
+async function settlePlans(db: Db): Promise<void> {
+  await db.run(sql`
+    update plans set stale = 1 where id in (${TOUCHED_PLANS}) and not stale and (
+      (roll_width_mm, one_way) <> (select width_mm, one_way from rolls where rolls.id = plans.roll_id)
+      or piece_count <> (select count(*) from plan_pieces join panels on panels.id = plan_pieces.id
+                         where plan_id = plans.id and planned_as = ${PLANNED_AS}))`);
+  await db.run(sql`
+    delete from plans where id in (select was ->> 'plan_id' ${changed('plan_pieces')})
+      and not exists (select 1 from plan_pieces where plan_id = plans.id)`);
+}
+
+/** What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows. */
+export async function needsOf(db: Db, projectIds: string[], system: UnitSystem) {
+  const planned = sql<number>`coalesce(not ${plans.stale}, 0)`;
+  const groups = await db
+    .select({
+      projectId: panels.projectId,
+      rollId: rolls.id,
+      rollWidthMm: rolls.widthMm,
+      widthMm: panels.widthMm,
+      lengthMm: panels.lengthMm,
+      seamAllowanceMm: panels.seamAllowanceMm,
+      planned,
+      count: count(),
+      share: {
+        mm: sql<number>`total(${planPieces.shareMm})`,
+        sixteenths: sql<number>`total(${planPieces.shareSixteenths})`,
+      },
+    })
+    .from(projects)
+    .crossJoin(panels)
+    .innerJoin(rolls, eq(rolls.id, panels.rollId))
+    .leftJoin(planPieces, eq(planPieces.id, panels.id))
+    .leftJoin(plans, eq(plans.id, planPieces.planId))
+    .where(
+      and(
+        among(projects.id, projectIds),
+        ne(projects.status, 'Sewn'),
+        eq(panels.projectId, projects.id),
+        eq(panels.status, 'Marked'),
+        isNotNull(panels.rollId),
+      ),
+    )
+    .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);
+
+  const byReservation = groupBy(groups, ({ rollId, projectId }) => reservationId(rollId, projectId));
+  return Object.entries(byReservation).flatMap(([id, sizes]) => {
+    const [first] = sizes;
+    if (!first) return [];
+    const loose = sizes.flatMap((size) => (size.planned ? [] : Array<typeof size>(size.count).fill(size)));
+    const inRows = lengthOfRows(layRows(loose, first.rollWidthMm, system));
+    const need = sizes.reduce((sum, size) => (size.planned ? plus(sum, size.share) : sum), inRows);
+    return [{ id, rollId: first.rollId, projectId: first.projectId, need }];
+  });
+}
+
+/** The stored reservations of these jobs, with what each job has cut since its hold. */
+export const storedReservations = (db: Db, projectIds: string[]) =>
+  db
+    .select({
+      stored: reservations,
+      open: sql<number>`${projects.status} <> 'Sewn'`,
+      usedMm: sql<number>`iif(hold_mm, (select total(length_mm) from cuts indexed by cuts_by_project
+        where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id
+          and cuts.entry_no > hold_after_entry), 0)`,
+    })
+    .from(reservations)
+    .innerJoin(projects, eq(projects.id, reservations.projectId))
+    .where(among(reservations.projectId, projectIds));
+
+export function reservedFor(need: Span, holdMm: number, usedMm: number) {
+  const holdLeftMm = Math.max(0, holdMm - usedMm);
+  const reserved = longer(need, span(holdLeftMm));
+  return { holdLeftMm, reservedMm: reserved.mm, reservedSixteenths: reserved.sixteenths };
+}
+
+/** Returns the reservations that grew. */
+async function settleReservations(tx: Transaction, projectIds: string[]): Promise<Reservation[]> {
+  const { db } = tx;
+  const needs = new Map((await needsOf(db, projectIds, tx.system)).map((need) => [need.id, need]));
+  const released: string[] = [];
+  const changes: { row: Reservation; wasMm: number; isNew: boolean }[] = [];
+
+  for (const { stored, open, usedMm } of await storedReservations(db, projectIds)) {
+    const need = needs.get(stored.id)?.need;
+    needs.delete(stored.id);
+    const row = { ...stored, ...reservedFor(need ?? NOTHING, stored.holdMm, usedMm) };
+    // A hold that is used up stays, since reverting a cut gives it back.
+    if (!open || (!need && !stored.holdMm)) released.push(stored.id);
+    else if (!isEqual(row, stored)) changes.push({ row, wasMm: stored.reservedMm, isNew: false });
+  }
+  for (const { need, ...ids } of needs.values()) {
+    const row = { ...ids, place: 0, holdMm: 0, holdAfterEntry: 0, ...reservedFor(need, 0, 0) };
+    changes.push({ row, wasMm: 0, isNew: true });
+  }
+
+  const joining = changes.filter(({ wasMm }) => wasMm === 0);
+  if (joining.length) {
+    const rollIds = joining.map(({ row }) => row.rollId);
+    const [last] = await db.get<[number | null]>(
+      sql`select max(place) from reservations where ${among(reservations.rollId, rollIds)}`,
+    );
+    // Starting from the clock keeps a place unused after its job leaves, should undo bring the job back.
+    joining.forEach(({ row }, index) => (row.place = Math.max(tx.now, (last ?? 0) + 1) + index));
+  }
+
+  const rowsWhere = (isNew: boolean) =>
+    changes.filter((change) => change.isNew === isNew).map(({ row }) => row);
+  if (released.length) await db.delete(reservations).where(among(reservations.id, released));
+  await insertAll(db, reservations, rowsWhere(true));
+  await updateAll(db, reservations, rowsWhere(false));
+  return changes.filter(({ row, wasMm }) => row.reservedMm > wasMm).map(({ row }) => row);
+}
+
+async function warnOfShortfalls(tx: Transaction, grown: Reservation[]): Promise<void> {
+  const rollIds = grown.map(({ rollId }) => rollId);
+  const short = (await servedLines(tx.db, among(rolls.id, rollIds), tx.system)).filter(
+    ({ shortMm }) => shortMm,
+  );
+  for (const { rollId, projectId, projectName, rollLabel, shortMm } of short)
+    if (grown.some(({ id }) => id === reservationId(rollId, projectId)))
+      tx.warnings.push(`${projectName} is short of ${formatNeed(shortMm, tx.system)} on ${rollLabel}`);
+}
+
+export async function settle(tx: Transaction): Promise<void> {
+  await settlePlans(tx.db);
+  const projectIds = (await tx.db.all<[string]>(TOUCHED_PROJECTS)).map(([id]) => id);
+  if (!projectIds.length) return;
+  const grown = await settleReservations(tx, projectIds);
+  if (grown.length) await warnOfShortfalls(tx, grown);
+}
