@@ -9,7 +9,7 @@ const STYLE: CSSProperties = {
   border: 0,
   borderRadius: 10,
   background: 'none',
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
 export const DayInput = ({ label, value, onChange, scheme, textStyle }: DayInputProps) => (

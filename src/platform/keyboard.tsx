@@ -1,6 +1,10 @@
-import { useSyncExternalStore } from 'react';
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardEvents } from 'react-native-keyboard-controller';
+import { useSyncExternalStore, type Ref } from 'react';
+import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardEvents,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -24,10 +28,18 @@ export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => hei
 export interface FieldScrollProps extends Omit<ScrollViewProps, 'ref'> {
   /** The room to keep between the focused field and the keyboard. */
   clearance: number;
+  ref: Ref<ScrollViewInstance>;
 }
 
 /** Keeps the focused field in view. Its parent makes room for the keyboard, so it adds none. */
-export function FieldScroll({ clearance, ...props }: FieldScrollProps) {
+export function FieldScroll({ clearance, ref, ...props }: FieldScrollProps) {
   const keyboard = useKeyboardHeight();
-  return <KeyboardAwareScrollView bottomOffset={clearance} extraKeyboardSpace={-keyboard} {...props} />;
+  return (
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={clearance}
+      extraKeyboardSpace={-keyboard}
+      {...props}
+    />
+  );
 }

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconSource } from './Icon';
+import { AfterPressContext } from './layout/mistakes';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SIZE, SPACE, useTheme, type ColorName } from './theme';
 import { Touch } from './Touch';
@@ -36,14 +38,21 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', compact, disabled, busy, name, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const afterPress = useContext(AfterPressContext);
   const ink = INKS[variant];
   const icon = props.icon ?? (variant === 'add' ? 'add' : undefined);
+
+  function press() {
+    onPress();
+    afterPress?.();
+  }
+
   return (
     <Touch
       aria-label={name}
       aria-busy={busy}
       disabled={disabled}
-      onPress={busy ? undefined : () => onPress()}
+      onPress={busy ? undefined : press}
       filled={variant === 'primary' || variant === 'add'}
       style={[styles.button, styles[variant], compact && styles.compact, style]}
     >

@@ -11,9 +11,9 @@ const DRAWINGS: Record<ProjectType, { cloth: string; seams: string; rig: string 
     rig: 'M10.5 2v44M10.5 42.5H42',
   },
   Jib: {
-    cloth: 'M34 7L11 42l25-5c-3-10-3.5-20-2-30z',
-    seams: 'M27 17l7 2.5M20 27l15 4.5',
-    rig: 'M34.5 2L6 45M39.5 2v44',
+    cloth: 'M33 6L9 43l29-4c-3.5-10-5.5-22-5-33z',
+    seams: 'M23 21l12-1.5M15 33l22-4',
+    rig: 'M33 2L4.5 45.5',
   },
   Genoa: {
     cloth: 'M26 4C17 15 8 29 3 43c14 2 29 1.5 42-2C36 30 29.5 17 26 4z',

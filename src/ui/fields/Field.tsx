@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { announce, fieldProps } from '../../platform/surface';
-import type { Action } from '../Button';
-import { Button } from '../Button';
+import { Button, type Action } from '../Button';
+import { useMistake } from '../layout/mistakes';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 
@@ -25,11 +25,12 @@ interface FrameProps extends FieldProps {
 /** The label above a control, and its error or hint beneath. */
 export function Field({ label, error, hint, fix, hideLabel, messageId, keepLine, children }: FrameProps) {
   const styles = useStyles();
+  const field = useMistake(!!error);
   useEffect(() => {
     if (error) announce(`${label}: ${error}`);
   }, [label, error]);
   return (
-    <View style={styles.field} {...fieldProps}>
+    <View ref={field} style={styles.field} {...fieldProps}>
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}

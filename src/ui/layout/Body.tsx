@@ -4,6 +4,7 @@ import { FieldScroll } from '../../platform/keyboard';
 import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
 import { createSlot } from '../slot';
 import { makeStyles, SIZE, SPACE } from '../theme';
+import { AfterPressContext, MistakesContext, useMistakeFinder } from './mistakes';
 
 /** The room that a scrolling child leaves after its end. */
 export const EndRoomContext = createContext<number>(SPACE.lg);
@@ -27,16 +28,19 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
   const styles = useStyles();
   const [keys] = useState(() => createSlot<Keys | null>(null));
   const [footerHeight, setFooterHeight] = useState(0);
+  const { mistakes, scroller, content, showFirst } = useMistakeFinder();
   return (
     <KeysContext value={keys}>
       <View style={fill ? styles.fill : styles.shrink}>
         {scroll ? (
           <FieldScroll
+            ref={scroller}
             clearance={footerHeight + FIELD_ROOM}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: endRoom }]}
           >
-            {children}
+            <View ref={content} style={[styles.content, { paddingBottom: endRoom }]}>
+              <MistakesContext value={mistakes}>{children}</MistakesContext>
+            </View>
           </FieldScroll>
         ) : (
           <EndRoomContext value={endRoom}>{children}</EndRoomContext>
@@ -46,7 +50,7 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
       <KeyStrip slot={keys} />
       {footer ? (
         <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
+          <AfterPressContext value={showFirst}>{footer}</AfterPressContext>
         </View>
       ) : null}
     </KeysContext>

@@ -63,6 +63,8 @@ export function Screen(props: ScreenProps) {
     paddingBottom: keyboard || (inTabs ? 0 : insets.bottom),
   };
 
+  const endRoom = footer ? SPACE.xl : TOAST_ROOM + (add ? SIZE.add + SPACE.md : 0);
+
   const floating = (
     <View style={styles.floating}>
       {onTop && <ToastSlot />}
@@ -100,7 +102,7 @@ export function Screen(props: ScreenProps) {
             <IconButton key={action.label} {...action} />
           ))}
         </View>
-        <Body fill scroll={scroll} endRoom={add ? ADD_ROOM : SPACE.xl} floating={floating} footer={footer}>
+        <Body fill scroll={scroll} endRoom={endRoom} floating={floating} footer={footer}>
           {children}
         </Body>
       </View>
@@ -108,7 +110,8 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-const ADD_ROOM = SIZE.add + 2 * SPACE.lg;
+/** Kept even without a toast, so that the content stays put when one goes. */
+const TOAST_ROOM = 88;
 
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },

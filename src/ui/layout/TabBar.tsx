@@ -54,8 +54,7 @@ const useStyles = makeStyles((colors) => ({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
   tab: {
     flexGrow: 1,
-    flexBasis: SIZE.target,
-    minWidth: 'auto',
+    minWidth: 60,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
