@@ -1,0 +1,63 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { TabBar, useTheme } from '../ui';
+import { LINKS } from './links';
+import { TABS, type Routes, type Tab, type TabRoutes } from './routes';
+import { SCREENS, screensOf } from './screens';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<Routes>();
+
+const NO_HEADER = { headerShown: false };
+const TITLE = { formatter: () => 'Sail Loft' };
+const ICONS = {
+  LoftTab: 'loft',
+  ProjectsTab: 'projects',
+  ClothTab: 'cloth',
+  PanelsTab: 'panels',
+  ToolsTab: 'tools',
+} as const;
+
+const whileLoading = ({ children }: { children: ReactElement }) => <Suspense>{children}</Suspense>;
+
+function TabStack({ tab }: { tab: Tab }) {
+  return (
+    <Stack.Navigator initialRouteName={tab} screenOptions={NO_HEADER} screenLayout={whileLoading}>
+      {screensOf(tab).map((name) => (
+        <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const STACKS = TABS.map((tab) => ({ tab, component: () => <TabStack tab={tab} /> }));
+
+function tabBar(props: BottomTabBarProps) {
+  const route = props.state.routes[props.state.index];
+  const onTop = route && (getFocusedRouteNameFromRoute(route) as keyof Routes | undefined);
+  return <TabBar {...props} icons={ICONS} hidden={onTop && SCREENS[onTop].task} />;
+}
+
+export function Navigation() {
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [scheme, colors]);
+  return (
+    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE}>
+      <Tabs.Navigator tabBar={tabBar} screenOptions={NO_HEADER} backBehavior="history">
+        {STACKS.map(({ tab, component }) => (
+          <Tabs.Screen key={tab} name={`${tab}Tab`} component={component} options={{ title: tab }} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Every tab's stack can show every record, so that Back always returns to where the person was. */
+export type Routes = {
+  Loft: undefined;
+  Settings: undefined;
+  Projects: undefined;
+  NewProject: undefined;
+  Project: { id: string };
+  EditProject: { id: string };
+  ImportPanels: { projectId: string };
+  Cloth: undefined;
+  NewRoll: undefined;
+  Roll: { id: string };
+  EditRoll: { id: string };
+  ImportRolls: undefined;
+  Panels: undefined;
+  NewPanel: { projectId?: string; copyOf?: string } | undefined;
+  Panel: { id: string };
+  EditPanel: { id: string };
+  Tools: undefined;
+  Notes: undefined;
+  Note: { id: string };
+};
+
+export const TABS = ['Loft', 'Projects', 'Cloth', 'Panels', 'Tools'] as const;
+export type Tab = (typeof TABS)[number];
+
+export type TabRoutes = Record<`${Tab}Tab`, NavigatorScreenParams<Routes> | undefined>;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useGo = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+/** Switches to a tab's own list, whatever that tab was showing. */
+export function useOpenTab() {
+  const navigation = useNavigation<NativeStackNavigationProp<TabRoutes>>();
+  return (tab: Tab) => navigation.navigate(`${tab}Tab`, { screen: tab, pop: true });
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { Banner, Button, Columns, Screen, Sheet, useAsk, type Action } from '../../ui';
+import type { Savable } from './form';
+import { askToDiscard, useLeaveGuard } from './leaving';
+
+interface FrameProps<Saved> {
+  title: string;
+  form: Savable<Saved>;
+  onSaved?: (saved: Saved) => void;
+  children: ReactNode;
+}
+
+const Notice = ({ notice }: Pick<Savable<unknown>, 'notice'>) =>
+  notice && <Banner tone="danger" message={notice.message} detail={notice.detail} />;
+
+interface FormScreenProps<Saved> extends FrameProps<Saved> {
+  /** A second way to save, beside Save. */
+  alternative?: Action;
+  /** Deletes the record. Resolves to the way off the screen, or to null if it was kept. */
+  remove?: { label: string; run: () => Promise<(() => void) | null> };
+}
+
+export function FormScreen<Saved>({
+  title,
+  form,
+  onSaved,
+  alternative,
+  remove,
+  children,
+}: FormScreenProps<Saved>) {
+  const leave = useLeaveGuard(form.changed);
+
+  async function save() {
+    const done = await form.submit();
+    if (done) leave(() => onSaved?.(done.value));
+  }
+
+  async function removeAndLeave() {
+    const wayOut = await remove?.run();
+    if (wayOut) leave(wayOut);
+  }
+
+  const footer = (
+    <>
+      <Notice notice={form.notice} />
+      <Columns least={110}>
+        {alternative && <Button variant="secondary" compact style={{ flexGrow: 1 }} {...alternative} />}
+        <Button label="Save" onPress={save} style={{ flexGrow: 1 }} />
+      </Columns>
+    </>
+  );
+  return (
+    <Screen title={title} back footer={footer}>
+      {children}
+      {remove && <Button variant="danger" icon="delete" label={remove.label} onPress={removeAndLeave} />}
+    </Screen>
+  );
+}
+
+interface FormSheetProps<Saved> extends FrameProps<Saved> {
+  saveLabel?: string;
+  onClose: () => void;
+}
+
+export function FormSheet<Saved>({
+  title,
+  form,
+  onSaved,
+  saveLabel = 'Save',
+  onClose,
+  children,
+}: FormSheetProps<Saved>) {
+  const ask = useAsk();
+
+  async function save() {
+    const done = await form.submit();
+    if (!done) return;
+    onClose();
+    onSaved?.(done.value);
+  }
+
+  async function close() {
+    if (!form.changed || (await askToDiscard(ask))) onClose();
+  }
+
+  const footer = (
+    <>
+      <Notice notice={form.notice} />
+      <Button label={saveLabel} onPress={save} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={close} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}

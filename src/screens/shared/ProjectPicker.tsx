@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import type { ProjectRow } from '../../data/queries/projects';
+import { Button, EmptyState, Row, SearchField, Sheet, Silhouette, StatusChip, type Action } from '../../ui';
+import { Filters, isFiltering, NoMatches } from './Filters';
+import { PagedList } from './Loaded';
+import { useLoft } from './loft';
+
+interface ProjectPickerProps {
+  selectedId?: string | null;
+  /** The sheet closes itself first. */
+  onPick: (project: ProjectRow) => void;
+  onClose: () => void;
+  /** Replaces the client's label beneath the name. */
+  describe?: (project: ProjectRow) => string | undefined;
+  /** Offered when the loft has no projects. */
+  add?: Action;
+}
+
+export const ProjectPicker = observer(function ProjectPicker(props: ProjectPickerProps) {
+  const { selectedId, onPick, onClose, describe, add } = props;
+  const loft = useLoft();
+  const [listing] = useState(() => loft.listProjects());
+  return (
+    <Sheet title="Choose a project" scroll={false} onClose={onClose}>
+      <Filters>
+        <SearchField label="Search projects" value={listing.filter.search ?? ''} onChange={listing.search} />
+      </Filters>
+      <PagedList
+        listing={listing}
+        renderItem={(project) => (
+          <Row
+            title={project.name}
+            subtitle={describe ? describe(project) : (project.clientLabel ?? undefined)}
+            leading={<Silhouette type={project.type} />}
+            badge={<StatusChip status={project.status} />}
+            selected={project.id === selectedId}
+            onPress={() => {
+              onClose();
+              onPick(project);
+            }}
+          />
+        )}
+        empty={(filter) =>
+          isFiltering(filter) ? (
+            <NoMatches what="projects" onClear={() => listing.show({})} />
+          ) : (
+            <EmptyState icon="projects" title="No projects yet">
+              {add && <Button variant="add" {...add} />}
+            </EmptyState>
+          )
+        }
+      />
+    </Sheet>
+  );
+});

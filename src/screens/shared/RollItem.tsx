@@ -1,0 +1,59 @@
+import { memo, type ReactNode } from 'react';
+import type { RollRow } from '../../data/queries/rolls';
+import { describeCloth } from '../../domain/cloth';
+import { formatNeed, formatSize, formatStock } from '../../domain/lengths';
+import { Inline, RollBar, Row, Tag, Text, useUnits } from '../../ui';
+
+export const toneOf = (roll: RollRow) => (roll.shortMm ? 'danger' : roll.low ? 'warning' : 'info');
+
+export function RollTags({ roll }: { roll: RollRow }) {
+  const { system } = useUnits();
+  return (
+    <>
+      {roll.shortMm > 0 && <Tag tone="danger" label={`Short ${formatNeed(roll.shortMm, system)}`} />}
+      {roll.low && <Tag tone="warning" label="Low" />}
+      {roll.littleFree && <Tag tone="warning" label="Little free" />}
+      {roll.isOffcut && <Tag label="Offcut" />}
+      {roll.archivedAt !== null && <Tag label="Archived" />}
+    </>
+  );
+}
+
+interface RollItemProps {
+  roll: RollRow;
+  onPress: (roll: RollRow) => void;
+  selected?: boolean;
+  /** Further tags. */
+  children?: ReactNode;
+}
+
+export const RollItem = memo(function RollItem({ roll, onPress, selected, children }: RollItemProps) {
+  const { system } = useUnits();
+  const free = roll.shortMm ? 'None' : formatStock(roll.freeMm, system);
+  const where = [roll.dyeLot && `Lot ${roll.dyeLot}`, roll.shelf].filter(Boolean);
+  const flagged =
+    roll.shortMm > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
+  return (
+    <Row
+      title={roll.label}
+      subtitle={[describeCloth(roll), `${formatSize(roll.widthMm, system)} wide`, ...where].join(' · ')}
+      badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}
+      selected={selected}
+      onPress={() => onPress(roll)}
+    >
+      <RollBar
+        originalMm={roll.originalLengthMm}
+        remainingMm={roll.remainingLengthMm}
+        reservedMm={roll.reservedMm}
+        tone={toneOf(roll)}
+      />
+      {(flagged || roll.reservedMm > 0 || children) && (
+        <Inline>
+          {(roll.reservedMm > 0 || children) && <Text variant="label">{free} free</Text>}
+          <RollTags roll={roll} />
+          {children}
+        </Inline>
+      )}
+    </Row>
+  );
+});

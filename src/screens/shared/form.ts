@@ -1,0 +1,99 @@
+import { useFormik, type FormikErrors } from 'formik';
+import { useRef, useState } from 'react';
+import type { LengthEntry } from '../../domain/lengths';
+import type { Done, Refused } from '../../domain/outcome';
+import { nameSome } from '../../domain/text';
+import type { Attempt } from '../../stores/loft';
+import { useUnits } from '../../ui';
+import { FieldReader } from './fieldReader';
+import { useRunner } from './run';
+
+interface FormOptions<Values, Draft, Saved> {
+  initial: Values;
+  labels: Record<keyof Values & string, string>;
+  /** Makes the draft, and has the domain's rules check it. */
+  read: (reader: FieldReader<Values>, values: Values) => Draft;
+  save: (draft: Draft) => Attempt<Saved>;
+}
+
+const textOf = (value: unknown) =>
+  typeof value === 'object' && value !== null && 'text' in value ? (value as LengthEntry).text : value;
+
+/** A Formik form whose fields keep what was typed until a save has gone through. */
+export function useForm<Values extends object, Draft, Saved>(options: FormOptions<Values, Draft, Saved>) {
+  const { labels } = options;
+  const { decimalMark } = useUnits();
+  const { perform } = useRunner();
+  const [initialValues] = useState(options.initial);
+  const [refusal, setRefusal] = useState<Refused | null>(null);
+  const saving = useRef(false);
+
+  function read(values: Values) {
+    const reader = new FieldReader(values, decimalMark);
+    return { draft: options.read(reader, values), problems: reader.problems };
+  }
+
+  const formik = useFormik<Values>({
+    initialValues,
+    validate: (values) => read(values).problems as FormikErrors<Values>,
+    onSubmit: (values) => perform(options.save(read(values).draft), setRefusal),
+  });
+  const { values, submitCount } = formik;
+  const { draft, problems } = read(values);
+  const touched = formik.touched as Record<string, boolean>;
+  const fields = Object.keys(labels) as (keyof Values & string)[];
+
+  function set<Field extends keyof Values & string>(field: Field, value: Values[Field]) {
+    setRefusal(null);
+    void formik.setFieldValue(field, value, false);
+  }
+
+  /** An empty field is not scolded for being passed over, only once Save has been tried. */
+  function errorOf(field: keyof Values & string) {
+    if (refusal?.field === field) return refusal.message;
+    return submitCount || (touched[field] && textOf(values[field])) ? problems[field] : undefined;
+  }
+
+  async function submit(): Promise<Done<Saved> | null> {
+    if (saving.current) return null;
+    saving.current = true;
+    setRefusal(null);
+    try {
+      return ((await formik.submitForm()) as Done<Saved> | null | undefined) ?? null;
+    } finally {
+      saving.current = false;
+    }
+  }
+
+  const faulty = fields.filter((field) => (submitCount && problems[field]) || refusal?.field === field);
+  const notice: Pick<Refused, 'message' | 'detail'> | null = faulty.length
+    ? { message: `Not saved yet. Check: ${nameSome(faulty.map((field) => labels[field]))}` }
+    : refusal;
+
+  return {
+    values,
+    draft,
+    problems,
+    /** Why the last Save did not go through. */
+    notice,
+    changed: fields.some((field) => textOf(values[field]) !== textOf(formik.initialValues[field])),
+    set,
+    errorOf,
+    submit,
+    restart: (next: Values) => formik.resetForm({ values: next }),
+    /** The props of the control for one field. */
+    field: <Field extends keyof Values & string>(field: Field) => ({
+      label: labels[field],
+      value: values[field],
+      error: errorOf(field),
+      onChange: (value: Values[Field]) => set(field, value),
+      onBlur: () => void formik.setFieldTouched(field, true, false),
+    }),
+  };
+}
+
+export interface Savable<Saved> {
+  notice: Pick<Refused, 'message' | 'detail'> | null;
+  changed: boolean;
+  submit: () => Promise<Done<Saved> | null>;
+}

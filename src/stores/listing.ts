@@ -1,0 +1,75 @@
+import { debounce } from 'es-toolkit/function';
+import { isEqual } from 'es-toolkit/predicate';
+import { action, makeObservable, observableRef } from 'mobx';
+import type { Page } from '../data/queries/page';
+import { Live, type Changes } from './live';
+
+const FIRST_PAGE = 20;
+const NEXT_PAGE = 60;
+const TYPING_PAUSE_MS = 80;
+
+interface Pages<Row, Filter> {
+  /** The filter that these rows answer, which trails the one being typed. */
+  filter: Filter;
+  rows: Row[];
+  complete: boolean;
+  readAt: number;
+}
+
+/** A filtered list, read in pages as it scrolls. */
+export class Listing<Row extends { id: string }, Filter> {
+  readonly pages: Live<Pages<Row, Filter>>;
+  private wanted = FIRST_PAGE;
+
+  constructor(
+    private readonly changes: Changes,
+    private readonly readPage: (filter: Filter, page: Page) => Promise<Row[]>,
+    public filter: Filter,
+  ) {
+    this.pages = new Live(changes, () => this.read(), Object.is);
+    makeObservable<this, 'setFilter'>(this, { filter: observableRef, setFilter: action });
+  }
+
+  /** Replaces the whole filter. */
+  show = (filter: Filter): void => {
+    this.setFilter(filter);
+    void this.pages.load();
+  };
+
+  narrow = (changes: Partial<Filter>): void => this.show({ ...this.filter, ...changes });
+
+  search = (search: string): void => {
+    this.setFilter({ ...this.filter, search });
+    this.loadAfterTyping();
+  };
+
+  more = (): void => {
+    const shown = this.pages.value;
+    if (!shown || shown.complete || shown.filter !== this.filter || shown.rows.length < this.wanted) return;
+    this.wanted += NEXT_PAGE;
+    void this.pages.load();
+  };
+
+  private loadAfterTyping = debounce(() => void this.pages.load(), TYPING_PAUSE_MS, {
+    edges: ['leading', 'trailing'],
+  });
+
+  private setFilter(filter: Filter): void {
+    this.filter = filter;
+    this.wanted = FIRST_PAGE;
+  }
+
+  private async read(): Promise<Pages<Row, Filter>> {
+    const { filter, wanted } = this;
+    const { version } = this.changes;
+    const shown = this.pages.value;
+    const stillTrue = shown?.filter === filter && shown.readAt === version ? shown.rows : [];
+    const fresh = await this.readPage(filter, { offset: stillTrue.length, limit: wanted - stillTrue.length });
+
+    // A row that has not changed keeps its identity, so that it is not drawn again.
+    const before = new Map(shown?.rows.map((row) => [row.id, row]));
+    const kept = fresh.map((row) => (isEqual(before.get(row.id), row) ? (before.get(row.id) ?? row) : row));
+    const rows = [...stillTrue, ...kept];
+    return { filter, rows, complete: rows.length < wanted, readAt: version };
+  }
+}

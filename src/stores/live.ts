@@ -1,0 +1,59 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { action, makeObservable, observable, observableRef } from 'mobx';
+
+/** Knows which answers are on screen, and asks for them again after each change. */
+export class Changes {
+  version = 0;
+  readonly onScreen = new Set<{ load(): Promise<void> }>();
+
+  announce(): void {
+    this.version++;
+    for (const live of this.onScreen) void live.load();
+  }
+}
+
+/** The answer to a query. It is kept current while it is watched, and catches up when watched again. */
+export class Live<Value> {
+  /** Undefined until it has been read. */
+  value: Value | undefined = undefined;
+  failed = false;
+  private loadedAt = -1;
+  private requests = 0;
+  private watchers = 0;
+
+  constructor(
+    private readonly changes: Changes,
+    private readonly read: () => Promise<Value>,
+    private readonly same: (a: unknown, b: unknown) => boolean = isEqual,
+  ) {
+    makeObservable<this, 'show'>(this, { value: observableRef, failed: observable, show: action });
+  }
+
+  watch = (): (() => void) => {
+    this.watchers++;
+    this.changes.onScreen.add(this);
+    this.catchUp();
+    return () => {
+      if (--this.watchers === 0) this.changes.onScreen.delete(this);
+    };
+  };
+
+  catchUp(): this {
+    if (this.loadedAt !== this.changes.version) void this.load();
+    return this;
+  }
+
+  load = async (): Promise<void> => {
+    const request = ++this.requests;
+    this.loadedAt = this.changes.version;
+    const value = await this.read().catch(() => undefined);
+    if (request === this.requests) this.show(value);
+  };
+
+  /** A failed read shows as a failure, never as the figures from before. */
+  private show(value: Value | undefined): void {
+    this.failed = value === undefined;
+    if (this.failed) this.loadedAt = -1;
+    if (!this.same(value, this.value)) this.value = value;
+  }
+}

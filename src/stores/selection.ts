@@ -1,0 +1,40 @@
+import { makeAutoObservable, observable } from 'mobx';
+import type { ChosenPanel } from '../data/queries/panels';
+import type { PanelStatus } from '../domain/records';
+
+/** The panels that are ticked in one list. */
+export class Selection {
+  active = false;
+  private readonly chosen = observable.map<string, PanelStatus>();
+
+  constructor() {
+    makeAutoObservable(this, {}, { autoBind: true });
+  }
+
+  get ids(): string[] {
+    return [...this.chosen.keys()];
+  }
+
+  has(id: string): boolean {
+    return this.chosen.has(id);
+  }
+
+  withStatus(status: PanelStatus): string[] {
+    return this.ids.filter((id) => this.chosen.get(id) === status);
+  }
+
+  toggle({ id, status }: ChosenPanel): void {
+    this.active = true;
+    if (!this.chosen.delete(id)) this.chosen.set(id, status);
+  }
+
+  choose(panels: readonly ChosenPanel[]): void {
+    this.active = true;
+    this.chosen.replace(panels.map(({ id, status }) => [id, status] as const));
+  }
+
+  stop(): void {
+    this.active = false;
+    this.chosen.clear();
+  }
+}
