@@ -1,8 +1,12 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, type TextStyle } from 'react-native';
 import { dayOf, startOf } from '../domain/days';
 import type { Day } from '../domain/records';
+
+/** Loaded on first use, since importing it wakes its native modules. */
+const loadPicker = () => import('@react-native-community/datetimepicker');
+
+const Calendar = lazy(loadPicker);
 
 export interface DayInputProps {
   label: string;
@@ -26,25 +30,28 @@ export function DayInput({ value, onChange, scheme, renderOpener, renderSheet }:
     onChange(dayOf(date));
   }
 
-  function open() {
+  async function open() {
     const date = value ? startOf(value) : new Date();
     Keyboard.dismiss();
-    if (Platform.OS === 'ios') setShown(date);
-    else DateTimePickerAndroid.open({ mode: 'date', value: date, onValueChange: (_, day) => choose(day) });
+    if (Platform.OS === 'ios') return setShown(date);
+    const { DateTimePickerAndroid } = await loadPicker();
+    DateTimePickerAndroid.open({ mode: 'date', value: date, onValueChange: (_, day) => choose(day) });
   }
 
   return (
     <>
-      {renderOpener(open)}
+      {renderOpener(() => void open())}
       {shown &&
         renderSheet(
-          <DateTimePicker
-            mode="date"
-            display="inline"
-            themeVariant={scheme}
-            value={shown}
-            onValueChange={(_, day) => setShown(day)}
-          />,
+          <Suspense>
+            <Calendar
+              mode="date"
+              display="inline"
+              themeVariant={scheme}
+              value={shown}
+              onValueChange={(_, day) => setShown(day)}
+            />
+          </Suspense>,
           () => choose(shown),
           close,
         )}

@@ -25,6 +25,8 @@ function subscribe(onChange: () => void) {
 /** How much of the window's bottom the keyboard covers, or is about to. */
 export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => height);
 
+export const useKeyboardUp = () => useKeyboardHeight() > 0;
+
 export interface FieldScrollProps extends Omit<ScrollViewProps, 'ref'> {
   /** The room to keep between the focused field and the keyboard. */
   clearance: number;

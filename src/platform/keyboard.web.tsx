@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { FieldScrollProps } from './keyboard';
 
 export { Fragment as KeyboardProvider } from 'react';
@@ -8,6 +8,12 @@ export { Fragment as KeyboardProvider } from 'react';
 const SHORTEST_KEYBOARD = 120;
 
 let height = 0;
+let isUp = false;
+/** The window as it last was with no field in focus. */
+let resting = { width: window.innerWidth, height: window.innerHeight };
+
+const focusedField = () =>
+  document.activeElement?.matches('input, textarea') ? document.activeElement : null;
 
 function subscribe(onChange: () => void) {
   const viewport = window.visualViewport;
@@ -15,6 +21,10 @@ function subscribe(onChange: () => void) {
   const follow = () => {
     const covered = window.innerHeight - viewport.height * viewport.scale - viewport.offsetTop;
     height = covered < SHORTEST_KEYBOARD ? 0 : Math.round(covered);
+    if (!focusedField() || window.innerWidth !== resting.width)
+      resting = { width: window.innerWidth, height: window.innerHeight };
+    // Safari lays its keyboard over the page, and Chrome shrinks the page instead.
+    isUp = height > 0 || resting.height - window.innerHeight >= SHORTEST_KEYBOARD;
     onChange();
   };
   viewport.addEventListener('resize', follow);
@@ -23,11 +33,9 @@ function subscribe(onChange: () => void) {
 
 export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => height);
 
-function keepFieldInView(_: LayoutChangeEvent) {
-  const focused = document.activeElement;
-  if (focused?.matches('input, textarea'))
-    focused.closest('[data-field]')?.scrollIntoView({ block: 'nearest' });
-}
+export const useKeyboardUp = () => useSyncExternalStore(subscribe, () => isUp);
+
+const keepFieldInView = () => focusedField()?.closest('[data-field]')?.scrollIntoView({ block: 'nearest' });
 
 /** It takes the focus so that a page of plain text scrolls by keyboard too. */
 export const FieldScroll = ({ clearance: _, ...props }: FieldScrollProps) => (

@@ -14,7 +14,7 @@ export const IMPERIAL_KEYS: Record<LengthKind, string[]> = {
 };
 
 const LAST_UNIT = /\s*([a-z]+|['"’”′″])\s*$/i;
-const LAST_FRACTION = /[\s-]*\d+\/\d*$/;
+const LAST_FRACTION = /[\s-]*(\d+\/\d*|[¼-¾⅐-⅞])$/;
 
 export const isFraction = (key: string) => key.includes('/');
 

@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardHeight } from '../../platform/keyboard';
+import { useKeyboardHeight, useKeyboardUp } from '../../platform/keyboard';
 import { coveredStyle } from '../../platform/surface';
 import { IconButton, type Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
@@ -54,6 +54,7 @@ export function Screen(props: ScreenProps) {
   const onTop = useIsOnTop();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
+  const keyboardUp = useKeyboardUp();
   // The tab bar covers the bottom inset, and leaves when the keyboard comes.
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const padding = {
@@ -68,7 +69,7 @@ export function Screen(props: ScreenProps) {
   const floating = (
     <View style={styles.floating}>
       {onTop && <ToastSlot />}
-      {add && !keyboard && (
+      {add && !keyboardUp && (
         <Touch filled aria-label={add.label} onPress={() => add.onPress()} style={styles.add}>
           <Icon icon="add" size={32} color="onAdd" />
         </Touch>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
-import { useKeyboardHeight } from '../../platform/keyboard';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardUp } from '../../platform/keyboard';
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, SIZE } from '../theme';
@@ -15,8 +15,8 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, descriptors, navigation, insets, icons, hidden }: TabBarProps) {
   const styles = useStyles();
-  const keyboard = useKeyboardHeight();
-  if (keyboard) return null;
+  const keyboardUp = useKeyboardUp();
+  if (keyboardUp) return null;
   if (hidden) return <View style={{ height: insets.bottom }} />;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -26,6 +26,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons, hidden }
           const icon = icons[name];
           const ink = selected ? 'accent' : 'secondary';
           const open = () => {
+            Keyboard.dismiss();
             const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
             if (!selected && !press.defaultPrevented) navigation.navigate(name);
           };

@@ -1,0 +1,38 @@
+import { lexer } from 'marked';
+import { reefHeight } from '../domain/calculators';
+import { weightIn } from '../domain/cloth';
+import { formatExact } from '../domain/lengths';
+import { NOTE_SECTIONS, NOTES } from '.';
+
+const rowsOf = (id) =>
+  lexer(NOTES.find((note) => note.id === id).bodyMarkdown)
+    .find((token) => token.type === 'table')
+    .rows.map((row) => row.map((cell) => cell.text));
+
+test('every section has notes, each with its own link', () => {
+  for (const section of NOTE_SECTIONS)
+    expect(NOTES.filter((note) => note.section === section).length).toBeGreaterThanOrEqual(4);
+  expect(new Set(NOTES.map((note) => note.id)).size).toBe(NOTES.length);
+});
+
+test.each(NOTES)('$id has a plain title and summary, and only Markdown that is drawn', (note) => {
+  expect(`${note.title} ${note.summary}`).toMatch(/^[^#*|\n]{20,120}$/);
+  const json = JSON.stringify(lexer(note.bodyMarkdown));
+  const drawn = /^(space|heading|paragraph|blockquote|list|list_item|table|text|strong|em)$/;
+  for (const [, type] of json.matchAll(/"type":"(\w+)"/g)) expect(type).toMatch(drawn);
+});
+
+test('the reef table agrees with the calculator', () => {
+  for (const [share, height, area] of rowsOf('reef-marks')) {
+    const percent = parseFloat(share);
+    expect(height).toBe(formatExact(reefHeight(9000, percent)));
+    expect(area).toBe(`${Math.round(100 * (1 - percent / 100) ** 2)}%`);
+  }
+});
+
+test("the weight table agrees with the app's conversions", () => {
+  for (const [ounces, canvas, grams] of rowsOf('cloth-weights').map((row) => row.map(Number))) {
+    expect(Math.abs(canvas - weightIn(ounces, 'oz/yd²'))).toBeLessThan(0.06);
+    expect(grams).toBe(Math.round(weightIn(ounces, 'g/m²')));
+  }
+});

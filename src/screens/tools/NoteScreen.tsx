@@ -1,0 +1,22 @@
+import type { ScreenProps } from '../../navigation/routes';
+import { NOTES } from '../../notes';
+import { Button, EmptyState, Screen, Text } from '../../ui';
+import { Markdown } from './Markdown';
+
+export function NoteScreen({ route, navigation }: ScreenProps<'Note'>) {
+  const note = NOTES.find(({ id }) => id === route.params.id);
+  if (!note)
+    return (
+      <Screen title="Reference notes" back>
+        <EmptyState icon="notes" title="Note not found">
+          <Button label="See all notes" onPress={() => navigation.popTo('Notes')} />
+        </EmptyState>
+      </Screen>
+    );
+  return (
+    <Screen title={note.title} subtitle={note.section} back>
+      <Text variant="strong">{note.summary}</Text>
+      <Markdown text={note.bodyMarkdown} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useGo } from '../../navigation/routes';
+import { NOTE_SECTIONS, NOTES } from '../../notes';
+import { Row, Screen, Section } from '../../ui';
+
+export function NotesScreen() {
+  const go = useGo();
+  return (
+    <Screen title="Reference notes" back>
+      {NOTE_SECTIONS.map((section) => (
+        <Section key={section} title={section}>
+          {NOTES.filter((note) => note.section === section).map(({ id, title, summary }) => (
+            <Row
+              key={id}
+              title={title}
+              subtitle={summary}
+              chevron
+              onPress={() => go.navigate('Note', { id })}
+            />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}
