@@ -1,0 +1,86 @@
+import { readFileSync } from 'node:fs';
+
+import { tooWide } from '../src/planner';
+import { areaOf, rectangle } from '../src/planner/geometry';
+import type { Job, Outline, Piece, Rotation } from '../src/planner/types';
+
+export interface NamedJob {
+  name: string;
+  job: Job;
+  /** For each piece of the job, the entry of the file's `pieces` that it is a copy of. */
+  sources: number[];
+  /** Lengths to compare with, which only the benchmark reads. */
+  best?: number;
+  peer?: number;
+}
+
+const ROTATIONS: readonly unknown[] = [0, 90, 180, 270];
+const MOST_PIECES = 100_000;
+
+const fieldsOf = (value: unknown) => (value ?? {}) as Record<string, unknown>;
+const isNumber = (value: unknown): value is number => Number.isFinite(value);
+const isPositive = (value: unknown): value is number => isNumber(value) && value > 0;
+const isList = (value: unknown): value is unknown[] => Array.isArray(value);
+const isPoint = (value: unknown) => isList(value) && value.length === 2 && value.every(isNumber);
+
+function outlineOf({ polygon, w, l }: Record<string, unknown>, where: string): Outline {
+  if (polygon === undefined) {
+    if (isPositive(w) && isPositive(l)) return rectangle(l, w);
+    throw new Error(`${where} needs a "polygon", or a "w" and an "l" above 0.`);
+  }
+  if (isList(polygon) && polygon.every(isPoint) && areaOf(polygon as Outline) > 0) return polygon as Outline;
+  throw new Error(`${where} needs a "polygon" of three or more [along, across] points that enclose an area.`);
+}
+
+function pieceOf(entry: unknown, where: string): { piece: Piece; count: number } {
+  const { count = 1, rotations = [0, 180] } = fieldsOf(entry);
+  if (!isNumber(count) || !Number.isInteger(count) || count < 0) {
+    throw new Error(`${where} needs a "count" that is a whole number.`);
+  }
+  if (!isList(rotations) || rotations.length === 0 || !rotations.every((turn) => ROTATIONS.includes(turn))) {
+    throw new Error(`${where} needs "rotations" from 0, 90, 180 and 270.`);
+  }
+  return { piece: { outline: outlineOf(fieldsOf(entry), where), rotations: rotations as Rotation[] }, count };
+}
+
+function jobOf(instance: unknown, index: number): NamedJob {
+  const { name, width, pieces, gap = 0, margin = 0, straightCuts, best, peer } = fieldsOf(instance);
+  if (typeof name !== 'string') throw new Error(`Job ${index} needs a "name".`);
+  if (!isPositive(width)) throw new Error(`Job "${name}" needs a "width" above 0.`);
+  if (!isList(pieces)) throw new Error(`Job "${name}" needs a list of "pieces".`);
+  if (!isNumber(gap) || !isNumber(margin) || gap < 0 || margin < 0) {
+    throw new Error(`Job "${name}" needs a "gap" and a "margin" of 0 or more.`);
+  }
+  const entries = pieces.map((entry, source) => pieceOf(entry, `Piece ${source} of job "${name}"`));
+  if (entries.reduce((total, { count }) => total + count, 0) > MOST_PIECES) {
+    throw new Error(`Job "${name}" has more than ${MOST_PIECES} pieces.`);
+  }
+  const copies = entries.flatMap(({ piece, count }, source) =>
+    Array.from({ length: count }, () => ({ piece, source })),
+  );
+  const sources = copies.map(({ source }) => source);
+  const job = { width, gap, margin, straightCuts: straightCuts === true, pieces: copies.map((c) => c.piece) };
+  const [wide] = tooWide(job);
+  if (wide !== undefined) throw new Error(`Piece ${sources[wide]} of job "${name}" is wider than the cloth.`);
+  return {
+    name,
+    job,
+    sources,
+    best: isPositive(best) ? best : undefined,
+    peer: isPositive(peer) ? peer : undefined,
+  };
+}
+
+/** Reads and checks a whole jobs file, so that a mistake shows before any time is spent searching. */
+export function readJobs(path: string): NamedJob[] {
+  let file: unknown;
+  try {
+    file = JSON.parse(readFileSync(path, 'utf8'));
+  } catch (cause) {
+    const problem = cause instanceof SyntaxError ? 'is not valid JSON' : 'cannot be read';
+    throw new Error(`${path} ${problem}: ${(cause as Error).message}`, { cause });
+  }
+  const { instances } = fieldsOf(file);
+  if (!isList(instances)) throw new Error(`${path} needs a list of jobs named "instances".`);
+  return instances.map(jobOf);
+}

@@ -1,0 +1,46 @@
+import { parseArgs } from 'node:util';
+
+import { startSearch } from '../src/planner';
+import { readJobs } from './jobsFile';
+
+const USAGE = 'Usage: npm run -s loft -- plan JOBS.json (--ms N | --steps N) [--seed N]';
+
+function wholeNumber(option: string, text: string | undefined, fallback: number): number {
+  if (text === undefined) return fallback;
+  if (!/^\d+$/.test(text)) throw new Error(`--${option} needs a whole number, not "${text}".`);
+  return Number(text);
+}
+
+/** The jobs, and the limits on the search of each. The first limit reached ends it. */
+export function planArguments(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { ms: { type: 'string' }, steps: { type: 'string' }, seed: { type: 'string' } },
+  });
+  const [path, ...extra] = positionals;
+  if (!path || extra.length > 0 || (values.ms ?? values.steps) === undefined) throw new Error(USAGE);
+  return {
+    ms: wholeNumber('ms', values.ms, Infinity),
+    steps: wholeNumber('steps', values.steps, Infinity),
+    seed: wholeNumber('seed', values.seed, 1),
+    jobs: readJobs(path),
+  };
+}
+
+/** Searches each job of a jobs file and prints the plans file. */
+export async function plan(args: string[]): Promise<void> {
+  const { jobs, ms, steps, seed } = planArguments(args);
+  const plans = jobs.map(({ name, job, sources }) => {
+    const deadline = performance.now() + ms;
+    const search = startSearch(job, seed);
+    for (let step = 0; step < steps && !search.finished && performance.now() < deadline; step++)
+      search.step();
+    const placed = search.best.placements.map((placement, index) => ({
+      piece: sources[index],
+      ...placement,
+    }));
+    return { name, placed };
+  });
+  await new Promise((written) => process.stdout.write(`${JSON.stringify(plans)}\n`, written));
+}
