@@ -4,7 +4,7 @@ const USAGE = `Usage:
 
 async function run([command, ...args]: string[]): Promise<void> {
   // npm starts scripts in the package's folder, but the paths were typed in the user's.
-  process.chdir(process.env.INIT_CWD ?? '.');
+  process.chdir(String(process.env.INIT_CWD ?? '.'));
   if (command === 'plan') return (await import('./plan')).plan(args);
   if (command === 'read') return (await import('./read')).read(args);
   throw new Error(USAGE);

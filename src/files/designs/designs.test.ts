@@ -1,0 +1,253 @@
+import {
+  block,
+  box,
+  CROSS_CUT,
+  dxf,
+  lwpolyline,
+  panel3d,
+  polyline,
+  record,
+  sailcutDxf,
+  turned,
+} from '../../../test/dxf';
+import { panelProblems } from '../../domain/validation';
+import { areaOf } from '../../planner/geometry';
+import { checkSize } from '../input';
+import { designPanels, isDesign, openDesign } from '.';
+
+const file = (text, name = 'sail.dxf') => ({ name, bytes: Buffer.from(text) });
+const read = (text, { name, unit } = {}) => designPanels([openDesign(file(text, name))], unit, 'metric');
+const sizes = (text, options) =>
+  read(text, options).drafts.map((p) => `${p.code} ${p.widthMm}×${p.lengthMm}`);
+const pointsOf = (text) => read(text).drafts[0].shape.points;
+
+const SQUARE = lwpolyline(box(0, 0, 1000, 500));
+const WEDGE = [
+  [0, 0],
+  [1000, 0],
+  [0, 500],
+];
+
+describe('Sailcut', () => {
+  const RADIAL = [
+    [0, 100],
+    [0, 300],
+    [2000, 300],
+    [2000, 0],
+  ];
+
+  test('a tilted cross-cut panel comes back to its cloth', () => {
+    expect(sizes(sailcutDxf([CROSS_CUT, turned(CROSS_CUT, 2), turned(CROSS_CUT, -4.5)]))).toEqual([
+      'P1 900×2500',
+      'P2 900×2500',
+      'P3 900×2500',
+    ]);
+  });
+
+  test('a radial panel keeps its grain, though a turn would narrow it', () => {
+    expect(pointsOf(sailcutDxf([RADIAL]))).toEqual(RADIAL);
+  });
+
+  test('a split file takes its code from its name', () => {
+    expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main-split-3.dxf' })).toEqual(['P4 900×2500']);
+    expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main 2027.dxf' })).toEqual(['P1 900×2500']);
+  });
+
+  test('a .panel3d gives the same draft as the DXF, without its collinear points', () => {
+    const { drafts } = read(panel3d([CROSS_CUT]), { name: 'main.panel3d' });
+    expect(drafts).toEqual(read(sailcutDxf([CROSS_CUT])).drafts);
+    expect(drafts[0]).toMatchObject({ seamAllowanceMm: 0, shape: { kind: 'imported', points: CROSS_CUT } });
+  });
+});
+
+describe('CAD', () => {
+  test.each([
+    [1, 'P1 914×1829', box(5, 5, 72, 36)],
+    [2, 'P1 914×1829', box(5, 5, 6, 3)],
+    [5, 'P1 900×2000', box(-5, 5, 200, 90)],
+    [6, 'P1 900×2000', box(5, -5, 2, 0.9)],
+  ])('$INSUNITS %i', (units, size, points) => {
+    expect(sizes(dxf([lwpolyline(points)], { units }))).toEqual([size]);
+  });
+
+  test('a 36 in outline lies within the 914 mm of a 36 in roll', () => {
+    const [panel] = read(dxf([lwpolyline(box(0, 0, 72, 36))], { units: 1 })).drafts;
+    expect(Math.max(...panel.shape.points.map(([, across]) => across))).toBe(914);
+    expect(panelProblems(panel, 'metric')).toEqual({});
+  });
+
+  test('an undeclared unit is asked for', () => {
+    expect(() => read(dxf([SQUARE], { units: 0 }))).toThrow('Choose the unit');
+    expect(sizes(dxf([SQUARE], { units: 0 }), { unit: 'cm' })).toEqual(['P1 5000×10000']);
+  });
+
+  test.each([
+    ['outwards', 1, 'P1 500×1250', 1],
+    ['inwards', -1, 'P1 500×1000', -1],
+  ])('a bulge %s', (_, bulge, size, sign) => {
+    const points = [
+      [0, 0],
+      [1000, 0, bulge],
+      [1000, 500],
+      [0, 500],
+    ];
+    for (const text of [dxf([lwpolyline(points)]), dxf([polyline(points, 70, 1)])]) {
+      expect(sizes(text)).toEqual([size]);
+      expect(areaOf(pointsOf(text)) / (500_000 + (sign * Math.PI * 250 ** 2) / 2)).toBeCloseTo(1, 3);
+    }
+  });
+
+  test('circles, ellipses and a polyline that ends where it starts', () => {
+    const entities = [
+      record('CIRCLE', 10, 0, 20, 0, 40, 300),
+      record('ELLIPSE', 10, 3000, 20, 0, 11, 0, 21, 400, 40, 0.5, 41, 0, 42, 2 * Math.PI),
+      lwpolyline([...box(5000, 0, 100, 50), [5000, 0]], { closed: false }),
+    ];
+    expect(sizes(dxf(entities))).toEqual(['P1 600×600', 'P2 800×400', 'P3 50×100']);
+  });
+
+  test('a downward extrusion mirrors', () => {
+    const mirrored = pointsOf(dxf([lwpolyline(WEDGE, { after: [210, 0, 220, 0, 230, -1] })]));
+    expect(mirrored).toContainEqual([1000, 500]);
+    const hole = record('CIRCLE', 10, -500, 20, 250, 40, 10, 210, 0, 220, 0, 230, -1);
+    expect(sizes(dxf([SQUARE, hole]))).toEqual(['P1 500×1000']);
+  });
+
+  test('blocks are placed, turned, scaled and repeated; an unused one is not', () => {
+    const blocks = [block('Gore', lwpolyline(WEDGE)), block('Unused', SQUARE)];
+    const entities = [
+      record('INSERT', 2, 'Gore', 10, 0, 20, 0, 41, 2, 42, 2, 50, 90),
+      record('INSERT', 2, 'Gore', 10, 5000, 20, 0, 70, 2, 44, 1200),
+    ];
+    expect(sizes(dxf(entities, { blocks }))).toEqual(['P1 2000×1000', 'P2 500×1000', 'P3 500×1000']);
+  });
+
+  test('codes come from the text inside, else from the layers', () => {
+    const panels = [
+      lwpolyline(box(0, 0, 90, 50), { layer: 'Head' }),
+      lwpolyline(box(100, 0, 90, 50), { layer: 'Foot' }),
+    ];
+    const texts = [record('TEXT', 10, 110, 20, 10, 1, 'B'), record('TEXT', 10, 10, 20, 10, 1, 'A')];
+    expect(sizes(dxf(panels))).toEqual(['Head 50×90', 'Foot 50×90']);
+    expect(sizes(dxf([panels, texts]))).toEqual(['A 50×90', 'B 50×90']);
+  });
+
+  test('numbered vertices are all read', () => {
+    const numberedBox = record(
+      'LWPOLYLINE',
+      90,
+      4,
+      70,
+      1,
+      box(0, 0, 90, 50).map(([x, y], i) => [10, x, 20, y, 91, i]),
+    );
+    expect(sizes(dxf([numberedBox]))).toEqual(['P1 50×90']);
+  });
+
+  test('a panel in the hollow of another is its own panel', () => {
+    expect(sizes(dxf([lwpolyline(WEDGE), lwpolyline(box(800, 400, 100, 50))]))).toHaveLength(2);
+  });
+
+  test('a tiny loop at a corner is dropped', () => {
+    const looped = [
+      [0, 0],
+      [1003, 0],
+      [1000, -3],
+      [1000, 500],
+      [0, 500],
+    ];
+    expect(pointsOf(dxf([lwpolyline(looped)]))).toEqual(box(0, 0, 1000, 500));
+  });
+
+  test('whatever is left out is pointed out', () => {
+    const { drafts, notices } = read(
+      dxf(
+        [
+          lwpolyline(box(10, 10, 980, 480)),
+          SQUARE,
+          record('LINE', 8, 'Grain', 10, 100, 20, 100, 11, 900, 21, 100),
+          record('LINE', 8, 'Gore', 10, 2000, 20, 0, 11, 3000, 21, 0),
+          lwpolyline(box(5000, 0, 90, 50), { layer: 'Old' }),
+        ],
+        { layers: [record('LAYER', 2, 'Old', 62, -7)] },
+      ),
+    );
+    expect(drafts).toMatchObject([{ widthMm: 500, lengthMm: 1000 }]);
+    expect(notices).toEqual([
+      expect.stringContaining('1 outline inside'),
+      expect.stringContaining('1 open line outside the panels, on layer “Gore”'),
+      expect.stringContaining('“Old”, which the drawing hides'),
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  const many = Array.from({ length: 2001 }, (_, i) => lwpolyline(box(i * 20, 0, 10, 10)));
+  const sail = panel3d([CROSS_CUT, CROSS_CUT]);
+
+  test.each([
+    ['an empty file', '', 'is empty'],
+    ['an empty drawing', dxf([]), 'no outlines'],
+    ['a foreign file', 'Dear loft,', 'not a DXF'],
+    ['a DWG', 'AC1032\0\0\0', 'ASCII DXF'],
+    ['a binary DXF', 'AutoCAD Binary DXF\r\n\x1a\0', 'ASCII DXF'],
+    ['a truncated DXF', dxf([SQUARE, SQUARE]).slice(0, -40), 'stops before its end'],
+    ['a truncated .panel3d', sail.slice(0, sail.indexOf('</CPanel>') + 9), 'stops before its end'],
+    ['a sail definition', '<!DOCTYPE Sailcut><CSailDoc><CSailDef/></CSailDoc>', 'Export development'],
+    ['3D faces', dxf([record('3DFACE', 10, 0, 20, 0, 30, 5)]), 'Export development'],
+    ['a 3D .panel3d', panel3d([CROSS_CUT], { z: 40 }), 'Export development'],
+    ['a sloping plane', dxf([lwpolyline(WEDGE, { after: [210, 0.6, 220, 0, 230, 0.8] })]), '3D shape'],
+    [
+      'a bow tie',
+      dxf([
+        lwpolyline([
+          [0, 0],
+          [900, 500],
+          [900, 0],
+          [0, 500],
+        ]),
+      ]),
+      'crosses itself',
+    ],
+    [
+      'an outline with a gap',
+      dxf([SQUARE, lwpolyline([...box(2000, 0, 900, 500), [2000, 5]], { closed: false })]),
+      'not closed',
+    ],
+    ['loose lines alone', dxf([record('LINE', 10, 0, 20, 0, 11, 9, 21, 0)]), 'closed polyline'],
+    [
+      'a spline',
+      dxf([
+        record(
+          'SPLINE',
+          70,
+          1,
+          WEDGE.map(([x, y]) => [10, x, 20, y]),
+        ),
+      ]),
+      'Convert it',
+    ],
+    ['a region', dxf([SQUARE, record('REGION')]), 'Convert it'],
+    ['a missing block', dxf([record('INSERT', 2, 'Gore')]), 'not in the file'],
+    [
+      'a block within itself',
+      dxf([record('INSERT', 2, 'A')], { blocks: [block('A', record('INSERT', 2, 'A'))] }),
+      'contains itself',
+    ],
+    ['a missing SEQEND', dxf([polyline(WEDGE).slice(0, 2), SQUARE]), 'not finished'],
+    ['a wrong vertex count', dxf([SQUARE]).replace('90\n4', '90\n999999999'), 'miscounts'],
+    ['a decimal comma', dxf([SQUARE]).replace('1000', '1000,5'), 'not a number'],
+    ['a wrong unit', dxf([SQUARE], { units: 6 }), 'Check the unit'],
+    ['2,001 panels', dxf(many), 'more than 2,000 panels'],
+  ])('%s', (_, text, message) => expect(() => read(text)).toThrow(message));
+
+  test('a file past 10 MB, by its size alone', () => {
+    expect(() => checkSize('sail.dxf', 10 * 2 ** 20)).not.toThrow();
+    expect(() => checkSize('sail.dxf', 10 * 2 ** 20 + 1)).toThrow('larger than 10 MB');
+  });
+});
+
+test('a design is known without its extension', () => {
+  expect(isDesign(file(dxf([SQUARE]), 'download'))).toBe(true);
+  expect(isDesign(file('Code,Width,Length', 'download'))).toBe(false);
+});

@@ -1,0 +1,150 @@
+import type { PanelDraft, Settings } from '../../domain/records';
+import type { Shape } from '../../domain/shape';
+import { countOf, nameSome, searchKey } from '../../domain/text';
+import { LIMITS, panelProblems } from '../../domain/validation';
+import { numbered } from '../codes';
+import { type Cells, type ListReading, readRows, type SheetOptions } from './cells';
+import { type Column, COMMON_COLUMNS, LENGTH_NAMES, WIDTH_NAMES } from './columns';
+import { outlineIn } from './shapeCells';
+import { readTable, type Table } from './table';
+
+export const PANEL_COLUMNS = {
+  ...COMMON_COLUMNS,
+  project: { title: 'Project', names: ['job', 'project name'] },
+  code: {
+    title: 'Code',
+    names: [
+      'panel code',
+      'label',
+      'name',
+      'panel',
+      'panel name',
+      'panel no',
+      'panel #',
+      'panel id',
+      'part',
+      'part name',
+      'piece',
+      'id',
+      'ref',
+      'item',
+      'nom',
+      'nombre',
+      'bezeichnung',
+    ],
+  },
+  width: {
+    title: 'Width',
+    names: ['panel width', 'finished width', ...WIDTH_NAMES],
+    kind: 'size',
+    takesRowUnit: true,
+  },
+  length: {
+    title: 'Length',
+    names: ['panel length', 'finished length', ...LENGTH_NAMES, 'height', 'h', 'drop'],
+    kind: 'size',
+    takesRowUnit: true,
+  },
+  cutWidth: { title: 'Cut width', kind: 'size', takesRowUnit: true },
+  cutLength: { title: 'Cut length', kind: 'size', takesRowUnit: true },
+  allowance: {
+    title: 'Seam allowance',
+    names: ['allowance', 'seam', 'sa', 'nahtzugabe'],
+    kind: 'allowance',
+    takesRowUnit: true,
+  },
+  shape: { title: 'Shape' },
+  narrowEnd: { title: 'Narrow end', names: ['end width'], kind: 'size', takesRowUnit: true },
+  outline: { title: 'Outline' },
+  freeToTurn: { title: 'Free to turn' },
+  notes: { title: 'Notes', names: ['note', 'comments', 'comment', 'remarks', 'description'] },
+} satisfies Record<string, Column>;
+
+type Field = keyof typeof PANEL_COLUMNS;
+
+export type CutList = Table<Field>;
+
+export const openCutList = (text: string): CutList =>
+  readTable<Field>(text, {
+    columns: PANEL_COLUMNS,
+    isHeader: ({ width, length, cutWidth, cutLength }) =>
+      Boolean((width && length) || (cutWidth && cutLength)),
+    needs: 'its Width and Length columns',
+  });
+
+const projectOf = ({ cells, headings }: CutList['rows'][number]) =>
+  cells[headings.project?.index ?? -1] ?? '';
+
+/** The list as each of its projects has it, by the project's name. */
+export function byProject(list: CutList): Map<string, CutList> {
+  const lists = new Map<string, CutList>();
+  for (const row of list.rows) {
+    const name = projectOf(row);
+    const part = lists.get(name) ?? { ...list, rows: [] };
+    part.rows.push(row);
+    lists.set(name, part);
+  }
+  return lists;
+}
+
+/** Undefined for a shape that is named but not known, or not described. */
+function shapeOf(cells: Cells<Field>): Shape | null | undefined {
+  const name = cells.raw('shape') && searchKey(cells.raw('shape'));
+  const square = /^(square|right)/.test(name);
+  const endWidthMm = cells.length('narrowEnd');
+  if (cells.raw('outline')) {
+    const points = outlineIn(cells.raw('outline'));
+    return points ? { kind: 'imported', points } : cells.fail('outline', 'Not a list of points');
+  }
+  if (name.endsWith('triangle')) return { kind: 'triangle', square };
+  if (endWidthMm !== null) return { kind: 'taper', endWidthMm, square };
+  return /^(|rect|rectangle|square)$/.test(name) ? null : undefined;
+}
+
+export interface CutListReading extends ListReading<PanelDraft> {
+  /** Whether any panel took the default allowance for want of its own. */
+  usesDefaultAllowance: boolean;
+}
+
+export function readCutList(
+  list: CutList,
+  options: SheetOptions & Pick<Settings, 'unitSystem' | 'defaultSeamAllowanceMm'>,
+): CutListReading {
+  const squaredOff: string[] = [];
+  let usesDefaultAllowance = false;
+
+  const reading = readRows<Field, PanelDraft>(list, options, (cells, index) => {
+    // A cut size already includes its allowance.
+    const finished = cells.heading('width') && cells.heading('length');
+    const [width, length] = finished ? (['width', 'length'] as const) : (['cutWidth', 'cutLength'] as const);
+    const [widthMm, lengthMm] = [cells.length(width), cells.length(length)];
+    const allowanceMm = finished ? cells.length('allowance') : 0;
+    const shape = shapeOf(cells);
+    const draft: PanelDraft = {
+      code: cells.heading('code') ? (cells.line('code') ?? '') : numbered(index),
+      widthMm: widthMm ?? cells.fail(width, 'Enter a width'),
+      lengthMm: lengthMm ?? cells.fail(length, 'Enter a length'),
+      seamAllowanceMm: allowanceMm ?? options.defaultSeamAllowanceMm,
+      shape: shape ?? null,
+      freeToTurn: cells.flag('freeToTurn'),
+      notes: cells.notes('notes'),
+    };
+    cells.check(panelProblems(draft, options.unitSystem), {
+      code: 'code',
+      widthMm: width,
+      lengthMm: length,
+      seamAllowanceMm: 'allowance',
+      notes: 'notes',
+    });
+    const codes = cells.copies(draft.code, LIMITS.code);
+    if (shape === undefined) squaredOff.push(draft.code);
+    usesDefaultAllowance ||= !cells.raw('allowance') && allowanceMm === null;
+    return codes.map((code) => ({ ...draft, code }));
+  });
+
+  if (squaredOff.length > 0)
+    reading.notices.push(
+      `The list does not describe the shape of ${countOf(squaredOff.length, 'panel')}, so each comes as a rectangle: ${nameSome(squaredOff)}.`,
+    );
+  return { ...reading, usesDefaultAllowance };
+}

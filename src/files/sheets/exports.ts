@@ -1,0 +1,144 @@
+import Papa from 'papaparse';
+import { weightIn } from '../../domain/cloth';
+import { dayOf } from '../../domain/days';
+import {
+  IMPERIAL_UNIT,
+  type LengthKind,
+  MM_PER,
+  toSixteenths,
+  toWholeMm,
+  type Unit,
+  type UnitSystem,
+} from '../../domain/lengths';
+import type {
+  EntryReason,
+  PanelDraft,
+  PanelStatus,
+  ProjectDraft,
+  ProjectStatus,
+  RollDraft,
+} from '../../domain/records';
+import { FORMULA } from './cells';
+import type { Column } from './columns';
+import { PANEL_COLUMNS } from './cutList';
+import { outlineCell, shapeName } from './shapeCells';
+import { ROLL_COLUMNS } from './stockList';
+
+/** What a row of each sheet is made from. */
+export interface SheetRows {
+  projects: ProjectDraft & { status: ProjectStatus };
+  rolls: RollDraft;
+  panels: PanelDraft & {
+    projectName: string;
+    rollLabel: string | null;
+    status: PanelStatus;
+    cutLengthMm: number | null;
+  };
+  ledger: {
+    createdAt: number;
+    rollLabel: string;
+    reason: EntryReason;
+    deltaMm: number;
+    balanceMm: number;
+    projectName: string | null;
+    panelCode: string | null;
+    note: string | null;
+  };
+}
+
+export type Sheet = keyof SheetRows;
+
+/** A column with a `kind` gives millimetres, which are written in the loft's units. */
+type Output<Row> = readonly [column: Column, value: (row: Row) => string | number | null];
+
+const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
+
+/** Local time, in the order that every spreadsheet reads as a date. */
+const timestamp = (moment: number) => `${dayOf(moment)} ${new Date(moment).toTimeString().slice(0, 8)}`;
+
+const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
+  projects: [
+    [{ title: 'Name' }, (project) => project.name],
+    [{ title: 'Type' }, (project) => project.type],
+    [{ title: 'Status' }, (project) => project.status],
+    [{ title: 'Client' }, (project) => project.clientLabel],
+    [{ title: 'Luff', kind: 'edge' }, (project) => project.luffMm],
+    [{ title: 'Foot', kind: 'edge' }, (project) => project.footMm],
+    [{ title: 'Leech', kind: 'edge' }, (project) => project.leechMm],
+    [{ title: 'Due' }, (project) => project.dueDate],
+    [{ title: 'Notes' }, (project) => project.notes],
+  ],
+  rolls: [
+    [ROLL_COLUMNS.label, (roll) => roll.label],
+    [ROLL_COLUMNS.material, (roll) => roll.material],
+    [ROLL_COLUMNS.color, (roll) => roll.color],
+    [ROLL_COLUMNS.weight, (roll) => roll.weightOz && weightIn(roll.weightOz, roll.weightUnit)],
+    [ROLL_COLUMNS.weightUnit, (roll) => roll.weightUnit],
+    [ROLL_COLUMNS.width, (roll) => roll.widthMm],
+    [ROLL_COLUMNS.original, (roll) => roll.originalLengthMm],
+    [ROLL_COLUMNS.remaining, (roll) => roll.remainingLengthMm],
+    [ROLL_COLUMNS.dyeLot, (roll) => roll.dyeLot],
+    [ROLL_COLUMNS.shelf, (roll) => roll.shelf],
+    [ROLL_COLUMNS.price, (roll) => roll.priceCents && roll.priceCents / 100],
+    [ROLL_COLUMNS.priceUnit, (roll) => roll.priceUnit],
+    [ROLL_COLUMNS.oneWay, (roll) => yesOrNo(roll.oneWay)],
+  ],
+  panels: [
+    [PANEL_COLUMNS.project, (panel) => panel.projectName],
+    [PANEL_COLUMNS.code, (panel) => panel.code],
+    [PANEL_COLUMNS.width, (panel) => panel.widthMm],
+    [PANEL_COLUMNS.length, (panel) => panel.lengthMm],
+    [PANEL_COLUMNS.allowance, (panel) => panel.seamAllowanceMm],
+    [{ title: 'Status' }, (panel) => panel.status],
+    [{ title: 'Roll' }, (panel) => panel.rollLabel],
+    [{ title: 'Cloth used', kind: 'stock' }, (panel) => panel.cutLengthMm],
+    [PANEL_COLUMNS.notes, (panel) => panel.notes],
+    [PANEL_COLUMNS.freeToTurn, (panel) => yesOrNo(panel.freeToTurn)],
+    [PANEL_COLUMNS.shape, (panel) => shapeName(panel.shape)],
+    [PANEL_COLUMNS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidthMm : null)],
+    [PANEL_COLUMNS.outline, ({ shape }) => (shape?.kind === 'imported' ? outlineCell(shape.points) : null)],
+  ],
+  ledger: [
+    [{ title: 'When' }, (entry) => timestamp(entry.createdAt)],
+    [{ title: 'Roll' }, (entry) => entry.rollLabel],
+    [{ title: 'Reason' }, (entry) => entry.reason],
+    [{ title: 'Change', kind: 'stock' }, (entry) => entry.deltaMm],
+    [{ title: 'Balance', kind: 'stock' }, (entry) => entry.balanceMm],
+    [{ title: 'Project' }, (entry) => entry.projectName],
+    [{ title: 'Panel' }, (entry) => entry.panelCode],
+    [{ title: 'Note' }, (entry) => entry.note],
+  ],
+};
+
+const unitFor = (kind: LengthKind, system: UnitSystem): Unit =>
+  system === 'metric' ? 'mm' : IMPERIAL_UNIT[kind];
+
+/** The plainest figure that reads back as the same millimetres: 36 in for 914, not 35.984. */
+function figureIn(mm: number, unit: Unit): number {
+  if (unit === 'mm') return mm;
+  if (unit === 'in' && toWholeMm(toSixteenths(mm) / 16, unit) === mm) return toSixteenths(mm) / 16;
+  for (let scale = 1; ; scale *= 10) {
+    const figure = Math.round((scale * mm) / MM_PER[unit]) / scale;
+    if (toWholeMm(figure, unit) === Math.round(mm)) return figure;
+  }
+}
+
+const lines = (rows: unknown[][]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+
+/** The start of the file. Without the byte order mark, Excel takes UTF-8 for the local code page. */
+export const sheetHeader = (sheet: Sheet, system: UnitSystem) =>
+  `\ufeff${lines([SHEETS[sheet].map(([{ title, kind }]) => (kind ? `${title} (${unitFor(kind, system)})` : title))])}`;
+
+/** Lines to append to the header, so that a large sheet can be written a page at a time. */
+export function sheetLines<Name extends Sheet>(
+  sheet: Name,
+  rows: readonly SheetRows[Name][],
+  system: UnitSystem,
+): string {
+  const cellsOf = (row: SheetRows[Name]) =>
+    SHEETS[sheet].map(([{ kind }, valueOf]) => {
+      const value = valueOf(row);
+      return kind && typeof value === 'number' ? figureIn(value, unitFor(kind, system)) : value;
+    });
+  return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
+}

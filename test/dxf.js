@@ -1,0 +1,90 @@
+// Builders for small DXF and .panel3d files.
+
+export const record = (type, ...groups) => [0, type, ...groups.flat(Infinity)];
+
+const section = (name, groups) => [0, 'SECTION', 2, name, groups, 0, 'ENDSEC'];
+
+export const box = (x, y, along, across) => [
+  [x, y],
+  [x + along, y],
+  [x + along, y + across],
+  [x, y + across],
+];
+
+const vertex = ([x, y, bulge]) => [10, x, 20, y, bulge ? [42, bulge] : []];
+
+export const lwpolyline = (points, { closed = true, layer = '0', after = [] } = {}) =>
+  record('LWPOLYLINE', 8, layer, 90, points.length, 70, Number(closed), points.map(vertex), after);
+
+export const polyline = (points, ...groups) => [
+  record('POLYLINE', groups),
+  points.map((point) => record('VERTEX', vertex(point))),
+  record('SEQEND'),
+];
+
+export const block = (name, ...entities) => [
+  record('BLOCK', 2, name, 10, 0, 20, 0),
+  entities,
+  record('ENDBLK'),
+];
+
+/** `units` is `$INSUNITS`: 4 for millimetres, 0 for none. */
+export const dxf = (entities, { units = 4, blocks = [], layers = [], comment } = {}) =>
+  [
+    comment ? [999, comment] : [],
+    section('HEADER', units ? [9, '$INSUNITS', 70, units] : []),
+    section('TABLES', [record('TABLE', 2, 'LAYER'), layers, record('ENDTAB')]),
+    section('BLOCKS', blocks),
+    section('ENTITIES', entities),
+    [0, 'EOF', ''],
+  ]
+    .flat(Infinity)
+    .join('\n');
+
+const steps = ([x0, y0], [x1, y1], count) =>
+  Array.from({ length: count + 1 }, (_, i) => [x0 + ((x1 - x0) * i) / count, y0 + ((y1 - y0) * i) / count]);
+
+/** Sailcut's four sides, from corners that run clockwise from the bottom left. */
+const sidesOf = ([a, b, c, d]) => ({
+  Left: steps(a, b, 6),
+  Top: steps(b, c, 20),
+  Right: steps(d, c, 6),
+  Bottom: steps(a, d, 20),
+});
+
+export const turned = (points, degrees) => {
+  const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+  return points.map(([x, y]) => [x * cos - y * sin, x * sin + y * cos]);
+};
+
+export function sailcutDxf(panels) {
+  const entities = panels.map((corners, index) => {
+    const { Left, Top, Right, Bottom } = sidesOf(corners);
+    const ring = [
+      ...Left,
+      ...Top.slice(1),
+      ...Right.reverse().slice(1),
+      ...Bottom.reverse().slice(1),
+      Left[0],
+    ];
+    return [5, 1].map((colour) => polyline(ring, 8, index + 1, 62, colour));
+  });
+  return dxf(entities, { units: 0, comment: 'DXF created by Sailcut CAD' });
+}
+
+export function panel3d(panels, { z = 0 } = {}) {
+  const point = ([x, y]) =>
+    `<CPoint3d><real value="${x}" name="x"/><real name="y" value="${y}"/><real value="${z}" name="z"/></CPoint3d>`;
+  const side = ([name, points]) =>
+    `<CSide name="cut${name}"><vector name="point">${points.map(point).join('\n')}</vector></CSide>`;
+  const panel = (corners) => `<CPanel>${Object.entries(sidesOf(corners)).map(side).join('\n')}</CPanel>`;
+  return `<!DOCTYPE Sailcut>\n<CSailDoc><CPanelGroup><vector name="panel">${panels.map(panel).join('\n')}</vector></CPanelGroup></CSailDoc>\n`;
+}
+
+/** A cross-cut panel as it lies on 900 mm cloth: its bottom seam is level. */
+export const CROSS_CUT = [
+  [0, 0],
+  [400, 893],
+  [2400, 900],
+  [2500, 0],
+];
