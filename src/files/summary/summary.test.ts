@@ -1,0 +1,141 @@
+import { openLoft, panelDraft } from '../../../test/loft';
+import { withSummarySource } from '../../data/queries/summary';
+import { buildSummary } from '.';
+
+const NOW = new Date(2027, 0, 8, 14, 5).getTime();
+
+const summarise = (loft, options = {}) =>
+  loft.database.read(
+    withSummarySource((source) => buildSummary(source, { now: NOW, currencySymbol: '€', ...options })),
+  );
+
+async function textOf(loft) {
+  const { html } = await summarise(loft);
+  return html
+    .slice(html.indexOf('<body>'))
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
+}
+
+async function workedLoft() {
+  const loft = await openLoft();
+  const main = await loft.addProject({
+    clientLabel: 'Søren',
+    luffMm: 9004,
+    footMm: 3200,
+    leechMm: 9400,
+    dueDate: '2027-03-14',
+    notes: 'Two reefs',
+  });
+  const awning = await loft.addProject({ name: 'Patio awning', type: 'Awning' });
+  const rollId = await loft.addRoll({
+    color: 'White',
+    weightOz: 6.5,
+    dyeLot: 'L7',
+    shelf: 'B2',
+    priceCents: 2000,
+    oneWay: true,
+  });
+  const cut = await loft.addPanel(main, { rollId, seamAllowanceMm: 10, notes: 'Foot panel' });
+  await loft.must('cutPanels', [cut]);
+  await loft.must('setSewn', [cut], true);
+  const shape = { kind: 'taper', endWidthMm: 600, square: true };
+  await loft.addPanel(main, { rollId, shape, freeToTurn: true });
+  await loft.must('setHold', rollId, awning, 7000);
+  await loft.must('adjustYardage', rollId, 7900, 'Stocktake');
+  await loft.must('setArchived', await loft.addRoll({ label: 'Old mesh', material: 'Mesh' }), true);
+  return loft;
+}
+
+it('summarises an empty loft', async () => {
+  const loft = await openLoft();
+  const text = await textOf(loft);
+  expect(text).toContain('All records as of 8 Jan 2027, 14:05');
+  expect(text).toContain('Total panels 0');
+  expect(text).toContain('Average luff —');
+  expect(text).toContain('Projects None yet Cloth None yet');
+  expect((await summarise(loft)).name).toBe('Sail Loft summary 2027-01-08');
+});
+
+it('holds the figures, the settings, and every project and roll in full', async () => {
+  const text = await textOf(await workedLoft());
+  for (const part of [
+    'Total panels 2 Panels marked 1 Panels cut 0 Panels sewn 1 Total projects 2 Projects lofted 2',
+    'Average luff 9.00 m',
+    'Unit system Metric Low-yardage threshold 4.57 m Default seam allowance 13 mm Longest roll 60.00 m',
+    'Sloop main Type Mainsail Status Lofted Client Søren Due 14 Mar 2027 Luff 9.00 m (9,004 mm)',
+    'Foot 3.20 m (3,200 mm) Leech 9.40 m (9,400 mm) Cloth used 2.02 m (2,020 mm) Cloth cost €40.40',
+    'Notes Two reefs',
+    'P1 140 × 200 cm 10 mm Sewn Dacron 1 2.02 m 6 Jan 2027 6 Jan 2027 Foot panel',
+    'P2 140 × 200 cm 0 mm Marked Dacron 1 Square taper to 60 cm · Free to turn',
+    'Dacron 1 Material Dacron Color White Weight 6.5 sm oz Width 150 cm Original length 10.00 m (10,000 mm)',
+    'Remaining 7.90 m (7,900 mm) Reserved 9.00 m (9,000 mm) Short 1.10 m (1,100 mm)',
+    'Dye lot L7 Shelf B2 Price €20.00 per m Direction One way',
+    'Sloop main 2.00 m (2,000 mm) Patio awning 7.00 m (7,000 mm) 7.00 m (7,000 mm) 1.10 m (1,100 mm)',
+    '6 Jan 2027 Cut Sloop main P1 −2.02 m (2,020 mm) 7.98 m (7,980 mm)',
+    'Manual Stocktake −0.08 m (80 mm) 7.90 m (7,900 mm)',
+    'Old mesh Material Mesh',
+    'Archived 6 Jan 2027',
+  ])
+    expect(text).toContain(part);
+});
+
+it('writes an imperial loft in inches, feet and yards', async () => {
+  const loft = await workedLoft();
+  await loft.must('changeSettings', { unitSystem: 'imperial' });
+  const text = await textOf(loft);
+  expect(text).toContain('Luff 29 ft 6 1/2 in');
+  expect(text).toContain('P1 55 1/8 × 78 3/4 in 3/8 in');
+  expect(text).toContain('Remaining 8.64 yd');
+  expect(text).not.toMatch(/\d [cm]?m\b/);
+});
+
+describe('a long job', () => {
+  async function largeLoft(count) {
+    const loft = await openLoft();
+    const rollId = await loft.addRoll({ lengthMm: 60_000 });
+    const drafts = Array.from({ length: count }, (_, index) =>
+      panelDraft({ code: `P${index + 1}`, widthMm: 100, lengthMm: 100, rollId }),
+    );
+    await loft.must('cutPanels', (await loft.must('addPanels', await loft.addProject(), drafts)).value);
+    return loft;
+  }
+
+  it.each([250, 251, 1001])('lists %i panels once each, in order, and their entries', async (count) => {
+    const [projects, cloth] = (await textOf(await largeLoft(count))).split('Material');
+    const codes = Array.from({ length: count }, (_, index) => `P${index + 1}`);
+    expect(projects.match(/P\d+/g)).toEqual(codes);
+    expect(cloth.match(/P\d+/g).sort()).toEqual(codes.sort());
+  });
+
+  it('reports progress in small steps, up to 1', async () => {
+    const shares = [];
+    await summarise(await largeLoft(1001), { onProgress: (share) => shares.push(share) });
+    const steps = shares.slice(1).map((share, index) => share - shares[index]);
+    expect(Math.min(...steps)).toBeGreaterThanOrEqual(0);
+    expect(Math.max(...steps)).toBeLessThan(0.13);
+    expect(shares.at(-1)).toBe(1);
+  });
+
+  it('stops at the next slice when cancelled, and frees the database', async () => {
+    const loft = await largeLoft(1001);
+    const job = new AbortController();
+    const onProgress = jest.fn((share) => share > 0.1 && job.abort());
+    await expect(summarise(loft, { signal: job.signal, onProgress })).rejects.toMatchObject({
+      name: 'AbortError',
+    });
+    expect(onProgress.mock.lastCall[0]).toBeLessThan(0.2);
+    await loft.addProject({ name: 'Next job' });
+  });
+
+  it('shows one moment, whatever is saved meanwhile', async () => {
+    const loft = await largeLoft(251);
+    const [{ id }] = await loft.read('projectPage', {}, { offset: 0, limit: 1 });
+    let deleting;
+    const { html } = await summarise(loft, {
+      onProgress: () => (deleting ??= loft.must('deleteProject', id)),
+    });
+    await deleting;
+    expect(html.match(/>P251</g)).toHaveLength(2);
+  });
+});
