@@ -1,0 +1,200 @@
+import { MM_PER, type UnitSystem } from '../../domain/lengths';
+import type { Outline, Point } from '../../planner/types';
+import { between, extentOf, heartOf, type Cut, type LaidPiece } from './cut';
+
+export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
+
+/** The layers of a drawing from the bottom up. The screen and the page each say what colour an ink is. */
+export const LAYERS = [
+  { name: 'cloth', fill: 'cloth', stroke: 'quiet', width: 0.75 },
+  { name: 'pieces', fill: 'piece', stroke: 'line', width: 1 },
+  // Where the drawing breaks off there is no cut, so the line there is painted out and dotted.
+  { name: 'breaks', stroke: 'cloth', width: 2 },
+  { name: 'breaks', stroke: 'quiet', width: 1, dashes: '1 3' },
+  { name: 'marks', stroke: 'quiet', width: 1 },
+] as const satisfies readonly Layer[];
+
+export interface Layer {
+  name: keyof Drawing['paths'];
+  fill?: Ink;
+  stroke: Ink;
+  width: number;
+  dashes?: string;
+}
+
+export interface Words {
+  text: string;
+  /** Where the baseline is anchored. */
+  x: number;
+  y: number;
+  size: number;
+  anchor: 'start' | 'middle' | 'end';
+  /** Reads downwards. */
+  turned: boolean;
+  ink: Ink;
+}
+
+export interface Drawing {
+  width: number;
+  height: number;
+  paths: Record<'cloth' | 'pieces' | 'breaks' | 'marks', string>;
+  words: Words[];
+}
+
+export interface Lettering {
+  system: UnitSystem;
+  size: number;
+  /** A label that would have to be smaller is left out. */
+  smallest: number;
+}
+
+/**
+ * One stretch of the roll and its place in a drawing. It runs to the right with the measuring edge at the
+ * bottom or, `upright`, downwards with that edge on the left. Neither mirrors a piece.
+ */
+export interface Run {
+  from: number;
+  to: number;
+  upright: boolean;
+  scale: number;
+  /** Where the measuring edge is at `from`. */
+  x: number;
+  y: number;
+}
+
+/** The room that the tape takes beside a run. */
+export const tapeRoom = ({ size }: Lettering) => size * 1.7;
+
+const CHARACTER_WIDTH = 0.62;
+const TAPE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 5000];
+const HEADINGS = { 0: [1, 0], 90: [0, 1], 180: [-1, 0], 270: [0, -1] } as const;
+
+const tenths = (value: number) => Math.round(value * 10) / 10;
+
+class Pen {
+  constructor(
+    private readonly drawing: Drawing,
+    private readonly run: Run,
+    private readonly lettering: Lettering,
+  ) {}
+
+  private place(along: number, across: number): Point {
+    const { from, upright, scale, x, y } = this.run;
+    const [down, out] = [(along - from) * scale, across * scale];
+    return upright ? [tenths(x + out), tenths(y + down)] : [tenths(x + down), tenths(y - out)];
+  }
+
+  line(layer: Layer['name'], points: Outline, end = '') {
+    let path = '';
+    let [lastX, lastY] = [Infinity, Infinity];
+    for (const [along, across] of points) {
+      const [x, y] = this.place(along, across);
+      if (Math.abs(x - lastX) + Math.abs(y - lastY) < 0.7) continue;
+      path += `${path ? 'L' : 'M'}${x} ${y}`;
+      lastX = x;
+      lastY = y;
+    }
+    if (path) this.drawing.paths[layer] += path + end;
+  }
+
+  /** Centres the text's height on the point. */
+  private write(at: Point, words: Omit<Words, 'x' | 'y'>) {
+    const [x, y] = this.place(...at);
+    const drop = words.size * 0.35;
+    this.drawing.words.push({
+      ...words,
+      size: tenths(words.size),
+      x: tenths(words.turned ? x - drop : x),
+      y: tenths(words.turned ? y : y + drop),
+    });
+  }
+
+  private arrow([along, across]: Point, [u, v]: Point, length: number) {
+    const barb = this.lettering.size / 4 / this.run.scale;
+    const at = (ahead: number, aside = 0): Point => [
+      along + u * ahead - v * aside,
+      across + v * ahead + u * aside,
+    ];
+    this.line('marks', [at(-length / 2), at(length / 2)]);
+    this.line('marks', [
+      at(length / 2 - 1.5 * barb, barb),
+      at(length / 2),
+      at(length / 2 - 1.5 * barb, -barb),
+    ]);
+  }
+
+  label({ label, rotation = 0 }: LaidPiece, outline: Outline) {
+    const { scale, upright } = this.run;
+    const { along, across, roomAlong, roomAcross } = heartOf(outline);
+    const letters = label.length * CHARACTER_WIDTH + 0.3;
+    const sizeIn = (long: number, tall: number) =>
+      Math.min(this.lettering.size, (long * scale) / letters, tall * scale * 0.95);
+    const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
+    const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * 1.15;
+    const size = turned ? sizeIn(tall, wide) : sizeIn(wide, tall);
+    if (size < this.lettering.smallest) return;
+    this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });
+
+    const line = size / scale;
+    const taken = turned === upright ? letters * line : line;
+    const crosswise = rotation % 180 !== 0;
+    if (roomAlong > taken + 5 * line && roomAcross > (crosswise ? 2.2 : 1.1) * line)
+      this.arrow([along + taken / 2 + 1.2 * line, across], HEADINGS[rotation], 1.6 * line);
+  }
+
+  /** Distances from the roll's end along the measuring edge, and the way the grain runs. */
+  tape(namesGrain: boolean) {
+    const { from, to, scale, upright } = this.run;
+    const { system, size } = this.lettering;
+    const unit = system === 'metric' ? 'm' : 'yd';
+    const line = size / scale;
+    const step = TAPE_STEPS.find((each) => each * MM_PER[unit] > 5 * line) ?? Infinity;
+    const words = { size, turned: upright, ink: 'quiet' } as const;
+    const clear = from + (namesGrain ? 7 * line : 0);
+    if (namesGrain) {
+      this.write([from, -line], { ...words, text: 'Grain', anchor: 'start' });
+      this.arrow([from + 4 * line, -line], HEADINGS[0], 2 * line);
+    }
+    for (let count = Math.floor(from / MM_PER[unit] / step) + 1; ; count++) {
+      const along = count * step * MM_PER[unit];
+      if (!(along <= to)) return;
+      this.line('marks', [
+        [along, 0],
+        [along, -0.35 * line],
+      ]);
+      const anchor = along - from < 2 * line ? 'start' : to - along < 2 * line ? 'end' : 'middle';
+      if (along > clear) this.write([along, -line], { ...words, text: `${count * step} ${unit}`, anchor });
+    }
+  }
+}
+
+/** The one description of a cutting diagram, which the screen and the printed page both render. */
+export function drawRuns(
+  cut: Cut,
+  runs: readonly Run[],
+  frame: { width: number; height: number },
+  lettering: Lettering,
+): Drawing {
+  const drawing: Drawing = { ...frame, paths: { cloth: '', pieces: '', breaks: '', marks: '' }, words: [] };
+  for (const run of runs) {
+    const { from, to, scale } = run;
+    const pen = new Pen(drawing, run, lettering);
+    const across = (along: number): [Point, Point] => [
+      [along, 0],
+      [along, cut.rollWidthMm],
+    ];
+    pen.line('cloth', [...across(from), ...across(to).reverse()], 'z');
+    if (from > 0) pen.line('breaks', across(from));
+    if (to < cut.lengthMm) pen.line('breaks', across(to));
+    pen.tape(run === runs[0]);
+
+    for (const piece of cut.pieces) {
+      const { minX, maxX, minY, maxY } = extentOf(piece);
+      if (maxX <= from || minX >= to) continue;
+      const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
+      pen.line('pieces', outline, 'z');
+      if (Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest) pen.label(piece, outline);
+    }
+  }
+  return drawing;
+}

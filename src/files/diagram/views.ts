@@ -1,0 +1,50 @@
+import type { Cut } from './cut';
+import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
+
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+type Cloth = Pick<Cut, 'rollWidthMm' | 'lengthMm'>;
+
+/** Keeps the outermost lines whole. */
+export const INSET = 1;
+const MOST_RUNS = 12;
+
+/** Each break has to earn its place by this much more scale. */
+const BREAK_COST = 1.12;
+
+/** Folds a long roll into runs, as a line of text wraps, whichever way shows it largest. */
+export function foldInto({ rollWidthMm, lengthMm }: Cloth, frame: Frame, lettering: Lettering) {
+  const tape = tapeRoom(lettering);
+  const ways = [false, true].flatMap((upright) =>
+    Array.from({ length: MOST_RUNS }, (_, index) => {
+      const count = index + 1;
+      const [long, wide] = upright ? [frame.height, frame.width] : [frame.width, frame.height];
+      const room = long - 2 * INSET;
+      const scale = Math.min((room * count) / lengthMm, ((wide - INSET) / count - tape) / rollWidthMm);
+      return { upright, count, scale };
+    }),
+  );
+  const worth = (way: (typeof ways)[number]) => way.scale / BREAK_COST ** (way.count - (way.upright ? 0 : 1));
+  const { upright, count, scale } = ways.reduce((best, way) => (worth(way) > worth(best) ? way : best));
+
+  const reach = lengthMm / count;
+  const pitch = rollWidthMm * scale + tape;
+  const [long, wide] = [reach * scale + 2 * INSET, pitch * count + INSET];
+  const left = (frame.width - (upright ? wide : long)) / 2;
+  const runs = Array.from({ length: count }, (_, index): Run => {
+    const [from, to] = [index * reach, index + 1 === count ? lengthMm : (index + 1) * reach];
+    return upright
+      ? { from, to, upright, scale, x: left + index * pitch + tape, y: INSET }
+      : { from, to, upright, scale, x: left + INSET, y: INSET + (index + 1) * pitch - tape };
+  });
+  return { runs, scale, height: Math.ceil(upright ? long : wide) };
+}
+
+/** All of the cut, no taller than it needs to be. */
+export function drawWhole(cut: Cut, frame: Frame, lettering: Lettering): Drawing {
+  const { runs, height } = foldInto(cut, frame, lettering);
+  return drawRuns(cut, runs, { width: frame.width, height }, lettering);
+}
