@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  // Otherwise whatever two lazy chunks share, such as marked, is loaded at start-up.
+  experiments: { chunking: { mode: 'granular' } },
   plugins: [
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
