@@ -1,16 +1,9 @@
 import type { PanelDraft } from '../domain/records';
-import { codeKey } from '../domain/text';
+import { codeKey, withSuffix } from '../domain/text';
 import { LIMITS } from '../domain/validation';
 
 /** The code of a panel that its file does not name. */
 export const numbered = (index: number) => `P${index + 1}`;
-
-/** `name` and its suffix in at most `most` characters; the name gives way. */
-export const withSuffix = (name: string, suffix: string, most: number) =>
-  [...name]
-    .slice(0, most - suffix.length)
-    .join('')
-    .trimEnd() + suffix;
 
 /** A code that is taken, or that came earlier in the list, becomes `P1 (2)`. The others never change. */
 export function withDistinctCodes(

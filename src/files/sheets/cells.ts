@@ -7,9 +7,9 @@ import {
   parseLength,
   type Unit,
 } from '../../domain/lengths';
-import { countOf, nameSome, searchKey, tidyLine, tidyNotes } from '../../domain/text';
+import { countOf, nameSome, searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
 import { type Problems, quantityProblem } from '../../domain/validation';
-import { withSuffix } from '../codes';
+
 import { Refusal } from '../input';
 import { type COMMON_COLUMNS, type Heading, unitIn } from './columns';
 import { MOST_ROWS, type Row, type Table } from './table';

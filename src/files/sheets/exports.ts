@@ -11,13 +11,12 @@ import {
   type UnitSystem,
 } from '../../domain/lengths';
 import type {
-  EntryReason,
-  PanelDraft,
-  PanelStatus,
-  ProjectDraft,
-  ProjectStatus,
-  RollDraft,
-} from '../../domain/records';
+  SummaryEntry,
+  SummaryPanel,
+  SummaryProject,
+  SummaryRoll,
+  SummarySource,
+} from '../summary/source';
 import { FORMULA } from './cells';
 import type { Column } from './columns';
 import { PANEL_COLUMNS } from './cutList';
@@ -25,25 +24,11 @@ import { outlineCell, shapeName } from './shapeCells';
 import { ROLL_COLUMNS } from './stockList';
 
 /** What a row of each sheet is made from. */
-export interface SheetRows {
-  projects: ProjectDraft & { status: ProjectStatus };
-  rolls: RollDraft;
-  panels: PanelDraft & {
-    projectName: string;
-    rollLabel: string | null;
-    status: PanelStatus;
-    cutLengthMm: number | null;
-  };
-  ledger: {
-    createdAt: number;
-    rollLabel: string;
-    reason: EntryReason;
-    deltaMm: number;
-    balanceMm: number;
-    projectName: string | null;
-    panelCode: string | null;
-    note: string | null;
-  };
+interface SheetRows {
+  projects: SummaryProject;
+  rolls: SummaryRoll;
+  panels: SummaryPanel & { projectName: string };
+  ledger: SummaryEntry & { rollLabel: string };
 }
 
 export type Sheet = keyof SheetRows;
@@ -82,6 +67,7 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [ROLL_COLUMNS.price, (roll) => roll.priceCents && roll.priceCents / 100],
     [ROLL_COLUMNS.priceUnit, (roll) => roll.priceUnit],
     [ROLL_COLUMNS.oneWay, (roll) => yesOrNo(roll.oneWay)],
+    [{ title: 'Status' }, (roll) => (roll.archivedAt ? 'Archived' : roll.isOffcut ? 'Offcut' : 'In stock')],
   ],
   panels: [
     [PANEL_COLUMNS.project, (panel) => panel.projectName],
@@ -103,6 +89,7 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [{ title: 'Roll' }, (entry) => entry.rollLabel],
     [{ title: 'Reason' }, (entry) => entry.reason],
     [{ title: 'Change', kind: 'stock' }, (entry) => entry.deltaMm],
+    [{ title: 'Change to original', kind: 'stock' }, (entry) => entry.originalDeltaMm || null],
     [{ title: 'Balance', kind: 'stock' }, (entry) => entry.balanceMm],
     [{ title: 'Project' }, (entry) => entry.projectName],
     [{ title: 'Panel' }, (entry) => entry.panelCode],
@@ -141,4 +128,55 @@ export function sheetLines<Name extends Sheet>(
       return kind && typeof value === 'number' ? figureIn(value, unitFor(kind, system)) : value;
     });
   return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
+}
+
+export interface ExportOptions {
+  /** From 0 to 1, after every slice. */
+  onProgress: (share: number) => void;
+  /** Once it aborts, the build rejects. */
+  signal: AbortSignal;
+}
+
+/** The whole file. Panels and the ledger are written as they are read, so the app stays responsive. */
+export async function buildSheet(
+  sheet: Sheet,
+  source: SummarySource,
+  options: ExportOptions,
+): Promise<string> {
+  const { projects, rolls, settings } = source;
+  const total = {
+    projects: projects.length,
+    rolls: rolls.length,
+    panels: source.totals.totalPanels,
+    ledger: source.entryCount,
+  }[sheet];
+  const parts = [sheetHeader(sheet, settings.unitSystem)];
+  let done = 0;
+
+  function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
+    if (options.signal.aborted) throw new Error('The export was cancelled.');
+    parts.push(sheetLines(name, rows, settings.unitSystem));
+    done += rows.length;
+    options.onProgress(total ? done / total : 1);
+  }
+
+  if (sheet === 'projects') add(sheet, projects);
+  if (sheet === 'rolls') add(sheet, rolls);
+  if (sheet === 'panels')
+    for (const { id, name: projectName } of projects)
+      await source.panelsOf(id, (panels) =>
+        add(
+          sheet,
+          panels.map((panel) => ({ ...panel, projectName })),
+        ),
+      );
+  if (sheet === 'ledger')
+    for (const { id, label: rollLabel } of rolls)
+      await source.entriesOf(id, (entries) =>
+        add(
+          sheet,
+          entries.map((entry) => ({ ...entry, rollLabel })),
+        ),
+      );
+  return parts.join('');
 }

@@ -232,7 +232,7 @@ describe.each(['metric', 'imperial'])('an export in %s', (system) => {
       note: null,
     };
     expect(sheetLines('ledger', [entry], system)).toBe(
-      `2027-03-14 09:05:00,"'=SUM(A1)",Cut,${system === 'metric' ? -1829 : -2},0,,,\r\n`,
+      `2027-03-14 09:05:00,"'=SUM(A1)",Cut,${system === 'metric' ? -1829 : -2},,0,,,\r\n`,
     );
   });
 

@@ -1,0 +1,210 @@
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { formatCount } from '../../domain/lengths';
+import type { Refused } from '../../domain/outcome';
+import { countOf } from '../../domain/text';
+import { type Refusal, UnknownEncoding } from '../../files/input';
+import type { BadRow } from '../../files/sheets/cells';
+import { ENCODINGS } from '../../files/sheets/encodings';
+import type { Attempt } from '../../stores/loft';
+import {
+  Banner,
+  Button,
+  Columns,
+  EmptyState,
+  Icon,
+  List,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useTheme,
+} from '../../ui';
+import { useLeaveGuard } from '../shared/leaving';
+import { useRunner } from '../shared/run';
+import type { Intake } from './intake';
+import { PasteSheet, Source } from './Source';
+import type { Work } from './work';
+
+interface ImportFrameProps<Item> {
+  title: string;
+  subtitle?: string;
+  noun: 'panel' | 'roll';
+  /** Shown until there is something to preview. */
+  guide: ReactNode;
+  intake: Intake;
+  reading: Work<{ badRows: BadRow[]; notices: string[] }>;
+  /** The questions above the rows. */
+  children: ReactNode;
+  needsUnit: boolean;
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** How many of the items will be added. */
+  count: number;
+  add: () => Attempt<unknown>;
+  onAdded: () => void;
+}
+
+type Line<Item> = { key: string } & ({ heading: string } | { bad: BadRow } | { item: Item });
+
+const keyOf = ({ key }: { key: string }) => key;
+const typeOf = (line: Line<unknown>) => ('item' in line ? 'item' : 'bad' in line ? 'bad' : 'heading');
+
+function linesOf<Item>(badRows: readonly BadRow[], items: readonly Item[], noun: string): Line<Item>[] {
+  return [
+    ...(badRows.length > 0 ? [{ key: 'bad', heading: countOf(badRows.length, 'bad row') }] : []),
+    ...badRows.map((bad) => ({ key: `bad ${bad.number}`, bad })),
+    ...(items.length > 0 ? [{ key: 'good', heading: countOf(items.length, noun) }] : []),
+    ...items.map((item, index) => ({ key: String(index), item })),
+  ];
+}
+
+const BadRowItem = ({ number, text, cause }: BadRow) => (
+  <Row title={`Row ${formatCount(number)}`} subtitle={text} leading={<Icon icon="danger" color="danger" />}>
+    <Text variant="label" color="danger">
+      {cause}
+    </Text>
+  </Row>
+);
+
+/** The cause stands out, and the remedy follows. */
+function RefusalBanner({ refusal }: { refusal: Refusal }) {
+  const [, cause = refusal.message, remedy] = /^(.+?)\. (.*)$/s.exec(refusal.message) ?? [];
+  return (
+    <Banner
+      tone={refusal instanceof UnknownEncoding ? 'warning' : 'danger'}
+      message={cause}
+      detail={remedy}
+    />
+  );
+}
+
+/** What both imports share: taking the input, the preview, and the one write at the end. */
+export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
+  const { title, subtitle, noun, guide, intake, reading, children, needsUnit, items, renderItem, count } =
+    props;
+  const { colors } = useTheme();
+  const { perform } = useRunner();
+  const [cells, setCells] = useState('');
+  const [pasting, setPasting] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<Refused | null>(null);
+  const accepted = useRef(false);
+  const leave = useLeaveGuard(cells.trim() !== '');
+  const badRows = reading.value?.badRows;
+  const lines = useMemo(() => linesOf(badRows ?? [], items, noun), [badRows, items, noun]);
+
+  async function accept() {
+    if (accepted.current) return;
+    accepted.current = true;
+    setSaving(true);
+    setProblem(null);
+    if (await perform(props.add(), setProblem)) return leave(props.onAdded);
+    accepted.current = false;
+    setSaving(false);
+  }
+
+  const refusal = intake.refusal ?? reading.refusal;
+  const parsing = intake.busy || (reading.busy && !reading.value && !refusal);
+  const previewing = intake.given && !parsing && !intake.refusal;
+  const [{ name: usual }] = ENCODINGS;
+  const offersEncoding = intake.refusal instanceof UnknownEncoding && !intake.input.encoding;
+
+  const choosing = (
+    <>
+      {offersEncoding && <Button label={`Read as ${usual}`} onPress={() => intake.setEncoding(usual)} />}
+      <Columns least={130}>
+        <Button variant="secondary" label="Paste cells" onPress={() => setPasting(true)} />
+        <Button
+          variant={offersEncoding ? 'secondary' : 'primary'}
+          label="Choose a file"
+          onPress={intake.chooseFile}
+        />
+      </Columns>
+    </>
+  );
+  const accepting = (
+    <>
+      {problem && <Banner tone="danger" message={problem.message} detail={problem.detail} />}
+      {count > 0 && !needsUnit && badRows?.length ? (
+        <Text variant="label" color="danger" center>
+          {`${countOf(badRows.length, 'bad row')} will be left out`}
+        </Text>
+      ) : null}
+      <Button
+        variant={needsUnit || count === 0 ? 'secondary' : 'add'}
+        label={
+          needsUnit
+            ? 'Choose the unit first'
+            : count > 0
+              ? `Add ${countOf(count, noun)}`
+              : `No ${noun}s to add`
+        }
+        disabled={needsUnit || count === 0}
+        busy={saving || reading.busy}
+        onPress={accept}
+      />
+    </>
+  );
+
+  const header = (
+    <>
+      {intake.turnedAway && <RefusalBanner refusal={intake.turnedAway} />}
+      {refusal && <RefusalBanner refusal={refusal} />}
+      <Source intake={intake} onEdit={() => setPasting(true)} />
+    </>
+  );
+
+  function renderLine(line: Line<Item>) {
+    if ('item' in line) return renderItem(line.item);
+    return 'bad' in line ? <BadRowItem {...line.bad} /> : <Section title={line.heading} />;
+  }
+
+  return (
+    <Screen
+      {...{ title, subtitle }}
+      back
+      scroll={!previewing}
+      footer={previewing ? accepting : !parsing && choosing}
+    >
+      {parsing ? (
+        <EmptyState
+          picture={<ActivityIndicator aria-label="Reading" size="large" color={colors.accent} />}
+          title="Reading…"
+        />
+      ) : previewing ? (
+        <List
+          items={lines}
+          keyOf={keyOf}
+          getItemType={typeOf}
+          renderItem={renderLine}
+          header={
+            <>
+              {header}
+              {children}
+              {reading.value?.notices.map((notice, index) => (
+                <Banner key={index} message={notice} />
+              ))}
+            </>
+          }
+        />
+      ) : (
+        <>
+          {header}
+          {!offersEncoding && guide}
+        </>
+      )}
+      {pasting && (
+        <PasteSheet
+          text={cells}
+          onChange={setCells}
+          onClose={() => setPasting(false)}
+          onPreview={() => {
+            setPasting(false);
+            intake.paste(cells);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,168 @@
+import { maxBy } from 'es-toolkit/array';
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState } from 'react';
+import { cutWidth, fitsAcross } from '../../domain/calculators';
+import { formatAllowance, formatSizes } from '../../domain/lengths';
+import type { PanelDraft } from '../../domain/records';
+import { codeKey, countOf } from '../../domain/text';
+import { withDistinctCodes } from '../../files/codes';
+import type { ScreenProps } from '../../navigation/routes';
+import { liveCodes } from '../../stores/imports';
+import { Card, Inline, OutlineThumb, Row, Tag, Text, Toggle, useUnits } from '../../ui';
+import { RollField } from '../panels/RollField';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive, useLoft, useWatched } from '../shared/loft';
+import { Example } from './Example';
+import { ImportFrame } from './ImportFrame';
+import { useChoices, useIntake } from './intake';
+import { DesignQuestions, ListQuestions } from './PanelQuestions';
+import { FIRST_CHOICES, lacksUnit, openPanels, usePanelReading } from './panelReading';
+
+const EXAMPLES = {
+  metric: [
+    ['Code', 'Qty', 'Width', 'Length'],
+    ['Top', '2', '137 cm', '3.2 m'],
+    ['Valance', '1', '25 cm', '4.1 m'],
+  ],
+  imperial: [
+    ['Code', 'Qty', 'Width', 'Length'],
+    ['Top', '2', '54 in', '126 in'],
+    ['Valance', '1', '9½ in', '160 in'],
+  ],
+};
+
+function Guide() {
+  const { system } = useUnits();
+  return (
+    <>
+      <Card>
+        <Text variant="heading" level={2}>
+          From a design
+        </Text>
+        <Text>A DXF or .panel3d from Sailcut’s Export development, or a CAD DXF of closed outlines.</Text>
+      </Card>
+      <Card>
+        <Text variant="heading" level={2}>
+          From a cut list
+        </Text>
+        <Text>A CSV file, or cells copied from a spreadsheet.</Text>
+        <Example rows={EXAMPLES[system]} />
+      </Card>
+    </>
+  );
+}
+
+interface Arrival {
+  panel: PanelDraft;
+  /** As the file has it, before any renumbering. */
+  given: string;
+}
+
+function PanelItem({ panel, given, rollWidthMm }: Arrival & { rollWidthMm: number | undefined }) {
+  const { system } = useUnits();
+  const tooWide = rollWidthMm !== undefined && !fitsAcross(panel, rollWidthMm, system);
+  const allowance =
+    panel.seamAllowanceMm > 0 ? ` + ${formatAllowance(panel.seamAllowanceMm, system)} seam` : '';
+  return (
+    <Row
+      title={panel.code}
+      subtitle={formatSizes(panel.widthMm, panel.lengthMm, system) + allowance}
+      leading={<OutlineThumb panel={panel} width={84} height={52} />}
+    >
+      {(tooWide || given !== panel.code) && (
+        <Inline>
+          {tooWide && <Tag tone="danger" label="Wider than roll" />}
+          {given !== panel.code && <Tag tone="warning" label={`${given} is taken`} />}
+        </Inline>
+      )}
+    </Row>
+  );
+}
+
+function arrivalsOf(drafts: readonly PanelDraft[], taken: ReadonlySet<string>, skipTaken: boolean) {
+  const fresh = drafts.filter(({ code }) => !taken.has(codeKey(code)));
+  const wanted = skipTaken ? fresh : drafts;
+  return {
+    arrivals: withDistinctCodes(wanted, taken).map((panel, index): Arrival => ({
+      panel,
+      given: wanted[index]?.code ?? '',
+    })),
+    clashes: drafts.length - fresh.length,
+    widest: maxBy(wanted, (panel) => cutWidth(panel).mm),
+  };
+}
+
+export const ImportPanelsScreen = observer(function ImportPanelsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ImportPanels'>) {
+  const { projectId } = route.params;
+  const loft = useLoft();
+  const project = useLive('projectById', projectId);
+  const codes = useWatched(useMemo(() => liveCodes(loft, projectId), [loft, projectId]));
+  const [rollId, setRollId] = useState<string | null>(null);
+  const rollWidthMm = useLive('rollDetail', rollId ?? '').value?.widthMm;
+  const [skipTaken, setSkipTaken] = useState(false);
+
+  const intake = useIntake(openPanels);
+  const { opened } = intake;
+  const [choices, choose] = useChoices(opened, FIRST_CHOICES);
+  const reading = usePanelReading(opened, choices);
+  const [drafts, taken] = [reading.value?.drafts, codes.value];
+  const { arrivals, clashes, widest } = useMemo(
+    () => arrivalsOf(drafts ?? [], taken ?? new Set(), skipTaken),
+    [drafts, taken, skipTaken],
+  );
+
+  if (!project.value) return <NotLoaded live={project} what="Project" />;
+  const needsUnit =
+    opened && 'designs' in opened
+      ? lacksUnit(opened.designs, choices)
+      : (reading.value?.bareKinds.some((kind) => !choices.units[kind]) ?? false);
+
+  return (
+    <ImportFrame
+      {...{ intake, reading, needsUnit }}
+      title="Import panels"
+      subtitle={project.value.name}
+      noun="panel"
+      guide={<Guide />}
+      items={arrivals}
+      count={arrivals.length}
+      renderItem={(arrival) => <PanelItem {...arrival} rollWidthMm={rollWidthMm} />}
+      add={() =>
+        loft.attempt(
+          'addPanels',
+          projectId,
+          arrivals.map(({ panel }) => ({ ...panel, rollId })),
+        )
+      }
+      onAdded={() => navigation.popTo('Project', { id: projectId })}
+    >
+      {opened &&
+        ('designs' in opened ? (
+          <DesignQuestions {...{ choices, choose }} designs={opened.designs} onAddFile={intake.addFile} />
+        ) : (
+          <ListQuestions {...{ choices, choose }} projects={opened.projects} reading={reading.value} />
+        ))}
+      {widest && (
+        <RollField
+          label="Roll"
+          value={rollId}
+          onChange={setRollId}
+          panel={widest}
+          several
+          projectId={projectId}
+        />
+      )}
+      {clashes > 0 && (
+        <Toggle
+          label={`Skip ${countOf(clashes, 'panel')} whose code is taken`}
+          hint={skipTaken ? 'The project keeps the ones it has.' : 'Otherwise each is added with a new code.'}
+          value={skipTaken}
+          onChange={setSkipTaken}
+        />
+      )}
+    </ImportFrame>
+  );
+});
