@@ -62,3 +62,10 @@ export function tidied<Draft extends object>(draft: Draft, required: keyof Draft
   });
   return Object.fromEntries(entries) as Draft;
 }
+
+/** Shortens the name if it must, so that the whole has at most `most` characters. */
+export const withSuffix = (name: string, suffix: string, most: number) =>
+  [...name]
+    .slice(0, most - suffix.length)
+    .join('')
+    .trimEnd() + suffix;

@@ -146,3 +146,19 @@ export const settingsProblems = ({ unitSystem, ...settings }: Settings) =>
         ? undefined
         : `Must be between ${formatStock(LIMITS.lengthMm, unitSystem, 'up')} and ${formatStock(LIMITS.longestRollMm, unitSystem)}`,
   });
+
+/** An original length cannot be less than what has been used of it. */
+export const usedProblem = (originalMm: number, usedMm: number, system: UnitSystem) =>
+  originalMm > 0 && originalMm < usedMm
+    ? `${formatStock(usedMm, system, 'up')} of this roll is used already`
+    : undefined;
+
+export const offcutProblems = (
+  offcut: { label: string; widthMm: number; lengthMm: number },
+  system: UnitSystem,
+) =>
+  found<typeof offcut>({
+    label: nameProblem(offcut.label, 'label', LIMITS.label),
+    widthMm: widthProblem(offcut.widthMm, system),
+    lengthMm: lengthProblem(offcut.lengthMm, LIMITS.lengthMm, 'size', system),
+  });

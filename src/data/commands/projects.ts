@@ -1,6 +1,6 @@
 import { eq, getTableColumns, max, sql } from 'drizzle-orm';
 import type { ProjectDraft, ProjectStatus } from '../../domain/records';
-import { countOf, searchKey, tidied } from '../../domain/text';
+import { countOf, searchKey, tidied, withSuffix } from '../../domain/text';
 import { LIMITS, projectProblems } from '../../domain/validation';
 import { panelCounts } from '../queries/projects';
 import { panels, projects } from '../schema';
@@ -61,8 +61,7 @@ export const duplicateProject =
   (id: string): Command<string> =>
   async (tx) => {
     const project = await findProject(tx, id);
-    const suffix = ' (copy)';
-    const name = [...project.name].slice(0, LIMITS.name - suffix.length).join('') + suffix;
+    const name = withSuffix(project.name, ' (copy)', LIMITS.name);
     const copyId = await addProject({ ...project, name, dueDate: null })(tx);
     const drafts = await tx.db
       .select({

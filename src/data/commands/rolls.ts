@@ -3,10 +3,10 @@ import { pick } from 'es-toolkit/object';
 import { formatStock, NOTHING, span, toSixteenths } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
 import { countOf, searchKey, sortKey, tidied } from '../../domain/text';
-import { rollProblems } from '../../domain/validation';
+import { rollProblems, usedProblem } from '../../domain/validation';
 import { insertAll } from '../bulk';
 import { entries, panels, plans, reservations, rolls, type Roll } from '../schema';
-import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
+import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
 import { post, type Posting } from './ledger';
 
@@ -107,10 +107,8 @@ export const updateRoll =
     const stored = await findRoll(tx, id);
     const newOriginalMm = edit.originalLengthMm ?? stored.originalLengthMm;
     const usedMm = stored.originalLengthMm - stored.remainingLengthMm;
-    if (edit.remainingLengthMm === undefined && newOriginalMm > 0 && newOriginalMm < usedMm)
-      refuse(`${formatStock(usedMm, tx.system, 'up')} of this roll is used already`, {
-        field: 'originalLengthMm',
-      });
+    if (edit.remainingLengthMm === undefined)
+      refuseProblems({ originalLengthMm: usedProblem(newOriginalMm, usedMm, tx.system) });
 
     const lengths = {
       originalLengthMm: newOriginalMm,

@@ -13,8 +13,8 @@ const movedOn = () =>
 
 const inStep = (step: number, table: string) => sql`journal.step = ${step} and journal.tbl = ${table}`;
 
-const breaksRule = (error: unknown): boolean =>
-  error instanceof Error && (/constraint failed/i.test(error.message) || breaksRule(error.cause));
+/** Drizzle keeps the database's own error as the cause. */
+const breaksRule = (error: Error) => /constraint failed/i.test(String(error.cause as Error));
 
 /** Entries are never taken back: each that the step wrote gets its opposite, last first. */
 async function correctLedger(tx: Transaction, step: number): Promise<void> {
@@ -87,7 +87,7 @@ async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
 export const undo =
   (token: number): Command =>
   async (tx) => {
-    await putRowsBack(tx, token).catch((error: unknown) => {
+    await putRowsBack(tx, token).catch((error: Error) => {
       if (breaksRule(error)) movedOn();
       throw error;
     });

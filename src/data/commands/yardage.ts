@@ -4,6 +4,7 @@ import { tidyLine } from '../../domain/text';
 import {
   LIMITS,
   lengthProblem,
+  offcutProblems,
   reasonProblem,
   remainingProblem,
   stockProblem,
@@ -114,7 +115,7 @@ export const keepOffcut =
   async (tx) => {
     const parent = await findRoll(tx, rollId);
     const { label, widthMm, lengthMm, batchId } = draft;
-    refuseProblems({ lengthMm: lengthProblem(lengthMm, LIMITS.lengthMm, 'size', tx.system) });
+    refuseProblems(offcutProblems(draft, tx.system));
     // Waste has been charged to its job already.
     const priceCents = batchId && parent.priceCents !== null ? 0 : parent.priceCents;
     const lengths = { originalLengthMm: lengthMm, remainingLengthMm: lengthMm };

@@ -1,4 +1,5 @@
+export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
-export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, takenCodes } from './panels';
+export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, widestPanel } from './panels';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
 export { offcutsNear, recentWaste, rollDetail, rollPage, statementPage } from './rolls';

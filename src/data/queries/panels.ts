@@ -150,3 +150,13 @@ export const rowsToCut =
   };
 
 export type RowsToCut = Awaited<ReturnType<ReturnType<typeof rowsToCut>>>;
+
+export const widestPanel = (panelIds: readonly string[]) => async (db: Db) => {
+  const [widest] = await db
+    .select({ widthMm: panels.widthMm, lengthMm: panels.lengthMm, seamAllowanceMm: panels.seamAllowanceMm })
+    .from(panels)
+    .where(among(panels.id, panelIds))
+    .orderBy(sql`width_mm + 2 * seam_allowance_mm desc`)
+    .limit(1);
+  return widest;
+};

@@ -21,3 +21,8 @@ export const withAll = <Value extends string>(values: readonly Value[]) => [
   { label: 'All', value: undefined },
   ...values.map((value) => ({ label: value, value })),
 ];
+
+/** A filter that came from the dashboard, and has no control of its own here. */
+export const ActiveFilter = ({ label, onClear }: { label: string; onClear: () => void }) => (
+  <Button variant="secondary" compact icon="close" label={label} name={`${label}, clear`} onPress={onClear} />
+);

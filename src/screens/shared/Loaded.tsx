@@ -31,6 +31,8 @@ interface PagedListProps<Row extends { id: string }, Filter> {
   listing: Listing<Row, Filter>;
   renderItem: (row: Row, index: number) => ReactElement;
   header?: ReactNode;
+  /** Shown once the last row has been read. */
+  end?: () => ReactElement;
   /** Given the filter that found nothing. */
   empty: (filter: Filter) => ReactElement | null;
 }
@@ -41,7 +43,7 @@ const idOf = (row: { id: string }) => row.id;
 export const PagedList = observer(function PagedList<Row extends { id: string }, Filter>(
   props: PagedListProps<Row, Filter>,
 ) {
-  const { listing, renderItem, header, empty } = props;
+  const { listing, renderItem, header, end, empty } = props;
   const live = useWatched(listing.pages);
   const pages = live.value;
   return (
@@ -50,6 +52,7 @@ export const PagedList = observer(function PagedList<Row extends { id: string },
       keyOf={idOf}
       renderItem={renderItem}
       header={header}
+      footer={pages?.complete && end?.()}
       empty={live.failed ? <ReadFailure live={live} /> : pages && empty(pages.filter)}
       resetKey={JSON.stringify(pages?.filter ?? listing.filter)}
       onEndReached={listing.more}

@@ -13,7 +13,9 @@ interface FormOptions<Values, Draft, Saved> {
   labels: Record<keyof Values & string, string>;
   /** Makes the draft, and has the domain's rules check it. */
   read: (reader: FieldReader<Values>, values: Values) => Draft;
-  save: (draft: Draft) => Attempt<Saved>;
+  save: (draft: Draft, values: Values) => Attempt<Saved>;
+  /** Stands in a field until the person changes that field. */
+  suggestions?: Partial<Values>;
 }
 
 const textOf = (value: unknown) =>
@@ -28,6 +30,16 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
   const [refusal, setRefusal] = useState<Refused | null>(null);
   const saving = useRef(false);
 
+  const [typedIn, setTypedIn] = useState<string[]>([]);
+
+  function suggested(values: Values): Values {
+    const offers = Object.entries(options.suggestions ?? {});
+    return {
+      ...values,
+      ...Object.fromEntries(offers.filter(([field, offer]) => offer && !typedIn.includes(field))),
+    };
+  }
+
   function read(values: Values) {
     const reader = new FieldReader(values, decimalMark);
     return { draft: options.read(reader, values), problems: reader.problems };
@@ -35,16 +47,18 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
 
   const formik = useFormik<Values>({
     initialValues,
-    validate: (values) => read(values).problems as FormikErrors<Values>,
-    onSubmit: (values) => perform(options.save(read(values).draft), setRefusal),
+    validate: (values) => read(suggested(values)).problems as FormikErrors<Values>,
+    onSubmit: (values) => perform(options.save(read(suggested(values)).draft, values), setRefusal),
   });
-  const { values, submitCount } = formik;
+  const { submitCount } = formik;
+  const values = suggested(formik.values);
   const { draft, problems } = read(values);
   const touched = formik.touched as Record<string, boolean>;
   const fields = Object.keys(labels) as (keyof Values & string)[];
 
   function set<Field extends keyof Values & string>(field: Field, value: Values[Field]) {
     setRefusal(null);
+    if (!typedIn.includes(field)) setTypedIn([...typedIn, field]);
     void formik.setFieldValue(field, value, false);
   }
 
@@ -76,15 +90,19 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     problems,
     /** Why the last Save did not go through. */
     notice,
-    changed: fields.some((field) => textOf(values[field]) !== textOf(formik.initialValues[field])),
+    changed: fields.some((field) => textOf(formik.values[field]) !== textOf(formik.initialValues[field])),
     set,
     errorOf,
     submit,
-    restart: (next: Values) => formik.resetForm({ values: next }),
+    read,
+    restart(next: Values) {
+      setTypedIn([]);
+      formik.resetForm({ values: next });
+    },
     /** The props of the control for one field. */
     field: <Field extends keyof Values & string>(field: Field) => ({
-      label: labels[field],
-      value: values[field],
+      label: labels[field] as string,
+      value: values[field] as Values[Field],
       error: errorOf(field),
       onChange: (value: Values[Field]) => set(field, value),
       onBlur: () => void formik.setFieldTouched(field, true, false),

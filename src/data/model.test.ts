@@ -1,0 +1,98 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { EVERYTHING, openLoft } from '../../test/loft';
+import { randomCommand, runAnswering } from '../../test/randomCommands';
+import { layRows, lengthOfRows } from '../domain/rows';
+import { seededRandom } from '../planner/random';
+import * as commands from './commands';
+import { checkRecords } from './queries/check';
+
+const SEEDS = [1, 2, 3, 4];
+const STEPS = 250;
+
+/** All that a person can see, apart from the statements, which only ever grow. */
+const withoutLedger = ({ yardage_adjustments: _, ...tables }) => tables;
+
+function expectLedgerToBalance({ rolls, yardage_adjustments: entries }, before) {
+  const statements = groupBy(entries, (entry) => entry.roll_id);
+  for (const roll of rolls) {
+    const statement = statements[roll.id] ?? [];
+    expect(roll.original_length_mm + sumBy(statement, (entry) => entry.delta_mm)).toBe(
+      roll.remaining_length_mm,
+    );
+    expect(roll.remaining_length_mm >= 0 && roll.remaining_length_mm <= roll.original_length_mm).toBe(true);
+  }
+  const kept = before.yardage_adjustments.filter((entry) => rolls.some(({ id }) => id === entry.roll_id));
+  const now = new Set(entries.map((entry) => JSON.stringify(entry)));
+  expect(kept.filter((entry) => !now.has(JSON.stringify(entry)))).toEqual([]);
+}
+
+function expectSharesToAddUp(before, after) {
+  const wasCut = new Set(before.panels.filter((panel) => panel.status !== 'Marked').map(({ id }) => id));
+  for (const roll of after.rolls) {
+    const cut = after.panels.filter((p) => p.roll_id === roll.id && p.status === 'Cut' && !wasCut.has(p.id));
+    const takenMm =
+      before.rolls.find(({ id }) => id === roll.id).remaining_length_mm - roll.remaining_length_mm;
+    expect(sumBy(cut, (panel) => panel.cut_length_mm)).toBe(takenMm);
+  }
+}
+
+/** Works each reservation out afresh from the panels and holds, and compares it with what the screens get. */
+async function expectReservedToBeItsParts(loft, { panels, projects, reservations, cuts, settings }) {
+  for (const roll of await loft.read('rollPage', {}, EVERYTHING)) {
+    const parts = projects.flatMap(({ id, status }) => {
+      if (status === 'Sewn') return [];
+      const own = (row) => row.roll_id === roll.id && row.project_id === id;
+      const marked = panels
+        .filter((panel) => own(panel) && panel.status === 'Marked')
+        .map((p) => ({ widthMm: p.width_mm, lengthMm: p.length_mm, seamAllowanceMm: p.seam_allowance_mm }));
+      const hold = reservations.find(own);
+      const since = cuts.filter((cut) => own(cut) && cut.entry_no > hold?.hold_after_entry);
+      const heldMm = (hold?.hold_mm ?? 0) - sumBy(since, (cut) => cut.length_mm);
+      const mm = Math.max(heldMm, lengthOfRows(layRows(marked, roll.widthMm, settings[0].unit_system)).mm);
+      return mm > 0 ? [[id, mm]] : [];
+    });
+    const shown = roll.line.map((claim) => [claim.projectId, claim.reserved.mm]);
+    expect(Object.fromEntries(shown)).toEqual(Object.fromEntries(parts));
+    if (settings[0].unit_system === 'metric') {
+      expect(roll.reservedMm).toBe(sumBy(parts, ([, mm]) => mm));
+      expect(roll.freeMm - roll.shortMm).toBe(roll.remainingLengthMm - roll.reservedMm);
+    }
+  }
+}
+
+const succeeded = new Set();
+
+test.each(SEEDS)('random commands keep the rules, from seed %i', async (seed) => {
+  const random = seededRandom(seed);
+  const loft = await openLoft({ unitSystem: seed % 2 ? 'metric' : 'imperial' });
+  const tokens = [];
+  let before = loft.dump();
+  for (let step = 0; step < STEPS; step++) {
+    const command = randomCommand(loft.sqlite, random, tokens);
+    const outcome = await runAnswering(loft.database, command, random);
+    let after = loft.dump();
+    if (outcome.kind !== 'done') {
+      expect(JSON.stringify(after)).toBe(JSON.stringify(before));
+      continue;
+    }
+    succeeded.add(command[0]);
+    if (command[0] === 'cutPanels') expectSharesToAddUp(before, after);
+
+    if (outcome.undoToken && random() < 0.25) {
+      await loft.must('undo', outcome.undoToken);
+      after = loft.dump();
+      expect(withoutLedger(after)).toEqual(withoutLedger(before));
+    } else if (outcome.undoToken) tokens.push(outcome.undoToken);
+
+    expectLedgerToBalance(after, before);
+    await expectReservedToBeItsParts(loft, after);
+    expect([command, await loft.database.read(checkRecords())]).toEqual([command, []]);
+    before = after;
+  }
+});
+
+test('those runs carried out every command', () => {
+  // Plans need a layout, so they have random runs of their own.
+  const all = Object.keys(commands).filter((name) => !/Plan/.test(name));
+  expect([...succeeded].sort()).toEqual(all.sort());
+});

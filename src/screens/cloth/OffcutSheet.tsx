@@ -1,0 +1,70 @@
+import { observer } from 'mobx-react-lite';
+import { lengthEntry } from '../../domain/lengths';
+import { countOf, withSuffix } from '../../domain/text';
+import { LIMITS, offcutProblems } from '../../domain/validation';
+import { ChoiceChips, Columns, LengthField, TextField, useUnits } from '../../ui';
+import { useForm } from '../shared/form';
+import { FormSheet } from '../shared/FormFrames';
+import { useLive, useLoft } from '../shared/loft';
+
+interface OffcutSheetProps {
+  roll: { id: string; label: string };
+  /** The cut whose waste it is, when that is known. */
+  batchId?: string | null;
+  onClose: () => void;
+}
+
+const OFF_THE_ROLL = 'roll';
+
+export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClose }: OffcutSheetProps) {
+  const loft = useLoft();
+  const { system, unitFor } = useUnits();
+  const cuts = useLive('recentWaste', roll.id, batchId ?? undefined).value ?? [];
+  const sources = [
+    { label: 'Off the roll', value: OFF_THE_ROLL },
+    ...cuts.map((cut) => ({
+      label: `Waste of ${cut.panelCode}${cut.panelCount > 1 ? ` and ${countOf(cut.panelCount - 1, 'other')}` : ''}, ${cut.projectName}`,
+      value: cut.batchId,
+    })),
+  ];
+
+  const form = useForm({
+    labels: { label: 'Label', batchId: 'Where it comes from', widthMm: 'Width', lengthMm: 'Length' },
+    initial: {
+      label: withSuffix(roll.label, ' offcut', LIMITS.label),
+      batchId: batchId ?? '',
+      widthMm: lengthEntry(null, unitFor('size')),
+      lengthMm: lengthEntry(null, unitFor('size')),
+    },
+    read(reader, values) {
+      const draft = {
+        label: values.label,
+        widthMm: reader.length('widthMm'),
+        lengthMm: reader.length('lengthMm'),
+      };
+      reader.check({ ...offcutProblems(draft, system), batchId: values.batchId ? undefined : 'Choose one' });
+      return { ...draft, batchId: values.batchId === OFF_THE_ROLL ? null : values.batchId };
+    },
+    save: (draft) => loft.attempt('keepOffcut', roll.id, draft),
+  });
+  const source = form.values.batchId;
+  return (
+    <FormSheet title="Keep an offcut" form={form} onClose={onClose}>
+      <Columns>
+        <LengthField {...form.field('widthMm')} kind="size" />
+        <LengthField {...form.field('lengthMm')} kind="size" />
+      </Columns>
+      <ChoiceChips
+        {...form.field('batchId')}
+        options={sources}
+        hint={
+          source &&
+          (source === OFF_THE_ROLL
+            ? 'Its length is deducted from the roll.'
+            : 'That cloth was deducted with the cut.')
+        }
+      />
+      <TextField {...form.field('label')} />
+    </FormSheet>
+  );
+});

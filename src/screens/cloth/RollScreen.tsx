@@ -1,0 +1,130 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState } from 'react';
+import type { ServedClaim } from '../../data/queries/lines';
+import type { Entry } from '../../data/schema';
+import { describeCloth } from '../../domain/cloth';
+import { formatMoment } from '../../domain/days';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import { Button, Columns, Screen, Segmented, Text } from '../../ui';
+import { PanelList } from '../panels/PanelList';
+import { NotLoaded, PagedList } from '../shared/Loaded';
+import { useLive, useLoft, useWatched } from '../shared/loft';
+import { useMenu } from '../shared/menu';
+import { useRunner } from '../shared/run';
+import { HoldSheet } from './HoldSheet';
+import { OffcutSheet } from './OffcutSheet';
+import { RollOverview } from './RollOverview';
+import { EntryLine, StatementLine } from './Statement';
+import { AdjustSheet, UseSheet } from './YardageSheets';
+
+const VIEWS = ['Statement', 'Panels cut'] as const;
+
+type Task = { kind: 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
+
+const renderEntry = (entry: Entry) => <EntryLine entry={entry} />;
+
+export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'Roll'>) {
+  const { id } = route.params;
+  const loft = useLoft();
+  const go = useGo();
+  const showMenu = useMenu();
+  const { run } = useRunner();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Statement');
+  const [task, setTask] = useState<Task | null>(null);
+  const entries = useMemo(() => loft.listEntries(id), [loft, id]);
+  const panels = useMemo(() => loft.listPanels({ cutFromRollId: id }), [loft, id]);
+  // The statement is read first, so that the screen arrives whole.
+  const statement = useWatched(entries.pages);
+  const live = useLive('rollDetail', id);
+  const roll = live.value;
+  if (!roll) return <NotLoaded live={live} what="Roll" />;
+
+  const archived = roll.archivedAt !== null;
+  const close = () => setTask(null);
+  const openMenu = () =>
+    showMenu(roll.label, [
+      !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setTask({ kind: 'hold' }) },
+      { label: 'Keep an offcut', icon: 'cut', onPress: () => setTask({ kind: 'offcut' }) },
+      !archived && { label: 'Archive roll', icon: Archive, onPress: () => run('setArchived', id, true) },
+      {
+        label: 'Delete roll',
+        icon: 'delete',
+        tone: 'danger',
+        onPress: async () => (await run('deleteRoll', id)) && go.goBack(),
+      },
+    ]);
+  const openHold = (claim: ServedClaim) =>
+    showMenu(`Hold for ${claim.projectName}`, [
+      { label: 'Change the hold', onPress: () => setTask({ kind: 'hold', claim }) },
+      { label: 'Release the hold', onPress: () => run('setHold', id, claim.projectId, 0) },
+    ]);
+
+  const header = (
+    <>
+      <RollOverview roll={roll} onHold={openHold} />
+      <Segmented hideLabel label="History" options={VIEWS} value={view} onChange={setView} />
+    </>
+  );
+  const opening = () => {
+    const first = statement.value?.rows.at(-1);
+    const balanceMm = first ? first.balanceMm - first.deltaMm - first.originalDeltaMm : roll.originalLengthMm;
+    return (
+      <StatementLine title="Opening length" notes={[formatMoment(roll.createdAt)]} balanceMm={balanceMm} />
+    );
+  };
+
+  return (
+    <Screen
+      title={roll.label}
+      subtitle={describeCloth(roll)}
+      back
+      scroll={false}
+      actions={[
+        { label: 'Edit', icon: 'edit', onPress: () => go.navigate('EditRoll', { id }) },
+        { label: 'More actions', icon: 'more', onPress: openMenu },
+      ]}
+      footer={
+        archived ? (
+          <Button
+            variant="secondary"
+            label="Bring back to the list"
+            onPress={() => run('setArchived', id, false)}
+          />
+        ) : (
+          <Columns least={110}>
+            <Button variant="secondary" compact label="Use cloth" onPress={() => setTask({ kind: 'use' })} />
+            <Button compact label="Adjust yardage" onPress={() => setTask({ kind: 'adjust' })} />
+          </Columns>
+        )
+      }
+    >
+      {view === 'Statement' ? (
+        <PagedList
+          listing={entries}
+          header={header}
+          renderItem={renderEntry}
+          empty={() => null}
+          end={opening}
+        />
+      ) : (
+        <PanelList
+          listing={panels}
+          header={header}
+          empty={() => <Text color="secondary">No panels have been cut from this roll.</Text>}
+        />
+      )}
+      {task?.kind === 'adjust' && <AdjustSheet roll={roll} onClose={close} />}
+      {task?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
+      {task?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}
+      {task?.kind === 'hold' && (
+        <HoldSheet
+          rollId={id}
+          project={task.claim && { id: task.claim.projectId, name: task.claim.projectName }}
+          heldMm={task.claim?.holdLeftMm}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+});

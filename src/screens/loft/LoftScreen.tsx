@@ -1,0 +1,140 @@
+import { observer } from 'mobx-react-lite';
+import type { Dashboard } from '../../data/queries/dashboard';
+import { formatCount, formatEdge } from '../../domain/lengths';
+import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
+import { useGo, useOpenTab } from '../../navigation/routes';
+import {
+  Button,
+  Card,
+  Columns,
+  EmptyState,
+  Inline,
+  Screen,
+  Section,
+  Silhouette,
+  SPACE,
+  StatusMark,
+  Text,
+  useUnits,
+} from '../../ui';
+import { BackupReminder } from '../backup/BackupReminder';
+import { SampleOffer } from '../sample/SampleOffer';
+import { ReadFailure } from '../shared/Loaded';
+import { useLive, useLoft } from '../shared/loft';
+import { RollItem } from '../shared/RollItem';
+import { useToday } from '../shared/useToday';
+import { TheWeek } from './TheWeek';
+
+const TILE = { flexGrow: 1, gap: 2, padding: SPACE.md, justifyContent: 'space-between' } as const;
+
+function Tile({ label, figure, status }: { label: string; figure: string; status?: PanelStatus }) {
+  const loft = useLoft();
+  const openTab = useOpenTab();
+  function open() {
+    loft.panels.show({ status });
+    openTab('Panels');
+  }
+  return (
+    <Card name={`${label}, ${figure}`} onPress={open} style={TILE}>
+      <Inline>
+        {status && <StatusMark status={status} />}
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      </Inline>
+      <Text variant={figure.length > 8 ? 'heading' : 'figure'}>{figure}</Text>
+    </Card>
+  );
+}
+
+function Tiles({ totalPanels, panels, averageLuffMm }: Dashboard) {
+  const { system } = useUnits();
+  return (
+    <>
+      <Columns least={120}>
+        <Tile label="Total panels" figure={formatCount(totalPanels)} />
+        <Tile label="Marked" status="Marked" figure={formatCount(panels.Marked)} />
+      </Columns>
+      <Columns least={120}>
+        <Tile label="Sewn" status="Sewn" figure={formatCount(panels.Sewn)} />
+        <Tile
+          label="Average luff"
+          figure={averageLuffMm === null ? '—' : formatEdge(averageLuffMm, system)}
+        />
+      </Columns>
+    </>
+  );
+}
+
+function FirstSteps({ totalProjects, lowestRolls }: Dashboard) {
+  const go = useGo();
+  const isNew = !totalProjects && !lowestRolls.length;
+  return (
+    <EmptyState
+      title="No panels yet"
+      message={
+        totalProjects ? 'Open a project to add its panels.' : 'Start with a job, and the cloth for it.'
+      }
+      picture={isNew && <Silhouette type="Mainsail" size={72} />}
+    >
+      <Button variant="add" label="Add project" onPress={() => go.navigate('NewProject')} />
+      <Button variant="add" label="Add roll" onPress={() => go.navigate('NewRoll')} />
+      {isNew && <SampleOffer />}
+    </EmptyState>
+  );
+}
+
+function ProjectCounts({ projects }: Dashboard) {
+  const loft = useLoft();
+  const openTab = useOpenTab();
+  return (
+    <Section title="Projects">
+      <Columns least={84}>
+        {PROJECT_STATUSES.map((status) => (
+          <Card
+            key={status}
+            name={`${formatCount(projects[status])} ${status}`}
+            style={{ gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 0, alignItems: 'center' }}
+            onPress={() => {
+              loft.projects.show({ status });
+              openTab('Projects');
+            }}
+          >
+            <Text variant="heading">{formatCount(projects[status])}</Text>
+            <Text variant="detail">{status}</Text>
+          </Card>
+        ))}
+      </Columns>
+    </Section>
+  );
+}
+
+export const LoftScreen = observer(function LoftScreen() {
+  const go = useGo();
+  const live = useLive('dashboard', useToday());
+  const loft = live.value;
+  return (
+    <Screen
+      title="Loft"
+      actions={[{ label: 'Settings', icon: 'settings', onPress: () => go.navigate('Settings') }]}
+    >
+      {live.failed && <ReadFailure live={live} />}
+      {loft && (
+        <>
+          <Tiles {...loft} />
+          {loft.totalPanels === 0 && <FirstSteps {...loft} />}
+          {loft.totalProjects > 0 && <ProjectCounts {...loft} />}
+          {loft.lowestRolls.length > 0 && (
+            <Section title="Least cloth left">
+              {loft.lowestRolls.map((roll) => (
+                <RollItem key={roll.id} roll={roll} onPress={({ id }) => go.navigate('Roll', { id })} />
+              ))}
+            </Section>
+          )}
+          <TheWeek {...loft} />
+          <BackupReminder />
+        </>
+      )}
+    </Screen>
+  );
+});

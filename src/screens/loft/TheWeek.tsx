@@ -1,0 +1,152 @@
+import { sumBy } from 'es-toolkit/math';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Dashboard } from '../../data/queries/dashboard';
+import { formatDue, weekdayOf } from '../../domain/days';
+import { formatCount, formatNeed } from '../../domain/lengths';
+import { useGo, useOpenTab } from '../../navigation/routes';
+import {
+  Button,
+  Card,
+  makeStyles,
+  RADIUS,
+  Row,
+  Section,
+  Silhouette,
+  SIZE,
+  SPACE,
+  Text,
+  Touch,
+  useUnits,
+} from '../../ui';
+import { useLoft } from '../shared/loft';
+
+const FIRST_FEW = 3;
+const MOVES = ['cut', 'sewn'] as const;
+
+function Days({ week, today }: Dashboard) {
+  const styles = useStyles();
+  const loft = useLoft();
+  const openTab = useOpenTab();
+  const days = week.filter(({ day }) => day <= today);
+  const most = Math.max(1, ...days.flatMap(({ cut, sewn }) => [cut, sewn]));
+  return (
+    <Card style={styles.days}>
+      {days.map((worked) => {
+        const { day } = worked;
+        const name = day === today ? 'Today' : weekdayOf(day);
+        return (
+          <View key={day} style={styles.day}>
+            <Text variant="label" style={styles.name}>
+              {name}
+            </Text>
+            {MOVES.map((move) => {
+              const count = worked[move];
+              const words = `${formatCount(count)} ${move}`;
+              return (
+                <Touch
+                  key={move}
+                  aria-label={`${words}, ${name}`}
+                  style={styles.work}
+                  onPress={() => {
+                    loft.panels.show({ worked: { move, day } });
+                    openTab('Panels');
+                  }}
+                >
+                  <Text variant={count ? 'label' : 'detail'}>{words}</Text>
+                  <View style={[styles.bar, styles[move], { width: `${(100 * count) / most}%` }]} />
+                </Touch>
+              );
+            })}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+function Few<Item>({
+  title,
+  items,
+  children,
+}: {
+  title: string;
+  items: Item[];
+  children: (item: Item) => ReactElement;
+}) {
+  const [all, setAll] = useState(false);
+  if (!items.length) return null;
+  const hidden = all ? 0 : Math.max(0, items.length - FIRST_FEW);
+  return (
+    <Section title={title}>
+      {items.slice(0, items.length - hidden).map(children)}
+      {hidden > 0 && (
+        <Button variant="quiet" compact label={`Show ${hidden} more`} onPress={() => setAll(true)} />
+      )}
+    </Section>
+  );
+}
+
+export function TheWeek(loft: Dashboard) {
+  const { system } = useUnits();
+  const go = useGo();
+  const { week, today, due, short } = loft;
+  return (
+    <>
+      {loft.totalPanels > 0 && (
+        <Section title="This week">
+          {sumBy(week, ({ cut, sewn }) => cut + sewn) ? (
+            <Days {...loft} />
+          ) : (
+            <Text color="secondary">Nothing cut or sewn yet.</Text>
+          )}
+        </Section>
+      )}
+      <Few title="Overdue or due soon" items={due}>
+        {({ id, name, type, dueDate }) => (
+          <Row
+            key={id}
+            title={name}
+            leading={<Silhouette type={type} />}
+            chevron
+            onPress={() => go.navigate('Project', { id })}
+          >
+            <Text variant="label" color={dueDate < today ? 'danger' : 'secondary'}>
+              {formatDue(dueDate, today)}
+            </Text>
+          </Row>
+        )}
+      </Few>
+      <Few title="Short of cloth" items={short}>
+        {({ id, name, orders }) => (
+          <Row key={id} title={name} chevron onPress={() => go.navigate('Project', { id })}>
+            {orders.map(({ rollLabel, shortMm }, index) => (
+              <Text key={index} variant="label" color="danger">
+                Order {formatNeed(shortMm, system)} like {rollLabel}
+              </Text>
+            ))}
+          </Row>
+        )}
+      </Few>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  days: { gap: 0, paddingVertical: SPACE.sm },
+  day: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  name: { minWidth: 56 },
+  work: {
+    flexGrow: 1,
+    flexBasis: 80,
+    minWidth: 'auto',
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.tag,
+  },
+  bar: { height: 6, borderRadius: 3 },
+  cut: { backgroundColor: colors.accent },
+  sewn: { backgroundColor: colors.success },
+}));

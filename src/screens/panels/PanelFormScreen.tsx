@@ -1,0 +1,198 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import type { PanelDetail } from '../../data/queries/panels';
+import { areaWithAllowance } from '../../domain/calculators';
+import { formatArea } from '../../domain/lengths';
+import { trueArea } from '../../domain/shares';
+import { codeKey, countUp } from '../../domain/text';
+import { DUPLICATE_CODE } from '../../domain/validation';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import type { Attempt } from '../../stores/loft';
+import {
+  ChoiceChips,
+  Columns,
+  Fact,
+  LengthField,
+  More,
+  NumberField,
+  OutlineThumb,
+  PickerField,
+  TextField,
+  Toggle,
+  useUnits,
+} from '../../ui';
+import { useForm } from '../shared/form';
+import { FormScreen } from '../shared/FormFrames';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive, useLoft } from '../shared/loft';
+import { ProjectPicker } from '../shared/ProjectPicker';
+import { useRunner } from '../shared/run';
+import { LABELS, readPanel, startingValues } from './panelForm';
+import { RollField } from './RollField';
+
+const OUTLINES = [
+  { label: 'Rectangle', value: 'rectangle' },
+  { label: 'Taper', value: 'taper' },
+  { label: 'Triangle', value: 'triangle' },
+  { label: 'As imported', value: 'imported' },
+] as const;
+
+interface PanelFormProps {
+  /** The panel being edited or copied. */
+  from?: PanelDetail;
+  editing?: boolean;
+  projectId?: string;
+}
+
+const PanelForm = observer(function PanelForm({ from, editing, ...given }: PanelFormProps) {
+  const loft = useLoft();
+  const go = useGo();
+  const units = useUnits();
+  const { run } = useRunner();
+  const { system } = units;
+  const edited = editing ? from : undefined;
+  const [projectId, setProjectId] = useState(given.projectId ?? from?.projectId ?? '');
+  const [picking, setPicking] = useState(false);
+  const [lastCode, setLastCode] = useState(from?.code);
+  const project = useLive('nextPanel', projectId, lastCode).value;
+  const [blank] = useState(() => startingValues(undefined, loft.settings.defaultSeamAllowanceMm, units));
+
+  const form = useForm({
+    labels: LABELS,
+    initial: {
+      ...startingValues(from, loft.settings.defaultSeamAllowanceMm, units),
+      projectId,
+      code: edited?.code ?? '',
+    },
+    suggestions: edited ? {} : { code: project?.code },
+    read: (reader, values) =>
+      readPanel(reader, values, {
+        system,
+        from,
+        isTaken: (key) =>
+          !!project?.taken.has(key) && !(edited?.projectId === projectId && key === codeKey(edited.code)),
+      }),
+    save: ({ panel, quantity }): Attempt<unknown> =>
+      edited
+        ? loft.attempt('updatePanel', edited.id, projectId, panel)
+        : loft.attempt('addLikePanels', projectId, panel, quantity),
+  });
+  const { values, problems } = form;
+  const { panel, quantity } = form.draft;
+  const sized = !problems.widthMm && !problems.lengthMm && !problems.seamAllowanceMm;
+  const shaped = sized && !problems.endWidthMm && panel.shape;
+  const codes = !problems.code && !problems.quantity && countUp(panel.code, quantity, project?.taken);
+
+  async function saveAndAddAnother() {
+    if (!(await form.submit())) return;
+    setLastCode(panel.code);
+    const { rollId, seamAllowanceMm } = values;
+    form.restart({ ...blank, projectId, rollId, seamAllowanceMm });
+  }
+
+  return (
+    <FormScreen
+      title={edited ? 'Edit panel' : 'New panel'}
+      form={form}
+      onSaved={() => go.goBack()}
+      alternative={edited ? undefined : { label: 'Save and add another', onPress: saveAndAddAnother }}
+      remove={
+        edited && {
+          label: 'Delete panel',
+          run: async () => (await run('deletePanels', [edited.id])) && (() => go.pop(2)),
+        }
+      }
+    >
+      <PickerField
+        label={LABELS.projectId}
+        value={project?.projectName ?? null}
+        placeholder={projectId && project !== null ? ' ' : 'Choose a project'}
+        error={form.errorOf('projectId')}
+        onPress={() => setPicking(true)}
+      />
+      <Columns>
+        <TextField
+          {...form.field('code')}
+          error={problems.code === DUPLICATE_CODE ? problems.code : form.errorOf('code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {!edited && (
+          <NumberField
+            {...form.field('quantity')}
+            whole
+            hint={codes && quantity > 1 ? `${codes[0]} to ${codes.at(-1)}` : undefined}
+          />
+        )}
+      </Columns>
+      <Columns>
+        <LengthField {...form.field('widthMm')} kind="size" />
+        <LengthField {...form.field('lengthMm')} kind="size" />
+      </Columns>
+      <LengthField {...form.field('seamAllowanceMm')} kind="allowance" />
+      <Fact
+        label="Area with allowance"
+        value={sized ? formatArea(areaWithAllowance(panel, system), system) : '—'}
+      />
+      <RollField
+        {...form.field('rollId')}
+        panel={sized ? panel : undefined}
+        several={quantity > 1}
+        projectId={projectId}
+        locked={!!edited && edited.status !== 'Marked'}
+      />
+      <TextField {...form.field('notes')} multiline />
+      <More
+        hint="Shape and grain"
+        startOpen={!!from?.shape || from?.freeToTurn}
+        forceOpen={!!form.errorOf('endWidthMm')}
+      >
+        <ChoiceChips
+          {...form.field('outline')}
+          options={from?.shape?.kind === 'imported' ? OUTLINES : OUTLINES.slice(0, -1)}
+        />
+        {values.outline === 'taper' && <LengthField {...form.field('endWidthMm')} kind="size" />}
+        {(values.outline === 'taper' || values.outline === 'triangle') && (
+          <Toggle {...form.field('square')} hint="One side runs straight along the roll" />
+        )}
+        {shaped && <OutlineThumb panel={panel} width={200} height={90} />}
+        {shaped && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
+        <Toggle {...form.field('freeToTurn')} hint="The planner may lay it across the grain" />
+      </More>
+      {picking && (
+        <ProjectPicker
+          selectedId={projectId}
+          onClose={() => setPicking(false)}
+          onPick={({ id }) => {
+            setProjectId(id);
+            setLastCode(undefined);
+            form.set('projectId', id);
+          }}
+          add={{
+            label: 'Add project',
+            onPress: () => {
+              setPicking(false);
+              go.replace('NewProject');
+            },
+          }}
+        />
+      )}
+    </FormScreen>
+  );
+});
+
+const FromPanel = observer(function FromPanel({ id, editing }: { id: string; editing?: boolean }) {
+  const live = useLive('panelDetail', id);
+  return live.value ? (
+    <PanelForm from={live.value} editing={editing} />
+  ) : (
+    <NotLoaded live={live} what="Panel" />
+  );
+});
+
+export const NewPanelScreen = ({ route: { params } }: ScreenProps<'NewPanel'>) =>
+  params?.copyOf ? <FromPanel id={params.copyOf} /> : <PanelForm projectId={params?.projectId} />;
+
+export const EditPanelScreen = ({ route }: ScreenProps<'EditPanel'>) => (
+  <FromPanel id={route.params.id} editing />
+);

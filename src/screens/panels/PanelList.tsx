@@ -1,0 +1,131 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PanelFilter, PanelRow } from '../../data/queries/panels';
+import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { formatSizes } from '../../domain/lengths';
+import { ADVANCE, REVERT, type Move } from '../../domain/moves';
+import { useGo } from '../../navigation/routes';
+import type { Listing } from '../../stores/listing';
+import type { Selection } from '../../stores/selection';
+import {
+  makeStyles,
+  OutlineThumb,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACE,
+  StatusChip,
+  SwipeRow,
+  Tag,
+  Text,
+  Touch,
+  useTextScale,
+  useUnits,
+} from '../../ui';
+import { PagedList } from '../shared/Loaded';
+import { useMovePanels } from './moves';
+
+interface PanelItemProps {
+  panel: PanelRow;
+  /** In its own project's list, a row names the roll instead. */
+  inProject?: boolean;
+  selection?: Selection;
+  onOpen: (id: string) => void;
+  onMove: (ids: string[], move: Move) => unknown;
+}
+
+const PanelItem = observer(function PanelItem({
+  panel,
+  inProject,
+  selection,
+  onOpen,
+  onMove,
+}: PanelItemProps) {
+  const styles = useStyles();
+  const { system } = useUnits();
+  const sideBySide = useTextScale() > 1.3;
+  const { id, code, status, rollWidthMm } = panel;
+  const selecting = selection?.active;
+
+  const action = (move?: Move) =>
+    move && !selecting ? { label: move.label, onPress: () => onMove([id], move) } : undefined;
+  const [advance, revert] = [action(ADVANCE[status]), action(REVERT[status])];
+  const tooWide = status === 'Marked' && rollWidthMm !== null && !fitsAcross(panel, rollWidthMm, system);
+
+  const buttons = (
+    <View style={sideBySide ? styles.beneath : styles.beside}>
+      {[advance, revert].map(
+        (move) =>
+          move && (
+            <Touch
+              key={move.label}
+              aria-label={`${move.label}, ${code}`}
+              onPress={move.onPress}
+              style={[styles.move, move === advance && styles.advance]}
+            >
+              <Text variant="caption" color={move === advance ? 'accent' : 'secondary'} center>
+                {move.label}
+              </Text>
+            </Touch>
+          ),
+      )}
+    </View>
+  );
+
+  return (
+    <SwipeRow
+      id={`${id} ${status}`}
+      advance={advance && { ...advance, icon: status === 'Marked' ? 'cut' : 'check' }}
+      revert={revert}
+    >
+      <Row
+        title={code}
+        subtitle={inProject ? (panel.rollLabel ?? 'No roll') : panel.projectName}
+        badge={<StatusChip status={status} />}
+        checked={selecting ? selection.has(id) : undefined}
+        trailing={!selecting && buttons}
+        onPress={() => (selecting ? selection.toggle(panel) : onOpen(id))}
+        onLongPress={selection && (() => selection.toggle(panel))}
+      >
+        <View style={styles.size}>
+          <OutlineThumb panel={panel} width={30} height={24} />
+          <Text>{formatSizes(panel.widthMm, panel.lengthMm, system)}</Text>
+        </View>
+        {tooWide && <Tag tone="danger" label={TOO_WIDE} />}
+      </Row>
+    </SwipeRow>
+  );
+});
+
+interface PanelListProps extends Pick<PanelItemProps, 'inProject' | 'selection'> {
+  listing: Listing<PanelRow, PanelFilter>;
+  header?: ReactNode;
+  empty: (filter: PanelFilter) => ReactElement;
+}
+
+export function PanelList({ inProject, selection, ...list }: PanelListProps) {
+  const go = useGo();
+  const onMove = useMovePanels();
+  const onOpen = useCallback((id: string) => go.push('Panel', { id }), [go]);
+  const renderItem = useCallback(
+    (panel: PanelRow) => <PanelItem {...{ panel, inProject, selection, onOpen, onMove }} />,
+    [inProject, selection, onOpen, onMove],
+  );
+  return <PagedList {...list} renderItem={renderItem} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  size: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  beside: { width: 84, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  beneath: { flex: 1, gap: SPACE.sm },
+  move: {
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.control,
+  },
+  advance: { borderWidth: 1.5, borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

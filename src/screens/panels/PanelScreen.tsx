@@ -1,0 +1,147 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { PanelDetail } from '../../data/queries/panels';
+import { areaWithAllowance, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { formatMoment } from '../../domain/days';
+import { formatAllowance, formatArea, formatSize, formatSizes } from '../../domain/lengths';
+import { ADVANCE, REVERT } from '../../domain/moves';
+import { trueArea } from '../../domain/shares';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import {
+  Banner,
+  Button,
+  Card,
+  Columns,
+  Fact,
+  Inline,
+  OutlineThumb,
+  Row,
+  Screen,
+  StatusChip,
+  Text,
+  useUnits,
+} from '../../ui';
+import { OffcutSheet } from '../cloth/OffcutSheet';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive } from '../shared/loft';
+import { useMenu } from '../shared/menu';
+import { useRunner } from '../shared/run';
+import { useMovePanels } from './moves';
+
+function Facts({ panel }: { panel: PanelDetail }) {
+  const { system } = useUnits();
+  const { cutLengthMm, batchSize, cutAt, sewnAt, notes } = panel;
+  const together = batchSize && batchSize > 1 ? `its share of ${batchSize} cut together` : undefined;
+  return (
+    <Card style={{ gap: 6 }}>
+      <Inline spread>
+        <Text variant="heading">{formatSizes(panel.widthMm, panel.lengthMm, system)}</Text>
+        <StatusChip status={panel.status} />
+      </Inline>
+      <View style={{ alignItems: 'center' }}>
+        <OutlineThumb panel={panel} width={240} height={110} />
+      </View>
+      <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowanceMm, system)} />
+      <Fact label="Area with allowance" value={formatArea(areaWithAllowance(panel, system), system)} />
+      {panel.shape && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
+      {panel.freeToTurn && <Fact label="Grain" value="Free to turn 90°" />}
+      {cutLengthMm !== null && (
+        <Fact label="Cloth used" value={formatSize(cutLengthMm, system)} detail={together} />
+      )}
+      {cutAt && <Fact label="Cut on" value={formatMoment(cutAt)} />}
+      {sewnAt && <Fact label="Sewn on" value={formatMoment(sewnAt)} />}
+      {notes && <Text>{notes}</Text>}
+    </Card>
+  );
+}
+
+export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<'Panel'>) {
+  const { id } = route.params;
+  const go = useGo();
+  const { system } = useUnits();
+  const { run } = useRunner();
+  const showMenu = useMenu();
+  const movePanels = useMovePanels();
+  const [keepingOffcut, setKeepingOffcut] = useState(false);
+  const live = useLive('panelDetail', id);
+  const panel = live.value;
+  if (!panel) return <NotLoaded live={live} what="Panel" />;
+
+  const { status, projectId, rollId, rollLabel, rollWidthMm, batchId, planId } = panel;
+  const [advance, revert] = [ADVANCE[status], REVERT[status]];
+  const openMenu = () =>
+    showMenu(panel.code, [
+      { label: 'Duplicate panel', icon: 'copy', onPress: () => go.navigate('NewPanel', { copyOf: id }) },
+      status !== 'Marked' && {
+        label: 'Recut a spoiled panel',
+        icon: 'undo',
+        onPress: () => run('recutPanels', [id]),
+      },
+      !!rollId &&
+        !!batchId && { label: 'Keep an offcut', icon: 'cloth', onPress: () => setKeepingOffcut(true) },
+      {
+        label: 'Delete panel',
+        icon: 'delete',
+        tone: 'danger',
+        onPress: async () => (await run('deletePanels', [id])) && go.goBack(),
+      },
+    ]);
+
+  return (
+    <Screen
+      title={panel.code}
+      back
+      actions={[
+        { label: 'Edit', icon: 'edit', onPress: () => go.navigate('EditPanel', { id }) },
+        { label: 'More actions', icon: 'more', onPress: openMenu },
+      ]}
+      footer={
+        <Columns least={130}>
+          {revert && (
+            <Button variant="secondary" label={revert.label} onPress={() => movePanels([id], revert)} />
+          )}
+          {advance && <Button label={advance.label} onPress={() => movePanels([id], advance)} />}
+        </Columns>
+      }
+    >
+      {status === 'Marked' && rollWidthMm !== null && !fitsAcross(panel, rollWidthMm, system) && (
+        <Banner
+          tone="warning"
+          message={TOO_WIDE}
+          detail={`${rollLabel} is ${formatSize(rollWidthMm, system)} wide.`}
+        />
+      )}
+      <Facts panel={panel} />
+      <Row
+        title={panel.projectName}
+        subtitle="Project"
+        chevron
+        onPress={() => go.navigate('Project', { id: projectId }, { pop: true })}
+      />
+      {rollId && rollLabel ? (
+        <Row title={rollLabel} subtitle="Roll" chevron onPress={() => go.push('Roll', { id: rollId })} />
+      ) : (
+        <Row
+          title="No roll"
+          subtitle={panel.cutLengthMm === null ? 'Cutting it deducts no cloth' : 'Its roll was deleted'}
+        />
+      )}
+      {planId && (
+        <Row
+          title="Cut plan"
+          subtitle={panel.planStale ? 'Out of date' : 'Cut it with the plan to save cloth'}
+          chevron
+          onPress={() => go.push('Plan', { id: planId })}
+        />
+      )}
+      {keepingOffcut && rollId && rollLabel && (
+        <OffcutSheet
+          roll={{ id: rollId, label: rollLabel }}
+          batchId={batchId}
+          onClose={() => setKeepingOffcut(false)}
+        />
+      )}
+    </Screen>
+  );
+});

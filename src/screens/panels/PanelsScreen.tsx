@@ -1,0 +1,96 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { formatDay } from '../../domain/days';
+import { PANEL_STATUSES } from '../../domain/records';
+import { useGo } from '../../navigation/routes';
+import { Selection } from '../../stores/selection';
+import { EmptyState, PickerField, Screen, Segmented } from '../../ui';
+import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../shared/Filters';
+import { useLive, useLoft } from '../shared/loft';
+import { ProjectPicker } from '../shared/ProjectPicker';
+import { PanelList } from './PanelList';
+import { SelectionBar } from './SelectionBar';
+
+const STATUSES = withAll(PANEL_STATUSES);
+
+const PanelFilters = observer(function PanelFilters() {
+  const { panels } = useLoft();
+  const [picking, setPicking] = useState(false);
+  const { status, projectId, worked } = panels.filter;
+  const project = useLive('projectById', projectId ?? '').value;
+
+  const gone = !!projectId && project === null;
+  useEffect(() => {
+    if (gone) panels.narrow({ projectId: undefined });
+  }, [gone, panels]);
+
+  return (
+    <Filters>
+      <Segmented
+        hideLabel
+        label="Status"
+        options={STATUSES}
+        value={status}
+        onChange={(chosen) => panels.narrow({ status: chosen })}
+      />
+      <PickerField
+        hideLabel
+        label="Project"
+        placeholder={projectId ? ' ' : 'All projects'}
+        value={project?.name ?? null}
+        onPress={() => setPicking(true)}
+        onClear={() => panels.narrow({ projectId: undefined })}
+      />
+      {worked && (
+        <ActiveFilter
+          label={`${worked.move === 'cut' ? 'Cut' : 'Sewn'} on ${formatDay(worked.day)}`}
+          onClear={() => panels.narrow({ worked: undefined })}
+        />
+      )}
+      {picking && (
+        <ProjectPicker
+          selectedId={projectId}
+          onPick={({ id }) => panels.narrow({ projectId: id })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Filters>
+  );
+});
+
+export const PanelsScreen = observer(function PanelsScreen() {
+  const { panels } = useLoft();
+  const go = useGo();
+  const [selection] = useState(() => new Selection());
+  const add = () =>
+    go.navigate('NewPanel', panels.filter.projectId ? { projectId: panels.filter.projectId } : undefined);
+  return (
+    <Screen
+      title="Panels"
+      scroll={false}
+      actions={
+        selection.active ? [] : [{ label: 'Select', icon: ListChecks, onPress: () => selection.choose([]) }]
+      }
+      add={selection.active ? undefined : { label: 'Add panel', onPress: add }}
+      footer={selection.active && <SelectionBar selection={selection} filter={panels.filter} />}
+    >
+      {!selection.active && <PanelFilters />}
+      <PanelList
+        listing={panels}
+        selection={selection}
+        empty={(filter) =>
+          isFiltering(filter) ? (
+            <NoMatches what="panels" onClear={() => panels.show({})} />
+          ) : (
+            <EmptyState
+              icon="panels"
+              title="No panels yet"
+              message="Tap + to add one to a project. Then swipe it right to cut and sew it, or left to go back."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { formatSize, formatStock } from '../../domain/lengths';
+import { ROLL_LOCKED } from '../../domain/moves';
+import type { PanelSize } from '../../domain/records';
+import { Banner, PickerField, useUnits } from '../../ui';
+import { useLive } from '../shared/loft';
+import { RollPicker } from '../shared/RollPicker';
+
+interface RollFieldProps {
+  label: string;
+  value: string | null;
+  error?: string;
+  onChange: (rollId: string | null) => void;
+  /** Once its sizes can be read. */
+  panel?: PanelSize;
+  several?: boolean;
+  projectId?: string;
+  locked?: boolean;
+}
+
+export const RollField = observer(function RollField(props: RollFieldProps) {
+  const { label, value, error, onChange, panel, several, projectId, locked } = props;
+  const { system } = useUnits();
+  const [picking, setPicking] = useState(false);
+  const roll = useLive('rollDetail', value ?? '').value;
+  const about = roll
+    ? `${formatSize(roll.widthMm, system)} wide · ${formatStock(roll.freeMm, system)} free`
+    : undefined;
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={roll?.label ?? null}
+        placeholder={value ? ' ' : 'No roll'}
+        error={error}
+        hint={locked ? ROLL_LOCKED : about}
+        disabled={locked}
+        onPress={() => setPicking(true)}
+        onClear={() => onChange(null)}
+      />
+      {roll && panel && !locked && !fitsAcross(panel, roll.widthMm, system) && (
+        <Banner tone="warning" message={TOO_WIDE} />
+      )}
+      {picking && (
+        <RollPicker
+          {...{ panel, several, projectId }}
+          selectedId={value}
+          onPick={({ id }) => onChange(id)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+import type { PanelFilter } from '../../data/queries/panels';
+import { formatCount } from '../../domain/lengths';
+import { MOVES, type Move } from '../../domain/moves';
+import type { PanelSize } from '../../domain/records';
+import { countOf } from '../../domain/text';
+import { useGo } from '../../navigation/routes';
+import type { Selection } from '../../stores/selection';
+import { Button, Inline, Text } from '../../ui';
+import { useLoft } from '../shared/loft';
+import { useMenu } from '../shared/menu';
+import { RollPicker } from '../shared/RollPicker';
+import { useRunner } from '../shared/run';
+import { CutTogetherSheet } from './CutTogetherSheet';
+import { useMovePanels } from './moves';
+
+type Task = { kind: 'cut' } | { kind: 'assign'; widest?: PanelSize };
+
+/** What can be done with the ticked panels. Each move applies to those that can make it. */
+export const SelectionBar = observer(function SelectionBar(props: {
+  selection: Selection;
+  filter: PanelFilter;
+}) {
+  const { selection, filter } = props;
+  const loft = useLoft();
+  const go = useGo();
+  const navigation = useNavigation();
+  const showMenu = useMenu();
+  const movePanels = useMovePanels();
+  const { run } = useRunner();
+  const [task, setTask] = useState<Task | null>(null);
+  const { ids } = selection;
+  const marked = selection.withStatus('Marked');
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => (selection.stop(), true));
+    // The ticks would go stale behind another screen.
+    const stopWatching = navigation.addListener('blur', selection.stop);
+    return () => {
+      back.remove();
+      stopWatching();
+    };
+  }, [navigation, selection]);
+
+  const finish = (done: unknown) => done && selection.stop();
+
+  function moveAction(move: Move) {
+    const movable = selection.withStatus(move.from);
+    if (!movable.length) return false;
+    const together = move.from === 'Marked' && movable.length > 1;
+    return {
+      label: `${move.label} (${formatCount(movable.length)})`,
+      onPress: async () => (together ? setTask({ kind: 'cut' }) : finish(await movePanels(movable, move))),
+    };
+  }
+
+  const assign = async (rollId: string | null) => finish(await run('assignRoll', marked, rollId));
+  const [main, ...otherMoves] = MOVES.map(moveAction).filter((action) => action !== false);
+  const openMenu = () =>
+    showMenu(countOf(ids.length, 'panel'), [
+      ...otherMoves,
+      marked.length > 0 && {
+        label: `Assign a roll (${formatCount(marked.length)})`,
+        icon: 'cloth',
+        onPress: async () => setTask({ kind: 'assign', widest: await loft.read('widestPanel', marked) }),
+      },
+      marked.length > 0 && {
+        label: 'Plan the cut',
+        icon: 'cut',
+        onPress: () => go.navigate('NewPlan', { panelIds: marked.join() }),
+      },
+      {
+        label: 'Delete',
+        icon: 'delete',
+        tone: 'danger',
+        onPress: async () => finish(await run('deletePanels', ids)),
+      },
+    ]);
+
+  return (
+    <>
+      <Inline spread>
+        <Text variant="strong" aria-live="polite">{`${formatCount(ids.length)} selected`}</Text>
+        <Inline>
+          <Button
+            variant="quiet"
+            compact
+            label="Select all"
+            onPress={async () => selection.choose(await loft.read('everyPanel', filter))}
+          />
+          <Button variant="quiet" compact label="Done" onPress={selection.stop} />
+        </Inline>
+      </Inline>
+      {main && (
+        <Inline>
+          <Button variant="secondary" label="More" onPress={openMenu} />
+          <Button {...main} style={{ flexGrow: 1 }} />
+        </Inline>
+      )}
+      {task?.kind === 'cut' && (
+        <CutTogetherSheet panelIds={marked} onCut={selection.stop} onClose={() => setTask(null)} />
+      )}
+      {task?.kind === 'assign' && (
+        <RollPicker
+          panel={task.widest}
+          several={marked.length > 1}
+          projectId={filter.projectId}
+          onPick={({ id }) => assign(id)}
+          onNone={() => assign(null)}
+          onClose={() => setTask(null)}
+        />
+      )}
+    </>
+  );
+});

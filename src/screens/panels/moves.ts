@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+import type { Move } from '../../domain/moves';
+import { feelCut } from '../../platform/haptics';
+import { useRunner } from '../shared/run';
+
+/** Moves panels one step, and resolves to whether they moved. */
+export function useMovePanels() {
+  const { run } = useRunner();
+  return useCallback(
+    async (ids: readonly string[], { from, to }: Move) => {
+      if (to === 'Marked') return !!(await run('revertCuts', ids));
+      if (from !== 'Marked') return !!(await run('setSewn', ids, to === 'Sewn'));
+      const done = await run('cutPanels', ids);
+      if (done) feelCut();
+      return !!done;
+    },
+    [run],
+  );
+}

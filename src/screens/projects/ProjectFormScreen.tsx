@@ -1,0 +1,90 @@
+import { observer } from 'mobx-react-lite';
+import type { Project } from '../../data/schema';
+import { lengthEntry } from '../../domain/lengths';
+import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
+import { projectProblems } from '../../domain/validation';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import type { Attempt } from '../../stores/loft';
+import { ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
+import { useForm } from '../shared/form';
+import { FormScreen } from '../shared/FormFrames';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive, useLoft } from '../shared/loft';
+import { useRunner } from '../shared/run';
+
+const LABELS = {
+  name: 'Name',
+  type: 'Type',
+  clientLabel: 'Client label',
+  luffMm: 'Luff',
+  footMm: 'Foot',
+  leechMm: 'Leech',
+  dueDate: 'Due date',
+  notes: 'Notes',
+};
+
+function ProjectForm({ project }: { project?: Project }) {
+  const loft = useLoft();
+  const go = useGo();
+  const { run } = useRunner();
+  const { system, unitFor } = useUnits();
+  const edge = (mm: number | null = null) => lengthEntry(mm, unitFor('edge'));
+
+  const form = useForm({
+    labels: LABELS,
+    initial: {
+      name: project?.name ?? '',
+      type: project?.type ?? 'Mainsail',
+      clientLabel: project?.clientLabel ?? '',
+      luffMm: edge(project?.luffMm),
+      footMm: edge(project?.footMm),
+      leechMm: edge(project?.leechMm),
+      dueDate: project?.dueDate ?? null,
+      notes: project?.notes ?? '',
+    },
+    read(reader, values) {
+      const draft: ProjectDraft = {
+        ...values,
+        luffMm: reader.optionalLength('luffMm'),
+        footMm: reader.optionalLength('footMm'),
+        leechMm: reader.optionalLength('leechMm'),
+      };
+      reader.check(projectProblems(draft, system));
+      return draft;
+    },
+    save: (draft): Attempt<string | void> =>
+      project ? loft.attempt('updateProject', project.id, draft) : loft.attempt('addProject', draft),
+  });
+
+  return (
+    <FormScreen
+      title={project ? 'Edit project' : 'New project'}
+      form={form}
+      onSaved={(id) =>
+        id ? go.replace('Project', { id }) : project && go.popTo('Project', { id: project.id })
+      }
+      remove={
+        project && {
+          label: 'Delete project',
+          run: async () => (await run('deleteProject', project.id)) && (() => go.popToTop()),
+        }
+      }
+    >
+      <TextField {...form.field('name')} autoFocus={!project} placeholder="Sloop main" />
+      <ChoiceChips {...form.field('type')} options={PROJECT_TYPES} />
+      <TextField {...form.field('clientLabel')} autoCapitalize="words" />
+      <LengthField {...form.field('luffMm')} kind="edge" />
+      <LengthField {...form.field('footMm')} kind="edge" />
+      <LengthField {...form.field('leechMm')} kind="edge" />
+      <DateField {...form.field('dueDate')} />
+      <TextField {...form.field('notes')} multiline />
+    </FormScreen>
+  );
+}
+
+export const NewProjectScreen = () => <ProjectForm />;
+
+export const EditProjectScreen = observer(function EditProjectScreen({ route }: ScreenProps<'EditProject'>) {
+  const live = useLive('projectById', route.params.id);
+  return live.value ? <ProjectForm project={live.value} /> : <NotLoaded live={live} what="Project" />;
+});

@@ -1,0 +1,153 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState } from 'react';
+import type { ProjectDetail } from '../../data/queries/projects';
+import { formatDay, formatDue } from '../../domain/days';
+import { formatCount, formatEdge } from '../../domain/lengths';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import { Selection } from '../../stores/selection';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Fact,
+  ProgressBar,
+  Screen,
+  Section,
+  Stepper,
+  Text,
+  useUnits,
+} from '../../ui';
+import { HoldSheet } from '../cloth/HoldSheet';
+import { PanelList } from '../panels/PanelList';
+import { SelectionBar } from '../panels/SelectionBar';
+import { ProjectPlans } from '../plans/ProjectPlans';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive, useLoft, useWatched } from '../shared/loft';
+import { useMenu } from '../shared/menu';
+import { useRunner } from '../shared/run';
+import { useToday } from '../shared/useToday';
+import { ProjectCloth } from './ProjectCloth';
+
+function Facts({ project }: { project: ProjectDetail }) {
+  const { system } = useUnits();
+  const today = useToday();
+  const { clientLabel, luffMm, footMm, leechMm, dueDate, notes, status } = project;
+  if (![clientLabel, luffMm, footMm, leechMm, dueDate, notes].some(Boolean)) return null;
+  const overdue = dueDate && dueDate < today && status !== 'Sewn' ? formatDue(dueDate, today) : undefined;
+  return (
+    <Card style={{ gap: 6 }}>
+      {clientLabel && <Fact label="Client" value={clientLabel} />}
+      {luffMm && <Fact label="Luff" value={formatEdge(luffMm, system)} />}
+      {footMm && <Fact label="Foot" value={formatEdge(footMm, system)} />}
+      {leechMm && <Fact label="Leech" value={formatEdge(leechMm, system)} />}
+      {dueDate && (
+        <Fact
+          label="Due"
+          value={formatDay(dueDate)}
+          detail={overdue}
+          color={overdue ? 'danger' : undefined}
+        />
+      )}
+      {notes && <Text>{notes}</Text>}
+    </Card>
+  );
+}
+
+const Overview = observer(function Overview({
+  project,
+  selection,
+}: {
+  project: ProjectDetail;
+  selection: Selection;
+}) {
+  const { run } = useRunner();
+  const { id, counts } = project;
+  const total = counts.Marked + counts.Cut + counts.Sewn;
+  if (selection.active) return null;
+  return (
+    <>
+      <Stepper value={project.status} onChange={(status) => run('setProjectStatus', id, status)} />
+      <Facts project={project} />
+      <ProjectCloth project={project} />
+      <ProjectPlans projectId={id} markedCount={counts.Marked} />
+      {total > 0 && (
+        <Section title="Panels" action={{ label: 'Select', onPress: () => selection.choose([]) }}>
+          <Text variant="detail">{`${formatCount(counts.Sewn)} / ${formatCount(total)} sewn`}</Text>
+          <ProgressBar value={counts.Sewn / total} />
+        </Section>
+      )}
+    </>
+  );
+});
+
+export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenProps<'Project'>) {
+  const { id } = route.params;
+  const loft = useLoft();
+  const go = useGo();
+  const showMenu = useMenu();
+  const { run } = useRunner();
+  const [selection] = useState(() => new Selection());
+  const [holding, setHolding] = useState(false);
+  const listing = useMemo(() => loft.listPanels({ projectId: id }), [loft, id]);
+  // The panels are read first, so that the screen arrives whole.
+  useWatched(listing.pages);
+  const live = useLive('projectDetail', id);
+  const project = live.value;
+  if (!project) return <NotLoaded live={live} what="Project" />;
+
+  const importPanels = () => go.navigate('ImportPanels', { projectId: id });
+  const openMenu = () =>
+    showMenu(project.name, [
+      { label: 'Import panels', icon: 'file', onPress: importPanels },
+      project.status !== 'Sewn' && { label: 'Hold cloth', icon: 'cloth', onPress: () => setHolding(true) },
+      {
+        label: 'Duplicate project',
+        icon: 'copy',
+        onPress: async () => {
+          const done = await run('duplicateProject', id);
+          if (done) go.replace('Project', { id: done.value });
+        },
+      },
+      {
+        label: 'Delete project',
+        icon: 'delete',
+        tone: 'danger',
+        onPress: async () => (await run('deleteProject', id)) && go.popToTop(),
+      },
+    ]);
+
+  return (
+    <Screen
+      title={project.name}
+      subtitle={project.type}
+      back
+      scroll={false}
+      actions={[
+        { label: 'Edit', icon: 'edit', onPress: () => go.navigate('EditProject', { id }) },
+        { label: 'More actions', icon: 'more', onPress: openMenu },
+      ]}
+      add={
+        selection.active
+          ? undefined
+          : { label: 'Add panel', onPress: () => go.navigate('NewPanel', { projectId: id }) }
+      }
+      footer={selection.active && <SelectionBar selection={selection} filter={listing.filter} />}
+    >
+      <PanelList
+        listing={listing}
+        selection={selection}
+        inProject
+        header={<Overview project={project} selection={selection} />}
+        empty={() => (
+          <EmptyState
+            title="No panels yet"
+            message="Tap + to add them, or bring in a sail design or a cut list."
+          >
+            <Button variant="secondary" icon="file" label="Import panels" onPress={importPanels} />
+          </EmptyState>
+        )}
+      />
+      {holding && <HoldSheet project={project} onClose={() => setHolding(false)} />}
+    </Screen>
+  );
+});

@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { formatLength, lengthEntry } from '../../domain/lengths';
+import { settingsProblems } from '../../domain/validation';
+import { LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
+import { BackupSection } from '../backup/BackupSection';
+import { ExportSheets } from '../imports/ExportSheets';
+import { useForm } from '../shared/form';
+import { FormSheet } from '../shared/FormFrames';
+import { useLoft } from '../shared/loft';
+import { useRunner } from '../shared/run';
+import { ExportSummary } from './ExportSummary';
+
+const SYSTEMS = [
+  { label: 'Imperial', value: 'imperial' },
+  { label: 'Metric', value: 'metric' },
+] as const;
+
+const LENGTHS = [
+  {
+    field: 'lowThresholdMm',
+    kind: 'stock',
+    label: 'Low-yardage threshold',
+    about: 'A roll with less is marked Low',
+  },
+  {
+    field: 'defaultSeamAllowanceMm',
+    kind: 'allowance',
+    label: 'Default seam allowance',
+    about: 'Filled in for each new panel',
+  },
+  {
+    field: 'longestRollMm',
+    kind: 'stock',
+    label: 'Longest roll',
+    about: 'Catches a slip when a length is typed',
+  },
+] as const;
+
+type LengthSetting = (typeof LENGTHS)[number];
+
+function LengthSheet({ setting, onClose }: { setting: LengthSetting; onClose: () => void }) {
+  const { field, kind, label, about } = setting;
+  const loft = useLoft();
+  const { unitFor } = useUnits();
+  const [settings] = useState(() => loft.settings);
+  const form = useForm({
+    labels: { length: label },
+    initial: { length: lengthEntry(settings[field], unitFor(kind)) },
+    read(reader) {
+      const change = { [field]: reader.length('length') };
+      reader.check({ length: settingsProblems({ ...settings, ...change })[field] });
+      return change;
+    },
+    save: (change) => loft.attempt('changeSettings', change),
+  });
+  return (
+    <FormSheet title="Change a setting" form={form} onClose={onClose}>
+      <LengthField {...form.field('length')} kind={kind} autoFocus />
+      <Text variant="detail">{about}.</Text>
+    </FormSheet>
+  );
+}
+
+export const SettingsScreen = observer(function SettingsScreen() {
+  const { settings } = useLoft();
+  const { run } = useRunner();
+  const [changing, setChanging] = useState<LengthSetting | null>(null);
+  return (
+    <Screen title="Settings" back>
+      <Segmented
+        label="Unit system"
+        options={SYSTEMS}
+        value={settings.unitSystem}
+        onChange={(unitSystem) => run('changeSettings', { unitSystem })}
+      />
+      {LENGTHS.map((setting) => (
+        <Row
+          key={setting.field}
+          title={setting.label}
+          subtitle={formatLength(settings[setting.field], setting.kind, settings.unitSystem)}
+          chevron
+          onPress={() => setChanging(setting)}
+        />
+      ))}
+      <Section title="Export">
+        <ExportSummary />
+        <ExportSheets />
+      </Section>
+      <BackupSection />
+      <Text variant="detail" center>
+        Your records stay on this device. Sail Loft has no accounts, and sends nothing anywhere.
+      </Text>
+      {changing && <LengthSheet setting={changing} onClose={() => setChanging(null)} />}
+    </Screen>
+  );
+});

@@ -1,0 +1,103 @@
+import { PROJECT_STATUSES } from '../src/domain/records';
+import { questionKey } from '../src/domain/outcome';
+import * as commands from '../src/data/commands';
+import { panelDraft, projectDraft, rollDraft } from './loft';
+
+/** Chooses `[name, ...arguments]` for a command of any kind. Some are refused, as a stale screen's would be. */
+export function randomCommand({ native }, random, undoTokens = []) {
+  const upTo = (most) => Math.floor(random() * most);
+  const oneOf = (items) => items[upTo(items.length)];
+  const rows = (source) => native.prepare(source).all();
+  const ids = (source) => rows(source).map(({ id }) => id);
+
+  const projectId = oneOf(ids('select id from projects order by id'));
+  const roll = oneOf(rows('select * from rolls order by id'));
+  if (!projectId || random() < 0.03)
+    return ['addProject', projectDraft({ name: `Job ${upTo(1000)}`, luffMm: 1 + upTo(9000) })];
+  if (!roll || random() < 0.03) {
+    const lengthMm = 5000 + upTo(40_000);
+    const remainingLengthMm = random() < 0.3 ? upTo(lengthMm) : lengthMm;
+    const extras = { dyeLot: oneOf([null, 'A', 'B']), priceCents: oneOf([null, 1250]) };
+    return ['addRolls', [rollDraft({ label: `Roll ${upTo(1000)}`, lengthMm, remainingLengthMm, ...extras })]];
+  }
+
+  const some = (status) => {
+    const condition = status && random() < 0.95 ? `where status = '${status}'` : '';
+    const all = ids(`select id from panels ${condition} order by roll_id, cut_at, id`);
+    const from = upTo(all.length);
+    return all.slice(from, from + oneOf([1, 1, 1, 2, 3, 8]));
+  };
+  const panel = () =>
+    panelDraft({
+      code: `P${upTo(60)}`,
+      widthMm: oneOf([305, 700, 1143, 1 + upTo(1700)]),
+      lengthMm: oneOf([305, 2000, 1 + upTo(4000)]),
+      seamAllowanceMm: oneOf([0, 13, upTo(101)]),
+      shape: oneOf([null, null, { kind: 'triangle', square: true }]),
+      rollId: random() < 0.85 ? roll.id : null,
+    });
+  const { originalLengthMm: _, remainingLengthMm: __, ...rollFields } = rollDraft({ label: roll.label });
+  const batchId = () => oneOf(ids(`select batch_id as id from cuts where roll_id = '${roll.id}' order by 1`));
+
+  const weighted = [
+    [10, () => ['addLikePanels', projectId, panel(), oneOf([1, 1, 2, 5])]],
+    [1, () => ['addPanels', projectId, [panel(), panel()]]],
+    [3, () => ['updatePanel', some()[0] ?? '', projectId, panel()]],
+    [3, () => ['assignRoll', some('Marked'), oneOf([roll.id, roll.id, null])]],
+    [14, () => ['cutPanels', some('Marked'), random() < 0.2 ? { [roll.id]: 1 + upTo(5000) } : {}]],
+    [8, () => ['revertCuts', some('Cut')]],
+    [3, () => ['setSewn', some('Cut'), true]],
+    [2, () => ['setSewn', some('Sewn'), false]],
+    [2, () => ['recutPanels', some('Cut')]],
+    [3, () => ['deletePanels', some()]],
+    [1, () => ['updateProject', projectId, projectDraft({ name: `Job ${upTo(1000)}` })]],
+    [3, () => ['setProjectStatus', projectId, oneOf(PROJECT_STATUSES)]],
+    [1, () => ['duplicateProject', projectId]],
+    [2, () => ['deleteProject', projectId]],
+    [3, () => ['adjustYardage', roll.id, upTo(roll.original_length_mm * 1.2), 'Recount', random() < 0.5]],
+    [2, () => ['recordUse', roll.id, upTo(3000), 'Repair']],
+    [3, () => ['setHold', roll.id, projectId, oneOf([0, upTo(9000), upTo(9000)])]],
+    [
+      3,
+      () => [
+        'keepOffcut',
+        roll.id,
+        {
+          label: 'Offcut',
+          widthMm: 1 + upTo(600),
+          lengthMm: 1 + upTo(900),
+          batchId: oneOf([null, batchId(), batchId()]) ?? null,
+        },
+      ],
+    ],
+    [
+      3,
+      () => [
+        'updateRoll',
+        roll.id,
+        {
+          ...rollFields,
+          widthMm: oneOf([roll.width_mm, 900, 1524]),
+          originalLengthMm: oneOf([undefined, 1 + upTo(50_000)]),
+          remainingLengthMm: oneOf([undefined, undefined, upTo(20_000)]),
+        },
+      ],
+    ],
+    [2, () => ['setArchived', roll.id, roll.archived_at === null && random() < 0.4]],
+    [2, () => ['deleteRoll', roll.id]],
+    [1, () => ['changeSettings', { unitSystem: oneOf(['metric', 'imperial']), lowThresholdMm: upTo(9000) }]],
+    [undoTokens.length ? 4 : 0, () => ['undo', oneOf(undoTokens.slice(-6))]],
+  ];
+  return oneOf(weighted.flatMap(([weight, make]) => Array(weight).fill(make)))();
+}
+
+/** Runs a command to its end, answering its questions at random. */
+export async function runAnswering(database, [name, ...args], random) {
+  const answers = {};
+  for (;;) {
+    const outcome = await database.run(commands[name](...args), answers);
+    if (outcome.kind !== 'question') return outcome;
+    const { choices } = outcome.question;
+    answers[questionKey(outcome.question)] = choices[Math.floor(random() * choices.length)].value;
+  }
+}

@@ -1,0 +1,177 @@
+import { sql } from 'drizzle-orm';
+import { insertAll } from '../src/data/bulk';
+import { cuts, entries, panels, projects, rolls } from '../src/data/schema';
+import { clothKey } from '../src/domain/cloth';
+import { addDays, dayOf } from '../src/domain/days';
+import { toSixteenths } from '../src/domain/lengths';
+import { MATERIALS, PROJECT_TYPES } from '../src/domain/records';
+import { searchKey, sortKey } from '../src/domain/text';
+import { seededRandom } from '../src/planner/random';
+
+export const USUAL = { projects: 200, rolls: 50, panels: 4000, entries: 5000, years: 1 };
+export const TEN_YEARS = { projects: 2000, rolls: 500, panels: 40_000, entries: 50_000, years: 10 };
+
+const BOATS = [
+  'Heron',
+  'Éole',
+  'Kittiwake',
+  'Patio',
+  'Harbour',
+  'Tern',
+  'Marina',
+  'Petrel',
+  'Orchard',
+  'Skua',
+];
+const COLORS = ['White', 'Cream', 'Tanbark', 'Navy', 'Sand'];
+const DAY_MS = 86_400_000;
+/** The newest twentieth of the jobs are still open. */
+const OPEN_SHARE = 0.05;
+
+/**
+ * Fills an empty database with a loft of the given size, the same for the same seed and `now`.
+ * Rows are written in bulk, since ten years of commands would take minutes; `checkRecords` holds them to the rules.
+ */
+export async function seedLoft(database, size, { seed = 1, now = Date.now() } = {}) {
+  const random = seededRandom(seed);
+  const upTo = (most) => Math.floor(random() * most);
+  const hex = (digits) => Array.from({ length: digits }, () => upTo(16).toString(16)).join('');
+  const newId = () => [8, 4, 4, 4, 12].map(hex).join('-');
+  const momentOf = (share) => Math.round(now - (1 - share) * size.years * 365 * DAY_MS);
+
+  const allRolls = Array.from({ length: size.rolls }, (_, index) => {
+    const material = MATERIALS[index % MATERIALS.length];
+    const label = `${material} ${index + 1}`;
+    const color = COLORS[upTo(COLORS.length)];
+    return {
+      id: newId(),
+      label,
+      searchKey: searchKey(`${label} ${material} ${color}`),
+      sortKey: sortKey(label),
+      material,
+      color,
+      weightOz: 4 + upTo(6),
+      weightUnit: 'sm oz',
+      widthMm: [1372, 1422, 1524][upTo(3)],
+      originalLengthMm: 400_000,
+      remainingLengthMm: 400_000,
+      countedAtEntry: 0,
+      dyeLot: `L${100 + upTo(50)}`,
+      priceCents: 1200 + upTo(2000),
+      priceUnit: 'm',
+      oneWay: false,
+      isOffcut: false,
+      createdAt: momentOf(index / size.rolls),
+      entryCount: 0,
+    };
+  });
+
+  const [allProjects, allPanels, allCuts, allEntries] = [[], [], [], []];
+  function post(roll, deltaMm, entry) {
+    roll.remainingLengthMm += deltaMm;
+    const entryNo = ++roll.entryCount;
+    const balanceMm = roll.remainingLengthMm;
+    allEntries.push({
+      id: newId(),
+      rollId: roll.id,
+      entryNo,
+      deltaMm,
+      originalDeltaMm: 0,
+      balanceMm,
+      ...entry,
+    });
+    return entryNo;
+  }
+
+  const panelsEach = size.panels / size.projects;
+  for (let index = 0; index < size.projects; index++) {
+    const share = index / size.projects;
+    const open = share >= 1 - OPEN_SHARE;
+    const type = PROJECT_TYPES[upTo(PROJECT_TYPES.length)];
+    const name = `${BOATS[upTo(BOATS.length)]} ${type.toLowerCase()} ${index + 1}`;
+    const createdAt = momentOf(share);
+    const project = {
+      id: newId(),
+      name,
+      searchKey: searchKey(name),
+      type,
+      clientLabel: `Berth ${1 + upTo(300)}`,
+      status: open ? ['Lofted', 'Measured'][index % 2] : 'Sewn',
+      luffMm: 4000 + upTo(12_000),
+      dueDate: addDays(dayOf(open ? now : createdAt), upTo(90) - 5),
+      createdAt,
+      updatedAt: createdAt,
+    };
+    allProjects.push(project);
+
+    const roll = allRolls[Math.floor(share * size.rolls)];
+    for (let number = 1; number <= panelsEach; number++) {
+      const status =
+        !open || number <= panelsEach / 5 ? 'Sewn' : number <= panelsEach / 2.5 ? 'Cut' : 'Marked';
+      const cutAt = status === 'Marked' ? null : Math.min(now, createdAt + upTo(20 * DAY_MS));
+      const lengthMm = 800 + upTo(3000);
+      const panel = {
+        id: newId(),
+        projectId: project.id,
+        rollId: roll.id,
+        code: `P${number}`,
+        sortKey: sortKey(`P${number}`),
+        widthMm: 500 + upTo(800),
+        lengthMm,
+        seamAllowanceMm: 13,
+        freeToTurn: false,
+        status,
+        cutLengthMm: cutAt && lengthMm + 26,
+        cutAt,
+        sewnAt: status === 'Sewn' ? Math.min(now, cutAt + upTo(5 * DAY_MS)) : null,
+        createdAt,
+        updatedAt: createdAt,
+      };
+      allPanels.push(panel);
+      if (!cutAt) continue;
+      const about = {
+        reason: 'Cut',
+        panelId: panel.id,
+        panelCode: panel.code,
+        projectName: name,
+        createdAt: cutAt,
+      };
+      allCuts.push({
+        id: newId(),
+        projectId: project.id,
+        panelId: panel.id,
+        rollId: roll.id,
+        batchId: newId(),
+        batchSize: 1,
+        entryNo: post(roll, -panel.cutLengthMm, about),
+        lengthMm: panel.cutLengthMm,
+        sixteenths: toSixteenths(panel.cutLengthMm),
+        wasteMm2: panel.cutLengthMm * (roll.widthMm - panel.widthMm - 26),
+        spoiled: false,
+        costMillicents: panel.cutLengthMm * roll.priceCents,
+        clothKey: clothKey(roll),
+        dyeLot: roll.dyeLot,
+      });
+    }
+  }
+  for (let index = 0; allEntries.length < size.entries; index++)
+    post(allRolls[index % size.rolls], -100 - upTo(2000), {
+      reason: 'Manual',
+      note: 'Repair',
+      createdAt: now,
+    });
+  for (const roll of allRolls) roll.remainingSixteenths = toSixteenths(roll.remainingLengthMm);
+
+  const { connection } = database;
+  await connection.transaction(async () => {
+    await insertAll(connection.db, projects, allProjects);
+    await insertAll(connection.db, rolls, allRolls);
+    await insertAll(connection.db, panels, allPanels);
+    await insertAll(connection.db, cuts, allCuts);
+    await insertAll(connection.db, entries, allEntries);
+  });
+  // Touching the open jobs has their reservations settled.
+  await database.run(({ db }) =>
+    db.run(sql`update projects set updated_at = updated_at where status <> 'Sewn'`),
+  );
+}
