@@ -12,7 +12,7 @@ export class Connection {
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(readonly sqlite: SQLiteDatabase) {
-    this.db = drizzle(async (source, params, method) => {
+    this.db = drizzle(async (source, params: SQLiteBindValue[], method) => {
       const rows = await this.execute(source, params);
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     });
@@ -38,11 +38,10 @@ export class Connection {
     }
   }
 
-  close(): Promise<void> {
-    return this.inTurn(async () => {
-      for (const source of [...this.statements.keys()]) await this.forget(source);
-      await this.sqlite.closeAsync();
-    });
+  /** Call it in turn, or before anything else has the connection. */
+  async close(): Promise<void> {
+    for (const source of [...this.statements.keys()]) await this.forget(source);
+    await this.sqlite.closeAsync();
   }
 
   private async execute(source: string, params: SQLiteBindValue[]): Promise<unknown[][]> {

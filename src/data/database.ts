@@ -5,7 +5,7 @@ import type { Answers, Outcome } from '../domain/outcome';
 import { defaultSettings, type Settings } from '../domain/records';
 import { Connection, type Db } from './connection';
 import { journalSetUp } from './journal';
-import { migrate, schemaVersionOf } from './migrate';
+import { migrate, SCHEMA_VERSION, schemaVersionOf } from './migrate';
 import { settings } from './schema';
 import { settle } from './settle';
 import { Halt, Transaction, type Command, type Query } from './transaction';
@@ -30,8 +30,16 @@ async function readSettings(db: Db, firstUnitSystem: UnitSystem): Promise<Settin
   return chosen;
 }
 
+/** Starts the backup reminder's week. A change of settings alone is not work. */
+const noteChange = ({ db, now }: Transaction) =>
+  db.run(sql`update backup_state set changed_at = ${now}
+    where changed_at is null and exists (select 1 from journal where step = 0 and tbl <> 'settings')`);
+
 /** The loft's records. Every read is a query and every change is one command in one transaction. */
 export class Database {
+  /** Called as each query or command is asked for, so that housekeeping can wait for a quiet moment. */
+  onUse: (() => void) | null = null;
+  commandsDone = 0;
   private lastStep = 0;
   private journalling = false;
 
@@ -41,14 +49,22 @@ export class Database {
     public settings: Settings,
   ) {}
 
-  static async open(sqlite: SQLiteDatabase, surroundings: Surroundings): Promise<Database> {
+  static async open(
+    sqlite: SQLiteDatabase,
+    surroundings: Surroundings,
+    beforeUpgrade?: (connection: Connection) => Promise<void>,
+  ): Promise<Database> {
     const connection = new Connection(sqlite);
     try {
-      await migrate(connection, await schemaVersionOf(connection));
+      const version = await schemaVersionOf(connection);
       // The browser has room for only six database files, so nothing temporary may become one.
       await sqlite.execAsync(
         'pragma foreign_keys = on; pragma synchronous = full; pragma temp_store = memory',
       );
+      if (version < SCHEMA_VERSION) {
+        if (version > 0) await beforeUpgrade?.(connection);
+        await migrate(connection, version);
+      }
       const chosen = await readSettings(connection.db, surroundings.firstUnitSystem);
       return new Database(connection, surroundings, chosen);
     } catch (error) {
@@ -58,12 +74,14 @@ export class Database {
   }
 
   read<Value>(query: Query<Value>): Promise<Value> {
+    this.onUse?.();
     return this.connection.inTurn(() => query(this.connection.db, this.settings));
   }
 
   /** A refusal or a question is an outcome; only a failure throws. Either way nothing has changed. */
   run<Value>(command: Command<Value>, answers: Answers = {}): Promise<Outcome<Value>> {
     const { connection, surroundings } = this;
+    this.onUse?.();
     return connection.inTurn(async () => {
       if (!this.journalling) await connection.sqlite.execAsync(journalSetUp());
       this.journalling = true;
@@ -79,9 +97,11 @@ export class Database {
         const done = await connection.transaction(async () => {
           const value = await command(tx);
           await settle(tx);
+          await noteChange(tx);
           return { value, undoToken: await this.closeStep(tx) };
         });
         this.settings = tx.settings;
+        this.commandsDone++;
         return { kind: 'done', message: tx.message, warnings: tx.warnings, ...done };
       } catch (error) {
         if (error instanceof Halt) return error.outcome;
@@ -91,7 +111,7 @@ export class Database {
   }
 
   close(): Promise<void> {
-    return this.connection.close();
+    return this.connection.inTurn(() => this.connection.close());
   }
 
   private async closeStep({ db, undoable }: Transaction): Promise<number | null> {

@@ -31,7 +31,6 @@ export async function schemaVersionOf({ db }: Connection): Promise<number> {
 
 /** All or nothing, with foreign keys off: rebuilding a table with them on deletes its children. */
 export async function migrate(connection: Connection, fromVersion: number): Promise<void> {
-  if (fromVersion === SCHEMA_VERSION) return;
   const { sqlite, db } = connection;
   await sqlite.execAsync('pragma foreign_keys = off');
   await connection.transaction(async () => {
@@ -42,4 +41,5 @@ export async function migrate(connection: Connection, fromVersion: number): Prom
       `pragma application_id = ${APPLICATION_ID}; pragma user_version = ${SCHEMA_VERSION}`,
     );
   });
+  await sqlite.execAsync('pragma foreign_keys = on');
 }

@@ -1,11 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceRegion } from '../platform/region';
-import { Database } from './database';
+import type { Surroundings } from './database';
 
-const FILE_NAME = 'sail-loft.db';
+export const FILE_NAME = 'sail-loft.db';
 
-export async function openRecords(): Promise<Database> {
-  const surroundings = { now: Date.now, newId: randomUUID, firstUnitSystem: deviceRegion().unitSystem };
-  return Database.open(await openDatabaseAsync(FILE_NAME), surroundings);
-}
+export const deviceSurroundings = (): Surroundings => ({
+  now: Date.now,
+  newId: randomUUID,
+  firstUnitSystem: deviceRegion().unitSystem,
+});
+
+export const openFile = () => openDatabaseAsync(FILE_NAME);
+
+/** Without a new connection, every database in memory would be the same one. */
+export const openMemory = () => openDatabaseAsync(':memory:', { useNewConnection: true });

@@ -307,6 +307,18 @@ export const settings = sqliteTable(
   ],
 );
 
+/** What the backup reminder goes by. It has one row. */
+export const backupState = sqliteTable(
+  'backup_state',
+  {
+    id: integer('id').primaryKey(),
+    backedUpAt: integer('backed_up_at'),
+    /** The first change that no backup holds. */
+    changedAt: integer('changed_at'),
+  },
+  () => [rule('one_row', 'id = 1')],
+);
+
 export type Project = typeof projects.$inferSelect;
 export type Roll = typeof rolls.$inferSelect;
 export type Panel = typeof panels.$inferSelect;

@@ -1,12 +1,22 @@
-import { action, makeObservable, observableRef } from 'mobx';
+import { debounce, noop } from 'es-toolkit/function';
+import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { Connection } from '../data/connection';
+import { Database, type Surroundings } from '../data/database';
 import { CannotOpen } from '../data/migrate';
-import { openRecords } from '../data/open';
+import { deviceSurroundings, openFile } from '../data/open';
+import { dayOf } from '../domain/days';
+import { forgetAddress } from '../platform/address';
 import { waitToBeAlone } from '../platform/alone';
+import type { Keeper } from './keeper';
 import { Loft } from './loft';
+
+/** How long the records go unused before the day's snapshot is taken. */
+const QUIET_MS = 10_000;
 
 export type Launch =
   | { state: 'opening' }
-  | { state: 'open'; loft: Loft }
+  | { state: 'upgrading' }
+  | { state: 'open'; loft: Loft; sample?: Loft }
   | { state: 'elsewhere' }
   | { state: 'newer' }
   | { state: 'unreadable'; cause: string };
@@ -14,23 +24,100 @@ export type Launch =
 /** Opens the loft's records, or says why it cannot. */
 export class Launcher {
   launch: Launch = { state: 'opening' };
+  /** Goes up with each launch, so that no screen carries anything over from other records. */
+  launches = 0;
+  /** Why today has no snapshot, when it should. */
+  snapshotTrouble: 'unsound' | 'unsaved' | null = null;
+  private snapshotDay = '';
+  private loaded: Keeper | null = null;
 
-  constructor() {
-    makeObservable<this, 'show'>(this, { launch: observableRef, show: action });
+  constructor(private readonly surroundings: Surroundings = deviceSurroundings()) {
+    makeObservable<this, 'show'>(this, {
+      launch: observableRef,
+      launches: observable,
+      snapshotTrouble: observable,
+      show: action,
+    });
     void waitToBeAlone(() => this.show({ state: 'elsewhere' })).then(this.open);
   }
 
+  /** The real records, even while the sample is on show. */
+  get database(): Database | null {
+    return this.launch.state === 'open' ? this.launch.loft.database : null;
+  }
+
   open = async (): Promise<void> => {
+    this.show({ state: 'opening' });
     try {
-      this.show({ state: 'open', loft: new Loft(await openRecords()) });
+      const database = await Database.open(await openFile(), this.surroundings, this.beforeUpgrade);
+      database.onUse = this.whenQuiet;
+      this.show({ state: 'open', loft: new Loft(database) });
     } catch (error) {
       if (error instanceof CannotOpen && error.reason === 'newer') this.show({ state: 'newer' });
       else this.show({ state: 'unreadable', cause: rootCause(error) });
     }
   };
 
+  /** After a restore. A new `Loft` has none of the old one's settings, lists or undo tokens. */
+  async reopen(): Promise<void> {
+    forgetAddress();
+    runInAction(() => (this.snapshotTrouble = null));
+    await this.open();
+  }
+
+  async keeper(): Promise<Keeper> {
+    const { Keeper } = await import('./keeper');
+    return (this.loaded ??= new Keeper(this.surroundings));
+  }
+
+  async enterSample(): Promise<void> {
+    const { launch } = this;
+    if (launch.state !== 'open' || launch.sample) return;
+    const { openSample } = await import('../data/sample');
+    const sample = await openSample({
+      ...this.surroundings,
+      firstUnitSystem: launch.loft.settings.unitSystem,
+    });
+    if (this.launch !== launch) return sample.close();
+    forgetAddress();
+    this.show({ ...launch, sample: new Loft(sample) });
+  }
+
+  leaveSample = (): void => {
+    if (this.launch.state !== 'open') return;
+    const { loft, sample } = this.launch;
+    forgetAddress();
+    this.show({ state: 'open', loft });
+    sample?.database.close().catch(noop);
+  };
+
+  stop = (): void => this.whenQuiet.cancel();
+
+  /** The upgrade is all or nothing, so the want of a snapshot is no reason to lock the loft out. */
+  private readonly beforeUpgrade = async (connection: Connection): Promise<void> => {
+    this.show({ state: 'upgrading' });
+    await this.keeper()
+      .then((keeper) => keeper.take('upgrade', connection))
+      .catch(noop);
+  };
+
+  private readonly whenQuiet = debounce(() => void this.takeDaily(), QUIET_MS);
+
+  private async takeDaily(): Promise<void> {
+    const { database } = this;
+    const today = dayOf(this.surroundings.now());
+    if (!database || this.snapshotDay === today) return;
+    this.snapshotDay = today;
+    const result = await this.keeper()
+      .then((keeper) => keeper.takeDaily(database))
+      .catch(() => 'unsaved' as const);
+    if (result === 'empty' || database !== this.database) this.snapshotDay = '';
+    else runInAction(() => (this.snapshotTrouble = result === 'kept' ? null : result));
+  }
+
   private show(launch: Launch): void {
     this.launch = launch;
+    this.launches++;
   }
 }
 

@@ -1,11 +1,15 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_loft.sql';
 import m0001 from './0001_tally_and_ledger_guard.sql';
+import m0002 from './0002_backup_state.sql';
 
 export default {
   journal,
   migrations: {
     m0000,
     m0001,
+    m0002,
   },
 };

@@ -1,6 +1,8 @@
 import { observer } from 'mobx-react-lite';
+import { Suspense } from 'react';
 import type { Launcher } from '../../stores/launcher';
-import { Button, EmptyState, Screen, Text } from '../../ui';
+import { Banner, Button, EmptyState, Screen } from '../../ui';
+import { Recovery } from '../backup/later';
 
 export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launcher: Launcher }) {
   const { launch } = launcher;
@@ -21,17 +23,25 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
           message="They were saved by a newer version of Sail Loft. Nothing has been changed."
         />
       )}
-      {launch.state === 'unreadable' && (
+      {launch.state === 'upgrading' && (
         <EmptyState
-          icon="warning"
-          title="Couldn't open the loft's records"
-          message="Nothing has been changed."
-        >
-          <Text variant="detail" center>
-            {launch.cause}
-          </Text>
+          icon="info"
+          title="Updating the records"
+          message="This happens once, for the new version. A snapshot is kept first."
+        />
+      )}
+      {launch.state === 'unreadable' && (
+        <>
+          <Banner
+            tone="danger"
+            message="Couldn't open the loft's records"
+            detail={`Nothing has been changed. The cause: ${launch.cause}`}
+          />
           <Button label="Try again" onPress={launcher.open} />
-        </EmptyState>
+          <Suspense>
+            <Recovery launcher={launcher} />
+          </Suspense>
+        </>
       )}
     </Screen>
   );

@@ -1,0 +1,128 @@
+import { sql } from 'drizzle-orm';
+import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { BadBackup, type Progress } from '../../files/backup';
+import { Database, type Surroundings } from '../database';
+import { CannotOpen } from '../migrate';
+import { openMemory } from '../open';
+import { checkRecords } from '../queries/check';
+import type { Query } from '../transaction';
+
+// Backups and snapshots are checked on a copy in memory, so the live database is neither held up nor at risk.
+
+export interface Contents {
+  projects: number;
+  rolls: number;
+  panels: number;
+  entries: number;
+  lastWorkAt: number | null;
+}
+
+export interface Copy {
+  database: Database;
+  /** What "Check my records" would find. Such records can still be used. */
+  problems: string[];
+}
+
+export const contents: Query<Contents> = async (db) => {
+  const [projects, rolls, panels, entries, lastWorkAt] = await db.get<
+    [number, number, number, number, number | null]
+  >(sql`
+    select (select count(*) from projects), (select count(*) from rolls), (select count(*) from panels),
+      (select count(*) from yardage_adjustments), max(at)
+    from (select max(updated_at) as at from projects union all select max(created_at) from rolls
+      union all select max(updated_at) from panels union all select max(created_at) from yardage_adjustments)`);
+  return { projects, rolls, panels, entries, lastWorkAt };
+};
+
+export const isEmpty: Query<boolean> = async (db) => {
+  const [any] = await db.get<[number]>(
+    sql`select exists (select 1 from projects) or exists (select 1 from rolls)`,
+  );
+  return !any;
+};
+
+/** Names rather than SQL, whose text can vary with the version of SQLite that ran a migration. */
+const layout: Query<string> = async (db) =>
+  JSON.stringify(
+    await db.all(sql`
+      select part.type, part.name, part.tbl_name, field.name
+      from sqlite_schema as part left join pragma_table_info(part.name) as field
+      where part.name not like 'sqlite%' order by 1, 2, 4`),
+  );
+
+export const emptyCopy = async (surroundings: Surroundings): Promise<Copy> => ({
+  database: await Database.open(await openMemory(), surroundings),
+  problems: [],
+});
+
+async function layoutOfThisVersion(surroundings: Surroundings): Promise<string> {
+  const { database } = await emptyCopy(surroundings);
+  return database.read(layout).finally(() => database.close());
+}
+
+/** In the browser a deserialised database crashes when it grows, so it moves to an ordinary one first. */
+async function load(image: Uint8Array, surroundings: Surroundings): Promise<Database> {
+  // SQLite takes no bytes at all for a new database.
+  if (!image.length) throw new BadBackup('unsound');
+  const destDatabase = await openMemory();
+  try {
+    const sourceDatabase = await deserializeDatabaseAsync(image);
+    await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() => sourceDatabase.closeAsync());
+  } catch (error) {
+    await destDatabase.closeAsync();
+    throw error;
+  }
+  return Database.open(destDatabase, surroundings);
+}
+
+function refuse(error: unknown): never {
+  throw new BadBackup(error instanceof CannotOpen && error.reason === 'newer' ? 'newer' : 'unsound');
+}
+
+async function problemsOf(database: Database): Promise<string[]> {
+  if ((await database.read(layout)) !== (await layoutOfThisVersion(database.surroundings)))
+    throw new Error('The tables are not those of its version');
+  const problems = await database.read(checkRecords());
+  if (problems.length) {
+    const [finding] = await database.read((db) => db.get<[string]>(sql`pragma integrity_check(1)`));
+    if (finding !== 'ok') throw new Error(finding);
+  }
+  return problems;
+}
+
+/** The image, migrated and checked; the caller closes it. Throws `BadBackup` if it cannot be used. */
+export async function openCopy(
+  image: Uint8Array,
+  surroundings: Surroundings,
+  progress?: Progress,
+): Promise<Copy> {
+  progress?.(0);
+  const database = await load(image, surroundings).catch(refuse);
+  try {
+    progress?.(0.2);
+    const problems = await problemsOf(database).catch(refuse);
+    progress?.(1);
+    return { database, problems };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** `flawed` records break a rule of the ledger; `damaged` ones cannot be restored at all. */
+export type Health = 'sound' | 'flawed' | 'damaged';
+
+export async function healthOf(
+  image: Uint8Array,
+  surroundings: Surroundings,
+  progress?: Progress,
+): Promise<Health> {
+  try {
+    const { database, problems } = await openCopy(image, surroundings, progress);
+    await database.close();
+    return problems.length ? 'flawed' : 'sound';
+  } catch (error) {
+    if (error instanceof BadBackup) return 'damaged';
+    throw error;
+  }
+}

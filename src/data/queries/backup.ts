@@ -1,0 +1,9 @@
+import { backupState } from '../schema';
+import type { Query } from '../transaction';
+
+export type LastBackup = Omit<typeof backupState.$inferSelect, 'id'>;
+
+export const lastBackup = (): Query<LastBackup> => async (db) => {
+  const [state] = await db.select().from(backupState);
+  return { backedUpAt: state?.backedUpAt ?? null, changedAt: state?.changedAt ?? null };
+};

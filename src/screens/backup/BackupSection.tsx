@@ -1,0 +1,16 @@
+import { Suspense } from 'react';
+import { Section } from '../../ui';
+import { useLauncher } from '../launch/launcher';
+import { BackupControls } from './later';
+
+export function BackupSection() {
+  const launcher = useLauncher();
+  if (!launcher) return null;
+  return (
+    <Section title="Backup">
+      <Suspense>
+        <BackupControls launcher={launcher} />
+      </Suspense>
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import type { Launcher } from '../../stores/launcher';
+import { Banner, Button, useToast } from '../../ui';
+import { useLoft } from '../shared/loft';
+import { useJob } from './useJob';
+
+const ADVICE = 'Nothing has been changed. A backup or a snapshot from before the fault can be restored.';
+
+export function CheckButton({ launcher }: { launcher: Launcher }) {
+  const [loft, toast] = [useLoft(), useToast()];
+  const [problems, setProblems] = useState<string[]>([]);
+  const { percent, start } = useJob();
+
+  const check = () =>
+    start(
+      async () => {
+        const found = await (await launcher.keeper()).check(loft);
+        setProblems(found);
+        if (found.length) return;
+        toast.show({
+          message: 'The records are sound',
+          detail: "The file is whole, and every roll's statement adds up.",
+          tone: 'success',
+        });
+      },
+      () => setProblems(['Some of them could not be read']),
+    );
+
+  return (
+    <>
+      {problems.length > 0 && (
+        <Banner
+          tone="danger"
+          message="The records have problems"
+          detail={[...problems.map((problem) => `• ${problem}`), ADVICE].join('\n')}
+        />
+      )}
+      <Button
+        label="Check my records"
+        icon={ShieldCheck}
+        variant="secondary"
+        busy={percent !== null}
+        onPress={check}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+import { formatMoment } from '../../domain/days';
+import { formatCount } from '../../domain/lengths';
+import type { Preview } from '../../stores/keeper';
+import { Banner, Card, makeStyles, SPACE, Text } from '../../ui';
+
+const COUNTS = [
+  ['projects', 'Projects'],
+  ['rolls', 'Rolls'],
+  ['panels', 'Panels'],
+  ['entries', 'Ledger entries'],
+] as const;
+
+/** What a backup holds, beside what it would replace. */
+export function Comparison({ preview, what }: { preview: Preview; what: 'Backup' | 'Snapshot' }) {
+  const styles = useStyles();
+  const { madeAt, theirs, ours, problems } = preview;
+  const laterWorkAt = ours?.lastWorkAt && ours.lastWorkAt > madeAt ? ours.lastWorkAt : null;
+
+  const line = (label: string, there: string, here: string | null, variant: 'strong' | 'caption') => (
+    <View
+      key={label}
+      accessible
+      role="group"
+      aria-label={
+        label ? `${label}: ${there} in the ${what.toLowerCase()}${here ? `, ${here} now` : ''}` : undefined
+      }
+      style={styles.line}
+    >
+      <Text color="secondary" style={styles.label}>
+        {label}
+      </Text>
+      {[there, here].map(
+        (figure, column) =>
+          figure && (
+            <Text key={column} variant={variant} style={styles.figure}>
+              {figure}
+            </Text>
+          ),
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <Text>Made {formatMoment(madeAt)}</Text>
+      <Card style={styles.table}>
+        {line('', what, ours && 'Now', 'caption')}
+        {COUNTS.map(([key, label]) =>
+          line(label, formatCount(theirs[key]), ours && formatCount(ours[key]), 'strong'),
+        )}
+      </Card>
+      {laterWorkAt && (
+        <Banner
+          tone="warning"
+          message="This device has later work"
+          detail={`The last was on ${formatMoment(laterWorkAt)}.`}
+        />
+      )}
+      {problems.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`The ${what.toLowerCase()}'s records have problems`}
+          detail={problems.join('\n')}
+        />
+      )}
+      <Text variant="detail">
+        {!ours
+          ? 'The records that cannot be read are set aside, never deleted.'
+          : ours.projects || ours.rolls
+            ? 'Everything here is replaced, settings too. A safety copy is kept first, under Snapshots.'
+            : 'Its settings replace the ones here.'}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  table: { gap: SPACE.xs, padding: SPACE.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+  },
+  label: { flexGrow: 1, flexBasis: 80, minWidth: 'auto' },
+  figure: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,3 @@
+export { BackUpButton } from './BackUpButton';
+export { BackupControls } from './BackupControls';
+export { Recovery } from './Recovery';
