@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { formatNeed, longer, NOTHING, plus, span, type Span, type UnitSystem } from '../domain/lengths';
@@ -50,9 +50,13 @@ async function settlePlans(db: Db): Promise<void> {
       and not exists (select 1 from plan_pieces where plan_id = plans.id)`);
 }
 
-/** What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows. */
-export async function needsOf(db: Db, projectIds: string[], system: UnitSystem) {
-  const planned = sql<number>`coalesce(not ${plans.stale}, 0)`;
+/**
+ * What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows.
+ * With `leaving`, it is what they would need once those panels had left their rolls and plans.
+ */
+export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, leaving: string[] = []) {
+  const broken = sql`select plan_id from plan_pieces where ${among(sql`id`, leaving)}`;
+  const planned = sql<number>`coalesce(not ${plans.stale} and ${plans.id} not in (${broken}), 0)`;
   const groups = await db
     .select({
       projectId: panels.projectId,
@@ -80,6 +84,7 @@ export async function needsOf(db: Db, projectIds: string[], system: UnitSystem) 
         eq(panels.projectId, projects.id),
         eq(panels.status, 'Marked'),
         isNotNull(panels.rollId),
+        not(among(panels.id, leaving)),
       ),
     )
     .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);

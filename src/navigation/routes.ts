@@ -10,6 +10,9 @@ export type Routes = {
   Project: { id: string };
   EditProject: { id: string };
   ImportPanels: { projectId: string };
+  /** A project's Marked panels, those of an earlier plan, or a selection with commas between its ids. */
+  NewPlan: { projectId?: string; planId?: string; panelIds?: string } | undefined;
+  Plan: { id: string };
   Cloth: undefined;
   NewRoll: undefined;
   Roll: { id: string };

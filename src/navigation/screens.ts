@@ -42,6 +42,18 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
     home: 'Projects',
     task: true,
   },
+  NewPlan: {
+    component: later('NewPlanScreen', () => import('../screens/plans')),
+    path: 'plans/new',
+    home: 'Projects',
+    task: true,
+  },
+  Plan: {
+    component: later('PlanScreen', () => import('../screens/plans')),
+    path: 'plans/:id',
+    home: 'Projects',
+    task: true,
+  },
 
   Cloth: { component: ClothScreen, path: 'cloth', home: 'Cloth' },
   NewRoll: { component: NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },

@@ -1,5 +1,6 @@
 export { cutPanels, cutPlan } from './cutting';
 export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';
+export { deletePlan } from './plans';
 export { addProject, deleteProject, duplicateProject, setProjectStatus, updateProject } from './projects';
 export { recutPanels, revertCuts } from './reverting';
 export { addRolls, deleteRoll, setArchived, updateRoll } from './rolls';

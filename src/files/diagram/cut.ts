@@ -3,6 +3,8 @@ import type { Outline, Point, Rotation } from '../../planner/types';
 
 export interface LaidPiece {
   label: string;
+  /** Stands in where the label has no room. */
+  shortLabel?: string;
   /** Where it lies on the cloth. */
   outline: Outline;
   /** How far it is turned from the way it was drawn. */

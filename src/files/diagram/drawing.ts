@@ -123,7 +123,7 @@ class Pen {
     ]);
   }
 
-  label({ label, rotation = 0 }: LaidPiece, outline: Outline) {
+  label({ label, shortLabel, rotation = 0 }: LaidPiece, outline: Outline): void {
     const { scale, upright } = this.run;
     const { along, across, roomAlong, roomAcross } = heartOf(outline);
     const letters = label.length * CHARACTER_WIDTH + 0.3;
@@ -132,7 +132,8 @@ class Pen {
     const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
     const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * 1.15;
     const size = turned ? sizeIn(tall, wide) : sizeIn(wide, tall);
-    if (size < this.lettering.smallest) return;
+    if (size < this.lettering.smallest)
+      return shortLabel ? this.label({ label: shortLabel, outline, rotation }, outline) : undefined;
     this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });
 
     const line = size / scale;

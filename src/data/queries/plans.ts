@@ -1,0 +1,157 @@
+import { and, desc, eq, getTableColumns, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit/array';
+import { longer, minus, NOTHING, plus, span, type Span } from '../../domain/lengths';
+import { MOST_PLANNED } from '../../domain/plans/options';
+import type { Settings } from '../../domain/records';
+import type { Shape } from '../../domain/shape';
+import { remainingOn } from '../../domain/stock';
+import { among } from '../bulk';
+import type { Db } from '../connection';
+import { panels, planPieces, plans, projects, rolls, type Roll } from '../schema';
+import { needsOf, PLANNED_AS } from '../settle';
+import { withAvailability } from './rolls';
+
+/** The plans that still hold a Marked panel of this project, newest first. */
+export const projectPlans = (projectId: string) => (db: Db) =>
+  db
+    .select({ ...getTableColumns(plans), rollLabel: rolls.label })
+    .from(plans)
+    .innerJoin(rolls, eq(rolls.id, plans.rollId))
+    .where(
+      sql`${plans.id} in (select plan_id from panels join plan_pieces using (id)
+        where project_id = ${projectId} and status = 'Marked')`,
+    )
+    .orderBy(desc(plans.createdAt), rolls.sortKey);
+
+export type PlanScope = { projectId: string } | { planId: string } | { panelIds: string[] };
+
+function inScope(scope: PlanScope): SQL {
+  if ('projectId' in scope) return eq(panels.projectId, scope.projectId);
+  return 'planId' in scope ? eq(planPieces.planId, scope.planId) : among(panels.id, scope.panelIds);
+}
+
+/** The Marked panels in scope, up to one more than can be planned, and the plan that is being redone. */
+export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
+  const found = await db
+    .select({
+      id: panels.id,
+      code: panels.code,
+      widthMm: panels.widthMm,
+      lengthMm: panels.lengthMm,
+      seamAllowanceMm: panels.seamAllowanceMm,
+      shape: panels.shape,
+      freeToTurn: panels.freeToTurn,
+      rollId: panels.rollId,
+      projectId: panels.projectId,
+      projectName: projects.name,
+      planId: planPieces.planId,
+    })
+    .from(panels)
+    .innerJoin(projects, eq(projects.id, panels.projectId))
+    .leftJoin(planPieces, eq(planPieces.id, panels.id))
+    .where(and(inScope(scope), eq(sql`+${panels.status}`, 'Marked')))
+    .orderBy(projects.createdAt, panels.sortKey)
+    .limit(MOST_PLANNED + 1);
+  const earlier = await db
+    .select()
+    .from(plans)
+    .where(among(plans.id, uniq(found.flatMap(({ planId }) => planId ?? []))))
+    .orderBy(desc(plans.createdAt));
+  const assigned = await db
+    .select()
+    .from(rolls)
+    .where(among(rolls.id, uniq(found.flatMap(({ rollId }) => rollId ?? []))));
+  return { panels: found, earlier, assigned };
+};
+
+export type ToPlan = Awaited<ReturnType<ReturnType<typeof panelsToPlan>>>;
+export type PanelToPlan = ToPlan['panels'][number];
+
+const total = (lengths: Span[]) => lengths.reduce(plus, NOTHING);
+
+/**
+ * Adds to each roll what these panels could take from it: what no other job has reserved, or else what their
+ * own jobs have, less what those jobs still need from it for other panels.
+ */
+export async function withRoom(db: Db, found: Roll[], panelIds: string[], settings: Settings) {
+  const jobs = await db
+    .selectDistinct({ id: panels.projectId })
+    .from(panels)
+    .where(among(panels.id, panelIds));
+  const own = jobs.map(({ id }) => id);
+  const needs = groupBy(await needsOf(db, own, settings.unitSystem, panelIds), (need) => need.rollId);
+  return (await withAvailability(db, found, settings)).map((roll) => {
+    const ours = roll.line.filter((claim) => own.includes(claim.projectId));
+    const others = roll.line.filter((claim) => !own.includes(claim.projectId));
+    const unclaimed = minus(remainingOn(roll), total(others.map((claim) => claim.reserved)));
+    const served = total(ours.map((claim) => minus(claim.reserved, span(claim.shortMm))));
+    const forOtherPanels = total((needs[roll.id] ?? []).map(({ need }) => need));
+    return {
+      ...roll,
+      room: longer(NOTHING, minus(longer(unclaimed, served), forOtherPanels)),
+      otherJobs: others.map((claim) => claim.projectName),
+    };
+  });
+}
+
+export type RollToPlan = Awaited<ReturnType<typeof withRoom>>[number];
+
+/** Every roll in use that has cloth left, or that one of the panels is waiting on. */
+export const rollsToPlan = (panelIds: string[]) => async (db: Db, settings: Settings) => {
+  const waitedOn = sql`${rolls.id} in (select roll_id from panels where ${among(sql`id`, panelIds)})`;
+  const found = await db
+    .select()
+    .from(rolls)
+    .where(and(isNull(rolls.archivedAt), or(gt(rolls.remainingLengthMm, 0), waitedOn)))
+    .orderBy(rolls.sortKey);
+  return withRoom(db, found, panelIds, settings);
+};
+
+/** Reads `PLANNED_AS`. */
+function asPlanned(text: string) {
+  type Stored = [number, number, number, string, string, number, string | null];
+  const [widthMm, lengthMm, seamAllowanceMm, , , freeToTurn, shape] = JSON.parse(text) as Stored;
+  return {
+    widthMm,
+    lengthMm,
+    seamAllowanceMm,
+    freeToTurn: freeToTurn === 1,
+    shape: shape === null ? null : (JSON.parse(shape) as Shape),
+  };
+}
+
+/** A saved plan, with its panels as they were when it was made. */
+export const planDetail = (id: string) => async (db: Db, settings: Settings) => {
+  const [plan] = await db.select().from(plans).where(eq(plans.id, id));
+  if (!plan) return null;
+  const pieces = await db
+    .select({
+      piece: planPieces,
+      code: panels.code,
+      status: panels.status,
+      projectName: projects.name,
+      changed: sql<number>`${planPieces.plannedAs} <> ${PLANNED_AS}`,
+    })
+    .from(planPieces)
+    .innerJoin(panels, eq(panels.id, planPieces.id))
+    .innerJoin(projects, eq(projects.id, panels.projectId))
+    .where(eq(planPieces.planId, id))
+    .orderBy(projects.createdAt, panels.sortKey);
+  const stored = await db.select().from(rolls).where(eq(rolls.id, plan.rollId));
+  const panelIds = pieces.map(({ piece }) => piece.id);
+  const [roll] = await withRoom(db, stored, panelIds, settings);
+  if (!roll) return null;
+  return {
+    ...plan,
+    roll,
+    pieces: pieces.map(({ piece, changed, ...panel }) => ({
+      ...panel,
+      ...asPlanned(piece.plannedAs),
+      id: piece.id,
+      changed: changed === 1,
+      placement: { rotation: piece.rotation, x: piece.alongUm / 1000, y: piece.acrossUm / 1000 },
+    })),
+  };
+};
+
+export type PlanDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof planDetail>>>>;

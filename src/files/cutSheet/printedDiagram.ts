@@ -1,0 +1,54 @@
+import { clamp } from 'es-toolkit/math';
+import type { UnitSystem } from '../../domain/lengths';
+import { extentOf, type Cut } from '../diagram/cut';
+import { drawRuns, LAYERS, tapeRoom, type Drawing, type Ink, type Layer } from '../diagram/drawing';
+import { INSET } from '../diagram/views';
+import { escapeHtml } from '../printedPage';
+
+/** In points: A4 between its margins, which is the narrower paper. */
+const WIDTH = 515;
+/** How tall the cloth is drawn, in points. Small pieces ask for more. */
+const CLOTH = { least: 84, most: 300 };
+const NARROWEST_PIECE = 15;
+const MOST_RUNS = 60;
+
+const INKS: Record<Ink, string> = {
+  cloth: '#e4e4e4',
+  piece: '#fff',
+  line: '#000',
+  quiet: '#3a4a5a',
+  text: '#000',
+};
+
+function svgOf({ width, height, paths, words }: Drawing): string {
+  const lines = LAYERS.map(
+    ({ name, fill, stroke, width: weight, dashes = 'none' }: Layer) =>
+      `<path d="${paths[name]}" fill="${fill ? INKS[fill] : 'none'}" stroke="${INKS[stroke]}" ` +
+      `stroke-width="${weight * 0.6}" stroke-dasharray="${dashes}" stroke-linejoin="round"/>`,
+  );
+  const texts = words.map(
+    ({ text, x, y, size, anchor, turned, ink }) =>
+      `<text x="${x}" y="${y}" font-size="${size}" text-anchor="${anchor}" fill="${INKS[ink]}"` +
+      `${turned ? ` transform="rotate(90 ${x} ${y})"` : ''}>${escapeHtml(text)}</text>`,
+  );
+  return `<svg viewBox="0 0 ${width} ${height}">${lines.join('')}${texts.join('')}</svg>`;
+}
+
+/** The cut in runs across the page. Each is a picture of its own, so that a page can end between them. */
+export function printedDiagram(cut: Cut, system: UnitSystem): string {
+  const { rollWidthMm, lengthMm } = cut;
+  const lettering = { system, size: 9, smallest: 5 };
+  const room = WIDTH - 2 * INSET;
+  const narrowest = cut.pieces
+    .map(extentOf)
+    .reduce((least, box) => Math.min(least, box.maxX - box.minX, box.maxY - box.minY), rollWidthMm);
+  const wanted = clamp(NARROWEST_PIECE / narrowest, CLOTH.least / rollWidthMm, CLOTH.most / rollWidthMm);
+  const count = Math.min(MOST_RUNS, Math.ceil((lengthMm * wanted) / room));
+  const scale = Math.min((room * count) / lengthMm, CLOTH.most / rollWidthMm);
+  const y = INSET + rollWidthMm * scale;
+  const frame = { width: WIDTH, height: Math.ceil(y + tapeRoom(lettering) + 4) };
+  return Array.from({ length: count }, (_, index) => {
+    const [from, to] = [(index * lengthMm) / count, ((index + 1) * lengthMm) / count];
+    return svgOf(drawRuns(cut, [{ from, to, upright: false, scale, x: INSET, y }], frame, lettering));
+  }).join('\n');
+}

@@ -1,0 +1,120 @@
+import { minBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
+import { extentOf, type Cut } from './cut';
+import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
+import { foldInto, INSET, type Frame } from './views';
+
+/** A close look at the roll in one unbroken run. `along` and `across` are the cloth at the frame's centre. */
+export interface Zoom {
+  scale: number;
+  along: number;
+  across: number;
+}
+
+/** A step of a pinch or a drag, about the point `x`, `y` of the frame. */
+export interface Move {
+  x: number;
+  y: number;
+  dx: number;
+  dy: number;
+  factor: number;
+}
+
+/** At the closest, the narrowest piece is this many lines of text wide, which is room for any label. */
+const CLOSEST_LINES = 14;
+
+/** Looks at one cut through a frame. A null zoom is the whole cut, folded to fit. */
+export class Lens {
+  readonly upright: boolean;
+  private readonly folded: Run[];
+  private readonly least: number;
+  private readonly most: number;
+
+  constructor(
+    private readonly cut: Cut,
+    private readonly frame: Frame,
+    private readonly lettering: Lettering,
+  ) {
+    const { runs, scale, height } = foldInto(cut, frame, lettering);
+    this.folded = runs.map((run) => ({ ...run, y: run.y + (frame.height - height) / 2 }));
+    this.upright = runs.some((run) => run.upright);
+    const narrowest = cut.pieces
+      .map(extentOf)
+      .reduce((least, box) => Math.min(least, box.maxX - box.minX, box.maxY - box.minY), cut.rollWidthMm);
+    this.least = scale;
+    this.most = Math.max(4 * scale, (CLOSEST_LINES * lettering.size) / narrowest);
+  }
+
+  /** A distance on the screen as distances along and across the roll. */
+  private onCloth(dx: number, dy: number, scale: number): [number, number] {
+    return this.upright ? [dy / scale, dx / scale] : [dx / scale, -dy / scale];
+  }
+
+  /** From the centre to the frame's edge, along and across. */
+  private reach(scale: number): [number, number] {
+    const [along, across] = this.onCloth(this.frame.width / 2, this.frame.height / 2, scale);
+    return [along, Math.abs(across)];
+  }
+
+  private kept({ scale, along, across }: Zoom): Zoom {
+    const [ahead, aside] = this.reach(scale);
+    const within = (at: number, from: number, to: number, half: number) =>
+      to - from <= 2 * half ? (from + to) / 2 : clamp(at, from + half, to - half);
+    const [inset, tape] = [INSET / scale, tapeRoom(this.lettering) / scale];
+    return {
+      scale,
+      along: within(along, -inset, this.cut.lengthMm + inset, ahead),
+      across: within(across, -tape, this.cut.rollWidthMm + inset, aside),
+    };
+  }
+
+  private clothAt(x: number, y: number, zoom: Zoom | null): [number, number] {
+    const points = (zoom ? [this.runOf(zoom)] : this.folded).map((run): [number, number] => {
+      const [along, across] = this.onCloth(x - run.x, y - run.y, run.scale);
+      return [run.from + along, across];
+    });
+    return minBy(points, ([, across]) => Math.abs(across - this.cut.rollWidthMm / 2)) ?? [0, 0];
+  }
+
+  private runOf(zoom: Zoom): Run {
+    const { upright, frame, cut } = this;
+    const { scale, along, across } = this.kept(zoom);
+    const [ahead] = this.reach(scale);
+    const [from, to] = [Math.max(0, along - ahead), Math.min(cut.lengthMm, along + ahead)];
+    const [start, edge] = [(from - along) * scale, across * scale];
+    const [x, y] = upright ? [-edge, start] : [start, edge];
+    return { from, to, upright, scale, x: frame.width / 2 + x, y: frame.height / 2 + y };
+  }
+
+  /** The cloth under the fingers stays under them. */
+  moved(zoom: Zoom | null, { x, y, dx, dy, factor }: Move): Zoom | null {
+    const scale = Math.min(this.most, (zoom?.scale ?? this.least) * factor);
+    if (scale <= this.least * 1.001) return null;
+    const [along, across] = this.clothAt(x, y, zoom);
+    const [ahead, aside] = this.onCloth(x + dx - this.frame.width / 2, y + dy - this.frame.height / 2, scale);
+    return this.kept({ scale, along: along - ahead, across: across - aside });
+  }
+
+  /** From the whole, it starts at the roll's end, where the cutting does. */
+  scaled(zoom: Zoom | null, factor: number): Zoom | null {
+    const from = zoom ?? { scale: this.least, along: 0, across: this.cut.rollWidthMm / 2 };
+    const scale = Math.min(this.most, from.scale * factor);
+    if (scale <= this.least * 1.001) return null;
+    return this.kept({ ...from, scale, along: this.canPage(zoom, -1) ? from.along : 0 });
+  }
+
+  canZoomIn = (zoom: Zoom | null) => !zoom || zoom.scale < this.most;
+
+  /** Most of a frame further along the roll, or back. */
+  paged(zoom: Zoom, way: 1 | -1): Zoom {
+    return this.kept({ ...zoom, along: this.kept(zoom).along + way * 1.5 * this.reach(zoom.scale)[0] });
+  }
+
+  canPage(zoom: Zoom | null, way: 1 | -1): boolean {
+    return !!zoom && Math.abs(this.paged(zoom, way).along - this.kept(zoom).along) * zoom.scale > 1;
+  }
+
+  draw(zoom: Zoom | null): Drawing {
+    return drawRuns(this.cut, zoom ? [this.runOf(zoom)] : this.folded, this.frame, this.lettering);
+  }
+}

@@ -1,0 +1,99 @@
+import { observer } from 'mobx-react-lite';
+import { Fragment } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { RollToPlan } from '../../data/queries/plans';
+import { clothKey, mixedLots } from '../../domain/cloth';
+import { formatNeed, formatStock, shortfall } from '../../domain/lengths';
+import { countOf, nameSome } from '../../domain/text';
+import type { Planning } from '../../stores/plans/planning';
+import { Banner, Fact, useTheme, useUnits } from '../../ui';
+import { CutViewer } from '../../ui/drawings/CutViewer';
+import { PlanFigures, useDiagramHeight } from './PlanFigures';
+
+/** The roll field and the progress bar, which a saved plan's screen does not have. */
+const SEARCH_CONTROLS = 110;
+
+interface LayoutsProps {
+  planning: Planning;
+  /** The other rolls of this cloth. */
+  spare: readonly RollToPlan[];
+  split: boolean;
+  onSplit: (split: boolean) => void;
+}
+
+const Fit = observer(function Fit({ planning, spare, split, onSplit }: LayoutsProps) {
+  const { system } = useUnits();
+  const { parts, searching, ready } = planning;
+  const last = parts.at(-1);
+  if (!last || !ready) return null;
+  const shortMm = shortfall(last.length, last.roll.room, system);
+  const lots = mixedLots(
+    parts.flatMap(({ roll }) => (roll.dyeLot ? { clothKey: clothKey(roll), dyeLot: roll.dyeLot } : [])),
+  );
+  const oneRoll = split ? { label: 'Use one roll', onPress: () => onSplit(false) } : undefined;
+  const offer = spare.length ? { label: 'Split over rolls', onPress: () => onSplit(true) } : undefined;
+  const why = split
+    ? 'The other rolls of this cloth cannot take the rest.'
+    : `${last.roll.label} has ${formatStock(last.roll.room.mm, system)} free for these panels.`;
+  return (
+    <>
+      {shortMm > 0 && (
+        <Banner
+          tone="warning"
+          message={`Does not fit${searching ? ' yet' : ''}: order ${formatNeed(shortMm, system)} more`}
+          detail={`${why} A panel never spans two rolls, so a separate length may need to be longer.`}
+          action={oneRoll ?? offer}
+        />
+      )}
+      {!shortMm && split && <Banner message={`Fits on ${countOf(parts.length, 'roll')}`} action={oneRoll} />}
+      {lots.map((names) => (
+        <Banner
+          key={names.join()}
+          tone="warning"
+          message="Different dye lots"
+          detail={`Lots ${nameSome(names)} may not match in colour.`}
+        />
+      ))}
+    </>
+  );
+});
+
+/** The best layout so far, on each of its rolls. */
+export const Layouts = observer(function Layouts(props: LayoutsProps) {
+  const { parts, ready, failed, search } = props.planning;
+  const { system } = useUnits();
+  const { colors } = useTheme();
+  const height = useDiagramHeight(SEARCH_CONTROLS);
+  if (failed)
+    return (
+      <Banner
+        tone="danger"
+        message="Couldn't lay these panels out"
+        detail="Nothing has been changed."
+        action={{ label: 'Try again', onPress: () => void search() }}
+      />
+    );
+  if (!parts.length)
+    return (
+      <ActivityIndicator aria-label="Laying out" size="large" color={colors.accent} style={{ height }} />
+    );
+
+  return (
+    <View aria-busy={!ready} style={{ gap: 8, opacity: ready ? 1 : 0.4 }}>
+      <PlanFigures pictures={parts.map((part) => part.picture)} />
+      <Fit {...props} />
+      {parts.map(({ roll, panels, length, picture }) => (
+        <Fragment key={roll.id}>
+          {parts.length > 1 && (
+            <Fact
+              label={`${countOf(panels.length, 'panel')} on ${roll.label}`}
+              value={formatNeed(length.mm, system)}
+              detail={`${formatStock(roll.room.mm, system)} free`}
+            />
+          )}
+          <CutViewer cut={picture} height={parts.length > 1 ? Math.max(180, height * 0.6) : height} />
+        </Fragment>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,137 @@
+import { useMemo, useState } from 'react';
+import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
+import { formatSizes, lengthEntry } from '../../domain/lengths';
+import { describeOptions, spacingProblem, type PlanOptions } from '../../domain/plans/options';
+import { countOf, nameSome } from '../../domain/text';
+import { useGo } from '../../navigation/routes';
+import {
+  Button,
+  Columns,
+  LengthField,
+  List,
+  More,
+  PickerField,
+  Row,
+  Sheet,
+  Text,
+  Toggle,
+  useUnits,
+} from '../../ui';
+import { FieldReader } from '../shared/fieldReader';
+
+const SPACINGS = { gapMm: 'Gap between pieces', marginMm: 'Edge margin' } as const;
+
+/** The options as they are typed. A field that cannot be read counts as 0, and stands in the way of Save. */
+export function usePlanOptions(initial: PlanOptions) {
+  const { system, decimalMark, unitFor } = useUnits();
+  const [values, setValues] = useState(() => ({
+    gapMm: lengthEntry(initial.gapMm || null, unitFor('allowance')),
+    marginMm: lengthEntry(initial.marginMm || null, unitFor('allowance')),
+    straightCuts: initial.straightCuts,
+  }));
+  const reader = new FieldReader(values, decimalMark);
+  function read(field: keyof typeof SPACINGS) {
+    const mm = reader.optionalLength(field) ?? 0;
+    reader.check({ [field]: spacingProblem(mm, system) });
+    return reader.problems[field] ? 0 : mm;
+  }
+  const [gapMm, marginMm, { straightCuts }] = [read('gapMm'), read('marginMm'), values];
+  return {
+    values,
+    problems: reader.problems,
+    options: useMemo(() => ({ gapMm, marginMm, straightCuts }), [gapMm, marginMm, straightCuts]),
+    set: (changes: Partial<typeof values>) => setValues({ ...values, ...changes }),
+  };
+}
+
+interface TurningProps {
+  panels: readonly PanelToPlan[];
+  onSwitch: (panelIds: string[]) => void;
+}
+
+const idOf = (panel: PanelToPlan) => panel.id;
+
+function TurningSheet({ panels, onSwitch, onClose }: TurningProps & { onClose: () => void }) {
+  const { system } = useUnits();
+  const all = panels.every((panel) => panel.freeToTurn);
+  const footer = (
+    <Columns least={110}>
+      <Button
+        variant="secondary"
+        label={all ? 'None' : 'All'}
+        onPress={() => onSwitch(panels.filter((panel) => panel.freeToTurn === all).map(idOf))}
+      />
+      <Button label="Done" onPress={onClose} />
+    </Columns>
+  );
+  return (
+    <Sheet title="Free to turn 90°" scroll={false} onClose={onClose} footer={footer}>
+      <List
+        items={panels}
+        keyOf={idOf}
+        header={<Text variant="detail">Tick only panels whose grain does not matter.</Text>}
+        renderItem={({ id, code, widthMm, lengthMm, freeToTurn }) => (
+          <Row
+            title={code}
+            subtitle={formatSizes(widthMm, lengthMm, system)}
+            checked={freeToTurn}
+            onPress={() => onSwitch([id])}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+interface FieldsProps extends TurningProps {
+  form: ReturnType<typeof usePlanOptions>;
+  roll: RollToPlan;
+  forceOpen: boolean;
+}
+
+export function PlanOptionsFields({ form, roll, forceOpen, ...turning }: FieldsProps) {
+  const { values, problems, options, set } = form;
+  const go = useGo();
+  const { system } = useUnits();
+  const [choosing, setChoosing] = useState(false);
+  const free = turning.panels.flatMap((panel) => (panel.freeToTurn ? panel.code : []));
+  const inUse = describeOptions(options, roll.oneWay, system);
+  if (free.length) inUse.push(`${countOf(free.length, 'panel')} free to turn`);
+
+  const spacing = (field: keyof typeof SPACINGS) => (
+    <LengthField
+      kind="allowance"
+      label={SPACINGS[field]}
+      value={values[field]}
+      error={problems[field]}
+      onChange={(entry) => set({ [field]: entry })}
+    />
+  );
+  return (
+    <More hint={inUse.join(' · ') || 'Gap, edge margin, straight cuts, turning'} forceOpen={forceOpen}>
+      <Columns>
+        {spacing('gapMm')}
+        {spacing('marginMm')}
+      </Columns>
+      <Toggle
+        label="Straight cuts"
+        hint="Every cut runs right across, for hand shears. A shaped panel is cut out as its rectangle first."
+        value={values.straightCuts}
+        onChange={(straightCuts) => set({ straightCuts })}
+      />
+      <PickerField
+        label="Free to turn 90°"
+        value={free.length ? nameSome(free) : null}
+        placeholder="No panels"
+        onPress={() => setChoosing(true)}
+      />
+      <Row
+        title={roll.oneWay ? 'One-way cloth' : 'Cloth runs either way'}
+        subtitle={`${roll.oneWay ? 'No panel is' : 'Panels may be'} turned end for end. Change this on the roll.`}
+        chevron
+        onPress={() => go.navigate('EditRoll', { id: roll.id })}
+      />
+      {choosing && <TurningSheet {...turning} onClose={() => setChoosing(false)} />}
+    </More>
+  );
+}

@@ -1,0 +1,124 @@
+import { uniq } from 'es-toolkit/array';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { PlanDetail } from '../../data/queries/plans';
+import { describeCloth } from '../../domain/cloth';
+import { formatMoment } from '../../domain/days';
+import { formatNeed, formatSize, formatStock, shortfall, type UnitSystem } from '../../domain/lengths';
+import { describeOptions } from '../../domain/plans/options';
+import { countOf, nameSome } from '../../domain/text';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import { SavedPlan } from '../../stores/plans/savedPlan';
+import { Banner, Button, Columns, Row, Screen, Text, useTheme, useToast, useUnits } from '../../ui';
+import { CutViewer } from '../../ui/drawings/CutViewer';
+import { NotLoaded } from '../shared/Loaded';
+import { useLive } from '../shared/loft';
+import { useMenu } from '../shared/menu';
+import { useRunner } from '../shared/run';
+import { CutPlanSheet } from './CutPlanSheet';
+import { PlanFigures, useDiagramHeight } from './PlanFigures';
+
+function whyStale({ roll, rollWidthMm, oneWay, pieces, pieceCount }: PlanDetail, system: UnitSystem): string {
+  const changed = pieces.flatMap((piece) => (piece.changed ? piece.code : []));
+  const gone = pieceCount - pieces.length;
+  const causes = [
+    roll.widthMm !== rollWidthMm && `${roll.label} is now ${formatSize(roll.widthMm, system)} wide.`,
+    roll.oneWay !== oneWay && `${roll.label} is ${roll.oneWay ? 'now' : 'no longer'} one-way.`,
+    changed.length > 0 && `${nameSome(changed)} changed.`,
+    gone > 0 && `${countOf(gone, 'panel has', 'panels have')} left the plan.`,
+  ].filter(Boolean);
+  return `${causes.join(' ') || 'Its panels or roll changed.'} It cannot be cut, and its panels reserve simple rows.`;
+}
+
+const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
+  const { id, roll, stale, pieces } = plan;
+  const [go, toast, showMenu, { run }] = [useGo(), useToast(), useMenu(), useRunner()];
+  const { system } = useUnits();
+  const { colors } = useTheme();
+  const height = useDiagramHeight(stale ? 40 : 0);
+  const [cutting, setCutting] = useState(false);
+  const [printing, setPrinting] = useState(false);
+  const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
+  useEffect(() => saved.draw(), [saved]);
+  const { picture } = saved;
+
+  async function print() {
+    setPrinting(true);
+    await saved.print().catch(() => toast.show({ message: "Couldn't print, try again", tone: 'danger' }));
+    setPrinting(false);
+  }
+
+  const canPlan = pieces.some((piece) => piece.status === 'Marked');
+  const again = { label: 'Plan again', onPress: () => go.replace('NewPlan', { planId: id }) };
+  const remove = { label: 'Delete plan', onPress: async () => (await run('deletePlan', id)) && go.goBack() };
+  const openMenu = () =>
+    showMenu('Cut plan', [
+      canPlan && { ...again, icon: 'cut' },
+      { ...remove, icon: 'delete', tone: 'danger' },
+    ]);
+
+  const footer = stale ? (
+    <Columns least={110}>
+      <Button variant="danger" {...remove} />
+      {canPlan && <Button {...again} />}
+    </Columns>
+  ) : (
+    <Columns least={110}>
+      <Button
+        variant="secondary"
+        icon="print"
+        label="Print"
+        busy={printing}
+        disabled={!picture}
+        onPress={print}
+      />
+      <Button label="Cut these" onPress={() => setCutting(true)} />
+    </Columns>
+  );
+
+  const shortMm = stale
+    ? 0
+    : shortfall({ mm: plan.lengthMm, sixteenths: plan.sixteenths }, roll.room, system);
+  const jobs = nameSome(uniq(pieces.map((piece) => piece.projectName)), 2);
+  const facts = [...describeOptions(plan, plan.oneWay, system), `Planned ${formatMoment(plan.createdAt)}`];
+  return (
+    <Screen
+      title="Cut plan"
+      subtitle={`${countOf(plan.pieceCount, 'panel')} of ${jobs}, from ${roll.label}`}
+      back
+      wide
+      actions={stale ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
+      footer={footer}
+    >
+      {stale && <Banner tone="warning" message="This plan is out of date" detail={whyStale(plan, system)} />}
+      {shortMm > 0 && (
+        <Banner
+          tone="danger"
+          message={`Short ${formatNeed(shortMm, system)}`}
+          detail={`${roll.label} has ${formatStock(roll.room.mm, system)} free for these panels.`}
+        />
+      )}
+      {saved.failed && <Banner tone="danger" message="Couldn't draw this plan" action={again} />}
+      {!picture && !saved.failed && (
+        <ActivityIndicator aria-label="Drawing" size="large" color={colors.accent} style={{ height }} />
+      )}
+      {picture && !stale && <PlanFigures pictures={[picture]} />}
+      {picture && <CutViewer cut={picture} height={height} faded={stale} />}
+      <Row
+        title={roll.label}
+        subtitle={`${describeCloth(roll)} · ${formatSize(roll.widthMm, system)} wide`}
+        badge={<Text variant="strong">{`${formatStock(roll.remainingLengthMm, system)} left`}</Text>}
+        chevron
+        onPress={() => go.navigate('Roll', { id: roll.id })}
+      />
+      <Text variant="detail">{facts.join(' · ')}</Text>
+      {cutting && <CutPlanSheet plan={plan} onCut={() => go.goBack()} onClose={() => setCutting(false)} />}
+    </Screen>
+  );
+});
+
+export const PlanScreen = observer(function PlanScreen({ route }: ScreenProps<'Plan'>) {
+  const live = useLive('planDetail', route.params.id);
+  return live.value ? <Plan plan={live.value} /> : <NotLoaded live={live} what="Plan" />;
+});

@@ -1,0 +1,172 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { xor } from 'es-toolkit/array';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
+import { TOO_WIDE } from '../../domain/calculators';
+import { formatSize, formatStock } from '../../domain/lengths';
+import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
+import { countOf, nameSome } from '../../domain/text';
+import { useGo } from '../../navigation/routes';
+import { likelyRoll } from '../../stores/plans/choices';
+import { Planning } from '../../stores/plans/planning';
+import { sameCloth } from '../../stores/plans/split';
+import { Banner, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
+import { Filters } from '../shared/Filters';
+import { useLoft } from '../shared/loft';
+import { useRunner } from '../shared/run';
+import { Layouts } from './Layouts';
+import { PlanOptionsFields, usePlanOptions } from './PlanOptionsFields';
+import { RollChoices } from './RollChoices';
+import { SearchBar } from './SearchBar';
+
+export const PLAN_THE_CUT = 'Plan the cut';
+
+interface PlannerProps {
+  subtitle: string;
+  panels: readonly PanelToPlan[];
+  rolls: readonly RollToPlan[];
+  initialOptions: PlanOptions;
+  /** The choice of which panels to plan. */
+  children: ReactNode;
+}
+
+/** What Save changes besides the reservation. */
+function consequences(panels: readonly PanelToPlan[], roll: RollToPlan): string {
+  const moving = panels.filter(({ rollId }) => rollId && rollId !== roll.id).length;
+  const planned = panels.some(({ planId }) => planId);
+  const changes = [
+    moving > 0 && `moves ${countOf(moving, 'panel')} from another roll`,
+    planned && 'replaces the earlier plan of these panels',
+  ].filter(Boolean);
+  return changes.length ? `Saving ${changes.join(' and ')}.` : '';
+}
+
+const RollSheet = observer(function RollSheet(
+  props: Omit<Parameters<typeof RollChoices>[0], 'current'> & {
+    roll: RollToPlan;
+    planning: Planning;
+    onClose: () => void;
+  },
+) {
+  const { roll, planning, onClose, ...choices } = props;
+  const length = planning.ready && planning.parts.length === 1 ? planning.parts[0]?.length : undefined;
+  return (
+    <Sheet title="Compare rolls" scroll={false} onClose={onClose}>
+      <RollChoices {...choices} current={{ roll, length }} />
+    </Sheet>
+  );
+});
+
+export function Planner({ subtitle, panels: stored, rolls, initialOptions, children }: PlannerProps) {
+  const [loft, go, toast, { perform }, { system }] = [
+    useLoft(),
+    useGo(),
+    useToast(),
+    useRunner(),
+    useUnits(),
+  ];
+  const [planning] = useState(() => new Planning());
+  const form = usePlanOptions(initialOptions);
+  const { options } = form;
+  const [switched, setSwitched] = useState<string[]>([]);
+  const [rollId, setRollId] = useState(() => likelyRoll(stored, rolls, options, system)?.id);
+  const [split, setSplit] = useState(false);
+  const [comparing, setComparing] = useState(false);
+  const saving = useRef(false);
+
+  const panels = useMemo(() => {
+    const turning = new Set(switched);
+    return stored.map((panel) =>
+      turning.has(panel.id) ? { ...panel, freeToTurn: !panel.freeToTurn } : panel,
+    );
+  }, [stored, switched]);
+  const roll = rolls.find(({ id }) => id === rollId);
+  const spare = useMemo(() => (roll ? sameCloth(roll, rolls) : []), [roll, rolls]);
+  const tooWide = useMemo(
+    () => (roll ? tooWideFor(panels, roll, options, system) : []),
+    [panels, roll, options, system],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!roll || tooWide.length) return;
+      void planning.plan({ panels, roll, spare: split ? spare : [], options, system });
+      return planning.stop;
+    }, [planning, panels, roll, spare, split, options, system, tooWide]),
+  );
+
+  function pick({ id }: RollToPlan) {
+    setRollId(id);
+    setSplit(false);
+    setComparing(false);
+  }
+
+  const unreadable = Object.keys(form.problems).length > 0;
+
+  async function save() {
+    if (unreadable) return toast.show({ message: 'Not saved yet. Check the gap and margin', tone: 'danger' });
+    const attempt = saving.current ? null : planning.saving(loft, switched);
+    if (!attempt) return;
+    saving.current = true;
+    const [id, ...more] = (await perform(attempt))?.value ?? [];
+    saving.current = !!id;
+    if (more.length) go.goBack();
+    else if (id) go.replace('Plan', { id });
+  }
+
+  const choices = { panels, rolls, options, onPick: pick };
+  if (!roll)
+    return (
+      <Screen title={PLAN_THE_CUT} subtitle={subtitle} back scroll={false}>
+        <Filters>
+          {children}
+          <Text variant="heading" level={2}>
+            Choose a roll
+          </Text>
+        </Filters>
+        <RollChoices {...choices} />
+      </Screen>
+    );
+
+  const width = formatSize(roll.widthMm, system);
+  const note = consequences(panels, roll);
+  return (
+    <Screen
+      title={PLAN_THE_CUT}
+      subtitle={subtitle}
+      back
+      wide
+      footer={!tooWide.length && <SearchBar planning={planning} onSave={save} />}
+    >
+      {children}
+      <PickerField
+        label="Roll"
+        hideLabel
+        value={`${roll.label} · ${formatStock(roll.room.mm, system)} free`}
+        onPress={() => setComparing(true)}
+      />
+      {tooWide.length ? (
+        <Banner
+          tone="danger"
+          message={TOO_WIDE}
+          detail={`${nameSome(tooWide.map(({ code }) => code))} will not fit across ${width}${options.marginMm ? ' less the margins' : ''}.`}
+          action={{ label: 'Choose another roll', onPress: () => setComparing(true) }}
+        />
+      ) : (
+        <Layouts planning={planning} spare={spare} split={split} onSplit={setSplit} />
+      )}
+      {note ? <Text variant="detail">{note}</Text> : null}
+      <PlanOptionsFields
+        form={form}
+        roll={roll}
+        panels={panels}
+        forceOpen={unreadable}
+        onSwitch={(ids) => setSwitched(xor(switched, ids))}
+      />
+      {comparing && (
+        <RollSheet {...choices} roll={roll} planning={planning} onClose={() => setComparing(false)} />
+      )}
+    </Screen>
+  );
+}

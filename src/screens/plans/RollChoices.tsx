@@ -1,0 +1,121 @@
+import { sortBy } from 'es-toolkit/array';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, useState } from 'react';
+import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
+import { clothKey, describeCloth } from '../../domain/cloth';
+import { fits, formatNeed, formatSize, formatStock, shortfall, type Span } from '../../domain/lengths';
+import type { PlanOptions } from '../../domain/plans/options';
+import { countOf, searchKey } from '../../domain/text';
+import { wideEnough } from '../../stores/plans/choices';
+import { Estimates, type Estimate } from '../../stores/plans/estimates';
+import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
+import { Filters, NoMatches } from '../shared/Filters';
+
+const SEARCH_FROM = 8;
+
+interface RollChoicesProps {
+  panels: readonly PanelToPlan[];
+  rolls: readonly RollToPlan[];
+  options: PlanOptions;
+  /** The roll in use, and what its longer search has reached. */
+  current?: { roll: RollToPlan; length?: Span };
+  onPick: (roll: RollToPlan) => void;
+}
+
+function Verdict({ roll, estimate }: { roll: RollToPlan; estimate?: Estimate }) {
+  const { system } = useUnits();
+  if (!estimate) return <Tag label="Trying it" />;
+  const shortMm = shortfall(estimate.length, roll.room, system);
+  return (
+    <>
+      <Text variant="label">{`Takes about ${formatNeed(estimate.length.mm, system)}`}</Text>
+      {!shortMm ? (
+        <Tag tone="success" label="Fits" />
+      ) : estimate.leastMm <= roll.room.mm ? (
+        <Tag tone="warning" label="Tight" />
+      ) : (
+        <Tag tone="danger" label="Too short" />
+      )}
+    </>
+  );
+}
+
+const idOf = (roll: RollToPlan) => roll.id;
+
+/** The rolls and offcuts that are wide enough. The shortest that will do comes first, to use up ends. */
+export const RollChoices = observer(function RollChoices(props: RollChoicesProps) {
+  const { panels, rolls, options, current, onPick } = props;
+  const { system } = useUnits();
+  const [search, setSearch] = useState('');
+  const wide = useMemo(() => wideEnough(panels, rolls, options, system), [panels, rolls, options, system]);
+  const estimates = useMemo(() => new Estimates({ panels, options, system }), [panels, options, system]);
+  useEffect(() => estimates.compare(wide), [estimates, wide]);
+
+  const rows = wide
+    .filter((roll) => roll.searchKey.includes(searchKey(search)))
+    .map((roll) => {
+      const likeCurrent = roll.widthMm === current?.roll.widthMm && roll.oneWay === current.roll.oneWay;
+      const glance = estimates.of(roll);
+      const length = likeCurrent ? current.length : undefined;
+      const estimate = glance && length ? { ...glance, length } : glance;
+      return { ...roll, estimate };
+    });
+  const enough = ({ estimate, room }: (typeof rows)[number]) =>
+    !estimate || fits(estimate.length, room, system);
+  const ordered = sortBy(rows, [
+    (roll) => Number(!!current && clothKey(roll) !== clothKey(current.roll)),
+    (roll) => Number(!enough(roll)),
+    (roll) => (enough(roll) ? roll.room.mm : -roll.room.mm),
+  ]);
+  const narrow = rolls.length - wide.length;
+
+  return (
+    <>
+      {wide.length >= SEARCH_FROM && (
+        <Filters>
+          <SearchField label="Search cloth" value={search} onChange={setSearch} />
+        </Filters>
+      )}
+      <List
+        items={ordered}
+        keyOf={idOf}
+        renderItem={(roll) => (
+          <Row
+            title={roll.label}
+            subtitle={[
+              describeCloth(roll),
+              `${formatSize(roll.widthMm, system)} wide`,
+              roll.dyeLot && `Lot ${roll.dyeLot}`,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            badge={<Text variant="strong">{`${formatStock(roll.room.mm, system)} free`}</Text>}
+            selected={roll.id === current?.roll.id}
+            onPress={() => onPick(roll)}
+          >
+            <Inline>
+              <Verdict roll={roll} estimate={roll.estimate} />
+              {roll.isOffcut && <Tag label="Offcut" />}
+            </Inline>
+          </Row>
+        )}
+        footer={
+          narrow > 0 && (
+            <Text variant="detail" center>{`${countOf(narrow, 'roll is', 'rolls are')} too narrow`}</Text>
+          )
+        }
+        empty={
+          wide.length ? (
+            <NoMatches what="rolls" onClear={() => setSearch('')} />
+          ) : (
+            <EmptyState
+              icon="cloth"
+              title="No roll is wide enough"
+              message="Add a wider one in the Cloth tab."
+            />
+          )
+        }
+      />
+    </>
+  );
+});

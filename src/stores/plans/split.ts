@@ -1,0 +1,55 @@
+import { minBy, partition, sortBy } from 'es-toolkit/array';
+import type { RollToPlan } from '../../data/queries/plans';
+import { clothKey } from '../../domain/cloth';
+import { fits, shownMm, type Span } from '../../domain/lengths';
+import type { Brief } from '../../domain/plans/job';
+import { tooWideFor, type PlanPanel } from '../../domain/plans/options';
+import { layRows, lengthOfRows } from '../../domain/rows';
+import { codeKey } from '../../domain/text';
+import type { Placement } from '../../planner';
+import { boundsOf, placeBounds, SLACK } from '../../planner/geometry';
+import type { Trial } from './trial';
+
+/** The pieces of a layout that end within `room`, with as many more as rows after them will hold. */
+export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, best }: Trial<Panel>, room: Span) {
+  const { width, gap = 0, margin = 0 } = job;
+  const end = shownMm(room, frame.measure) + SLACK;
+  const laid = brief.panels.flatMap((panel, index) => {
+    const [piece, placement] = [job.pieces[index], best.placements[index]];
+    return piece && placement ? { panel, placement, ...placeBounds(boundsOf(piece.outline), placement) } : [];
+  });
+  const [within, beyond] = partition(laid, ({ maxX }) => maxX <= end);
+  const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
+  let length = within.reduce((furthest, { maxX }) => Math.max(furthest, maxX), 0);
+
+  let row = { x: 0, y: Infinity };
+  for (const { panel, placement, minX, maxX, minY, maxY } of sortBy(beyond, [
+    (each) => each.minX - each.maxX,
+  ])) {
+    const besideLast = row.y + maxY - minY <= width - margin + SLACK;
+    const { x, y } = besideLast ? row : { x: length && length + gap, y: margin };
+    if (x + maxX - minX > end) continue;
+    places.set(panel, { ...placement, x: placement.x + x - minX, y: placement.y + y - minY });
+    row = { x, y: y + maxY - minY + gap };
+    length = Math.max(length, x + maxX - minX);
+  }
+
+  const [taken, left] = partition(brief.panels, (panel) => places.has(panel));
+  return { taken, left, layout: { placements: taken.flatMap((panel) => places.get(panel) ?? []), length } };
+}
+
+/** The other rolls of this cloth that have something free. */
+export const sameCloth = (roll: RollToPlan, rolls: readonly RollToPlan[]) =>
+  rolls.filter((other) => other.id !== roll.id && other.room.mm > 0 && clothKey(other) === clothKey(roll));
+
+/** Keeps to the dye lot if it can, and then takes the shortest roll that will surely do, or else the longest. */
+export function nextRoll(first: RollToPlan, spare: readonly RollToPlan[], rest: Omit<Brief, 'cloth'>) {
+  const { panels, options, system } = rest;
+  const wide = spare.filter((roll) => !tooWideFor(panels, roll, options, system).length);
+  const sameLot = wide.filter((roll) => codeKey(roll.dyeLot ?? '') === codeKey(first.dyeLot ?? ''));
+  const choices = sameLot.length ? sameLot : wide;
+  const enough = choices.filter((roll) =>
+    fits(lengthOfRows(layRows(panels, roll.widthMm, system)), roll.room, system),
+  );
+  return minBy(enough, (roll) => roll.room.mm) ?? minBy(choices, (roll) => -roll.room.mm);
+}
