@@ -43,13 +43,13 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
     task: true,
   },
   NewPlan: {
-    component: later('NewPlanScreen', () => import('../screens/plans')),
+    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
     path: 'plans/new',
     home: 'Projects',
     task: true,
   },
   Plan: {
-    component: later('PlanScreen', () => import('../screens/plans')),
+    component: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
     path: 'plans/:id',
     home: 'Projects',
     task: true,
