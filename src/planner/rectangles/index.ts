@@ -1,21 +1,47 @@
-import type { Job, Search } from '../types';
-import type { Spot } from './strip';
+import { seededRandom } from '../random';
+import type { Job, Layout, Search } from '../types';
+import { advance } from '../work';
+import { Packer } from './packer';
+import type { Box, Laid, Packing } from './strip';
 import { inWholeUnits } from './units';
 
-/** Lays every piece by its bounds, in rows with the longest pieces first. */
-export function searchRectangles(job: Job, _seed: number): Search {
+/** A packing with each of `boxes` after it, in a row of its own. */
+function followedBy({ laid, height }: Packing, boxes: readonly Box[]): Laid[] {
+  let top = height;
+  return laid.concat(
+    boxes.map((box) => {
+      const bottom = top;
+      top += box.height;
+      return { box, left: 0, bottom, width: box.width, height: box.height };
+    }),
+  );
+}
+
+/** Searches for the shortest layout of a job's pieces, each laid by its bounds. */
+export function searchRectangles(job: Job, seed: number): Search {
   const { strip, layoutOf } = inWholeUnits(job);
-  const rows: { bottom: number; used: number }[] = [];
-  const spots: Spot[] = [];
-  let height = 0;
-  for (const [index, box] of [...strip.boxes.entries()].sort((a, b) => b[1].height - a[1].height)) {
-    let row = rows.find(({ used }) => used + box.width <= strip.width);
-    if (!row) {
-      rows.push((row = { bottom: height, used: 0 }));
-      height += box.height;
-    }
-    spots[index] = { left: row.used, bottom: row.bottom, turned: false };
-    row.used += box.width;
-  }
-  return { step() {}, best: layoutOf({ spots, height }), finished: rows.length <= 1 };
+  const { width } = strip;
+  // A box that nothing fits beside takes its own length wherever it lies, so it need not be searched.
+  const narrowest = strip.boxes.reduce((least, box) => Math.min(least, box.width), width);
+  const standsAlone = (box: Box) => !box.turnable && box.width + narrowest > width;
+  const loners = strip.boxes.filter(standsAlone);
+  const boxes = strip.boxes.filter((box) => !standsAlone(box));
+
+  const packer = new Packer({ width, boxes }, job.straightCuts ?? false, seededRandom(seed));
+  const improving = packer.improve();
+  let shown: { packing: Packing; layout: Layout } | undefined;
+
+  return {
+    step() {
+      if (!packer.finished) advance(improving);
+    },
+    get best() {
+      if (shown?.packing !== packer.best)
+        shown = { packing: packer.best, layout: layoutOf(followedBy(packer.best, loners)) };
+      return shown.layout;
+    },
+    get finished() {
+      return packer.finished;
+    },
+  };
 }

@@ -1,5 +1,7 @@
-import type { Job, Layout, Piece, Rotation } from '../types';
-import type { Packing, Strip } from './strip';
+import { usableWidth } from '../fit';
+import { boundsOf, placeBounds, type Bounds } from '../geometry';
+import type { Job, Layout, Placement, Rotation } from '../types';
+import type { Laid, Strip } from './strip';
 
 /** Fine enough that rounding is far below any tolerance, yet 90 km of cloth is still counted exactly. */
 const TICKS_PER_MM = 1e8;
@@ -16,18 +18,9 @@ interface Pose {
   across: number;
 }
 
-function poseOf({ outline }: Piece, rotation: Rotation): Pose {
-  const sign = rotation < 180 ? 1 : -1;
-  const turned = outline.map(([u, v]) => (rotation % 180 ? [-sign * v, sign * u] : [sign * u, sign * v]));
-  const [us, vs] = [turned.map((p) => p[0]!), turned.map((p) => p[1]!)];
-  const [minAlong, minAcross] = [Math.min(...us), Math.min(...vs)];
-  return {
-    rotation,
-    minAlong,
-    minAcross,
-    along: Math.max(...us) - minAlong,
-    across: Math.max(...vs) - minAcross,
-  };
+function poseOf(bounds: Bounds, rotation: Rotation): Pose {
+  const { minX, minY, maxX, maxY } = placeBounds(bounds, { rotation, x: 0, y: 0 });
+  return { rotation, minAlong: minX, minAcross: minY, along: maxX - minX, across: maxY - minY };
 }
 
 const greatestDivisor = (a: number, b: number): number => (b ? greatestDivisor(b, a % b) : a);
@@ -36,15 +29,16 @@ const greatestDivisor = (a: number, b: number): number => (b ? greatestDivisor(b
  * Restates a job in the coarsest whole units that measure all its pieces. Ties and fits are then exact, and
  * the numbers stay small, which an interpreter handles fastest. Each box carries one gap on two of its sides.
  */
-export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (packing: Packing) => Layout } {
+export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (laid: readonly Laid[]) => Layout } {
   const { gap = 0, margin = 0 } = job;
   const ticks = (mm: number) => Math.max(1, Math.round((mm + gap) * TICKS_PER_MM));
-  const room = ticks(job.width - 2 * margin) + WIDTH_SLACK_TICKS;
+  const room = ticks(usableWidth(job)) + WIDTH_SLACK_TICKS;
 
   const poses = job.pieces.map((piece) => {
+    const bounds = boundsOf(piece.outline);
     const [narrow, wide] = [0, 90]
       .flatMap((quarter) => piece.rotations.find((rotation) => rotation % 180 === quarter) ?? [])
-      .map((rotation) => poseOf(piece, rotation))
+      .map((rotation) => poseOf(bounds, rotation))
       .sort((a, b) => a.across - b.across) as [Pose, Pose?];
     const worthTurning = wide && ticks(wide.across) <= room && ticks(wide.across) > ticks(narrow.across);
     return { upright: narrow, turned: worthTurning ? wide : undefined };
@@ -54,25 +48,30 @@ export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (packing: Pack
   let alongUnit = poses.reduce((unit, { upright }) => greatestDivisor(ticks(upright.along), unit), 0) || 1;
   if (poses.some(({ turned }) => turned)) acrossUnit = alongUnit = greatestDivisor(acrossUnit, alongUnit);
 
-  const boxes = poses.map(({ upright, turned }) => ({
+  const boxes = poses.map(({ upright, turned }, id) => ({
+    id,
     width: Math.round(ticks(upright.across) / acrossUnit),
     height: Math.round(ticks(upright.along) / alongUnit),
     turnable: turned !== undefined,
+    drawnTurned: turned !== undefined && turned.rotation % 180 === 0,
   }));
+  // A piece may be wider than the cloth by less than the check's tolerance.
   const width = boxes.reduce((widest, box) => Math.max(widest, box.width), Math.floor(room / acrossUnit));
 
-  function layoutOf({ spots }: Packing): Layout {
+  function layoutOf(laid: readonly Laid[]): Layout {
+    const placements = new Array<Placement>(laid.length);
     let length = 0;
-    const placements = spots.map(({ left, bottom, turned }, index) => {
-      const pose = turned ? poses[index]!.turned! : poses[index]!.upright;
+    for (const { box, left, bottom, width: lyingWidth } of laid) {
+      const { upright, turned } = poses[box.id]!;
+      const pose = lyingWidth === box.width ? upright : turned!;
       const start = (bottom * alongUnit) / TICKS_PER_MM;
       length = Math.max(length, start + pose.along);
-      return {
+      placements[box.id] = {
         rotation: pose.rotation,
         x: start - pose.minAlong,
         y: margin + (left * acrossUnit) / TICKS_PER_MM - pose.minAcross,
       };
-    });
+    }
     return { placements, length };
   }
 
