@@ -75,8 +75,9 @@ test.describe('in metric', () => {
 
 test('notes are fetched only when opened, and each has a link', async ({ page }) => {
   const scripts = [];
-  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
-  const hasNotes = async () => (await Promise.all(scripts)).some((text) => text.includes('Marking the sail'));
+  page.on('request', (request) => request.url().endsWith('.js') && scripts.push(request.url()));
+  const holdsNotes = async (url) => (await (await page.request.get(url)).text()).includes('Marking the sail');
+  const hasNotes = async () => (await Promise.all(scripts.map(holdsNotes))).includes(true);
 
   await page.goto('/tools');
   await expect(card(page, 'Panel area')).toBeVisible();

@@ -1,60 +1,105 @@
-import clothWeights from './cloth/cloth-weights.md';
-import dyeLotsAndStorage from './cloth/dye-lots-and-storage.md';
-import estimatingCloth from './cloth/estimating-cloth.md';
-import materials from './cloth/materials.md';
-import warpFillAndBias from './cloth/warp-fill-and-bias.md';
-import battens from './hardware/battens.md';
-import cornerPatches from './hardware/corner-patches.md';
-import reefMarks from './hardware/reef-marks.md';
-import slidesAndHanks from './hardware/slides-and-hanks.md';
-import threadAndNeedles from './hardware/thread-and-needles.md';
-import edgeCurves from './lofting/edge-curves.md';
-import layingOut from './lofting/laying-out.md';
-import measuringARig from './lofting/measuring-a-rig.md';
-import seamsAndBroadseams from './lofting/seams-and-broadseams.md';
-import shadeSails from './lofting/shade-sails.md';
-
 export const NOTE_SECTIONS = ['Lofting', 'Cloth use', 'Hardware'] as const;
 
-export type NoteSection = (typeof NOTE_SECTIONS)[number];
-
-export interface ReferenceNote {
+interface ReferenceNote {
   /** The last part of its link. */
   id: string;
-  section: NoteSection;
+  section: (typeof NOTE_SECTIONS)[number];
   title: string;
   summary: string;
-  bodyMarkdown: string;
 }
 
-/** Each file is a `# ` title, a one-line summary and the body. */
-const FILES: Record<NoteSection, Record<string, string>> = {
-  Lofting: {
-    'measuring-a-rig': measuringARig,
-    'laying-out': layingOut,
-    'seams-and-broadseams': seamsAndBroadseams,
-    'edge-curves': edgeCurves,
-    'shade-sails': shadeSails,
+/** The text is apart, in `bodies.ts`, so that listing the notes does not load it. */
+export const NOTES = [
+  {
+    id: 'measuring-a-rig',
+    section: 'Lofting',
+    title: 'Measuring a rig',
+    summary: 'What to take from the boat, and why the old sail is not enough.',
   },
-  'Cloth use': {
-    'warp-fill-and-bias': warpFillAndBias,
-    'cloth-weights': clothWeights,
-    materials,
-    'estimating-cloth': estimatingCloth,
-    'dye-lots-and-storage': dyeLotsAndStorage,
+  {
+    id: 'laying-out',
+    section: 'Lofting',
+    title: 'Laying out on the floor',
+    summary: 'Striking the triangle, proving it and fairing the edges.',
   },
-  Hardware: {
-    'reef-marks': reefMarks,
-    'corner-patches': cornerPatches,
-    'slides-and-hanks': slidesAndHanks,
-    battens,
-    'thread-and-needles': threadAndNeedles,
+  {
+    id: 'seams-and-broadseams',
+    section: 'Lofting',
+    title: 'Seams and broadseams',
+    summary: 'How wide to lap the cloth, and how a widening seam builds camber.',
   },
-};
+  {
+    id: 'edge-curves',
+    section: 'Lofting',
+    title: 'Luff curve, roach and hollow',
+    summary: 'What each edge’s curve does once the sail is set.',
+  },
+  {
+    id: 'shade-sails',
+    section: 'Lofting',
+    title: 'Shade sails and awnings',
+    summary: 'From fixing points to cut size: hardware, hollow, stretch and fall.',
+  },
+  {
+    id: 'warp-fill-and-bias',
+    section: 'Cloth use',
+    title: 'Warp, fill and bias',
+    summary: 'Why a panel may not be turned to save cloth.',
+  },
+  {
+    id: 'cloth-weights',
+    section: 'Cloth use',
+    title: 'Cloth weights',
+    summary: 'Two different ounces, and how each turns into grams.',
+  },
+  {
+    id: 'materials',
+    section: 'Cloth use',
+    title: 'Knowing the materials',
+    summary: 'How Dacron, acrylic, laminate, nylon and mesh behave on the table.',
+  },
+  {
+    id: 'estimating-cloth',
+    section: 'Cloth use',
+    title: 'Estimating cloth',
+    summary: 'Usable width, rows across the roll, and what to add before ordering.',
+  },
+  {
+    id: 'dye-lots-and-storage',
+    section: 'Cloth use',
+    title: 'Dye lots, flaws and storage',
+    summary: 'Keeping a job one colour, and the rack true to the book.',
+  },
+  {
+    id: 'reef-marks',
+    section: 'Hardware',
+    title: 'Reef marks',
+    summary: 'Where the reef goes, and how much sail it leaves.',
+  },
+  {
+    id: 'corner-patches',
+    section: 'Hardware',
+    title: 'Corner patches and rings',
+    summary: 'Spreading a corner’s load into the body of the sail.',
+  },
+  {
+    id: 'slides-and-hanks',
+    section: 'Hardware',
+    title: 'Slides, hanks and luff tape',
+    summary: 'Spacing and fixing what holds the sail to the rig.',
+  },
+  {
+    id: 'battens',
+    section: 'Hardware',
+    title: 'Battens and pockets',
+    summary: 'Placing battens, and building pockets that keep them.',
+  },
+  {
+    id: 'thread-and-needles',
+    section: 'Hardware',
+    title: 'Thread, needles and stitches',
+    summary: 'Matching them to the cloth, and what a bad stitch is telling you.',
+  },
+] as const satisfies ReferenceNote[];
 
-export const NOTES: ReferenceNote[] = NOTE_SECTIONS.flatMap((section) =>
-  Object.entries(FILES[section]).map(([id, text]) => {
-    const [heading = '', summary = '', ...body] = text.split(/\r?\n\r?\n/);
-    return { id, section, title: heading.replace('# ', ''), summary, bodyMarkdown: body.join('\n\n') };
-  }),
-);
+export type NoteId = (typeof NOTES)[number]['id'];

@@ -82,6 +82,7 @@ export function Calculator({
 const useStyles = makeStyles((colors) => ({
   card: { padding: SPACE.md, gap: SPACE.sm },
   answer: {
+    marginTop: SPACE.xs,
     gap: SPACE.md,
     padding: SPACE.md,
     borderRadius: RADIUS.control,

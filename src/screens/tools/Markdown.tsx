@@ -9,6 +9,10 @@ const EMPHASIS = { strong: { fontWeight: '700' }, em: { fontStyle: 'italic' } } 
 /** Without extensions, the lexer gives only its own kinds of token. */
 const known = (tokens: Token[]) => tokens as MarkedToken[];
 
+/** Joins the source's lines, and keeps each figure beside its unit. */
+const flow = (text: string) =>
+  text.replaceAll('\n', ' ').replace(/([\d¼-¾⅐-⅞]) (?=(mm|m|in|ft|oz)\b)/g, '$1\u00a0');
+
 function runs(tokens: Token[]): ReactNode[] {
   return known(tokens).map((token, index) => {
     if (token.type === 'strong' || token.type === 'em')
@@ -17,7 +21,7 @@ function runs(tokens: Token[]): ReactNode[] {
           {runs(token.tokens)}
         </Span>
       );
-    return 'tokens' in token && token.tokens ? runs(token.tokens) : token.raw.replaceAll('\n', ' ');
+    return 'tokens' in token && token.tokens ? runs(token.tokens) : flow(token.raw);
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ScreenProps } from '../../navigation/routes';
 import { NOTES } from '../../notes';
+import { NOTE_BODIES } from '../../notes/bodies';
 import { Button, EmptyState, Screen, Text } from '../../ui';
 import { Markdown } from './Markdown';
 
@@ -15,8 +16,8 @@ export function NoteScreen({ route, navigation }: ScreenProps<'Note'>) {
     );
   return (
     <Screen title={note.title} subtitle={note.section} back>
-      <Text variant="strong">{note.summary}</Text>
-      <Markdown text={note.bodyMarkdown} />
+      <Text color="secondary">{note.summary}</Text>
+      <Markdown text={NOTE_BODIES[note.id]} />
     </Screen>
   );
 }

@@ -8,9 +8,14 @@ interface NoteTableProps {
   draw: (tokens: Token[]) => ReactNode;
 }
 
-/** A column's share grows with its longest cell, but slowly, so that a short one keeps its words whole. */
-const sharesOf = (rows: Tokens.TableCell[][]) =>
-  rows[0]?.map((_, column) => Math.sqrt(Math.max(...rows.map((row) => row[column]?.text.length ?? 0)))) ?? [];
+const LETTER_WIDTH = 9;
+
+/** A column has room for its longest word, and shares what is left by the length of its text. */
+function columnStyle(cells: string[]) {
+  const longest = (texts: string[]) => Math.max(...texts.map((text) => text.length));
+  const words = cells.flatMap((cell) => cell.split(' '));
+  return { flexBasis: longest(words) * LETTER_WIDTH, flexGrow: longest(cells), flexShrink: 1 };
+}
 
 export function NoteTable({ table: { header, rows }, draw }: NoteTableProps) {
   const styles = useStyles();
@@ -29,14 +34,14 @@ export function NoteTable({ table: { header, rows }, draw }: NoteTableProps) {
     ));
 
   const all = [header, ...rows];
-  const shares = sharesOf(all);
+  const columns = header.map((_, column) => columnStyle(all.map((row) => row[column]?.text ?? '')));
   return (
     <Card style={styles.card}>
       <View role="table">
         {all.map((row, index) => (
           <View key={index} role="row" style={[styles.row, index ? styles.ruled : styles.header]}>
             {row.map((cell, column) => (
-              <View key={column} role={index ? 'cell' : 'columnheader'} style={{ flex: shares[column] }}>
+              <View key={column} role={index ? 'cell' : 'columnheader'} style={columns[column]}>
                 <Text variant={index === 0 ? 'caption' : column ? 'detail' : 'label'} color="text">
                   {draw(cell.tokens)}
                 </Text>

@@ -52,7 +52,7 @@ export const ReefCalculator = observer(function ReefCalculator() {
     >
       <PickerField
         label="Project"
-        placeholder="Choose to fill in"
+        placeholder="Choose one for its luff"
         value={source?.name ?? null}
         hint={source?.luffMm === null ? 'This project has no luff. Type one below.' : undefined}
         onPress={() => setPicking(true)}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useGo } from '../../navigation/routes';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { Fact, Icon, Row, Screen } from '../../ui';
@@ -11,6 +11,8 @@ export function ToolsScreen() {
   const go = useGo();
   const keyboardUp = useKeyboardUp();
   const [pinned, setPinned] = useState<Pinned | null>(null);
+  // The first card fills a phone, so the tab paints before the others are built.
+  const painted = useDeferredValue(true, false);
   return (
     <Screen title="Tools" footer={pinned && <Fact label={pinned.title} value={pinned.figure} />}>
       <Row
@@ -22,8 +24,8 @@ export function ToolsScreen() {
       />
       <PinContext value={keyboardUp ? setPinned : null}>
         <AreaCalculator />
-        <ReefCalculator />
-        <YieldCalculator />
+        {painted && <ReefCalculator />}
+        {painted && <YieldCalculator />}
       </PinContext>
     </Screen>
   );

@@ -72,7 +72,7 @@ export const YieldCalculator = observer(function YieldCalculator() {
       answer={
         size && result && yieldAnswer(size, result, { system, typedInMetric: typedInMetric || rollInMetric })
       }
-      prompt={roll ? 'Enter the size of a panel.' : 'Choose a roll or enter its size, then a panel’s.'}
+      prompt={roll ? 'Enter the size of a panel.' : 'Enter a roll and a panel.'}
       drawing={<YieldDrawing picture={result} />}
       wideDrawing
       notice={roll && roll.reservedMm > 0 && <Reserved roll={roll} panel={size} />}
