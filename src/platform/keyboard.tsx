@@ -1,12 +1,16 @@
-import { useSyncExternalStore, type Ref } from 'react';
+import { useSyncExternalStore, type ReactNode, type Ref } from 'react';
 import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardEvents,
+  KeyboardProvider,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-export { KeyboardProvider } from 'react-native-keyboard-controller';
+/** Preloading would open a hidden keyboard during start-up, and the first screen has no fields. */
+export const KeyboardRoot = ({ children }: { children: ReactNode }) => (
+  <KeyboardProvider preload={false}>{children}</KeyboardProvider>
+);
 
 let height = 0;
 

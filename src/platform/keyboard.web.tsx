@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { ScrollView } from 'react-native';
 import type { FieldScrollProps } from './keyboard';
 
-export { Fragment as KeyboardProvider } from 'react';
+export { Fragment as KeyboardRoot } from 'react';
 
 /** Less than this is a browser's toolbar coming and going. */
 const SHORTEST_KEYBOARD = 120;
@@ -39,5 +39,5 @@ const keepFieldInView = () => focusedField()?.closest('[data-field]')?.scrollInt
 
 /** It takes the focus so that a page of plain text scrolls by keyboard too. */
 export const FieldScroll = ({ clearance: _, ...props }: FieldScrollProps) => (
-  <ScrollView tabIndex={0} onLayout={keepFieldInView} {...props} />
+  <ScrollView tabIndex={0} onLayout={keepFieldInView} onFocus={keepFieldInView} {...props} />
 );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { KeyboardProvider } from '../platform/keyboard';
+import { KeyboardRoot } from '../platform/keyboard';
 import { GestureRoot } from '../platform/motion';
 import { AskProvider } from './overlays/ask';
 import { ToastProvider } from './overlays/toast';
@@ -19,11 +19,11 @@ export function UiProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <GestureRoot style={{ flex: 1, backgroundColor: theme.colors.page }}>
         <SafeAreaProvider initialMetrics={METRICS}>
-          <KeyboardProvider>
+          <KeyboardRoot>
             <ToastProvider>
               <AskProvider>{children}</AskProvider>
             </ToastProvider>
-          </KeyboardProvider>
+          </KeyboardRoot>
         </SafeAreaProvider>
       </GestureRoot>
     </ThemeContext>

@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { createContext, memo, useContext, useLayoutEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, type Action } from '../Button';
 import { useSlot, type Slot } from '../slot';
@@ -27,6 +27,27 @@ export function useKeys(keys: Keys | undefined) {
   }, [keys, slot]);
 }
 
+/** Every keystroke brings new actions, so a key looks its own up when pressed instead of rendering again. */
+const KeyCap = memo(function KeyCap({
+  label,
+  tinted,
+  slot,
+}: Omit<Key, 'onPress'> & { slot: Slot<Keys | null> }) {
+  const styles = useStyles();
+  const press = () =>
+    slot
+      .get()
+      ?.find((key) => key.label === label)
+      ?.onPress();
+  return (
+    <Touch filled onPress={press} style={[styles.key, tinted && styles.tinted]}>
+      <Text variant="strong" color={tinted ? 'accent' : 'text'}>
+        {label}
+      </Text>
+    </Touch>
+  );
+});
+
 export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
   const styles = useStyles();
   const keys = useSlot(slot);
@@ -39,12 +60,8 @@ export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
       >
-        {keys.map(({ label, onPress, tinted }) => (
-          <Touch key={label} filled onPress={onPress} style={[styles.key, tinted && styles.tinted]}>
-            <Text variant="strong" color={tinted ? 'accent' : 'text'}>
-              {label}
-            </Text>
-          </Touch>
+        {keys.map(({ label, tinted }) => (
+          <KeyCap key={label} {...{ label, tinted, slot }} />
         ))}
       </ScrollView>
       <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />

@@ -61,7 +61,12 @@ export function Input(props: InputProps) {
             setFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, native.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            native.multiline && styles.multiline,
+            after ? styles.beforeAffix : null,
+            !native.value && styles.placeholder,
+          ]}
           {...native}
         />
         {after}
@@ -140,6 +145,9 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  // At 7:1, colour alone does not tell a placeholder from typed text.
+  placeholder: { fontStyle: 'italic' },
+  beforeAffix: { paddingRight: 2 },
   affix: { flexShrink: 0, paddingRight: SPACE.md },
   lens: { paddingLeft: SPACE.md },
 }));

@@ -28,7 +28,10 @@ function Opener({ label, value, placeholder = 'Choose', onPress, disabled, icon 
       onPress={disabled ? undefined : () => onPress()}
       style={styles.opener}
     >
-      <Text color={value === null ? 'secondary' : 'text'} style={styles.value}>
+      <Text
+        color={value === null ? 'secondary' : 'text'}
+        style={[styles.value, value === null && styles.placeholder]}
+      >
         {value ?? placeholder}
       </Text>
       {!disabled && <Icon icon={icon} color="secondary" size={22} />}
@@ -106,4 +109,5 @@ const useStyles = makeStyles(() => ({
     borderRadius: RADIUS.control - 2,
   },
   value: { flex: 1 },
+  placeholder: { fontStyle: 'italic' },
 }));

@@ -122,7 +122,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACE.xs,
+    paddingVertical: 6,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
   },

@@ -8,10 +8,13 @@ import { Body } from '../layout/Body';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 
+/** Any taller, and the first rows of a list would be beyond the thumb. */
+const LIST_HEIGHT = 580;
+
 export interface SheetFrameProps {
   title: string;
   onClose: () => void;
-  /** False when the child is a `List`; the sheet is then as tall as it can be. */
+  /** False when the child is a `List`; the sheet then has a fixed height. */
   scroll?: boolean;
   footer?: ReactNode;
   children: ReactNode;
@@ -26,7 +29,7 @@ function DropKeyboard() {
 export function SheetFrame({ title, onClose, scroll = true, footer, children }: SheetFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
+  const covered = useKeyboardHeight() || insets.bottom;
   return (
     <Modal
       transparent
@@ -39,7 +42,7 @@ export function SheetFrame({ title, onClose, scroll = true, footer, children }: 
       <GestureRoot style={[styles.root, { paddingTop: insets.top + SPACE.xl }]}>
         <Rise
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, !scroll && styles.tall, { paddingBottom: keyboard || insets.bottom }]}
+          style={[styles.sheet, !scroll && { height: LIST_HEIGHT + covered }, { paddingBottom: covered }]}
         >
           <View style={styles.header}>
             <Text variant="heading" level={2} style={styles.title}>
@@ -72,7 +75,12 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
-  tall: { flexGrow: 1, maxHeight: 760 },
-  header: { flexDirection: 'row', paddingTop: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  header: {
+    flexDirection: 'row',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
   title: { flex: 1, alignSelf: 'center', paddingVertical: SPACE.sm },
 }));
