@@ -4,9 +4,9 @@ import { sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { TOO_WIDE } from '../../domain/calculators';
-import { clothKey, mixedLots } from '../../domain/cloth';
 import { formatNeed, formatStock, shortfall, type Span, type UnitSystem } from '../../domain/lengths';
 import { frame } from '../../domain/plans/job';
+import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
 import { spacingProblem, tooWideFor, type PlanCloth, type PlanOptions } from '../../domain/plans/options';
 import { shareByArea } from '../../domain/shares';
 import { countOf, nameSome } from '../../domain/text';
@@ -83,11 +83,7 @@ async function confirmDoubts(tx: Transaction, parts: { roll: Roll; length: Span 
         text: `${label} has ${formatStock(room.mm, system)} for this plan, ${formatNeed(shortMm, system)} too little.${promised}`,
       });
     }
-  const lots = parts.flatMap(({ roll }) =>
-    roll.dyeLot ? { clothKey: clothKey(roll), dyeLot: roll.dyeLot } : [],
-  );
-  for (const names of mixedLots(lots))
-    doubts.push({ title: 'Different dye lots', text: `Lots ${nameSome(names)} may not match in colour.` });
+  for (const text of lotsMixedBy(parts)) doubts.push({ title: MIXED_LOTS, text });
   if (doubts[0])
     tx.confirm(
       doubts[0].title,

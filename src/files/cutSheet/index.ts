@@ -52,8 +52,8 @@ const TURNED = { 0: '', 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turn
 function placeText(point: Point, system: UnitSystem): string {
   const [along = 0, across = 0] = point.map((mm) => Math.max(0, mm));
   return system === 'metric'
-    ? `${formatCount(Math.round(along))} ↑ ${formatCount(Math.round(across))}`
-    : `${feetText(along)} ↑ ${inchesText(toSixteenths(across))} in`;
+    ? `${formatCount(Math.round(along))} × ${formatCount(Math.round(across))}`
+    : `${feetText(along)} × ${inchesText(toSixteenths(across))} in`;
 }
 
 function rowOf({ label, shortLabel, panel, outline, rotation = 0 }: Piece, system: UnitSystem): string {
@@ -97,9 +97,9 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
 ${printedDiagram({ ...cut, pieces }, system)}
 <p>Length actually used: ______________      Cut by: ______________      Date: ______________</p>
 <h2>Checklist and corners</h2>
-<p>Lay the cloth face up with its end on your left. Each corner is its distance from that end, then ↑ its distance from the edge nearest you. Corners run in order round the cut line, allowance included. A point <i>(in brackets)</i> lies on a curve between two corners.</p>
+<p>Lay the cloth face up with its end on your left. Each corner is its distance from that end × its distance from the edge nearest you. Corners run in order round the cut line, allowance included. A point <i>(in brackets)</i> lies on a curve between two corners.</p>
 <table>
-<thead><tr><th>Cut</th><th>No.</th><th>Panel</th><th>From the end ↑ from the edge${system === 'metric' ? ', in mm' : ''}</th></tr></thead>
+<thead><tr><th>Cut</th><th>No.</th><th>Panel</th><th>From the end × from the edge${system === 'metric' ? ', in mm' : ''}</th></tr></thead>
 <tbody>
 ${pieces.map((piece) => rowOf(piece, system)).join('\n')}
 </tbody>

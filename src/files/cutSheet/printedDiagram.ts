@@ -46,7 +46,7 @@ export function printedDiagram(cut: Cut, system: UnitSystem): string {
   const count = Math.min(MOST_RUNS, Math.ceil((lengthMm * wanted) / room));
   const scale = Math.min((room * count) / lengthMm, CLOTH.most / rollWidthMm);
   const y = INSET + rollWidthMm * scale;
-  const frame = { width: WIDTH, height: Math.ceil(y + tapeRoom(lettering) + 4) };
+  const frame = { width: WIDTH, height: Math.ceil(y + tapeRoom(lettering)) };
   return Array.from({ length: count }, (_, index) => {
     const [from, to] = [(index * lengthMm) / count, ((index + 1) * lengthMm) / count];
     return svgOf(drawRuns(cut, [{ from, to, upright: false, scale, x: INSET, y }], frame, lettering));

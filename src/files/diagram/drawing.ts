@@ -63,7 +63,7 @@ export interface Run {
 }
 
 /** The room that the tape takes beside a run. */
-export const tapeRoom = ({ size }: Lettering) => size * 1.7;
+export const tapeRoom = ({ size }: Lettering) => size * 2;
 
 const CHARACTER_WIDTH = 0.62;
 const TAPE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 5000];

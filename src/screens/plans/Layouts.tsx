@@ -2,10 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { Fragment } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { RollToPlan } from '../../data/queries/plans';
-import { clothKey, mixedLots } from '../../domain/cloth';
 import { formatNeed, formatStock, shortfall } from '../../domain/lengths';
-import { countOf, nameSome } from '../../domain/text';
+import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
+import { countOf } from '../../domain/text';
 import type { Planning } from '../../stores/plans/planning';
+import { lengthToOrder } from '../../stores/plans/split';
 import { Banner, Fact, useTheme, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
@@ -27,32 +28,25 @@ const Fit = observer(function Fit({ planning, spare, split, onSplit }: LayoutsPr
   const last = parts.at(-1);
   if (!last || !ready) return null;
   const shortMm = shortfall(last.length, last.roll.room, system);
-  const lots = mixedLots(
-    parts.flatMap(({ roll }) => (roll.dyeLot ? { clothKey: clothKey(roll), dyeLot: roll.dyeLot } : [])),
-  );
+  const lots = lotsMixedBy(parts);
   const oneRoll = split ? { label: 'Use one roll', onPress: () => onSplit(false) } : undefined;
   const offer = spare.length ? { label: 'Split over rolls', onPress: () => onSplit(true) } : undefined;
   const why = split
     ? 'The other rolls of this cloth cannot take the rest.'
-    : `${last.roll.label} has ${formatStock(last.roll.room.mm, system)} free for these panels.`;
+    : `${last.roll.label} has ${formatStock(last.roll.room.mm, system)} free, ${formatNeed(shortMm, system)} too little. The order holds whole panels.`;
   return (
     <>
       {shortMm > 0 && (
         <Banner
           tone="warning"
-          message={`Does not fit${searching ? ' yet' : ''}: order ${formatNeed(shortMm, system)} more`}
-          detail={`${why} A panel never spans two rolls, so a separate length may need to be longer.`}
+          message={`Does not fit${searching ? ' yet' : ''}: order ${formatNeed(lengthToOrder(last.picture, last.roll.room), system)} more`}
+          detail={why}
           action={oneRoll ?? offer}
         />
       )}
       {!shortMm && split && <Banner message={`Fits on ${countOf(parts.length, 'roll')}`} action={oneRoll} />}
-      {lots.map((names) => (
-        <Banner
-          key={names.join()}
-          tone="warning"
-          message="Different dye lots"
-          detail={`Lots ${nameSome(names)} may not match in colour.`}
-        />
+      {lots.map((sentence) => (
+        <Banner key={sentence} tone="warning" message={MIXED_LOTS} detail={sentence} />
       ))}
     </>
   );

@@ -26,8 +26,8 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
   };
   const [onRows, onSingles] = [savedOn('inRowsMm'), savedOn('oneByOneMm')];
   const savings = [
-    onRows && `${onRows} on simple rows`,
-    onSingles && onSingles !== onRows && `${onSingles} on cutting one by one`,
+    onRows && `${onRows} against simple rows`,
+    onSingles && onSingles !== onRows && `${onSingles} against one-by-one cuts`,
   ].filter(Boolean);
 
   return (
@@ -40,7 +40,7 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
         <Text variant="strong">{`${used}% used`}</Text>
       </Inline>
       <Text variant={savings.length ? 'label' : 'detail'} color={savings.length ? 'success' : undefined}>
-        {savings.length ? `Saves ${savings.join(', ')}` : 'No saving on simple rows'}
+        {savings.length ? `Saves ${savings.join(', ')}` : 'No saving against simple rows'}
       </Text>
     </View>
   );

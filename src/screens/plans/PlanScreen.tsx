@@ -51,7 +51,10 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
 
   const canPlan = pieces.some((piece) => piece.status === 'Marked');
   const again = { label: 'Plan again', onPress: () => go.replace('NewPlan', { planId: id }) };
-  const remove = { label: 'Delete plan', onPress: async () => (await run('deletePlan', id)) && go.goBack() };
+  const remove = {
+    label: 'Delete plan',
+    onPress: () => void run('deletePlan', id).then((done) => done && go.goBack()),
+  };
   const openMenu = () =>
     showMenu('Cut plan', [
       canPlan && { ...again, icon: 'cut' },

@@ -1,5 +1,5 @@
 /** Short enough that a step which overruns it on a slow phone still leaves the screen responsive. */
-const SLICE_MS = 8;
+const SLICE_MS = 12;
 
 /** Work that yields wherever it can be put down. */
 export type Work<Result = void> = Generator<unknown, Result, void>;

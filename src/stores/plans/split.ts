@@ -6,6 +6,7 @@ import type { Brief } from '../../domain/plans/job';
 import { tooWideFor, type PlanPanel } from '../../domain/plans/options';
 import { layRows, lengthOfRows } from '../../domain/rows';
 import { codeKey } from '../../domain/text';
+import { extentOf, type Cut } from '../../files/diagram/cut';
 import type { Placement } from '../../planner';
 import { boundsOf, placeBounds, SLACK } from '../../planner/geometry';
 import type { Trial } from './trial';
@@ -36,6 +37,12 @@ export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, best 
 
   const [taken, left] = partition(brief.panels, (panel) => places.has(panel));
   return { taken, left, layout: { placements: taken.flatMap((panel) => places.get(panel) ?? []), length } };
+}
+
+/** The length that holds the pieces which run past `room`. It exceeds the shortfall, as no panel spans two rolls. */
+export function lengthToOrder({ pieces, lengthMm }: Cut, room: Span): number {
+  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > room.mm + SLACK);
+  return Math.ceil(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), room.mm));
 }
 
 /** The other rolls of this cloth that have something free. */

@@ -10,14 +10,17 @@ import { useTheme, type ColorName } from '../theme';
 import { useUnits } from '../units';
 
 const INKS: Record<Ink, ColorName> = {
-  cloth: 'sunken',
-  piece: 'accentTint',
+  cloth: 'card',
+  piece: 'accent',
   line: 'accent',
   quiet: 'secondary',
   text: 'text',
 };
 
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+/** A wash of the accent stands out from the waste in both schemes, and labels still read on it. */
+const PIECE_OPACITY = 0.22;
+
+const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 
 export function useLettering(): Lettering {
   const { system } = useUnits();
@@ -40,6 +43,7 @@ export const CutPicture = memo(function CutPicture({ drawing }: { drawing: Drawi
           key={index}
           d={drawing.paths[name]}
           fill={fill ? colors[INKS[fill]] : 'none'}
+          fillOpacity={fill === 'piece' ? PIECE_OPACITY : 1}
           stroke={colors[INKS[stroke]]}
           strokeWidth={width}
           strokeDasharray={dashes}

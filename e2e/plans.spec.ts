@@ -1,0 +1,96 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { sailcutDxf } from '../test/dxf';
+import { drive } from './app';
+import { expect, test } from './fixtures';
+
+test.use({ locale: 'en-GB' });
+
+/** Two gores that share one 3 m length when one is turned end for end. In rows they take 6 m. */
+const GORE = [
+  [0, 0],
+  [0, 800],
+  [3000, 100],
+  [3000, 0],
+];
+
+async function importSail(page, app) {
+  await app.start();
+  await app.addRoll('D90', '90 cm', '20 m');
+  await app.addProject('Storm <jib>');
+  await app.press('Import panels');
+  const chooser = page.waitForEvent('filechooser');
+  await app.press('Choose a file');
+  const buffer = Buffer.from(sailcutDxf([GORE, GORE]));
+  await (await chooser).setFiles({ name: 'jib.dxf', mimeType: 'application/octet-stream', buffer });
+  await app.pick('Roll', 'D90');
+  await app.press('Add 2 panels');
+}
+
+/** Resolves to the millimetres that the saved plan takes. */
+async function savePlan(app) {
+  await expect(app.text(/^3\.\d\d m/)).toBeVisible();
+  await app.press('Save plan');
+  await expect(app.heading('Cut plan')).toBeVisible();
+  const [, exact] = /([\d,]+) mm/.exec(await app.text(/^3\.\d\d m/).innerText());
+  return Number(exact.replace(',', ''));
+}
+
+const exactly = (mm) => `${mm.toLocaleString('en-US')} mm`;
+
+test('a sail is imported, planned, reserved, printed and cut, and the ledger is right', async ({ page }) => {
+  const app = drive(page);
+  await importSail(page, app);
+  await app.press('Plan the cut');
+  await expect(app.text(/^Saves .* against simple rows/)).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  const lengthMm = await savePlan(app);
+
+  await app.press('Back');
+  await app.home('Cloth');
+  await expect(app.row('D90')).toContainText(
+    `${(Math.floor((20_000 - lengthMm) / 10) / 100).toFixed(2)} m free`,
+  );
+  await app.open('Projects', 'Storm <jib>');
+  await app
+    .top()
+    .getByRole('button', { name: /m of D90/ })
+    .click();
+
+  await app.press('Zoom in');
+  await app.press('Show it all');
+  await app.press('Print');
+  const sheet = page.frameLocator('#printed-page');
+  await expect(sheet.locator('h1')).toHaveText('Cut sheet: Storm <jib>');
+  await expect(sheet.locator('svg').first()).toBeAttached();
+  await expect(sheet.locator('tbody tr')).toHaveCount(2);
+  await expect(sheet.locator('.marks span')).toHaveCount(8);
+
+  await app.press('Cut these');
+  await app.press('Cut 2 panels');
+  await expect(app.toast()).toContainText('2 panels cut');
+  await expect(app.button('Plan the cut')).toBeHidden();
+  await app.open('Cloth', 'D90');
+  await expect(app.text(exactly(20_000 - lengthMm))).toBeVisible();
+  await expect(app.top().getByText('One of 2 cut together')).toHaveCount(2);
+});
+
+test('a plan goes out of date with its roll, and is planned again', async ({ page }) => {
+  const app = drive(page);
+  await importSail(page, app);
+  await app.press('Plan the cut');
+  await savePlan(app);
+
+  await app.press('D90');
+  await app.press('Edit');
+  await app.fill({ Width: '100 cm' });
+  await app.save();
+  await expect(app.heading('D90')).toBeVisible();
+  await app.press('Back');
+  await expect(app.text('This plan is out of date')).toBeVisible();
+  await expect(app.button('Cut these')).toBeHidden();
+
+  await app.press('Plan again');
+  await savePlan(app);
+  await expect(app.button('Cut these')).toBeVisible();
+});

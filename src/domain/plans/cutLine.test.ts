@@ -1,0 +1,38 @@
+import * as fc from 'fast-check';
+import { areaOf, boundsOf } from '../../planner/geometry';
+import { outlineOf } from '../shape';
+import { cutLineOf } from './cutLine';
+
+function distanceTo(polygon, [x, y]) {
+  const toEdge = ([ax, ay], index) => {
+    const [bx, by] = polygon.at(index - 1);
+    const part = ((x - ax) * (bx - ax) + (y - ay) * (by - ay)) / ((bx - ax) ** 2 + (by - ay) ** 2 || 1);
+    const along = Math.max(0, Math.min(1, part));
+    return Math.hypot(ax + along * (bx - ax) - x, ay + along * (by - ay) - y);
+  };
+  return Math.min(...polygon.map(toEdge));
+}
+
+test('a cut line keeps the allowance all round, within (w + 2a) × (l + 2a)', () => {
+  const size = fc.integer({ min: 20, max: 9000 });
+  const panels = fc.tuple(size, size, fc.nat(100), fc.nat(100), fc.boolean());
+  const holds = ([widthMm, lengthMm, a, percent, square]) => {
+    const endWidthMm = Math.floor((widthMm * percent) / 100);
+    const shape = endWidthMm ? { kind: 'taper', endWidthMm, square } : { kind: 'triangle', square };
+    const panel = { widthMm, lengthMm, seamAllowanceMm: a, shape };
+    const line = cutLineOf(panel, 'metric');
+    expect(boundsOf(line)).toEqual({ minX: 0, minY: 0, maxX: lengthMm + 2 * a, maxY: widthMm + 2 * a });
+    for (const [x, y] of outlineOf(panel)) expect(distanceTo(line, [x + a, y + a])).toBeGreaterThan(a - 0.01);
+  };
+  fc.assert(fc.property(panels, holds), { seed: 1, numRuns: 300 });
+});
+
+test('a triangle keeps its shape, rather than filling its bounds', () => {
+  const panel = {
+    widthMm: 1000,
+    lengthMm: 1000,
+    seamAllowanceMm: 10,
+    shape: { kind: 'triangle', square: true },
+  };
+  expect(areaOf(cutLineOf(panel, 'metric'))).toBeCloseTo(534_528, -2);
+});

@@ -1,0 +1,100 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { openLoft } from '../../../test/loft';
+import { plan } from '../../../test/plans';
+import { Loft } from '../../stores/loft';
+import { Screen, UiProvider } from '../../ui';
+import { LoftProvider } from '../shared/LoftProvider';
+import { NewPlanScreen } from './NewPlanScreen';
+import { PlanScreen } from './PlanScreen';
+import { ProjectPlans } from './ProjectPlans';
+
+const Stack = createNativeStackNavigator();
+const PATIENT = { timeout: 15_000 };
+
+/** A job of three panels that take 2 m each. */
+async function open(rolls, prepare = async () => {}) {
+  const records = await openLoft();
+  const rollIds = [];
+  for (const roll of rolls) rollIds.push(await records.addRoll(roll));
+  const projectId = await records.addProject();
+  const panelIds = await records.addPanels(projectId, 3);
+  await prepare(records, projectId, rollIds);
+  const loft = new Loft(records.database);
+  await render(
+    <UiProvider>
+      <LoftProvider loft={loft}>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Project">
+              {() => (
+                <Screen title="Project">
+                  <ProjectPlans projectId={projectId} markedCount={3} />
+                </Screen>
+              )}
+            </Stack.Screen>
+            <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </LoftProvider>
+    </UiProvider>,
+  );
+  return { records, loft, rollIds, panelIds };
+}
+
+const see = (text) => screen.findByText(text, {}, PATIENT);
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, PATIENT));
+
+test('a plan with a gap is saved, and cut at the length actually used', async () => {
+  const { records, rollIds } = await open([{}]);
+  await press('Plan the cut');
+  await see(/^6\.00 m/);
+  await press(/^More/);
+  await fireEvent.changeText(screen.getByLabelText('Gap between pieces'), '999');
+  await see('Must be between 0 and 200 mm');
+  await fireEvent.changeText(screen.getByLabelText('Gap between pieces'), '50');
+  await see(/^6\.10 m/);
+  await press('Save plan');
+  await see(/^Gap 50 mm · Planned/);
+  expect((await records.roll(rollIds[0])).reservedMm).toBe(6100);
+
+  await press('Cut these');
+  await fireEvent.changeText(screen.getByLabelText('Length actually used'), '6150');
+  await see(/^3\.85 m/);
+  await press('Cut 3 panels');
+  await see(/3 panels cut/);
+  expect((await records.roll(rollIds[0])).remainingLengthMm).toBe(3850);
+});
+
+test('a job that does not fit says how much to order, and splits', async () => {
+  const { records, rollIds } = await open([
+    { label: 'End', lengthMm: 5000 },
+    { label: 'Stub', lengthMm: 2500 },
+    { label: 'Tape', widthMm: 100 },
+  ]);
+  await press('Plan the cut');
+  await see('1 roll is too narrow');
+  await press(/^End/);
+  await see('Does not fit: order 2.00 m more');
+  await press('Split over rolls');
+  await see('Fits on 2 rolls');
+  await press('Save plan');
+  await see('4.00 m of End');
+  expect((await records.roll(rollIds[1])).reservedMm).toBe(2000);
+});
+
+test('a plan that goes stale says why, and cannot be cut or printed', async () => {
+  const { loft, panelIds } = await open([{}], (records, projectId, [rollId]) =>
+    plan(records, { projectId }, rollId),
+  );
+  await press(/^6\.00 m of Dacron 1/);
+  await see('Cut these');
+  await act(() => loft.attempt('cutPanels', [panelIds[0]])());
+  await see(/^P1 changed\. It cannot be cut/);
+  expect(screen.queryByText(/^(Cut these|Print)$/)).toBeNull();
+  await press('Plan again');
+  await see(/^4\.00 m/);
+});
