@@ -6,17 +6,17 @@ const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
 const folder = async (name = 'snapshots') =>
   (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 
-async function filesIn(directory: FileSystemDirectoryHandle): Promise<File[]> {
-  const files: File[] = [];
-  for await (const entry of directory.values()) if (entry.kind === 'file') files.push(await entry.getFile());
-  return files;
-}
-
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
-// A file stays empty until its writing is closed, so an empty one was never finished.
-export const listShelf: typeof Phone.listShelf = async () =>
-  (await filesIn(await folder())).filter(({ size }) => size).map(({ name }) => name);
+export const listShelf: typeof Phone.listShelf = async () => {
+  const names: string[] = [];
+  for await (const entry of (await folder()).values()) {
+    // A file stays empty until its writing is closed, and may be taken away while this looks.
+    const file = entry.kind === 'file' ? await entry.getFile().catch(() => null) : null;
+    if (file?.size) names.push(entry.name);
+  }
+  return names;
+};
 
 export const readFromShelf: typeof Phone.readFromShelf = async (name) =>
   bytesOf(await (await (await folder()).getFileHandle(name)).getFile());
@@ -30,7 +30,10 @@ export const takeOffShelf: typeof Phone.takeOffShelf = async (name) => (await fo
 
 export const readDatabaseFile: typeof Phone.readDatabaseFile = async (name) => {
   const path = `/${name}\0`;
-  for (const file of await filesIn(await folder(POOL.folder)))
+  for await (const entry of (await folder(POOL.folder)).values()) {
+    if (entry.kind !== 'file') continue;
+    const file = await entry.getFile();
     if ((await file.slice(0, path.length).text()) === path) return bytesOf(file.slice(POOL.headerBytes));
+  }
   return null;
 };

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { BadBackup, type Progress } from '../../files/backup';
+import { Connection } from '../connection';
 import { Database, type Surroundings } from '../database';
-import { CannotOpen } from '../migrate';
+import { CannotOpen, schemaVersionOf } from '../migrate';
 import { openMemory } from '../open';
 import { checkRecords } from '../queries/check';
 import type { Query } from '../transaction';
@@ -61,18 +62,19 @@ async function layoutOfThisVersion(surroundings: Surroundings): Promise<string> 
 }
 
 /** In the browser a deserialised database crashes when it grows, so it moves to an ordinary one first. */
-async function load(image: Uint8Array, surroundings: Surroundings): Promise<Database> {
-  // SQLite takes no bytes at all for a new database.
-  if (!image.length) throw new BadBackup('unsound');
-  const destDatabase = await openMemory();
+async function load(image: Uint8Array): Promise<SQLiteDatabase> {
+  const source = new Connection(await deserializeDatabaseAsync(image));
   try {
-    const sourceDatabase = await deserializeDatabaseAsync(image);
-    await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() => sourceDatabase.closeAsync());
-  } catch (error) {
-    await destDatabase.closeAsync();
-    throw error;
+    if ((await schemaVersionOf(source)) === 0) throw new CannotOpen('foreign');
+    const destDatabase = await openMemory();
+    await backupDatabaseAsync({ sourceDatabase: source.sqlite, destDatabase }).catch(async (error) => {
+      await destDatabase.closeAsync();
+      throw error;
+    });
+    return destDatabase;
+  } finally {
+    await source.close();
   }
-  return Database.open(destDatabase, surroundings);
 }
 
 function refuse(error: unknown): never {
@@ -97,7 +99,9 @@ export async function openCopy(
   progress?: Progress,
 ): Promise<Copy> {
   progress?.(0);
-  const database = await load(image, surroundings).catch(refuse);
+  const database = await load(image)
+    .then((sqlite) => Database.open(sqlite, surroundings))
+    .catch(refuse);
   try {
     progress?.(0.2);
     const problems = await problemsOf(database).catch(refuse);

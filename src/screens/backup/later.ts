@@ -1,8 +1,9 @@
 import { lazy } from 'react';
 
-// One module holds all three, because what two late modules share is loaded at start-up.
-const load = () => import('./controls');
+// Start-up loads none of these.
 
-export const BackUpButton = lazy(async () => ({ default: (await load()).BackUpButton }));
-export const BackupControls = lazy(async () => ({ default: (await load()).BackupControls }));
-export const Recovery = lazy(async () => ({ default: (await load()).Recovery }));
+export const BackUpButton = lazy(async () => ({ default: (await import('./BackUpButton')).BackUpButton }));
+export const BackupControls = lazy(async () => ({
+  default: (await import('./BackupControls')).BackupControls,
+}));
+export const Recovery = lazy(async () => ({ default: (await import('./Recovery')).Recovery }));

@@ -1,3 +1,0 @@
-export { BackUpButton } from './BackUpButton';
-export { BackupControls } from './BackupControls';
-export { Recovery } from './Recovery';

@@ -1,0 +1,92 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { when } from 'mobx';
+import { FILE_NAME } from '../../src/data/open';
+import { shareFile } from '../../src/platform/files';
+import { Launcher } from '../../src/stores/launcher';
+import { device } from '../expoSqlite';
+import { projectDraft } from '../loft';
+import { recordsIn } from './files';
+
+jest.mock('expo-crypto', () => ({}));
+jest.mock('expo-localization', () => ({}));
+jest.mock('../../src/platform/shelf', () => require('./shelf'));
+jest.mock('../../src/platform/files', () => ({ shareFile: jest.fn() }));
+
+export const DAY_MS = 86_400_000;
+
+export const picked = (bytes) => ({ name: 'a.sailloft', size: bytes.length, bytes: async () => bytes });
+
+/** The app on a folder of its own, with a real database file and a clock that the test moves. */
+class Phone {
+  now = new Date(2027, 0, 6, 9).getTime();
+  launcher = null;
+  ids = 0;
+  path = join(device.folder, FILE_NAME);
+
+  get loft() {
+    return this.launcher.launch.loft;
+  }
+
+  async start() {
+    await this.quit();
+    const newId = () => `phone-${++this.ids}`;
+    this.launcher = new Launcher({ now: () => ++this.now, newId, firstUnitSystem: 'metric' });
+    await when(() => !['opening', 'upgrading'].includes(this.launcher.launch.state));
+    this.keeper = await this.launcher.keeper();
+    return this.launcher.launch.state;
+  }
+
+  async quit() {
+    this.launcher?.stop();
+    await this.launcher?.database?.close();
+    this.launcher = null;
+  }
+
+  /** Quits, and leaves these bytes as the database. */
+  async install(bytes) {
+    await this.quit();
+    fs.writeFileSync(this.path, bytes);
+  }
+
+  bytes = () => new Uint8Array(fs.readFileSync(this.path));
+  records = () => recordsIn(this.path);
+  run = (name, ...args) => this.loft.attempt(name, ...args)();
+  addProject = (name) => this.run('addProject', projectDraft({ name }));
+  preview = (source, progress) => this.keeper.preview(source, this.launcher.database, progress);
+  kinds = async () => (await this.keeper.snapshots()).map(({ kind }) => kind);
+
+  async backUp() {
+    const result = await this.keeper.backUp(this.loft);
+    const [name, bytes] = shareFile.mock.lastCall;
+    return { ...result, name, file: picked(bytes), bytes };
+  }
+
+  async restore(source, progress) {
+    const preview = await this.preview(source, progress);
+    if (preview.kind === 'refused') throw new Error(preview.message);
+    try {
+      await this.keeper.restore(preview, this.launcher.database, progress);
+    } finally {
+      await preview.database.close().catch(() => undefined);
+    }
+    await this.launcher.reopen();
+  }
+}
+
+/** A new phone for each test, which must leave no database open. */
+export function usePhone(onNew) {
+  let phone, open;
+  beforeEach(() => {
+    device.folder = fs.mkdtempSync(join(tmpdir(), 'sail-loft-'));
+    open = device.open;
+    onNew((phone = new Phone()));
+  });
+  afterEach(async () => {
+    device.onStatement = null;
+    await phone.quit();
+    fs.rmSync(device.folder, { recursive: true });
+    expect(device.open).toBe(open);
+  });
+}
