@@ -7,10 +7,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
-import { TabBar, useTheme } from '../ui';
+import { Screen, TabBar, useTheme } from '../ui';
 import { LINKS } from './links';
-import { TABS, type Routes, type Tab, type TabRoutes } from './routes';
+import { TABS, type Routes, type TabRoutes } from './routes';
 import { SCREENS, screensOf } from './screens';
+import { SideBySide, StackBottom } from './SideBySide';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -25,19 +26,30 @@ const ICONS = {
   ToolsTab: 'tools',
 } as const;
 
-const whileLoading = ({ children }: { children: ReactElement }) => <Suspense>{children}</Suspense>;
+const whileLoading = ({ children }: { children: ReactElement }) => (
+  <Suspense fallback={<Screen back />}>{children}</Suspense>
+);
 
-function TabStack({ tab }: { tab: Tab }) {
-  return (
-    <Stack.Navigator initialRouteName={tab} screenOptions={NO_HEADER} screenLayout={whileLoading}>
+const STACKS = TABS.map((tab) => {
+  const Bottom = () => <StackBottom tab={tab} />;
+  const TabStack = () => (
+    <Stack.Navigator
+      initialRouteName={tab}
+      screenOptions={NO_HEADER}
+      screenLayout={whileLoading}
+      layout={(props) => <SideBySide tab={tab} {...props} />}
+    >
       {screensOf(tab).map((name) => (
-        <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={name === tab ? Bottom : (SCREENS[name].component as ComponentType)}
+        />
       ))}
     </Stack.Navigator>
   );
-}
-
-const STACKS = TABS.map((tab) => ({ tab, component: () => <TabStack tab={tab} /> }));
+  return { tab, component: TabStack };
+});
 
 function tabBar(props: BottomTabBarProps) {
   const route = props.state.routes[props.state.index];

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { pressProps } from '../platform/surface';
+import { useNotePress } from './overlays/tapGuard';
 import { makeStyles } from './theme';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
@@ -9,8 +10,9 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 }
 
 /** What every control is made from: a button unless given another role, which shows that it is pressed. */
-export function Touch({ style, filled, ...props }: TouchProps) {
+export function Touch({ style, filled, onPress, ...props }: TouchProps) {
   const styles = useStyles();
+  const notePress = useNotePress();
   return (
     <Pressable
       role="button"
@@ -19,6 +21,13 @@ export function Touch({ style, filled, ...props }: TouchProps) {
         pressed && (filled ? styles.faded : styles.sunken),
         props.disabled && styles.disabled,
       ]}
+      onPress={
+        onPress &&
+        ((event) => {
+          notePress?.(event);
+          onPress(event);
+        })
+      }
       {...pressProps}
       {...props}
     />

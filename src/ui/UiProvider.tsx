@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { KeyboardRoot } from '../platform/keyboard';
 import { GestureRoot } from '../platform/motion';
 import { AskProvider } from './overlays/ask';
+import { TapGuardProvider } from './overlays/tapGuard';
 import { ToastProvider } from './overlays/toast';
 import { ThemeContext, THEMES } from './theme';
 
@@ -21,7 +22,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
         <SafeAreaProvider initialMetrics={METRICS}>
           <KeyboardRoot>
             <ToastProvider>
-              <AskProvider>{children}</AskProvider>
+              <TapGuardProvider>
+                <AskProvider>{children}</AskProvider>
+              </TapGuardProvider>
             </ToastProvider>
           </KeyboardRoot>
         </SafeAreaProvider>

@@ -18,7 +18,7 @@ const ClothFilters = observer(function ClothFilters() {
   return (
     <Filters>
       <SearchField label="Search cloth" value={search} onChange={rolls.search} />
-      <ChoiceChips
+      <ChoiceChips<(typeof SHELVES)[number]['value']>
         scroll
         hideLabel
         label="Material"

@@ -59,7 +59,8 @@ const PanelItem = observer(function PanelItem({
         (move) =>
           move && (
             <Touch
-              key={move.label}
+              // A press that began on another panel, before this row was reused, must not finish here.
+              key={`${id} ${move.label}`}
               aria-label={`${move.label}, ${code}`}
               onPress={move.onPress}
               style={[styles.move, move === advance && styles.advance]}
@@ -80,6 +81,7 @@ const PanelItem = observer(function PanelItem({
       revert={revert}
     >
       <Row
+        recordId={id}
         title={code}
         subtitle={inProject ? (panel.rollLabel ?? 'No roll') : panel.projectName}
         badge={<StatusChip status={status} />}

@@ -1,13 +1,15 @@
 import { sumBy } from 'es-toolkit/math';
+import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { formatNeed, formatStock } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
 import { useGo } from '../../navigation/routes';
-import { Banner, Card, Fact, Row, Section, Tag, Text, useUnits } from '../../ui';
+import { Banner, Card, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
 
-/** What the job needs, has used and is short of. */
+/** What the job needs, has used and is short of, and the rolls that it is waiting on. */
 export function ProjectCloth({ project: { cloth, status } }: { project: ProjectDetail }) {
+  const styles = useStyles();
   const { system, currencySymbol } = useUnits();
   const go = useGo();
   const { claims, usedMm, spoiledMm, unpricedMm, costCents, mixedLots } = cloth;
@@ -16,34 +18,40 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
 
   const used = (mm: number) => formatStock(mm, system, 'nearest');
   const shortMm = sumBy(claims, (claim) => claim.shortMm);
+  const neededMm = sumBy(claims, (claim) => claim.reserved.mm);
+  const caveats = [
+    spoiledMm > 0 && `${used(spoiledMm)} of the cloth used was spoiled.`,
+    costCents !== null && unpricedMm > 0 && `The cost leaves out ${used(unpricedMm)} that had no price.`,
+    withoutRoll > 0 && `Not counted: ${countOf(withoutRoll, 'Marked panel')} with no roll.`,
+  ].filter(Boolean);
   return (
-    <Section title="Cloth">
-      <Card style={{ gap: 6 }}>
-        {status !== 'Sewn' && (
-          <Fact
-            label="Needs"
-            value={formatNeed(
-              sumBy(claims, (claim) => claim.reserved.mm),
-              system,
-            )}
+    <>
+      <Card style={styles.card}>
+        <View style={styles.totals}>
+          <Figures
+            facts={[
+              status !== 'Sewn' && { label: 'Cloth needed', value: formatNeed(neededMm, system) },
+              { label: 'Used', value: used(usedMm) },
+              shortMm > 0 && { label: 'Short of', value: formatNeed(shortMm, system), color: 'danger' },
+              costCents !== null && { label: 'Cloth cost', value: formatMoney(costCents, currencySymbol) },
+            ]}
           />
-        )}
-        <Fact
-          label="Used"
-          value={used(usedMm)}
-          detail={spoiledMm ? `${used(spoiledMm)} spoiled` : undefined}
-        />
-        {shortMm > 0 && <Fact label="Short of" value={formatNeed(shortMm, system)} color="danger" />}
-        {costCents !== null && (
-          <Fact
-            label="Cloth cost"
-            value={formatMoney(costCents, currencySymbol)}
-            detail={unpricedMm ? `${used(unpricedMm)} had no price` : undefined}
-          />
-        )}
-        {withoutRoll > 0 && (
-          <Text variant="detail">Not counted: {countOf(withoutRoll, 'Marked panel')} with no roll.</Text>
-        )}
+          {caveats.length > 0 && <Text variant="detail">{caveats.join(' ')}</Text>}
+        </View>
+        {claims.map((claim) => (
+          <Touch key={claim.rollId} style={styles.roll} onPress={() => go.push('Roll', { id: claim.rollId })}>
+            <Text variant="label" style={styles.words}>
+              {claim.rollLabel}
+              <Text variant="detail">
+                {` · ${formatNeed(claim.reserved.mm, system)} ${claim.holdLeftMm === claim.reserved.mm ? 'held' : 'reserved'}`}
+              </Text>
+              {claim.shortMm > 0 && (
+                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.shortMm, system)}`}</Text>
+              )}
+            </Text>
+            <Icon icon="forward" color="secondary" />
+          </Touch>
+        ))}
       </Card>
       {mixedLots.map((lots) => (
         <Banner
@@ -53,16 +61,21 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
           detail={`One cloth comes from lots ${nameSome(lots, 5)}. The shades may differ.`}
         />
       ))}
-      {claims.map(({ rollId, rollLabel, reserved, holdLeftMm, shortMm: short }) => (
-        <Row
-          key={rollId}
-          title={rollLabel}
-          subtitle={`${formatNeed(reserved.mm, system)} reserved${holdLeftMm ? `, ${used(holdLeftMm)} of it held` : ''}`}
-          badge={short > 0 && <Tag tone="danger" label={`Short ${formatNeed(short, system)}`} />}
-          chevron
-          onPress={() => go.push('Roll', { id: rollId })}
-        />
-      ))}
-    </Section>
+    </>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  totals: { gap: SPACE.sm, padding: SPACE.md },
+  roll: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  words: { flex: 1 },
+}));

@@ -10,7 +10,8 @@ import {
   Card,
   EmptyState,
   Fact,
-  ProgressBar,
+  Figures,
+  SPACE,
   Screen,
   Section,
   Stepper,
@@ -31,15 +32,13 @@ import { ProjectCloth } from './ProjectCloth';
 function Facts({ project }: { project: ProjectDetail }) {
   const { system } = useUnits();
   const today = useToday();
-  const { clientLabel, luffMm, footMm, leechMm, dueDate, notes, status } = project;
-  if (![clientLabel, luffMm, footMm, leechMm, dueDate, notes].some(Boolean)) return null;
+  const { luffMm, footMm, leechMm, dueDate, notes, status } = project;
+  if (![luffMm, footMm, leechMm, dueDate, notes].some(Boolean)) return null;
+  const edge = (label: string, mm: number | null) => mm !== null && { label, value: formatEdge(mm, system) };
   const overdue = dueDate && dueDate < today && status !== 'Sewn' ? formatDue(dueDate, today) : undefined;
   return (
-    <Card style={{ gap: 6 }}>
-      {clientLabel && <Fact label="Client" value={clientLabel} />}
-      {luffMm && <Fact label="Luff" value={formatEdge(luffMm, system)} />}
-      {footMm && <Fact label="Foot" value={formatEdge(footMm, system)} />}
-      {leechMm && <Fact label="Leech" value={formatEdge(leechMm, system)} />}
+    <Card style={{ gap: SPACE.sm, padding: SPACE.md }}>
+      <Figures facts={[edge('Luff', luffMm), edge('Foot', footMm), edge('Leech', leechMm)]} />
       {dueDate && (
         <Fact
           label="Due"
@@ -48,7 +47,11 @@ function Facts({ project }: { project: ProjectDetail }) {
           color={overdue ? 'danger' : undefined}
         />
       )}
-      {notes && <Text>{notes}</Text>}
+      {notes && (
+        <Text variant="detail" color="text">
+          {notes}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -63,7 +66,6 @@ const Overview = observer(function Overview({
   const { run } = useRunner();
   const { id, counts } = project;
   const total = counts.Marked + counts.Cut + counts.Sewn;
-  if (selection.active) return null;
   return (
     <>
       <Stepper value={project.status} onChange={(status) => run('setProjectStatus', id, status)} />
@@ -71,10 +73,11 @@ const Overview = observer(function Overview({
       <ProjectCloth project={project} />
       <ProjectPlans projectId={id} markedCount={counts.Marked} />
       {total > 0 && (
-        <Section title="Panels" action={{ label: 'Select', onPress: () => selection.choose([]) }}>
-          <Text variant="detail">{`${formatCount(counts.Sewn)} / ${formatCount(total)} sewn`}</Text>
-          <ProgressBar value={counts.Sewn / total} />
-        </Section>
+        <Section
+          title="Panels"
+          detail={`${formatCount(counts.Sewn)} / ${formatCount(total)} sewn`}
+          action={{ label: 'Select', onPress: () => selection.choose([]) }}
+        />
       )}
     </>
   );
@@ -119,7 +122,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   return (
     <Screen
       title={project.name}
-      subtitle={project.type}
+      subtitle={[project.type, project.clientLabel].filter(Boolean).join(' · ')}
       back
       scroll={false}
       actions={[

@@ -35,6 +35,7 @@ const ProjectItem = memo(function ProjectItem({ project, today, onOpen }: Projec
   const dueDate = status === 'Sewn' ? null : project.dueDate;
   return (
     <Row
+      recordId={id}
       title={name}
       subtitle={clientLabel ? `${type} · ${clientLabel}` : type}
       leading={<Silhouette type={type} />}

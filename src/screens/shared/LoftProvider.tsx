@@ -5,7 +5,6 @@ import { deviceRegion } from '../../platform/region';
 import type { Loft } from '../../stores/loft';
 import { UnitsProvider, type Units } from '../../ui';
 import { LoftContext } from './loft';
-import { TapGuard } from './TapGuard';
 
 export const LoftProvider = observer(function LoftProvider({
   loft,
@@ -36,9 +35,7 @@ export const LoftProvider = observer(function LoftProvider({
   );
   return (
     <LoftContext value={loft}>
-      <UnitsProvider value={units}>
-        <TapGuard>{children}</TapGuard>
-      </UnitsProvider>
+      <UnitsProvider value={units}>{children}</UnitsProvider>
     </LoftContext>
   );
 });

@@ -30,11 +30,14 @@ interface RollItemProps {
 export const RollItem = memo(function RollItem({ roll, onPress, selected, children }: RollItemProps) {
   const { system } = useUnits();
   const free = roll.shortMm ? 'None' : formatStock(roll.freeMm, system);
-  const where = [roll.dyeLot && `Lot ${roll.dyeLot}`, roll.shelf].filter(Boolean);
+  const where = [roll.dyeLot && `Lot\u00a0${roll.dyeLot}`, roll.shelf && `Shelf\u00a0${roll.shelf}`].filter(
+    Boolean,
+  );
   const flagged =
     roll.shortMm > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
   return (
     <Row
+      recordId={roll.id}
       title={roll.label}
       subtitle={[describeCloth(roll), `${formatSize(roll.widthMm, system)} wide`, ...where].join(' · ')}
       badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}

@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { questionKey, SAVE_FAILED, type Done, type Refused } from '../../domain/outcome';
 import { feelRefusal } from '../../platform/haptics';
 import type { Attempt, CommandArguments, CommandName, Loft } from '../../stores/loft';
-import { useAsk, useToast, type Ask } from '../../ui';
+import { useAsk, useTapGuard, useToast, type Ask } from '../../ui';
 import { useLoft } from './loft';
-import { useTapGuard } from './TapGuard';
 
 function createRunner(loft: Loft, ask: Ask, toast: ReturnType<typeof useToast>, guardTaps: () => void) {
   function showProblem({ message, detail }: Refused) {
@@ -29,12 +28,13 @@ function createRunner(loft: Loft, ask: Ask, toast: ReturnType<typeof useToast>, 
   ): Promise<Done<Value> | null> {
     const answers: Record<string, string> = {};
     for (;;) {
+      guardTaps();
       const outcome = await attempt(answers).catch((): Refused => ({
         kind: 'refused',
         message: SAVE_FAILED,
       }));
+      guardTaps();
       if (outcome.kind === 'done') {
-        guardTaps();
         showDone(outcome);
         return outcome;
       }

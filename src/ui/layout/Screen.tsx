@@ -11,6 +11,7 @@ import { ToastSlot } from '../overlays/toast';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
+import { BesideContext } from './beside';
 import { Body } from './Body';
 
 const NoticeContext = createContext<ReactNode>(null);
@@ -19,7 +20,8 @@ const NoticeContext = createContext<ReactNode>(null);
 export const ScreenNoticeProvider = NoticeContext.Provider;
 
 interface ScreenProps {
-  title: string;
+  /** Left out only while a screen loads, and for the prompt beside a list. */
+  title?: string;
   subtitle?: string;
   /** True goes back; a function is called instead. */
   back?: boolean | (() => void);
@@ -52,6 +54,8 @@ export function Screen(props: ScreenProps) {
   const navigation = useContext(NavigationContext);
   const notice = useContext(NoticeContext);
   const onTop = useIsOnTop();
+  // The screen next to a list speaks for both.
+  const beside = useContext(BesideContext) !== null;
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const keyboardUp = useKeyboardUp();
@@ -68,7 +72,7 @@ export function Screen(props: ScreenProps) {
 
   const floating = (
     <View style={styles.floating}>
-      {onTop && <ToastSlot />}
+      {onTop && !beside && <ToastSlot />}
       {add && !keyboardUp && (
         <Touch filled aria-label={add.label} onPress={() => add.onPress()} style={styles.add}>
           <Icon icon="add" size={32} color="onAdd" />
@@ -78,9 +82,9 @@ export function Screen(props: ScreenProps) {
   );
 
   return (
-    <View role="main" style={[styles.page, padding, !onTop && coveredStyle]}>
+    <View role={beside ? 'complementary' : 'main'} style={[styles.page, padding, !onTop && coveredStyle]}>
       <View style={[styles.column, wide && styles.wide]}>
-        {onTop && notice}
+        {onTop && !beside && notice}
         <View style={[styles.header, back ? styles.afterBack : null]}>
           {back && (
             <IconButton
@@ -90,9 +94,11 @@ export function Screen(props: ScreenProps) {
             />
           )}
           <View style={styles.titles}>
-            <Text variant={back ? 'heading' : 'title'} level={1} numberOfLines={3}>
-              {title}
-            </Text>
+            {title ? (
+              <Text variant={back ? 'heading' : 'title'} level={1} numberOfLines={3}>
+                {title}
+              </Text>
+            ) : null}
             {subtitle ? (
               <Text variant="detail" numberOfLines={2}>
                 {subtitle}

@@ -30,11 +30,13 @@ export function Card({ children, style, onPress, name }: CardProps) {
 
 interface SectionProps {
   title: string;
+  /** A few words after the title. */
+  detail?: string;
   action?: Action & { variant?: ButtonVariant; icon?: IconSource };
   children?: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps) {
+export function Section({ title, detail, action, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
@@ -42,6 +44,11 @@ export function Section({ title, action, children }: SectionProps) {
         <Text variant="heading" level={2}>
           {title}
         </Text>
+        {detail ? (
+          <Text variant="detail" style={styles.after}>
+            {detail}
+          </Text>
+        ) : null}
         {action && <Button variant="quiet" compact {...action} />}
       </View>
       {children}
@@ -66,6 +73,26 @@ export function Fact({ label, value, detail, color }: FactProps) {
         {value}
         {detail ? <Text variant="detail">{` · ${detail}`}</Text> : null}
       </Text>
+    </View>
+  );
+}
+
+/** Several short facts across one line, each label above its value. */
+export function Figures({ facts }: { facts: (FactProps | false | null)[] }) {
+  const styles = useStyles();
+  const shown = facts.filter((fact) => !!fact);
+  if (!shown.length) return null;
+  return (
+    <View style={styles.figures}>
+      {shown.map(({ label, value, detail, color }) => (
+        <View key={label} accessible style={styles.figure}>
+          <Text variant="detail">{label}</Text>
+          <Text variant="strong" color={color}>
+            {value}
+          </Text>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+        </View>
+      ))}
     </View>
   );
 }
@@ -110,6 +137,9 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.sm },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  after: { flexGrow: 1 },
   fact: { alignItems: 'baseline' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
 }));

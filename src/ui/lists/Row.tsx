@@ -2,12 +2,15 @@ import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTextScale } from '../../platform/surface';
 import { Icon } from '../Icon';
+import { BesideContext } from '../layout/beside';
 import { Text } from '../Text';
 import { cardSurface, makeStyles, RADIUS, SPACE } from '../theme';
 import { Touch } from '../Touch';
 import { SwipeActionsContext } from './SwipeRow';
 
 interface RowProps {
+  /** The record that it opens, so that the row can show when that is open beside the list. */
+  recordId?: string;
   title: string;
   subtitle?: string;
   /** Further lines beneath the subtitle. */
@@ -33,6 +36,8 @@ export function Row(props: RowProps) {
   const { title, subtitle, children, leading, badge, trailing, chevron, checked, selected } = props;
   const { name, onPress, onLongPress } = props;
   const styles = useStyles();
+  const openId = useContext(BesideContext)?.openId;
+  const open = !!openId && openId === props.recordId && checked === undefined;
   const swipeActions = useContext(SwipeActionsContext);
   const largeText = useTextScale() > 1.3;
 
@@ -63,7 +68,7 @@ export function Row(props: RowProps) {
   );
 
   return (
-    <View style={[styles.row, largeText && styles.stacked, (checked || selected) && styles.chosen]}>
+    <View style={[styles.row, largeText && styles.stacked, (checked || selected || open) && styles.chosen]}>
       {onPress ? (
         <Touch
           {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}

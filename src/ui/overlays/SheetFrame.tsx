@@ -7,6 +7,7 @@ import { IconButton } from '../Button';
 import { Body } from '../layout/Body';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
+import { TapPatch } from './tapGuard';
 
 /** Any taller, and the first rows of a list would be beyond the thumb. */
 const LIST_HEIGHT = 580;
@@ -56,6 +57,7 @@ export function SheetFrame({ title, onClose, scroll = true, footer, children }: 
         </Rise>
         {/* Last, so that the focus lands in the sheet. */}
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <TapPatch />
       </GestureRoot>
     </Modal>
   );

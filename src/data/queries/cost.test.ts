@@ -1,0 +1,81 @@
+import { openLoft } from '../../../test/loft';
+import { seedLoft, USUAL } from '../../../test/seededLoft';
+
+// What keeps the app quick, held without a clock: how SQLite reads each list, and how many statements an action takes.
+
+const PAGE = { offset: 0, limit: 20 };
+const BIG_TABLES = /^SCAN (panels|cuts|yardage_adjustments|plan_pieces)\b|AUTOMATIC/;
+
+let loft, job, roll, marked;
+
+beforeAll(async () => {
+  loft = await openLoft();
+  await seedLoft(loft.database, USUAL, { now: loft.clock.now });
+  [job] = await loft.read('projectPage', {}, PAGE);
+  [roll] = await loft.read('rollPage', {}, PAGE);
+  marked = (await loft.read('everyPanel', { status: 'Marked' })).map(({ id }) => id);
+});
+
+/** The plan of each statement that the work runs. */
+async function plansOf(work) {
+  const statements = [];
+  loft.sqlite.onStatement = (source, params) => statements.push({ source, params });
+  await work();
+  loft.sqlite.onStatement = null;
+  return statements.map(({ source, params }) =>
+    loft.sqlite.native
+      .prepare(`explain query plan ${source}`)
+      .all(...params)
+      .map(({ detail }) => detail),
+  );
+}
+
+const scansIn = (plans) => plans.flat().filter((step) => BIG_TABLES.test(step));
+
+test.each([
+  ['projectPage', () => ({})],
+  ['projectPage', () => ({ search: 'heron', type: 'Jib', status: 'Sewn' })],
+  ['rollPage', () => ({})],
+  ['rollPage', () => ({ material: 'Dacron', search: 'white' })],
+  ['panelPage', () => ({})],
+  ['panelPage', () => ({ status: 'Cut' })],
+  ['panelPage', () => ({ projectId: job.id })],
+  ['panelPage', () => ({ projectId: job.id, status: 'Marked' })],
+  ['panelPage', () => ({ cutFromRollId: roll.id })],
+  ['statementPage', () => roll.id],
+])('%s reads its page straight from an index (%#)', async (query, filter) => {
+  const [page] = await plansOf(() => loft.read(query, filter(), PAGE));
+  expect(page.filter((step) => step.includes('TEMP B-TREE') || BIG_TABLES.test(step))).toEqual([]);
+});
+
+test.each([
+  ['dashboard', () => ['2027-01-06'], 7],
+  ['projectDetail', () => [job.id], 7],
+  ['rollDetail', () => [roll.id], 2],
+  ['panelDetail', () => [marked[0]], 1],
+  ['panelPage', () => [{ worked: { move: 'cut', day: '2027-01-05' } }, PAGE], 1],
+  ['nextPanel', () => [job.id], 2],
+  ['rowsToCut', () => [marked.slice(0, 50)], 2],
+  ['recentWaste', () => [roll.id], 1],
+])('%s scans no large table', async (query, args, most) => {
+  const plans = await plansOf(() => loft.read(query, ...args()));
+  expect(scansIn(plans)).toEqual([]);
+  expect(plans.length).toBeLessThanOrEqual(most);
+});
+
+test('a command takes as many statements for twelve panels as for one, and scans no large table', async () => {
+  const counts = [];
+  for (const count of [1, 12]) {
+    const rollId = await loft.addRoll({ lengthMm: 60_000 });
+    const ids = await loft.addPanels(await loft.addProject(), count, { rollId });
+    const steps = [];
+    for (const command of ['cutPanels', 'revertCuts', 'deletePanels']) {
+      const plans = await plansOf(() => loft.must(command, ids));
+      expect([command, scansIn(plans)]).toEqual([command, []]);
+      steps.push(plans.length);
+    }
+    counts.push(steps);
+  }
+  expect(counts[1]).toEqual(counts[0]);
+  expect(Math.max(...counts[0])).toBeLessThanOrEqual(25);
+});

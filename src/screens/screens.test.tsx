@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { EVERYTHING, openLoft } from '../../test/loft';
+import { fill, find, press, sees, showApp } from '../../test/screens';
+import * as shape from '../domain/shape';
+
+async function withPanels(count) {
+  const loft = await openLoft();
+  const rollId = await loft.addRoll();
+  const ids = await loft.addPanels(await loft.addProject(), count, { rollId });
+  await showApp(loft);
+  await press('Panels', 'tab');
+  return { ...loft, rollId, ids };
+}
+
+test('a roll, a project and a panel are added, and the cut comes off the roll', async () => {
+  await showApp(await openLoft({ unitSystem: 'imperial' }));
+  await press('Add roll');
+  await fill({ Label: 'Dacron 54', Width: '54', 'Original length': '12.3' });
+  await press('Save');
+  await sees('12.3 yd');
+
+  await press('Add project');
+  await fill({ Name: 'Sloop main', Luff: '9m' });
+  await press('Save');
+  await sees('29 ft 6 5/16 in');
+
+  await press('Add panel');
+  await screen.findByDisplayValue('P1');
+  await fill({ Width: '53', Length: '107' });
+  await sees('40.50 ft²');
+  await press('Roll, No roll');
+  await press(/^Dacron 54/);
+  await press('Save');
+  await press('Mark as cut, P1');
+  await sees('P1 cut. 9.29 yd left on Dacron 54');
+});
+
+test('a full database keeps the form and changes nothing, and the save goes through once there is room', async () => {
+  const loft = await openLoft();
+  await showApp(loft);
+  await press('Add project');
+  await fill({ Name: 'Sloop main', Notes: '帆'.repeat(4000) });
+  const before = loft.dump();
+  await loft.sqlite.execAsync('pragma max_page_count = 1');
+  await press('Save');
+  await sees("Couldn't save, try again");
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sloop main');
+  expect(loft.dump()).toEqual(before);
+
+  await loft.sqlite.execAsync('pragma max_page_count = 100000');
+  await press('Save');
+  await find('button', 'Add panel');
+  expect(await loft.read('projectPage', {}, EVERYTHING)).toHaveLength(1);
+});
+
+test("a row's swipes are accessibility actions too, and each offers Undo", async () => {
+  const loft = await withPanels(1);
+  const swipe = async (actionName) =>
+    fireEvent(await find('button', /^P1/), 'accessibilityAction', { nativeEvent: { actionName } });
+  await swipe('advance');
+  await sees('P1 cut. 8.00 m left on Dacron 1');
+  await find('button', 'Back to marked, P1');
+  await swipe('revert');
+  await sees('P1 back to marked. 2.00 m put back on Dacron 1');
+  await press('Undo');
+  await find('button', 'Mark as sewn, P1');
+  expect((await loft.roll(loft.rollId)).remainingLengthMm).toBe(8000);
+});
+
+test('one cut draws only its own row again', async () => {
+  await withPanels(4);
+  await find('button', 'Mark as cut, P4');
+  // Each row asks for its panel's outline when it is drawn.
+  const outlineOf = jest.spyOn(shape, 'outlineOf');
+  await press('Mark as cut, P2');
+  await find('button', 'Mark as sewn, P2');
+  expect(outlineOf.mock.calls.map(([panel]) => panel.code)).toEqual(['P2']);
+  outlineOf.mockRestore();
+});
+
+test('a changed form asks before it is left', async () => {
+  await showApp(await openLoft());
+  await press('Add project');
+  await fill({ Name: 'Half typed' });
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
+  await press('Back');
+  await press('Discard');
+  await sees('No panels yet');
+});

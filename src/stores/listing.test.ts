@@ -1,0 +1,54 @@
+import { when } from 'mobx';
+import { openLoft } from '../../test/loft';
+import { Loft } from './loft';
+
+async function withPanels(count) {
+  const records = await openLoft();
+  const ids = await records.addPanels(await records.addProject(), count);
+  const loft = new Loft(records.database);
+  const stop = loft.panels.pages.watch();
+  await when(() => !!loft.panels.pages.value);
+  const settled = () => loft.read('projectById', '').then(() => new Promise(setImmediate));
+  return { records, loft, ids, stop, settled, rows: () => loft.panels.pages.value.rows };
+}
+
+test('a list is read in pages, to its end', async () => {
+  const { loft, rows, settled } = await withPanels(100);
+  const lengths = [rows().length];
+  while (!loft.panels.pages.value.complete) {
+    loft.panels.more();
+    loft.panels.more();
+    await settled();
+    lengths.push(rows().length);
+  }
+  expect(lengths).toEqual([20, 80, 100]);
+  expect(rows().map(({ code }) => code)).toEqual(Array.from({ length: 100 }, (_, index) => `P${index + 1}`));
+});
+
+test('a change replaces only the rows that it changed', async () => {
+  const { loft, ids, rows, settled } = await withPanels(3);
+  const before = rows();
+  await loft.attempt('cutPanels', [ids[1]])();
+  await settled();
+  expect(rows().map((row, index) => row === before[index])).toEqual([true, false, true]);
+});
+
+test('a list that is off screen reads nothing until it is back', async () => {
+  const { loft, ids, rows, stop, settled } = await withPanels(1);
+  stop();
+  await loft.attempt('cutPanels', ids)();
+  await settled();
+  expect(rows()[0].status).toBe('Marked');
+  loft.panels.pages.watch();
+  await settled();
+  expect(rows()[0].status).toBe('Cut');
+});
+
+test('a failed read shows as a failure, not as the rows from before', async () => {
+  const { records, loft } = await withPanels(1);
+  records.sqlite.onStatement = () => {
+    throw new Error('disk I/O error');
+  };
+  await loft.panels.pages.load();
+  expect(loft.panels.pages).toMatchObject({ failed: true, value: undefined });
+});
