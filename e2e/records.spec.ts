@@ -52,7 +52,7 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
   expect(scripts.join()).not.toMatch(/keeper|sample|BackUp|BackupControls|Recovery/);
   await app.addProject('Curlew jib');
   await app.home('Loft');
-  const reminder = app.text('is in no backup');
+  const reminder = app.text('has not been backed up');
 
   await page.clock.fastForward(7 * DAY_MS);
   await expect(reminder).toBeHidden();

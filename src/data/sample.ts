@@ -206,7 +206,7 @@ async function fill(database: Database, now: number, setClock: (moment: number) 
       ['S2', 110, 190, triangle],
     ],
   );
-  await run(setHold(mesh, shade.id, stock(12)));
+  await run(setHold(mesh, shade.id, stock(15)));
   await run(recordUse(navy, stock(1), 'Sprayhood repair, Sandpiper'));
 
   // It needs more navy than there is.

@@ -22,6 +22,8 @@ export async function putOnShelf(name: string, bytes: Uint8Array): Promise<void>
   const draft = new File(folder(), 'unfinished');
   try {
     await draft.write(bytes);
+    // On a full disk Android writes what fits, and reports nothing.
+    if (draft.size !== bytes.length) throw new Error('The disk is full');
     await draft.move(new File(folder(), name), { overwrite: true });
   } catch (error) {
     if (draft.exists) draft.delete();

@@ -7,8 +7,8 @@ import { isEmpty, type Copy } from './copy';
 import { rotate, setAside, takeSnapshot } from './snapshots';
 
 /** SQLite writes every page in one transaction, so this is all or nothing even if the power fails. */
-const overwrite = (destDatabase: SQLiteDatabase, { database }: Copy) =>
-  backupDatabaseAsync({ sourceDatabase: database.connection.sqlite, destDatabase });
+const overwrite = (destDatabase: SQLiteDatabase, { database: { connection } }: Copy) =>
+  connection.inTurn(() => backupDatabaseAsync({ sourceDatabase: connection.sqlite, destDatabase }));
 
 /** Returns the snapshot's name, if it took one. Records that fail their checks are set aside instead. */
 async function keepSafetyCopy(live: Database, progress?: Progress): Promise<string | null> {

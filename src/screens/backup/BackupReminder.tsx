@@ -36,7 +36,7 @@ const Reminder = observer(function Reminder({ launcher }: { launcher: Launcher }
   if (!changedAt || daysBetween(dayOf(changedAt), today) <= PATIENCE_DAYS) return null;
   return (
     <Card>
-      <Text>Work since {formatDay(dayOf(changedAt))} is in no backup.</Text>
+      <Text>Work since {formatDay(dayOf(changedAt))} has not been backed up.</Text>
       <Suspense>
         <BackUpButton launcher={launcher} variant="secondary" />
       </Suspense>

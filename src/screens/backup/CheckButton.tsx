@@ -5,7 +5,7 @@ import { Banner, Button, useToast } from '../../ui';
 import { useLoft } from '../shared/loft';
 import { useJob } from './useJob';
 
-const ADVICE = 'Nothing has been changed. A backup or a snapshot from before the fault can be restored.';
+const ADVICE = 'Back up now, then restore a backup or a snapshot from before the fault.';
 
 export function CheckButton({ launcher }: { launcher: Launcher }) {
   const [loft, toast] = [useLoft(), useToast()];
@@ -33,7 +33,7 @@ export function CheckButton({ launcher }: { launcher: Launcher }) {
         <Banner
           tone="danger"
           message="The records have problems"
-          detail={[...problems.map((problem) => `• ${problem}`), ADVICE].join('\n')}
+          detail={`${problems.join('.\n')}.\n\n${ADVICE}`}
         />
       )}
       <Button

@@ -35,6 +35,7 @@ export function Snapshots({ launcher, none }: { launcher: Launcher; none: string
   if (!snapshots.length) return <Text variant="detail">{none}</Text>;
   return (
     <>
+      <Text variant="detail">Tap one to see what it holds before you restore it.</Text>
       {snapshots.map((snapshot) => {
         const moment = formatMoment(snapshot.madeAt);
         return (

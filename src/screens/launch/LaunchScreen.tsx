@@ -35,7 +35,7 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
           <Banner
             tone="danger"
             message="Couldn't open the loft's records"
-            detail={`Nothing has been changed. The cause: ${launch.cause}`}
+            detail={`Nothing has been changed.\n${launch.cause}`}
           />
           <Button label="Try again" onPress={launcher.open} />
           <Suspense>
