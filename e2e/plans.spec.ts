@@ -36,6 +36,17 @@ async function savePlan(app) {
   return Number(exact.replace(',', ''));
 }
 
+async function spreadTwoFingers(page, target) {
+  const box = await target.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const apart = (by) => [-by, by].map((dx, id) => ({ id, x: x + dx, y }));
+  await touch('touchStart', apart(20));
+  for (let by = 30; by <= 90; by += 10) await touch('touchMove', apart(by));
+  await touch('touchEnd', []);
+}
+
 const exactly = (mm) => `${mm.toLocaleString('en-US')} mm`;
 
 test('a sail is imported, planned, reserved, printed and cut, and the ledger is right', async ({ page }) => {
@@ -57,7 +68,8 @@ test('a sail is imported, planned, reserved, printed and cut, and the ledger is 
     .getByRole('button', { name: /m of D90/ })
     .click();
 
-  await app.press('Zoom in');
+  await spreadTwoFingers(page, app.top().getByRole('img', { name: /^Cutting diagram: 2 pieces/ }));
+  await app.press('Further along');
   await app.press('Show it all');
   await app.press('Print');
   const sheet = page.frameLocator('#printed-page');

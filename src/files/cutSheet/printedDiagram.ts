@@ -9,7 +9,8 @@ import { escapeHtml } from '../printedPage';
 const WIDTH = 515;
 /** How tall the cloth is drawn, in points. Small pieces ask for more. */
 const CLOTH = { least: 84, most: 300 };
-const NARROWEST_PIECE = 15;
+/** The least room for a label. */
+const LABEL = { long: 20, tall: 8 };
 const MOST_RUNS = 60;
 
 const INKS: Record<Ink, string> = {
@@ -39,10 +40,11 @@ export function printedDiagram(cut: Cut, system: UnitSystem): string {
   const { rollWidthMm, lengthMm } = cut;
   const lettering = { system, size: 9, smallest: 5 };
   const room = WIDTH - 2 * INSET;
-  const narrowest = cut.pieces
-    .map(extentOf)
-    .reduce((least, box) => Math.min(least, box.maxX - box.minX, box.maxY - box.minY), rollWidthMm);
-  const wanted = clamp(NARROWEST_PIECE / narrowest, CLOTH.least / rollWidthMm, CLOTH.most / rollWidthMm);
+  const legible = cut.pieces.map(extentOf).reduce((least, box) => {
+    const sides = [box.maxX - box.minX, box.maxY - box.minY];
+    return Math.max(least, LABEL.long / Math.max(...sides), LABEL.tall / Math.min(...sides));
+  }, 0);
+  const wanted = clamp(legible, CLOTH.least / rollWidthMm, CLOTH.most / rollWidthMm);
   const count = Math.min(MOST_RUNS, Math.ceil((lengthMm * wanted) / room));
   const scale = Math.min((room * count) / lengthMm, CLOTH.most / rollWidthMm);
   const y = INSET + rollWidthMm * scale;

@@ -78,32 +78,38 @@ class Pen {
     private readonly lettering: Lettering,
   ) {}
 
-  private place(along: number, across: number): Point {
-    const { from, upright, scale, x, y } = this.run;
-    const [down, out] = [(along - from) * scale, across * scale];
-    return upright ? [tenths(x + out), tenths(y + down)] : [tenths(x + down), tenths(y - out)];
+  private x(point: Point): number {
+    const { run } = this;
+    return tenths(run.x + (run.upright ? point[1] : point[0] - run.from) * run.scale);
   }
 
+  private y(point: Point): number {
+    const { run } = this;
+    return tenths(run.y + (run.upright ? point[0] - run.from : -point[1]) * run.scale);
+  }
+
+  /** Leaves out points that the eye could not tell from the last. */
   line(layer: Layer['name'], points: Outline, end = '') {
     let path = '';
-    let [lastX, lastY] = [Infinity, Infinity];
-    for (const [along, across] of points) {
-      const [x, y] = this.place(along, across);
-      if (Math.abs(x - lastX) + Math.abs(y - lastY) < 0.7) continue;
+    let lastX = Infinity;
+    let lastY = Infinity;
+    points.forEach((point) => {
+      const x = this.x(point);
+      const y = this.y(point);
+      if (Math.abs(x - lastX) + Math.abs(y - lastY) < 0.7) return;
       path += `${path ? 'L' : 'M'}${x} ${y}`;
       lastX = x;
       lastY = y;
-    }
+    });
     if (path) this.drawing.paths[layer] += path + end;
   }
 
   /** Centres the text's height on the point. */
   private write(at: Point, words: Omit<Words, 'x' | 'y'>) {
-    const [x, y] = this.place(...at);
+    const [x, y] = [this.x(at), this.y(at)];
     const drop = words.size * 0.35;
     this.drawing.words.push({
       ...words,
-      size: tenths(words.size),
       x: tenths(words.turned ? x - drop : x),
       y: tenths(words.turned ? y : y + drop),
     });
@@ -131,7 +137,8 @@ class Pen {
       Math.min(this.lettering.size, (long * scale) / letters, tall * scale * 0.95);
     const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
     const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * 1.15;
-    const size = turned ? sizeIn(tall, wide) : sizeIn(wide, tall);
+    // Each size of type costs the renderer a font of its own.
+    const size = Math.floor(turned ? sizeIn(tall, wide) : sizeIn(wide, tall));
     if (size < this.lettering.smallest)
       return shortLabel ? this.label({ label: shortLabel, outline, rotation }, outline) : undefined;
     this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import { TOO_WIDE } from '../../domain/calculators';
 import { formatSize, formatStock } from '../../domain/lengths';
@@ -73,7 +73,7 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
   const [rollId, setRollId] = useState(() => likelyRoll(stored, rolls, options, system)?.id);
   const [split, setSplit] = useState(false);
   const [comparing, setComparing] = useState(false);
-  const saving = useRef(false);
+  const [saving, setSaving] = useState(false);
 
   const panels = useMemo(() => {
     const turning = new Set(switched);
@@ -106,11 +106,11 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
 
   async function save() {
     if (unreadable) return toast.show({ message: 'Not saved yet. Check the gap and margin', tone: 'danger' });
-    const attempt = saving.current ? null : planning.saving(loft, switched);
+    const attempt = planning.saving(loft, switched);
     if (!attempt) return;
-    saving.current = true;
+    setSaving(true);
     const [id, ...more] = (await perform(attempt))?.value ?? [];
-    saving.current = !!id;
+    setSaving(!!id);
     if (more.length) go.goBack();
     else if (id) go.replace('Plan', { id });
   }
@@ -137,7 +137,7 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
       subtitle={subtitle}
       back
       wide
-      footer={!tooWide.length && <SearchBar planning={planning} onSave={save} />}
+      footer={!tooWide.length && <SearchBar planning={planning} saving={saving} onSave={save} />}
     >
       {children}
       <PickerField

@@ -14,9 +14,15 @@ const Progress = observer(function Progress({ planning }: { planning: Planning }
   );
 });
 
+interface SearchBarProps {
+  planning: Planning;
+  saving: boolean;
+  onSave: () => void;
+}
+
 /** The search's progress, Stop and Save. Nothing in it moves when the search ends under a thumb. */
-export const SearchBar = observer(function SearchBar(props: { planning: Planning; onSave: () => void }) {
-  const { planning, onSave } = props;
+export const SearchBar = observer(function SearchBar(props: SearchBarProps) {
+  const { planning, saving, onSave } = props;
   const { searching, ready, finished, failed } = planning;
   const styles = useStyles();
   return (
@@ -27,11 +33,17 @@ export const SearchBar = observer(function SearchBar(props: { planning: Planning
           variant="secondary"
           compact
           label={searching ? 'Stop' : finished ? 'Shortest there is' : 'Keep searching'}
-          disabled={!ready || finished}
+          disabled={!ready || finished || saving}
           onPress={searching ? planning.stop : () => void planning.search()}
           style={styles.half}
         />
-        <Button label="Save plan" disabled={!ready || failed} onPress={onSave} style={styles.half} />
+        <Button
+          label="Save plan"
+          busy={saving}
+          disabled={!ready || failed}
+          onPress={onSave}
+          style={styles.half}
+        />
       </View>
     </>
   );

@@ -6,10 +6,10 @@ import type { UnitSystem } from '../../domain/lengths';
 import { lineOn } from '../../domain/plans/job';
 import type { PlanPanel } from '../../domain/plans/options';
 import { layRows, lengthOfRows } from '../../domain/rows';
-import type { Cut, LaidPiece } from '../../files/diagram/cut';
+import { extentOf, type Cut, type LaidPiece } from '../../files/diagram/cut';
 import type { Outline, Placement } from '../../planner';
 import { areaOf, placeOutline } from '../../planner/geometry';
-import type { Work } from './slices';
+import { PAUSE, type Work } from './slices';
 
 type Named = PlanPanel & { projectName: string };
 
@@ -33,15 +33,21 @@ export function* pictureOf(
   let coveredMm2 = 0;
   for (const { panel, outline, placement } of laid) {
     const label = codesClash ? `${panel.code} (${[...panel.projectName].slice(0, 12).join('')})` : panel.code;
-    pieces.push({ panel, label, outline: placeOutline(outline, placement), rotation: placement.rotation });
-    yield (coveredMm2 += areaOf(outline));
+    const piece = { panel, label, outline: placeOutline(outline, placement), rotation: placement.rotation };
+    pieces.push(piece);
+    coveredMm2 += areaOf(outline);
+    // Measured here, between frames, so that the drawing finds it done.
+    yield extentOf(piece);
   }
+  yield PAUSE;
   const unplanned = panels.every((panel) => fitsAcross(panel, cloth.rollWidthMm, system))
     ? {
         inRowsMm: lengthOfRows(layRows(panels, cloth.rollWidthMm, system)).mm,
         oneByOneMm: sumBy(panels, (panel) => cutLength(panel).mm),
       }
     : null;
+  // Showing the picture is a long stretch too.
+  yield PAUSE;
   return { ...cloth, pieces, coveredMm2, unplanned };
 }
 

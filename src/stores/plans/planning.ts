@@ -6,7 +6,7 @@ import type { Brief } from '../../domain/plans/job';
 import type { Layout } from '../../planner';
 import type { Loft } from '../loft';
 import { pictureOf, type Picture } from './picture';
-import { inSlices, type Work } from './slices';
+import { inSlices, PAUSE, type Work } from './slices';
 import { nextRoll, takeWhatFits } from './split';
 import { Trial } from './trial';
 
@@ -156,6 +156,7 @@ export class Planning {
       const changed = !this.ready || parts.some((part, index) => part !== this.parts[index]);
       this.show({ ready: true, finished: !open.length, progress, ...(changed && { parts }) });
       if (!open.length || progress >= 1) return;
+      yield PAUSE;
 
       const until = Math.min(started + roundMs, performance.now() + REDRAW_MS + panels.length);
       while (performance.now() < until && open.some((trial) => !trial.finished))

@@ -20,6 +20,7 @@ export class Trial<Panel extends PlanPanel> {
   /** `given` is a layout to beat, which counts only if it is valid. */
   static *start<Panel extends PlanPanel>(brief: Brief<Panel>, given?: Layout): Work<Trial<Panel>> {
     const framed = frameOf(brief);
+    yield PAUSE;
     for (const panel of brief.panels) yield lineOn(panel, brief, framed.measure);
     const job = framed.job();
     yield PAUSE;
