@@ -51,12 +51,12 @@ function textOf(file: InputFile, encoding: string | undefined): string {
 }
 
 function readList(file: InputFile, unit: Unit | undefined, encoding: string | undefined): Panels {
-  const { drafts, notices, badRows, bareKinds } = readCutList(openCutList(textOf(file, encoding)), {
+  const { drafts, notices, badRows, bareNumbers } = readCutList(openCutList(textOf(file, encoding)), {
     ...defaultSettings('metric'),
     units: { size: unit, allowance: unit },
     decimalMark: '.',
   });
-  if (!unit && bareKinds.length > 0)
+  if (!unit && bareNumbers.size > 0)
     throw new Error(`This list has numbers with no unit, in the header or the cell. ${NAME_THE_UNIT}`);
   if (badRows.length > 0)
     throw new Error(

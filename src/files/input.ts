@@ -11,7 +11,7 @@ export class UnknownEncoding extends Refusal {
     super(
       tried
         ? `This file’s text comes out garbled as ${tried}. Choose another encoding, or save the sheet as CSV UTF-8.`
-        : 'This file is not saved as Unicode and does not say which encoding it uses, so its accents and symbols cannot be read. Choose the encoding, or save the sheet as CSV UTF-8.',
+        : 'This file is not Unicode, and does not say its encoding. Choose one so that its accents come out right, or save the sheet as CSV UTF-8.',
     );
   }
 }

@@ -17,6 +17,8 @@ import { MOST_ROWS, type Row, type Table } from './table';
 /** The unit of bare numbers, for each kind of length. */
 export type Units = Partial<Record<LengthKind, Unit>>;
 
+export type BareNumbers = ReadonlyMap<LengthKind, string>;
+
 export interface SheetOptions {
   units: Units;
   /** The device's, for a list that shows neither mark. */
@@ -33,8 +35,8 @@ export interface ListReading<Draft> {
   drafts: Draft[];
   badRows: BadRow[];
   notices: string[];
-  /** The kinds of length that the list gives as bare numbers. Until each has a unit, rows are missing. */
-  bareKinds: LengthKind[];
+  /** The first bare number of each kind of length. Until each kind has a unit, rows are missing. */
+  bareNumbers: BareNumbers;
 }
 
 type Common = keyof typeof COMMON_COLUMNS;
@@ -67,7 +69,7 @@ function provenMark<Field extends string>({ rows, columns }: Table<Field>): Deci
 export class Cells<Field extends string> {
   row!: Row<Field>;
   lacksUnit = false;
-  readonly bareKinds = new Set<LengthKind>();
+  readonly bareNumbers = new Map<LengthKind, string>();
   private readonly mark: DecimalMark | undefined;
   /** Lists repeat their sizes, and a length is slow to read without a JIT. */
   private readonly lengths = new Map<string, LengthReading>();
@@ -137,7 +139,7 @@ export class Cells<Field extends string> {
     const stated =
       this.heading(field)?.unit ?? (takesRowUnit && this.raw('unit') ? unitIn(this.raw('unit')) : undefined);
     if (stated) return stated;
-    this.bareKinds.add(kind);
+    if (!this.bareNumbers.has(kind)) this.bareNumbers.set(kind, this.raw(field).slice(0, 20));
     return this.options.units[kind];
   }
 
@@ -209,5 +211,5 @@ export function readRows<Field extends string, Draft>(
         6,
       )}.`,
   ].filter((notice) => notice !== false);
-  return { drafts, badRows, notices, bareKinds: [...cells.bareKinds] };
+  return { drafts, badRows, notices, bareNumbers: cells.bareNumbers };
 }

@@ -38,7 +38,14 @@ describe('a cut list', () => {
 
   test('bare numbers wait for their unit', () => {
     const text = 'Code,Width,Length,Seam\nA,54,100,1/2';
-    expect(cutList(text)).toMatchObject({ drafts: [], badRows: [], bareKinds: ['size', 'allowance'] });
+    expect(cutList(text)).toMatchObject({
+      drafts: [],
+      badRows: [],
+      bareNumbers: new Map([
+        ['size', '54'],
+        ['allowance', '1/2'],
+      ]),
+    });
     expect(cutList(text, { units: { size: 'in', allowance: 'in' } }).drafts).toMatchObject([
       { widthMm: 1372, lengthMm: 2540, seamAllowanceMm: 13 },
     ]);
@@ -127,8 +134,8 @@ describe('a stock list', () => {
   });
 
   test('asks for the units of width and length apart, and a Unit column is the length’s', () => {
-    expect(stockList('Label,Width,Length\nD1,54,50').bareKinds).toEqual(['size', 'stock']);
-    expect(stockList('Label,Width,Length,Unit\nD1,54,50,yd').bareKinds).toEqual(['size']);
+    expect([...stockList('Label,Width,Length\nD1,54,50').bareNumbers.keys()]).toEqual(['size', 'stock']);
+    expect([...stockList('Label,Width,Length,Unit\nD1,54,50,yd').bareNumbers.keys()]).toEqual(['size']);
   });
 
   test('says when only the longest-roll setting is in the way', () => {

@@ -14,7 +14,7 @@ export function Example({ rows }: { rows: readonly (readonly string[])[] }) {
       {rows.map((row, index) => (
         <View key={index} style={[styles.row, index === 0 ? styles.header : styles.ruled]}>
           {row.map((cell, column) => (
-            <Text key={column} variant="caption" color={index === 0 ? 'accent' : 'text'} style={styles.cell}>
+            <Text key={column} variant="tab" color={index === 0 ? 'accent' : 'text'} style={styles.cell}>
               {cell}
             </Text>
           ))}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { formatCount } from '../../domain/lengths';
@@ -84,6 +85,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const { title, subtitle, noun, guide, intake, reading, children, needsUnit, items, renderItem, count } =
     props;
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const { perform } = useRunner();
   const [cells, setCells] = useState('');
   const [pasting, setPasting] = useState(false);
@@ -91,7 +93,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const [problem, setProblem] = useState<Refused | null>(null);
   const accepted = useRef(false);
   const leave = useLeaveGuard(cells.trim() !== '');
-  const badRows = reading.value?.badRows;
+  const { badRows, notices = [] } = reading.value ?? {};
   const lines = useMemo(() => linesOf(badRows ?? [], items, noun), [badRows, items, noun]);
 
   async function accept() {
@@ -99,7 +101,9 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
     accepted.current = true;
     setSaving(true);
     setProblem(null);
-    if (await perform(props.add(), setProblem)) return leave(props.onAdded);
+    const done = await perform(props.add(), setProblem);
+    // A long write may end after the person has gone elsewhere.
+    if (done && navigation.isFocused()) return leave(props.onAdded);
     accepted.current = false;
     setSaving(false);
   }
@@ -114,9 +118,15 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
     <>
       {offersEncoding && <Button label={`Read as ${usual}`} onPress={() => intake.setEncoding(usual)} />}
       <Columns least={130}>
-        <Button variant="secondary" label="Paste cells" onPress={() => setPasting(true)} />
+        <Button
+          variant="secondary"
+          compact={offersEncoding}
+          label="Paste cells"
+          onPress={() => setPasting(true)}
+        />
         <Button
           variant={offersEncoding ? 'secondary' : 'primary'}
+          compact={offersEncoding}
           label="Choose a file"
           onPress={intake.chooseFile}
         />
@@ -182,9 +192,12 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
             <>
               {header}
               {children}
-              {reading.value?.notices.map((notice, index) => (
-                <Banner key={index} message={notice} />
-              ))}
+              {notices.length > 0 && (
+                <Banner
+                  message={`${countOf(notices.length, 'thing')} to check`}
+                  detail={notices.join('\n')}
+                />
+              )}
             </>
           }
         />

@@ -17,6 +17,7 @@ import { ImportFrame } from './ImportFrame';
 import { useChoices, useIntake } from './intake';
 import { DesignQuestions, ListQuestions } from './PanelQuestions';
 import { FIRST_CHOICES, lacksUnit, openPanels, usePanelReading } from './panelReading';
+import { hasOpenQuestion } from './UnitQuestions';
 
 const EXAMPLES = {
   metric: [
@@ -67,7 +68,7 @@ function PanelItem({ panel, given, rollWidthMm }: Arrival & { rollWidthMm: numbe
     <Row
       title={panel.code}
       subtitle={formatSizes(panel.widthMm, panel.lengthMm, system) + allowance}
-      leading={<OutlineThumb panel={panel} width={84} height={52} />}
+      leading={<OutlineThumb panel={panel} width={72} height={52} />}
     >
       {(tooWide || given !== panel.code) && (
         <Inline>
@@ -118,7 +119,7 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   const needsUnit =
     opened && 'designs' in opened
       ? lacksUnit(opened.designs, choices)
-      : (reading.value?.bareKinds.some((kind) => !choices.units[kind]) ?? false);
+      : hasOpenQuestion(reading.value?.bareNumbers, choices.units);
 
   return (
     <ImportFrame

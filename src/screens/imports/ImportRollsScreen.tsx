@@ -17,7 +17,7 @@ import { useLoft, useWatched } from '../shared/loft';
 import { Example } from './Example';
 import { ImportFrame } from './ImportFrame';
 import { type Input, listText, useChoices, useIntake } from './intake';
-import { UnitQuestions } from './UnitQuestions';
+import { hasOpenQuestion, UnitQuestions } from './UnitQuestions';
 import { useWork } from './work';
 
 const EXAMPLES = {
@@ -113,7 +113,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
       [list, units, decimalMark, unitSystem, longestRollMm],
     ),
   );
-  const { drafts, bareKinds = [], overlongMm = 0 } = reading.value ?? {};
+  const { drafts, bareNumbers, overlongMm = 0 } = reading.value ?? {};
   const taken = labels.value;
   const arrivals = useMemo(() => (drafts && taken ? arrivalsOf(drafts, taken) : []), [drafts, taken]);
   const fresh = arrivals.filter((arrival) => !arrival.taken);
@@ -126,7 +126,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
       title="Import rolls"
       noun="roll"
       guide={<Guide />}
-      needsUnit={bareKinds.some((kind) => !units[kind])}
+      needsUnit={hasOpenQuestion(bareNumbers, units)}
       items={arrivals}
       count={wanted.length}
       renderItem={(arrival) => <RollPreview {...arrival} addTaken={addTaken} />}
@@ -140,7 +140,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
     >
       {labels.failed && <ReadFailure live={labels} />}
       <UnitQuestions
-        kinds={bareKinds}
+        bareNumbers={bareNumbers}
         labels={{ size: 'Unit of width', stock: 'Unit of length' }}
         units={units}
         onChange={(chosen) => choose({ units: chosen })}

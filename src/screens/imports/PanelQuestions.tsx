@@ -7,7 +7,7 @@ import type { CutList, CutListReading } from '../../files/sheets/cutList';
 import { Button, List, PickerField, Row, Segmented, Sheet, Toggle } from '../../ui';
 import { useLoft } from '../shared/loft';
 import { lacksUnit, type PanelChoices } from './panelReading';
-import { UnitQuestions, UNITS } from './UnitQuestions';
+import { SIZE_UNITS, UnitQuestions } from './UnitQuestions';
 
 interface QuestionProps {
   choices: PanelChoices;
@@ -28,7 +28,7 @@ export function DesignQuestions(props: QuestionProps & { designs: Design[]; onAd
       <Segmented
         label="Unit of the drawing"
         hint={hint}
-        options={UNITS}
+        options={declared.includes('yd') ? [...SIZE_UNITS, 'yd'] : SIZE_UNITS}
         value={choices.unit ?? (declared.length === 1 ? declared[0] : null) ?? null}
         onChange={(unit) => choose({ unit })}
       />
@@ -81,7 +81,7 @@ export const ListQuestions = observer(function ListQuestions(
     <>
       {projects.size > 1 && <ProjectField {...{ projects, choices, choose }} />}
       <UnitQuestions
-        kinds={reading?.bareKinds ?? []}
+        bareNumbers={reading?.bareNumbers}
         labels={{ size: 'Unit of width and length', allowance: 'Unit of seam allowance' }}
         units={choices.units}
         onChange={(units) => choose({ units })}

@@ -1,24 +1,29 @@
-import { type LengthKind, MM_PER, type Unit } from '../../domain/lengths';
-import type { Units } from '../../files/sheets/cells';
+import type { LengthKind, Unit } from '../../domain/lengths';
+import type { BareNumbers, Units } from '../../files/sheets/cells';
 import { Segmented } from '../../ui';
 
-export const UNITS = Object.keys(MM_PER) as Unit[];
+/** Five at most, which is what fits across a small phone. */
+export const SIZE_UNITS: Unit[] = ['mm', 'cm', 'm', 'in', 'ft'];
+const STOCK_UNITS: Unit[] = ['mm', 'cm', 'm', 'ft', 'yd'];
+
+export const hasOpenQuestion = (bareNumbers: BareNumbers | undefined, units: Units) =>
+  [...(bareNumbers?.keys() ?? [])].some((kind) => !units[kind]);
 
 interface UnitQuestionsProps {
-  kinds: readonly LengthKind[];
+  bareNumbers: BareNumbers | undefined;
   labels: Partial<Record<LengthKind, string>>;
   units: Units;
   onChange: (units: Units) => void;
 }
 
 /** One question for each kind of length that a list gives as bare numbers. None is answered in advance. */
-export const UnitQuestions = ({ kinds, labels, units, onChange }: UnitQuestionsProps) =>
-  kinds.map((kind) => (
+export const UnitQuestions = ({ bareNumbers, labels, units, onChange }: UnitQuestionsProps) =>
+  [...(bareNumbers ?? [])].map(([kind, first]) => (
     <Segmented
       key={kind}
       label={labels[kind] ?? 'Unit'}
-      hint={units[kind] ? undefined : 'The list does not say.'}
-      options={UNITS}
+      hint={units[kind] ? `The first is ${first} ${units[kind]}.` : `The list only says ${first}.`}
+      options={kind === 'stock' ? STOCK_UNITS : SIZE_UNITS}
       value={units[kind] ?? null}
       onChange={(unit) => onChange({ ...units, [kind]: unit })}
     />

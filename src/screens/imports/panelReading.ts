@@ -59,7 +59,7 @@ export function usePanelReading(opened: OpenedPanels | undefined, choices: Panel
           return {
             ...designPanels(opened.designs, unit, unitSystem),
             badRows: [],
-            bareKinds: [],
+            bareNumbers: new Map(),
             usesDefaultAllowance: false,
           };
         const list = project === undefined ? undefined : opened.projects.get(project);
