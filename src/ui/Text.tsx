@@ -25,11 +25,14 @@ const FACES = {
 
 export type TextVariant = keyof typeof FACES;
 
-export const mostScaleOf = (variant: TextVariant) => (FACES[variant] as Face).mostScale ?? 2;
+const MOST_FIXED_SCALE = 1.3;
 
-export function typeStyle(variant: TextVariant): TextStyle {
+export const mostScaleOf = (variant: TextVariant, fixed?: boolean) =>
+  Math.min((FACES[variant] as Face).mostScale ?? 2, fixed ? MOST_FIXED_SCALE : Infinity);
+
+export function typeStyle(variant: TextVariant, fixed?: boolean): TextStyle {
   const { size, weight } = FACES[variant];
-  return { ...textSize(size, size > 20 ? 1.2 : 1.35, mostScaleOf(variant)), fontWeight: weight };
+  return { ...textSize(size, size > 20 ? 1.2 : 1.35, mostScaleOf(variant, fixed)), fontWeight: weight };
 }
 
 export interface TextProps extends NativeTextProps {
@@ -37,19 +40,22 @@ export interface TextProps extends NativeTextProps {
   /** `detail` and `caption` are `secondary` unless told otherwise, and the rest `text`. */
   color?: ColorName;
   center?: boolean;
+  /** For words that do not scroll. They grow less with the text size, to leave room for those that do. */
+  fixed?: boolean;
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', color, center, level, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color, center, fixed, level, style, ...props }: TextProps) {
   const faces = useFaces();
+  const fixedFaces = useFixedFaces();
   const inks = useInks();
   const ink = color ?? (variant === 'detail' || variant === 'caption' ? 'secondary' : 'text');
   return (
     <NativeText
-      maxFontSizeMultiplier={mostScaleOf(variant)}
+      maxFontSizeMultiplier={mostScaleOf(variant, fixed)}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[faces[variant], inks[ink], center && faces.center, style]}
+      style={[faces[variant], fixed && fixedFaces[variant], inks[ink], center && faces.center, style]}
       {...props}
     />
   );
@@ -66,5 +72,7 @@ const useFaces = makeStyles(() => ({
   })),
   center: { textAlign: 'center' },
 }));
+
+const useFixedFaces = makeStyles(() => mapValues(FACES, (_, variant) => typeStyle(variant, true)));
 
 const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));

@@ -12,8 +12,10 @@ export function SampleNotice({ onLeave }: { onLeave: () => void }) {
   return (
     <View style={styles.notice}>
       <View style={styles.words}>
-        <Text variant="label">Sample loft</Text>
-        <Text variant="caption" color="text">
+        <Text variant="label" fixed>
+          Sample loft
+        </Text>
+        <Text variant="caption" fixed color="text">
           Changes are not kept
         </Text>
       </View>

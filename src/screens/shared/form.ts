@@ -2,7 +2,6 @@ import { useFormik, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
 import type { LengthEntry } from '../../domain/lengths';
 import type { Done, Refused } from '../../domain/outcome';
-import { nameSome } from '../../domain/text';
 import type { Attempt } from '../../stores/loft';
 import { useUnits } from '../../ui';
 import { FieldReader } from './fieldReader';
@@ -79,17 +78,12 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     }
   }
 
-  const faulty = fields.filter((field) => (submitCount && problems[field]) || refusal?.field === field);
-  const notice: Pick<Refused, 'message' | 'detail'> | null = faulty.length
-    ? { message: `Not saved yet. Check: ${nameSome(faulty.map((field) => labels[field]))}` }
-    : refusal;
-
   return {
     values,
     draft,
     problems,
-    /** Why the last Save did not go through. */
-    notice,
+    /** Why the last Save did not go through, unless a field says so. */
+    notice: fields.some((field) => field === refusal?.field) ? null : refusal,
     changed: fields.some((field) => textOf(formik.values[field]) !== textOf(formik.initialValues[field])),
     set,
     errorOf,
@@ -111,7 +105,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
 }
 
 export interface Savable<Saved> {
-  notice: Pick<Refused, 'message' | 'detail'> | null;
+  notice: Refused | null;
   changed: boolean;
   submit: () => Promise<Done<Saved> | null>;
 }

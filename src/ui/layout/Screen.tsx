@@ -95,12 +95,12 @@ export function Screen(props: ScreenProps) {
           )}
           <View style={styles.titles}>
             {title ? (
-              <Text variant={back ? 'heading' : 'title'} level={1} numberOfLines={3}>
+              <Text variant={back ? 'heading' : 'title'} fixed level={1} numberOfLines={3}>
                 {title}
               </Text>
             ) : null}
             {subtitle ? (
-              <Text variant="detail" numberOfLines={2}>
+              <Text variant="detail" fixed numberOfLines={3}>
                 {subtitle}
               </Text>
             ) : null}

@@ -57,6 +57,8 @@ export function List<Item>(props: ListProps<Item>) {
       ListEmptyComponent={empty}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={FOLLOW_TOP}
+      // With no row to take the focus, the keyboard could not scroll it.
+      tabIndex={items.length ? undefined : 0}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       {...rest}

@@ -1,17 +1,13 @@
-import { AskHost } from './ask';
+import { useAskHost } from './ask';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-interface SheetProps extends SheetFrameProps {
-  /** Leave it out to show the sheet for as long as it is mounted. */
-  open?: boolean;
-}
-
-export function Sheet({ open = true, children, ...frame }: SheetProps) {
-  if (!open) return null;
+/** Shown for as long as it is mounted. */
+export function Sheet({ children, ...frame }: SheetFrameProps) {
+  const { covered, questions } = useAskHost();
   return (
-    <SheetFrame {...frame}>
+    <SheetFrame {...frame} covered={covered}>
       {children}
-      <AskHost />
+      {questions}
     </SheetFrame>
   );
 }

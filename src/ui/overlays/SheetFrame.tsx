@@ -27,7 +27,14 @@ function DropKeyboard() {
   return null;
 }
 
-export function SheetFrame({ title, onClose, scroll = true, footer, children }: SheetFrameProps) {
+export function SheetFrame({
+  title,
+  onClose,
+  scroll = true,
+  footer,
+  covered,
+  children,
+}: SheetFrameProps & { covered?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardHeight() || insets.bottom;
@@ -37,6 +44,7 @@ export function SheetFrame({ title, onClose, scroll = true, footer, children }: 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <DropKeyboard />

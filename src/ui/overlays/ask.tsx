@@ -70,15 +70,17 @@ export function AskProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Each open sheet has one, because iOS shows a second sheet only from inside the first. */
-export function AskHost() {
-  const { hosts } = useAsker();
+/** Each open sheet hosts its own questions, because iOS shows a second sheet only from inside the first. */
+export function useAskHost() {
+  const { hosts, asked } = useAsker();
   const id = useId();
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [hosts, id]);
-  return <QuestionSheet host={id} />;
+  const [open, question] = [useSlot(hosts), useSlot(asked)];
+  const covered = open.includes(id) && (open.at(-1) !== id || question !== null);
+  return { covered, questions: <QuestionSheet host={id} /> };
 }
 
 function QuestionSheet({ host }: { host?: string }) {
