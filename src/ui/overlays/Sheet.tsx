@@ -5,7 +5,7 @@ import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 export function Sheet({ children, ...frame }: SheetFrameProps) {
   const { covered, questions } = useAskHost();
   return (
-    <SheetFrame {...frame} covered={covered}>
+    <SheetFrame {...frame} hidden={covered}>
       {children}
       {questions}
     </SheetFrame>

@@ -32,9 +32,9 @@ export function SheetFrame({
   onClose,
   scroll = true,
   footer,
-  covered,
+  hidden,
   children,
-}: SheetFrameProps & { covered?: boolean }) {
+}: SheetFrameProps & { hidden?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardHeight() || insets.bottom;
@@ -44,7 +44,7 @@ export function SheetFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={covered}
+      aria-hidden={hidden}
       onRequestClose={onClose}
     >
       <DropKeyboard />
