@@ -1,6 +1,8 @@
 import { CheckedSearch } from './checked';
 import { tooWide } from './fit';
+import { isRectangle } from './geometry';
 import { searchRectangles } from './rectangles';
+import { searchShapes } from './shapes';
 import type { Job, Search } from './types';
 
 export { checkLayout, layoutFault } from './check';
@@ -11,5 +13,6 @@ export type * from './types';
 export function startSearch(job: Job, seed: number): Search {
   const [wide] = tooWide(job);
   if (wide !== undefined) throw new RangeError(`Piece ${wide} is wider than the cloth.`);
-  return new CheckedSearch(job, searchRectangles(job, seed));
+  const byBounds = job.straightCuts || job.pieces.every((piece) => isRectangle(piece.outline));
+  return new CheckedSearch(job, (byBounds ? searchRectangles : searchShapes)(job, seed));
 }

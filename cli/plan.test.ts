@@ -1,0 +1,40 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { plan } from './plan';
+
+const folder = mkdtempSync(join(tmpdir(), 'plan-'));
+const path = join(folder, 'jobs.json');
+afterAll(() => rmSync(folder, { recursive: true }));
+afterEach(() => jest.restoreAllMocks());
+
+const jobs = (...pieces) => JSON.stringify({ instances: [{ name: 'jib', width: 900, pieces }] });
+
+async function planned(text, ...options) {
+  writeFileSync(path, text);
+  const write = jest.spyOn(process.stdout, 'write').mockImplementation((_, written) => written());
+  await plan([path, ...options]);
+  return JSON.parse(write.mock.calls[0][0]);
+}
+
+it('prints a placement for each copy of each piece', async () => {
+  const polygon = JSON.parse('[[0, 0], [800, 0], [0, 900]]');
+  const plans = await planned(jobs({ count: 2, polygon }, { count: 1, w: 900, l: 100 }), '--steps', '200');
+  const placement = { rotation: expect.any(Number), x: expect.any(Number), y: expect.any(Number) };
+  expect(plans).toEqual([{ name: 'jib', placed: [0, 0, 1].map((piece) => ({ piece, ...placement })) }]);
+});
+
+it.each([
+  [jobs(), [], 'Usage:'],
+  [jobs(), ['--ms', 'soon'], '--ms needs a whole number, not "soon".'],
+  ['{"instances": [', ['--ms', '1'], 'is not valid JSON'],
+  ['[]', ['--ms', '1'], 'needs a list of jobs named "instances".'],
+  [jobs({ w: 0, l: 5 }), ['--ms', '1'], 'Piece 0 of job "jib" needs a "polygon", or a "w" and an "l"'],
+  [jobs({ polygon: [[0, 0]] }), ['--ms', '1'], 'points that enclose an area'],
+  [jobs({ w: 5, l: 5, count: 1.5 }), ['--ms', '1'], '"count" that is a whole number'],
+  [jobs({ w: 5, l: 5, rotations: [45] }), ['--ms', '1'], '"rotations" from 0, 90, 180 and 270'],
+  [jobs({ w: 5, l: 5, count: 2 }, { w: 901, l: 5 }), ['--ms', '1'], 'Piece 1 of job "jib" is wider'],
+])('refuses %s with %j', async (text, options, message) => {
+  await expect(planned(text, ...options)).rejects.toThrow(message);
+});

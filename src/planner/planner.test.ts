@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+
+import { areaOf, boundsOf, placeOutline, rectangle } from './geometry';
+import { layoutFault, startSearch, tooWide } from './index';
+import { searchRectangles } from './rectangles';
+import { searchShapes } from './shapes';
+
+const HALF_TURNS = [0, 180];
+const points = (...flat) => flat.flatMap((x, k) => (k % 2 ? [] : [[x, flat[k + 1]]]));
+const triangle = (along, across) => points(0, 0, along, 0, 0, across);
+const copies = (count, outline, rotations = HALF_TURNS) => Array(count).fill({ outline, rotations });
+
+function run(search, steps, onBest = (_layout) => {}) {
+  onBest(search.best);
+  for (let step = 0; step < steps && !search.finished; step++) {
+    const before = search.best;
+    search.step();
+    if (search.best === before) continue;
+    expect(search.best.length).toBeLessThan(before.length);
+    onBest(search.best);
+  }
+  return search.best;
+}
+
+const planned = (job, steps = 500) => run(startSearch(job, 1), steps);
+
+const size = fc.oneof(
+  fc.integer({ min: 1, max: 9 }).map((n) => n * 100),
+  fc.integer({ min: 1, max: 9_000_000 }).map((n) => n / 9973),
+);
+const share = fc.integer({ min: 5, max: 95 }).map((n) => n / 100);
+const star = fc.array(share, { minLength: 3, maxLength: 14 }).map((radii) =>
+  radii.map((radius, k) => {
+    const angle = (2 * Math.PI * k) / radii.length;
+    return [radius * Math.cos(angle), radius * Math.sin(angle)];
+  }),
+);
+const unitShape = fc.oneof(
+  star,
+  fc.constant(rectangle(1, 1)),
+  share.map((apex) => points(0, 0, 1, 0, apex, 1)),
+  share.map((end) => points(0, 0, 1, 0, 1, end, 0, 1)),
+  share.map((bite) => points(0, 0, 1, 0, 1, 0.2, bite, 0.2, bite, 0.8, 1, 0.8, 1, 1, 0, 1)),
+  share.map((bite) => points(0, 0, 1, 0, 1, 1, 0.8, 1, 0.8, bite, 0.2, bite, 0.2, 1, 0, 1)),
+);
+const anyPieces = fc
+  .record({
+    shape: unitShape,
+    along: size,
+    across: size,
+    origin: fc.constantFrom(0, -333.3, 50_000),
+    clockwise: fc.boolean(),
+    count: fc.integer({ min: 1, max: 3 }),
+    rotations: fc.constantFrom([0], [180], HALF_TURNS, [0, 90], [270], [0, 90, 180, 270]),
+  })
+  .map(({ shape, along, across, origin, clockwise, count, rotations }) => {
+    const outline = shape.map(([x, y]) => [origin + x * along, y * across - origin]);
+    return copies(count, clockwise ? outline.reverse() : outline, rotations);
+  });
+/** With no spare width, some piece is exactly as wide as the cloth. */
+const anyJob = fc
+  .record({
+    pieces: fc.array(anyPieces, { minLength: 1, maxLength: 5 }).map((groups) => groups.flat()),
+    spare: fc.constantFrom(0, -5e-7, 0.3, 457.2),
+    gap: fc.constantFrom(0, 0, 0.4, 12.7),
+    margin: fc.constantFrom(0, 6.35),
+  })
+  .map(({ spare, ...job }) => {
+    const widths = job.pieces.map(({ outline, rotations }) => {
+      const { minY, maxY } = boundsOf(placeOutline(outline, { rotation: rotations[0], x: 0, y: 0 }));
+      return maxY - minY;
+    });
+    return { ...job, width: Math.max(...widths) + 2 * job.margin + spare };
+  });
+
+describe('any job', () => {
+  // The search is run bare, since `startSearch` would hide an invalid layout.
+  it('gets only valid layouts', () => {
+    const valid = fc.property(anyJob, fc.nat(), (job, seed) => {
+      run(searchShapes(job, seed), 200, (layout) => expect(layoutFault(job, layout)).toBeNull());
+    });
+    fc.assert(valid, { seed: 1, numRuns: 30 });
+  });
+
+  it('repeats for a seed and a number of steps', () => {
+    const repeats = fc.property(anyJob, fc.nat(), (job, seed) => {
+      expect(run(startSearch(job, seed), 150)).toEqual(run(startSearch(job, seed), 150));
+    });
+    fc.assert(repeats, { seed: 2, numRuns: 8 });
+  });
+});
+
+describe('startSearch', () => {
+  it('pairs triangles by turning half of them', () => {
+    const job = { width: 914.4, pieces: copies(6, triangle(2000, 914.4)) };
+    expect(planned(job).length).toBeLessThan(6010);
+  });
+
+  it('turns nothing on one-way cloth', () => {
+    const { placements } = planned({ width: 900, pieces: copies(4, triangle(2000, 600), [0]) });
+    expect(placements.map(({ rotation }) => rotation)).toEqual([0, 0, 0, 0]);
+  });
+
+  it('keeps the gap and the margins, and no more', () => {
+    const job = { width: 1020, margin: 10, gap: 10, pieces: copies(2, triangle(1000, 1000)) };
+    expect(planned(job).length).toBeCloseTo(1000 + 10 * Math.SQRT2, -0.5);
+  });
+
+  it('lays a piece in the hollow of another', () => {
+    const hollow = points(0, 0, 1000, 0, 1000, 200, 300, 200, 300, 700, 1000, 700, 1000, 900, 0, 900);
+    const search = startSearch(
+      { width: 900, pieces: [...copies(1, hollow), ...copies(1, triangle(650, 480))] },
+      1,
+    );
+    expect(run(search, 500).length).toBeCloseTo(1000);
+    expect(search.finished).toBe(true);
+  });
+
+  it('turns a piece across when only that fits', () => {
+    const job = { width: 500, pieces: copies(2, triangle(500, 2000), [0, 90, 180, 270]) };
+    expect(planned(job).length).toBeLessThan(2005);
+  });
+
+  it('nests outlines of hundreds of points', () => {
+    const wavy = Array.from({ length: 400 }, (_, k) => {
+      const angle = (Math.PI * k) / 200;
+      const radius = 245 + 5 * Math.cos(40 * angle);
+      return [radius * Math.cos(angle), radius * Math.sin(angle)];
+    });
+    expect(planned({ width: 900, pieces: copies(6, wavy) }).length).toBeLessThan(2200);
+  });
+
+  it('nests a big job in sections', () => {
+    const pieces = Array.from({ length: 300 }, (_, k) =>
+      copies(1, triangle(900 + k, 200 + (k % 7) * 20)),
+    ).flat();
+    const area = pieces.reduce((sum, { outline }) => sum + areaOf(outline), 0);
+    expect(area / (1400 * planned({ width: 1400, gap: 2, pieces }, 2500).length)).toBeGreaterThan(0.7);
+  });
+
+  it('lays bounds when cuts must be straight', () => {
+    const job = { width: 900, straightCuts: true, pieces: copies(2, triangle(2000, 900)) };
+    expect(planned(job).length).toBe(4000);
+  });
+
+  it('does as well as laying bounds on a job of mostly rectangles', () => {
+    const pieces = [
+      ...[304.8, 609.6, 457.2, 152.4].flatMap((across, k) => copies(4, rectangle(500 + 111 * k, across))),
+      ...copies(1, triangle(200, 100)),
+    ];
+    const job = { width: 914.4, pieces };
+    expect(planned(job, 1500).length).toBeLessThanOrEqual(run(searchRectangles(job, 1), 50).length);
+  });
+
+  it('has nothing to do for no pieces', () => {
+    const search = startSearch({ width: 900, pieces: [] }, 1);
+    expect([search.best, search.finished]).toEqual([{ placements: [], length: 0 }, true]);
+  });
+});
+
+describe('tooWide', () => {
+  const job = {
+    width: 920,
+    margin: 10,
+    pieces: [
+      ...copies(1, rectangle(500, 900 + 1e-7)),
+      ...copies(1, rectangle(500, 901)),
+      ...copies(1, rectangle(500, 901), [0, 90]),
+    ],
+  };
+
+  it('lists the pieces that fit in no allowed rotation', () => {
+    expect(tooWide(job)).toEqual([1]);
+  });
+
+  it('stops a search from starting', () => {
+    expect(() => startSearch(job, 1)).toThrow('Piece 1 is wider than the cloth.');
+  });
+});

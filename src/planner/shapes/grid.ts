@@ -1,0 +1,189 @@
+import { usableWidth } from '../fit';
+import { type Bounds, placeBounds, placeOutline, SLACK } from '../geometry';
+import type { Job, Layout, Placement, Point } from '../types';
+import type { Task } from '../work';
+import type { Kind } from './kinds';
+import { chainOf, type Face, type NoFit, noFitOf } from './noFit';
+import { type Arch, archesOver, silhouetteOf } from './silhouette';
+
+/** A kind in one rotation. Its anchor is a cell near its middle. */
+interface Pose {
+  kind: Kind;
+  /** Lays the outline with its anchor at the origin. */
+  placement: Placement;
+  /** Whole cells around the outline and half the gap. */
+  box: Bounds;
+  /** How far along the outline reaches past its anchor, in millimetres. */
+  reach: number;
+}
+
+export interface GridAxis extends NoFit {
+  /** Millimetres to a cell. */
+  cell: number;
+  /** The extent of each pose about its anchor. */
+  poseLow: Int32Array;
+  poseHigh: Int32Array;
+}
+
+/** A job restated in whole cells, with each piece grown by half the gap. */
+export interface Grid {
+  job: Job;
+  poses: Pose[];
+  /** The poses that each piece may take. */
+  choices: number[][];
+  areas: number[];
+  width: number;
+  /** The length that the longest piece needs. */
+  shortest: number;
+  along: GridAxis;
+  across: GridAxis;
+}
+
+/** Where each piece's anchor lies on a grid. */
+export interface Arrangement {
+  pose: Int32Array;
+  x: Int32Array;
+  y: Int32Array;
+  /** The length of its strip. */
+  length: number;
+}
+
+/** Keeps the sum of two extents within a table entry. */
+const MOST_CELLS = 15000;
+const FINEST_CELL = 1 / 8;
+const DISC_SIDES = 16;
+
+/** The top of a polygon drawn round a circle, flat where it meets either axis. */
+function discArch(radius: number): Arch {
+  const reach = radius / Math.cos(Math.PI / DISC_SIDES);
+  return Array.from({ length: DISC_SIDES / 2 }, (_, k): Point => {
+    const angle = ((2 * k + 1) * Math.PI) / DISC_SIDES;
+    return [-reach * Math.cos(angle), reach * Math.sin(angle)];
+  });
+}
+
+/** The quarter turns, 0 or 90, that a kind takes with or without a further half turn. */
+const quartersOf = (kind: Kind) =>
+  ([0, 90] as const).filter((q) => kind.rotations.some((r) => r % 180 === q));
+
+/** The cell sizes at which the no-fit tables hold about `budget` entries. */
+function cellSizes(job: Job, kinds: Kind[], budget: number): Point {
+  const gap = job.gap ?? 0;
+  const sizes = kinds.flatMap((kind) =>
+    kind.rotations.map((rotation) => {
+      const { minX, minY, maxX, maxY } = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
+      return [maxX - minX + gap, maxY - minY + gap] as const;
+    }),
+  );
+  const room = usableWidth(job) + gap;
+  const cellOn = (axis: 0 | 1) => {
+    const total = sizes.reduce((sum, size) => sum + size[axis], 0);
+    const longest = Math.max(...sizes.map((size) => size[axis]));
+    return Math.max((2 * total * sizes.length) / budget, longest / MOST_CELLS, FINEST_CELL);
+  };
+  // Fine cells divide a millimetre and all divide the cloth, so that exact fits stay exact.
+  const across = cellOn(1) < 1.5 ? 2 ** Math.min(0, Math.ceil(Math.log2(cellOn(1)))) : cellOn(1);
+  return [cellOn(0), room / Math.ceil(room / across)];
+}
+
+function halfTurns(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Point): Pose[] {
+  const { minX, minY, maxX, maxY } = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
+  const columns = Math.max(1, Math.ceil((maxX - minX + gap - 2 * SLACK) / cellX));
+  const rows = Math.max(1, Math.ceil((maxY - minY + gap - 2 * SLACK) / cellY));
+  const box = { minX: -(columns >> 1), minY: -(rows >> 1), maxX: (columns + 1) >> 1, maxY: (rows + 1) >> 1 };
+  const x = box.minX * cellX + gap / 2 - minX;
+  const y = box.minY * cellY + gap / 2 - minY;
+  return [
+    { kind, placement: { rotation, x, y }, box, reach: maxX + x },
+    {
+      kind,
+      placement: { rotation: rotation === 0 ? 180 : 270, x: -x, y: -y },
+      box: { minX: -box.maxX, minY: -box.maxY, maxX: -box.minX, maxY: -box.minY },
+      reach: -minX - x,
+    },
+  ];
+}
+
+function* axisOf(poses: Pose[], used: number[], gap: number, cells: Point, axis: 0 | 1): Task<GridAxis> {
+  const cell = cells[axis];
+  const otherCell = cells[1 - axis]!;
+  const growth = gap > 0 ? [discArch(gap / 2)] : [];
+  const tolerance = Math.min(cell, otherCell);
+  const faces: Face[] = [];
+  for (const { kind, placement, box } of poses) {
+    const placed = placeOutline(kind.outline, placement);
+    const silhouette = silhouetteOf(axis === 1 ? placed : placed.map((p): Point => [p[1], p[0]]));
+    yield 4 * placed.length;
+    const chains = archesOver(silhouette, tolerance).map((arch) =>
+      chainOf([arch, ...growth], otherCell, cell),
+    );
+    faces.push(
+      axis === 1 ? { chains, low: box.minX, high: box.maxX } : { chains, low: box.minY, high: box.maxY },
+    );
+    yield 10 + 4 * placed.length;
+  }
+  return {
+    ...(yield* noFitOf(faces, used, (2 * SLACK) / otherCell, (2 * SLACK) / cell)),
+    cell,
+    poseLow: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.minY : box.minX)),
+    poseHigh: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.maxY : box.maxX)),
+  };
+}
+
+/** Builds the finest grid whose no-fit tables hold about `budget` entries. */
+export function* gridOf(job: Job, kinds: Kind[], budget: number): Task<Grid> {
+  const gap = job.gap ?? 0;
+  const distinct = [...new Set(kinds)];
+  const cells = cellSizes(job, distinct, budget);
+  const poses = distinct.flatMap((kind) => quartersOf(kind).flatMap((q) => halfTurns(kind, q, gap, cells)));
+  const used = [...poses.keys()].filter((p) =>
+    poses[p]!.kind.rotations.includes(poses[p]!.placement.rotation),
+  );
+  const posesOf = new Map(distinct.map((kind): [Kind, number[]] => [kind, []]));
+  for (const pose of used) posesOf.get(poses[pose]!.kind)!.push(pose);
+  const lengthOf = (pose: number) => poses[pose]!.box.maxX - poses[pose]!.box.minX;
+  yield 20 * poses.length;
+  return {
+    job,
+    poses,
+    choices: kinds.map((kind) => posesOf.get(kind)!),
+    shortest: Math.max(...[...posesOf.values()].map((own) => Math.min(...own.map(lengthOf)))),
+    areas: kinds.map((kind) => kind.area),
+    width: Math.round((usableWidth(job) + gap) / cells[1]),
+    along: yield* axisOf(poses, used, gap, cells, 0),
+    across: yield* axisOf(poses, used, gap, cells, 1),
+  };
+}
+
+export function layoutOf({ job, poses, along, across }: Grid, { pose, x, y }: Arrangement): Layout {
+  const { gap = 0, margin = 0 } = job;
+  let length = 0;
+  const placements = job.pieces.map((_, piece): Placement => {
+    const { placement, reach } = poses[pose[piece]!]!;
+    const anchor = x[piece]! * along.cell - gap / 2;
+    length = Math.max(length, anchor + reach);
+    return {
+      rotation: placement.rotation,
+      x: anchor + placement.x,
+      y: margin - gap / 2 + y[piece]! * across.cell + placement.y,
+    };
+  });
+  return { placements, length };
+}
+
+/** The nearest arrangement to a layout. Rounding may leave it with small overlaps. */
+export function arrangementOf({ job, poses, choices, along, across }: Grid, layout: Layout): Arrangement {
+  const { gap = 0, margin = 0 } = job;
+  const pose = Int32Array.from(layout.placements, ({ rotation }, piece) => {
+    return choices[piece]!.find((p) => poses[p]!.placement.rotation === rotation)!;
+  });
+  const offset = (piece: number) => poses[pose[piece]!]!.placement;
+  return {
+    pose,
+    length: Math.ceil((layout.length + gap - 2 * SLACK) / along.cell),
+    x: Int32Array.from(layout.placements, ({ x }, i) => Math.round((x - offset(i).x + gap / 2) / along.cell)),
+    y: Int32Array.from(layout.placements, ({ y }, i) =>
+      Math.round((y - offset(i).y + gap / 2 - margin) / across.cell),
+    ),
+  };
+}

@@ -1,0 +1,137 @@
+import type { Job, Layout } from '../types';
+import type { Task } from '../work';
+import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './grid';
+import type { Kind } from './kinds';
+import { Separator } from './separator';
+
+export interface Order {
+  job: Job;
+  kinds: Kind[];
+  random: () => number;
+  /** Receives each layout that is shorter than the last. */
+  offer: (layout: Layout) => void;
+  /** The best layout found some other way, which is worth improving while it leads. */
+  rival?: () => Layout;
+}
+
+/** A first grid this much coarser is ready almost at once. */
+const ROUGHNESS = 10;
+
+/** The share of its length by which the strip is cut. It eases after each failure, then starts over. */
+const DEEPEST_CUT = 0.02;
+const SLIGHTEST_CUT = 0.0015;
+const EASING = 0.55;
+const FIRST_POLISH = 0.003;
+const LAST_POLISH = 0.0003;
+
+/** Rounds without progress before an attempt is given up. */
+const PATIENCE = 100;
+const HASTE = 25;
+const FAILURES_BEFORE_RESTART = 30;
+
+/** Shortens the strip on one grid. */
+class Shrinker {
+  private readonly separator: Separator;
+  /** The best since the last restart. */
+  private best!: Arrangement;
+
+  constructor(
+    private readonly grid: Grid,
+    random: () => number,
+    private readonly offer: (layout: Layout) => void,
+  ) {
+    this.separator = new Separator(grid, random);
+  }
+
+  /** True when the strip is as short as its longest piece. */
+  get finished(): boolean {
+    return this.best.length <= this.grid.shortest;
+  }
+
+  *restart(): Task {
+    yield this.keep(yield* this.separator.fresh());
+  }
+
+  /** Starts from a layout made off this grid, lengthening the strip until rounding causes no overlap. */
+  *adopt(layout: Layout): Task {
+    let from = arrangementOf(this.grid, layout);
+    yield 3 * layout.placements.length + this.separator.forget();
+    for (let extra = 0; ; extra = 2 * extra + SLIGHTEST_CUT) {
+      const length = Math.max(this.grid.shortest, Math.ceil(from.length * (1 + extra)));
+      const { arrangement, loss } = yield* this.separator.attempt(from, length, HASTE);
+      if (loss === 0) return yield this.keep(arrangement);
+      from = arrangement;
+    }
+  }
+
+  /** Takes what comes easily, halving the cut after each failure. */
+  *squeeze(firstCut: number, lastCut: number): Task {
+    for (let cut = firstCut; cut >= lastCut && !this.finished;) {
+      yield this.separator.forget();
+      const { arrangement, loss } = yield* this.separator.attempt(this.best, this.lengthAfter(cut), HASTE);
+      if (loss === 0) yield this.keep(arrangement);
+      else cut /= 2;
+    }
+  }
+
+  /**
+   * A deep cut makes pieces change places, and easing it lets the new order come clear. Ends after
+   * many failures in a row, or once it is `overtaken`.
+   */
+  *explore(overtaken: () => boolean): Task {
+    let from = this.best;
+    let cut = DEEPEST_CUT;
+    let polished = false;
+    for (let failures = 0; failures < FAILURES_BEFORE_RESTART && !this.finished;) {
+      const { arrangement, loss } = yield* this.separator.attempt(from, this.lengthAfter(cut), PATIENCE);
+      from = arrangement;
+      if (loss === 0) {
+        yield this.keep(arrangement);
+        cut = Math.min(DEEPEST_CUT, 2 * cut);
+        failures = 0;
+        polished = false;
+        continue;
+      }
+      if (!polished) yield* this.squeeze(FIRST_POLISH, LAST_POLISH);
+      if (overtaken()) return;
+      polished = true;
+      failures++;
+      cut = cut * EASING < SLIGHTEST_CUT ? DEEPEST_CUT : cut * EASING;
+    }
+  }
+
+  private lengthAfter(cut: number): number {
+    return Math.max(this.grid.shortest, Math.floor(this.best.length * (1 - cut)));
+  }
+
+  /** Returns the work done. */
+  private keep(arrangement: Arrangement): number {
+    this.best = arrangement;
+    this.offer(layoutOf(this.grid, arrangement));
+    return arrangement.pose.length;
+  }
+}
+
+/** Nests a job with no-fit tables of about `entries`. Ends only when the longest piece sets the length. */
+export function* nest({ job, kinds, random, offer, rival }: Order, entries: number): Task {
+  let best: Layout | undefined;
+  let adopted: Layout | undefined;
+  const record = (layout: Layout) => {
+    if (!best || layout.length < best.length) offer((best = layout));
+  };
+  const overtaken = () => rival !== undefined && rival() !== adopted && rival().length < best!.length;
+
+  let shrinker = new Shrinker(yield* gridOf(job, kinds, entries / ROUGHNESS), random, record);
+  yield (kinds.length * kinds.length) / 20;
+  yield* shrinker.restart();
+  yield* shrinker.squeeze(DEEPEST_CUT, DEEPEST_CUT);
+
+  shrinker = new Shrinker(yield* gridOf(job, kinds, entries), random, record);
+  yield (kinds.length * kinds.length) / 20;
+  yield* shrinker.adopt(best!);
+  for (;;) {
+    yield* shrinker.explore(overtaken);
+    if (shrinker.finished) return;
+    yield* overtaken() ? shrinker.adopt((adopted = rival!())) : shrinker.restart();
+  }
+}

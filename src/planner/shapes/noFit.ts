@@ -1,0 +1,119 @@
+import type { Task } from '../work';
+import type { Arch } from './silhouette';
+
+/** Added to every table entry, so that storing a fraction always rounds the same way and 0 means "clear". */
+export const BIAS = 32768;
+
+/** An arch as its first point and its edges, steepest first, in cells. */
+export interface Chain {
+  x: number;
+  y: number;
+  /** The run and then the slope of each edge, ending in a sentinel that slopes less than any edge. */
+  edges: number[];
+  span: number;
+}
+
+/** The top of the Minkowski sum of some arches. */
+export function chainOf(arches: Arch[], cellX: number, cellY: number): Chain {
+  const edges: { run: number; slope: number }[] = [];
+  let x = 0;
+  let y = 0;
+  let span = 0;
+  for (const arch of arches) {
+    x += arch[0]![0] / cellX;
+    y += arch[0]![1] / cellY;
+    for (let k = 1; k < arch.length; k++) {
+      const run = (arch[k]![0] - arch[k - 1]![0]) / cellX;
+      const rise = (arch[k]![1] - arch[k - 1]![1]) / cellY;
+      span += run;
+      if (run > 0) edges.push({ run, slope: rise / run });
+      else if (rise > 0) y += rise;
+    }
+  }
+  const flat: number[] = [];
+  for (const { run, slope } of edges.sort((a, b) => b.slope - a.slope)) flat.push(run, slope);
+  flat.push(0, -Infinity);
+  return { x, y, span, edges: flat };
+}
+
+/** Raises a table to the sum of two chains, rounded up to whole cells. Returns the work done. */
+function raise(cells: Uint16Array, origin: number, a: Chain, b: Chain, slackX: number, slackY: number) {
+  const first = a.edges;
+  const second = b.edges;
+  let x = a.x + b.x;
+  let y = a.y + b.y + BIAS + 1 - slackY;
+  // Pieces that meet only at the ends of these chains slide past each other, so the ends are left out.
+  let column = Math.floor(x + slackX) + 1;
+  const end = x + a.span + b.span - slackX;
+  const edges = (first.length + second.length) / 2 - 2;
+  for (let left = edges, i = 1, j = 1; left > 0; left--) {
+    let slope = first[i]!;
+    let run;
+    if (slope >= second[j]!) {
+      run = first[i - 1]!;
+      i += 2;
+    } else {
+      slope = second[j]!;
+      run = second[j - 1]!;
+      j += 2;
+    }
+    const next = x + run;
+    const stop = next < end ? next : end;
+    if (column < stop) {
+      let height = y + slope * (column - x);
+      let at = origin + column;
+      column = Math.ceil(stop) | 0;
+      for (const last = origin + column; at < last; at++) {
+        if (height > cells[at]!) cells[at] = height;
+        height += slope;
+      }
+    }
+    x = next;
+    y += slope * run;
+  }
+  return 1 + edges / 4 + (a.span + b.span) / 16;
+}
+
+/** How a pose looks from the high end of one axis. */
+export interface Face {
+  chains: Chain[];
+  /** Its extent on the other axis, in cells. */
+  low: number;
+  high: number;
+}
+
+/**
+ * One side of every no-fit polygon, sampled at whole cells. With pose `b` offset by `d` from pose `a` on the
+ * other axis, `b` is clear of `a` from `cells[origins[a * poses + b] + d] - BIAS` onwards on this one.
+ */
+export interface NoFit {
+  cells: Uint16Array;
+  origins: Int32Array;
+}
+
+/** Poses `p` and `p ^ 1` are half turns of each other. Only pairs of `used` poses get a table. */
+export function* noFitOf(faces: Face[], used: number[], slackX: number, slackY: number): Task<NoFit> {
+  const count = faces.length;
+  const origins = new Int32Array(count * count).fill(-1);
+  const tables: number[] = [];
+  let size = 0;
+  for (const a of used) {
+    for (const b of used) {
+      if (origins[a * count + b]! >= 0) continue;
+      const low = faces[a]!.low - faces[b]!.high;
+      // Turning both pieces and swapping them leaves the polygon as it was.
+      origins[a * count + b] = origins[(b ^ 1) * count + (a ^ 1)] = size - low;
+      size += faces[a]!.high - faces[b]!.low - low + 1;
+      tables.push(a * count + b);
+    }
+    yield used.length;
+  }
+  const cells = new Uint16Array(size);
+  for (const pair of tables) {
+    const moving = faces[(pair % count) ^ 1]!.chains;
+    for (const a of faces[Math.floor(pair / count)]!.chains) {
+      for (const b of moving) yield raise(cells, origins[pair]!, a, b, slackX, slackY);
+    }
+  }
+  return { cells, origins };
+}
