@@ -41,28 +41,27 @@ export class Brancher {
 
     while (node.slack >= 0 && cloth.findSlot(free, demand, narrowestFirst, slot)) {
       this.effort += 5 + (free.length >> 2);
-      if (slot.width >= demand.narrowest && this.offerMoves(node, index)) {
-        if (skipsSlots) this.skipSlot(node, nodes);
+      const lowerWall = slot.leftWall < slot.rightWall ? slot.leftWall : slot.rightWall;
+      if (slot.width >= demand.narrowest && this.offerMoves(node, index, lowerWall)) {
+        if (skipsSlots) this.skipSlot(node, lowerWall, nodes);
         return;
       }
-      this.abandonSlot(node);
+      this.abandonSlot(node, lowerWall);
     }
   }
 
   /** Fills the slot with waste up to its lower wall, which smooths the skyline by a step. */
-  private abandonSlot(node: Node): void {
-    const { at, width, leftWall, rightWall } = this.slot;
+  private abandonSlot(node: Node, rise: number): void {
+    const { at, width } = this.slot;
     const { cloth, costs } = this.attempt;
-    const rise = leftWall < rightWall ? leftWall : rightWall;
     cloth.abandon(node.free, at, rise);
     node.slack -= width * rise;
     node.cost += (width * rise * costs.waste - costs.roughness) | 0;
   }
 
   /** Adds a twin of the node that leaves the slot empty, if its best box could still make the shortlist. */
-  private skipSlot(node: Node, nodes: Node[]): void {
-    const { width, room, leftWall, rightWall } = this.slot;
-    const rise = leftWall < rightWall ? leftWall : rightWall;
+  private skipSlot(node: Node, rise: number, nodes: Node[]): void {
+    const { width, room } = this.slot;
     if (rise === room || width * rise > node.slack) return;
     const { worths, wordBits } = this.catalogue;
     const { offered } = node;
@@ -72,13 +71,13 @@ export class Brancher {
     this.effort += 4;
     if (node.cost + width * rise * this.attempt.costs.waste - mostWorth >= this.shortlist.cutoff) return;
     const twin = { ...node, free: node.free.slice(), hash: node.hash ^ 1 };
-    this.abandonSlot(twin);
+    this.abandonSlot(twin, rise);
     nodes.push(twin);
     this.effort += 8;
   }
 
   /** Answers whether any box fits the slot. This is the hot loop, so it makes few calls. */
-  private offerMoves(node: Node, index: number): boolean {
+  private offerMoves(node: Node, index: number, lowerWall: number): boolean {
     const { shortlist } = this;
     const { widths, heights, worths, words, wordBits, sizeMask, ofWidth, ofHeight, upToWidth, rowOfCell } =
       this.catalogue;
@@ -98,7 +97,6 @@ export class Brancher {
     const toCeiling = (room & sizeMask) * words;
     const ceilingBonus = leftWall === room || rightWall === room ? 0 : roughness;
     const rightIsTaller = rightWall > leftWall;
-    const lowerWall = rightIsTaller ? leftWall : rightWall;
     let { cutoff } = shortlist;
     let anyFits = false;
     let onlySnug = false;
@@ -147,6 +145,7 @@ export class Brancher {
         if (cost >= cutoff) continue;
 
         effort++;
+        // What follows is foreseen waste. It ranks this move, and is paid later if it comes about.
         const lasting = cost;
         if (height > lowerWall) cost += ((height - lowerWall) * width * overshoot) | 0;
         let lost = room - height < shortest ? width * (room - height) : 0;

@@ -56,7 +56,7 @@ export class Packer {
   /** Ends only when the packing meets the lower bound. */
   *improve(): Task {
     // Prices matter little to a small job, where one broad beam sees most of the choices.
-    const pricing = 0.6 * Math.min(1, this.strip.boxes.length / 80);
+    const pricing = 0.8 * Math.min(1, this.strip.boxes.length / 80);
     const tactics: Tactic[] = [
       { loose: 0.02, tight: 0.27, run: (turn: number) => this.aimAtBound(2 * 1.7 ** turn) },
       { loose: 0.22, tight: 0.55, run: () => this.aimLower() },
@@ -132,8 +132,8 @@ export class Packer {
       free,
       slack: area - areaOfBoxes(boxes),
       breadth: Math.ceil(Math.min(Math.round(breadth), MOST_BREADTH, MOST_NODES / boxes.length)) | 0,
-      // With straight cuts, a band can only be closed by giving up its narrow columns.
-      skipsSlots: straightCuts,
+      // Straight cuts close a band by giving up its narrow columns. Free layouts gain only where boxes are few.
+      skipsSlots: straightCuts || (!tight && boxes.length < 40 && this.random() < 0.5),
     });
     const packing = packingOf(kept.concat(laid));
     if (this.isWhole(packing) && packing.height <= this.best.height) {

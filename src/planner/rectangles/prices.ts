@@ -2,13 +2,16 @@ import type { Task } from '../work';
 import { sortingWork, topOf, type Packing } from './strip';
 
 /** One packing says little, so prices settle over some dozens. */
-const LEARNING_RATE = 0.04;
+const LEARNING_RATE = 0.03;
+
+/** The share of its area that the last box of a packing is charged for being left so late. */
+const LATENESS = 0.07;
 
 /**
  * Moves each box's price towards its share of the cloth that lies bare beside it in a packing. A beam that is
  * paid that price for laying a box has no reason to put the awkward ones off until nothing is left to fill in.
  */
-export function* learnPrices(prices: number[], { laid }: Packing, stripWidth: number): Task {
+export function* learnPrices(prices: number[], { laid, height }: Packing, stripWidth: number): Task {
   const widthChange = new Map<number, number>();
   for (const one of laid) {
     const top = topOf(one);
@@ -30,7 +33,8 @@ export function* learnPrices(prices: number[], { laid }: Packing, stripWidth: nu
   }
   for (const one of laid) {
     const share = one.width * (bareBelow.get(topOf(one))! - bareBelow.get(one.bottom)!);
-    prices[one.box.id]! += LEARNING_RATE * (share - prices[one.box.id]!);
+    const lateness = LATENESS * one.width * one.height * ((2 * one.bottom) / height - 1);
+    prices[one.box.id]! += LEARNING_RATE * (share + lateness - prices[one.box.id]!);
   }
   yield laid.length;
 }

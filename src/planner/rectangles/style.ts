@@ -34,12 +34,12 @@ export const TIGHT: Style = {
 
 /** For the usual cut list, where some waste is certain and the art is in who shares a row. */
 export const LOOSE: Style = {
-  area: 0.1,
+  area: 0.07,
   width: 0.005,
   height: 0.006,
-  price: 1.8,
+  price: 1.35,
   noise: 0.1,
-  roughness: 0.13,
+  roughness: 0.09,
   overshoot: 0.03,
   narrowestFirst: 0.2,
   bothSides: 0.1,
@@ -48,7 +48,6 @@ export const LOOSE: Style = {
 /** The same with straight cuts, where a box above its neighbours raises the whole band. */
 export const LOOSE_STRAIGHT: Style = {
   ...LOOSE,
-  price: 1.4,
   roughness: 0.055,
   overshoot: 0.1,
   narrowestFirst: 0,
