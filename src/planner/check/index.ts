@@ -6,6 +6,9 @@ import { contactOf, type Edge, edgesOf } from './edges';
 /** Wider than the searches' slack, which adds up over a few roundings. */
 const TOLERANCE = 10 * SLACK;
 
+/** Bounds the memory of a big job. The sweep needs each piece for one stretch, so little is made twice. */
+const MOST_CACHED_EDGES = 20_000;
+
 interface Laid extends Bounds {
   index: number;
   placement: Placement;
@@ -15,6 +18,7 @@ interface Laid extends Bounds {
 export class Checker {
   private readonly bounds: Bounds[] = [];
   private readonly edges = new Map<number, Edge[]>();
+  private cachedEdges = 0;
   private work = 0;
 
   constructor(private readonly job: Job) {}
@@ -79,7 +83,12 @@ export class Checker {
     let edges = this.edges.get(key);
     if (!edges) {
       edges = edgesOf(placeOutline(this.job.pieces[index]!.outline, { rotation, x: 0, y: 0 }));
+      if (this.cachedEdges > MOST_CACHED_EDGES) {
+        this.edges.clear();
+        this.cachedEdges = 0;
+      }
       this.edges.set(key, edges);
+      this.cachedEdges += edges.length;
       this.work += 3 * edges.length;
     }
     return edges;

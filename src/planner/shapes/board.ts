@@ -5,7 +5,7 @@ import { BIAS } from './noFit';
 /** Far outside any strip, so that a hidden piece meets nothing. */
 const OFF_BOARD = 1 << 29;
 
-export interface Axis extends GridAxis {
+export interface Axis extends Omit<GridAxis, 'exact'> {
   /** Each piece's anchor and the extent of its box. */
   at: Int32Array;
   low: Int32Array;

@@ -155,7 +155,12 @@ export function* gridOf(job: Job, kinds: Kind[], budget: number): Task<Grid> {
   };
 }
 
-export function layoutOf({ job, poses, along, across }: Grid, { pose, x, y }: Arrangement): Layout {
+/** The layout of an arrangement whose anchors lie `x` along, in cells that need not be whole. */
+export function layoutOf(
+  { job, poses, along, across }: Grid,
+  { pose, y }: Arrangement,
+  x: Float64Array,
+): Layout {
   const { gap = 0, margin = 0 } = job;
   let length = 0;
   const placements = job.pieces.map((_, piece): Placement => {

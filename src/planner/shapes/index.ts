@@ -6,7 +6,7 @@ import { kindsOf, leastLength } from './kinds';
 import { nestInSections } from './sections';
 
 /** One step in this many goes to laying bounds, while that leads and while it only might. */
-const TURN_WHEN_LEADING = 2;
+const TURN_WHEN_LEADING = 3;
 const TURN_WHEN_TRAILING = 12;
 
 /** Nests true shapes, and races that against laying their bounds, which can win when most are rectangles. */

@@ -1,5 +1,6 @@
 import type { Job, Layout } from '../types';
 import type { Task } from '../work';
+import { closeUp } from './closeUp';
 import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './grid';
 import type { Kind } from './kinds';
 import { Separator } from './separator';
@@ -11,11 +12,8 @@ export interface Order {
   /** Receives each layout that is shorter than the last. */
   offer: (layout: Layout) => void;
   /** The best layout found some other way, which is worth improving while it leads. */
-  rival?: () => Layout;
+  rival: () => Layout;
 }
-
-/** A first grid this much coarser is ready almost at once. */
-const ROUGHNESS = 10;
 
 /** The share of its length by which the strip is cut. It eases after each failure, then starts over. */
 const DEEPEST_CUT = 0.02;
@@ -49,7 +47,7 @@ class Shrinker {
   }
 
   *restart(): Task {
-    yield this.keep(yield* this.separator.fresh());
+    yield* this.keep(yield* this.separator.fresh());
   }
 
   /** Starts from a layout made off this grid, lengthening the strip until rounding causes no overlap. */
@@ -59,7 +57,7 @@ class Shrinker {
     for (let extra = 0; ; extra = 2 * extra + SLIGHTEST_CUT) {
       const length = Math.max(this.grid.shortest, Math.ceil(from.length * (1 + extra)));
       const { arrangement, loss } = yield* this.separator.attempt(from, length, HASTE);
-      if (loss === 0) return yield this.keep(arrangement);
+      if (loss === 0) return yield* this.keep(arrangement);
       from = arrangement;
     }
   }
@@ -69,7 +67,7 @@ class Shrinker {
     for (let cut = firstCut; cut >= lastCut && !this.finished;) {
       yield this.separator.forget();
       const { arrangement, loss } = yield* this.separator.attempt(this.best, this.lengthAfter(cut), HASTE);
-      if (loss === 0) yield this.keep(arrangement);
+      if (loss === 0) yield* this.keep(arrangement);
       else cut /= 2;
     }
   }
@@ -86,7 +84,7 @@ class Shrinker {
       const { arrangement, loss } = yield* this.separator.attempt(from, this.lengthAfter(cut), PATIENCE);
       from = arrangement;
       if (loss === 0) {
-        yield this.keep(arrangement);
+        yield* this.keep(arrangement);
         cut = Math.min(DEEPEST_CUT, 2 * cut);
         failures = 0;
         polished = false;
@@ -104,34 +102,31 @@ class Shrinker {
     return Math.max(this.grid.shortest, Math.floor(this.best.length * (1 - cut)));
   }
 
-  /** Returns the work done. */
-  private keep(arrangement: Arrangement): number {
+  private *keep(arrangement: Arrangement): Task {
     this.best = arrangement;
-    this.offer(layoutOf(this.grid, arrangement));
-    return arrangement.pose.length;
+    this.offer(layoutOf(this.grid, arrangement, yield* closeUp(this.grid, arrangement)));
   }
 }
 
-/** Nests a job with no-fit tables of about `entries`. Ends only when the longest piece sets the length. */
-export function* nest({ job, kinds, random, offer, rival }: Order, entries: number): Task {
-  let best: Layout | undefined;
-  let adopted: Layout | undefined;
-  const record = (layout: Layout) => {
-    if (!best || layout.length < best.length) offer((best = layout));
-  };
-  const overtaken = () => rival !== undefined && rival() !== adopted && rival().length < best!.length;
-
-  let shrinker = new Shrinker(yield* gridOf(job, kinds, entries / ROUGHNESS), random, record);
+/**
+ * Nests a job with no-fit tables of about `entries`, from the layout `start` if there is one. Ends only when
+ * the longest piece sets the length.
+ */
+export function* nest({ job, kinds, random, offer, rival }: Order, entries: number, start?: Layout): Task {
+  let length = start?.length ?? Infinity;
+  let adopted = start;
+  const overtaken = () => rival() !== adopted && rival().length < length;
+  const shrinker = new Shrinker(yield* gridOf(job, kinds, entries), random, (layout) => {
+    if (layout.length >= length) return;
+    length = layout.length;
+    offer(layout);
+  });
   yield (kinds.length * kinds.length) / 20;
-  yield* shrinker.restart();
+  yield* start ? shrinker.adopt(start) : shrinker.restart();
   yield* shrinker.squeeze(DEEPEST_CUT, DEEPEST_CUT);
-
-  shrinker = new Shrinker(yield* gridOf(job, kinds, entries), random, record);
-  yield (kinds.length * kinds.length) / 20;
-  yield* shrinker.adopt(best!);
   for (;;) {
     yield* shrinker.explore(overtaken);
     if (shrinker.finished) return;
-    yield* overtaken() ? shrinker.adopt((adopted = rival!())) : shrinker.restart();
+    yield* overtaken() ? shrinker.adopt((adopted = rival())) : shrinker.restart();
   }
 }

@@ -74,6 +74,23 @@ function raise(cells: Uint16Array, origin: number, a: Chain, b: Chain, slackX: n
   return 1 + edges / 4 + (a.span + b.span) / 16;
 }
 
+/** The height of the sum of two chains at one column, which lies between its ends. */
+function heightAt(a: Chain, b: Chain, column: number): number {
+  let ahead = column - a.x - b.x;
+  let y = a.y + b.y;
+  for (let i = 1, j = 1; ;) {
+    const fromA = a.edges[i]! >= b.edges[j]!;
+    const slope = fromA ? a.edges[i]! : b.edges[j]!;
+    const run = fromA ? a.edges[i - 1]! : b.edges[j - 1]!;
+    if (run === 0) return y;
+    if (ahead <= run) return y + slope * ahead;
+    if (fromA) i += 2;
+    else j += 2;
+    ahead -= run;
+    y += slope * run;
+  }
+}
+
 /** How a pose looks from the high end of one axis. */
 export interface Face {
   chains: Chain[];
@@ -89,6 +106,8 @@ export interface Face {
 export interface NoFit {
   cells: Uint16Array;
   origins: Int32Array;
+  /** The same distance before it is rounded up. It is far slower to find. */
+  exact: (a: number, b: number, offset: number) => number;
 }
 
 /** Poses `p` and `p ^ 1` are half turns of each other. Only pairs of `used` poses get a table. */
@@ -115,5 +134,16 @@ export function* noFitOf(faces: Face[], used: number[], slackX: number, slackY: 
       for (const b of moving) yield raise(cells, origins[pair]!, a, b, slackX, slackY);
     }
   }
-  return { cells, origins };
+  const exact = (a: number, b: number, offset: number) => {
+    let height = -Infinity;
+    for (const fixed of faces[a]!.chains) {
+      for (const moving of faces[b ^ 1]!.chains) {
+        const ahead = offset - fixed.x - moving.x;
+        if (ahead <= slackX || ahead >= fixed.span + moving.span - slackX) continue;
+        height = Math.max(height, heightAt(fixed, moving, offset));
+      }
+    }
+    return height;
+  };
+  return { cells, origins, exact };
 }
