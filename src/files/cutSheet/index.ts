@@ -40,11 +40,14 @@ svg { display: block; width: 100% }
 .box { width: 11pt; height: 11pt; border: 1pt solid }
 td { padding-block: 4pt }
 td:nth-child(-n + 2) { width: 1%; white-space: nowrap }
-td:nth-child(3) { width: 29% }
+td:nth-child(3) { width: 22% }
 td b { font-size: 10pt }
 .marks { display: grid; grid-template-columns: repeat(auto-fill, minmax(var(--mark), 1fr)); gap: 1pt 6pt; font-size: 9pt }
-.metric { --mark: 76pt }
-.imperial { --mark: 140pt }
+.marks { counter-reset: mark }
+.marks > ::before { counter-increment: mark; content: counter(mark, upper-alpha); display: inline-block; min-width: 10pt; font: bold 7pt sans-serif; color: #3a4a5a }
+.metric { --mark: 80pt }
+.imperial { --mark: 150pt }
+h2 + p { break-after: avoid }
 `;
 
 const TURNED = { 0: '', 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turned 90°' };

@@ -8,7 +8,7 @@ import { escapeHtml } from '../printedPage';
 /** In points: A4 between its margins, which is the narrower paper. */
 const WIDTH = 515;
 /** How tall the cloth is drawn, in points. Small pieces ask for more. */
-const CLOTH = { least: 84, most: 300 };
+const CLOTH = { least: 100, most: 300 };
 /** The least room for a label. */
 const LABEL = { long: 20, tall: 8 };
 const MOST_RUNS = 60;

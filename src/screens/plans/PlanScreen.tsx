@@ -56,7 +56,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
     onPress: () => void run('deletePlan', id).then((done) => done && go.goBack()),
   };
   const openMenu = () =>
-    showMenu('Cut plan', [
+    void showMenu('Cut plan', [
       canPlan && { ...again, icon: 'cut' },
       { ...remove, icon: 'delete', tone: 'danger' },
     ]);

@@ -1,10 +1,12 @@
 import { sortBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import { clothKey, describeCloth } from '../../domain/cloth';
-import { fits, formatNeed, formatSize, formatStock, shortfall, type Span } from '../../domain/lengths';
+import { formatNeed, formatSize, formatStock, shortfall, type Span } from '../../domain/lengths';
 import type { PlanOptions } from '../../domain/plans/options';
+import { clothArea } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
 import { wideEnough } from '../../stores/plans/choices';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
@@ -12,6 +14,8 @@ import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from 
 import { Filters, NoMatches } from '../shared/Filters';
 
 const SEARCH_FROM = 8;
+/** Sizes rounded to millimetres can cover a little more than a roll that they fill on paper. */
+const ROUNDING = 0.99;
 
 interface RollChoicesProps {
   panels: readonly PanelToPlan[];
@@ -42,13 +46,14 @@ function Verdict({ roll, estimate }: { roll: RollToPlan; estimate?: Estimate }) 
 
 const idOf = (roll: RollToPlan) => roll.id;
 
-/** The rolls and offcuts that are wide enough. The shortest that will do comes first, to use up ends. */
+/** The rolls and offcuts that are wide enough. The shortest that may do comes first, to use up ends. */
 export const RollChoices = observer(function RollChoices(props: RollChoicesProps) {
   const { panels, rolls, options, current, onPick } = props;
   const { system } = useUnits();
   const [search, setSearch] = useState('');
   const wide = useMemo(() => wideEnough(panels, rolls, options, system), [panels, rolls, options, system]);
   const estimates = useMemo(() => new Estimates({ panels, options, system }), [panels, options, system]);
+  const areaMm2 = useMemo(() => ROUNDING * sumBy(panels, clothArea), [panels]);
   useEffect(() => estimates.compare(wide), [estimates, wide]);
 
   const rows = wide
@@ -60,8 +65,8 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
       const estimate = glance && length ? { ...glance, length } : glance;
       return { ...roll, estimate };
     });
-  const enough = ({ estimate, room }: (typeof rows)[number]) =>
-    !estimate || fits(estimate.length, room, system);
+  // By area rather than by the estimates, so that no row moves under a thumb as they arrive.
+  const enough = (roll: RollToPlan) => roll.room.mm * roll.widthMm >= areaMm2;
   const ordered = sortBy(rows, [
     (roll) => Number(!!current && clothKey(roll) !== clothKey(current.roll)),
     (roll) => Number(!enough(roll)),

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { observable, runInAction } from 'mobx';
 import type { Span } from '../../domain/lengths';
@@ -7,7 +8,8 @@ import { areaOf } from '../../planner/geometry';
 import { inSlices, type Work } from './slices';
 import { Trial } from './trial';
 
-const GLANCE_MS = 400;
+/** Every width gets a figure at once, and then a longer search to bring it near the truth. */
+const PASSES_MS = [200, 2500];
 
 export interface Estimate {
   /** A layout of this length exists. */
@@ -37,14 +39,19 @@ export class Estimates {
   }
 
   private *work(cloths: readonly PlanCloth[]): Work {
-    for (const cloth of cloths) {
-      if (this.of(cloth)) continue;
-      const trial = yield* Trial.start({ ...this.brief, cloth });
-      const until = performance.now() + GLANCE_MS;
-      while (!trial.finished && performance.now() < until) yield trial.step();
-      const { length, job, finished } = trial;
-      const leastMm = finished ? length.mm : sumBy(job.pieces, ({ outline }) => areaOf(outline)) / job.width;
-      runInAction(() => this.found.set(keyOf(cloth), { length, leastMm }));
-    }
+    for (const searchMs of PASSES_MS)
+      for (const cloth of uniqBy(cloths, keyOf)) {
+        const known = this.of(cloth);
+        if (known && known.leastMm >= known.length.mm) continue;
+        const trial = yield* Trial.start({ ...this.brief, cloth });
+        const until = performance.now() + searchMs;
+        while (!trial.finished && performance.now() < until) yield trial.step();
+        const { length, job, finished } = trial;
+        const leastMm = finished
+          ? length.mm
+          : sumBy(job.pieces, ({ outline }) => areaOf(outline)) / job.width;
+        if (!known || length.mm <= known.length.mm)
+          runInAction(() => this.found.set(keyOf(cloth), { length, leastMm }));
+      }
   }
 }
