@@ -43,7 +43,7 @@ const ALERT = { regex: '^react-native$', importNames: ['Alert'], message: 'It do
 const ban = (files, ...patterns) => ({
   files: [files],
   ignores: TESTS,
-  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [NODE, ALERT, ...patterns] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [NODE, ALERT, ...patterns] }] },
 });
 
 const named = (message, ...names) => names.map((name) => ({ name, message }));
