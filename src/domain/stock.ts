@@ -60,8 +60,10 @@ export function serve<C extends Claim>(line: readonly C[], remaining: Span, syst
   let left = remaining;
   return line.map((claim) => {
     const shortMm = shortfall(claim.reserved, left, system);
+    // A claim that fits only on paper takes no more than is left.
+    const reservedMm = shortMm ? claim.reserved.mm : Math.min(claim.reserved.mm, left.mm);
     left = minus(left, claim.reserved);
-    return { ...claim, shortMm };
+    return { ...claim, reservedMm, shortMm };
   });
 }
 
@@ -73,14 +75,10 @@ export interface Availability {
 }
 
 export function availability(line: readonly Claim[], remaining: Span, system: UnitSystem): Availability {
-  const reservedMm = sumBy(line, (claim) => claim.reserved.mm);
-  const shortMm = sumBy(serve(line, remaining, system), (claim) => claim.shortMm);
-  const fillsRoll = !shortMm && reservedMm > remaining.mm;
-  return {
-    reservedMm: fillsRoll ? remaining.mm : reservedMm,
-    freeMm: Math.max(0, remaining.mm - reservedMm),
-    shortMm,
-  };
+  const served = serve(line, remaining, system);
+  const reservedMm = sumBy(served, (claim) => claim.reservedMm);
+  const shortMm = sumBy(served, (claim) => claim.shortMm);
+  return { reservedMm, freeMm: Math.max(0, remaining.mm - reservedMm), shortMm };
 }
 
 /**

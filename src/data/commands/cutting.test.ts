@@ -187,7 +187,7 @@ describe('cutting together', () => {
     const ids = await loft.add(150, square);
     const roll = await loft.roll(loft.rollId);
     expect(rollYield(square, roll.widthMm, remainingOn(roll), 'imperial').count).toBe(150);
-    expect(roll).toMatchObject({ shortMm: 0, freeMm: 0, reservedMm: 9144 });
+    expect(roll).toMatchObject({ shortMm: 0, freeMm: 0, reservedMm: 9144, line: [{ reservedMm: 9144 }] });
     expect((await loft.run('cutPanels', ids)).kind).toBe('done');
     expect(await loft.remaining()).toBe(0);
     await loft.must('revertCuts', ids);

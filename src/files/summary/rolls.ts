@@ -33,7 +33,7 @@ export const rollHead = (roll: SummaryRoll, wording: Wording) => [
   table<SummaryClaim>(
     [
       ['Reserved for', 'text', (claim) => claim.projectName],
-      ['Length', 'figure', (claim) => wording.stock(claim.reserved.mm, 'up')],
+      ['Length', 'figure', (claim) => wording.stock(claim.reservedMm, 'up')],
       ['Of which held', 'figure', (claim) => wording.stock(claim.holdLeftMm || null, 'up')],
       ['Short', 'figure', (claim) => wording.stock(claim.shortMm || null, 'up')],
     ],

@@ -70,7 +70,7 @@ export function RollOverview({ roll, onHold }: RollOverviewProps) {
             <Row
               key={claim.projectId}
               title={claim.projectName}
-              badge={<Text variant="strong">{formatNeed(claim.reserved.mm, system)}</Text>}
+              badge={<Text variant="strong">{formatNeed(claim.reservedMm, system)}</Text>}
               subtitle={
                 claim.holdLeftMm ? `${formatStock(claim.holdLeftMm, system, 'nearest')} held` : undefined
               }

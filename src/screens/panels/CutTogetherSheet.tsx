@@ -2,25 +2,17 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, useMemo, useState } from 'react';
 import type { RowsToCut } from '../../data/queries/panels';
 import { cutLength, cutWidth } from '../../domain/calculators';
-import {
-  fits,
-  formatExact,
-  formatNeed,
-  formatStock,
-  lengthEntry,
-  span,
-  type LengthEntry,
-} from '../../domain/lengths';
+import { lengthEntry, type LengthEntry } from '../../domain/lengths';
 import { lengthOfRows } from '../../domain/rows';
-import { lengthTaken, NOT_ENOUGH, remainingOn } from '../../domain/stock';
 import { countOf } from '../../domain/text';
 import { lengthProblem, LIMITS } from '../../domain/validation';
 import { feelCut } from '../../platform/haptics';
-import { Banner, Fact, LengthField, Text, useUnits } from '../../ui';
+import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
 import { useForm } from '../shared/form';
 import { FormSheet } from '../shared/FormFrames';
 import { useLive, useLoft } from '../shared/loft';
+import { Taking } from '../shared/Taking';
 
 type Batch = RowsToCut['batches'][number];
 
@@ -44,31 +36,14 @@ function piecesOf({ rows }: Batch) {
 }
 
 function Rows({ batch, usedMm }: { batch: Batch; usedMm?: number }) {
-  const { system } = useUnits();
   const { roll, rows } = batch;
   const pieces = useMemo(() => piecesOf(batch), [batch]);
   const laid = lengthOfRows(rows);
-  const wanted = usedMm ? span(usedMm) : laid;
-  const enough = fits(wanted, remainingOn(roll), system);
-  const takenMm = enough ? lengthTaken(roll, wanted, pieces.length, system).mm : wanted.mm;
   return (
     <>
       <Text variant="strong">{`${countOf(pieces.length, 'panel')} in ${countOf(rows.length, 'row')} from ${roll.label}`}</Text>
       <CutDiagram rollWidthMm={roll.widthMm} lengthMm={laid.mm} pieces={pieces} maxHeight={220} />
-      <Fact
-        label="Takes"
-        value={formatStock(takenMm, system, 'nearest')}
-        detail={system === 'metric' ? formatExact(takenMm) : undefined}
-      />
-      {enough ? (
-        <Fact label="Leaves" value={formatStock(roll.remainingLengthMm - takenMm, system)} />
-      ) : (
-        <Banner
-          tone="danger"
-          message={NOT_ENOUGH}
-          detail={`It is ${formatNeed(takenMm - roll.remainingLengthMm, system)} short.`}
-        />
-      )}
+      <Taking roll={roll} laid={laid} usedMm={usedMm} panelCount={pieces.length} />
     </>
   );
 }

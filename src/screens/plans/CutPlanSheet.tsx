@@ -7,7 +7,7 @@ import { LengthField, Text, useUnits } from '../../ui';
 import { useForm } from '../shared/form';
 import { FormSheet } from '../shared/FormFrames';
 import { useLoft } from '../shared/loft';
-import { Taking } from './Taking';
+import { Taking } from '../shared/Taking';
 
 interface CutPlanProps {
   plan: PlanDetail;

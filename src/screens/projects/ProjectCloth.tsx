@@ -18,7 +18,7 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
 
   const used = (mm: number) => formatStock(mm, system, 'nearest');
   const shortMm = sumBy(claims, (claim) => claim.shortMm);
-  const neededMm = sumBy(claims, (claim) => claim.reserved.mm);
+  const neededMm = sumBy(claims, (claim) => claim.reservedMm);
   const caveats = [
     spoiledMm > 0 && `${used(spoiledMm)} of the cloth used was spoiled.`,
     costCents !== null && unpricedMm > 0 && `The cost leaves out ${used(unpricedMm)} that had no price.`,
@@ -43,7 +43,7 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
             <Text variant="label" style={styles.words}>
               {claim.rollLabel}
               <Text variant="detail">
-                {` · ${formatNeed(claim.reserved.mm, system)} ${claim.holdLeftMm === claim.reserved.mm ? 'held' : 'reserved'}`}
+                {` · ${formatNeed(claim.reservedMm, system)} ${claim.holdLeftMm === claim.reservedMm ? 'held' : 'reserved'}`}
               </Text>
               {claim.shortMm > 0 && (
                 <Text variant="label" color="danger">{` · Short ${formatNeed(claim.shortMm, system)}`}</Text>

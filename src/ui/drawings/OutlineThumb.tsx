@@ -10,14 +10,14 @@ interface OutlineThumbProps {
   height?: number;
 }
 
-/** The panel to scale, with its length running from left to right. */
+/** The panel to scale, with its length running from left to right and its width upwards, as on the diagram. */
 export function OutlineThumb({ panel, width = 44, height = width }: OutlineThumbProps) {
   const { colors } = useTheme();
   const scale = Math.min((width - 2 * MARGIN) / panel.lengthMm, (height - 2 * MARGIN) / panel.widthMm);
   const left = (width - panel.lengthMm * scale) / 2;
   const top = (height - panel.widthMm * scale) / 2;
   const corners = outlineOf(panel).map(
-    ([along, across]) => `${(left + along * scale).toFixed(1)} ${(top + across * scale).toFixed(1)}`,
+    ([along, across]) => `${(left + along * scale).toFixed(1)} ${(height - top - across * scale).toFixed(1)}`,
   );
   return (
     <Svg aria-hidden width={width} height={height}>
