@@ -36,7 +36,7 @@ export interface SummaryPanel extends PanelDraft {
 
 export interface SummaryClaim {
   projectName: string;
-  reserved: { mm: number };
+  reservedMm: number;
   holdLeftMm: number;
   shortMm: number;
 }
