@@ -63,7 +63,8 @@ async function layoutOfThisVersion(surroundings: Surroundings): Promise<string> 
 
 /** In the browser a deserialised database crashes when it grows, so it moves to an ordinary one first. */
 async function load(image: Uint8Array): Promise<SQLiteDatabase> {
-  const source = new Connection(await deserializeDatabaseAsync(image));
+  // Native code is given a whole buffer, rather than trusted with a view into one.
+  const source = new Connection(await deserializeDatabaseAsync(image.byteOffset ? image.slice() : image));
   try {
     if ((await schemaVersionOf(source)) === 0) throw new CannotOpen('foreign');
     const destDatabase = await openMemory();
@@ -84,6 +85,8 @@ function refuse(error: unknown): never {
 async function problemsOf(database: Database): Promise<string[]> {
   if ((await database.read(layout)) !== (await layoutOfThisVersion(database.surroundings)))
     throw new Error('The tables are not those of its version');
+  // One byte of the header can make a database read-only, which no other check notices.
+  await database.connection.transaction(() => database.connection.db.run(sql`update settings set id = id`));
   const problems = await database.read(checkRecords());
   if (problems.length) {
     const [finding] = await database.read((db) => db.get<[string]>(sql`pragma integrity_check(1)`));
