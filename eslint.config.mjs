@@ -55,8 +55,8 @@ export default defineConfig(
   expo,
   {
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      // These parse every package imported, and tsc or the tests find the same mistakes.
+      // These parse every package imported, and tsc or the tests find the same mistakes. Import cycles are
+      // left to knip, which finds them in a twentieth of the time.
       'import/namespace': 'off',
       'import/named': 'off',
       'import/no-named-as-default': 'off',

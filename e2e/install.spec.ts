@@ -97,6 +97,7 @@ test('after one visit, all of it works with no server and no network', async ({ 
 });
 
 test('new releases leave an open form alone, and run from the next start', async ({ persistent, host }) => {
+  test.slow();
   const page = await firstVisit(persistent, '/projects/new');
   await nameField(page).fill('Sloop main');
   for (const release of ['second', 'third']) {

@@ -14,7 +14,8 @@ const SIDE_BY_SIDE = {
   lint: 'eslint --max-warnings 0',
   types: 'tsc --noEmit',
   format: 'prettier --check --log-level warn .',
-  unused: 'knip --no-progress',
+  unused: 'knip --no-progress --exclude cycles',
+  cycles: 'knip --no-progress --cycles',
 };
 
 /** These spread over every core themselves. */
