@@ -141,7 +141,7 @@ for (const panels of PANELS)
       return result;
     }
 
-    const backup = await measure('backUp', 'Backing up', () => app.backUp());
+    const backup = await measure('backUp', 'Making the backup', () => app.backUp());
     await app.leave();
     const session = await page.context().newCDPSession(page);
     await session.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });

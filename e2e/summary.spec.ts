@@ -42,7 +42,7 @@ test('its code loads only on a tap, and Cancel prints nothing', async ({ page })
   const held = Promise.withResolvers();
   await page.route('**/summary-*.js', (route) => held.promise.then(() => route.continue()));
   await button(page, 'Export PDF summary').tap();
-  await expect(page.getByRole('progressbar', { name: 'Summary' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Making the summary' })).toBeVisible();
   await button(page, 'Cancel').tap();
   await expect(page.getByRole('progressbar')).toBeHidden();
 

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { UnitSystem } from '../domain/lengths';
 import type { Answers, Outcome } from '../domain/outcome';
@@ -11,6 +10,8 @@ import { settle } from './settle';
 import { Halt, Transaction, type Command, type Query } from './transaction';
 
 const UNDO_STEPS = 5;
+/** Holds the indexes of a large import, which would otherwise be written out again and again. */
+const CACHE_KB = 32_768;
 
 export interface Surroundings {
   now: () => number;
@@ -29,11 +30,6 @@ async function readSettings(db: Db, firstUnitSystem: UnitSystem): Promise<Settin
   await db.insert(settings).values({ id: 1, ...chosen });
   return chosen;
 }
-
-/** Starts the backup reminder's week. A change of settings alone is not work. */
-const noteChange = ({ db, now }: Transaction) =>
-  db.run(sql`update backup_state set changed_at = ${now}
-    where changed_at is null and exists (select 1 from journal where step = 0 and tbl <> 'settings')`);
 
 /** The loft's records. Every read is a query and every change is one command in one transaction. */
 export class Database {
@@ -59,7 +55,7 @@ export class Database {
       const version = await schemaVersionOf(connection);
       // The browser has room for only six database files, so nothing temporary may become one.
       await sqlite.execAsync(
-        'pragma foreign_keys = on; pragma synchronous = full; pragma temp_store = memory',
+        `pragma foreign_keys = on; pragma synchronous = full; pragma temp_store = memory; pragma cache_size = -${CACHE_KB}`,
       );
       if (version < SCHEMA_VERSION) {
         if (version > 0) await beforeUpgrade?.(connection);
@@ -83,8 +79,7 @@ export class Database {
     const { connection, surroundings } = this;
     this.onUse?.();
     return connection.inTurn(async () => {
-      if (!this.journalling) await connection.sqlite.execAsync(journalSetUp());
-      this.journalling = true;
+      await this.startJournal();
 
       const tx = new Transaction(
         connection.db,
@@ -97,7 +92,6 @@ export class Database {
         const done = await connection.transaction(async () => {
           const value = await command(tx);
           await settle(tx);
-          await noteChange(tx);
           return { value, undoToken: await this.closeStep(tx) };
         });
         this.settings = tx.settings;
@@ -110,14 +104,28 @@ export class Database {
     });
   }
 
+  /** Spares the first command its set-up. Start-up has no need of it. */
+  getReady(): Promise<void> {
+    return this.connection.inTurn(() => this.startJournal());
+  }
+
   close(): Promise<void> {
     return this.connection.inTurn(() => this.connection.close());
   }
 
-  private async closeStep({ db, undoable }: Transaction): Promise<number | null> {
+  private async startJournal(): Promise<void> {
+    if (!this.journalling) await this.connection.sqlite.execAsync(journalSetUp());
+    this.journalling = true;
+  }
+
+  /** Also starts the backup reminder's week. A change of settings alone is not work. */
+  private async closeStep({ now, undoable }: Transaction): Promise<number | null> {
     const step = undoable ? ++this.lastStep : null;
-    if (step) await db.run(sql`update journal set step = ${step} where step = 0`);
-    await db.run(sql`delete from journal where step <= ${Math.max(0, this.lastStep - UNDO_STEPS)}`);
+    await this.connection.sqlite.execAsync(`
+      update backup_state set changed_at = ${now}
+        where changed_at is null and exists (select 1 from journal where step = 0 and tbl <> 'settings');
+      ${step ? `update journal set step = ${step} where step = 0;` : ''}
+      delete from journal where step <= ${Math.max(0, this.lastStep - UNDO_STEPS)}`);
     return step;
   }
 }

@@ -1,4 +1,5 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { cuts, entries, panels, planPieces, plans, projects, reservations, rolls, settings } from './schema';
 
 // Temporary triggers copy each changed row, before and after, into a table in memory. They see cascades
@@ -18,7 +19,7 @@ export const JOURNALLED = [
   settings,
 ].map((table) => ({
   name: getTableName(table),
-  columns: Object.values(getTableColumns(table)).map((column) => column.name as string),
+  columns: Object.values<SQLiteColumn>(getTableColumns(table)).map((column) => column.name),
 }));
 
 export const rowAsJson = (columns: readonly string[], row: string) =>

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceRegion } from '../platform/region';
@@ -11,7 +12,13 @@ export const deviceSurroundings = (): Surroundings => ({
   firstUnitSystem: deviceRegion().unitSystem,
 });
 
-export const openFile = () => openDatabaseAsync(FILE_NAME);
+/** In a browser, the page before a reload can hold on to the file for a moment after it has gone. */
+export const openFile = () =>
+  retry(() => openDatabaseAsync(FILE_NAME), {
+    retries: 25,
+    delay: 200,
+    shouldRetry: (error) => String(error).includes('createSyncAccessHandle'),
+  });
 
 /** Without a new connection, every database in memory would be the same one. */
 export const openMemory = () => openDatabaseAsync(':memory:', { useNewConnection: true });

@@ -29,8 +29,6 @@ function found<Draft>(checks: Partial<Record<keyof Draft, string | undefined>>):
   return Object.fromEntries(Object.entries(checks).filter(([, problem]) => problem)) as Problems<Draft>;
 }
 
-export const firstProblem = (problems: Problems<Record<string, unknown>>) => Object.values(problems)[0];
-
 export const textProblem = (text: string | null, most: number) =>
   text !== null && [...text].length > most ? `Use at most ${most} characters` : undefined;
 

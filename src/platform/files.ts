@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import { shareAs } from './shareSheet';
+import { writeWhole } from './writeWhole';
 
 export interface PickedFile {
   name: string;
@@ -21,4 +22,4 @@ export async function pickFile(): Promise<PickedFile | null> {
 
 /** Resolves when the share sheet closes. The system does not say whether the file went anywhere. */
 export const shareFile = (name: string, content: Uint8Array | string, mimeType: string): Promise<void> =>
-  shareAs(name, mimeType, (file) => file.write(content));
+  shareAs(name, mimeType, (file) => writeWhole(file, content));

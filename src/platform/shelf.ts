@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeWhole } from './writeWhole';
 
 // The shelf is a folder of plain files that belongs to the app, and that the system never clears.
 
@@ -21,9 +22,7 @@ export const readFromShelf = (name: string): Promise<Uint8Array> => new File(fol
 export async function putOnShelf(name: string, bytes: Uint8Array): Promise<void> {
   const draft = new File(folder(), 'unfinished');
   try {
-    await draft.write(bytes);
-    // On a full disk Android writes what fits, and reports nothing.
-    if (draft.size !== bytes.length) throw new Error('The disk is full');
+    await writeWhole(draft, bytes);
     await draft.move(new File(folder(), name), { overwrite: true });
   } catch (error) {
     if (draft.exists) draft.delete();

@@ -15,7 +15,7 @@ let textScale: number | undefined;
 export const useTextScale = () =>
   (textScale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX);
 
-export const coveredStyle = css({ visibility: 'hidden' });
+export const coveredStyle = css({ contentVisibility: 'hidden', visibility: 'hidden' });
 
 export const pressProps = {
   // As on a phone, a press leaves the focus in its field, so nothing moves before the release.

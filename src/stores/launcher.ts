@@ -13,6 +13,9 @@ import { Loft } from './loft';
 /** How long the records go unused before the day's snapshot is taken. */
 const QUIET_MS = 10_000;
 
+/** By then the dashboard has been read. */
+const STARTED_MS = 600;
+
 export type Launch =
   | { state: 'opening' }
   | { state: 'upgrading' }
@@ -52,6 +55,7 @@ export class Launcher {
       const database = await Database.open(await openFile(), this.surroundings, this.beforeUpgrade);
       database.onUse = this.whenQuiet;
       this.show({ state: 'open', loft: new Loft(database) });
+      this.afterStart();
     } catch (error) {
       if (error instanceof CannotOpen && error.reason === 'newer') this.show({ state: 'newer' });
       else this.show({ state: 'unreadable', cause: rootCause(error) });
@@ -91,7 +95,10 @@ export class Launcher {
     sample?.database.close().catch(noop);
   };
 
-  stop = (): void => this.whenQuiet.cancel();
+  stop = (): void => {
+    this.afterStart.cancel();
+    this.whenQuiet.cancel();
+  };
 
   /** The upgrade is all or nothing, so the want of a snapshot is no reason to lock the loft out. */
   private readonly beforeUpgrade = async (connection: Connection): Promise<void> => {
@@ -100,6 +107,8 @@ export class Launcher {
       .then((keeper) => keeper.take('upgrade', connection))
       .catch(noop);
   };
+
+  private readonly afterStart = debounce(() => void this.database?.getReady().catch(noop), STARTED_MS);
 
   private readonly whenQuiet = debounce(() => void this.takeDaily(), QUIET_MS);
 

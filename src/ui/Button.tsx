@@ -18,7 +18,7 @@ export type ButtonVariant = keyof typeof INKS;
 
 export interface Action {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 interface ButtonProps extends Action {

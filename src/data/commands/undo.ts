@@ -14,7 +14,7 @@ const movedOn = () =>
 const inStep = (step: number, table: string) => sql`journal.step = ${step} and journal.tbl = ${table}`;
 
 /** Drizzle keeps the database's own error as the cause. */
-const breaksRule = (error: Error) => /constraint failed/i.test(String(error.cause as Error));
+const breaksRule = (error: Error) => /constraint failed/i.test(String(error.cause));
 
 /** Entries are never taken back: each that the step wrote gets its opposite, last first. */
 async function correctLedger(tx: Transaction, step: number): Promise<void> {

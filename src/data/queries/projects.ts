@@ -1,17 +1,27 @@
-import { and, count, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { clothKey, mixedLots } from '../../domain/cloth';
 import type { PanelStatus, ProjectType, Settings } from '../../domain/records';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
-import { cuts, panels, projects, reservations, rolls } from '../schema';
+import { cuts, projects, reservations, rolls } from '../schema';
 import { servedLines } from './lines';
 import type { Page } from './page';
+import { projectPlans } from './plans';
 
 export interface ProjectFilter {
   search?: string;
   type?: ProjectType;
   status?: (typeof projects.$inferSelect)['status'];
 }
+
+const panelsWhere = (condition: string) =>
+  sql<number>`(select count(*) from panels where panels.project_id = projects.id and ${sql.raw(condition)})`;
+
+const PANEL_COUNTS = {
+  Marked: panelsWhere(`panels.status = 'Marked'`),
+  Cut: panelsWhere(`panels.status = 'Cut'`),
+  Sewn: panelsWhere(`panels.status = 'Sewn'`),
+};
 
 /** Open jobs first, the newest on top. */
 export const projectPage =
@@ -26,8 +36,8 @@ export const projectPage =
         clientLabel: projects.clientLabel,
         dueDate: projects.dueDate,
         luffMm: projects.luffMm,
-        panelCount: sql<number>`(select count(*) from panels where project_id = projects.id)`,
-        sewnCount: sql<number>`(select count(*) from panels where project_id = projects.id and panels.status = 'Sewn')`,
+        panelCount: panelsWhere('true'),
+        sewnCount: PANEL_COUNTS.Sewn,
       })
       .from(projects)
       .where(
@@ -50,12 +60,8 @@ export const projectById = (id: string) => async (db: Db) => {
 };
 
 export async function panelCounts(db: Db, projectId: string): Promise<Record<PanelStatus, number>> {
-  const counts = await db
-    .select({ status: panels.status, count: count() })
-    .from(panels)
-    .where(eq(panels.projectId, projectId))
-    .groupBy(panels.status);
-  return { Marked: 0, Cut: 0, Sewn: 0, ...Object.fromEntries(counts.map((row) => [row.status, row.count])) };
+  const [counts] = await db.select(PANEL_COUNTS).from(projects).where(eq(projects.id, projectId));
+  return counts ?? { Marked: 0, Cut: 0, Sewn: 0 };
 }
 
 /** The lots that the job has cut from, or is going to. */
@@ -72,33 +78,39 @@ export const lotsOf = (projectId: string) => async (db: Db) => {
   return [...cut, ...waiting.map(({ roll }) => ({ clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' }))];
 };
 
-async function clothOf(db: Db, projectId: string, { unitSystem }: Settings) {
-  const claimed = sql`${rolls.id} in (select roll_id from reservations where project_id = ${projectId})`;
-  const lines = await servedLines(db, claimed, unitSystem);
-  const [used] = await db
-    .select({
-      usedMm: sql<number>`total(${cuts.lengthMm})`,
-      spoiledMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.spoiled})`,
-      unpricedMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.costMillicents} is null)`,
-      costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
-    })
-    .from(cuts)
-    .where(eq(cuts.projectId, projectId));
-  const withoutRoll = await db.$count(
-    panels,
-    and(eq(panels.projectId, projectId), eq(panels.status, 'Marked'), isNull(panels.rollId)),
-  );
-  return {
-    ...(used ?? { usedMm: 0, spoiledMm: 0, unpricedMm: 0, costCents: null }),
-    claims: lines.filter((claim) => claim.projectId === projectId),
-    withoutRoll,
-    mixedLots: mixedLots(await lotsOf(projectId)(db)),
-  };
-}
-
-export const projectDetail = (id: string) => async (db: Db, settings: Settings) => {
-  const project = await projectById(id)(db);
-  return project && { ...project, counts: await panelCounts(db, id), cloth: await clothOf(db, id, settings) };
+/** What a job has used and paid, summed over its cuts. */
+export const CLOTH_USED = {
+  usedMm: sql<number>`total(${cuts.lengthMm})`,
+  spoiledMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.spoiled})`,
+  unpricedMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.costMillicents} is null)`,
+  costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
 };
+
+export const projectDetail =
+  (id: string) =>
+  async (db: Db, { unitSystem }: Settings) => {
+    const [found] = await db
+      .select({
+        project: projects,
+        counts: PANEL_COUNTS,
+        used: CLOTH_USED,
+        withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
+      })
+      .from(projects)
+      .leftJoin(cuts, eq(cuts.projectId, projects.id))
+      .where(eq(projects.id, id))
+      .groupBy(projects.id);
+    if (!found) return null;
+
+    const { project, counts, used, withoutRoll } = found;
+    const claimed = sql`${rolls.id} in (select roll_id from reservations where project_id = ${id})`;
+    const claims = (await servedLines(db, claimed, unitSystem)).filter((claim) => claim.projectId === id);
+    return {
+      ...project,
+      counts,
+      cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(await lotsOf(id)(db)) },
+      plans: counts.Marked ? await projectPlans(id)(db) : [],
+    };
+  };
 
 export type ProjectDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof projectDetail>>>>;

@@ -5,6 +5,7 @@ import type { Slices, SummarySource } from '../../files/summary/source';
 import type { Db } from '../connection';
 import { cuts, entries, panels, plans, projects, rolls, type Entry } from '../schema';
 import { loftTotals } from './dashboard';
+import { CLOTH_USED } from './projects';
 import { withAvailability } from './rolls';
 
 const SLICE = 250;
@@ -53,13 +54,7 @@ const entriesAfter = (db: Db, rollId: string, entryNo = 0) =>
 
 async function everyProject(db: Db) {
   const used = await db
-    .select({
-      projectId: cuts.projectId,
-      usedMm: sql<number>`total(${cuts.lengthMm})`,
-      spoiledMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.spoiled})`,
-      unpricedMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.costMillicents} is null)`,
-      costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
-    })
+    .select({ projectId: cuts.projectId, ...CLOTH_USED })
     .from(cuts)
     .groupBy(cuts.projectId);
   const clothOf = keyBy(used, (row) => row.projectId);

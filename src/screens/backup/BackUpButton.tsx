@@ -1,7 +1,8 @@
 import type { Launcher } from '../../stores/launcher';
-import { Button, ProgressBar, useToast } from '../../ui';
+import { useToast } from '../../ui';
+import { JobButton } from '../shared/JobButton';
 import { useLoft } from '../shared/loft';
-import { useJob } from './useJob';
+import type { Work } from '../shared/useJob';
 
 const WARNINGS = {
   flawed: 'It holds everything, but the records have problems. See "Check my records".',
@@ -11,29 +12,16 @@ const WARNINGS = {
 
 export function BackUpButton({ launcher, variant }: { launcher: Launcher; variant?: 'secondary' }) {
   const [loft, toast] = [useLoft(), useToast()];
-  const { percent, start, cancel } = useJob();
 
-  const backUp = () =>
-    start(
-      async (progress) => {
-        const { flaw, retract } = await (await launcher.keeper()).backUp(loft, progress);
-        toast.show({
-          message: 'Backup file made',
-          detail: flaw ? WARNINGS[flaw] : 'Keep it somewhere other than this device.',
-          tone: flaw ? 'warning' : 'neutral',
-          action: retract && { label: "I didn't save it", onPress: () => void retract() },
-        });
-      },
-      () => toast.show({ message: "Couldn't make the backup, try again", tone: 'danger' }),
-    );
+  const backUp: Work = async (progress) => {
+    const { flaw, retract } = await (await launcher.keeper()).backUp(loft, progress);
+    toast.show({
+      message: 'Backup file made',
+      detail: flaw ? WARNINGS[flaw] : 'Keep it somewhere other than this device.',
+      tone: flaw ? 'warning' : 'neutral',
+      action: retract && { label: "I didn't save it", onPress: () => void retract() },
+    });
+  };
 
-  return (
-    <>
-      <Button label="Back up" icon="export" variant={variant} busy={percent !== null} onPress={backUp} />
-      {percent !== null && <ProgressBar value={percent / 100} label="Backing up" color="accent" />}
-      {percent !== null && percent < 100 && (
-        <Button label="Cancel" name="Cancel the backup" variant="quiet" onPress={cancel} />
-      )}
-    </>
-  );
+  return <JobButton label="Back up" icon="export" primary={!variant} makes="backup" prepare={() => backUp} />;
 }

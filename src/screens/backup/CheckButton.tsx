@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, useToast } from '../../ui';
 import { useLoft } from '../shared/loft';
-import { useJob } from './useJob';
+import { useJob } from '../shared/useJob';
 
 const ADVICE = 'Back up now, then restore a backup or a snapshot from before the fault.';
 

@@ -8,7 +8,7 @@ import type { Preview } from '../../stores/keeper';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, ProgressBar, Sheet, Text, useToast } from '../../ui';
 import { Comparison } from './Comparison';
-import { useJob } from './useJob';
+import { useJob } from '../shared/useJob';
 
 interface RestoreSheetProps {
   launcher: Launcher;
@@ -30,9 +30,9 @@ export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
 
   const read = useEffectEvent(() =>
     start(
-      async (progress, job) => {
+      async (progress, signal) => {
         const result = await (await launcher.keeper()).preview(source, launcher.database, progress);
-        if (!job.cancelled) setFound(result);
+        if (!signal.aborted) setFound(result);
         else if (result.kind === 'ready') release(result);
       },
       () => setFound(UNREAD),

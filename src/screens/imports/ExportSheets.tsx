@@ -1,23 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Table from 'lucide-react-native/icons/table';
-import { useCallback, useRef, useState } from 'react';
-import { Button, ProgressBar, Text, useAsk, useToast } from '../../ui';
+import { useAsk } from '../../ui';
+import { JobButton } from '../shared/JobButton';
 import { useLoft } from '../shared/loft';
+import type { Work } from '../shared/useJob';
 
 export function ExportSheets() {
-  const [loft, ask, toast] = [useLoft(), useAsk(), useToast()];
-  const [percent, setPercent] = useState<number | null>(null);
-  const job = useRef<AbortController | null>(null);
+  const [loft, ask] = [useLoft(), useAsk()];
 
-  const stop = useCallback(() => {
-    job.current?.abort();
-    job.current = null;
-    setPercent(null);
-  }, []);
-  // Other screens would wait for the database until the sheet was done.
-  useFocusEffect(useCallback(() => stop, [stop]));
-
-  async function start() {
+  async function chooseSheet(): Promise<Work | null> {
     const sheet = await ask({
       title: 'Export a spreadsheet',
       message: 'A CSV file for Excel, Numbers or LibreOffice. Rolls and panels can be imported again.',
@@ -28,29 +18,12 @@ export function ExportSheets() {
         { label: 'Ledger', value: 'ledger', icon: 'notes' },
       ],
     });
-    if (!sheet || job.current) return;
-    const { signal } = (job.current = new AbortController());
-    setPercent(0);
-    try {
+    if (!sheet) return null;
+    return async (onProgress, signal) => {
       const { exportSheet } = await import('../../stores/sheets');
-      await exportSheet(loft, sheet, { signal, onProgress: (share) => setPercent(Math.floor(100 * share)) });
-    } catch {
-      if (!signal.aborted)
-        toast.show({ message: "Couldn't make the spreadsheet, try again", tone: 'danger' });
-    }
-    if (!signal.aborted) stop();
+      await exportSheet(loft, sheet, { signal, onProgress });
+    };
   }
 
-  return (
-    <>
-      <Button label="Export CSV" icon={Table} variant="secondary" busy={percent !== null} onPress={start} />
-      {percent !== null && (
-        <>
-          <ProgressBar value={percent / 100} label="Spreadsheet" color="accent" />
-          <Text variant="detail" center>{`Reading the records, ${percent}%`}</Text>
-          <Button label="Cancel" name="Cancel the spreadsheet" variant="quiet" onPress={stop} />
-        </>
-      )}
-    </>
-  );
+  return <JobButton label="Export CSV" icon={Table} makes="spreadsheet" prepare={chooseSheet} />;
 }

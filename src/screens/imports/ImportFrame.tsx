@@ -186,7 +186,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
         <List
           items={lines}
           keyOf={keyOf}
-          getItemType={typeOf}
+          kindOf={typeOf}
           renderItem={renderLine}
           header={
             <>

@@ -35,7 +35,7 @@ export function startingValues(from: PanelDetail | undefined, allowanceMm: numbe
     seamAllowanceMm: lengthEntry(from?.seamAllowanceMm ?? allowanceMm, unitFor('allowance')),
     rollId: from?.rollId ?? null,
     notes: from?.notes ?? '',
-    outline: (shape?.kind ?? 'rectangle') as Shape['kind'] | 'rectangle',
+    outline: shape?.kind ?? ('rectangle' as const),
     endWidthMm: size(shape?.kind === 'taper' ? shape.endWidthMm : null),
     square: !!shape && 'square' in shape && shape.square,
     freeToTurn: from?.freeToTurn ?? false,

@@ -1,19 +1,13 @@
-import { observer } from 'mobx-react-lite';
+import type { ProjectDetail } from '../../data/queries/projects';
 import { formatNeed } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import { useGo } from '../../navigation/routes';
 import { Button, Row, Section, Tag, useUnits } from '../../ui';
-import { useLive } from '../shared/loft';
 
-export const ProjectPlans = observer(function ProjectPlans(props: {
-  projectId: string;
-  markedCount: number;
-}) {
-  const { projectId, markedCount } = props;
+export function ProjectPlans({ project: { id: projectId, counts, plans } }: { project: ProjectDetail }) {
   const go = useGo();
   const { system } = useUnits();
-  const plans = useLive('projectPlans', projectId).value ?? [];
-  if (!markedCount) return null;
+  if (!counts.Marked) return null;
   const button = (
     <Button
       variant="secondary"
@@ -38,4 +32,4 @@ export const ProjectPlans = observer(function ProjectPlans(props: {
       {button}
     </Section>
   );
-});
+}

@@ -71,7 +71,7 @@ const Overview = observer(function Overview({
       <Stepper value={project.status} onChange={(status) => run('setProjectStatus', id, status)} />
       <Facts project={project} />
       <ProjectCloth project={project} />
-      <ProjectPlans projectId={id} markedCount={counts.Marked} />
+      <ProjectPlans project={project} />
       {total > 0 && (
         <Section
           title="Panels"

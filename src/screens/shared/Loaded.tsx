@@ -11,12 +11,13 @@ export const ReadFailure = ({ live }: { live: Pick<Live<unknown>, 'load'> }) => 
   </EmptyState>
 );
 
-/** Stands in for a record's screen while it loads, or when the record is gone. */
+/** Stands in for a record's screen when the record is gone or unreadable. The moment of loading is left blank. */
 export const NotLoaded = observer(function NotLoaded(props: {
   live: Pick<Live<unknown>, 'load' | 'failed' | 'value'>;
   what: 'Project' | 'Roll' | 'Panel' | 'Plan';
 }) {
   const { live, what } = props;
+  if (live.value === undefined && !live.failed) return null;
   return (
     <Screen title={what} back>
       {live.failed && <ReadFailure live={live} />}

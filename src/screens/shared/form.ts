@@ -1,4 +1,4 @@
-import { useFormik, type FormikErrors } from 'formik';
+import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type { LengthEntry } from '../../domain/lengths';
 import type { Done, Refused } from '../../domain/outcome';
@@ -15,6 +15,14 @@ interface FormOptions<Values, Draft, Saved> {
   save: (draft: Draft, values: Values) => Attempt<Saved>;
   /** Stands in a field until the person changes that field. */
   suggestions?: Partial<Values>;
+}
+
+interface Control<Value> {
+  label: string;
+  value: Value;
+  error?: string;
+  onChange: (value: Value) => void;
+  onBlur: () => void;
 }
 
 const textOf = (value: unknown) =>
@@ -46,7 +54,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
 
   const formik = useFormik<Values>({
     initialValues,
-    validate: (values) => read(suggested(values)).problems as FormikErrors<Values>,
+    validate: (values) => read(suggested(values)).problems,
     onSubmit: (values) => perform(options.save(read(suggested(values)).draft, values), setRefusal),
   });
   const { submitCount } = formik;
@@ -94,9 +102,9 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
       formik.resetForm({ values: next });
     },
     /** The props of the control for one field. */
-    field: <Field extends keyof Values & string>(field: Field) => ({
-      label: labels[field] as string,
-      value: values[field] as Values[Field],
+    field: <Field extends keyof Values & string>(field: Field): Control<Values[Field]> => ({
+      label: labels[field],
+      value: values[field],
       error: errorOf(field),
       onChange: (value: Values[Field]) => set(field, value),
       onBlur: () => void formik.setFieldTouched(field, true, false),

@@ -54,7 +54,7 @@ describe('a saved plan', () => {
     await make();
     const before = loft.dump();
     const { value, undoToken } = await (await layOut(loft, { projectId }, rollId, { gapMm: 10 })).save();
-    expect((await loft.read('projectPlans', projectId)).map(({ id }) => id)).toEqual(value);
+    expect((await loft.project(projectId)).plans.map(({ id }) => id)).toEqual(value);
     await loft.must('undo', undoToken);
     expect(loft.dump()).toEqual(before);
   });

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { Icon, type IconSource } from '../Icon';
@@ -13,6 +14,37 @@ interface TabBarProps extends BottomTabBarProps {
   hidden?: boolean;
 }
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  title: string;
+  icon?: IconSource;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, title, icon, selected, navigation }: TabProps) {
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'secondary';
+  function open() {
+    Keyboard.dismiss();
+    const press = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected && !press.defaultPrevented) navigation.navigate(name);
+  }
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      onPress={open}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} color={ink} size={26} />}
+      <Text variant="tab" color={ink}>
+        {title}
+      </Text>
+    </Touch>
+  );
+});
+
 export function TabBar({ state, descriptors, navigation, insets, icons, hidden }: TabBarProps) {
   const styles = useStyles();
   const keyboardUp = useKeyboardUp();
@@ -21,30 +53,17 @@ export function TabBar({ state, descriptors, navigation, insets, icons, hidden }
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const selected = index === state.index;
-          const icon = icons[name];
-          const ink = selected ? 'accent' : 'secondary';
-          const open = () => {
-            Keyboard.dismiss();
-            const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!selected && !press.defaultPrevented) navigation.navigate(name);
-          };
-          return (
-            <Touch
-              key={key}
-              role="tab"
-              aria-selected={selected}
-              onPress={open}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              {icon && <Icon icon={icon} color={ink} size={26} />}
-              <Text variant="tab" color={ink}>
-                {descriptors[key]?.options.title ?? name}
-              </Text>
-            </Touch>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            routeKey={key}
+            name={name}
+            title={descriptors[key]?.options.title ?? name}
+            icon={icons[name]}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

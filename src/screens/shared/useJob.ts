@@ -1,35 +1,33 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Progress } from '../../files/backup';
 
-interface Job {
-  cancelled: boolean;
-}
+/** `progress` takes a share from 0 to 1, and throws once the job is cancelled. */
+export type Work = (progress: (share: number) => void, signal: AbortSignal) => Promise<void>;
 
 /** One long job at a time. Cancelling it, or leaving, stops it at its next report of progress. */
 export function useJob() {
   const [percent, setPercent] = useState<number | null>(null);
-  const current = useRef<Job | null>(null);
+  const current = useRef<AbortController | null>(null);
 
   const cancel = useCallback(() => {
-    if (current.current) current.current.cancelled = true;
+    current.current?.abort();
     current.current = null;
     setPercent(null);
   }, []);
   useEffect(() => cancel, [cancel]);
 
-  async function start(work: (progress: Progress, job: Job) => Promise<void>, onFailure: () => void) {
+  async function start(work: Work, onFailure: () => void) {
     if (current.current) return;
-    const job = (current.current = { cancelled: false });
+    const { signal } = (current.current = new AbortController());
     setPercent(0);
     try {
       await work((share) => {
-        if (job.cancelled) throw new Error('Cancelled');
+        if (signal.aborted) throw new Error('Cancelled');
         setPercent(Math.floor(100 * share));
-      }, job);
+      }, signal);
     } catch {
-      if (!job.cancelled) onFailure();
+      if (!signal.aborted) onFailure();
     }
-    if (!job.cancelled) cancel();
+    if (!signal.aborted) cancel();
   }
 
   return { percent, start, cancel };
