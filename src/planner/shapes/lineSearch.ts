@@ -3,8 +3,8 @@ import { BIAS } from './noFit';
 import type { Prices } from './prices';
 
 /** How far a near search looks, as shares of the piece's own size. */
-const NEAR_ALONG = 0.33;
-const NEAR_ACROSS = 0.33;
+const NEAR_ALONG = 0.5;
+const NEAR_ACROSS = 0.45;
 
 /** The stretch of a line on which the moving piece may overlap one other. */
 class Block {
@@ -16,6 +16,9 @@ class Block {
   behind = 0;
   /** How far the line passes from the other piece's anchor. */
   offset = 0;
+
+  /** An interpreter follows a link faster than it indexes an array. */
+  constructor(readonly previous: Block | undefined) {}
 }
 
 /** A direction to slide in, with the places and the other pieces that a search considers. */
@@ -49,7 +52,7 @@ export class LineSearch {
   private readonly near: number[];
   private others: number[];
   private otherCount = 0;
-  private readonly blocks: Block[];
+  private readonly blocks: Block[] = [];
   private blockCount = 0;
   private readonly stops: number[];
 
@@ -61,7 +64,7 @@ export class LineSearch {
     this.across = new Track(board.across, board.along, NEAR_ACROSS);
     this.others = this.everyone = [...board.pose.keys()];
     this.near = [...this.everyone];
-    this.blocks = this.everyone.map(() => new Block());
+    for (let k = 0; k < board.count; k++) this.blocks.push(new Block(this.blocks[k - 1]));
     this.stops = [0, 0, ...this.everyone, ...this.everyone];
   }
 
@@ -124,6 +127,7 @@ export class LineSearch {
     stops[1] = last;
     let stopCount = first < last ? 2 : 1;
     let blockCount = 0;
+    let lastBlock: Block | undefined;
     for (let n = 0; n < otherCount; n++) {
       const other = others[n]!;
       if (low[other]! >= top || high[other]! <= bottom) continue;
@@ -138,7 +142,7 @@ export class LineSearch {
       if (from >= last || from >= to) continue;
       if (from > first) stops[stopCount++] = from;
       if (to < last) stops[stopCount++] = to;
-      const block = blocks[blockCount++]!;
+      const block = (lastBlock = blocks[blockCount++]!);
       block.from = from;
       block.to = to;
       block.price = prices[piece * count + other]!;
@@ -149,33 +153,30 @@ export class LineSearch {
     this.blockCount = blockCount;
 
     let best = start;
-    let effort = 30 + otherCount + 7 * blockCount;
     for (let s = 0; s < stopCount && bound > 0; s++) {
       const place = stops[s]!;
       let cost = 0;
-      let k = 0;
-      for (; k < blockCount; k++) {
-        const block = blocks[k]!;
+      let block = lastBlock;
+      for (; block !== undefined; block = block.previous) {
         if (place <= block.from || place >= block.to) continue;
-        effort += 4;
         const offset = block.offset;
         const up = crossCells[block.ahead + place]! - offset;
         const down = crossCells[block.behind - place]! + offset;
         let depth = (up < down ? up : down) - bias;
         if (depth <= 0) continue;
-        if (place - block.from < depth) depth = place - block.from;
-        if (block.to - place < depth) depth = block.to - place;
+        const back = place - block.from;
+        if (back < depth) depth = back;
+        const onward = block.to - place;
+        if (onward < depth) depth = onward;
         cost += depth * block.price;
         if (cost >= bound) break;
       }
-      effort += k;
-      if (cost < bound) {
-        bound = cost;
-        best = place;
-      }
+      if (block !== undefined) continue;
+      bound = cost;
+      best = place;
     }
     this.cost = bound;
-    this.work += effort / 22;
+    this.work += (60 + 2 * otherCount + 14 * blockCount + stopCount * (14 + blockCount)) / 50;
     return best;
   }
 

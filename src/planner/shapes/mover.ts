@@ -11,12 +11,14 @@ const TURN_CHANCE = 0.3;
 /** Lines tried in one look round the whole strip, and the share of them that run along it. */
 const FAR_LINES = 5;
 const ALONG_SHARE = 0.7;
-const SWAPS = 1.5;
+const SWAPS = 1.7;
 /** Above 1, a swap favours pieces of a like size. */
 const LIKENESS = 1.8;
+/** A mate that overlaps too has something to gain, so a few are drawn in hope of one. */
+const DRAWS = 4;
 /** A piece looks far, or swaps, only once it costs this share of what a far place usually does. */
 const WORTH_LOOKING = 0.75;
-const WORTH_SWAPPING = 0.1;
+const WORTH_SWAPPING = 0.15;
 
 /** Moves one overlapping piece to wherever it costs less: near by, far off, or in another's place. */
 export class Mover {
@@ -162,7 +164,11 @@ export class Mover {
     const { along, across, grid } = board;
     const mates = (this.mates[piece] ??= this.matesOf(piece));
     if (mates.length === 0) return false;
-    const mate = mates[(this.random() ** LIKENESS * mates.length) | 0]!;
+    let mate = piece;
+    for (let draw = 0; draw < DRAWS; draw++) {
+      mate = mates[(this.random() ** LIKENESS * mates.length) | 0]!;
+      if (board.rivals[mate]!.length > 0) break;
+    }
     // The larger goes first, since it is the likelier to fail.
     const a = grid.areas[mate]! > grid.areas[piece]! ? mate : piece;
     const b = a === mate ? piece : mate;
@@ -174,7 +180,7 @@ export class Mover {
     const before = prices.costOf(a, -1) + prices.costOf(b, a);
     board.hide(a);
     board.hide(b);
-    line.work += 5;
+    line.work += 6;
     if (this.fitsNear(a, xB, yB, before)) {
       const { pose, x, y } = this;
       board.show(a, pose, x, y);

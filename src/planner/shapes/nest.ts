@@ -4,6 +4,7 @@ import { closeUp } from './closeUp';
 import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './grid';
 import type { Kind } from './kinds';
 import { Separator } from './separator';
+import { turnEnd } from './turnEnd';
 
 export interface Order {
   job: Job;
@@ -22,8 +23,9 @@ const EASING = 0.55;
 const FIRST_POLISH = 0.003;
 const LAST_POLISH = 0.0003;
 
-/** Rounds without progress before an attempt is given up. */
-const PATIENCE = 100;
+/** Rounds without progress before an attempt is given up. A small job gains more from restarts. */
+const PATIENCE = 160;
+const PATIENCE_PER_PIECE = 6;
 const HASTE = 25;
 const FAILURES_BEFORE_RESTART = 30;
 
@@ -35,7 +37,7 @@ class Shrinker {
 
   constructor(
     private readonly grid: Grid,
-    random: () => number,
+    private readonly random: () => number,
     private readonly offer: (layout: Layout) => void,
   ) {
     this.separator = new Separator(grid, random);
@@ -78,10 +80,12 @@ class Shrinker {
    */
   *explore(overtaken: () => boolean): Task {
     let from = this.best;
+    const fullPatience = Math.min(PATIENCE, PATIENCE_PER_PIECE * from.pose.length);
     let cut = DEEPEST_CUT;
     let polished = false;
     for (let failures = 0; failures < FAILURES_BEFORE_RESTART && !this.finished;) {
-      const { arrangement, loss } = yield* this.separator.attempt(from, this.lengthAfter(cut), PATIENCE);
+      const patience = cut < DEEPEST_CUT ? fullPatience / 2 : fullPatience;
+      const { arrangement, loss } = yield* this.separator.attempt(from, this.lengthAfter(cut), patience);
       from = arrangement;
       if (loss === 0) {
         yield* this.keep(arrangement);
@@ -94,7 +98,12 @@ class Shrinker {
       if (overtaken()) return;
       polished = true;
       failures++;
-      cut = cut * EASING < SLIGHTEST_CUT ? DEEPEST_CUT : cut * EASING;
+      cut *= EASING;
+      if (cut < SLIGHTEST_CUT) {
+        cut = DEEPEST_CUT;
+        from = turnEnd(this.grid, from, this.random);
+        yield 4 * from.pose.length;
+      }
     }
   }
 

@@ -5,11 +5,11 @@ const STEP = 0.3;
 const GROWTH = 0.18;
 const GROWTH_OF_WORST = 0.35;
 /** The share of its price that a pair loses each round. */
-const DECAY = 0.02;
+const DECAY = 0.035;
 /** Prices decay only this often, since most of the pairs ever raised have to be visited. */
 const ROUNDS_PER_DECAY = 8;
 /** Overlap between large pieces starts dearer, since they are the harder to move. */
-const SIZE_POWER = 0.35;
+const SIZE_POWER = 0.2;
 const HIGHEST_PRICE = 1e60;
 
 /**

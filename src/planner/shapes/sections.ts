@@ -18,7 +18,10 @@ const RUN = 4;
 const FIRST_ENTRIES = 4e5;
 const MOST_ENTRIES = 4e6;
 
-/** The work for each piece on the first grid. Each later pass over the sections does this many times more. */
+/** The work for each piece on the first grid, when a job is nested whole. */
+const ROUGH_WORK = 30_000;
+
+/** The work for each piece in the first pass over the sections, and how much more each later pass does. */
 const FIRST_WORK = 4000;
 const PASS_GROWTH = 3;
 
@@ -111,6 +114,6 @@ function* nestSections({ job, kinds, random, offer }: Order, count: number): Tas
 export function* nestInSections(order: Order): Task {
   const count = sectionCount(order.job, order.kinds);
   if (count > 1) return yield* nestSections(order, count);
-  const rough = yield* nestFor(FIRST_WORK * order.kinds.length, order, FIRST_ENTRIES);
+  const rough = yield* nestFor(ROUGH_WORK * order.kinds.length, order, FIRST_ENTRIES);
   yield* nest(order, MOST_ENTRIES, rough);
 }
