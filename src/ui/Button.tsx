@@ -5,6 +5,7 @@ import { AfterPressContext } from './layout/mistakes';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SIZE, SPACE, useTheme, type ColorName } from './theme';
 import { Touch } from './Touch';
+import { steady } from './steady';
 
 const INKS = {
   primary: 'onFill',
@@ -34,7 +35,7 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button(props: ButtonProps) {
+export const Button = steady(function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', compact, disabled, busy, name, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
@@ -63,7 +64,7 @@ export function Button(props: ButtonProps) {
       </Text>
     </Touch>
   );
-}
+});
 
 interface IconButtonProps extends Action {
   icon: IconSource;
@@ -72,7 +73,14 @@ interface IconButtonProps extends Action {
   disabled?: boolean;
 }
 
-export function IconButton({ label, onPress, icon, color, outlined, disabled }: IconButtonProps) {
+export const IconButton = steady(function IconButton({
+  label,
+  onPress,
+  icon,
+  color,
+  outlined,
+  disabled,
+}: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touch
@@ -85,7 +93,7 @@ export function IconButton({ label, onPress, icon, color, outlined, disabled }: 
       <Icon icon={icon} color={color ?? (outlined ? 'accent' : 'text')} />
     </Touch>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   button: {

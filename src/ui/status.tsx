@@ -4,6 +4,7 @@ import { useTextScale } from '../platform/surface';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE, TONES, useTheme, type ColorName, type Tone } from './theme';
 import { Touch } from './Touch';
+import { steady } from './steady';
 
 type Status = PanelStatus | ProjectStatus;
 
@@ -61,7 +62,7 @@ interface StepperProps {
   onChange: (status: ProjectStatus) => void;
 }
 
-export function Stepper({ value, onChange }: StepperProps) {
+export const Stepper = steady(function Stepper({ value, onChange }: StepperProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const stacked = useTextScale() > 1.15;
@@ -94,7 +95,7 @@ export function Stepper({ value, onChange }: StepperProps) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   ring: { width: 14, height: 14, borderRadius: 7, borderWidth: 2, overflow: 'hidden' },

@@ -10,6 +10,8 @@ interface FrameProps<Saved> {
   children: ReactNode;
 }
 
+const GROW = { flexGrow: 1 };
+
 const Notice = ({ notice }: Pick<Savable<unknown>, 'notice'>) =>
   notice && <Banner tone="danger" message={notice.message} detail={notice.detail} />;
 
@@ -44,8 +46,8 @@ export function FormScreen<Saved>({
     <>
       <Notice notice={form.notice} />
       <Columns least={110}>
-        {alternative && <Button variant="secondary" compact style={{ flexGrow: 1 }} {...alternative} />}
-        <Button label="Save" onPress={save} style={{ flexGrow: 1 }} />
+        {alternative && <Button variant="secondary" compact style={GROW} {...alternative} />}
+        <Button label="Save" onPress={save} style={GROW} />
       </Columns>
     </>
   );

@@ -54,6 +54,9 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
 
   const formik = useFormik<Values>({
     initialValues,
+    // The problems are read afresh for each drawing, so Formik need check only on Save.
+    validateOnChange: false,
+    validateOnBlur: false,
     validate: (values) => read(suggested(values)).problems,
     onSubmit: (values) => perform(options.save(read(suggested(values)).draft, values), setRefusal),
   });
@@ -66,7 +69,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
   function set<Field extends keyof Values & string>(field: Field, value: Values[Field]) {
     setRefusal(null);
     if (!typedIn.includes(field)) setTypedIn([...typedIn, field]);
-    void formik.setFieldValue(field, value, false);
+    void formik.setFieldValue(field, value);
   }
 
   /** An empty field is not scolded for being passed over, only once Save has been tried. */
@@ -107,7 +110,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
       value: values[field],
       error: errorOf(field),
       onChange: (value: Values[Field]) => set(field, value),
-      onBlur: () => void formik.setFieldTouched(field, true, false),
+      onBlur: () => void formik.setFieldTouched(field),
     }),
   };
 }

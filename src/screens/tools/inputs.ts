@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   isMetric,
   lengthEntry,
@@ -18,7 +18,9 @@ export function useLength(kind: LengthKind, check: Check, givenMm: number | null
   const { system, decimalMark, unitFor } = useUnits();
   const [edited, setEdited] = useState<LengthEntry | null>(null);
   const [typing, setTyping] = useState(false);
-  const value = edited ?? lengthEntry(givenMm, unitFor(kind));
+  const unit = unitFor(kind);
+  const given = useMemo(() => lengthEntry(givenMm, unit), [givenMm, unit]);
+  const value = edited ?? given;
   const reading = readEntry(value, decimalMark);
   const problem = reading?.ok ? check(reading.mm, system) : undefined;
   // A 0 may be the start of 0.5.

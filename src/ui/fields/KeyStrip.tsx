@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useLayoutEffect } from 'react';
+import { createContext, memo, useContext, useDeferredValue, useLayoutEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, type Action } from '../Button';
 import { useSlot, type Slot } from '../slot';
@@ -48,6 +48,14 @@ const KeyCap = memo(function KeyCap({
   );
 });
 
+const KEYS_IN_VIEW = 7;
+
+/** Those beyond the screen's edge follow at leisure. */
+function KeyCaps({ keys, slot }: { keys: Keys; slot: Slot<Keys | null> }) {
+  const count = useDeferredValue(keys.length, KEYS_IN_VIEW);
+  return keys.slice(0, count).map(({ label, tinted }) => <KeyCap key={label} {...{ label, tinted, slot }} />);
+}
+
 export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
   const styles = useStyles();
   const keys = useSlot(slot);
@@ -60,9 +68,7 @@ export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
       >
-        {keys.map(({ label, tinted }) => (
-          <KeyCap key={label} {...{ label, tinted, slot }} />
-        ))}
+        <KeyCaps keys={keys} slot={slot} />
       </ScrollView>
       <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />
     </View>

@@ -18,6 +18,7 @@ import { useUnits } from '../units';
 import type { Key } from './KeyStrip';
 import { IMPERIAL_KEYS, isFraction, namesUnit, pressKey } from './lengthKeys';
 import { Affix, Input, type TextFieldProps } from './TextField';
+import { steady } from '../steady';
 
 interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'multiline' | 'inputMode'> {
   kind: LengthKind;
@@ -33,7 +34,7 @@ function echo(mm: number, typedIn: Unit, kind: LengthKind, system: UnitSystem): 
   return `= ${exact ? formatExact(mm) : formatLength(mm, kind, system)}`;
 }
 
-export function LengthField({
+export const LengthField = steady(function LengthField({
   kind,
   value,
   onChange,
@@ -105,7 +106,7 @@ export function LengthField({
       {...props}
     />
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   unit: {

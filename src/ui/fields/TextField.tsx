@@ -7,6 +7,7 @@ import { mostScaleOf, Text, typeStyle } from '../Text';
 import { makeStyles, SIZE, SPACE, useTheme } from '../theme';
 import { Box, Field, type FieldProps } from './Field';
 import { useKeys, type Key } from './KeyStrip';
+import { steady } from '../steady';
 
 type Passed = 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'multiline' | 'inputMode';
 
@@ -75,7 +76,7 @@ export function Input(props: InputProps) {
   );
 }
 
-export const TextField = (props: TextFieldProps) => <Input {...props} />;
+export const TextField = steady((props: TextFieldProps) => <Input {...props} />);
 
 export function Affix({ children }: { children: string }) {
   const styles = useStyles();
@@ -96,14 +97,14 @@ interface NumberFieldProps extends TextFieldProps {
 const NO_KEYS: Key[] = [];
 
 /** Holds the text as typed; reading it is the form's job. */
-export const NumberField = ({ unit, whole, ...props }: NumberFieldProps) => (
+export const NumberField = steady(({ unit, whole, ...props }: NumberFieldProps) => (
   <Input
     inputMode={whole ? 'numeric' : 'decimal'}
     keys={NO_KEYS}
     after={unit ? <Affix>{unit}</Affix> : null}
     {...props}
   />
-);
+));
 
 export function SearchField(props: Pick<TextFieldProps, 'label' | 'value' | 'onChange' | 'placeholder'>) {
   const styles = useStyles();

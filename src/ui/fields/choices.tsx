@@ -4,6 +4,7 @@ import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
 import { Field, type FieldProps } from './Field';
+import { steady } from '../steady';
 
 export interface Option<Value> {
   value: Value;
@@ -49,7 +50,10 @@ function Options<Value>({
 }
 
 /** Wraps, or with `scroll` keeps to one line that runs to the screen's edges. */
-export function ChoiceChips<Value>({ scroll, ...props }: ChoiceProps<Value> & { scroll?: boolean }) {
+export const ChoiceChips = steady(function ChoiceChips<Value>({
+  scroll,
+  ...props
+}: ChoiceProps<Value> & { scroll?: boolean }) {
   const styles = useStyles();
   const chips = (
     <View role="radiogroup" aria-label={props.label} style={[styles.chips, scroll && styles.line]}>
@@ -72,9 +76,9 @@ export function ChoiceChips<Value>({ scroll, ...props }: ChoiceProps<Value> & { 
       )}
     </Field>
   );
-}
+});
 
-export function Segmented<Value>(props: ChoiceProps<Value>) {
+export const Segmented = steady(function Segmented<Value>(props: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <Field {...props}>
@@ -83,7 +87,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>) {
       </View>
     </Field>
   );
-}
+});
 
 interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
   value: boolean;
@@ -91,7 +95,7 @@ interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
 }
 
 /** The whole line is the switch, which is easier to hit than a platform switch at its end. */
-export function Toggle({ label, hint, value, onChange }: ToggleProps) {
+export const Toggle = steady(function Toggle({ label, hint, value, onChange }: ToggleProps) {
   const styles = useStyles();
   return (
     <Touch role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.toggle}>
@@ -104,7 +108,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
       </View>
     </Touch>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   option: {

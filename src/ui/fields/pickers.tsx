@@ -8,6 +8,7 @@ import { Text, typeStyle } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE, useTheme } from '../theme';
 import { Touch } from '../Touch';
 import { Box, Field, type FieldProps } from './Field';
+import { steady } from '../steady';
 
 interface OpenerProps {
   label: string;
@@ -49,7 +50,7 @@ interface PickerFieldProps extends FieldProps, OpenerProps {
   onClear?: () => void;
 }
 
-export function PickerField({ onClear, ...props }: PickerFieldProps) {
+export const PickerField = steady(function PickerField({ onClear, ...props }: PickerFieldProps) {
   return (
     <Field {...props}>
       <Box invalid={!!props.error} locked={props.disabled}>
@@ -60,14 +61,14 @@ export function PickerField({ onClear, ...props }: PickerFieldProps) {
       </Box>
     </Field>
   );
-}
+});
 
 interface DateFieldProps extends FieldProps {
   value: Day | null;
   onChange: (day: Day | null) => void;
 }
 
-export function DateField({ value, onChange, ...field }: DateFieldProps) {
+export const DateField = steady(function DateField({ value, onChange, ...field }: DateFieldProps) {
   const { scheme, colors } = useTheme();
   const { label } = field;
   return (
@@ -95,7 +96,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
       </Box>
     </Field>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({
   opener: {

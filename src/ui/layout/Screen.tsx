@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight, useKeyboardUp } from '../../platform/keyboard';
 import { coveredStyle } from '../../platform/surface';
@@ -48,12 +48,19 @@ function useIsOnTop() {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
+// Only these two depend on the focus, so that coming and going does not draw the whole screen again.
+
+function Page({ style, ...props }: ViewProps) {
+  return <View {...props} style={[style, !useIsOnTop() && coveredStyle]} />;
+}
+
+const WhileOnTop = ({ children }: { children: ReactNode }) => (useIsOnTop() ? children : null);
+
 export function Screen(props: ScreenProps) {
   const { title, subtitle, back, actions, scroll = true, wide, footer, add, children } = props;
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const notice = useContext(NoticeContext);
-  const onTop = useIsOnTop();
   // The screen next to a list speaks for both.
   const beside = useContext(BesideContext) !== null;
   const insets = useSafeAreaInsets();
@@ -72,7 +79,11 @@ export function Screen(props: ScreenProps) {
 
   const floating = (
     <View style={styles.floating}>
-      {onTop && !beside && <ToastSlot />}
+      {!beside && (
+        <WhileOnTop>
+          <ToastSlot />
+        </WhileOnTop>
+      )}
       {add && !keyboardUp && (
         <Touch filled aria-label={add.label} onPress={() => add.onPress()} style={styles.add}>
           <Icon icon="add" size={32} color="onAdd" />
@@ -82,9 +93,9 @@ export function Screen(props: ScreenProps) {
   );
 
   return (
-    <View role={beside ? 'complementary' : 'main'} style={[styles.page, padding, !onTop && coveredStyle]}>
+    <Page role={beside ? 'complementary' : 'main'} style={[styles.page, padding]}>
       <View style={[styles.column, wide && styles.wide]}>
-        {onTop && !beside && notice}
+        {!beside && notice && <WhileOnTop>{notice}</WhileOnTop>}
         <View style={[styles.header, back ? styles.afterBack : null]}>
           {back && (
             <IconButton
@@ -113,7 +124,7 @@ export function Screen(props: ScreenProps) {
           {children}
         </Body>
       </View>
-    </View>
+    </Page>
   );
 }
 

@@ -49,10 +49,13 @@ export function TabBar({ state, descriptors, navigation, insets, icons, hidden }
   const styles = useStyles();
   const keyboardUp = useKeyboardUp();
   if (keyboardUp) return null;
-  if (hidden) return <View style={{ height: insets.bottom }} />;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View
+      role="navigation"
+      aria-hidden={hidden}
+      style={[!hidden && styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={[styles.tabs, hidden && styles.away]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
@@ -71,6 +74,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons, hidden }
 
 const useStyles = makeStyles((colors) => ({
   bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  away: { display: 'none' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
   tab: {
     flexGrow: 1,
