@@ -180,7 +180,7 @@ export class LineSearch {
     return best;
   }
 
-  /** The first place from `from` onwards where a pose at `y` overlaps nothing, however long the strip. */
+  /** The first place from `from` onwards where a pose at `y` overlaps nothing. */
   firstClear(piece: number, pose: number, y: number, from: number): number {
     this.lookEverywhere(pose, this.along);
     this.slide(piece, pose, this.along, y, 0, 0);

@@ -10,7 +10,7 @@ const HOPELESS_LATER = 2;
 const TURN_CHANCE = 0.3;
 /** Lines tried in one look round the whole strip, and the share of them that run along it. */
 const FAR_LINES = 5;
-const ALONG_SHARE = 0.7;
+const ALONG_SHARE = 0.8;
 const SWAPS = 1.7;
 /** Above 1, a swap favours pieces of a like size. */
 const LIKENESS = 1.8;

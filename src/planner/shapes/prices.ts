@@ -1,7 +1,7 @@
 import type { Board } from './board';
 
 /** Each round, a pair that overlaps grows dearer by a step, a share, and a further share if it is the worst. */
-const STEP = 0.3;
+const STEP = 0.2;
 const GROWTH = 0.18;
 const GROWTH_OF_WORST = 0.35;
 /** The share of its price that a pair loses each round. */
@@ -9,7 +9,7 @@ const DECAY = 0.035;
 /** Prices decay only this often, since most of the pairs ever raised have to be visited. */
 const ROUNDS_PER_DECAY = 8;
 /** Overlap between large pieces starts dearer, since they are the harder to move. */
-const SIZE_POWER = 0.2;
+const SIZE_POWER = 0.28;
 const HIGHEST_PRICE = 1e60;
 
 /**

@@ -16,7 +16,7 @@ const RUN = 4;
 
 /** No-fit table entries, of two bytes each. The first grid is coarse, so that it is ready almost at once. */
 const FIRST_ENTRIES = 4e5;
-const MOST_ENTRIES = 4e6;
+const MOST_ENTRIES = 2.5e6;
 
 /** The work for each piece on the first grid, when a job is nested whole. */
 const ROUGH_WORK = 30_000;
