@@ -5,5 +5,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push('sql', 'md');
 config.resolver.assetExts.push('wasm');
 config.transformer.babelTransformerPath = require.resolve('./scripts/text-transformer.js');
+// A module then runs when it is first used, so start-up runs only what the dashboard needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -6,14 +6,16 @@ import { UiProvider } from '../src/ui';
 
 /** Shows the whole app over a loft from `openLoft`. */
 export async function showApp({ database }) {
+  const loft = new Loft(database);
   await render(
     <UiProvider>
-      <LoftProvider loft={new Loft(database)}>
+      <LoftProvider loft={loft}>
         <Navigation />
       </LoftProvider>
     </UiProvider>,
   );
   await screen.findByRole('button', { name: /^Total panels/ }, PATIENTLY);
+  return loft;
 }
 
 /** The first render of a screen also compiles it. */

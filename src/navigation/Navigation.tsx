@@ -6,11 +6,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { Suspense, useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
 import { Screen, TabBar, useTheme } from '../ui';
 import { LINKS } from './links';
 import { TABS, type Routes, type TabRoutes } from './routes';
-import { SCREENS, screensOf } from './screens';
+import { SCREENS, screensOf, warmScreens } from './screens';
 import { SideBySide, StackBottom } from './SideBySide';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -43,7 +43,7 @@ const STACKS = TABS.map((tab) => {
         <Stack.Screen
           key={name}
           name={name}
-          component={name === tab ? Bottom : (SCREENS[name].component as ComponentType)}
+          getComponent={name === tab ? () => Bottom : (SCREENS[name].getComponent as () => ComponentType)}
         />
       ))}
     </Stack.Navigator>
@@ -59,6 +59,7 @@ function tabBar(props: BottomTabBarProps) {
 
 export function Navigation() {
   const { scheme, colors } = useTheme();
+  useEffect(() => warmScreens(), []);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };

@@ -4,7 +4,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { BesideContext, EmptyState, makeStyles, Screen, useTextScale, type IconSource } from '../ui';
 import type { Routes, Tab } from './routes';
@@ -24,8 +24,7 @@ function useRoomForBoth(tab: Tab) {
 }
 
 function Home({ tab }: { tab: Tab }) {
-  const Own = SCREENS[tab].component as ComponentType;
-  return <Own />;
+  return createElement(SCREENS[tab].getComponent() as ComponentType);
 }
 
 /** The bottom of a tab's stack: its list, or a prompt when the list stands beside the stack. */

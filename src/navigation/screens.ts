@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { lazy, type ComponentType } from 'react';
 import { ClothScreen } from '../screens/cloth/ClothScreen';
 import { EditRollScreen, NewRollScreen } from '../screens/cloth/RollFormScreen';
@@ -14,7 +15,8 @@ import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import type { Routes, ScreenProps, Tab } from './routes';
 
 interface Place<Name extends keyof Routes> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's modules do not run at start-up. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   path: string;
   /** The tab that its link opens in. */
   home: Tab;
@@ -26,59 +28,64 @@ interface Place<Name extends keyof Routes> {
 const later = <Name extends string, Props>(
   name: Name,
   load: () => Promise<Record<Name, ComponentType<Props>>>,
-) => lazy(async () => ({ default: (await load())[name] }));
+) => once(() => lazy(async () => ({ default: (await load())[name] })));
 
 export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
-  Loft: { component: LoftScreen, path: '', home: 'Loft' },
-  Settings: { component: SettingsScreen, path: 'settings', home: 'Loft' },
+  Loft: { getComponent: () => LoftScreen, path: '', home: 'Loft' },
+  Settings: { getComponent: () => SettingsScreen, path: 'settings', home: 'Loft' },
 
-  Projects: { component: ProjectsScreen, path: 'projects', home: 'Projects' },
-  NewProject: { component: NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },
-  Project: { component: ProjectScreen, path: 'projects/:id', home: 'Projects' },
-  EditProject: { component: EditProjectScreen, path: 'projects/:id/edit', home: 'Projects', task: true },
+  Projects: { getComponent: () => ProjectsScreen, path: 'projects', home: 'Projects' },
+  NewProject: { getComponent: () => NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },
+  Project: { getComponent: () => ProjectScreen, path: 'projects/:id', home: 'Projects' },
+  EditProject: {
+    getComponent: () => EditProjectScreen,
+    path: 'projects/:id/edit',
+    home: 'Projects',
+    task: true,
+  },
   ImportPanels: {
-    component: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen')),
+    getComponent: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen')),
     path: 'projects/:projectId/import',
     home: 'Projects',
     task: true,
   },
   NewPlan: {
-    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
+    getComponent: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
     path: 'plans/new',
     home: 'Projects',
     task: true,
   },
   Plan: {
-    component: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
+    getComponent: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
     path: 'plans/:id',
     home: 'Projects',
     task: true,
   },
 
-  Cloth: { component: ClothScreen, path: 'cloth', home: 'Cloth' },
-  NewRoll: { component: NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },
-  Roll: { component: RollScreen, path: 'cloth/:id', home: 'Cloth' },
-  EditRoll: { component: EditRollScreen, path: 'cloth/:id/edit', home: 'Cloth', task: true },
+  Cloth: { getComponent: () => ClothScreen, path: 'cloth', home: 'Cloth' },
+  NewRoll: { getComponent: () => NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },
+  Roll: { getComponent: () => RollScreen, path: 'cloth/:id', home: 'Cloth' },
+  EditRoll: { getComponent: () => EditRollScreen, path: 'cloth/:id/edit', home: 'Cloth', task: true },
   ImportRolls: {
-    component: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen')),
+    getComponent: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen')),
     path: 'cloth/import',
     home: 'Cloth',
     task: true,
   },
 
-  Panels: { component: PanelsScreen, path: 'panels', home: 'Panels' },
-  NewPanel: { component: NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },
-  Panel: { component: PanelScreen, path: 'panels/:id', home: 'Panels' },
-  EditPanel: { component: EditPanelScreen, path: 'panels/:id/edit', home: 'Panels', task: true },
+  Panels: { getComponent: () => PanelsScreen, path: 'panels', home: 'Panels' },
+  NewPanel: { getComponent: () => NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },
+  Panel: { getComponent: () => PanelScreen, path: 'panels/:id', home: 'Panels' },
+  EditPanel: { getComponent: () => EditPanelScreen, path: 'panels/:id/edit', home: 'Panels', task: true },
 
-  Tools: { component: ToolsScreen, path: 'tools', home: 'Tools' },
+  Tools: { getComponent: () => ToolsScreen, path: 'tools', home: 'Tools' },
   Notes: {
-    component: later('NotesScreen', () => import('../screens/tools/NotesScreen')),
+    getComponent: later('NotesScreen', () => import('../screens/tools/NotesScreen')),
     path: 'tools/notes',
     home: 'Tools',
   },
   Note: {
-    component: later('NoteScreen', () => import('../screens/tools/NoteScreen')),
+    getComponent: later('NoteScreen', () => import('../screens/tools/NoteScreen')),
     path: 'tools/notes/:id',
     home: 'Tools',
   },
@@ -93,3 +100,14 @@ export const screensOf = (tab: Tab) =>
     if (home === tab) return true;
     return tab !== 'Tools' && name !== home && home !== 'Tools' && home !== 'Loft';
   });
+
+const STARTED_MS = 1000;
+const BETWEEN_MS = 30;
+
+/** Once the app has started, runs the screens' modules one at a time, so that no tap has to. Returns a way to stop. */
+export function warmScreens(): () => void {
+  const timers = NAMES.map((name, index) =>
+    setTimeout(SCREENS[name].getComponent, STARTED_MS + index * BETWEEN_MS),
+  );
+  return () => timers.forEach(clearTimeout);
+}

@@ -32,3 +32,6 @@ export function announce(message: string) {
 
 /** Spread on the view that holds a field's label, input and message. */
 export const fieldProps = {};
+
+/** Spread on a sheet that another covers. On a phone the upper one is its child, and a window of its own. */
+export const coveredSheetProps = {};

@@ -38,3 +38,5 @@ export const describedBy: typeof Phone.describedBy = (id, message, invalid) => (
 export const announce: typeof Phone.announce = () => {};
 
 export const fieldProps = { dataSet: { field: true } };
+
+export const coveredSheetProps = { 'aria-hidden': true };

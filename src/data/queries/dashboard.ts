@@ -12,16 +12,18 @@ const DUE_SOON_DAYS = 7;
 const MOST_DUE = 50;
 
 export const loftTotals = () => async (db: Db) => {
-  const tally = await db.select().from(panelTally);
-  const jobs = await db
-    .select({
-      status: projects.status,
-      count: count(),
-      luffCount: count(projects.luffMm),
-      luffTotalMm: sql<number>`total(${projects.luffMm})`,
-    })
-    .from(projects)
-    .groupBy(projects.status);
+  const [tally, jobs] = await Promise.all([
+    db.select().from(panelTally),
+    db
+      .select({
+        status: projects.status,
+        count: count(),
+        luffCount: count(projects.luffMm),
+        luffTotalMm: sql<number>`total(${projects.luffMm})`,
+      })
+      .from(projects)
+      .groupBy(projects.status),
+  ]);
   const byStatus = (rows: { status: string; count: number }[]) =>
     Object.fromEntries(rows.map((row) => [row.status, row.count]));
   const luffCount = sumBy(jobs, (row) => row.luffCount);
@@ -56,31 +58,39 @@ async function jobsShortOfCloth(db: Db, { unitSystem }: Settings) {
   }));
 }
 
-export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
+async function leastCloth(db: Db, settings: Settings) {
   const lowest = await db
     .select()
     .from(rolls)
     .where(and(isNull(rolls.archivedAt), eq(rolls.isOffcut, false)))
     .orderBy(rolls.remainingLengthMm)
     .limit(3);
-  return {
-    today,
-    ...(await loftTotals()(db)),
-    lowestRolls: await withAvailability(db, lowest, settings),
-    week: await workByDay(db, today),
-    due: await db
-      .select({
-        id: projects.id,
-        name: projects.name,
-        type: projects.type,
-        dueDate: sql<Day>`${projects.dueDate}`,
-      })
-      .from(projects)
-      .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, addDays(today, DUE_SOON_DAYS))))
-      .orderBy(projects.dueDate)
-      .limit(MOST_DUE),
-    short: await jobsShortOfCloth(db, settings),
-  };
+  return withAvailability(db, lowest, settings);
+}
+
+const jobsDue = (db: Db, today: Day) =>
+  db
+    .select({
+      id: projects.id,
+      name: projects.name,
+      type: projects.type,
+      dueDate: sql<Day>`${projects.dueDate}`,
+    })
+    .from(projects)
+    .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, addDays(today, DUE_SOON_DAYS))))
+    .orderBy(projects.dueDate)
+    .limit(MOST_DUE);
+
+export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
+  // Sent together, since each statement is several trips to the database's thread.
+  const [lowestRolls, totals, week, due, short] = await Promise.all([
+    leastCloth(db, settings),
+    loftTotals()(db),
+    workByDay(db, today),
+    jobsDue(db, today),
+    jobsShortOfCloth(db, settings),
+  ]);
+  return { today, ...totals, lowestRolls, week, due, short };
 };
 
 export type Dashboard = Awaited<ReturnType<ReturnType<typeof dashboard>>>;

@@ -104,13 +104,13 @@ export const projectDetail =
 
     const { project, counts, used, withoutRoll } = found;
     const claimed = sql`${rolls.id} in (select roll_id from reservations where project_id = ${id})`;
-    const claims = (await servedLines(db, claimed, unitSystem)).filter((claim) => claim.projectId === id);
-    return {
-      ...project,
-      counts,
-      cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(await lotsOf(id)(db)) },
-      plans: counts.Marked ? await projectPlans(id)(db) : [],
-    };
+    const [lines, lots, plans] = await Promise.all([
+      servedLines(db, claimed, unitSystem),
+      lotsOf(id)(db),
+      counts.Marked ? projectPlans(id)(db) : [],
+    ]);
+    const claims = lines.filter((claim) => claim.projectId === id);
+    return { ...project, counts, plans, cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) } };
   };
 
 export type ProjectDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof projectDetail>>>>;

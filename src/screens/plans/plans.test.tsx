@@ -1,16 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openLoft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
-import { Loft } from '../../stores/loft';
-import { Screen, UiProvider } from '../../ui';
-import { LoftProvider } from '../shared/LoftProvider';
-import { NewPlanScreen } from './NewPlanScreen';
-import { PlanScreen } from './PlanScreen';
-import { ProjectPlans } from './ProjectPlans';
+import { press as pressTab, showApp } from '../../../test/screens';
 
-const Stack = createNativeStackNavigator();
 const PATIENT = { timeout: 15_000 };
 
 /** A job of three panels that take 2 m each. */
@@ -21,26 +13,9 @@ async function open(rolls, prepare = async () => {}) {
   const projectId = await records.addProject();
   const panelIds = await records.addPanels(projectId, 3);
   await prepare(records, projectId, rollIds);
-  const loft = new Loft(records.database);
-  await render(
-    <UiProvider>
-      <LoftProvider loft={loft}>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Project">
-              {() => (
-                <Screen title="Project">
-                  <ProjectPlans projectId={projectId} markedCount={3} />
-                </Screen>
-              )}
-            </Stack.Screen>
-            <Stack.Screen name="NewPlan" component={NewPlanScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </LoftProvider>
-    </UiProvider>,
-  );
+  const loft = await showApp(records);
+  await pressTab('Projects', 'tab');
+  await press(/^Sloop main/);
   return { records, loft, rollIds, panelIds };
 }
 

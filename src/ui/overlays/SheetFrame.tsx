@@ -3,6 +3,7 @@ import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../platform/keyboard';
 import { GestureRoot, Rise } from '../../platform/motion';
+import { coveredSheetProps } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Body } from '../layout/Body';
 import { Text } from '../Text';
@@ -44,7 +45,7 @@ export function SheetFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={hidden}
+      {...(hidden && coveredSheetProps)}
       onRequestClose={onClose}
     >
       <DropKeyboard />
