@@ -6,19 +6,20 @@ import { contactOf, type Edge, edgesOf } from './edges';
 /** Wider than the searches' slack, which adds up over a few roundings. */
 const TOLERANCE = 10 * SLACK;
 
-/** Bounds the memory of a big job. The sweep needs each piece for one stretch, so little is made twice. */
-const MOST_CACHED_EDGES = 20_000;
+/** A bigger job drops each piece's edges once the sweep has passed it, to save memory. */
+const MOST_PIECES_CACHED = 128;
 
 interface Laid extends Bounds {
   index: number;
   placement: Placement;
 }
 
+const keyOf = ({ index, placement }: Laid) => index * 360 + placement.rotation;
+
 /** Checks layouts of one job against its true outlines. It shares no geometry with the searches. */
 export class Checker {
   private readonly bounds: Bounds[] = [];
   private readonly edges = new Map<number, Edge[]>();
-  private cachedEdges = 0;
   private work = 0;
 
   constructor(private readonly job: Job) {}
@@ -61,6 +62,7 @@ export class Checker {
         yield this.work;
         this.work = 0;
       }
+      if (laid.length > MOST_PIECES_CACHED) this.edges.delete(keyOf(a));
       yield 1 + ((j - i) >> 3);
     }
     return null;
@@ -78,17 +80,16 @@ export class Checker {
     return near ? 'are nearer than the gap' : null;
   }
 
-  private edgesOf({ index, placement: { rotation } }: Laid): Edge[] {
-    const key = index * 360 + rotation;
+  private edgesOf(laid: Laid): Edge[] {
+    const {
+      index,
+      placement: { rotation },
+    } = laid;
+    const key = keyOf(laid);
     let edges = this.edges.get(key);
     if (!edges) {
       edges = edgesOf(placeOutline(this.job.pieces[index]!.outline, { rotation, x: 0, y: 0 }));
-      if (this.cachedEdges > MOST_CACHED_EDGES) {
-        this.edges.clear();
-        this.cachedEdges = 0;
-      }
       this.edges.set(key, edges);
-      this.cachedEdges += edges.length;
       this.work += 3 * edges.length;
     }
     return edges;

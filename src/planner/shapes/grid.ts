@@ -3,7 +3,7 @@ import { type Bounds, placeBounds, placeOutline, SLACK } from '../geometry';
 import type { Job, Layout, Placement, Point } from '../types';
 import type { Task } from '../work';
 import type { Kind } from './kinds';
-import { chainOf, type Face, type NoFit, noFitOf } from './noFit';
+import { chainOf, type Face, type NoFit, noFitOf, type TableSpace } from './noFit';
 import { type Arch, archesOver, silhouetteOf } from './silhouette';
 
 /** A kind in one rotation. Its anchor is a cell near its middle. */
@@ -104,7 +104,14 @@ function halfTurns(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Po
   ];
 }
 
-function* axisOf(poses: Pose[], used: number[], gap: number, cells: Point, axis: 0 | 1): Task<GridAxis> {
+function* axisOf(
+  poses: Pose[],
+  used: number[],
+  gap: number,
+  cells: Point,
+  axis: 0 | 1,
+  space: TableSpace,
+): Task<GridAxis> {
   const cell = cells[axis];
   const otherCell = cells[1 - axis]!;
   const growth = gap > 0 ? [discArch(gap / 2)] : [];
@@ -123,7 +130,7 @@ function* axisOf(poses: Pose[], used: number[], gap: number, cells: Point, axis:
     yield 10 + 4 * placed.length;
   }
   return {
-    ...(yield* noFitOf(faces, used, (2 * SLACK) / otherCell, (2 * SLACK) / cell)),
+    ...(yield* noFitOf(faces, used, (2 * SLACK) / otherCell, (2 * SLACK) / cell, space)),
     cell,
     poseLow: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.minY : box.minX)),
     poseHigh: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.maxY : box.maxX)),
@@ -131,7 +138,12 @@ function* axisOf(poses: Pose[], used: number[], gap: number, cells: Point, axis:
 }
 
 /** Builds the finest grid whose no-fit tables hold about `budget` entries. */
-export function* gridOf(job: Job, kinds: Kind[], budget: number): Task<Grid> {
+export function* gridOf(
+  job: Job,
+  kinds: Kind[],
+  budget: number,
+  spaces: [TableSpace, TableSpace],
+): Task<Grid> {
   const gap = job.gap ?? 0;
   const distinct = [...new Set(kinds)];
   const cells = cellSizes(job, distinct, budget);
@@ -150,8 +162,8 @@ export function* gridOf(job: Job, kinds: Kind[], budget: number): Task<Grid> {
     shortest: Math.max(...[...posesOf.values()].map((own) => Math.min(...own.map(lengthOf)))),
     areas: kinds.map((kind) => kind.area),
     width: Math.round((usableWidth(job) + gap) / cells[1]),
-    along: yield* axisOf(poses, used, gap, cells, 0),
-    across: yield* axisOf(poses, used, gap, cells, 1),
+    along: yield* axisOf(poses, used, gap, cells, 0, spaces[0]),
+    across: yield* axisOf(poses, used, gap, cells, 1, spaces[1]),
   };
 }
 

@@ -3,6 +3,7 @@ import { searchRectangles } from '../rectangles';
 import type { Job, Layout, Search } from '../types';
 import { advance, type Task } from '../work';
 import { kindsOf, leastLength } from './kinds';
+import { TableSpace } from './noFit';
 import { nestInSections } from './sections';
 
 /** One step in this many goes to laying bounds, while that leads and while it only might. */
@@ -48,6 +49,7 @@ class ShapeSearch implements Search {
     yield* nestInSections({
       job,
       kinds,
+      spaces: [new TableSpace(), new TableSpace()],
       random: seededRandom(seed),
       rival: () => this.bounds.best,
       offer: (layout) => (this.nested = layout),

@@ -3,12 +3,14 @@ import type { Task } from '../work';
 import { closeUp } from './closeUp';
 import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './grid';
 import type { Kind } from './kinds';
+import type { TableSpace } from './noFit';
 import { Separator } from './separator';
 import { turnEnd } from './turnEnd';
 
 export interface Order {
   job: Job;
   kinds: Kind[];
+  spaces: [along: TableSpace, across: TableSpace];
   random: () => number;
   /** Receives each layout that is shorter than the last. */
   offer: (layout: Layout) => void;
@@ -121,11 +123,15 @@ class Shrinker {
  * Nests a job with no-fit tables of about `entries`, from the layout `start` if there is one. Ends only when
  * the longest piece sets the length.
  */
-export function* nest({ job, kinds, random, offer, rival }: Order, entries: number, start?: Layout): Task {
+export function* nest(
+  { job, kinds, spaces, random, offer, rival }: Order,
+  entries: number,
+  start?: Layout,
+): Task {
   let length = start?.length ?? Infinity;
   let adopted = start;
   const overtaken = () => rival() !== adopted && rival().length < length;
-  const shrinker = new Shrinker(yield* gridOf(job, kinds, entries), random, (layout) => {
+  const shrinker = new Shrinker(yield* gridOf(job, kinds, entries, spaces), random, (layout) => {
     if (layout.length >= length) return;
     length = layout.length;
     offer(layout);

@@ -110,8 +110,24 @@ export interface NoFit {
   exact: (a: number, b: number, offset: number) => number;
 }
 
+/** Memory for one axis's tables. Each grid takes it over from the last, so discarded tables do not pile up. */
+export class TableSpace {
+  private cells = new Uint16Array(0);
+
+  take(size: number): Uint16Array {
+    if (size > this.cells.length) this.cells = new Uint16Array(Math.ceil(1.1 * size));
+    return this.cells.subarray(0, size).fill(0);
+  }
+}
+
 /** Poses `p` and `p ^ 1` are half turns of each other. Only pairs of `used` poses get a table. */
-export function* noFitOf(faces: Face[], used: number[], slackX: number, slackY: number): Task<NoFit> {
+export function* noFitOf(
+  faces: Face[],
+  used: number[],
+  slackX: number,
+  slackY: number,
+  space: TableSpace,
+): Task<NoFit> {
   const count = faces.length;
   const origins = new Int32Array(count * count).fill(-1);
   const tables: number[] = [];
@@ -127,7 +143,7 @@ export function* noFitOf(faces: Face[], used: number[], slackX: number, slackY: 
     }
     yield used.length;
   }
-  const cells = new Uint16Array(size);
+  const cells = space.take(size);
   for (const pair of tables) {
     const moving = faces[(pair % count) ^ 1]!.chains;
     for (const a of faces[Math.floor(pair / count)]!.chains) {

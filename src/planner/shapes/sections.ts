@@ -76,7 +76,7 @@ function endToEnd(job: Job, sections: Section[]): Layout {
 }
 
 /** Only one section holds tables at a time, so memory hardly grows with the job. */
-function* nestSections({ job, kinds, random, offer }: Order, count: number): Task {
+function* nestSections({ job, kinds, spaces, random, offer }: Order, count: number): Task {
   const dealt = Array.from({ length: count }, (): number[] => []);
   kinds.forEach((_, piece) => dealt[Math.floor(piece / RUN) % count]!.push(piece));
   const sections: Section[] = [];
@@ -98,6 +98,7 @@ function* nestSections({ job, kinds, random, offer }: Order, count: number): Tas
       const order = {
         job: section.job,
         kinds: members.map((piece) => kinds[piece]!),
+        spaces,
         random,
         offer: (layout: Layout) => (section.nested = layout),
         rival: () => bounds.best,
