@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push('sql', 'md');
 config.resolver.assetExts.push('wasm');
 config.transformer.babelTransformerPath = require.resolve('./scripts/text-transformer.js');
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === './wa-sqlite/AccessHandlePoolVFS'
+    ? { type: 'sourceFile', filePath: require.resolve('./scripts/sqlite-disk.js') }
+    : context.resolveRequest(context, name, platform);
+
 // A module then runs when it is first used, so start-up runs only what the dashboard needs.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -124,3 +124,22 @@ test('a deleted project comes back with its panels, and can be duplicated', asyn
   await expect(app.heading('Job A (copy)')).toBeVisible();
   await expect(app.row('P1')).toContainText('Marked');
 });
+
+test("the browser's Back asks before a sheet's input is lost, and takes an open question with it", async ({
+  page,
+}) => {
+  const app = await withJob(page);
+  await app.open('Cloth', 'Canvas');
+  await app.press('Adjust yardage');
+  await app.fill({ 'New remaining length': '9 m' });
+  await page.evaluate(() => history.back());
+  await app.answer('Discard');
+  await expect(app.heading('Cloth')).toBeVisible();
+
+  await app.press('Canvas');
+  await app.menu('Delete roll');
+  await expect(app.text('Delete Canvas?')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.row('Canvas')).toBeVisible();
+});

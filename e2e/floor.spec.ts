@@ -1,23 +1,26 @@
 // Walks through every screen, and holds each to what the shop floor needs.
-// With SHOTS set to a folder, it also leaves a picture of each there.
+// With SHOTS set to a folder, it walks under every condition and leaves a picture of each screen there.
 import AxeBuilder from '@axe-core/playwright';
 
 import { drive } from './app';
 import { expect, test } from './fixtures';
 
-const CONDITIONS = [
-  { name: '390-light', width: 390, height: 844, colorScheme: 'light', textSize: '100%', locale: 'en-US' },
-  { name: '320-dark', width: 320, height: 640, colorScheme: 'dark', textSize: '100%', locale: 'en-GB' },
-  { name: '390-dark-large', width: 390, height: 844, colorScheme: 'dark', textSize: '200%', locale: 'en-GB' },
-  {
-    name: '320-light-large',
-    width: 320,
-    height: 640,
-    colorScheme: 'light',
-    textSize: '200%',
-    locale: 'en-US',
-  },
-];
+/** Between them these two have both schemes, both unit systems and the tightest fit. */
+const USUAL = ['390-light-100', '320-dark-200'];
+
+const CONDITIONS = [390, 320]
+  .flatMap((width) =>
+    ['light', 'dark'].flatMap((colorScheme) =>
+      [100, 200].map((textSize) => ({ width, colorScheme, textSize })),
+    ),
+  )
+  .map((condition) => ({
+    ...condition,
+    name: Object.values(condition).join('-'),
+    height: condition.width === 390 ? 844 : 640,
+    locale: condition.colorScheme === 'light' ? 'en-US' : 'en-GB',
+  }))
+  .filter(({ name }) => process.env.SHOTS || USUAL.includes(name));
 
 /** Runs in the page. Lists controls under 48 pt, and words that spill off the side of the screen. */
 function measure() {
@@ -180,7 +183,7 @@ for (const { name, width, height, textSize, ...settings } of CONDITIONS)
       test(`${title}: no axe violations, 7:1 contrast, 48 pt targets, nothing spills`, async ({ page }) => {
         test.slow();
         const session = await page.context().newCDPSession(page);
-        await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * parseInt(textSize)) / 100 } });
+        await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
         const app = drive(page);
         await app.start();
 

@@ -21,10 +21,16 @@ test('a 9 m mainsail of eight panels, typed in inches and fractions, from a 54 i
 
   await app.home('Panels');
   await app.choose('Marked');
-  for (let number = 1; number <= 8; number++) await app.swipe(`P${number}`, 'right');
+  for (let number = 1; number <= 8; number++) {
+    await app.swipe(`P${number}`, 'right');
+    await expect(app.row(`P${number}`)).toBeHidden();
+  }
   await expect(app.text('No matching panels')).toBeVisible();
   await app.choose('Cut');
-  for (let number = 1; number <= 8; number++) await app.press(`Mark as sewn, P${number}`);
+  for (let number = 1; number <= 8; number++) {
+    await app.press(`Mark as sewn, P${number}`);
+    await expect(app.row(`P${number}`)).toBeHidden();
+  }
 
   await app.open('Projects', 'Sloop main');
   await expect(app.text('8 / 8 sewn')).toBeVisible();
@@ -131,6 +137,7 @@ test('a roll longer than the limit, or than its label, is one tap from being rec
   await app.save();
   await expect(app.text('Cannot be more than 60,000 mm')).toBeVisible();
   await app.press('Raise Longest roll to 100.00 m');
+  await expect(app.text('Cannot be more than')).toBeHidden();
   await app.save();
 
   await app.addRoll('Fifty', '1400', '50 m');

@@ -64,8 +64,11 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
   await expect(reminder).toBeVisible();
 
   await app.press('Settings');
-  await app.press('Snapshots');
-  await expect(app.text('Daily')).toBeVisible();
+  // The snapshot is taken in the background, and the list is read each time that it is unfolded.
+  await expect(async () => {
+    await app.press('Snapshots');
+    await expect(app.text('Daily')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 });
 
 test('records that will not open are set aside, and a snapshot takes their place', async ({ page }) => {

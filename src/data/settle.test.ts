@@ -112,3 +112,40 @@ test('mixing lots of one cloth within a job is pointed out', async () => {
   await from({ dyeLot: 'B2' });
   expect((await loft.project(projectId)).cloth.mixedLots).toEqual([['A1', 'B2']]);
 });
+
+test('whoever a command leaves shorter is named, once', async () => {
+  const loft = await withJobA();
+  await loft.must('setHold', loft.rollId, loft.b, 3000);
+  const warningsOf = async (...command) =>
+    (await loft.must(...command)).warnings.filter((text) => !/^Low/.test(text));
+  expect(await warningsOf('setHold', loft.rollId, loft.a, 8000)).toEqual([
+    'B is short of 1.00 m on Dacron 1',
+  ]);
+  expect(await warningsOf('cutPanels', [loft.panelOfA])).toEqual([]);
+  expect(await warningsOf('adjustYardage', loft.rollId, 500, 'Recount')).toEqual([
+    'A is short of 0.50 m on Dacron 1',
+    'B is short of 3.00 m on Dacron 1',
+  ]);
+});
+
+test.each(['revertCuts', 'recutPanels'])(
+  '%s keeps the job its place, where new panels would not',
+  async (command) => {
+    const loft = await withJobA();
+    await loft.must('setHold', loft.rollId, loft.b, 1000);
+    const order = async () => (await loft.line()).map(([name]) => name);
+    await loft.must('cutPanels', [loft.panelOfA]);
+    await loft.must(command, [loft.panelOfA]);
+    expect(await order()).toEqual(['A', 'B']);
+    await loft.must('deletePanels', [loft.panelOfA]);
+    await loft.addPanel(loft.a, { rollId: loft.rollId });
+    expect(await order()).toEqual(['B', 'A']);
+  },
+);
+
+test('jobs of 7 yd and 4 yd on a 10 yd roll are short of 1 yd, not 1.01', async () => {
+  const loft = await openLoft({ unitSystem: 'imperial' });
+  const rollId = await loft.addRoll({ lengthMm: 9144 });
+  for (const lengthMm of [6401, 3658]) await loft.must('setHold', rollId, await loft.addProject(), lengthMm);
+  expect(await loft.roll(rollId)).toMatchObject({ shortMm: 914, reservedMm: 10_058 });
+});

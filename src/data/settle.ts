@@ -1,12 +1,12 @@
 import { and, count, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { formatNeed, longer, NOTHING, plus, span, type Span, type UnitSystem } from '../domain/lengths';
+import { longer, NOTHING, plus, span, type Span, type UnitSystem } from '../domain/lengths';
 import { layRows, lengthOfRows } from '../domain/rows';
 import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
-import { servedLines } from './queries/lines';
 import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
+import { warnOfShortfalls } from './shortfalls';
 import type { Transaction } from './transaction';
 
 // After every command, plans and reservations are brought into line with the rows that it changed.
@@ -106,6 +106,8 @@ export const storedReservations = (db: Db, projectIds: string[]) =>
     .select({
       stored: reservations,
       open: sql<number>`${projects.status} <> 'Sewn'`,
+      hasCut: sql<number>`exists (select 1 from cuts indexed by cuts_by_project
+        where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id)`,
       usedMm: sql<number>`iif(hold_mm, (select total(length_mm) from cuts indexed by cuts_by_project
         where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id
           and cuts.entry_no > hold_after_entry), 0)`,
@@ -120,19 +122,18 @@ export function reservedFor(need: Span, holdMm: number, usedMm: number) {
   return { holdLeftMm, reservedMm: reserved.mm, reservedSixteenths: reserved.sixteenths };
 }
 
-/** Returns the reservations that grew. */
-async function settleReservations(tx: Transaction, projectIds: string[]): Promise<Reservation[]> {
+async function settleReservations(tx: Transaction, projectIds: string[]): Promise<void> {
   const { db } = tx;
   const needs = new Map((await needsOf(db, projectIds, tx.system)).map((need) => [need.id, need]));
   const released: string[] = [];
   const changes: { row: Reservation; wasMm: number; isNew: boolean }[] = [];
 
-  for (const { stored, open, usedMm } of await storedReservations(db, projectIds)) {
+  for (const { stored, open, hasCut, usedMm } of await storedReservations(db, projectIds)) {
     const need = needs.get(stored.id)?.need;
     needs.delete(stored.id);
     const row = { ...stored, ...reservedFor(need ?? NOTHING, stored.holdMm, usedMm) };
-    // A hold that is used up stays, since reverting a cut gives it back.
-    if (!open || (!need && !stored.holdMm)) released.push(stored.id);
+    // A claim that has been cut stays, at 0, since reverting a cut gives back its place and its hold.
+    if (!open || (!need && !stored.holdMm && !hasCut)) released.push(stored.id);
     else if (!isEqual(row, stored)) changes.push({ row, wasMm: stored.reservedMm, isNew: false });
   }
   for (const { need, ...ids } of needs.values()) {
@@ -140,7 +141,7 @@ async function settleReservations(tx: Transaction, projectIds: string[]): Promis
     changes.push({ row, wasMm: 0, isNew: true });
   }
 
-  const joining = changes.filter(({ wasMm }) => wasMm === 0);
+  const joining = changes.filter(({ wasMm, isNew }) => isNew || (wasMm === 0 && !tx.keepsPlaces));
   if (joining.length) {
     const rollIds = joining.map(({ row }) => row.rollId);
     const [last] = await db.get<[number | null]>(
@@ -155,23 +156,11 @@ async function settleReservations(tx: Transaction, projectIds: string[]): Promis
   if (released.length) await db.delete(reservations).where(among(reservations.id, released));
   await insertAll(db, reservations, rowsWhere(true));
   await updateAll(db, reservations, rowsWhere(false));
-  return changes.filter(({ row, wasMm }) => row.reservedMm > wasMm).map(({ row }) => row);
-}
-
-async function warnOfShortfalls(tx: Transaction, grown: Reservation[]): Promise<void> {
-  const rollIds = grown.map(({ rollId }) => rollId);
-  const short = (await servedLines(tx.db, among(rolls.id, rollIds), tx.system)).filter(
-    ({ shortMm }) => shortMm,
-  );
-  for (const { rollId, projectId, projectName, rollLabel, shortMm } of short)
-    if (grown.some(({ id }) => id === reservationId(rollId, projectId)))
-      tx.warnings.push(`${projectName} is short of ${formatNeed(shortMm, tx.system)} on ${rollLabel}`);
 }
 
 export async function settle(tx: Transaction): Promise<void> {
   await settlePlans(tx.db);
   const projectIds = (await tx.db.all<[string]>(TOUCHED_PROJECTS)).map(([id]) => id);
-  if (!projectIds.length) return;
-  const grown = await settleReservations(tx, projectIds);
-  if (grown.length) await warnOfShortfalls(tx, grown);
+  if (projectIds.length) await settleReservations(tx, projectIds);
+  await warnOfShortfalls(tx);
 }

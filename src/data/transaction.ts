@@ -22,6 +22,8 @@ export function refuseProblems(problems: Partial<Record<string, string>>, detail
 export class Transaction {
   message: string | null = null;
   undoable = false;
+  /** Set when panels go back to Marked, whose jobs do not have to join the line again. */
+  keepsPlaces = false;
   readonly warnings: string[] = [];
 
   constructor(

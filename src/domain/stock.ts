@@ -56,7 +56,11 @@ export interface Claim {
 }
 
 /** Serves the claims in the order they were made, so that a shortfall is counted once, against the later job. */
-export function serve<C extends Claim>(line: readonly C[], remaining: Span, system: UnitSystem) {
+export function serve<C extends Pick<Claim, 'reserved'>>(
+  line: readonly C[],
+  remaining: Span,
+  system: UnitSystem,
+) {
   let left = remaining;
   return line.map((claim) => {
     const shortMm = shortfall(claim.reserved, left, system);
@@ -76,8 +80,8 @@ export interface Availability {
 
 export function availability(line: readonly Claim[], remaining: Span, system: UnitSystem): Availability {
   const served = serve(line, remaining, system);
-  const reservedMm = sumBy(served, (claim) => claim.reservedMm);
   const shortMm = sumBy(served, (claim) => claim.shortMm);
+  const reservedMm = shortMm ? remaining.mm + shortMm : sumBy(served, (claim) => claim.reservedMm);
   return { reservedMm, freeMm: Math.max(0, remaining.mm - reservedMm), shortMm };
 }
 

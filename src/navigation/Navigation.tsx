@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
-import { Screen, TabBar, useTheme } from '../ui';
+import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
 import { TABS, type Routes, type TabRoutes } from './routes';
 import { SCREENS, screensOf, warmScreens } from './screens';
@@ -17,6 +17,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
 const NO_HEADER = { headerShown: false };
+/** Recent iOS goes back on a swipe from anywhere, which would take the swipe that cuts a panel. */
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const TITLE = { formatter: () => 'Sail Loft' };
 const ICONS = {
   LoftTab: 'loft',
@@ -35,7 +37,7 @@ const STACKS = TABS.map((tab) => {
   const TabStack = () => (
     <Stack.Navigator
       initialRouteName={tab}
-      screenOptions={NO_HEADER}
+      screenOptions={STACK_OPTIONS}
       screenLayout={whileLoading}
       layout={(props) => <SideBySide tab={tab} {...props} />}
     >
@@ -59,13 +61,15 @@ function tabBar(props: BottomTabBarProps) {
 
 export function Navigation() {
   const { scheme, colors } = useTheme();
+  // A question belongs to the screen that asked it.
+  const dropQuestion = useDropQuestion();
   useEffect(() => warmScreens(), []);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
   return (
-    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE}>
+    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE} onStateChange={dropQuestion}>
       <Tabs.Navigator tabBar={tabBar} screenOptions={NO_HEADER} backBehavior="history">
         {STACKS.map(({ tab, component }) => (
           <Tabs.Screen key={tab} name={`${tab}Tab`} component={component} options={{ title: tab }} />

@@ -6,7 +6,8 @@ export type Routes = {
   Loft: undefined;
   Settings: undefined;
   Projects: undefined;
-  NewProject: undefined;
+  /** `thenBack` returns to the form that needed the project. */
+  NewProject: { thenBack?: boolean } | undefined;
   Project: { id: string };
   EditProject: { id: string };
   ImportPanels: { projectId: string };

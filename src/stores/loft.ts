@@ -11,6 +11,7 @@ import type { Answers, Outcome } from '../domain/outcome';
 import type { Settings } from '../domain/records';
 import { Listing } from './listing';
 import { Changes, Live } from './live';
+import type { Selection } from './selection';
 
 type Commands = typeof commands;
 type Queries = typeof queries;
@@ -62,6 +63,16 @@ export class Loft {
 
   live<Name extends QueryName>(name: Name, ...args: QueryArguments<Name>): Live<Answer<Name>> {
     return new Live(this.changes, () => this.read(name, ...args));
+  }
+
+  /** Keeps a selection's statuses true, until the returned function is called. */
+  keepCurrent(selection: Selection): () => void {
+    const read = async () => {
+      const { ids } = selection;
+      if (ids.length) selection.follow(ids, await this.read('statusesOf', ids));
+      return null;
+    };
+    return new Live(this.changes, read).watch();
   }
 
   listProjects() {

@@ -33,6 +33,16 @@ export class Selection {
     this.chosen.replace(panels.map(({ id, status }) => [id, status] as const));
   }
 
+  /** Takes the news of the panels that were asked about. Those missing from it have been deleted. */
+  follow(asked: readonly string[], found: readonly ChosenPanel[]): void {
+    const statuses = new Map(found.map(({ id, status }) => [id, status]));
+    for (const id of asked) {
+      const status = statuses.get(id);
+      if (!status) this.chosen.delete(id);
+      else if (this.chosen.has(id)) this.chosen.set(id, status);
+    }
+  }
+
   stop(): void {
     this.active = false;
     this.chosen.clear();

@@ -68,6 +68,9 @@ const useFaces = makeStyles(() => ({
   ...mapValues(FACES, (_, variant): TextStyle => ({
     ...typeStyle(variant),
     flexShrink: 1,
+    // Lets a long unbroken name wrap in a browser, as it does on a phone.
+    minWidth: 0,
+    maxWidth: '100%',
     ...(variant === 'figure' && { fontVariant: ['tabular-nums'] }),
   })),
   center: { textAlign: 'center' },

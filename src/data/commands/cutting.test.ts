@@ -231,6 +231,14 @@ describe('cutting together', () => {
     expect((await Promise.all(ids.map(loft.panel))).map(({ status }) => status)).toEqual(statuses);
   });
 
+  test('the last of a batch that was partly recut cannot give its share back', async () => {
+    const loft = await withRoll();
+    const ids = await loft.add(2, { widthMm: 700 });
+    await loft.must('cutPanels', ids);
+    await loft.must('recutPanels', [ids[0]]);
+    expect((await loft.run('revertCuts', [ids[1]])).question.choices).toMatchObject([{ value: 'recut' }]);
+  });
+
   test('a batch with a sewn panel can only be recut', async () => {
     const loft = await withRoll();
     const ids = await loft.add(2, { widthMm: 700 });

@@ -7,8 +7,10 @@ import { fits, formatNeed, formatSize, span, times, type Span } from '../../doma
 import { layRows, lengthOfRows } from '../../domain/rows';
 import { clothArea, shareByArea } from '../../domain/shares';
 import { lengthTaken } from '../../domain/stock';
+import { countOf } from '../../domain/text';
 import { stockProblem } from '../../domain/validation';
 import { insertAll, updateAll } from '../bulk';
+import { plansHolding } from '../queries/plans';
 import { cuts, panels, planPieces, plans, type Roll } from '../schema';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './find';
@@ -86,7 +88,17 @@ async function book(tx: Transaction, roll: Roll, shares: ReturnType<typeof share
   return posted.roll;
 }
 
-async function cut(tx: Transaction, all: FoundPanel[], batches: Batch[]): Promise<void> {
+interface Doubt {
+  title: string;
+  text: string;
+}
+
+async function cut(
+  tx: Transaction,
+  all: FoundPanel[],
+  batches: Batch[],
+  others: Doubt[] = [],
+): Promise<void> {
   // Too little cloth is refused before any doubt is raised.
   const shared = batches.map((batch) => ({ ...batch, shares: sharesOf(tx, batch) }));
 
@@ -96,6 +108,7 @@ async function cut(tx: Transaction, all: FoundPanel[], batches: Batch[]): Promis
     for (const text of await doubtsOverReserved(tx, roll, takes))
       doubts.push({ title: RESERVED_ELSEWHERE, text });
   }
+  doubts.push(...others);
   if (doubts[0]) {
     const { title } = doubts[0];
     const sentences = doubts.map((doubt) =>
@@ -145,7 +158,11 @@ export const cutPanels =
       const length = lengthOfRows(layRows(together, roll.widthMm, tx.system));
       batches.push({ roll, panels: together, length, usedMm: usedMm[rollId] });
     }
-    await cut(tx, all, batches);
+    const doubts = (await plansHolding(tx.db, panelIds)).map(({ lengthMm, pieceCount }) => ({
+      title: 'Part of a cut plan',
+      text: `A plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(lengthMm, tx.system)}. Cutting without it books whole rows, and puts it out of date.`,
+    }));
+    await cut(tx, all, batches, doubts);
   };
 
 export const cutPlan =

@@ -12,6 +12,7 @@ import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './
 import { post, type Posting } from './ledger';
 
 async function returnToMarked(tx: Transaction, ids: readonly string[]): Promise<void> {
+  tx.keepsPlaces = true;
   await tx.db
     .update(panels)
     .set({
@@ -55,13 +56,16 @@ async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
     )
     .orderBy(cuts.entryNo);
 
-  const partial = Object.values(groupBy(members, ({ cut }) => cut.batchId))
-    .filter((batch) => batch.filter(({ id }) => chosenIds.has(id)).length < (batch[0]?.cut.batchSize ?? 0))
-    .flat();
+  const isShort = (batch: typeof members) => batch.length < (batch[0]?.cut.batchSize ?? 1);
+  const batches = Object.values(groupBy(members, ({ cut }) => cut.batchId));
+  const partial = batches.filter((batch) => isShort(batch.filter(({ id }) => chosenIds.has(id)))).flat();
   const picked = partial.filter(({ id }) => chosenIds.has(id));
   if (!picked.length) return { members, recut: [] };
 
   const sewn = partial.filter(({ status }) => status === 'Sewn');
+  const obstacle = batches.some(isShort)
+    ? ' The whole batch cannot go back either, since some of it was recut or deleted.'
+    : sewn.length > 0 && ` To revert the whole batch, first move ${listCodes(sewn)} back to Cut.`;
   const choices: Choice<'batch' | 'recut'>[] = [
     { label: `Revert the whole batch (${countOf(partial.length, 'panel')})`, value: 'batch' },
     { label: picked.length > 1 ? 'Recut these panels' : 'Recut this one', value: 'recut' },
@@ -70,8 +74,8 @@ async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
     title: `${listCodes(picked)} ${picked.length > 1 ? 'were' : 'was'} cut together with other panels`,
     message:
       'One share of a batch cannot go back on the roll. Recutting returns the panel to Marked and puts no cloth back.' +
-      (sewn.length ? ` To revert the whole batch, first move ${listCodes(sewn)} back to Cut.` : ''),
-    choices: sewn.length ? choices.slice(1) : choices,
+      (obstacle || ''),
+    choices: obstacle ? choices.slice(1) : choices,
   });
   if (answer === 'batch') return { members, recut: [] };
   const left = new Set(partial);
@@ -79,13 +83,14 @@ async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
 }
 
 /** The length that stays off the roll because it lives on as offcuts. */
-async function keptAsOffcuts(tx: Transaction, batchIds: string[]): Promise<number> {
+async function keptAsOffcuts(tx: Transaction, parent: Roll, batchIds: string[]): Promise<number> {
   const offcuts = await tx.db
     .select({
       id: rolls.id,
       label: rolls.label,
       lengthMm: rolls.originalLengthMm,
-      touched: sql<number>`${rolls.remainingLengthMm} < ${rolls.originalLengthMm}`,
+      touched: sql<number>`${rolls.remainingLengthMm} < ${rolls.originalLengthMm}
+        or exists (select 1 from reservations where reservations.roll_id = rolls.id and reserved_mm > 0)`,
     })
     .from(cuts)
     .innerJoin(rolls, eq(rolls.fromCutId, cuts.id))
@@ -101,14 +106,16 @@ async function keptAsOffcuts(tx: Transaction, batchIds: string[]): Promise<numbe
   ];
   const answer = tx.ask({
     title: 'An offcut was kept from this cut',
-    message: `${nameSome(offcuts.map(({ label }) => label))} cannot be both an offcut and back on the roll.${used ? ' Some of it has been used.' : ''}`,
+    message: `${nameSome(offcuts.map(({ label }) => label))} cannot be both an offcut and back on the roll.${used ? ' Some of it is used, or reserved for a job.' : ''}`,
     choices: used ? choices.slice(1) : choices,
   });
   if (answer === 'remove') {
     await tx.db.delete(rolls).where(among(rolls.id, ids));
     return 0;
   }
-  await tx.db.update(rolls).set({ fromCutId: null }).where(among(rolls.id, ids));
+  // No job has paid for it any more.
+  const { priceCents, priceUnit } = parent;
+  await tx.db.update(rolls).set({ fromCutId: null, priceCents, priceUnit }).where(among(rolls.id, ids));
   return lengthMm;
 }
 
@@ -133,7 +140,7 @@ async function restore(
   const counted = new Set(
     totalOf(beforeCount) && countIncluded(tx, roll, totalOf(beforeCount)) ? beforeCount : [],
   );
-  const offcutMm = await keptAsOffcuts(tx, uniq(taken.map(({ cut }) => cut.batchId)));
+  const offcutMm = await keptAsOffcuts(tx, roll, uniq(taken.map(({ cut }) => cut.batchId)));
 
   const due = taken.map((one) => (counted.has(one) ? 0 : one.cut.lengthMm));
   const dueMm = Math.max(0, totalOf(taken) - totalOf([...counted]) - offcutMm);

@@ -110,6 +110,17 @@ describe('an offcut', () => {
     expect((await loft.roll(loft.offcutId)) !== null).toBe(kept);
   });
 
+  test('that another job has reserved is kept when its cut is reverted, and regains its price', async () => {
+    const loft = await keptFromWaste();
+    await loft.must('updateRoll', loft.rollId, edit({ priceCents: 900 }));
+    await loft.must('setHold', loft.offcutId, await loft.addProject({ name: 'B' }), 500);
+    expect((await loft.run('revertCuts', [loft.panelId])).question.choices).toMatchObject([
+      { value: 'keep' },
+    ]);
+    await loft.answering(['keep'], 'revertCuts', [loft.panelId]);
+    expect((await loft.roll(loft.offcutId)).priceCents).toBe(900);
+  });
+
   test('stops its cut from being undone', async () => {
     const loft = await keptFromWaste();
     expect((await loft.run('undo', loft.cut.undoToken)).message).toBe("Can't undo");

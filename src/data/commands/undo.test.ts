@@ -52,6 +52,15 @@ describe('refuses, and changes nothing,', () => {
     await expectRefusal(loft, loft.cut);
   });
 
+  test('when a panel would come back to wait on an archived roll', async () => {
+    const loft = await afterCut();
+    const deletion = await loft.must('deletePanels', [
+      await loft.addPanel(await loft.addProject(), { rollId: loft.rollId }),
+    ]);
+    await loft.must('setArchived', loft.rollId, true);
+    await expectRefusal(loft, deletion);
+  });
+
   test('when the roll was recounted', async () => {
     const loft = await afterCut();
     await loft.must('adjustYardage', loft.rollId, 8000, 'Recount');

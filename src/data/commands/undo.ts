@@ -80,7 +80,11 @@ async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
   const [strayed] = await db.get<[number]>(sql`
     select exists (select 1 from journal as undone where step = 0 and not exists
       (select 1 from journal where step = ${step} and tbl = undone.tbl and id = undone.id))`);
-  if (strayed) movedOn();
+  const [waitsOnArchived] = await db.get<[number]>(sql`
+    select exists (select 1 from journal cross join rolls on rolls.id = coalesce(now ->> 'roll_id', journal.id)
+      cross join panels on panels.roll_id = rolls.id
+      where step = 0 and archived_at is not null and cut_at is null)`);
+  if (strayed || waitsOnArchived) movedOn();
 }
 
 /** Puts back every row that a command changed, provided that none of them has changed since. */

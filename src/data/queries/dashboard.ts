@@ -5,7 +5,7 @@ import { addDays, startOf, weekOf } from '../../domain/days';
 import type { Day, Settings } from '../../domain/records';
 import type { Db } from '../connection';
 import { panelTally, projects, rolls } from '../schema';
-import { servedLines } from './lines';
+import { overbooked, servedLines } from './lines';
 import { withAvailability } from './rolls';
 
 const DUE_SOON_DAYS = 7;
@@ -48,9 +48,8 @@ async function workByDay(db: Db, today: Day) {
 }
 
 async function jobsShortOfCloth(db: Db, { unitSystem }: Settings) {
-  const overbooked = sql`${rolls.id} in (select roll_id from reservations group by roll_id
-    having sum(reserved_mm) > (select remaining_length_mm from rolls where id = roll_id))`;
-  const short = (await servedLines(db, overbooked, unitSystem)).filter((claim) => claim.shortMm);
+  const claimed = sql`${rolls.id} in (select roll_id from reservations) and ${overbooked}`;
+  const short = (await servedLines(db, claimed, unitSystem)).filter((claim) => claim.shortMm);
   return Object.entries(groupBy(short, (claim) => claim.projectId)).map(([id, claims]) => ({
     id,
     name: claims[0]?.projectName ?? '',

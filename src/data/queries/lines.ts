@@ -1,14 +1,18 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import type { UnitSystem } from '../../domain/lengths';
 import { remainingOn, serve } from '../../domain/stock';
 import type { Db } from '../connection';
 import { projects, reservations, rolls } from '../schema';
 
+/** True of a roll on which more is reserved than remains. */
+export const overbooked = sql`${rolls.remainingLengthMm} < (select total(reserved_mm) from reservations where roll_id = rolls.id)`;
+
 /** The jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
 export async function servedLines(db: Db, whichRolls: SQL, system: UnitSystem) {
   const claims = await db
     .select({
+      id: reservations.id,
       rollId: rolls.id,
       rollLabel: rolls.label,
       remainingLengthMm: rolls.remainingLengthMm,

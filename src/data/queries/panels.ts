@@ -9,6 +9,7 @@ import type { Db } from '../connection';
 import { cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
 import type { Page } from './page';
+import { plansHolding } from './plans';
 
 export interface PanelFilter {
   status?: PanelStatus;
@@ -64,13 +65,13 @@ export const panelPage = (filter: PanelFilter, page: Page) => (db: Db) =>
 
 export type PanelRow = Awaited<ReturnType<ReturnType<typeof panelPage>>>[number];
 
-export type ChosenPanel = Pick<PanelRow, 'id' | 'status' | 'projectId'>;
+export type ChosenPanel = Pick<PanelRow, 'id' | 'status'>;
 
 /** For "Select all". */
 export const everyPanel =
   (filter: PanelFilter): Query<ChosenPanel[]> =>
   (db) =>
-    listed(db, { id: ROW.id, status: ROW.status, projectId: ROW.projectId }, filter);
+    listed(db, { id: ROW.id, status: ROW.status }, filter);
 
 export const panelDetail = (id: string) => async (db: Db) => {
   const [panel] = await db
@@ -79,6 +80,7 @@ export const panelDetail = (id: string) => async (db: Db) => {
       projectName: projects.name,
       rollLabel: rolls.label,
       rollWidthMm: rolls.widthMm,
+      cutSixteenths: cuts.sixteenths,
       batchId: cuts.batchId,
       batchSize: cuts.batchSize,
       planId: plans.id,
@@ -143,7 +145,7 @@ export const rowsToCut =
       .where(among(rolls.id, Object.keys(byRoll)))
       .orderBy(rolls.sortKey);
     return {
-      panelIds: chosen.map(({ id }) => id),
+      plans: await plansHolding(db, panelIds),
       withoutRoll: byRoll['']?.length ?? 0,
       batches: used.map((roll) => ({ roll, rows: layRows(byRoll[roll.id] ?? [], roll.widthMm, unitSystem) })),
     };
@@ -160,3 +162,6 @@ export const widestPanel = (panelIds: readonly string[]) => async (db: Db) => {
     .limit(1);
   return widest;
 };
+
+export const statusesOf = (panelIds: readonly string[]) => (db: Db) =>
+  db.select({ id: panels.id, status: panels.status }).from(panels).where(among(panels.id, panelIds));

@@ -23,6 +23,15 @@ export const projectPlans = (projectId: string) => (db: Db) =>
     )
     .orderBy(desc(plans.createdAt), rolls.sortKey);
 
+/** The plans, still good, that any of these panels are in. */
+export const plansHolding = (db: Db, panelIds: readonly string[]) =>
+  db
+    .select({ id: plans.id, lengthMm: plans.lengthMm, pieceCount: plans.pieceCount })
+    .from(plans)
+    .where(
+      sql`not stale and id in (select plan_id from plan_pieces where ${among(sql`plan_pieces.id`, panelIds)})`,
+    );
+
 export type PlanScope = { projectId: string } | { planId: string } | { panelIds: string[] };
 
 function inScope(scope: PlanScope): SQL {

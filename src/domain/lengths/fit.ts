@@ -46,8 +46,13 @@ export function howManyFit(piece: Span, space: Span, system: UnitSystem): number
 export const fits = (piece: Span, space: Span, system: UnitSystem) =>
   piece.mm <= 0 || howManyFit(piece, space, system) >= 1;
 
-export const shortfall = (need: Span, space: Span, system: UnitSystem) =>
-  fits(need, space, system) ? 0 : need.mm - Math.max(0, space.mm);
+/** The least that would make it fit. */
+export function shortfall(need: Span, space: Span, system: UnitSystem): number {
+  if (fits(need, space, system)) return 0;
+  const inMm = need.mm - Math.max(0, space.mm);
+  const onPaper = Math.round((need.sixteenths - Math.max(0, space.sixteenths)) * MM_PER_SIXTEENTH);
+  return system === 'imperial' && onPaper > 0 ? Math.min(inMm, onPaper) : inMm;
+}
 
 /** What rows that fit take from `space`: never more than it holds, and all of it when they fill it on paper. */
 export const takenFrom = (space: Span, rows: Span, system: UnitSystem) =>

@@ -2,10 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, useMemo, useState } from 'react';
 import type { RowsToCut } from '../../data/queries/panels';
 import { cutLength, cutWidth } from '../../domain/calculators';
-import { lengthEntry, type LengthEntry } from '../../domain/lengths';
+import { formatNeed, lengthEntry, type LengthEntry } from '../../domain/lengths';
 import { lengthOfRows } from '../../domain/rows';
 import { countOf } from '../../domain/text';
 import { lengthProblem, LIMITS } from '../../domain/validation';
+import { useGo } from '../../navigation/routes';
 import { feelCut } from '../../platform/haptics';
 import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
@@ -56,8 +57,9 @@ interface CutTogetherProps {
 
 function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps & { layout: RowsToCut }) {
   const loft = useLoft();
+  const go = useGo();
   const { system, unitFor } = useUnits();
-  const { batches, withoutRoll } = layout;
+  const { batches, plans, withoutRoll } = layout;
   const forEachRoll = <Value,>(value: (batch: Batch) => Value) =>
     Object.fromEntries(batches.map((batch) => [batch.roll.id, value(batch)]));
 
@@ -89,6 +91,21 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
         onCut();
       }}
     >
+      {plans.map(({ id, lengthMm, pieceCount }) => (
+        <Banner
+          key={id}
+          tone="warning"
+          message={`A cut plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(lengthMm, system)}`}
+          detail="If you cut by the plan, book it there. This books the rows below."
+          action={{
+            label: 'Open the plan',
+            onPress: () => {
+              onClose();
+              go.navigate('Plan', { id });
+            },
+          }}
+        />
+      ))}
       {batches.map((batch) => (
         <Fragment key={batch.roll.id}>
           <Rows batch={batch} usedMm={form.draft[batch.roll.id]} />

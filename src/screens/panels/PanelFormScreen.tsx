@@ -172,7 +172,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
             label: 'Add project',
             onPress: () => {
               setPicking(false);
-              go.replace('NewProject');
+              go.push('NewProject', { thenBack: true });
             },
           }}
         />

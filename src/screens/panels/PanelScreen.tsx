@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { PanelDetail } from '../../data/queries/panels';
 import { areaWithAllowance, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatMoment } from '../../domain/days';
-import { formatAllowance, formatArea, formatSize, formatSizes } from '../../domain/lengths';
+import { formatAllowance, formatArea, formatSize, formatSizes, shownMm } from '../../domain/lengths';
 import { ADVANCE, REVERT } from '../../domain/moves';
 import { trueArea } from '../../domain/shares';
 import { useGo, type ScreenProps } from '../../navigation/routes';
@@ -47,7 +47,14 @@ function Facts({ panel }: { panel: PanelDetail }) {
       {panel.shape && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
       {panel.freeToTurn && <Fact label="Grain" value="Free to turn 90°" />}
       {cutLengthMm !== null && (
-        <Fact label="Cloth used" value={formatSize(cutLengthMm, system)} detail={together} />
+        <Fact
+          label="Cloth used"
+          value={formatSize(
+            shownMm({ mm: cutLengthMm, sixteenths: panel.cutSixteenths ?? 0 }, system),
+            system,
+          )}
+          detail={together}
+        />
       )}
       {cutAt && <Fact label="Cut on" value={formatMoment(cutAt)} />}
       {sewnAt && <Fact label="Sewn on" value={formatMoment(sewnAt)} />}

@@ -37,13 +37,14 @@ export const SelectionBar = observer(function SelectionBar(props: {
 
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => (selection.stop(), true));
-    // The ticks would go stale behind another screen.
     const stopWatching = navigation.addListener('blur', selection.stop);
     return () => {
       back.remove();
       stopWatching();
     };
   }, [navigation, selection]);
+
+  useEffect(() => loft.keepCurrent(selection), [loft, selection]);
 
   const finish = (done: unknown) => done && selection.stop();
 

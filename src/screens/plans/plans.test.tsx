@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openLoft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
 import { press as pressTab, showApp } from '../../../test/screens';
+import { questionKey } from '../../domain/outcome';
 
 const PATIENT = { timeout: 15_000 };
 
@@ -62,12 +63,14 @@ test('a job that does not fit says how much to order, and splits', async () => {
 });
 
 test('a plan that goes stale says why, and cannot be cut or printed', async () => {
-  const { loft, panelIds } = await open([{}], (records, projectId, [rollId]) =>
+  const { records, loft, panelIds } = await open([{}], (records, projectId, [rollId]) =>
     plan(records, { projectId }, rollId),
   );
   await press(/^6\.00 m of Dacron 1/);
   await see('Cut these');
-  await act(() => loft.attempt('cutPanels', [panelIds[0]])());
+  const { question } = await records.run('cutPanels', [panelIds[0]]);
+  expect(question.message).toContain('A plan lays 3 panels in 6.00 m');
+  await act(() => loft.attempt('cutPanels', [panelIds[0]])({ [questionKey(question)]: 'yes' }));
   await see(/^P1 changed\. It cannot be cut/);
   expect(screen.queryByText(/^(Cut these|Print)$/)).toBeNull();
   await press('Plan again');

@@ -14,7 +14,10 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
   const go = useGo();
   const { claims, usedMm, spoiledMm, unpricedMm, costCents, mixedLots } = cloth;
   const withoutRoll = status === 'Sewn' ? 0 : cloth.withoutRoll;
-  if (!claims.length && !usedMm) return null;
+  if (!claims.length && !usedMm)
+    return withoutRoll ? (
+      <Text variant="detail">{`No cloth is reserved: ${countOf(withoutRoll, 'Marked panel has', 'Marked panels have')} no roll.`}</Text>
+    ) : null;
 
   const used = (mm: number) => formatStock(mm, system, 'nearest');
   const shortMm = sumBy(claims, (claim) => claim.shortMm);

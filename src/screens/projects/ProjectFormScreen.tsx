@@ -23,7 +23,7 @@ const LABELS = {
   notes: 'Notes',
 };
 
-function ProjectForm({ project }: { project?: Project }) {
+function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: boolean }) {
   const loft = useLoft();
   const go = useGo();
   const { run } = useRunner();
@@ -56,13 +56,17 @@ function ProjectForm({ project }: { project?: Project }) {
       project ? loft.attempt('updateProject', project.id, draft) : loft.attempt('addProject', draft),
   });
 
+  function showSaved(newId: string | void) {
+    if (thenBack) go.goBack();
+    else if (newId) go.replace('Project', { id: newId });
+    else if (project) go.popTo('Project', { id: project.id });
+  }
+
   return (
     <FormScreen
       title={project ? 'Edit project' : 'New project'}
       form={form}
-      onSaved={(id) =>
-        id ? go.replace('Project', { id }) : project && go.popTo('Project', { id: project.id })
-      }
+      onSaved={showSaved}
       remove={
         project && {
           label: 'Delete project',
@@ -82,7 +86,9 @@ function ProjectForm({ project }: { project?: Project }) {
   );
 }
 
-export const NewProjectScreen = () => <ProjectForm />;
+export const NewProjectScreen = ({ route }: ScreenProps<'NewProject'>) => (
+  <ProjectForm thenBack={route.params?.thenBack} />
+);
 
 export const EditProjectScreen = observer(function EditProjectScreen({ route }: ScreenProps<'EditProject'>) {
   const live = useLive('projectById', route.params.id);

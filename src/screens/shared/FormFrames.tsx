@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner, Button, Columns, Screen, Sheet, useAsk, type Action } from '../../ui';
 import type { Savable } from './form';
-import { askToDiscard, useLeaveGuard } from './leaving';
+import { askToDiscard, useLeaveGuard, useSheetGuard } from './leaving';
 
 interface FrameProps<Saved> {
   title: string;
@@ -73,10 +73,12 @@ export function FormSheet<Saved>({
   children,
 }: FormSheetProps<Saved>) {
   const ask = useAsk();
+  const stopGuarding = useSheetGuard(form.changed);
 
   async function save() {
     const done = await form.submit();
     if (!done) return;
+    stopGuarding();
     onClose();
     onSaved?.(done.value);
   }

@@ -27,3 +27,24 @@ export function useLeaveGuard(unsaved: boolean) {
     navigate();
   };
 }
+
+/** The same for a sheet, whose screen only the browser's Back can leave. Returns a way to stand down. */
+export function useSheetGuard(unsaved: boolean) {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const guarding = useRef(true);
+  useEffect(() => {
+    if (!unsaved) return;
+    const stopClosing = askBeforeClosing();
+    const stopLeaving = navigation.addListener('beforeRemove', (event) => {
+      if (!guarding.current) return;
+      event.preventDefault();
+      void askToDiscard(ask).then((discard) => discard && navigation.dispatch(event.data.action));
+    });
+    return () => {
+      stopClosing();
+      stopLeaving();
+    };
+  }, [unsaved, navigation, ask]);
+  return () => void (guarding.current = false);
+}

@@ -21,11 +21,14 @@ export const isFraction = (key: string) => key.includes('/');
 export const namesUnit = (text: string) => /[a-z'"’”′″]/i.test(text);
 
 function withFraction(text: string, fraction: string): string {
-  // After feet or yards a fraction starts the inches; after inches it belongs to them.
-  const inches = /\s*(in|["”″])\s*$/i.exec(text);
-  const number = text.slice(0, inches?.index).trimEnd().replace(LAST_FRACTION, '');
+  // After feet a fraction starts the inches; after inches or yards it belongs to them.
+  const [tail = '', yards] = /\s*(?:in|["”″]|(yd))\s*$/i.exec(text) ?? [];
+  const number = text
+    .slice(0, text.length - tail.length)
+    .trimEnd()
+    .replace(LAST_FRACTION, '');
   const whole = number.replace(/(\d)[.,]\d{0,2}$/, '$1');
-  return `${whole} ${fraction}${inches ? ' in' : ''}`.trimStart();
+  return `${whole} ${fraction}${tail && (yards ? ' yd' : ' in')}`.trimStart();
 }
 
 function withUnit(text: string, unit: string): string {

@@ -36,9 +36,11 @@ function createAsker() {
   const asked = createSlot<Asked | null>(null);
   const hosts = createSlot<string[]>([]);
 
+  const drop = () => asked.get()?.answer(null);
+
   const ask: Ask = (question) =>
     new Promise((resolve) => {
-      asked.get()?.answer(null);
+      drop();
       const current: Asked = {
         ...question,
         answer(index) {
@@ -51,7 +53,7 @@ function createAsker() {
       asked.set(current);
     });
 
-  return { asked, hosts, ask };
+  return { asked, hosts, ask, drop };
 }
 
 const AskContext = createContext<ReturnType<typeof createAsker> | null>(null);
@@ -59,6 +61,8 @@ const AskContext = createContext<ReturnType<typeof createAsker> | null>(null);
 const useAsker = () => useRequired(AskContext, 'UiProvider');
 
 export const useAsk = () => useAsker().ask;
+
+export const useDropQuestion = () => useAsker().drop;
 
 export function AskProvider({ children }: { children: ReactNode }) {
   const [asker] = useState(createAsker);
