@@ -87,6 +87,7 @@ test('forms name each fault, keep what was typed, and ask before it is lost', as
   await app.addProject('Sloop main');
   await app.addPanel('54', '100');
   await app.press('Add panel');
+  await expect(app.field('Code')).toHaveValue('P2');
   await app.fill({ Code: ' p1 ', Width: '12abc', Length: '0', 'Seam allowance': '5' });
   await app.save();
   for (const fault of [

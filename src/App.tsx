@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { Navigation } from './navigation/Navigation';
 import { LauncherContext } from './screens/launch/launcher';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
@@ -13,13 +13,16 @@ export const App = observer(function App() {
   const [launcher] = useState(() => new Launcher());
   useEffect(() => launcher.stop, [launcher]);
   const { launch, launches } = launcher;
+  const open = launch.state === 'open' ? launch : null;
+  // The tabs are drawn at leisure while the database opens, instead of after it.
+  const waiting = useDeferredValue(launch.state === 'opening', false) && launch.state === 'opening';
   return (
     <UiProvider>
       <StatusBar />
-      {launch.state === 'open' ? (
-        <LauncherContext key={launches} value={launch.sample ? null : launcher}>
-          <ScreenNoticeProvider value={launch.sample && <SampleNotice onLeave={launcher.leaveSample} />}>
-            <LoftProvider loft={launch.sample ?? launch.loft}>
+      {open || waiting ? (
+        <LauncherContext key={launches} value={open?.sample ? null : launcher}>
+          <ScreenNoticeProvider value={open?.sample && <SampleNotice onLeave={launcher.leaveSample} />}>
+            <LoftProvider loft={open && (open.sample ?? open.loft)}>
               <Navigation />
             </LoftProvider>
           </ScreenNoticeProvider>

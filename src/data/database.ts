@@ -20,13 +20,13 @@ export interface Surroundings {
   firstUnitSystem: UnitSystem;
 }
 
-async function readSettings(db: Db, firstUnitSystem: UnitSystem): Promise<Settings> {
+async function readSettings(db: Db, surroundings: Surroundings): Promise<Settings> {
   const [stored] = await db.select().from(settings);
   if (stored) {
     const { id: _id, ...chosen } = stored;
     return chosen;
   }
-  const chosen = defaultSettings(firstUnitSystem);
+  const chosen = defaultSettings(surroundings.firstUnitSystem);
   await db.insert(settings).values({ id: 1, ...chosen });
   return chosen;
 }
@@ -61,7 +61,7 @@ export class Database {
         if (version > 0) await beforeUpgrade?.(connection);
         await migrate(connection, version);
       }
-      const chosen = await readSettings(connection.db, surroundings.firstUnitSystem);
+      const chosen = await readSettings(connection.db, surroundings);
       return new Database(connection, surroundings, chosen);
     } catch (error) {
       await connection.close().catch(() => undefined);

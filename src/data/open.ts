@@ -9,7 +9,9 @@ export const FILE_NAME = 'sail-loft.db';
 export const deviceSurroundings = (): Surroundings => ({
   now: Date.now,
   newId: randomUUID,
-  firstUnitSystem: deviceRegion().unitSystem,
+  get firstUnitSystem() {
+    return deviceRegion().unitSystem;
+  },
 });
 
 /** In a browser, the page before a reload can hold on to the file for a moment after it has gone. */

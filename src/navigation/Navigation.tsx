@@ -6,7 +6,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useIsLoftOpen } from '../screens/shared/loft';
 import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
 import { TABS, type Routes, type TabRoutes } from './routes';
@@ -19,6 +20,8 @@ const Stack = createNativeStackNavigator<Routes>();
 const NO_HEADER = { headerShown: false };
 /** Recent iOS goes back on a swipe from anywhere, which would take the swipe that cuts a panel. */
 const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
+/** By then the dashboard is up. */
+const STARTED_MS = 1000;
 const TITLE = { formatter: () => 'Sail Loft' };
 const ICONS = {
   LoftTab: 'loft',
@@ -28,9 +31,9 @@ const ICONS = {
   ToolsTab: 'tools',
 } as const;
 
-const whileLoading = ({ children }: { children: ReactElement }) => (
-  <Suspense fallback={<Screen back />}>{children}</Suspense>
-);
+const OnceOpen = ({ children }: { children: ReactElement }) => (useIsLoftOpen() ? children : <Screen />);
+
+const onceOpen = ({ children }: { children: ReactElement }) => <OnceOpen>{children}</OnceOpen>;
 
 const STACKS = TABS.map((tab) => {
   const Bottom = () => <StackBottom tab={tab} />;
@@ -38,14 +41,14 @@ const STACKS = TABS.map((tab) => {
     <Stack.Navigator
       initialRouteName={tab}
       screenOptions={STACK_OPTIONS}
-      screenLayout={whileLoading}
+      screenLayout={onceOpen}
       layout={(props) => <SideBySide tab={tab} {...props} />}
     >
       {screensOf(tab).map((name) => (
         <Stack.Screen
           key={name}
           name={name}
-          getComponent={name === tab ? () => Bottom : (SCREENS[name].getComponent as () => ComponentType)}
+          component={name === tab ? Bottom : (SCREENS[name].component as ComponentType)}
         />
       ))}
     </Stack.Navigator>
@@ -63,7 +66,8 @@ export function Navigation() {
   const { scheme, colors } = useTheme();
   // A question belongs to the screen that asked it.
   const dropQuestion = useDropQuestion();
-  useEffect(() => warmScreens(), []);
+  const isOpen = useIsLoftOpen();
+  useEffect(() => (isOpen ? warmScreens(STARTED_MS) : undefined), [isOpen]);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsLoftOpen } from '../screens/shared/loft';
 import { BesideContext, EmptyState, makeStyles, Screen, useTextScale, type IconSource } from '../ui';
 import type { Routes, Tab } from './routes';
 import { SCREENS } from './screens';
@@ -24,7 +25,7 @@ function useRoomForBoth(tab: Tab) {
 }
 
 function Home({ tab }: { tab: Tab }) {
-  return createElement(SCREENS[tab].getComponent() as ComponentType);
+  return createElement(SCREENS[tab].component as ComponentType);
 }
 
 /** The bottom of a tab's stack: its list, or a prompt when the list stands beside the stack. */
@@ -48,7 +49,8 @@ interface SideBySideProps {
 /** On a tablet or a bench computer, the tab's list stays in view beside whatever it has opened. */
 export function SideBySide({ tab, state, navigation, children }: SideBySideProps) {
   const styles = useStyles();
-  const both = useRoomForBoth(tab);
+  const isOpen = useIsLoftOpen();
+  const both = useRoomForBoth(tab) && isOpen;
   const ofTab = useContext(NavigationContext);
   const { reset } = navigation;
   const ofList = useMemo(() => {

@@ -1,22 +1,11 @@
-import { once } from 'es-toolkit/function';
-import { lazy, type ComponentType } from 'react';
-import { ClothScreen } from '../screens/cloth/ClothScreen';
-import { EditRollScreen, NewRollScreen } from '../screens/cloth/RollFormScreen';
-import { RollScreen } from '../screens/cloth/RollScreen';
+import { noop } from 'es-toolkit/function';
+import type { ComponentType } from 'react';
 import { LoftScreen } from '../screens/loft/LoftScreen';
-import { EditPanelScreen, NewPanelScreen } from '../screens/panels/PanelFormScreen';
-import { PanelScreen } from '../screens/panels/PanelScreen';
-import { PanelsScreen } from '../screens/panels/PanelsScreen';
-import { EditProjectScreen, NewProjectScreen } from '../screens/projects/ProjectFormScreen';
-import { ProjectScreen } from '../screens/projects/ProjectScreen';
-import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { ToolsScreen } from '../screens/tools/ToolsScreen';
+import { later } from '../screens/shared/later';
 import type { Routes, ScreenProps, Tab } from './routes';
 
 interface Place<Name extends keyof Routes> {
-  /** A function, so that the screen's modules do not run at start-up. */
-  getComponent: () => ComponentType<ScreenProps<Name>>;
+  component: ComponentType<ScreenProps<Name>>;
   path: string;
   /** The tab that its link opens in. */
   home: Tab;
@@ -24,68 +13,72 @@ interface Place<Name extends keyof Routes> {
   task?: boolean;
 }
 
-/** Loads a screen, and the libraries behind it, when it is first opened. */
-const later = <Name extends string, Props>(
-  name: Name,
-  load: () => Promise<Record<Name, ComponentType<Props>>>,
-) => once(() => lazy(async () => ({ default: (await load())[name] })));
+const preloads: (() => Promise<void>)[] = [];
+
+type Everyday = typeof import('./everyday');
+
+function everyday<Name extends keyof Everyday>(name: Name) {
+  const screen = later(name, () => import('./everyday') as Promise<Record<Name, ComponentType>>);
+  preloads.push(screen.preload);
+  return screen as unknown as Everyday[Name];
+}
 
 export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
-  Loft: { getComponent: () => LoftScreen, path: '', home: 'Loft' },
-  Settings: { getComponent: () => SettingsScreen, path: 'settings', home: 'Loft' },
+  Loft: { component: LoftScreen, path: '', home: 'Loft' },
+  Settings: { component: everyday('SettingsScreen'), path: 'settings', home: 'Loft' },
 
-  Projects: { getComponent: () => ProjectsScreen, path: 'projects', home: 'Projects' },
-  NewProject: { getComponent: () => NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },
-  Project: { getComponent: () => ProjectScreen, path: 'projects/:id', home: 'Projects' },
+  Projects: { component: everyday('ProjectsScreen'), path: 'projects', home: 'Projects' },
+  NewProject: { component: everyday('NewProjectScreen'), path: 'projects/new', home: 'Projects', task: true },
+  Project: { component: everyday('ProjectScreen'), path: 'projects/:id', home: 'Projects' },
   EditProject: {
-    getComponent: () => EditProjectScreen,
+    component: everyday('EditProjectScreen'),
     path: 'projects/:id/edit',
     home: 'Projects',
     task: true,
   },
   ImportPanels: {
-    getComponent: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen')),
+    component: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen')),
     path: 'projects/:projectId/import',
     home: 'Projects',
     task: true,
   },
   NewPlan: {
-    getComponent: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
+    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
     path: 'plans/new',
     home: 'Projects',
     task: true,
   },
   Plan: {
-    getComponent: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
+    component: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
     path: 'plans/:id',
     home: 'Projects',
     task: true,
   },
 
-  Cloth: { getComponent: () => ClothScreen, path: 'cloth', home: 'Cloth' },
-  NewRoll: { getComponent: () => NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },
-  Roll: { getComponent: () => RollScreen, path: 'cloth/:id', home: 'Cloth' },
-  EditRoll: { getComponent: () => EditRollScreen, path: 'cloth/:id/edit', home: 'Cloth', task: true },
+  Cloth: { component: everyday('ClothScreen'), path: 'cloth', home: 'Cloth' },
+  NewRoll: { component: everyday('NewRollScreen'), path: 'cloth/new', home: 'Cloth', task: true },
+  Roll: { component: everyday('RollScreen'), path: 'cloth/:id', home: 'Cloth' },
+  EditRoll: { component: everyday('EditRollScreen'), path: 'cloth/:id/edit', home: 'Cloth', task: true },
   ImportRolls: {
-    getComponent: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen')),
+    component: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen')),
     path: 'cloth/import',
     home: 'Cloth',
     task: true,
   },
 
-  Panels: { getComponent: () => PanelsScreen, path: 'panels', home: 'Panels' },
-  NewPanel: { getComponent: () => NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },
-  Panel: { getComponent: () => PanelScreen, path: 'panels/:id', home: 'Panels' },
-  EditPanel: { getComponent: () => EditPanelScreen, path: 'panels/:id/edit', home: 'Panels', task: true },
+  Panels: { component: everyday('PanelsScreen'), path: 'panels', home: 'Panels' },
+  NewPanel: { component: everyday('NewPanelScreen'), path: 'panels/new', home: 'Panels', task: true },
+  Panel: { component: everyday('PanelScreen'), path: 'panels/:id', home: 'Panels' },
+  EditPanel: { component: everyday('EditPanelScreen'), path: 'panels/:id/edit', home: 'Panels', task: true },
 
-  Tools: { getComponent: () => ToolsScreen, path: 'tools', home: 'Tools' },
+  Tools: { component: everyday('ToolsScreen'), path: 'tools', home: 'Tools' },
   Notes: {
-    getComponent: later('NotesScreen', () => import('../screens/tools/NotesScreen')),
+    component: later('NotesScreen', () => import('../screens/tools/NotesScreen')),
     path: 'tools/notes',
     home: 'Tools',
   },
   Note: {
-    getComponent: later('NoteScreen', () => import('../screens/tools/NoteScreen')),
+    component: later('NoteScreen', () => import('../screens/tools/NoteScreen')),
     path: 'tools/notes/:id',
     home: 'Tools',
   },
@@ -101,13 +94,12 @@ export const screensOf = (tab: Tab) =>
     return tab !== 'Tools' && name !== home && home !== 'Tools' && home !== 'Loft';
   });
 
-const STARTED_MS = 1000;
 const BETWEEN_MS = 30;
 
-/** Once the app has started, runs the screens' modules one at a time, so that no tap has to. Returns a way to stop. */
-export function warmScreens(): () => void {
-  const timers = NAMES.map((name, index) =>
-    setTimeout(SCREENS[name].getComponent, STARTED_MS + index * BETWEEN_MS),
+/** Runs the everyday screens' modules one at a time, so that no tap has to. Returns a way to stop. */
+export function warmScreens(afterMs: number): () => void {
+  const timers = preloads.map((preload, index) =>
+    setTimeout(() => void preload().catch(noop), afterMs + index * BETWEEN_MS),
   );
   return () => timers.forEach(clearTimeout);
 }

@@ -27,7 +27,7 @@ export type Launch =
 /** Opens the loft's records, or says why it cannot. */
 export class Launcher {
   launch: Launch = { state: 'opening' };
-  /** Goes up with each launch, so that no screen carries anything over from other records. */
+  /** Goes up whenever open records are left, so that no screen carries anything over from other records. */
   launches = 0;
   /** Why today has no snapshot, when it should. */
   snapshotTrouble: 'unsound' | 'unsaved' | null = null;
@@ -125,8 +125,8 @@ export class Launcher {
   }
 
   private show(launch: Launch): void {
+    if (this.launch.state === 'open') this.launches++;
     this.launch = launch;
-    this.launches++;
   }
 }
 

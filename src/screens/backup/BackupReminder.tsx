@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { Suspense } from 'react';
 import { dayOf, daysBetween, formatDay } from '../../domain/days';
 import { useGo } from '../../navigation/routes';
 import type { Launcher } from '../../stores/launcher';
@@ -37,9 +36,7 @@ const Reminder = observer(function Reminder({ launcher }: { launcher: Launcher }
   return (
     <Card>
       <Text>Work since {formatDay(dayOf(changedAt))} has not been backed up.</Text>
-      <Suspense>
-        <BackUpButton launcher={launcher} variant="secondary" />
-      </Suspense>
+      <BackUpButton launcher={launcher} variant="secondary" />
     </Card>
   );
 });

@@ -1,4 +1,3 @@
-import { Suspense } from 'react';
 import { Section } from '../../ui';
 import { useLauncher } from '../launch/launcher';
 import { BackupControls } from './later';
@@ -8,9 +7,7 @@ export function BackupSection() {
   if (!launcher) return null;
   return (
     <Section title="Backup">
-      <Suspense>
-        <BackupControls launcher={launcher} />
-      </Suspense>
+      <BackupControls launcher={launcher} />
     </Section>
   );
 }

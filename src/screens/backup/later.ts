@@ -1,9 +1,7 @@
-import { lazy } from 'react';
+import { later } from '../shared/later';
 
 // Start-up loads none of these.
 
-export const BackUpButton = lazy(async () => ({ default: (await import('./BackUpButton')).BackUpButton }));
-export const BackupControls = lazy(async () => ({
-  default: (await import('./BackupControls')).BackupControls,
-}));
-export const Recovery = lazy(async () => ({ default: (await import('./Recovery')).Recovery }));
+export const BackUpButton = later('BackUpButton', () => import('./BackUpButton'));
+export const BackupControls = later('BackupControls', () => import('./BackupControls'));
+export const Recovery = later('Recovery', () => import('./Recovery'));

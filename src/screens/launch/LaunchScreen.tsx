@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { Suspense } from 'react';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, EmptyState, Screen } from '../../ui';
 import { Recovery } from '../backup/later';
@@ -38,9 +37,7 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
             detail={`Nothing has been changed.\n${launch.cause}`}
           />
           <Button label="Try again" onPress={launcher.open} />
-          <Suspense>
-            <Recovery launcher={launcher} />
-          </Suspense>
+          <Recovery launcher={launcher} />
         </>
       )}
     </Screen>

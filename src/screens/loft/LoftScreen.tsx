@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useDeferredValue } from 'react';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
@@ -109,6 +110,17 @@ function ProjectCounts({ projects }: Dashboard) {
   );
 }
 
+/** Drawn just after the rest, which is what a person is waiting for. */
+function BelowTheFold(loft: Dashboard) {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <TheWeek {...loft} />
+      <BackupReminder />
+    </>
+  );
+}
+
 export const LoftScreen = observer(function LoftScreen() {
   const go = useGo();
   const live = useLive('dashboard', useToday());
@@ -131,8 +143,7 @@ export const LoftScreen = observer(function LoftScreen() {
               ))}
             </Section>
           )}
-          <TheWeek {...loft} />
-          <BackupReminder />
+          <BelowTheFold {...loft} />
         </>
       )}
     </Screen>

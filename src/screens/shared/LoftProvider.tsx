@@ -1,37 +1,55 @@
+import { once } from 'es-toolkit/function';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { IMPERIAL_UNIT } from '../../domain/lengths';
+import type { Settings } from '../../domain/records';
 import { deviceRegion } from '../../platform/region';
 import type { Loft } from '../../stores/loft';
 import { UnitsProvider, type Units } from '../../ui';
 import { LoftContext } from './loft';
 
+const STARTED_MS = 1500;
+
 export const LoftProvider = observer(function LoftProvider({
   loft,
   children,
 }: {
-  loft: Loft;
+  /** Null while the records open. */
+  loft: Loft | null;
   children: ReactNode;
 }) {
-  const [{ decimalMark, currencySymbol }] = useState(deviceRegion);
-  const system = loft.settings.unitSystem;
-  const [metricUnits, setMetricUnits] = useState(loft.settings.metricUnits);
+  // Asking the system for its region is slow, and the dashboard has no need of it.
+  const [region] = useState(() => once(deviceRegion));
+  useEffect(() => {
+    const timer = setTimeout(region, STARTED_MS);
+    return () => clearTimeout(timer);
+  }, [region]);
+  const system = loft?.settings.unitSystem;
+  const [tapped, setTapped] = useState<Settings['metricUnits'] | null>(null);
+  const metricUnits = tapped ?? loft?.settings.metricUnits;
   const units = useMemo(
-    (): Units => ({
-      system,
-      decimalMark,
-      currencySymbol,
-      unitFor: (kind) => (system === 'metric' ? metricUnits[kind] : IMPERIAL_UNIT[kind]),
-      rememberUnit(kind, unit) {
-        const chosen = { ...metricUnits, [kind]: unit };
-        setMetricUnits(chosen);
-        // Not worth a message if it fails: the field shows its unit either way.
-        loft
-          .attempt('changeSettings', { metricUnits: chosen })()
-          .catch(() => undefined);
-      },
-    }),
-    [loft, system, metricUnits, decimalMark, currencySymbol],
+    (): Units | null =>
+      !loft || !system || !metricUnits
+        ? null
+        : {
+            system,
+            get decimalMark() {
+              return region().decimalMark;
+            },
+            get currencySymbol() {
+              return region().currencySymbol;
+            },
+            unitFor: (kind) => (system === 'metric' ? metricUnits[kind] : IMPERIAL_UNIT[kind]),
+            rememberUnit(kind, unit) {
+              const chosen = { ...metricUnits, [kind]: unit };
+              setTapped(chosen);
+              // Not worth a message if it fails: the field shows its unit either way.
+              loft
+                .attempt('changeSettings', { metricUnits: chosen })()
+                .catch(() => undefined);
+            },
+          },
+    [loft, system, metricUnits, region],
   );
   return (
     <LoftContext value={loft}>

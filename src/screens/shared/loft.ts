@@ -1,10 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import type { Live } from '../../stores/live';
 import type { Loft, QueryArguments, QueryName } from '../../stores/loft';
 import { useRequired } from '../../ui/required';
 
 export const LoftContext = createContext<Loft | null>(null);
+
+export const useIsLoftOpen = () => useContext(LoftContext) !== null;
 
 export const useLoft = () => useRequired(LoftContext, 'LoftProvider');
 

@@ -20,7 +20,7 @@ const NoticeContext = createContext<ReactNode>(null);
 export const ScreenNoticeProvider = NoticeContext.Provider;
 
 interface ScreenProps {
-  /** Left out only while a screen loads, and for the prompt beside a list. */
+  /** Left out only while the records open, and for the prompt beside a list. */
   title?: string;
   subtitle?: string;
   /** True goes back; a function is called instead. */

@@ -1,0 +1,32 @@
+import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { Button, EmptyState } from '../../ui';
+
+/**
+ * A component whose code is not part of start-up. Unlike React's `lazy`, it draws at once when `preload`
+ * has run, and is not held back by the pause that follows a Suspense fallback.
+ */
+export function later<Name extends string, Props extends object>(
+  name: Name,
+  load: () => Promise<Record<Name, ComponentType<Props>>>,
+) {
+  let loaded: ComponentType<Props> | undefined;
+  const preload = async () => void (loaded ??= (await load())[name]);
+
+  function Later(props: Props) {
+    const [state, setState] = useState(loaded ? 'loaded' : 'loading');
+    useEffect(() => {
+      if (state === 'loading')
+        preload().then(
+          () => setState('loaded'),
+          () => setState('failed'),
+        );
+    }, [state]);
+    if (state !== 'failed') return loaded ? createElement(loaded, props) : null;
+    return (
+      <EmptyState icon="warning" title="Couldn't load this part of the app">
+        <Button label="Try again" onPress={() => setState('loading')} />
+      </EmptyState>
+    );
+  }
+  return Object.assign(Later, { preload });
+}
