@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { autorun } from 'mobx';
+import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { Navigation } from './navigation/Navigation';
 import { LauncherContext } from './screens/launch/launcher';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
@@ -9,17 +9,26 @@ import { LoftProvider } from './screens/shared/LoftProvider';
 import { Launcher } from './stores/launcher';
 import { ScreenNoticeProvider, UiProvider } from './ui';
 
-export const App = observer(function App() {
-  const [launcher] = useState(() => new Launcher());
-  useEffect(() => launcher.stop, [launcher]);
-  const { launch, launches } = launcher;
+/** Follows the launcher only once mounted: as an `observer`, each step of opening would restart the first drawing. */
+function useLaunch(launcher: Launcher) {
+  const [shown, setShown] = useState<Pick<Launcher, 'launch' | 'launches'>>({
+    launch: { state: 'opening' },
+    launches: 0,
+  });
+  useLayoutEffect(
+    () => autorun(() => setShown({ launch: launcher.launch, launches: launcher.launches })),
+    [launcher],
+  );
+  return shown;
+}
+
+function Launched({ launcher }: { launcher: Launcher }) {
+  const { launch, launches } = useLaunch(launcher);
   const open = launch.state === 'open' ? launch : null;
-  // The tabs are drawn at leisure while the database opens, instead of after it.
-  const waiting = useDeferredValue(launch.state === 'opening', false) && launch.state === 'opening';
   return (
     <UiProvider>
       <StatusBar />
-      {open || waiting ? (
+      {open || launch.state === 'opening' ? (
         <LauncherContext key={launches} value={open?.sample ? null : launcher}>
           <ScreenNoticeProvider value={open?.sample && <SampleNotice onLeave={launcher.leaveSample} />}>
             <LoftProvider loft={open && (open.sample ?? open.loft)}>
@@ -32,4 +41,11 @@ export const App = observer(function App() {
       )}
     </UiProvider>
   );
-});
+}
+
+export function App() {
+  const [launcher] = useState(() => new Launcher());
+  useEffect(() => launcher.stop, [launcher]);
+  // The tabs are drawn in slices while the database opens, instead of after it.
+  return useDeferredValue(true, false) && <Launched launcher={launcher} />;
+}
