@@ -1,4 +1,9 @@
-import { observeElementRect, useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
+import {
+  observeElementRect,
+  useVirtualizer,
+  type VirtualItem,
+  type Virtualizer,
+} from '@tanstack/react-virtual';
 import {
   memo,
   startTransition,
@@ -18,6 +23,7 @@ import type { LongListProps } from './LongList';
 const ROW_GUESS = 112;
 const SPARE_ROWS = 6;
 const SPARES_AFTER_MS = 150;
+const NEW_ROWS_AT_ONCE = 2;
 const ASK_AHEAD_ROWS = 12;
 
 type Rows = Virtualizer<HTMLDivElement, Element>;
@@ -60,6 +66,21 @@ function useSpareRows(resetKey: string | undefined, hasRows: boolean) {
   return settled && settled.resetKey === resetKey ? SPARE_ROWS : 0;
 }
 
+/** In a fling, new rows arrive a few at a time, so that no one task holds up a tap. A jump is drawn whole. */
+function useFewAtATime(wanted: VirtualItem[], scrolling: boolean) {
+  const [had, setHad] = useState({ from: 0, to: -1 });
+  const near = wanted.filter(
+    ({ index }) => index >= had.from - NEW_ROWS_AT_ONCE && index <= had.to + NEW_ROWS_AT_ONCE,
+  );
+  const drawn = scrolling && near.length > NEW_ROWS_AT_ONCE ? near : wanted;
+  const [from, to] = [drawn[0]?.index ?? 0, drawn.at(-1)?.index ?? -1];
+  useEffect(() => {
+    const timer = setTimeout(() => setHad({ from, to }));
+    return () => clearTimeout(timer);
+  }, [from, to]);
+  return drawn;
+}
+
 const Cell = memo(function Cell<Item>(
   props: Pick<LongListProps<Item>, 'renderItem'> & { item: Item; index: number },
 ) {
@@ -93,7 +114,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     shownKey.current = resetKey;
   }, [resetKey, rows]);
 
-  const drawn = rows.getVirtualItems();
+  const drawn = useFewAtATime(rows.getVirtualItems(), rows.isScrolling);
   const [first, last] = [drawn[0], drawn.at(-1)];
   const nearEnd = !!last && !!rows.scrollOffset && last.index >= items.length - ASK_AHEAD_ROWS;
   const atEnd = last?.index === items.length - 1;
@@ -102,7 +123,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
   }, [nearEnd, atEnd, items, onEndReached]);
 
   return (
-    // With no row to take the focus, the keyboard could not scroll it.
+    // It takes the focus so that a list with no controls scrolls by keyboard too.
     <div ref={scroller} tabIndex={0} style={SCROLLER}>
       <div style={{ paddingInline: padding.paddingHorizontal, paddingBottom: padding.paddingBottom }}>
         <div ref={headerElement}>{header}</div>
