@@ -66,18 +66,20 @@ function useSpareRows(resetKey: string | undefined, hasRows: boolean) {
   return settled && settled.resetKey === resetKey ? SPARE_ROWS : 0;
 }
 
-/** In a fling, new rows arrive a few at a time, so that no one task holds up a tap. A jump is drawn whole. */
-function useFewAtATime(wanted: VirtualItem[], scrolling: boolean) {
+/** Away from the top, new rows arrive a few at a time, so that no one task holds up a tap. */
+function useFewAtATime(rows: Rows) {
+  const wanted = rows.getVirtualItems();
   const [had, setHad] = useState({ from: 0, to: -1 });
-  const near = wanted.filter(
-    ({ index }) => index >= had.from - NEW_ROWS_AT_ONCE && index <= had.to + NEW_ROWS_AT_ONCE,
-  );
-  const drawn = scrolling && near.length > NEW_ROWS_AT_ONCE ? near : wanted;
+  const around = (from: number, to: number) =>
+    wanted.filter(({ index }) => index >= from - NEW_ROWS_AT_ONCE && index <= to + NEW_ROWS_AT_ONCE);
+  const near = around(had.from, had.to);
+  // A list that has outrun its rows starts again from those in view.
+  const inView = (rows.range?.startIndex ?? 0) + NEW_ROWS_AT_ONCE;
+  const few = near.length > NEW_ROWS_AT_ONCE ? near : around(inView, inView - 2);
+  const drawn = (rows.isScrolling || rows.scrollOffset) && few.length ? few : wanted;
   const [from, to] = [drawn[0]?.index ?? 0, drawn.at(-1)?.index ?? -1];
-  useEffect(() => {
-    const timer = setTimeout(() => setHad({ from, to }));
-    return () => clearTimeout(timer);
-  }, [from, to]);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- each drawing asks for the next few
+  useEffect(() => setHad({ from, to }), [from, to]);
   return drawn;
 }
 
@@ -114,7 +116,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     shownKey.current = resetKey;
   }, [resetKey, rows]);
 
-  const drawn = useFewAtATime(rows.getVirtualItems(), rows.isScrolling);
+  const drawn = useFewAtATime(rows);
   const [first, last] = [drawn[0], drawn.at(-1)];
   const nearEnd = !!last && !!rows.scrollOffset && last.index >= items.length - ASK_AHEAD_ROWS;
   const atEnd = last?.index === items.length - 1;

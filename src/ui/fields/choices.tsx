@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { BesideContext } from '../layout/beside';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
@@ -51,10 +52,12 @@ function Options<Value>({
 
 /** Wraps, or with `scroll` keeps to one line that runs to the screen's edges. */
 export const ChoiceChips = steady(function ChoiceChips<Value>({
-  scroll,
+  scroll: oneLine,
   ...props
 }: ChoiceProps<Value> & { scroll?: boolean }) {
   const styles = useStyles();
+  // A mouse cannot drag a line sideways, and beside a detail there is room to wrap.
+  const scroll = useContext(BesideContext) === null && oneLine;
   const chips = (
     <View role="radiogroup" aria-label={props.label} style={[styles.chips, scroll && styles.line]}>
       <Options {...props} look="chip" />
