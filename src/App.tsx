@@ -5,7 +5,7 @@ import { Navigation } from './navigation/Navigation';
 import { LauncherContext } from './screens/launch/launcher';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
 import { SampleNotice } from './screens/sample/SampleNotice';
-import { LoftProvider } from './screens/shared/LoftProvider';
+import { LoftProvider } from './screens/common/LoftProvider';
 import { Launcher } from './stores/launcher';
 import { ScreenNoticeProvider, UiProvider } from './ui';
 

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Navigation } from '../src/navigation/Navigation';
-import { LoftProvider } from '../src/screens/shared/LoftProvider';
+import { LoftProvider } from '../src/screens/common/LoftProvider';
 import { Loft } from '../src/stores/loft';
 import { UiProvider } from '../src/ui';
 

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
-import { useIsLoftOpen } from '../screens/shared/loft';
+import { useIsLoftOpen } from '../screens/common/loft';
 import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
 import { TABS, type Routes, type TabRoutes } from './routes';

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useIsLoftOpen } from '../screens/shared/loft';
+import { useIsLoftOpen } from '../screens/common/loft';
 import { BesideContext, EmptyState, makeStyles, Screen, useTextScale, type IconSource } from '../ui';
 import type { Routes, Tab } from './routes';
 import { SCREENS } from './screens';

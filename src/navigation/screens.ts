@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import type { ComponentType } from 'react';
 import { LoftScreen } from '../screens/loft/LoftScreen';
-import { later } from '../screens/shared/later';
+import { later } from '../screens/common/later';
 import type { Routes, ScreenProps, Tab } from './routes';
 
 interface Place<Name extends keyof Routes> {

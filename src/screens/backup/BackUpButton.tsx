@@ -1,8 +1,8 @@
 import type { Launcher } from '../../stores/launcher';
 import { useToast } from '../../ui';
-import { JobButton } from '../shared/JobButton';
-import { useLoft } from '../shared/loft';
-import type { Work } from '../shared/useJob';
+import { JobButton } from '../common/JobButton';
+import { useLoft } from '../common/loft';
+import type { Work } from '../common/useJob';
 
 const WARNINGS = {
   flawed: 'It holds everything, but the records have problems. See "Check my records".',

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { formatMoment } from '../../domain/days';
 import type { Launcher } from '../../stores/launcher';
 import { More, Text } from '../../ui';
-import { useLive } from '../shared/loft';
+import { useLive } from '../common/loft';
 import { BackUpButton } from './BackUpButton';
 import { CheckButton } from './CheckButton';
 import { RestoreButton } from './RestoreButton';

@@ -4,8 +4,8 @@ import { useGo } from '../../navigation/routes';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Card, Text } from '../../ui';
 import { useLauncher } from '../launch/launcher';
-import { useLive } from '../shared/loft';
-import { useToday } from '../shared/useToday';
+import { useLive } from '../common/loft';
+import { useToday } from '../common/useToday';
 import { BackUpButton } from './later';
 
 const PATIENCE_DAYS = 7;

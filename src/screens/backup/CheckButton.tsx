@@ -2,8 +2,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, useToast } from '../../ui';
-import { useLoft } from '../shared/loft';
-import { useJob } from '../shared/useJob';
+import { useLoft } from '../common/loft';
+import { useJob } from '../common/useJob';
 
 const ADVICE = 'Back up now, then restore a backup or a snapshot from before the fault.';
 

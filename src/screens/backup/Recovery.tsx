@@ -2,7 +2,7 @@ import type { Launcher } from '../../stores/launcher';
 import { Button, Section, useAsk, useToast } from '../../ui';
 import { RestoreButton } from './RestoreButton';
 import { Snapshots } from './Snapshots';
-import { useJob } from '../shared/useJob';
+import { useJob } from '../common/useJob';
 
 /** The ways on when the records will not open. */
 export function Recovery({ launcher }: { launcher: Launcher }) {

@@ -8,7 +8,7 @@ import type { Preview } from '../../stores/keeper';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, ProgressBar, Sheet, Text, useToast } from '../../ui';
 import { Comparison } from './Comparison';
-import { useJob } from '../shared/useJob';
+import { useJob } from '../common/useJob';
 
 interface RestoreSheetProps {
   launcher: Launcher;

@@ -1,4 +1,4 @@
-import { later } from '../shared/later';
+import { later } from '../common/later';
 
 // Start-up loads none of these.
 

@@ -5,10 +5,10 @@ import type { RollRow } from '../../data/queries/rolls';
 import { MATERIALS } from '../../domain/records';
 import { useGo } from '../../navigation/routes';
 import { ChoiceChips, EmptyState, Screen, SearchField } from '../../ui';
-import { Filters, isFiltering, NoMatches, withAll } from '../shared/Filters';
-import { PagedList } from '../shared/Loaded';
-import { useLoft } from '../shared/loft';
-import { RollItem } from '../shared/RollItem';
+import { Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
+import { PagedList } from '../common/Loaded';
+import { useLoft } from '../common/loft';
+import { RollItem } from '../common/RollItem';
 
 const SHELVES = withAll([...MATERIALS, 'Archived'] as const);
 

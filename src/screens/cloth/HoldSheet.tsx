@@ -4,10 +4,10 @@ import { lengthEntry } from '../../domain/lengths';
 import { lengthProblem, LIMITS } from '../../domain/validation';
 import { LengthField, PickerField, Text, useUnits } from '../../ui';
 import { RollField } from '../panels/RollField';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLoft } from '../shared/loft';
-import { ProjectPicker } from '../shared/ProjectPicker';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLoft } from '../common/loft';
+import { ProjectPicker } from '../common/ProjectPicker';
 
 interface HoldSheetProps {
   /** Whichever of the two is not given is asked for. */

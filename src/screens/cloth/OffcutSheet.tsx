@@ -3,9 +3,9 @@ import { lengthEntry } from '../../domain/lengths';
 import { countOf, withSuffix } from '../../domain/text';
 import { LIMITS, offcutProblems } from '../../domain/validation';
 import { ChoiceChips, Columns, LengthField, TextField, useUnits } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLive, useLoft } from '../shared/loft';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLive, useLoft } from '../common/loft';
 
 interface OffcutSheetProps {
   roll: { id: string; label: string };

@@ -17,11 +17,11 @@ import {
   Toggle,
   useUnits,
 } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormScreen } from '../shared/FormFrames';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive, useLoft } from '../shared/loft';
-import { useRunner } from '../shared/run';
+import { useForm } from '../common/form';
+import { FormScreen } from '../common/FormFrames';
+import { NotLoaded } from '../common/Loaded';
+import { useLive, useLoft } from '../common/loft';
+import { useRunner } from '../common/run';
 import { useRaiseLongestRoll } from './longerRolls';
 
 const LABELS = {

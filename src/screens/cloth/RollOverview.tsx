@@ -4,7 +4,7 @@ import { formatMoney } from '../../domain/cloth';
 import { formatExact, formatNeed, formatSize, formatStock } from '../../domain/lengths';
 import { useGo } from '../../navigation/routes';
 import { Button, Card, Fact, Inline, RollBar, Row, Section, Tag, Text, useUnits } from '../../ui';
-import { RollTags, toneOf } from '../shared/RollItem';
+import { RollTags, toneOf } from '../common/RollItem';
 
 function Balance({ roll }: { roll: RollRow }) {
   const { system, currencySymbol } = useUnits();

@@ -9,9 +9,9 @@ import {
   stockProblem,
 } from '../../domain/validation';
 import { Button, Fact, Inline, LengthField, TextField, useUnits } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLoft } from '../shared/loft';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLoft } from '../common/loft';
 import { useRaiseLongestRoll } from './longerRolls';
 
 interface SheetProps {

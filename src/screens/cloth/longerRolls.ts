@@ -1,8 +1,8 @@
 import { formatStock } from '../../domain/lengths';
 import { LIMITS } from '../../domain/validation';
 import type { Action } from '../../ui';
-import { useLoft } from '../shared/loft';
-import { useRunner } from '../shared/run';
+import { useLoft } from '../common/loft';
+import { useRunner } from '../common/run';
 
 const STEP_MM = 50_000;
 

@@ -1,8 +1,8 @@
 import Table from 'lucide-react-native/icons/table';
 import { useAsk } from '../../ui';
-import { JobButton } from '../shared/JobButton';
-import { useLoft } from '../shared/loft';
-import type { Work } from '../shared/useJob';
+import { JobButton } from '../common/JobButton';
+import { useLoft } from '../common/loft';
+import type { Work } from '../common/useJob';
 
 export function ExportSheets() {
   const [loft, ask] = [useLoft(), useAsk()];

@@ -21,8 +21,8 @@ import {
   Text,
   useTheme,
 } from '../../ui';
-import { useLeaveGuard } from '../shared/leaving';
-import { useRunner } from '../shared/run';
+import { useLeaveGuard } from '../common/leaving';
+import { useRunner } from '../common/run';
 import type { Intake } from './intake';
 import { PasteSheet, Source } from './Source';
 import type { Work } from './work';

@@ -5,7 +5,7 @@ import { countOf } from '../../domain/text';
 import type { Design } from '../../files/designs';
 import type { CutList, CutListReading } from '../../files/sheets/cutList';
 import { Button, List, PickerField, Row, Segmented, Sheet, Toggle } from '../../ui';
-import { useLoft } from '../shared/loft';
+import { useLoft } from '../common/loft';
 import { lacksUnit, type PanelChoices } from './panelReading';
 import { SIZE_UNITS, UnitQuestions } from './UnitQuestions';
 

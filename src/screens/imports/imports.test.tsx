@@ -7,7 +7,7 @@ import { pickFile, shareFile } from '../../platform/files';
 import { Loft } from '../../stores/loft';
 import { exportSheet } from '../../stores/sheets';
 import { Text, UiProvider } from '../../ui';
-import { LoftProvider } from '../shared/LoftProvider';
+import { LoftProvider } from '../common/LoftProvider';
 import { ImportPanelsScreen } from './ImportPanelsScreen';
 import { ImportRollsScreen } from './ImportRollsScreen';
 

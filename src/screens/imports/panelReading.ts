@@ -11,7 +11,7 @@ import {
   readCutList,
 } from '../../files/sheets/cutList';
 import { useUnits } from '../../ui';
-import { useLoft } from '../shared/loft';
+import { useLoft } from '../common/loft';
 import { type Input, listText } from './intake';
 import { asRefusal, useWork } from './work';
 

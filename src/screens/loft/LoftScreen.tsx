@@ -20,10 +20,10 @@ import {
 } from '../../ui';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SampleOffer } from '../sample/SampleOffer';
-import { ReadFailure } from '../shared/Loaded';
-import { useLive, useLoft } from '../shared/loft';
-import { RollItem } from '../shared/RollItem';
-import { useToday } from '../shared/useToday';
+import { ReadFailure } from '../common/Loaded';
+import { useLive, useLoft } from '../common/loft';
+import { RollItem } from '../common/RollItem';
+import { useToday } from '../common/useToday';
 import { TheWeek } from './TheWeek';
 
 const TILE = { flexGrow: 1, gap: 2, padding: SPACE.md, justifyContent: 'space-between' } as const;

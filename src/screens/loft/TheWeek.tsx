@@ -19,7 +19,7 @@ import {
   Touch,
   useUnits,
 } from '../../ui';
-import { useLoft } from '../shared/loft';
+import { useLoft } from '../common/loft';
 
 const FIRST_FEW = 3;
 const MOVES = ['cut', 'sewn'] as const;

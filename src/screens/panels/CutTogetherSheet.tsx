@@ -10,10 +10,10 @@ import { useGo } from '../../navigation/routes';
 import { feelCut } from '../../platform/haptics';
 import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLive, useLoft } from '../shared/loft';
-import { Taking } from '../shared/Taking';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLive, useLoft } from '../common/loft';
+import { Taking } from '../common/Taking';
 
 type Batch = RowsToCut['batches'][number];
 

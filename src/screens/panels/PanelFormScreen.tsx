@@ -21,12 +21,12 @@ import {
   Toggle,
   useUnits,
 } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormScreen } from '../shared/FormFrames';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive, useLoft } from '../shared/loft';
-import { ProjectPicker } from '../shared/ProjectPicker';
-import { useRunner } from '../shared/run';
+import { useForm } from '../common/form';
+import { FormScreen } from '../common/FormFrames';
+import { NotLoaded } from '../common/Loaded';
+import { useLive, useLoft } from '../common/loft';
+import { ProjectPicker } from '../common/ProjectPicker';
+import { useRunner } from '../common/run';
 import { LABELS, readPanel, startingValues } from './panelForm';
 import { RollField } from './RollField';
 

@@ -23,7 +23,7 @@ import {
   useTextScale,
   useUnits,
 } from '../../ui';
-import { PagedList } from '../shared/Loaded';
+import { PagedList } from '../common/Loaded';
 import { useMovePanels } from './moves';
 
 interface PanelItemProps {

@@ -23,10 +23,10 @@ import {
   useUnits,
 } from '../../ui';
 import { OffcutSheet } from '../cloth/OffcutSheet';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive } from '../shared/loft';
-import { useMenu } from '../shared/menu';
-import { useRunner } from '../shared/run';
+import { NotLoaded } from '../common/Loaded';
+import { useLive } from '../common/loft';
+import { useMenu } from '../common/menu';
+import { useRunner } from '../common/run';
 import { useMovePanels } from './moves';
 
 function Facts({ panel }: { panel: PanelDetail }) {

@@ -6,9 +6,9 @@ import { PANEL_STATUSES } from '../../domain/records';
 import { useGo } from '../../navigation/routes';
 import { Selection } from '../../stores/selection';
 import { EmptyState, PickerField, Screen, Segmented } from '../../ui';
-import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../shared/Filters';
-import { useLive, useLoft } from '../shared/loft';
-import { ProjectPicker } from '../shared/ProjectPicker';
+import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
+import { useLive, useLoft } from '../common/loft';
+import { ProjectPicker } from '../common/ProjectPicker';
 import { PanelList } from './PanelList';
 import { SelectionBar } from './SelectionBar';
 

@@ -5,8 +5,8 @@ import { formatSize, formatStock } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
 import type { PanelSize } from '../../domain/records';
 import { Banner, PickerField, useUnits } from '../../ui';
-import { useLive } from '../shared/loft';
-import { RollPicker } from '../shared/RollPicker';
+import { useLive } from '../common/loft';
+import { RollPicker } from '../common/RollPicker';
 
 interface RollFieldProps {
   label: string;

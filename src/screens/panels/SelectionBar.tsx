@@ -10,10 +10,10 @@ import { countOf } from '../../domain/text';
 import { useGo } from '../../navigation/routes';
 import type { Selection } from '../../stores/selection';
 import { Button, Inline, Text } from '../../ui';
-import { useLoft } from '../shared/loft';
-import { useMenu } from '../shared/menu';
-import { RollPicker } from '../shared/RollPicker';
-import { useRunner } from '../shared/run';
+import { useLoft } from '../common/loft';
+import { useMenu } from '../common/menu';
+import { RollPicker } from '../common/RollPicker';
+import { useRunner } from '../common/run';
 import { CutTogetherSheet } from './CutTogetherSheet';
 import { useMovePanels } from './moves';
 

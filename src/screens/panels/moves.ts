@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Move } from '../../domain/moves';
 import { feelCut } from '../../platform/haptics';
-import { useRunner } from '../shared/run';
+import { useRunner } from '../common/run';
 
 /** Moves panels one step, and resolves to whether they moved. */
 export function useMovePanels() {

@@ -5,7 +5,7 @@ import type { Shape } from '../../domain/shape';
 import { codeKey } from '../../domain/text';
 import { DUPLICATE_CODE, panelProblems, quantityProblem } from '../../domain/validation';
 import type { Units } from '../../ui';
-import type { FieldReader } from '../shared/fieldReader';
+import type { FieldReader } from '../common/fieldReader';
 
 export const LABELS = {
   projectId: 'Project',

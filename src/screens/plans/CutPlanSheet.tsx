@@ -4,10 +4,10 @@ import { countOf } from '../../domain/text';
 import { lengthProblem, LIMITS } from '../../domain/validation';
 import { feelCut } from '../../platform/haptics';
 import { LengthField, Text, useUnits } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLoft } from '../shared/loft';
-import { Taking } from '../shared/Taking';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLoft } from '../common/loft';
+import { Taking } from '../common/Taking';
 
 interface CutPlanProps {
   plan: PlanDetail;

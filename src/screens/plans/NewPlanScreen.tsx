@@ -8,8 +8,8 @@ import { countOf, nameSome } from '../../domain/text';
 import { useGo, type Routes, type ScreenProps } from '../../navigation/routes';
 import { groupsOf } from '../../stores/plans/choices';
 import { Button, ChoiceChips, EmptyState, Screen } from '../../ui';
-import { ReadFailure } from '../shared/Loaded';
-import { useLive } from '../shared/loft';
+import { ReadFailure } from '../common/Loaded';
+import { useLive } from '../common/loft';
 import { Planner, PLAN_THE_CUT } from './Planner';
 
 /** A server refuses to reload an address much longer than this. */

@@ -17,7 +17,7 @@ import {
   Toggle,
   useUnits,
 } from '../../ui';
-import { FieldReader } from '../shared/fieldReader';
+import { FieldReader } from '../common/fieldReader';
 
 const SPACINGS = { gapMm: 'Gap between pieces', marginMm: 'Edge margin' } as const;
 

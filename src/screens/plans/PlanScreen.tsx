@@ -12,10 +12,10 @@ import { useGo, type ScreenProps } from '../../navigation/routes';
 import { SavedPlan } from '../../stores/plans/savedPlan';
 import { Banner, Button, Columns, Row, Screen, Text, useTheme, useToast, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive } from '../shared/loft';
-import { useMenu } from '../shared/menu';
-import { useRunner } from '../shared/run';
+import { NotLoaded } from '../common/Loaded';
+import { useLive } from '../common/loft';
+import { useMenu } from '../common/menu';
+import { useRunner } from '../common/run';
 import { CutPlanSheet } from './CutPlanSheet';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 

@@ -11,7 +11,7 @@ import { countOf, searchKey } from '../../domain/text';
 import { wideEnough } from '../../stores/plans/choices';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
 import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
-import { Filters, NoMatches } from '../shared/Filters';
+import { Filters, NoMatches } from '../common/Filters';
 
 const SEARCH_FROM = 8;
 /** Sizes rounded to millimetres can cover a little more than a roll that they fill on paper. */

@@ -6,11 +6,11 @@ import { projectProblems } from '../../domain/validation';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
 import { ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
-import { useForm } from '../shared/form';
-import { FormScreen } from '../shared/FormFrames';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive, useLoft } from '../shared/loft';
-import { useRunner } from '../shared/run';
+import { useForm } from '../common/form';
+import { FormScreen } from '../common/FormFrames';
+import { NotLoaded } from '../common/Loaded';
+import { useLive, useLoft } from '../common/loft';
+import { useRunner } from '../common/run';
 
 const LABELS = {
   name: 'Name',

@@ -22,11 +22,11 @@ import { HoldSheet } from '../cloth/HoldSheet';
 import { PanelList } from '../panels/PanelList';
 import { SelectionBar } from '../panels/SelectionBar';
 import { ProjectPlans } from '../plans/ProjectPlans';
-import { NotLoaded } from '../shared/Loaded';
-import { useLive, useLoft, useWatched } from '../shared/loft';
-import { useMenu } from '../shared/menu';
-import { useRunner } from '../shared/run';
-import { useToday } from '../shared/useToday';
+import { NotLoaded } from '../common/Loaded';
+import { useLive, useLoft, useWatched } from '../common/loft';
+import { useMenu } from '../common/menu';
+import { useRunner } from '../common/run';
+import { useToday } from '../common/useToday';
 import { ProjectCloth } from './ProjectCloth';
 
 function Facts({ project }: { project: ProjectDetail }) {

@@ -17,10 +17,10 @@ import {
   StatusChip,
   Text,
 } from '../../ui';
-import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../shared/Filters';
-import { PagedList } from '../shared/Loaded';
-import { useLoft } from '../shared/loft';
-import { useToday } from '../shared/useToday';
+import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
+import { PagedList } from '../common/Loaded';
+import { useLoft } from '../common/loft';
+import { useToday } from '../common/useToday';
 
 const TYPES = withAll(PROJECT_TYPES);
 

@@ -1,7 +1,7 @@
 import { useUnits } from '../../ui';
-import { JobButton } from '../shared/JobButton';
-import { useLoft } from '../shared/loft';
-import type { Work } from '../shared/useJob';
+import { JobButton } from '../common/JobButton';
+import { useLoft } from '../common/loft';
+import type { Work } from '../common/useJob';
 
 export function ExportSummary() {
   const [loft, { currencySymbol }] = [useLoft(), useUnits()];

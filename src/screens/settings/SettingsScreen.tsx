@@ -5,10 +5,10 @@ import { settingsProblems } from '../../domain/validation';
 import { LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
 import { ExportSheets } from '../imports/ExportSheets';
-import { useForm } from '../shared/form';
-import { FormSheet } from '../shared/FormFrames';
-import { useLoft } from '../shared/loft';
-import { useRunner } from '../shared/run';
+import { useForm } from '../common/form';
+import { FormSheet } from '../common/FormFrames';
+import { useLoft } from '../common/loft';
+import { useRunner } from '../common/run';
 import { ExportSummary } from './ExportSummary';
 
 const SYSTEMS = [

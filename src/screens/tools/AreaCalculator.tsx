@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { Columns, LengthField, useUnits } from '../../ui';
-import { useLoft } from '../shared/loft';
+import { useLoft } from '../common/loft';
 import { areaAnswer } from './answers';
 import { Calculator } from './Calculator';
 import { AllowanceDrawing } from './drawings';

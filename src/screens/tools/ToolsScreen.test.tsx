@@ -6,7 +6,7 @@ import { openLoft } from '../../../test/loft';
 import { questionKey } from '../../domain/outcome';
 import { Loft } from '../../stores/loft';
 import { UiProvider } from '../../ui';
-import { LoftProvider } from '../shared/LoftProvider';
+import { LoftProvider } from '../common/LoftProvider';
 import { NoteScreen } from './NoteScreen';
 import { NotesScreen } from './NotesScreen';
 import { ToolsScreen } from './ToolsScreen';
