@@ -128,7 +128,9 @@ export default defineConfig(
   ban('src/{domain,planner,files}/**', REACT, EXPO, DATABASE),
   ban('src/data/**', REACT),
   ban('src/platform/**', RAW_TEXT),
-  ban('src/ui/**', DATABASE),
+  ban('src/platform/elements.tsx'),
+  ban('src/ui/**', RAW_TEXT, DATABASE),
+  ban('src/ui/fields/TextField.tsx', DATABASE),
   ban('src/screens/**', RAW_TEXT, DATABASE, DATA),
 
   { files: ['src/platform/**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', ...NETWORK] } },

@@ -57,7 +57,7 @@ test.describe('in metric', () => {
     await card(page, 'Roll yield')
       .getByRole('button', { name: /^Roll,/ })
       .tap();
-    await expect(page.getByText('No rolls yet')).toBeVisible();
+    await expect(page.getByRole('dialog').getByText('No rolls yet')).toBeVisible();
 
     await page.reload();
     await expect(reef.getByRole('button', { name: /^m, change unit/ })).toBeVisible();

@@ -6,9 +6,15 @@ import type { Surroundings } from './database';
 
 export const FILE_NAME = 'sail-loft.db';
 
+/** A version 7 UUID. It starts with the time, so new rows share a few index pages, and a commit writes few. */
+function newId(): string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 export const deviceSurroundings = (): Surroundings => ({
   now: Date.now,
-  newId: randomUUID,
+  newId,
   get firstUnitSystem() {
     return deviceRegion().unitSystem;
   },

@@ -5,6 +5,7 @@ import { longer, NOTHING, plus, span, type Span, type UnitSystem } from '../doma
 import { layRows, lengthOfRows } from '../domain/rows';
 import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
+import { prepared, type Slot } from './prepared';
 import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
 import { warnOfShortfalls } from './shortfalls';
 import type { Transaction } from './transaction';
@@ -50,14 +51,10 @@ async function settlePlans(db: Db): Promise<void> {
       and not exists (select 1 from plan_pieces where plan_id = plans.id)`);
 }
 
-/**
- * What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows.
- * With `leaving`, it is what they would need once those panels had left their rolls and plans.
- */
-export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, leaving: string[] = []) {
+const sizesWaiting = prepared((db, projectIds: Slot<readonly string[]>, leaving: Slot<readonly string[]>) => {
   const broken = sql`select plan_id from plan_pieces where ${among(sql`id`, leaving)}`;
   const planned = sql<number>`coalesce(not ${plans.stale} and ${plans.id} not in (${broken}), 0)`;
-  const groups = await db
+  return db
     .select({
       projectId: panels.projectId,
       rollId: rolls.id,
@@ -88,7 +85,14 @@ export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, 
       ),
     )
     .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);
+});
 
+/**
+ * What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows.
+ * With `leaving`, it is what they would need once those panels had left their rolls and plans.
+ */
+export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, leaving: string[] = []) {
+  const groups = await sizesWaiting(db, projectIds, leaving);
   const byReservation = groupBy(groups, ({ rollId, projectId }) => reservationId(rollId, projectId));
   return Object.entries(byReservation).flatMap(([id, sizes]) => {
     const [first] = sizes;
@@ -101,7 +105,7 @@ export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, 
 }
 
 /** The stored reservations of these jobs, with what each job has cut since its hold. */
-export const storedReservations = (db: Db, projectIds: string[]) =>
+export const storedReservations = prepared((db, projectIds: Slot<readonly string[]>) =>
   db
     .select({
       stored: reservations,
@@ -114,7 +118,8 @@ export const storedReservations = (db: Db, projectIds: string[]) =>
     })
     .from(reservations)
     .innerJoin(projects, eq(projects.id, reservations.projectId))
-    .where(among(reservations.projectId, projectIds));
+    .where(among(reservations.projectId, projectIds)),
+);
 
 export function reservedFor(need: Span, holdMm: number, usedMm: number) {
   const holdLeftMm = Math.max(0, holdMm - usedMm);

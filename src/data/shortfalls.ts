@@ -2,13 +2,15 @@ import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { formatNeed } from '../domain/lengths';
 import { serve } from '../domain/stock';
-import { servedLines, overbooked } from './queries/lines';
+import { linesWhere, overbooked } from './queries/lines';
 import { rolls } from './schema';
 import type { Transaction } from './transaction';
 
 const TOUCHED_ROLLS = sql`
   select id from journal where step = 0 and tbl = 'rolls'
   union select now ->> 'roll_id' from journal where step = 0 and tbl = 'reservations'`;
+
+const overbookedLines = linesWhere(() => sql`${rolls.id} in (${TOUCHED_ROLLS}) and ${overbooked}`);
 
 /** What each job was short of on the touched rolls before the command, by `rollId/projectId`. */
 async function shortBefore({ db, system }: Transaction): Promise<Map<string, number>> {
@@ -33,7 +35,7 @@ async function shortBefore({ db, system }: Transaction): Promise<Map<string, num
 
 /** Names every job that the command has left shorter of cloth, whoever's doing that was. */
 export async function warnOfShortfalls(tx: Transaction): Promise<void> {
-  const lines = await servedLines(tx.db, sql`${rolls.id} in (${TOUCHED_ROLLS}) and ${overbooked}`, tx.system);
+  const lines = await overbookedLines(tx.db, tx.system);
   const short = lines.filter(({ shortMm }) => shortMm);
   if (!short.length) return;
   const before = await shortBefore(tx);

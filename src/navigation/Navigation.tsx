@@ -1,27 +1,27 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
+import { createBottomTabNavigator, createNativeStackNavigator } from '../platform/navigators';
 import { useIsLoftOpen } from '../screens/common/loft';
 import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
 import { TABS, type Routes, type TabRoutes } from './routes';
-import { SCREENS, screensOf, warmScreens } from './screens';
+import { SCREENS, screensOf } from './screens';
 import { SideBySide, StackBottom } from './SideBySide';
+import { Warmed } from './Warmed';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
-const NO_HEADER = { headerShown: false };
+const TAB_OPTIONS = { headerShown: false, lazy: false };
 /** Recent iOS goes back on a swipe from anywhere, which would take the swipe that cuts a panel. */
-const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
-/** By then the dashboard is up. */
-const STARTED_MS = 1000;
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const TITLE = { formatter: () => 'Sail Loft' };
 const ICONS = {
   LoftTab: 'loft',
@@ -35,7 +35,7 @@ const OnceOpen = ({ children }: { children: ReactElement }) => (useIsLoftOpen() 
 
 const onceOpen = ({ children }: { children: ReactElement }) => <OnceOpen>{children}</OnceOpen>;
 
-const STACKS = TABS.map((tab) => {
+const STACKS = TABS.map((tab, turn) => {
   const Bottom = () => <StackBottom tab={tab} />;
   const TabStack = () => (
     <Stack.Navigator
@@ -53,7 +53,12 @@ const STACKS = TABS.map((tab) => {
       ))}
     </Stack.Navigator>
   );
-  return { tab, component: TabStack };
+  const WarmedStack = () => (
+    <Warmed turn={turn}>
+      <TabStack />
+    </Warmed>
+  );
+  return { tab, component: WarmedStack };
 });
 
 function tabBar(props: BottomTabBarProps) {
@@ -64,17 +69,31 @@ function tabBar(props: BottomTabBarProps) {
 
 export function Navigation() {
   const { scheme, colors } = useTheme();
-  // A question belongs to the screen that asked it.
   const dropQuestion = useDropQuestion();
-  const isOpen = useIsLoftOpen();
-  useEffect(() => (isOpen ? warmScreens(STARTED_MS) : undefined), [isOpen]);
+  const container = useNavigationContainerRef();
+  const shownKey = useRef<string>(undefined);
+
+  /** A question belongs to the screen that asked it. The state also changes as a hidden tab is warmed. */
+  function followScreen() {
+    const key = container.getCurrentRoute()?.key;
+    if (key !== shownKey.current) dropQuestion();
+    shownKey.current = key;
+  }
+
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
   return (
-    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE} onStateChange={dropQuestion}>
-      <Tabs.Navigator tabBar={tabBar} screenOptions={NO_HEADER} backBehavior="history">
+    <NavigationContainer
+      ref={container}
+      onReady={followScreen}
+      linking={LINKS}
+      theme={theme}
+      documentTitle={TITLE}
+      onStateChange={followScreen}
+    >
+      <Tabs.Navigator tabBar={tabBar} screenOptions={TAB_OPTIONS} backBehavior="history">
         {STACKS.map(({ tab, component }) => (
           <Tabs.Screen key={tab} name={`${tab}Tab`} component={component} options={{ title: tab }} />
         ))}

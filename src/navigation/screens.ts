@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise';
 import type { ComponentType } from 'react';
 import { LoftScreen } from '../screens/loft/LoftScreen';
 import { later } from '../screens/common/later';
@@ -13,13 +13,13 @@ interface Place<Name extends keyof Routes> {
   task?: boolean;
 }
 
-const preloads: (() => Promise<void>)[] = [];
+const EVERYDAY: Pick<ReturnType<typeof later>, 'preload' | 'isLoaded'>[] = [];
 
 type Everyday = typeof import('./everyday');
 
 function everyday<Name extends keyof Everyday>(name: Name) {
   const screen = later(name, () => import('./everyday') as Promise<Record<Name, ComponentType>>);
-  preloads.push(screen.preload);
+  EVERYDAY.push(screen);
   return screen as unknown as Everyday[Name];
 }
 
@@ -94,12 +94,11 @@ export const screensOf = (tab: Tab) =>
     return tab !== 'Tools' && name !== home && home !== 'Tools' && home !== 'Loft';
   });
 
-const BETWEEN_MS = 30;
-
-/** Runs the everyday screens' modules one at a time, so that no tap has to. Returns a way to stop. */
-export function warmScreens(afterMs: number): () => void {
-  const timers = preloads.map((preload, index) =>
-    setTimeout(() => void preload().catch(noop), afterMs + index * BETWEEN_MS),
-  );
-  return () => timers.forEach(clearTimeout);
+/** Runs the everyday screens' modules one at a time, so that no tap has to, or waits long for one. */
+export async function loadEverydayScreens(): Promise<void> {
+  for (const screen of EVERYDAY) {
+    if (screen.isLoaded()) continue;
+    await screen.preload();
+    await delay(0);
+  }
 }

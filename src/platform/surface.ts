@@ -1,10 +1,4 @@
-import {
-  AccessibilityInfo,
-  Platform,
-  useWindowDimensions,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, type TextStyle } from 'react-native';
 
 /** The phone scales text itself, up to a text's `maxFontSizeMultiplier`. */
 export const textSize = (points: number, leading: number, _mostScale: number): TextStyle => ({
@@ -13,12 +7,6 @@ export const textSize = (points: number, leading: number, _mostScale: number): T
 });
 
 export const useTextScale = () => useWindowDimensions().fontScale;
-
-/** The phone's navigators hide a covered screen, and show it again during a swipe back. */
-export const coveredStyle: ViewStyle = {};
-
-/** Spread on whatever can be pressed. */
-export const pressProps = {};
 
 /** Ties an input to the line beneath it. */
 export const describedBy = (_id: string, message: string | undefined, _invalid: boolean): object => ({

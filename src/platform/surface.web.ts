@@ -1,4 +1,3 @@
-import type { KeyboardEvent, MouseEvent } from 'react';
 import type * as Phone from './surface';
 
 const ROOT_PX = 16;
@@ -15,21 +14,6 @@ let textScale: number | undefined;
 export const useTextScale = () =>
   (textScale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX);
 
-export const coveredStyle = css({ contentVisibility: 'hidden', visibility: 'hidden' });
-
-export const pressProps = {
-  // As on a phone, a press leaves the focus in its field, so nothing moves before the release.
-  onMouseDown(event: MouseEvent) {
-    if (document.activeElement?.matches('input, textarea')) event.preventDefault();
-  },
-  // react-native-web gives the space bar to buttons only.
-  onKeyDown(event: KeyboardEvent<HTMLElement>) {
-    if (event.key !== ' ' || event.currentTarget.matches('button')) return;
-    event.preventDefault();
-    event.currentTarget.click();
-  },
-};
-
 export const describedBy: typeof Phone.describedBy = (id, message, invalid) => ({
   'aria-describedby': message ? id : undefined,
   'aria-invalid': invalid,
@@ -37,6 +21,6 @@ export const describedBy: typeof Phone.describedBy = (id, message, invalid) => (
 
 export const announce: typeof Phone.announce = () => {};
 
-export const fieldProps = { dataSet: { field: true } };
+export const fieldProps = { 'data-field': true };
 
 export const coveredSheetProps = { 'aria-hidden': true };

@@ -1,14 +1,26 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { action, makeObservable, observable, observableRef } from 'mobx';
+import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 
 /** Knows which answers are on screen, and asks for them again after each change. */
 export class Changes {
   version = 0;
   readonly onScreen = new Set<{ load(): Promise<void> }>();
+  private reading = 0;
+  private arrived: (() => void)[] = [];
 
   announce(): void {
     this.version++;
     for (const live of this.onScreen) void live.load();
+  }
+
+  /** Shows an answer with the last of those being read, so that a screen is drawn once, and whole. */
+  async showTogether<Value>(answer: Promise<Value>, show: (value: Value | undefined) => void): Promise<void> {
+    this.reading++;
+    const value = await answer.catch(() => undefined);
+    await new Promise<void>((shown) => {
+      this.arrived.push(() => (show(value), shown()));
+      if (--this.reading === 0) runInAction(() => this.arrived.splice(0).forEach((reveal) => reveal()));
+    });
   }
 }
 
@@ -46,8 +58,7 @@ export class Live<Value> {
   load = async (): Promise<void> => {
     const request = ++this.requests;
     this.loadedAt = this.changes.version;
-    const value = await this.read().catch(() => undefined);
-    if (request === this.requests) this.show(value);
+    await this.changes.showTogether(this.read(), (value) => request === this.requests && this.show(value));
   };
 
   /** A failed read shows as a failure, never as the figures from before. */

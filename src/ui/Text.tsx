@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { Words, type WordsProps } from '../platform/elements';
 import { textSize } from '../platform/surface';
 import { makeStyles, type ColorName } from './theme';
 
@@ -35,7 +36,7 @@ export function typeStyle(variant: TextVariant, fixed?: boolean): TextStyle {
   return { ...textSize(size, size > 20 ? 1.2 : 1.35, mostScaleOf(variant, fixed)), fontWeight: weight };
 }
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: TextVariant;
   /** `detail` and `caption` are `secondary` unless told otherwise, and the rest `text`. */
   color?: ColorName;
@@ -52,7 +53,7 @@ export function Text({ variant = 'body', color, center, fixed, level, style, ...
   const inks = useInks();
   const ink = color ?? (variant === 'detail' || variant === 'caption' ? 'secondary' : 'text');
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={mostScaleOf(variant, fixed)}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[faces[variant], fixed && fixedFaces[variant], inks[ink], center && faces.center, style]}
@@ -62,7 +63,7 @@ export function Text({ variant = 'body', color, center, fixed, level, style, ...
 }
 
 /** A run inside a `Text`, which keeps that text's size and colour. */
-export const Span = NativeText;
+export const Span = Words;
 
 const useFaces = makeStyles(() => ({
   ...mapValues(FACES, (_, variant): TextStyle => ({

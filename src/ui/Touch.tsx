@@ -1,10 +1,8 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { pressProps } from '../platform/surface';
+import { Pressable, type PressableProps } from '../platform/elements';
 import { useNotePress } from './overlays/tapGuard';
 import { makeStyles } from './theme';
 
-export interface TouchProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+export interface TouchProps extends Omit<PressableProps, 'pressed'> {
   /** A filled control fades when pressed; any other sinks. */
   filled?: boolean;
 }
@@ -13,14 +11,12 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 export function Touch({ style, filled, onPress, ...props }: TouchProps) {
   const styles = useStyles();
   const notePress = useNotePress();
+  const look = filled ? 'faded' : 'sunken';
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [
-        style,
-        pressed && (filled ? styles.faded : styles.sunken),
-        props.disabled && styles.disabled,
-      ]}
+      style={[style, props.disabled && styles.disabled]}
+      pressed={{ name: look, style: styles[look] }}
       onPress={
         onPress &&
         ((event) => {
@@ -28,7 +24,6 @@ export function Touch({ style, filled, onPress, ...props }: TouchProps) {
           onPress(event);
         })
       }
-      {...pressProps}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+export { View } from '../platform/elements';
 export { useTextScale } from '../platform/surface';
 export { Button, IconButton, type Action } from './Button';
 export { OutlineThumb } from './drawings/OutlineThumb';
@@ -9,6 +10,7 @@ export { More } from './fields/More';
 export { DateField, PickerField } from './fields/pickers';
 export { NumberField, SearchField, TextField } from './fields/TextField';
 export { Icon, type IconSource } from './Icon';
+export { BelowTheFold } from './layout/BelowTheFold';
 export { BesideContext } from './layout/beside';
 export { Card, Columns, Fact, Figures, Inline, Section } from './layout/blocks';
 export { Screen, ScreenNoticeProvider } from './layout/Screen';

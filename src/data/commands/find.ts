@@ -2,18 +2,20 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { PanelStatus } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
 import { among } from '../bulk';
-import { panels, projects, rolls, type Project, type Roll } from '../schema';
+import { prepared, type Slot } from '../prepared';
+import { projectById } from '../queries/projects';
+import { rollsById } from '../queries/rolls';
+import { panels, projects, type Project, type Roll } from '../schema';
 import { refuse, type Transaction } from '../transaction';
 
 // A screen may be out of date, so a command starts by reading what is stored now.
 
 export async function findProject({ db }: Transaction, id: string): Promise<Project> {
-  const [project] = await db.select().from(projects).where(eq(projects.id, id));
-  return project ?? refuse('That project has been deleted');
+  return (await projectById(id)(db)) ?? refuse('That project has been deleted');
 }
 
 export async function findRoll({ db }: Transaction, id: string): Promise<Roll> {
-  const [roll] = await db.select().from(rolls).where(eq(rolls.id, id));
+  const [roll] = await rollsById(db, id);
   return roll ?? refuse('That roll has been deleted');
 }
 
@@ -22,13 +24,17 @@ export async function findOpenRoll(tx: Transaction, id: string): Promise<Roll> {
   return roll.archivedAt === null ? roll : refuse(`${roll.label} is archived`);
 }
 
-export async function findPanels({ db }: Transaction, ids: readonly string[], status?: PanelStatus) {
-  const found = await db
+const panelsById = prepared((db, ids: Slot<readonly string[]>) =>
+  db
     .select({ ...getTableColumns(panels), projectName: projects.name })
     .from(panels)
     .innerJoin(projects, eq(projects.id, panels.projectId))
     .where(among(panels.id, ids))
-    .orderBy(projects.createdAt, panels.sortKey);
+    .orderBy(projects.createdAt, panels.sortKey),
+);
+
+export async function findPanels({ db }: Transaction, ids: readonly string[], status?: PanelStatus) {
+  const found = await panelsById(db, ids);
   if (!ids.length) refuse('No panels are selected');
   if (found.length < new Set(ids).size)
     refuse(ids.length > 1 ? 'Some of these panels have been deleted' : 'That panel has been deleted');

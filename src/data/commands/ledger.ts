@@ -3,7 +3,8 @@ import { formatNeed, formatStock, fits, type Span } from '../../domain/lengths';
 import type { EntryReason } from '../../domain/records';
 import { isLow, losers, NOT_ENOUGH, remainingOn, stockAfter, type Stock } from '../../domain/stock';
 import { insertAll } from '../bulk';
-import { servedLines } from '../queries/lines';
+import { prepared, type Slot } from '../prepared';
+import { linesOnRolls } from '../queries/lines';
 import { entries, rolls, type Roll } from '../schema';
 import { refuse, type Transaction } from '../transaction';
 
@@ -15,11 +16,15 @@ export interface Posting {
   panel?: { id: string; code: string; projectName: string };
 }
 
-export async function lastEntryNo({ db }: Transaction, rollId: string): Promise<number> {
-  const [last] = await db
+const lastEntry = prepared((db, rollId: Slot<string>) =>
+  db
     .select({ entryNo: max(entries.entryNo) })
     .from(entries)
-    .where(eq(entries.rollId, rollId));
+    .where(eq(entries.rollId, rollId)),
+);
+
+export async function lastEntryNo({ db }: Transaction, rollId: string): Promise<number> {
+  const [last] = await lastEntry(db, rollId);
   return last?.entryNo ?? 0;
 }
 
@@ -66,7 +71,7 @@ export async function doubtsOverReserved(
   roll: Roll,
   takes: Parameters<typeof losers>[2],
 ): Promise<string[]> {
-  const line = await servedLines(db, eq(rolls.id, roll.id), system);
+  const line = await linesOnRolls(db, system, [roll.id]);
   return losers(line, remainingOn(roll), takes, system).map(
     ({ projectName, shortMm }) =>
       `This leaves ${projectName} short of ${formatNeed(shortMm, system)} on ${roll.label}.`,

@@ -5,7 +5,7 @@ import { addDays, startOf, weekOf } from '../../domain/days';
 import type { Day, Settings } from '../../domain/records';
 import type { Db } from '../connection';
 import { panelTally, projects, rolls } from '../schema';
-import { overbooked, servedLines } from './lines';
+import { linesWhere, overbooked } from './lines';
 import { withAvailability } from './rolls';
 
 const DUE_SOON_DAYS = 7;
@@ -47,9 +47,12 @@ async function workByDay(db: Db, today: Day) {
   return days.map((day, index) => ({ day, cut: counts[index]?.[0] ?? 0, sewn: counts[index]?.[1] ?? 0 }));
 }
 
+const overbookedLines = linesWhere(
+  () => sql`${rolls.id} in (select roll_id from reservations) and ${overbooked}`,
+);
+
 async function jobsShortOfCloth(db: Db, { unitSystem }: Settings) {
-  const claimed = sql`${rolls.id} in (select roll_id from reservations) and ${overbooked}`;
-  const short = (await servedLines(db, claimed, unitSystem)).filter((claim) => claim.shortMm);
+  const short = (await overbookedLines(db, unitSystem)).filter((claim) => claim.shortMm);
   return Object.entries(groupBy(short, (claim) => claim.projectId)).map(([id, claims]) => ({
     id,
     name: claims[0]?.projectName ?? '',

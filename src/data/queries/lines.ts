@@ -2,34 +2,41 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import type { UnitSystem } from '../../domain/lengths';
 import { remainingOn, serve } from '../../domain/stock';
+import { among } from '../bulk';
 import type { Db } from '../connection';
+import { prepared, type Slot, type Slots } from '../prepared';
 import { projects, reservations, rolls } from '../schema';
 
 /** True of a roll on which more is reserved than remains. */
 export const overbooked = sql`${rolls.remainingLengthMm} < (select total(reserved_mm) from reservations where roll_id = rolls.id)`;
 
-/** The jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
-export async function servedLines(db: Db, whichRolls: SQL, system: UnitSystem) {
-  const claims = await db
-    .select({
-      id: reservations.id,
-      rollId: rolls.id,
-      rollLabel: rolls.label,
-      remainingLengthMm: rolls.remainingLengthMm,
-      remainingSixteenths: rolls.remainingSixteenths,
-      projectId: projects.id,
-      projectName: projects.name,
-      holdLeftMm: reservations.holdLeftMm,
-      reserved: { mm: reservations.reservedMm, sixteenths: reservations.reservedSixteenths },
-    })
-    .from(rolls)
-    .innerJoin(reservations, eq(reservations.rollId, rolls.id))
-    .innerJoin(projects, eq(projects.id, reservations.projectId))
-    .where(and(whichRolls, gt(reservations.reservedMm, 0)))
-    .orderBy(reservations.place, reservations.id);
-  return Object.values(groupBy(claims, (claim) => claim.rollId)).flatMap((line) =>
-    line[0] ? serve(line, remainingOn(line[0]), system) : [],
+/** Makes a query for the jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
+export function linesWhere<Values extends unknown[]>(whichRolls: (...slots: Slots<Values>) => SQL) {
+  const claimsOn = prepared((db, ...slots: Slots<Values>) =>
+    db
+      .select({
+        id: reservations.id,
+        rollId: rolls.id,
+        rollLabel: rolls.label,
+        remainingLengthMm: rolls.remainingLengthMm,
+        remainingSixteenths: rolls.remainingSixteenths,
+        projectId: projects.id,
+        projectName: projects.name,
+        holdLeftMm: reservations.holdLeftMm,
+        reserved: { mm: reservations.reservedMm, sixteenths: reservations.reservedSixteenths },
+      })
+      .from(rolls)
+      .innerJoin(reservations, eq(reservations.rollId, rolls.id))
+      .innerJoin(projects, eq(projects.id, reservations.projectId))
+      .where(and(whichRolls(...slots), gt(reservations.reservedMm, 0)))
+      .orderBy(reservations.place, reservations.id),
   );
+  return async (db: Db, system: UnitSystem, ...values: Values) =>
+    Object.values(groupBy(await claimsOn(db, ...values), (claim) => claim.rollId)).flatMap((line) =>
+      line[0] ? serve(line, remainingOn(line[0]), system) : [],
+    );
 }
 
-export type ServedClaim = Awaited<ReturnType<typeof servedLines>>[number];
+export const linesOnRolls = linesWhere((rollIds: Slot<readonly string[]>) => among(rolls.id, rollIds));
+
+export type ServedClaim = Awaited<ReturnType<typeof linesOnRolls>>[number];

@@ -6,6 +6,7 @@ import { layRows } from '../../domain/rows';
 import { codeKey, countUp, nextCode } from '../../domain/text';
 import { among } from '../bulk';
 import type { Db } from '../connection';
+import { prepared, type Slot } from '../prepared';
 import { cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
 import type { Page } from './page';
@@ -73,8 +74,8 @@ export const everyPanel =
   (db) =>
     listed(db, { id: ROW.id, status: ROW.status }, filter);
 
-export const panelDetail = (id: string) => async (db: Db) => {
-  const [panel] = await db
+const panelWithLinks = prepared((db, id: Slot<string>) =>
+  db
     .select({
       ...getTableColumns(panels),
       projectName: projects.name,
@@ -92,7 +93,11 @@ export const panelDetail = (id: string) => async (db: Db) => {
     .leftJoin(cuts, eq(cuts.panelId, panels.id))
     .leftJoin(planPieces, eq(planPieces.id, panels.id))
     .leftJoin(plans, eq(plans.id, planPieces.planId))
-    .where(eq(panels.id, id));
+    .where(eq(panels.id, id)),
+);
+
+export const panelDetail = (id: string) => async (db: Db) => {
+  const [panel] = await panelWithLinks(db, id);
   return panel ?? null;
 };
 

@@ -3,8 +3,9 @@ import { clothKey, mixedLots } from '../../domain/cloth';
 import type { PanelStatus, ProjectType, Settings } from '../../domain/records';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
+import { prepared, type Slot } from '../prepared';
 import { cuts, projects, reservations, rolls } from '../schema';
-import { servedLines } from './lines';
+import { linesWhere } from './lines';
 import type { Page } from './page';
 import { projectPlans } from './plans';
 
@@ -54,8 +55,12 @@ export const projectPage =
 
 export type ProjectRow = Awaited<ReturnType<ReturnType<typeof projectPage>>>[number];
 
+const projectsById = prepared((db, id: Slot<string>) =>
+  db.select().from(projects).where(eq(projects.id, id)),
+);
+
 export const projectById = (id: string) => async (db: Db) => {
-  const [project] = await db.select().from(projects).where(eq(projects.id, id));
+  const [project] = await projectsById(db, id);
   return project ?? null;
 };
 
@@ -64,17 +69,24 @@ export async function panelCounts(db: Db, projectId: string): Promise<Record<Pan
   return counts ?? { Marked: 0, Cut: 0, Sewn: 0 };
 }
 
-/** The lots that the job has cut from, or is going to. */
-export const lotsOf = (projectId: string) => async (db: Db) => {
-  const cut = await db
+const lotsCut = prepared((db, projectId: Slot<string>) =>
+  db
     .selectDistinct({ clothKey: cuts.clothKey, dyeLot: sql<string>`${cuts.dyeLot}` })
     .from(cuts)
-    .where(and(eq(cuts.projectId, projectId), isNotNull(cuts.dyeLot), eq(cuts.spoiled, false)));
-  const waiting = await db
+    .where(and(eq(cuts.projectId, projectId), isNotNull(cuts.dyeLot), eq(cuts.spoiled, false))),
+);
+
+const lotsWaiting = prepared((db, projectId: Slot<string>) =>
+  db
     .select({ roll: rolls })
     .from(reservations)
     .innerJoin(rolls, eq(rolls.id, reservations.rollId))
-    .where(and(eq(reservations.projectId, projectId), isNotNull(rolls.dyeLot), sql`reserved_mm > 0`));
+    .where(and(eq(reservations.projectId, projectId), isNotNull(rolls.dyeLot), sql`reserved_mm > 0`)),
+);
+
+/** The lots that the job has cut from, or is going to. */
+export const lotsOf = (projectId: string) => async (db: Db) => {
+  const [cut, waiting] = await Promise.all([lotsCut(db, projectId), lotsWaiting(db, projectId)]);
   return [...cut, ...waiting.map(({ roll }) => ({ clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' }))];
 };
 
@@ -86,29 +98,38 @@ export const CLOTH_USED = {
   costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
 };
 
+const projectWithTotals = prepared((db, id: Slot<string>) =>
+  db
+    .select({
+      project: projects,
+      counts: PANEL_COUNTS,
+      used: CLOTH_USED,
+      withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
+    })
+    .from(projects)
+    .leftJoin(cuts, eq(cuts.projectId, projects.id))
+    .where(eq(projects.id, id))
+    .groupBy(projects.id),
+);
+
+const linesJoinedBy = linesWhere(
+  (projectId: Slot<string>) =>
+    sql`${rolls.id} in (select roll_id from reservations where project_id = ${projectId})`,
+);
+
 export const projectDetail =
   (id: string) =>
   async (db: Db, { unitSystem }: Settings) => {
-    const [found] = await db
-      .select({
-        project: projects,
-        counts: PANEL_COUNTS,
-        used: CLOTH_USED,
-        withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
-      })
-      .from(projects)
-      .leftJoin(cuts, eq(cuts.projectId, projects.id))
-      .where(eq(projects.id, id))
-      .groupBy(projects.id);
+    // Sent together, since each statement is a trip to the database's thread and back.
+    const [[found], lines, lots, plans] = await Promise.all([
+      projectWithTotals(db, id),
+      linesJoinedBy(db, unitSystem, id),
+      lotsOf(id)(db),
+      projectPlans(id)(db),
+    ]);
     if (!found) return null;
 
     const { project, counts, used, withoutRoll } = found;
-    const claimed = sql`${rolls.id} in (select roll_id from reservations where project_id = ${id})`;
-    const [lines, lots, plans] = await Promise.all([
-      servedLines(db, claimed, unitSystem),
-      lotsOf(id)(db),
-      counts.Marked ? projectPlans(id)(db) : [],
-    ]);
     const claims = lines.filter((claim) => claim.projectId === id);
     return { ...project, counts, plans, cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) } };
   };

@@ -3,16 +3,16 @@ import { groupBy } from 'es-toolkit/array';
 import type { Material, Settings } from '../../domain/records';
 import { availability, isLow, remainingOn } from '../../domain/stock';
 import { searchKey } from '../../domain/text';
-import { among } from '../bulk';
 import type { Db } from '../connection';
+import { prepared, type Slot } from '../prepared';
 import { cuts, entries, rolls, type Roll } from '../schema';
-import { servedLines } from './lines';
+import { linesOnRolls } from './lines';
 import type { Page } from './page';
 
 /** Adds to each roll who is waiting on it, and what that leaves free. */
 export async function withAvailability(db: Db, found: Roll[], { unitSystem, lowThresholdMm }: Settings) {
   const ids = found.map(({ id }) => id);
-  const claims = ids.length ? await servedLines(db, among(rolls.id, ids), unitSystem) : [];
+  const claims = ids.length ? await linesOnRolls(db, unitSystem, ids) : [];
   const lines = groupBy(claims, (claim) => claim.rollId);
   return found.map((roll) => {
     const line = lines[roll.id] ?? [];
@@ -71,20 +71,26 @@ export const offcutsNear = (widthMm: number, lengthMm: number) => async (db: Db,
   return withAvailability(db, found, settings);
 };
 
+export const rollsById = prepared((db, id: Slot<string>) => db.select().from(rolls).where(eq(rolls.id, id)));
+
 export const rollDetail = (id: string) => async (db: Db, settings: Settings) => {
-  const [roll] = await withAvailability(db, await db.select().from(rolls).where(eq(rolls.id, id)), settings);
+  const [roll] = await withAvailability(db, await rollsById(db, id), settings);
   return roll ?? null;
 };
 
-/** The newest entry first. */
-export const statementPage = (rollId: string, page: Page) => (db: Db) =>
+const entriesOn = prepared((db, rollId: Slot<string>, limit: Slot<number>, offset: Slot<number>) =>
   db
     .select()
     .from(entries)
     .where(eq(entries.rollId, rollId))
     .orderBy(desc(entries.entryNo))
-    .limit(page.limit)
-    .offset(page.offset);
+    .limit(limit)
+    .offset(offset),
+);
+
+/** The newest entry first. */
+export const statementPage = (rollId: string, page: Page) => (db: Db) =>
+  entriesOn(db, rollId, page.limit, page.offset);
 
 /** The waste that is left from one cut off this roll, or from each of its latest cuts. */
 export function wasteOf(db: Db, rollId: string, batchId?: string) {

@@ -7,6 +7,7 @@ import { rollProblems, usedProblem } from '../../domain/validation';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
 import {
+  BelowTheFold,
   ChoiceChips,
   Columns,
   LengthField,
@@ -146,28 +147,30 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
         hint={roll ? undefined : 'Only if it is part-used'}
         fix={raiseOriginal || undefined}
       />
-      <Columns>
-        <TextField {...form.field('color')} />
-        <NumberField {...form.field('weightOz')} unit={values.weightUnit} />
-      </Columns>
-      <Segmented
-        {...form.field('weightUnit')}
-        hideLabel
-        options={WEIGHT_UNITS}
-        hint={values.weightUnit === 'sm oz' ? "Sailmaker's ounces, per 28½ × 36 in" : undefined}
-      />
-      <More hint="Dye lot, shelf, price, one-way cloth" forceOpen={FOLDED.some(form.errorOf)}>
+      <BelowTheFold>
         <Columns>
-          <TextField {...form.field('dyeLot')} autoCorrect={false} />
-          <TextField {...form.field('shelf')} autoCorrect={false} />
+          <TextField {...form.field('color')} />
+          <NumberField {...form.field('weightOz')} unit={values.weightUnit} />
         </Columns>
-        <NumberField {...form.field('priceCents')} unit={`${currencySymbol.trim()}/${values.priceUnit}`} />
-        <Segmented {...form.field('priceUnit')} hideLabel options={PER} />
-        <Toggle
-          {...form.field('oneWay')}
-          hint="A print or nap: the planner never turns a panel end for end"
+        <Segmented
+          {...form.field('weightUnit')}
+          hideLabel
+          options={WEIGHT_UNITS}
+          hint={values.weightUnit === 'sm oz' ? "Sailmaker's ounces, per 28½ × 36 in" : undefined}
         />
-      </More>
+        <More hint="Dye lot, shelf, price, one-way cloth" forceOpen={FOLDED.some(form.errorOf)}>
+          <Columns>
+            <TextField {...form.field('dyeLot')} autoCorrect={false} />
+            <TextField {...form.field('shelf')} autoCorrect={false} />
+          </Columns>
+          <NumberField {...form.field('priceCents')} unit={`${currencySymbol.trim()}/${values.priceUnit}`} />
+          <Segmented {...form.field('priceUnit')} hideLabel options={PER} />
+          <Toggle
+            {...form.field('oneWay')}
+            hint="A print or nap: the planner never turns a panel end for end"
+          />
+        </More>
+      </BelowTheFold>
     </FormScreen>
   );
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, SPACE } from '../../ui';
+import { Button, EmptyState, SPACE, View } from '../../ui';
 
 const STYLE = { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm };
 

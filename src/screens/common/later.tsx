@@ -28,5 +28,5 @@ export function later<Name extends string, Props extends object>(
       </EmptyState>
     );
   }
-  return Object.assign(Later, { preload });
+  return Object.assign(Later, { preload, isLoaded: () => !!loaded });
 }

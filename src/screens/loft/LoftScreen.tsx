@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue } from 'react';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
 import { useGo, useOpenTab } from '../../navigation/routes';
 import {
+  BelowTheFold,
   Button,
   Card,
   Columns,
@@ -110,17 +110,6 @@ function ProjectCounts({ projects }: Dashboard) {
   );
 }
 
-/** Drawn just after the rest, which is what a person is waiting for. */
-function BelowTheFold(loft: Dashboard) {
-  if (!useDeferredValue(true, false)) return null;
-  return (
-    <>
-      <TheWeek {...loft} />
-      <BackupReminder />
-    </>
-  );
-}
-
 export const LoftScreen = observer(function LoftScreen() {
   const go = useGo();
   const live = useLive('dashboard', useToday());
@@ -143,7 +132,10 @@ export const LoftScreen = observer(function LoftScreen() {
               ))}
             </Section>
           )}
-          <BelowTheFold {...loft} />
+          <BelowTheFold>
+            <TheWeek {...loft} />
+            <BackupReminder />
+          </BelowTheFold>
         </>
       )}
     </Screen>

@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatDue, weekdayOf } from '../../domain/days';
 import { formatCount, formatNeed } from '../../domain/lengths';
@@ -18,6 +17,7 @@ import {
   Text,
   Touch,
   useUnits,
+  View,
 } from '../../ui';
 import { useLoft } from '../common/loft';
 

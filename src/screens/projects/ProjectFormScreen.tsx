@@ -5,7 +5,7 @@ import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
 import { projectProblems } from '../../domain/validation';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
-import { ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
+import { BelowTheFold, ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormScreen } from '../common/FormFrames';
 import { NotLoaded } from '../common/Loaded';
@@ -80,8 +80,10 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       <LengthField {...form.field('luffMm')} kind="edge" />
       <LengthField {...form.field('footMm')} kind="edge" />
       <LengthField {...form.field('leechMm')} kind="edge" />
-      <DateField {...form.field('dueDate')} />
-      <TextField {...form.field('notes')} multiline />
+      <BelowTheFold>
+        <DateField {...form.field('dueDate')} />
+        <TextField {...form.field('notes')} multiline />
+      </BelowTheFold>
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { formatLength, lengthEntry } from '../../domain/lengths';
 import { settingsProblems } from '../../domain/validation';
-import { LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
+import { BelowTheFold, LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
 import { ExportSheets } from '../imports/ExportSheets';
 import { useForm } from '../common/form';
@@ -87,10 +87,12 @@ export const SettingsScreen = observer(function SettingsScreen() {
         <ExportSummary />
         <ExportSheets />
       </Section>
-      <BackupSection />
-      <Text variant="detail" center>
-        Your records stay on this device. Sail Loft has no accounts, and sends nothing anywhere.
-      </Text>
+      <BelowTheFold>
+        <BackupSection />
+        <Text variant="detail" center>
+          Your records stay on this device. Sail Loft has no accounts, and sends nothing anywhere.
+        </Text>
+      </BelowTheFold>
       {changing && <LengthSheet setting={changing} onClose={() => setChanging(null)} />}
     </Screen>
   );

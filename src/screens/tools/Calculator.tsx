@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, makeStyles, RADIUS, SPACE, Text, useTextScale } from '../../ui';
+import { Card, makeStyles, RADIUS, SPACE, Text, useTextScale, View } from '../../ui';
 
 export interface Answer {
   figure: string;

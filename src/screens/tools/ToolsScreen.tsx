@@ -1,7 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useGo } from '../../navigation/routes';
 import { useKeyboardUp } from '../../platform/keyboard';
-import { Fact, Icon, Row, Screen } from '../../ui';
+import { BelowTheFold, Fact, Icon, Row, Screen } from '../../ui';
 import { AreaCalculator } from './AreaCalculator';
 import { PinContext, type Pinned } from './Calculator';
 import { ReefCalculator } from './ReefCalculator';
@@ -11,8 +11,6 @@ export function ToolsScreen() {
   const go = useGo();
   const keyboardUp = useKeyboardUp();
   const [pinned, setPinned] = useState<Pinned | null>(null);
-  // The first card fills a phone, so the tab paints before the others are built.
-  const painted = useDeferredValue(true, false);
   return (
     <Screen title="Tools" footer={pinned && <Fact label={pinned.title} value={pinned.figure} />}>
       <Row
@@ -24,8 +22,10 @@ export function ToolsScreen() {
       />
       <PinContext value={keyboardUp ? setPinned : null}>
         <AreaCalculator />
-        {painted && <ReefCalculator />}
-        {painted && <YieldCalculator />}
+        <BelowTheFold>
+          <ReefCalculator />
+          <YieldCalculator />
+        </BelowTheFold>
       </PinContext>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { createContext, memo, useContext, useDeferredValue, useLayoutEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Sideways, View } from '../../platform/elements';
 import { Button, type Action } from '../Button';
 import { useSlot, type Slot } from '../slot';
 import { Text } from '../Text';
@@ -62,14 +63,11 @@ export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
   if (!keys) return null;
   return (
     <View role="toolbar" aria-label="Extra keys" style={styles.strip}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.keys}
-      >
-        <KeyCaps keys={keys} slot={slot} />
-      </ScrollView>
+      <Sideways>
+        <View style={styles.keys}>
+          <KeyCaps keys={keys} slot={slot} />
+        </View>
+      </Sideways>
       <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />
     </View>
   );
@@ -82,7 +80,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.sunken,
   },
-  keys: { gap: SPACE.xs, padding: SPACE.xs },
+  keys: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs },
   key: {
     minWidth: SIZE.target,
     minHeight: SIZE.target,

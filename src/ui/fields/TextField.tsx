@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { View } from '../../platform/elements';
 import { describedBy } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';

@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Sideways, View } from '../../platform/elements';
 import { BesideContext } from '../layout/beside';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
@@ -63,22 +63,7 @@ export const ChoiceChips = steady(function ChoiceChips<Value>({
       <Options {...props} look="chip" />
     </View>
   );
-  return (
-    <Field {...props}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.bleed}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
-    </Field>
-  );
+  return <Field {...props}>{scroll ? <Sideways style={styles.bleed}>{chips}</Sideways> : chips}</Field>;
 });
 
 export const Segmented = steady(function Segmented<Value>(props: ChoiceProps<Value>) {

@@ -1,10 +1,8 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from '../../platform/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight, useKeyboardUp } from '../../platform/keyboard';
-import { coveredStyle } from '../../platform/surface';
 import { IconButton, type Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
 import { ToastSlot } from '../overlays/toast';
@@ -48,12 +46,7 @@ function useIsOnTop() {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-// Only these two depend on the focus, so that coming and going does not draw the whole screen again.
-
-function Page({ style, ...props }: ViewProps) {
-  return <View {...props} style={[style, !useIsOnTop() && coveredStyle]} />;
-}
-
+/** Only this depends on the focus, so that coming and going does not draw the whole screen again. */
 const WhileOnTop = ({ children }: { children: ReactNode }) => (useIsOnTop() ? children : null);
 
 export function Screen(props: ScreenProps) {
@@ -67,7 +60,7 @@ export function Screen(props: ScreenProps) {
   const keyboard = useKeyboardHeight();
   const keyboardUp = useKeyboardUp();
   // The tab bar covers the bottom inset, and leaves when the keyboard comes.
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = navigation !== undefined;
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -93,7 +86,7 @@ export function Screen(props: ScreenProps) {
   );
 
   return (
-    <Page role={beside ? 'complementary' : 'main'} style={[styles.page, padding]}>
+    <View role={beside ? 'complementary' : 'main'} style={[styles.page, padding]}>
       <View style={[styles.column, wide && styles.wide]}>
         {!beside && notice && <WhileOnTop>{notice}</WhileOnTop>}
         <View style={[styles.header, back ? styles.afterBack : null]}>
@@ -124,7 +117,7 @@ export function Screen(props: ScreenProps) {
           {children}
         </Body>
       </View>
-    </Page>
+    </View>
   );
 }
 

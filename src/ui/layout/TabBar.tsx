@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { View } from '../../platform/elements';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';

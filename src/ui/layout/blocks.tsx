@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { View } from '../../platform/elements';
 import { useTextScale } from '../../platform/surface';
 import { Button, type Action, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import type { ScrollViewInstance, ViewInstance } from 'react-native';
+import { topWithin } from '../../platform/elements';
 import { SPACE } from '../theme';
 
 /** Long enough for a form to check itself and draw its errors. */
@@ -24,9 +25,6 @@ export function useMistake(isWrong: boolean) {
   return field;
 }
 
-const topOf = (field: ViewInstance, content: ViewInstance) =>
-  new Promise<number>((resolve) => field.measureLayout(content, (_, top) => resolve(top)));
-
 /** Scrolls to the first error, since a Save that is refused out of sight seems to do nothing. */
 export function useMistakeFinder() {
   const [mistakes] = useState(() => new Set<ViewInstance>());
@@ -36,7 +34,7 @@ export function useMistakeFinder() {
   async function scrollToFirst() {
     const parent = content.current;
     if (!parent || mistakes.size === 0) return;
-    const tops = await Promise.all([...mistakes].map((field) => topOf(field, parent)));
+    const tops = await Promise.all([...mistakes].map((field) => topWithin(field, parent)));
     scroller.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - SPACE.lg) });
   }
 

@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '../../platform/elements';
 import { useTextScale } from '../../platform/surface';
 import { Icon } from '../Icon';
 import { BesideContext } from '../layout/beside';

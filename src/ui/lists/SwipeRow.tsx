@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { createContext, useRef, useState, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { View } from '../../platform/elements';
 import { Slide } from '../../platform/motion';
 import type { Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
@@ -12,6 +13,8 @@ const THRESHOLD = 80;
 const FURTHEST = 132;
 /** A side without an action gives a little, to show that the drag was felt. */
 const GIVE = 12;
+
+const FRAME = { position: 'relative' } as const;
 
 type Side = 'advance' | 'revert';
 type SwipeAction = Action & { icon?: IconSource; tone?: Tone };
@@ -62,7 +65,7 @@ export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
   const pulled = pull && actions[pull.side];
 
   return (
-    <View>
+    <View style={FRAME}>
       {pulled && <Underside {...pull} action={pulled} />}
       <Slide slop={SLOP} onDrag={follow} onRelease={release} onRest={() => setPull(null)}>
         <SwipeActionsContext value={spoken}>{children}</SwipeActionsContext>

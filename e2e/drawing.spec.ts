@@ -1,0 +1,37 @@
+import { drive } from './app';
+import { expect, test } from './fixtures';
+
+test('the other tabs are drawn unasked, out of reach, and leave a question alone', async ({ page }) => {
+  const app = drive(page);
+  await page.goto('/settings');
+  await app.press('Export CSV');
+  await expect(page.getByText('Reference notes')).toBeAttached();
+  await expect(page.getByText('Reference notes')).toBeHidden();
+  await expect(page.getByRole('dialog', { name: 'Export a spreadsheet' })).toBeVisible();
+  await expect(page).toHaveURL(/\/settings$/);
+
+  await app.answer('Cancel');
+  for (let presses = 0; presses < 25; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+});
+
+test('a control shows that it is pressed, and a long press selects a panel without opening it', async ({
+  page,
+}) => {
+  const app = drive(page);
+  await app.start('Metric');
+  await app.addProject('Awning');
+  await app.addPanel('900 mm', '2000 mm');
+  await app.row('P1').hover();
+  await page.mouse.down();
+  await expect(app.row('P1')).toHaveCSS('background-color', 'rgb(236, 232, 220)');
+  await expect(app.text('1 selected')).toBeVisible();
+  await page.mouse.up();
+
+  const ticked = app.top().getByRole('checkbox', { name: /^P1/ });
+  await expect(ticked).toBeChecked();
+  await ticked.press('Space');
+  await expect(ticked).not.toBeChecked();
+});
