@@ -22,6 +22,9 @@ function subscribe(onChange: () => void) {
   const listeners = [
     KeyboardEvents.addListener('keyboardWillShow', (event) => follow(event.height)),
     KeyboardEvents.addListener('keyboardWillHide', () => follow(0)),
+    // Android sends only these when the keyboard goes with its window, as on saving a sheet or sharing.
+    KeyboardEvents.addListener('keyboardDidShow', (event) => follow(event.height)),
+    KeyboardEvents.addListener('keyboardDidHide', () => follow(0)),
   ];
   return () => listeners.forEach((listener) => listener.remove());
 }
