@@ -31,6 +31,7 @@ beforeEach(() => {
 it.each([
   ['Sloop main.csv', 'Sloop main.csv'],
   ['../<b>A|B*2* 50% #1.pdf', '-b-A-B-2- 50- -1.pdf'],
+  ['Main [2027] 30 m^2.pdf', 'Main -2027- 30 m-2.pdf'],
   ['.pdf', 'Sail Loft.pdf'],
   [`${'é'.repeat(200)}.csv`, `${'é'.repeat(80)}.csv`],
 ])('names the file for %s safely', (name, safe) => expect(safeFileName(name)).toBe(safe));
@@ -63,7 +64,7 @@ it.each([
 ])('shares a named PDF on the paper of region %s', async (regionCode, width) => {
   getLocales.mockReturnValue([{ regionCode }]);
   await printHtml('<p>Hello</p>', 'Summary');
-  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width }));
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width, textZoom: 100 }));
   expect(lastShared().name).toBe('Summary.pdf');
   expect(await lastShared().text()).toBe('<p>Hello</p>');
 });

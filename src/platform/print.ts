@@ -20,6 +20,8 @@ export async function printHtml(html: string, name: string, signal?: AbortSignal
     ...(LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? LETTER : A4),
     // iOS takes its margins from here, and Android from the page's own CSS.
     margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+    // Otherwise Android prints at the phone's text size, and labels outgrow the diagram.
+    textZoom: 100,
   });
   const pdf = new File(uri);
   if (signal?.aborted) pdf.delete();
