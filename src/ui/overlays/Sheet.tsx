@@ -1,13 +1,15 @@
-import { useAskHost } from './ask';
+import { AfterLastSheet, useAskHost } from './ask';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /** Shown for as long as it is mounted. */
 export function Sheet({ children, ...frame }: SheetFrameProps) {
   const { covered, questions } = useAskHost();
   return (
-    <SheetFrame {...frame} hidden={covered}>
-      {children}
-      {questions}
-    </SheetFrame>
+    <AfterLastSheet>
+      <SheetFrame {...frame} hidden={covered}>
+        {children}
+        {questions}
+      </SheetFrame>
+    </AfterLastSheet>
   );
 }

@@ -13,6 +13,9 @@ import { TapPatch } from './tapGuard';
 /** Any taller, and the first rows of a list would be beyond the thumb. */
 const LIST_HEIGHT = 580;
 
+/** Without these an iPhone on its side turns upright for every sheet. */
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
+
 export interface SheetFrameProps {
   title: string;
   onClose: () => void;
@@ -39,17 +42,19 @@ export function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardHeight() || insets.bottom;
+  const room = { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       {...(hidden && coveredSheetProps)}
       onRequestClose={onClose}
     >
       <DropKeyboard />
-      <GestureRoot style={[styles.root, { paddingTop: insets.top + SPACE.xl }]}>
+      <GestureRoot style={[styles.root, room]}>
         <Rise
           onAccessibilityEscape={onClose}
           style={[styles.sheet, !scroll && { height: LIST_HEIGHT + covered }, { paddingBottom: covered }]}

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';
@@ -35,6 +35,7 @@ const CLOSING_MS = Platform.OS === 'ios' ? 80 : 0;
 function createAsker() {
   const asked = createSlot<Asked | null>(null);
   const hosts = createSlot<string[]>([]);
+  const lastClosedAt = createSlot(-Infinity);
 
   const drop = () => asked.get()?.answer(null);
 
@@ -53,7 +54,7 @@ function createAsker() {
       asked.set(current);
     });
 
-  return { asked, hosts, ask, drop };
+  return { asked, hosts, lastClosedAt, ask, drop };
 }
 
 const AskContext = createContext<ReturnType<typeof createAsker> | null>(null);
@@ -72,6 +73,24 @@ export function AskProvider({ children }: { children: ReactNode }) {
       <QuestionSheet />
     </AskContext>
   );
+}
+
+/** Holds a sheet back while the last one closes. One that iOS refuses stays mounted, but never shows. */
+export function AfterLastSheet({ children }: { children: ReactNode }) {
+  const { lastClosedAt } = useAsker();
+  const [clear, setClear] = useState(CLOSING_MS === 0);
+  // Not while rendering: the last sheet may leave in the very commit that brings this one.
+  useLayoutEffect(() => {
+    const wait = lastClosedAt.get() + CLOSING_MS - performance.now();
+    const timer = wait > 0 ? setTimeout(() => setClear(true), wait) : undefined;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- with nothing to wait for, no frame is lost
+    if (wait <= 0) setClear(true);
+    return () => {
+      clearTimeout(timer);
+      lastClosedAt.set(performance.now());
+    };
+  }, [lastClosedAt]);
+  return clear ? children : null;
 }
 
 /** Each open sheet hosts its own questions, because iOS shows a second sheet only from inside the first. */
@@ -95,18 +114,20 @@ function QuestionSheet({ host }: { host?: string }) {
 
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
   return (
-    <SheetFrame title={title} onClose={() => answer(null)}>
-      {message ? <Text>{message}</Text> : null}
-      {choices.map(({ label, tone, icon }, index) => (
-        <Button
-          key={label}
-          label={label}
-          icon={icon}
-          variant={tone ?? (choices.length === 1 ? 'primary' : 'secondary')}
-          onPress={() => answer(index)}
-        />
-      ))}
-      <Button variant="quiet" label={cancelLabel} onPress={() => answer(null)} />
-    </SheetFrame>
+    <AfterLastSheet>
+      <SheetFrame title={title} onClose={() => answer(null)}>
+        {message ? <Text>{message}</Text> : null}
+        {choices.map(({ label, tone, icon }, index) => (
+          <Button
+            key={label}
+            label={label}
+            icon={icon}
+            variant={tone ?? (choices.length === 1 ? 'primary' : 'secondary')}
+            onPress={() => answer(index)}
+          />
+        ))}
+        <Button variant="quiet" label={cancelLabel} onPress={() => answer(null)} />
+      </SheetFrame>
+    </AfterLastSheet>
   );
 }
