@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 // A development build loads its code from a computer, so it keeps the network. It installs beside the
-// release under another name and never opens the loft's real records.
+// release under another name, and never opens the loft's real records or its links.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const id = isDevelopment ? 'app.sailloft.dev' : 'app.sailloft';
 
@@ -24,7 +24,7 @@ const withoutLocalNetwork: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: isDevelopment ? 'Sail Loft Dev' : 'Sail Loft',
   slug: 'sail-loft',
-  scheme: 'sailloft',
+  scheme: isDevelopment ? 'sailloft-dev' : 'sailloft',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -56,7 +56,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: PAGE.dark },
       },
     ],
-    'expo-localization',
+    // The app is in English, and its swipes and drawings would not follow a mirrored layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],
