@@ -1,5 +1,6 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import { TABS, type Tab, type TabRoutes } from './routes';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { openingLink } from '../platform/address';
+import { TABS, type Routes, type Tab, type TabRoutes } from './routes';
 import { SCREENS, screensOf } from './screens';
 
 /** A record opened from another tab has that tab in front of its path: `/panels/in/cloth/…`. */
@@ -11,7 +12,32 @@ function pathsOf(tab: Tab) {
   return { initialRouteName: tab, screens: Object.fromEntries(paths) };
 }
 
+/** The record that a task returns to, and the task's parameter that names it. */
+const RECORDS: Partial<Record<string, { name: keyof Routes; param: string }>> = {
+  EditProject: { name: 'Project', param: 'id' },
+  ImportPanels: { name: 'Project', param: 'projectId' },
+  EditRoll: { name: 'Roll', param: 'id' },
+  EditPanel: { name: 'Panel', param: 'id' },
+};
+
+/** Puts a task's record between it and the list, as if the person had come that way. */
+const withRecordBeneath: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const tab = state?.routes[0];
+  const [list, task] = tab?.state?.routes ?? [];
+  const record = task && RECORDS[task.name];
+  if (!tab || !list || !record) return state;
+  const id = (task.params as Record<string, string>)[record.param];
+  const routes = [list, { name: record.name, params: { id } }, task];
+  return { routes: [{ ...tab, state: { index: 2, routes } }] };
+};
+
 export const LINKS: LinkingOptions<TabRoutes> = {
-  prefixes: ['sailloft://'],
+  prefixes: ['sailloft://', 'sailloft-dev://'],
   config: { screens: Object.fromEntries(TABS.map((tab) => [`${tab}Tab`, pathsOf(tab)])) },
+  getInitialURL: openingLink,
+  getStateFromPath: withRecordBeneath,
+  // With no action, a link starts the screens afresh and asks about unsaved work. The default action
+  // asks nothing, stacks a list on itself, and leaves an open sheet over the new screen.
+  getActionFromState: () => undefined,
 };

@@ -1,5 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoutePath,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { restoreAddress } from '../../platform/address';
 import { askBeforeClosing } from '../../platform/closing';
 import { useAsk, type Ask } from '../../ui';
 
@@ -11,15 +17,23 @@ export const askToDiscard = async (ask: Ask) =>
     cancelLabel: 'Keep editing',
   })) ?? false;
 
+/** Returns a function that asks about a move that was held back, and then makes it or stays. */
+function useAskToLeave() {
+  const [navigation, path, ask] = [useNavigation(), useRoutePath(), useAsk()];
+  return async (move: NavigationAction) => {
+    if (await askToDiscard(ask)) navigation.dispatch(move);
+    else if (path && navigation.isFocused()) restoreAddress(path);
+  };
+}
+
 /** Asks before a screen with unsaved work is left. Returns `leave`, for moving on once the work is saved. */
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const askToLeave = useAskToLeave();
   const allowed = useRef(false);
   usePreventRemove(unsaved, ({ data }) => {
-    const go = () => navigation.dispatch(data.action);
-    if (allowed.current) go();
-    else void askToDiscard(ask).then((discard) => discard && go());
+    if (allowed.current) navigation.dispatch(data.action);
+    else void askToLeave(data.action);
   });
   useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
   return (navigate: () => void) => {
@@ -28,10 +42,10 @@ export function useLeaveGuard(unsaved: boolean) {
   };
 }
 
-/** The same for a sheet, whose screen only the browser's Back can leave. Returns a way to stand down. */
+/** The same for a sheet, whose screen only a link or the browser's Back can leave. Returns a way to stand down. */
 export function useSheetGuard(unsaved: boolean) {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const askToLeave = useEffectEvent(useAskToLeave());
   const guarding = useRef(true);
   useEffect(() => {
     if (!unsaved) return;
@@ -39,12 +53,12 @@ export function useSheetGuard(unsaved: boolean) {
     const stopLeaving = navigation.addListener('beforeRemove', (event) => {
       if (!guarding.current) return;
       event.preventDefault();
-      void askToDiscard(ask).then((discard) => discard && navigation.dispatch(event.data.action));
+      void askToLeave(event.data.action);
     });
     return () => {
       stopClosing();
       stopLeaving();
     };
-  }, [unsaved, navigation, ask]);
+  }, [unsaved, navigation]);
   return () => void (guarding.current = false);
 }
