@@ -3,7 +3,8 @@ import { delay } from 'es-toolkit/promise';
 import { Linking } from 'react-native';
 import { openLoft } from '../../test/loft';
 import { fill, find, press, sees, showApp } from '../../test/screens';
-import { forgetAddress, openingLink } from '../platform/address';
+import { forgetAddress } from '../platform/address';
+import { LINKS } from './links';
 
 const follow = (path) => act(() => Linking.addEventListener.mock.lastCall[1]({ url: `sailloft://${path}` }));
 
@@ -18,14 +19,14 @@ async function withRolls() {
 
 test('the link that launched the app is read however long it takes, and not again after a restore', async () => {
   Linking.getInitialURL.mockImplementationOnce(() => delay(300).then(() => 'sailloft://cloth'));
-  expect(await openingLink()).toBe('sailloft://cloth');
+  expect(await LINKS.getInitialURL()).toBe('sailloft://cloth');
 
   Linking.getInitialURL.mockResolvedValue('sailloft://cloth');
   forgetAddress();
   await showApp(await openLoft());
   expect(await find('tab', 'Loft')).toBeSelected();
   // Android can make a new activity, with a new link, in the same process.
-  expect(await openingLink()).toBe('sailloft://cloth');
+  expect(await LINKS.getInitialURL()).toBe('sailloft://cloth');
   Linking.getInitialURL.mockResolvedValue(null);
 });
 

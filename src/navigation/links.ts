@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { openingLink } from '../platform/address';
+import { Linking } from 'react-native';
+import { wasAddressForgotten } from '../platform/address';
 import { TABS, type Routes, type Tab, type TabRoutes } from './routes';
 import { SCREENS, screensOf } from './screens';
 
@@ -35,7 +36,8 @@ const withRecordBeneath: typeof getStateFromPath = (path, config) => {
 export const LINKS: LinkingOptions<TabRoutes> = {
   prefixes: ['sailloft://', 'sailloft-dev://'],
   config: { screens: Object.fromEntries(TABS.map((tab) => [`${tab}Tab`, pathsOf(tab)])) },
-  getInitialURL: openingLink,
+  // The default gives up after 150 ms, which a cold start can exceed.
+  getInitialURL: () => (wasAddressForgotten() ? null : Linking.getInitialURL().catch(() => null)),
   getStateFromPath: withRecordBeneath,
   // With no action, a link starts the screens afresh and asks about unsaved work. The default action
   // asks nothing, stacks a list on itself, and leaves an open sheet over the new screen.

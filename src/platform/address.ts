@@ -1,5 +1,3 @@
-import { Linking } from 'react-native';
-
 let forgotten = false;
 
 /** Has the next navigator start on the dashboard. */
@@ -7,14 +5,11 @@ export function forgetAddress(): void {
   forgotten = true;
 }
 
-/**
- * The link that a new navigator starts on. The system repeats the one that launched the app for as long as
- * it runs. React Navigation's own reader gives up after 150 ms, which a cold start can exceed.
- */
-export function openingLink(): Promise<string | null | undefined> | null {
-  const link = forgotten ? null : Linking.getInitialURL().catch(() => null);
+/** True once after each `forgetAddress`, since a phone goes on reporting the link that launched the app. */
+export function wasAddressForgotten(): boolean {
+  const was = forgotten;
   forgotten = false;
-  return link;
+  return was;
 }
 
 /** Shows this path again after a Back that was refused. A phone shows no address. */
