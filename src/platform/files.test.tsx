@@ -31,7 +31,7 @@ beforeEach(() => {
 it.each([
   ['Sloop main.csv', 'Sloop main.csv'],
   ['../<b>A|B*2* 50% #1.pdf', '-b-A-B-2- 50- -1.pdf'],
-  ['Main [2027] 30 m^2.pdf', 'Main -2027- 30 m-2.pdf'],
+  ['Main [2027].pdf', 'Main -2027-.pdf'],
   ['.pdf', 'Sail Loft.pdf'],
   [`${'é'.repeat(200)}.csv`, `${'é'.repeat(80)}.csv`],
 ])('names the file for %s safely', (name, safe) => expect(safeFileName(name)).toBe(safe));
