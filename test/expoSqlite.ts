@@ -71,7 +71,7 @@ export class SQLiteDatabase {
   }
 }
 
-/** Node binds every number as a float, where expo-sqlite binds whole ones as integers. */
+/** Node binds every number as a float, as iOS does. Android and the browser bind whole ones as integers. */
 const bindable = (value) =>
   Number.isInteger(value) || typeof value === 'boolean' ? BigInt(value) : (value ?? null);
 

@@ -69,6 +69,7 @@ describe('a release build', () => {
 
   it("stays out of Android's cloud backup", () => {
     expect(app.manifest.application.allowBackup).toBe('false');
+    expect(app.manifest.application.supportsRtl).toBe('false');
   });
 
   it('looks for no updates', () => {

@@ -39,6 +39,8 @@ function triggers({ name, columns }: (typeof JOURNALLED)[number]): string {
   );
 }
 
+/** Android can start the app again on the connection that it had, with the old steps still in the table. */
 export const journalSetUp = () => `
   create temp table if not exists journal (step integer, tbl text, id text, was text, now text, unique (step, tbl, id));
+  delete from journal;
   ${JOURNALLED.map(triggers).join('')}`;

@@ -1,4 +1,6 @@
 import { openLoft, panelDraft } from '../../../test/loft';
+import { Database } from '../database';
+import { revertCuts, undo } from '.';
 
 async function afterCut() {
   const loft = await openLoft();
@@ -20,6 +22,17 @@ test('corrects the ledger with new entries, once', async () => {
     ['Revert', 1000, 10_000],
   ]);
   expect((await loft.run('undo', loft.cut.undoToken)).kind).toBe('refused');
+});
+
+test('an app that starts again on the same connection saves, and undoes only its own work', async () => {
+  const { sqlite, database, ids, rollId, read } = await afterCut();
+  const again = await Database.open(sqlite, database.surroundings);
+  const remaining = async () => (await read('rollDetail', rollId)).remainingLengthMm;
+
+  const { undoToken } = await again.run(revertCuts(ids));
+  expect(await remaining()).toBe(10_000);
+  expect((await again.run(undo(undoToken))).kind).toBe('done');
+  expect(await remaining()).toBe(8000);
 });
 
 test.each([
