@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-import { forReuse } from '../platform/statement';
+import { forRawRows } from '../platform/statement';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -46,7 +46,7 @@ export class Connection {
   }
 
   private async execute(source: string, params: SQLiteBindValue[]): Promise<unknown[][]> {
-    const statement = this.statements.get(source) ?? forReuse(await this.sqlite.prepareAsync(source));
+    const statement = this.statements.get(source) ?? forRawRows(await this.sqlite.prepareAsync(source));
     this.statements.delete(source);
     this.statements.set(source, statement);
     try {

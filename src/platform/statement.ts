@@ -1,4 +1,4 @@
 import type { SQLiteStatement } from 'expo-sqlite';
 
-/** Gets a statement ready to be run many times. */
-export const forReuse = (statement: SQLiteStatement) => statement;
+/** Readies a statement whose rows are only ever read as arrays. */
+export const forRawRows = (statement: SQLiteStatement) => statement;

@@ -1,9 +1,7 @@
-import { once } from 'es-toolkit/function';
 import type * as Phone from './statement';
 
-/** expo-sqlite asks its worker for the column names on every read, which makes three trips of two. */
-export const forReuse: typeof Phone.forReuse = (statement) => {
-  const native = statement['nativeStatement'] as { getColumnNamesAsync: () => Promise<string[]> };
-  native.getColumnNamesAsync = once(native.getColumnNamesAsync.bind(native));
+/** expo-sqlite asks its worker for the column names on every read, although raw rows have no use for them. */
+export const forRawRows: typeof Phone.forRawRows = (statement) => {
+  Object.assign(statement['nativeStatement'] as object, { getColumnNamesAsync: () => Promise.resolve([]) });
   return statement;
 };

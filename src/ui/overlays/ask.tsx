@@ -1,4 +1,12 @@
-import { createContext, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { Platform } from 'react-native';
 import { Button, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';
@@ -101,8 +109,8 @@ export function useAskHost() {
     hosts.set([...hosts.get(), id]);
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [hosts, id]);
-  const [open, question] = [useSlot(hosts), useSlot(asked)];
-  const covered = open.includes(id) && (open.at(-1) !== id || question !== null);
+  const underSheet = useSyncExternalStore(hosts.subscribe, () => hosts.get().slice(0, -1).includes(id));
+  const covered = useSlot(asked) !== null || underSheet;
   return { covered, questions: <QuestionSheet host={id} /> };
 }
 

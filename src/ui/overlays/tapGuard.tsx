@@ -13,13 +13,16 @@ const PATCH = 64;
 
 function createGuard() {
   const patch = createSlot<{ left: number; top: number } | null>(null);
-  let press = { left: 0, top: 0, at: 0 };
+  let press = { place: { left: 0, top: 0 }, at: 0 };
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function notePress(event?: GestureResponderEvent) {
     const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
     // A press from a keyboard or a screen reader has no place.
-    press = { left: pageX - PATCH / 2, top: pageY - PATCH / 2, at: pageX || pageY ? Date.now() : 0 };
+    press = {
+      place: { left: pageX - PATCH / 2, top: pageY - PATCH / 2 },
+      at: pageX || pageY ? Date.now() : 0,
+    };
   }
 
   function lower() {
@@ -31,7 +34,7 @@ function createGuard() {
     if (Date.now() - press.at > RECENT_MS) return;
     clearTimeout(timer);
     timer = setTimeout(lower, GUARD_MS);
-    patch.set({ left: press.left, top: press.top });
+    patch.set(press.place);
   }
 
   return { patch, notePress, raise, lower };
