@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { cutLength, cutWidth } from './calculators';
 import type { Span } from './lengths';
+import { areaOf } from './lengths/outlines';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
 
@@ -22,14 +23,7 @@ export function apportion(total: number, weights: readonly number[]): number[] {
 type Sized = Pick<PanelDraft, 'widthMm' | 'lengthMm' | 'seamAllowanceMm' | 'shape'>;
 
 /** The area inside the panel's own outline, in mm², without its allowance. */
-export function trueArea(panel: Omit<Sized, 'seamAllowanceMm'>): number {
-  const corners = outlineOf(panel);
-  const twice = corners.map(([x, y], index) => {
-    const [nextX, nextY] = corners[(index + 1) % corners.length] ?? [x, y];
-    return x * nextY - nextX * y;
-  });
-  return Math.abs(sum(twice)) / 2;
-}
+export const trueArea = (panel: Omit<Sized, 'seamAllowanceMm'>) => areaOf(outlineOf(panel));
 
 /** About what the panel covers with its allowance, in mm². */
 export function clothArea(panel: Sized): number {

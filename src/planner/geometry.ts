@@ -1,4 +1,7 @@
+import { areaOf } from '../domain/lengths/outlines';
 import type { Outline, Placement, Point } from './types';
+
+export { areaOf, rectangle, signedAreaOf } from '../domain/lengths/outlines';
 
 /** Lengths that differ by less than this many millimetres are equal. */
 export const SLACK = 1e-6;
@@ -8,23 +11,6 @@ export interface Bounds {
   minY: number;
   maxX: number;
   maxY: number;
-}
-
-/** Positive when the outline runs anticlockwise. */
-export function signedAreaOf(outline: Outline): number {
-  const origin = outline[0];
-  if (!origin) return 0;
-  let twice = 0;
-  for (let i = 2; i < outline.length; i++) {
-    const a = outline[i - 1]!;
-    const b = outline[i]!;
-    twice += (a[0] - origin[0]) * (b[1] - origin[1]) - (b[0] - origin[0]) * (a[1] - origin[1]);
-  }
-  return twice / 2;
-}
-
-export function areaOf(outline: Outline): number {
-  return Math.abs(signedAreaOf(outline));
 }
 
 export function boundsOf(outline: Outline): Bounds {
@@ -57,15 +43,6 @@ export function placeBounds({ minX, minY, maxX, maxY }: Bounds, placement: Place
     [maxX, maxY],
   ];
   return boundsOf(placeOutline(corners, placement));
-}
-
-export function rectangle(along: number, across: number): Outline {
-  return [
-    [0, 0],
-    [along, 0],
-    [along, across],
-    [0, across],
-  ];
 }
 
 /** True when the outline fills its bounds. */

@@ -1,8 +1,6 @@
-/** `[along, across]` the roll, in millimetres. */
-export type Point = readonly [along: number, across: number];
+import type { Outline, Point } from '../domain/lengths/outlines';
 
-/** A simple closed polygon; the first point is not repeated. */
-export type Outline = readonly Point[];
+export type { Outline, Point };
 
 /** Degrees anticlockwise about the outline's own origin. Pieces are never mirrored. */
 export type Rotation = 0 | 90 | 180 | 270;

@@ -3,8 +3,9 @@ import { maxBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { cutLength, cutWidth } from '../calculators';
 import { shownMm, span, type UnitSystem } from '../lengths';
+import { rectangle, type Outline, type Point } from '../lengths/outlines';
 import type { PanelSize } from '../records';
-import { outlineOf, type Corner, type Shape } from '../shape';
+import { outlineOf, type Shape } from '../shape';
 
 export type ShapedPanel = PanelSize & { shape: Shape | null };
 
@@ -13,17 +14,10 @@ const STEPS_PER_MM = 10_000;
 /** A point that would stand out more than this many allowances is squared off. */
 const MITRE_LIMIT = 4;
 
-const box = (length: number, width: number): Corner[] => [
-  [0, 0],
-  [length, 0],
-  [length, width],
-  [0, width],
-];
-
-const toPath = (outline: readonly Corner[]) =>
+const toPath = (outline: Outline) =>
   outline.map(([x, y]) => ({ x: Math.round(x * STEPS_PER_MM), y: Math.round(y * STEPS_PER_MM) }));
 
-function grow(outline: Corner[], allowance: number, length: number, width: number): Corner[] {
+function grow(outline: Outline, allowance: number, length: number, width: number): Outline {
   const grown = inflatePaths(
     [toPath(outline)],
     allowance * STEPS_PER_MM,
@@ -31,24 +25,24 @@ function grow(outline: Corner[], allowance: number, length: number, width: numbe
     EndType.Polygon,
     MITRE_LIMIT,
   );
-  const kept = intersect(grown, [toPath(box(length, width))], FillRule.NonZero);
+  const kept = intersect(grown, [toPath(rectangle(length, width))], FillRule.NonZero);
   const outer = maxBy(kept, (path) => Math.abs(area(path)));
   return (
     outer?.map(({ x, y }) => [clamp(x / STEPS_PER_MM, 0, length), clamp(y / STEPS_PER_MM, 0, width)]) ??
-    box(length, width)
+    rectangle(length, width)
   );
 }
 
-const remembered = new WeakMap<Shape, { key: string; line: Corner[] }>();
+const remembered = new WeakMap<Shape, { key: string; line: Outline }>();
 
 /**
  * The line that the shears follow: the outline grown by its allowance, within (w + 2a) × (l + 2a) from the
  * origin. Its sizes are those that `system` shows, so that what fits on paper fits on the cloth.
  */
-export function cutLineOf(panel: ShapedPanel, system: UnitSystem): Corner[] {
+export function cutLineOf(panel: ShapedPanel, system: UnitSystem): Outline {
   const { shape, lengthMm, widthMm, seamAllowanceMm } = panel;
   const [length, width] = [shownMm(cutLength(panel), system), shownMm(cutWidth(panel), system)];
-  if (!shape) return box(length, width);
+  if (!shape) return rectangle(length, width);
   const key = [system, lengthMm, widthMm, seamAllowanceMm].join();
   const known = remembered.get(shape);
   if (known?.key === key) return known.line;
@@ -58,7 +52,7 @@ export function cutLineOf(panel: ShapedPanel, system: UnitSystem): Corner[] {
   const most = shape.kind === 'imported' ? 1 : Infinity;
   const along = Math.min(most, (length - 2 * allowance) / lengthMm);
   const across = Math.min(most, (width - 2 * allowance) / widthMm);
-  const outline = outlineOf(panel).map(([x, y]): Corner => [allowance + x * along, allowance + y * across]);
+  const outline = outlineOf(panel).map(([x, y]): Point => [allowance + x * along, allowance + y * across]);
   const line = allowance ? grow(outline, allowance, length, width) : outline;
   remembered.set(shape, { key, line });
   return line;

@@ -1,8 +1,8 @@
 import { cutLength, cutWidth, fitsAcross } from '../calculators';
 import { fits, MM_PER_SIXTEENTH, shownMm, span, toSixteenths, toWholeMm } from '../lengths';
 import type { Span, UnitSystem } from '../lengths';
+import type { Outline } from '../lengths/outlines';
 import { layRows, lengthOfRows, type Row } from '../rows';
-import type { Corner } from '../shape';
 import { cutLineOf } from './cutLine';
 import { withinMargins, type PlanCloth, type PlanOptions, type PlanPanel } from './options';
 
@@ -35,7 +35,7 @@ export function lineOn(
   panel: PlanPanel,
   on: Pick<Brief, 'cloth' | 'options'>,
   measure: UnitSystem,
-): Corner[] {
+): Outline {
   const line = cutLineOf(panel, measure);
   const room = withinMargins(on.cloth, on.options);
   const [length, width] = [cutLength(panel), cutWidth(panel)];

@@ -1,5 +1,5 @@
 import { maxBy, minBy } from 'es-toolkit/array';
-import type { Outline, Point } from '../../planner/types';
+import { distance, type Outline, type Point } from '../../domain/lengths/outlines';
 
 /** A bend this sharp is a corner whatever lies either side of it. */
 const CORNER_DEGREES = 20;
@@ -14,8 +14,6 @@ export interface Mark {
   /** A point for a batten to pass through, between two corners. */
   onCurve: boolean;
 }
-
-const distance = (a: Point, b: Point) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
 function bendAt(before: Point, at: Point, after: Point): number {
   const [ax, ay, bx, by] = [at[0] - before[0], at[1] - before[1], after[0] - at[0], after[1] - at[1]];

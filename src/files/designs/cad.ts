@@ -1,4 +1,5 @@
 import { MM_PER, type Unit } from '../../domain/lengths';
+import { distance } from '../../domain/lengths/outlines';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
 import { type Bounds, boundsOf } from '../../planner/geometry';
@@ -8,7 +9,7 @@ import { isGarbled, Refusal } from '../input';
 import { checkCount, type Cutout, damaged, tooDetailed } from './design';
 import type { Drawing, Stroke } from './drawing';
 import { compose, flatten, scaling } from './paths';
-import { covers, distance, pointAt } from './polygons';
+import { covers, pointAt } from './polygons';
 
 /** Points this near, in millimetres, are in the same place. */
 const TOUCHING = 0.5;

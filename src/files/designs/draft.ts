@@ -1,9 +1,8 @@
 import { toWholeMm, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
-import type { Corner } from '../../domain/shape';
 import { sizeProblems } from '../../domain/validation';
 import { areaOf, boundsOf } from '../../planner/geometry';
-import type { Outline } from '../../planner/types';
+import type { Outline, Point } from '../../planner/types';
 import { Refusal } from '../input';
 import { type Cutout, tooDetailed } from './design';
 import { loopsAtCrossing, simplify } from './polygons';
@@ -50,7 +49,7 @@ export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
 
   const along = Math.min(1, size.lengthMm / (maxX - minX));
   const across = Math.min(1, size.widthMm / (maxY - minY));
-  const points = outline.map(([x, y]): Corner => [
+  const points = outline.map(([x, y]): Point => [
     toHundredths((x - minX) * along),
     toHundredths((y - minY) * across),
   ]);

@@ -5,8 +5,6 @@ const ORIGIN: Point = [0, 0];
 /** Indexes run on round the outline. */
 export const pointAt = (outline: Outline, index: number) => outline[index % outline.length] ?? ORIGIN;
 
-export const distance = (a: Point, b: Point) => Math.hypot(a[0] - b[0], a[1] - b[1]);
-
 function squaredDistanceToEdge(point: Point, a: Point, b: Point): number {
   const u = b[0] - a[0];
   const v = b[1] - a[1];
