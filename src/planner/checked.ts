@@ -1,6 +1,6 @@
 import { Checker } from './check';
 import type { Job, Layout, Search } from './types';
-import { advance, complete, type Task } from './work';
+import { advance, type Task } from './work';
 
 /** Steps of search between checks, for each step that the last check took. */
 const SEARCH_PER_CHECK = 8;
@@ -8,19 +8,22 @@ const SEARCH_PER_CHECK = 8;
 /** Shows only those layouts of a search that pass the check, which it runs in slices of its own. */
 export class CheckedSearch implements Search {
   best: Layout;
-  private readonly checker: Checker;
   private candidate: Layout;
   private check: Task<string | null> | null = null;
   private stepsOwed = 0;
 
-  constructor(
-    job: Job,
+  private constructor(
+    private readonly checker: Checker,
     private readonly search: Search,
   ) {
-    this.checker = new Checker(job);
     this.best = this.candidate = search.best;
-    const fault = complete(this.checker.faultOf(this.best));
+  }
+
+  static *of(job: Job, search: Search): Task<Search> {
+    const checker = new Checker(job);
+    const fault = yield* checker.faultOf(search.best);
     if (fault) throw new Error(`The first layout is invalid: ${fault}.`);
+    return new CheckedSearch(checker, search);
   }
 
   get finished(): boolean {

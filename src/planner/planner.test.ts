@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
+import { layoutFault } from './check';
 import { areaOf, boundsOf, placeOutline, rectangle } from './geometry';
-import { layoutFault, startSearch, tooWide } from './index';
+import { prepareSearch, startSearch, tooWide } from './index';
 import { searchRectangles } from './rectangles';
 import { searchShapes } from './shapes';
+import { complete, STEP_WORK } from './work';
 
 const HALF_TURNS = [0, 180];
 const points = (...flat) => flat.flatMap((x, k) => (k % 2 ? [] : [[x, flat[k + 1]]]));
@@ -77,7 +79,7 @@ describe('any job', () => {
   // The search is run bare, since `startSearch` would hide an invalid layout.
   it('gets only valid layouts', () => {
     const valid = fc.property(anyJob, fc.nat(), (job, seed) => {
-      run(searchShapes(job, seed), 200, (layout) => expect(layoutFault(job, layout)).toBeNull());
+      run(complete(searchShapes(job, seed)), 200, (layout) => expect(layoutFault(job, layout)).toBeNull());
     });
     fc.assert(valid, { seed: 1, numRuns: 30 });
   });
@@ -91,6 +93,13 @@ describe('any job', () => {
 });
 
 describe('startSearch', () => {
+  it('can be prepared in small pieces of work', () => {
+    const pieces = Array.from({ length: 200 }, (_, i) => copies(1, triangle(500 + 7 * i, 200 + i))).flat();
+    const works = [...prepareSearch({ width: 900, pieces }, 1)];
+    expect(works.length).toBeGreaterThan(pieces.length);
+    expect(Math.max(...works)).toBeLessThan(3 * STEP_WORK);
+  });
+
   it('pairs triangles by turning half of them', () => {
     const job = { width: 914.4, pieces: copies(6, triangle(2000, 914.4)) };
     expect(planned(job).length).toBeLessThan(6010);
@@ -149,7 +158,7 @@ describe('startSearch', () => {
       ...copies(1, triangle(200, 100)),
     ];
     const job = { width: 914.4, pieces };
-    expect(planned(job, 1500).length).toBeLessThanOrEqual(run(searchRectangles(job, 1), 50).length);
+    expect(planned(job, 1500).length).toBeLessThanOrEqual(run(complete(searchRectangles(job, 1)), 50).length);
   });
 
   it('has nothing to do for no pieces', () => {

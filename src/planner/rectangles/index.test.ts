@@ -2,13 +2,16 @@ import * as fc from 'fast-check';
 
 import { layoutFault } from '../check';
 import { boundsOf, placeOutline, rectangle } from '../geometry';
+import { complete } from '../work';
 import { searchRectangles } from '.';
+
+const started = (job, seed) => complete(searchRectangles(job, seed));
 
 const panels = (count, across, along, rotations = [0, 180]) =>
   Array.from({ length: count }, () => ({ outline: rectangle(along, across), rotations }));
 
 function searched(job, steps, seed = 1) {
-  const search = searchRectangles(job, seed);
+  const search = started(job, seed);
   for (let step = 0; step < steps && !search.finished; step++) search.step();
   return search;
 }
@@ -82,7 +85,7 @@ describe('any job', () => {
   it('gets valid layouts that only get shorter', () => {
     fc.assert(
       fc.property(jobs, fc.nat(), (job, seed) => {
-        const search = searchRectangles(job, seed);
+        const search = started(job, seed);
         let shown;
         for (let step = 0; step < 12; step++, search.step()) {
           if (search.best === shown) continue;
@@ -108,7 +111,7 @@ describe('any job', () => {
   it('repeats for a seed and a number of steps, even beside another search', () => {
     fc.assert(
       fc.property(jobs, fc.nat(), (job, seed) => {
-        const [one, other] = [searchRectangles(job, seed), searchRectangles(job, seed + 1)];
+        const [one, other] = [started(job, seed), started(job, seed + 1)];
         for (let step = 0; step < 5; step++) {
           one.step();
           other.step();
@@ -132,9 +135,7 @@ describe('any job', () => {
           0,
         );
         const pieces = kinds.flatMap(([count, across, along]) => panels(count, across, along));
-        expect(searchRectangles({ width: 1370, pieces, straightCuts }, 1).best.length).toBeLessThanOrEqual(
-          rows,
-        );
+        expect(started({ width: 1370, pieces, straightCuts }, 1).best.length).toBeLessThanOrEqual(rows);
       }),
       SEEDED,
     );

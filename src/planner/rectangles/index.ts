@@ -1,6 +1,6 @@
 import { seededRandom } from '../random';
 import type { Job, Layout, Search } from '../types';
-import { advance } from '../work';
+import { advance, type Task } from '../work';
 import { Packer } from './packer';
 import type { Box, Laid, Packing } from './strip';
 import { inWholeUnits } from './units';
@@ -18,8 +18,9 @@ function followedBy({ laid, height }: Packing, boxes: readonly Box[]): Laid[] {
 }
 
 /** Searches for the shortest layout of a job's pieces, each laid by its bounds. */
-export function searchRectangles(job: Job, seed: number): Search {
+export function* searchRectangles(job: Job, seed: number): Task<Search> {
   const { strip, layoutOf } = inWholeUnits(job);
+  yield 20 * job.pieces.length;
   const { width } = strip;
   // A box that nothing fits beside takes its own length wherever it lies, so it need not be searched.
   const narrowest = strip.boxes.reduce((least, box) => Math.min(least, box.width), width);
@@ -28,6 +29,8 @@ export function searchRectangles(job: Job, seed: number): Search {
   const boxes = strip.boxes.filter((box) => !standsAlone(box));
 
   const packer = new Packer({ width, boxes }, job.straightCuts ?? false, seededRandom(seed));
+  yield 10 * boxes.length;
+  yield* packer.start();
   const improving = packer.improve();
   let shown: { packing: Packing; layout: Layout } | undefined;
 

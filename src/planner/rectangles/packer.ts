@@ -1,4 +1,4 @@
-import { complete, type Task } from '../work';
+import type { Task } from '../work';
 import { packByBeam } from './beam';
 import { lowerBoundOf } from './bound';
 import { gridOf, type Grid } from './grid';
@@ -36,7 +36,6 @@ export class Packer {
   /** How far below the best the next fresh packing aims, and with what breadth. */
   private readonly aim = { gain: Infinity, breadth: 2 };
 
-  /** Has a first packing when it returns. */
   constructor(
     private readonly strip: Strip,
     private readonly straightCuts: boolean,
@@ -46,7 +45,11 @@ export class Packer {
     this.bound = lowerBoundOf(strip);
     this.grid = gridOf(strip);
     this.notes = notesOn(strip.boxes);
-    if (!this.finished) complete(this.packFreely(1));
+  }
+
+  /** Improves on plain rows once, for a first packing that is worth showing. */
+  *start(): Task {
+    if (!this.finished) yield* this.packFreely(1);
   }
 
   get finished(): boolean {

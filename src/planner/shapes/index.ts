@@ -14,16 +14,18 @@ const TURN_WHEN_TRAILING = 12;
 class ShapeSearch implements Search {
   best: Layout;
   finished = false;
-  private readonly bounds: Search;
   private readonly nesting: Task;
   private nested: Layout | null = null;
   private steps = 0;
   private least = 0;
   private leastByBounds = 0;
 
-  constructor(job: Job, seed: number) {
-    this.bounds = searchRectangles(job, seed);
-    this.best = this.bounds.best;
+  constructor(
+    job: Job,
+    seed: number,
+    private readonly bounds: Search,
+  ) {
+    this.best = bounds.best;
     this.nesting = this.nest(job, seed);
   }
 
@@ -57,6 +59,6 @@ class ShapeSearch implements Search {
   }
 }
 
-export function searchShapes(job: Job, seed: number): Search {
-  return new ShapeSearch(job, seed);
+export function* searchShapes(job: Job, seed: number): Task<Search> {
+  return new ShapeSearch(job, seed, yield* searchRectangles(job, seed));
 }

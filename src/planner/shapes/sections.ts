@@ -82,8 +82,7 @@ function* nestSections({ job, kinds, spaces, random, offer }: Order, count: numb
   const sections: Section[] = [];
   for (const members of dealt) {
     const part = { ...job, pieces: members.map((piece) => job.pieces[piece]!) };
-    sections.push({ members, job: part, bounds: searchRectangles(part, sections.length) });
-    yield 100 * members.length;
+    sections.push({ members, job: part, bounds: yield* searchRectangles(part, sections.length) });
   }
 
   for (let effort = 1; ; effort *= PASS_GROWTH) {

@@ -10,6 +10,7 @@ import { lengthToOrder } from '../../stores/plans/split';
 import { Banner, Fact, useTheme, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
+import { useReveal } from './useReveal';
 
 /** The roll field and the progress bar, which a saved plan's screen does not have. */
 const SEARCH_CONTROLS = 110;
@@ -58,6 +59,7 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
   const { system } = useUnits();
   const { colors } = useTheme();
   const height = useDiagramHeight(SEARCH_CONTROLS);
+  const revealed = useReveal(parts.length > 0);
   if (failed)
     return (
       <Banner
@@ -67,7 +69,7 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
         action={{ label: 'Try again', onPress: () => void search() }}
       />
     );
-  if (!parts.length)
+  if (!revealed)
     return (
       <ActivityIndicator aria-label="Laying out" size="large" color={colors.accent} style={{ height }} />
     );

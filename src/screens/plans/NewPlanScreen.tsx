@@ -11,6 +11,7 @@ import { Button, ChoiceChips, EmptyState, Screen } from '../../ui';
 import { ReadFailure } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { Planner, PLAN_THE_CUT } from './Planner';
+import { useReveal } from './useReveal';
 
 /** A server refuses to reload an address much longer than this. */
 const LONGEST_LINK = 4000;
@@ -35,7 +36,8 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
     panels.map(({ id }) => id),
   );
   const rolls = live.value;
-  if (!rolls) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
+  const revealed = useReveal(!!rolls);
+  if (!rolls || !revealed) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
   if (!rolls.length)
     return (
       <Plain>
@@ -72,7 +74,8 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
 const InScope = observer(function InScope({ scope }: { scope: PlanScope }) {
   const live = useLive('panelsToPlan', scope);
   const found = live.value;
-  if (!found) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
+  const revealed = useReveal(!!found);
+  if (!found || !revealed) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
   if (found.panels.length > MOST_PLANNED)
     return (
       <Plain>

@@ -46,8 +46,10 @@ export function lengthToOrder({ pieces, lengthMm }: Cut, room: Span): number {
 }
 
 /** The other rolls of this cloth that have something free. */
-export const sameCloth = (roll: RollToPlan, rolls: readonly RollToPlan[]) =>
-  rolls.filter((other) => other.id !== roll.id && other.room.mm > 0 && clothKey(other) === clothKey(roll));
+export function sameCloth(roll: RollToPlan, rolls: readonly RollToPlan[]) {
+  const key = clothKey(roll);
+  return rolls.filter((other) => other.id !== roll.id && other.room.mm > 0 && clothKey(other) === key);
+}
 
 /** Keeps to the dye lot if it can, and then takes the shortest roll that will surely do, or else the longest. */
 export function nextRoll(first: RollToPlan, spare: readonly RollToPlan[], rest: Omit<Brief, 'cloth'>) {

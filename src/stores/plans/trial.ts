@@ -1,7 +1,7 @@
 import type { Span } from '../../domain/lengths';
 import { frame as frameOf, lineOn, type Brief } from '../../domain/plans/job';
 import type { PlanPanel } from '../../domain/plans/options';
-import { checkLayout, startSearch, type Job, type Layout, type Search } from '../../planner';
+import { Checker, prepareSearch, type Job, type Layout, type Search } from '../../planner';
 import { PAUSE, type Work } from './slices';
 
 /** Fixed, so that the same panels go through the same layouts every time. */
@@ -24,9 +24,8 @@ export class Trial<Panel extends PlanPanel> {
     for (const panel of brief.panels) yield lineOn(panel, brief, framed.measure);
     const job = framed.job();
     yield PAUSE;
-    const search = startSearch(job, SEED);
-    yield PAUSE;
-    const known = given && checkLayout(job, given) ? given : null;
+    const search = yield* prepareSearch(job, SEED);
+    const known = given && !(yield* new Checker(job).faultOf(given)) ? given : null;
     const floor = known && (!framed.rows || known.length < framed.rows.length) ? known : framed.rows;
     return new Trial(brief, framed, job, search, floor);
   }
