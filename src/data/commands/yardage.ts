@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { fits, formatArea, formatSize, formatSizes, formatStock, span, times } from '../../domain/lengths';
+import { clothArea } from '../../domain/shares';
 import { lengthTaken } from '../../domain/stock';
 import { tidyLine } from '../../domain/text';
 import {
@@ -9,8 +11,9 @@ import {
   remainingProblem,
   stockProblem,
 } from '../../domain/validation';
+import { hasAreaFor, mayLieBeside, type CutPiece } from '../../domain/waste';
 import { wasteOf } from '../queries/rolls';
-import { reservations, rolls, type Roll } from '../schema';
+import { cuts, panels, reservations, rolls, type Roll } from '../schema';
 import { reservationId } from '../settle';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findOpenRoll, findProject, findRoll } from './find';
@@ -91,21 +94,39 @@ export interface OffcutDraft {
   batchId: string | null;
 }
 
-async function checkWaste(
-  tx: Transaction,
-  rollId: string,
-  batchId: string,
-  { widthMm, lengthMm }: OffcutDraft,
-) {
-  const [waste] = await wasteOf(tx.db, rollId, batchId);
+/** The panels and offcuts that came out of a cut, less any that has been spoiled, deleted or resized since. */
+async function piecesOf({ db }: Transaction, roll: Roll, batchId: string): Promise<CutPiece[]> {
+  const inBatch = eq(cuts.batchId, batchId);
+  const cut = await db
+    .select({ panel: panels, shareMm: cuts.lengthMm, wasteMm2: cuts.wasteMm2 })
+    .from(cuts)
+    .innerJoin(panels, eq(panels.id, cuts.panelId))
+    .where(inBatch);
+  const kept = await db
+    .select({ widthMm: rolls.widthMm, lengthMm: rolls.originalLengthMm })
+    .from(cuts)
+    .innerJoin(rolls, eq(rolls.fromCutId, cuts.id))
+    .where(inBatch);
+  return [
+    ...cut.flatMap(({ panel, shareMm, wasteMm2 }) =>
+      Math.abs(shareMm * roll.widthMm - wasteMm2 - clothArea(panel)) < 1 ? panel : [],
+    ),
+    ...kept.map((size) => ({ ...size, seamAllowanceMm: 0, shape: null, freeToTurn: false })),
+  ];
+}
+
+async function checkWaste(tx: Transaction, roll: Roll, batchId: string, draft: OffcutDraft) {
+  const [waste] = await wasteOf(tx.db, roll.id, batchId);
   if (!waste) refuse('That cut has been reverted', { field: 'batchId' });
-  if (!fits(span(lengthMm), waste.length, tx.system))
+  if (!fits(span(draft.lengthMm), waste.length, tx.system))
     refuse(`That cut was only ${formatSize(waste.length.mm, tx.system)} long`, { field: 'lengthMm' });
-  // Each size was rounded to the millimetre, so the two areas may differ by a strip that wide.
-  if ((widthMm - 2) * (lengthMm - 2) > waste.leftMm2)
+  const cut = { widthMm: roll.widthMm, length: waste.length, pieces: await piecesOf(tx, roll, batchId) };
+  if (!hasAreaFor(draft, cut, waste.leftMm2))
     refuse(`That cut left only ${formatArea(Math.max(0, waste.leftMm2), tx.system)} of waste`, {
       field: 'widthMm',
     });
+  if (!mayLieBeside(draft, cut))
+    refuse('That cut left no waste this wide at this length', { field: 'widthMm' });
   return waste.cutId;
 }
 
@@ -123,7 +144,7 @@ export const keepOffcut =
     if (!fits(span(widthMm), span(parent.widthMm), tx.system))
       refuse(`${parent.label} is only ${formatSize(parent.widthMm, tx.system)} wide`, { field: 'widthMm' });
 
-    const fromCutId = batchId && (await checkWaste(tx, rollId, batchId, draft));
+    const fromCutId = batchId && (await checkWaste(tx, parent, batchId, draft));
     if (!batchId) await takeOff(tx, parent, lengthMm, `Kept as offcut ${offcut.label}`);
     await tx.db
       .insert(rolls)

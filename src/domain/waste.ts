@@ -1,0 +1,148 @@
+import { sumBy } from 'es-toolkit/math';
+import { cutLength, cutWidth } from './calculators';
+import { shownMm, span, type Span } from './lengths';
+import type { Outline, Point } from './lengths/outlines';
+import type { PanelDraft } from './records';
+import { outlineOf } from './shape';
+
+// No record says where each piece lay on the cloth. So an offcut is ruled out only if it fits in no layout at all.
+
+export type CutPiece = Omit<PanelDraft, 'code' | 'notes'>;
+
+/** A length that was cut off a roll. */
+export interface CutCloth {
+  widthMm: number;
+  length: Span;
+  /** What is known to have come out of it. */
+  pieces: readonly CutPiece[];
+}
+
+interface Size {
+  across: number;
+  along: number;
+}
+
+/** A piece lying one way. A shaped one has its outline, which lies within its size. */
+interface Pose extends Size {
+  outline: Outline | null;
+}
+
+/** An offcut is measured with a tape, and its sizes are rounded. */
+const MEASURING_MM = 2;
+const HAIR_MM = 0.01;
+const MOST_LANES = 32;
+/** How many places along a shaped piece an offcut is tried in. */
+const PLACES = 128;
+
+// The cut may have fitted in millimetres or on paper, so pieces count as the smaller and cloth as the larger.
+const least = (length: Span) => Math.min(length.mm, shownMm(length, 'imperial'));
+const most = (length: Span) => Math.max(length.mm, shownMm(length, 'imperial'));
+
+const sizeOfCloth = (cut: CutCloth): Size => ({ across: most(span(cut.widthMm)), along: most(cut.length) });
+const sizeOfPiece = (piece: CutPiece): Size => ({
+  across: least(cutWidth(piece)),
+  along: least(cutLength(piece)),
+});
+
+type Offcut = Pick<CutPiece, 'widthMm' | 'lengthMm'>;
+
+const sizeOfOffcut = ({ widthMm, lengthMm }: Offcut): Size => ({
+  across: Math.max(0, widthMm - MEASURING_MM),
+  along: Math.max(0, lengthMm - MEASURING_MM),
+});
+
+const areaOf = ({ across, along }: Size) => across * along;
+const turned = ({ across, along }: Size): Size => ({ across: along, along: across });
+const within = (size: number, room: number) => size <= room + HAIR_MM;
+
+/** The ways that a piece may lie on this cloth. */
+function posesOf(piece: CutPiece, cloth: Size): Pose[] {
+  const size = sizeOfPiece(piece);
+  const inset = least(span(piece.seamAllowanceMm));
+  const outline = piece.shape && outlineOf(piece).map(([x, y]): Point => [x + inset, y + inset]);
+  const poses = [{ ...size, outline }];
+  if (piece.freeToTurn) poses.push({ ...turned(size), outline: outline && outline.map(([x, y]) => [y, x]) });
+  return poses.filter(({ across, along }) => within(across, cloth.across) && within(along, cloth.along));
+}
+
+/** The widest band between `low` and `high` that the outline leaves clear all the way from `from` to `to`. */
+function widestClear(outline: Outline, from: number, to: number, low: number, high: number): number {
+  const middle = (from + to) / 2;
+  const edges = outline.flatMap(([x2, y2], index) => {
+    const [x1, y1] = outline.at(index - 1) ?? [x2, y2];
+    if (Math.max(x1, x2) < from || Math.min(x1, x2) > to) return [];
+    const clipped = (x: number, y: number) => {
+      const edge = Math.min(to, Math.max(from, x));
+      return edge === x ? y : y + ((y2 - y1) * (edge - x)) / (x2 - x1);
+    };
+    const [a, b] = [clipped(x1, y1), clipped(x2, y2)];
+    return { bottom: Math.min(a, b), top: Math.max(a, b), crosses: x1 < middle !== x2 < middle };
+  });
+  let [reached, inside, widest] = [low, false, 0];
+  for (const { bottom, top, crosses } of edges.sort((a, b) => a.bottom - b.bottom)) {
+    if (!inside) widest = Math.max(widest, bottom - reached);
+    reached = Math.max(reached, top);
+    inside = inside !== crosses;
+  }
+  return Math.max(widest, high - reached);
+}
+
+/** Whether the cloth holds the offcut together with this one piece. */
+function holdsBoth(cloth: Size, offcut: Size, { across, along, outline }: Pose): boolean {
+  if (within(across + offcut.across, cloth.across) || within(along + offcut.along, cloth.along)) return true;
+  if (!outline) return false;
+  // The piece stays put, and the cloth slides round it. Each place also stands for those up to the next.
+  const first = along - cloth.along;
+  const step = (cloth.along - offcut.along - first) / PLACES;
+  for (let place = 0; place < PLACES; place++) {
+    const from = first + place * step;
+    const clear = widestClear(outline, from + step, from + offcut.along, across - cloth.across, cloth.across);
+    if (offcut.along <= step || within(offcut.across, clear)) return true;
+  }
+  return false;
+}
+
+/**
+ * Thinks of the cloth as ruled into lanes of some width. A rectangle takes as many as it spans whole, for its own
+ * length, and beside the offcut there are fewer to be had.
+ */
+function hasLanesFor(cloth: Size, offcut: Size, rectangles: readonly Size[][]): boolean {
+  const beside = Math.max(0, cloth.across - offcut.across);
+  for (let count = 1; count <= MOST_LANES; count++)
+    for (const room of [cloth.across, beside]) {
+      const lane = (room + 2 * HAIR_MM) / count;
+      const lanesIn = (width: number) => Math.floor(width / lane);
+      const needed = sumBy(rectangles, (poses) =>
+        Math.min(...poses.map(({ across, along }) => lanesIn(across) * along)),
+      );
+      const available =
+        lanesIn(beside + HAIR_MM) * offcut.along +
+        lanesIn(cloth.across + HAIR_MM) * (cloth.along - offcut.along);
+      if (!within(needed, available)) return false;
+    }
+  return true;
+}
+
+/** False only if the offcut and the pieces cannot all have come out of that cloth. */
+export function mayLieBeside(offcut: Offcut, cut: CutCloth): boolean {
+  const [cloth, size] = [sizeOfCloth(cut), sizeOfOffcut(offcut)];
+  // A piece that was cut although it did not fit tells nothing.
+  const pieces = cut.pieces.map((piece) => posesOf(piece, cloth)).filter((poses) => poses.length);
+  if (!pieces.every((poses) => poses.some((pose) => holdsBoth(cloth, size, pose)))) return false;
+
+  const rectangles = pieces.filter(([pose]) => !pose?.outline);
+  const sideways = rectangles.map((poses) => poses.map(turned));
+  const hasRoomFor = (extra: Size) =>
+    hasLanesFor(cloth, extra, rectangles) && hasLanesFor(turned(cloth), turned(extra), sideways);
+  return hasRoomFor(size) || !hasRoomFor({ across: 0, along: 0 });
+}
+
+/** Whether that much waste is enough. It was counted in whole millimetres, and there may be more on paper. */
+export function hasAreaFor(offcut: Offcut, cut: CutCloth, wasteMm2: number): boolean {
+  const moreCloth = areaOf(sizeOfCloth(cut)) - cut.widthMm * cut.length.mm;
+  const lessUsed = sumBy(
+    cut.pieces,
+    (piece) => cutWidth(piece).mm * cutLength(piece).mm - areaOf(sizeOfPiece(piece)),
+  );
+  return areaOf(sizeOfOffcut(offcut)) <= wasteMm2 + moreCloth + lessUsed;
+}
