@@ -18,6 +18,11 @@ test('the checksum is the usual CRC-32, across the pieces that it is taken in', 
   expect(shares).toHaveLength(3);
 });
 
+test('an image of several pieces is written whole', async () => {
+  const large = Uint8Array.from({ length: 2_500_000 }, (_, index) => index % 251);
+  expect(Buffer.compare((await readBackup(await backupOf(large))).image, large)).toBe(0);
+});
+
 test('a file cut short anywhere is incomplete', async () => {
   const file = await backupOf(image);
   for (let length = 0; length < file.length; length++)

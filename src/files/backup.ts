@@ -1,5 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { delay } from 'es-toolkit/promise';
+import type { Progress } from './progress';
 
 // A backup is a header and then the SQLite database, whole. Numbers are big-endian.
 
@@ -9,14 +10,6 @@ const FORMAT = 1;
 
 const MEGABYTE = 1024 * 1024;
 const LARGEST_MB = 250;
-
-/** Told the share of a job that is done. It throws to cancel the job. */
-export type Progress = (share: number) => void;
-
-export const between =
-  (progress: Progress | undefined, from: number, to: number): Progress =>
-  (share) =>
-    progress?.(from + share * (to - from));
 
 const ANOTHER = 'Try another copy, or an earlier backup.';
 const FAULTS = {
@@ -47,23 +40,37 @@ export interface Backup {
 export const isTooLarge = (bytes: number) => bytes > LARGEST_MB * MEGABYTE;
 
 /** A megabyte at a time, so that the screen keeps answering. */
+async function inPieces(
+  bytes: Uint8Array,
+  take: (piece: Uint8Array, at: number) => void,
+  progress?: Progress,
+) {
+  for (let at = 0; at < bytes.length; at += MEGABYTE) {
+    await progress?.(at / bytes.length);
+    if (at) await delay(0);
+    take(bytes.subarray(at, at + MEGABYTE), at);
+  }
+}
+
 export async function checksumOf(bytes: Uint8Array, progress?: Progress): Promise<number> {
   let sum = 0;
-  for (let at = 0; at < bytes.length; at += MEGABYTE) {
-    progress?.(at / bytes.length);
-    if (at) await delay(0);
-    sum = crc32(bytes.subarray(at, at + MEGABYTE), sum);
-  }
+  await inPieces(bytes, (piece) => (sum = crc32(piece, sum)), progress);
   return sum >>> 0;
+}
+
+/** The bytes in a buffer of their own, after `room` empty ones. */
+export async function copyOf(bytes: Uint8Array, room = 0): Promise<Uint8Array> {
+  const copy = new Uint8Array(room + bytes.length);
+  await inPieces(bytes, (piece, at) => copy.set(piece, room + at));
+  return copy;
 }
 
 const headerSumOf = (file: Uint8Array) => crc32(file.subarray(AT.format, AT.image)) >>> 0;
 
-export function writeBackup({ madeAt, image, checksum }: Backup): Uint8Array {
-  const file = new Uint8Array(AT.image + image.length);
+export async function writeBackup({ madeAt, image, checksum }: Backup): Promise<Uint8Array> {
+  const file = await copyOf(image, AT.image);
   const header = new DataView(file.buffer);
   file.set(SIGNATURE);
-  file.set(image, AT.image);
   header.setUint32(AT.format, FORMAT);
   header.setFloat64(AT.madeAt, madeAt);
   header.setUint32(AT.length, image.length);

@@ -1,5 +1,6 @@
 import { limitAsync } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise';
 import {
   contents,
   emptyCopy,
@@ -25,15 +26,8 @@ import type { LastBackup } from '../data/queries/backup';
 import { checkRecords } from '../data/queries/check';
 import { dayOf, formatMoment } from '../domain/days';
 import type { Refused } from '../domain/outcome';
-import {
-  BadBackup,
-  between,
-  checksumOf,
-  isTooLarge,
-  readBackup,
-  writeBackup,
-  type Progress,
-} from '../files/backup';
+import { BadBackup, checksumOf, isTooLarge, readBackup, writeBackup } from '../files/backup';
+import { between, type Progress } from '../files/progress';
 import { shareFile, type PickedFile } from '../platform/files';
 import { readFromShelf } from '../platform/shelf';
 import type { Loft } from './loft';
@@ -62,6 +56,14 @@ const share = (what: string, madeAt: number, file: Uint8Array) =>
 
 const imageOf = (connection: Connection) => connection.inTurn(() => connection.sqlite.serializeAsync());
 
+const BACK_OFF_MS = 500;
+
+/** Waits until the records are not in use. A browser has one thread for them and for the copy being checked. */
+async function giveWay(connection: Connection): Promise<void> {
+  const isIdle = () => Promise.race([connection.inTurn(() => Promise.resolve(true)), delay(0)]);
+  while (!(await isIdle())) await delay(BACK_OFF_MS);
+}
+
 /** Backups, snapshots and restores. The launcher loads it when one of them is first wanted. */
 export class Keeper {
   readonly snapshots = listSnapshots;
@@ -75,9 +77,10 @@ export class Keeper {
     const { database } = loft;
     const [madeAt, commandsDone] = [this.surroundings.now(), database.commandsDone];
     const image = await imageOf(database.connection);
-    const checksum = await checksumOf(image, between(progress, 0.1, 0.4));
-    const health = await healthOf(image, this.surroundings, between(progress, 0.4, 1));
-    const file = writeBackup({ madeAt, image, checksum });
+    const checksum = await checksumOf(image, between(progress, 0.1, 0.3));
+    const health = await healthOf(image, this.surroundings, between(progress, 0.3, 0.9));
+    const file = await writeBackup({ madeAt, image, checksum });
+    await progress?.(1);
     await share('backup', madeAt, file);
 
     if (isTooLarge(file.length)) return { flaw: 'large' };
@@ -145,7 +148,9 @@ export class Keeper {
 
   take(kind: SnapshotKind, connection: Connection): Promise<boolean> {
     return this.inTurn(async () => {
-      const name = await takeSnapshot(kind, await imageOf(connection), this.surroundings);
+      const name = await takeSnapshot(kind, await imageOf(connection), this.surroundings, () =>
+        giveWay(connection),
+      );
       if (name) await rotate(kind, name);
       return name !== null;
     });

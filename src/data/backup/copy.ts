@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { BadBackup, type Progress } from '../../files/backup';
+import { BadBackup, copyOf } from '../../files/backup';
+import { between, type Progress } from '../../files/progress';
 import { Connection } from '../connection';
 import { Database, type Surroundings } from '../database';
 import { CannotOpen, schemaVersionOf } from '../migrate';
 import { openMemory } from '../open';
-import { checkRecords } from '../queries/check';
+import { breachesIn, damageIn } from '../queries/check';
 import type { Query } from '../transaction';
 
 // Backups and snapshots are checked on a copy in memory, so the live database is neither held up nor at risk.
@@ -64,7 +65,9 @@ async function layoutOfThisVersion(surroundings: Surroundings): Promise<string> 
 /** In the browser a deserialised database crashes when it grows, so it moves to an ordinary one first. */
 async function load(image: Uint8Array): Promise<SQLiteDatabase> {
   // Native code is given a whole buffer, rather than trusted with a view into one.
-  const source = new Connection(await deserializeDatabaseAsync(image.byteOffset ? image.slice() : image));
+  const source = new Connection(
+    await deserializeDatabaseAsync(image.byteOffset ? await copyOf(image) : image),
+  );
   try {
     if ((await schemaVersionOf(source)) === 0) throw new CannotOpen('foreign');
     const destDatabase = await openMemory();
@@ -82,17 +85,14 @@ function refuse(error: unknown): never {
   throw new BadBackup(error instanceof CannotOpen && error.reason === 'newer' ? 'newer' : 'unsound');
 }
 
-async function problemsOf(database: Database): Promise<string[]> {
+async function problemsOf(database: Database, progress: Progress): Promise<string[]> {
   if ((await database.read(layout)) !== (await layoutOfThisVersion(database.surroundings)))
     throw new Error('The tables are not those of its version');
   // One byte of the header can make a database read-only, which no other check notices.
   await database.connection.transaction(() => database.connection.db.run(sql`update settings set id = id`));
-  const problems = await database.read(checkRecords());
-  if (problems.length) {
-    const [finding] = await database.read((db) => db.get<[string]>(sql`pragma integrity_check(1)`));
-    if (finding !== 'ok') throw new Error(finding);
-  }
-  return problems;
+  const [damage] = await database.read((db) => damageIn(db, between(progress, 0.2, 0.8)));
+  if (damage) throw new Error(damage);
+  return database.read((db, settings) => breachesIn(db, settings, between(progress, 0.8, 1)));
 }
 
 /** The image, migrated and checked; the caller closes it. Throws `BadBackup` if it cannot be used. */
@@ -101,18 +101,23 @@ export async function openCopy(
   surroundings: Surroundings,
   progress?: Progress,
 ): Promise<Copy> {
-  progress?.(0);
+  await progress?.(0);
   const database = await load(image)
     .then((sqlite) => Database.open(sqlite, surroundings))
     .catch(refuse);
+  // What `progress` throws is a cancellation, and says nothing against the image.
+  let isReporting = false;
+  async function report(share: number) {
+    isReporting = true;
+    await progress?.(share);
+    isReporting = false;
+  }
   try {
-    progress?.(0.2);
-    const problems = await problemsOf(database).catch(refuse);
-    progress?.(1);
-    return { database, problems };
+    return { database, problems: await problemsOf(database, report) };
   } catch (error) {
     await database.close();
-    throw error;
+    if (isReporting) throw error;
+    refuse(error);
   }
 }
 

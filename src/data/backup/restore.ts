@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { backupDatabaseAsync, deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { between, type Progress } from '../../files/backup';
+import { between, type Progress } from '../../files/progress';
 import type { Database } from '../database';
 import { FILE_NAME, openFile } from '../open';
 import { isEmpty, type Copy } from './copy';
@@ -24,7 +24,7 @@ async function keepSafetyCopy(live: Database, progress?: Progress): Promise<stri
 export const replaceOpen = (live: Database, copy: Copy, progress?: Progress): Promise<void> =>
   live.connection.inTurn(async () => {
     const safetyCopy = await keepSafetyCopy(live, between(progress, 0, 0.9));
-    progress?.(1);
+    await progress?.(1);
     await overwrite(live.connection.sqlite, copy);
     // Closed within the turn, so that nothing meant for the old records can reach the new ones.
     await live.connection.close().catch(noop);
@@ -35,7 +35,7 @@ export const replaceOpen = (live: Database, copy: Copy, progress?: Progress): Pr
 /** SQLite cannot write over a file that it does not recognise, so that one makes way once it is set aside. */
 export async function replaceUnreadable(copy: Copy, progress?: Progress): Promise<void> {
   const exists = await setAside(copy.database.surroundings.now());
-  progress?.(1);
+  await progress?.(1);
   if (exists) await deleteDatabaseAsync(FILE_NAME);
   const sqlite = await openFile();
   await overwrite(sqlite, copy).finally(() => sqlite.closeAsync());

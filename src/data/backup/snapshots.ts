@@ -1,4 +1,5 @@
-import { between, checksumOf, readBackup, writeBackup, type Backup, type Progress } from '../../files/backup';
+import { checksumOf, readBackup, writeBackup, type Backup } from '../../files/backup';
+import { between, type Progress } from '../../files/progress';
 import { listShelf, putOnShelf, readDatabaseFile, readFromShelf, takeOffShelf } from '../../platform/shelf';
 import type { Surroundings } from '../database';
 import { FILE_NAME } from '../open';
@@ -43,7 +44,7 @@ async function twinOf(kind: SnapshotKind, checksum: number): Promise<string | nu
 
 async function shelve(kind: SnapshotKind, backup: Backup): Promise<string> {
   const name = `${kind}-${backup.madeAt}-${backup.checksum}.sailloft`;
-  await putOnShelf(name, writeBackup(backup));
+  await putOnShelf(name, await writeBackup(backup));
   return name;
 }
 

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { NOTHING } from '../../domain/lengths';
+import { NOTHING, type UnitSystem } from '../../domain/lengths';
+import type { Settings } from '../../domain/records';
 import { countOf } from '../../domain/text';
+import type { Progress } from '../../files/progress';
 import type { Db } from '../connection';
 import { needsOf, reservedFor, storedReservations } from '../settle';
 import type { Query } from '../transaction';
@@ -33,7 +35,7 @@ const RULES = [
   },
 ];
 
-async function wrongReservations(db: Db, system: Parameters<typeof needsOf>[2]): Promise<number> {
+async function wrongReservations(db: Db, system: UnitSystem): Promise<number> {
   const ids = await db.all<[string]>(
     sql`select id from projects where status <> 'Sewn' union select project_id from reservations`,
   );
@@ -47,25 +49,45 @@ async function wrongReservations(db: Db, system: Parameters<typeof needsOf>[2]):
   return wrong.length + needs.size;
 }
 
-/** What is wrong with the records, in words. Empty when they are sound. */
-export const checkRecords =
-  (): Query<string[]> =>
-  async (db, { unitSystem }) => {
-    const findings = await db.all<[string]>(sql.raw(`pragma integrity_check(${MOST_OF_A_KIND})`));
-    const damage = findings.map(([finding]) => finding).filter((finding) => finding !== 'ok');
-    if (damage.length) return damage.map((finding) => `The database file is damaged: ${finding}`);
+/**
+ * What SQLite finds wrong with its file. The quick check leaves out the indexes, which follow a table at a time:
+ * together they do what `integrity_check` does, in short stretches that can be told of and cancelled.
+ */
+export async function damageIn(db: Db, progress?: Progress): Promise<string[]> {
+  const tables = await db.all<[string]>(sql`select name from sqlite_schema where type = 'table'`);
+  const checks = [
+    sql.raw(`pragma quick_check(${MOST_OF_A_KIND})`),
+    ...tables.map(([name]) => sql`select * from pragma_integrity_check(${name}) limit ${MOST_OF_A_KIND}`),
+  ];
+  for (const [index, check] of checks.entries()) {
+    await progress?.(index / checks.length);
+    const findings = (await db.all<[string]>(check)).flat();
+    if (findings[0] !== 'ok') return findings.map((finding) => `The database file is damaged: ${finding}`);
+  }
+  return [];
+}
 
-    const problems: string[] = [];
-    const orphans = await db.all(sql`pragma foreign_key_check`);
-    if (orphans.length)
-      problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-    for (const { breach, find } of RULES)
-      for (const [name] of await db.all<[string]>(sql`${find} limit ${MOST_OF_A_KIND}`))
-        problems.push(`${name}: ${breach}`);
-    const wrong = await wrongReservations(db, unitSystem);
-    if (wrong)
-      problems.push(
-        `${countOf(wrong, 'reservation does', 'reservations do')} not match the panels and holds`,
-      );
-    return problems;
-  };
+/** The rules that the records break, in words. */
+export async function breachesIn(db: Db, { unitSystem }: Settings, progress?: Progress): Promise<string[]> {
+  const problems: string[] = [];
+  await progress?.(0);
+  const orphans = await db.all(sql`pragma foreign_key_check`);
+  if (orphans.length)
+    problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
+  for (const [index, { breach, find }] of RULES.entries()) {
+    await progress?.((index + 1) / (RULES.length + 1));
+    for (const [name] of await db.all<[string]>(sql`${find} limit ${MOST_OF_A_KIND}`))
+      problems.push(`${name}: ${breach}`);
+  }
+  await progress?.(1);
+  const wrong = await wrongReservations(db, unitSystem);
+  if (wrong)
+    problems.push(`${countOf(wrong, 'reservation does', 'reservations do')} not match the panels and holds`);
+  return problems;
+}
+
+/** What is wrong with the records, in words. Empty when they are sound. */
+export const checkRecords = (): Query<string[]> => async (db, settings) => {
+  const damage = await damageIn(db);
+  return damage.length ? damage : breachesIn(db, settings);
+};

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array';
+import { delay } from 'es-toolkit/promise';
 import Papa from 'papaparse';
 import { weightIn } from '../../domain/cloth';
 import { dayOf } from '../../domain/days';
@@ -10,12 +12,14 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
-import type {
-  SummaryEntry,
-  SummaryPanel,
-  SummaryProject,
-  SummaryRoll,
-  SummarySource,
+import { countingTo, type ExportOptions } from '../progress';
+import {
+  SLICE,
+  type SummaryEntry,
+  type SummaryPanel,
+  type SummaryProject,
+  type SummaryRoll,
+  type SummarySource,
 } from '../summary/source';
 import { FORMULA } from './cells';
 import type { Column } from './columns';
@@ -130,14 +134,7 @@ export function sheetLines<Name extends Sheet>(
   return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
 }
 
-export interface ExportOptions {
-  /** From 0 to 1, after every slice. */
-  onProgress: (share: number) => void;
-  /** Once it aborts, the build rejects. */
-  signal: AbortSignal;
-}
-
-/** The whole file. Panels and the ledger are written as they are read, so the app stays responsive. */
+/** The whole file. It is written a slice at a time, so the app stays responsive. */
 export async function buildSheet(
   sheet: Sheet,
   source: SummarySource,
@@ -151,17 +148,22 @@ export async function buildSheet(
     ledger: source.entryCount,
   }[sheet];
   const parts = [sheetHeader(sheet, settings.unitSystem)];
-  let done = 0;
+  const count = countingTo(total, options);
 
   function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    if (options.signal.aborted) throw new Error('The export was cancelled.');
     parts.push(sheetLines(name, rows, settings.unitSystem));
-    done += rows.length;
-    options.onProgress(total ? done / total : 1);
+    count(rows.length);
   }
 
-  if (sheet === 'projects') add(sheet, projects);
-  if (sheet === 'rolls') add(sheet, rolls);
+  async function addAll<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
+    for (const slice of chunk(rows, SLICE)) {
+      add(name, slice);
+      await delay(0);
+    }
+  }
+
+  if (sheet === 'projects') await addAll(sheet, projects);
+  if (sheet === 'rolls') await addAll(sheet, rolls);
   if (sheet === 'panels')
     for (const { id, name: projectName } of projects)
       await source.panelsOf(id, (panels) =>

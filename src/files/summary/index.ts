@@ -1,5 +1,6 @@
 import { dayOf } from '../../domain/days';
 import { printedPage } from '../printedPage';
+import { countingTo, type ExportOptions } from '../progress';
 import { heading, MARKDOWN_STYLE, paragraph, render } from './markdown';
 import { overview } from './overview';
 import { panelTable, projectHead } from './projects';
@@ -7,29 +8,24 @@ import { ledgerTable, rollHead } from './rolls';
 import type { SummarySource } from './source';
 import { wordingFor } from './wording';
 
-export interface SummaryOptions {
+export interface SummaryOptions extends ExportOptions {
   now: number;
   currencySymbol: string;
-  /** From 0 to 1, after every slice. */
-  onProgress?: (share: number) => void;
-  /** Once it aborts, the build rejects with its reason. */
-  signal?: AbortSignal;
 }
 
 /** The whole loft as a page to print. Each slice is rendered as it is read, so the app stays responsive. */
 export async function buildSummary(source: SummarySource, options: SummaryOptions) {
-  const { now, currencySymbol, onProgress, signal } = options;
+  const { now, currencySymbol } = options;
   const { projects, rolls } = source;
   const wording = wordingFor(source.settings.unitSystem, currencySymbol);
   const total = projects.length + source.totals.totalPanels + rolls.length + source.entryCount;
-  const html: string[] = [];
-  let done = 0;
+  const count = countingTo(total, options);
+  // Appended rather than joined, so that the whole page is copied only once, when it is printed.
+  let html = '';
 
   function add(blocks: string[], records = 0) {
-    signal?.throwIfAborted();
-    html.push(render(blocks));
-    done += records;
-    onProgress?.(total ? done / total : 1);
+    html += render(blocks);
+    count(records);
   }
 
   const addSection = (title: string, { length }: unknown[]) =>
@@ -50,5 +46,5 @@ export async function buildSummary(source: SummarySource, options: SummaryOption
   }
 
   const name = `Sail Loft summary ${dayOf(now)}`;
-  return { name, html: printedPage(name, html.join(''), MARKDOWN_STYLE) };
+  return { name, html: printedPage(name, html, MARKDOWN_STYLE) };
 }

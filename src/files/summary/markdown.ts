@@ -3,9 +3,14 @@ import { escapeHtml } from '../printedPage';
 
 // Each builder takes plain text and escapes it, so nothing that a person typed is ever read as markup.
 
+/** Nearly every cell is made of these alone. */
+const HARMLESS = /^[\w ,.()/+×−·-]*$/;
+
 /** Escapes for HTML, and then whatever could end a Markdown line, cell or heading. */
 const literal = (text: string) =>
-  escapeHtml(text).replace(/[|\\\t\n\r\u2028\u2029]|#(?!39;)/g, (char) => `&#${char.charCodeAt(0)};`);
+  HARMLESS.test(text)
+    ? text
+    : escapeHtml(text).replace(/[|\\\t\n\r\u2028\u2029]|#(?!39;)/g, (char) => `&#${char.charCodeAt(0)};`);
 
 // Markdown gives only the blocks their structure. The text inside passes through as it is, so marked
 // neither links `www.` nor italicises `2*3*4`, and spends no time looking for them.

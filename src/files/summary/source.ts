@@ -71,6 +71,9 @@ export interface SummaryEntry {
   note: string | null;
 }
 
+/** The most rows that are read and written at a stretch. */
+export const SLICE = 250;
+
 /** Hands one record's rows to `take` in order, a slice at a time. */
 export type Slices<Row> = (id: string, take: (rows: Row[]) => void) => Promise<void>;
 

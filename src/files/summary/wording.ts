@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { formatMoney } from '../../domain/cloth';
 import { dayOf, formatDay } from '../../domain/days';
 import { formatEdge, formatExact, formatStock, type Rounding, type UnitSystem } from '../../domain/lengths';
@@ -10,12 +11,13 @@ export function wordingFor(system: UnitSystem, currencySymbol: string) {
     <Rest extends unknown[]>(format: (value: number, ...rest: Rest) => string) =>
     (value: number | null, ...rest: Rest) =>
       value === null ? null : format(value, ...rest);
+  const dayText = memoize(formatDay);
   return {
     system,
     edge: unlessNull((mm) => exactly(formatEdge(mm, system), mm)),
     stock: unlessNull((mm, rounding: Rounding) => exactly(formatStock(mm, system, rounding), mm)),
     money: unlessNull((cents) => formatMoney(cents, currencySymbol)),
-    day: unlessNull((moment) => formatDay(dayOf(moment))),
+    day: unlessNull((moment) => dayText(dayOf(moment))),
   };
 }
 
