@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { sumBy } from 'es-toolkit/math';
+
 import { tooWide } from '../src/planner';
 import { areaOf, rectangle } from '../src/planner/geometry';
 import type { Job, Outline, Piece, Rotation } from '../src/planner/types';
@@ -52,7 +54,7 @@ function jobOf(instance: unknown, index: number): NamedJob {
     throw new Error(`Job "${name}" needs a "gap" and a "margin" of 0 or more.`);
   }
   const entries = pieces.map((entry, source) => pieceOf(entry, `Piece ${source} of job "${name}"`));
-  if (entries.reduce((total, { count }) => total + count, 0) > MOST_PIECES) {
+  if (sumBy(entries, ({ count }) => count) > MOST_PIECES) {
     throw new Error(`Job "${name}" has more than ${MOST_PIECES} pieces.`);
   }
   const copies = entries.flatMap(({ piece, count }, source) =>

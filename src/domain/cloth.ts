@@ -1,7 +1,7 @@
 import { groupBy, uniqBy } from 'es-toolkit/array';
-import { formatCount, MM_PER } from './lengths';
+import { formatCount, formatSize, MM_PER, type UnitSystem } from './lengths';
 import type { PriceUnit, RollDraft, WeightUnit } from './records';
-import { codeKey, searchKey } from './text';
+import { codeKey, joined, searchKey } from './text';
 
 const GRAMS_PER_M2: Record<WeightUnit, number> = { 'sm oz': 42.83, 'oz/yd²': 33.91, 'g/m²': 1 };
 
@@ -28,7 +28,15 @@ type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit'>;
 
 /** `Dacron · White · 6.5 sm oz`. */
 export const describeCloth = ({ material, color, weightOz, weightUnit }: Cloth) =>
-  [material, color, weightOz && formatWeight(weightOz, weightUnit)].filter(Boolean).join(' · ');
+  joined([material, color, !!weightOz && formatWeight(weightOz, weightUnit)]);
+
+/** `Dacron · White · 150 cm wide · Lot 7`. */
+export const describeRoll = (roll: RollDraft, system: UnitSystem) =>
+  joined([
+    describeCloth(roll),
+    `${formatSize(roll.widthMm, system)} wide`,
+    roll.dyeLot && `Lot ${roll.dyeLot}`,
+  ]);
 
 /** Rolls hold the same cloth when their keys match. */
 export const clothKey = ({ material, color, weightOz }: Cloth) =>

@@ -30,6 +30,9 @@ export const tidyLine = (text: string) => tidyNotes(text).replace(/[\n\t]+/g, ' 
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
+/** `Dacron · White`, passing over what is not set. */
+export const joined = (parts: readonly (string | null | false)[]) => parts.filter(Boolean).join(' · ');
+
 /** `P1, P2 and 3 more`. */
 export function nameSome(names: readonly string[], most = 3): string {
   const shown =

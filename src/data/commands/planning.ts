@@ -7,7 +7,13 @@ import { TOO_WIDE } from '../../domain/calculators';
 import { formatNeed, formatStock, shortfall, type Span, type UnitSystem } from '../../domain/lengths';
 import { frame } from '../../domain/plans/job';
 import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
-import { spacingProblem, tooWideFor, type PlanCloth, type PlanOptions } from '../../domain/plans/options';
+import {
+  layingKey,
+  spacingProblem,
+  tooWideFor,
+  type PlanCloth,
+  type PlanOptions,
+} from '../../domain/plans/options';
 import { shareByArea } from '../../domain/shares';
 import { countOf, nameSome } from '../../domain/text';
 import { checkLayout, type Layout } from '../../planner';
@@ -59,7 +65,7 @@ async function checkPanels(tx: Transaction, { parts, switched }: PlanDraft) {
 
 async function checkPart(tx: Transaction, part: PartDraft, { options, system }: PlanDraft) {
   const roll = await findOpenRoll(tx, part.roll.id);
-  if (roll.widthMm !== part.roll.widthMm || roll.oneWay !== part.roll.oneWay) changedSince(roll.label);
+  if (layingKey(roll) !== layingKey(part.roll)) changedSince(roll.label);
   if (tooWideFor(part.panels, roll, options, system).length) refuse(TOO_WIDE);
   const { measure, rows, job, lengthOf } = frame({ panels: part.panels, cloth: roll, options, system });
   // Rows were fitted one by one as they are on paper, which no single set of coordinates has to show.

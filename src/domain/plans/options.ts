@@ -18,6 +18,9 @@ export const PLAIN: PlanOptions = { gapMm: 0, marginMm: 0, straightCuts: false }
 export type PlanPanel = Omit<PanelDraft, 'notes'>;
 export type PlanCloth = Pick<RollDraft, 'widthMm' | 'oneWay'>;
 
+/** A layout that suits one cloth suits any other with the same key. */
+export const layingKey = ({ widthMm, oneWay }: PlanCloth) => `${widthMm}/${oneWay}`;
+
 export const spacingProblem = (mm: number, system: UnitSystem) =>
   Number.isInteger(mm) && mm >= 0 && mm <= MOST_SPACING_MM
     ? undefined

@@ -1,5 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit/array';
-import { describeCloth } from '../../domain/cloth';
+import { describeRoll } from '../../domain/cloth';
 import { formatMoment } from '../../domain/days';
 import {
   feetText,
@@ -7,7 +7,6 @@ import {
   formatCount,
   formatExact,
   formatNeed,
-  formatSize,
   formatSizes,
   inchesText,
   toSixteenths,
@@ -15,7 +14,7 @@ import {
 } from '../../domain/lengths';
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
 import type { PanelSize, RollDraft } from '../../domain/records';
-import { countOf, nameSome } from '../../domain/text';
+import { countOf, joined, nameSome } from '../../domain/text';
 import type { Point } from '../../planner/types';
 import { extentOf, type Cut, type LaidPiece } from '../diagram/cut';
 import { escapeHtml, printedPage } from '../printedPage';
@@ -81,22 +80,16 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
   ]).map((piece, index) => ({ ...piece, shortLabel: `#${index + 1}` }));
   const name = `Cut sheet: ${nameSome(uniq(pieces.map(({ panel }) => panel.projectName)))}`;
   const exact = system === 'metric' ? formatExact(cut.lengthMm) : feetText(cut.lengthMm);
-  const cloth = [
-    describeCloth(roll),
-    `${formatSize(roll.widthMm, system)} wide`,
-    roll.dyeLot && `Lot ${roll.dyeLot}`,
-    roll.shelf,
-  ];
   const facts = [
     countOf(pieces.length, 'piece'),
     ...describeOptions(options, roll.oneWay, system),
     `Planned ${formatMoment(plannedAt)}`,
   ];
-  const line = (parts: (string | null)[]) => escapeHtml(parts.filter(Boolean).join(' · '));
+  const line = (parts: (string | null)[]) => escapeHtml(joined(parts));
 
   const body = `<h1>${escapeHtml(name)}</h1>
 <p class="length"><b>${formatNeed(cut.lengthMm, system)}</b> (${exact}) from <b>${escapeHtml(roll.label)}</b></p>
-<p>${line(cloth)}<br>${line(facts)}</p>
+<p>${line([describeRoll(roll, system), roll.shelf])}<br>${line(facts)}</p>
 ${printedDiagram({ ...cut, pieces }, system)}
 <p>Length actually used: ______________      Cut by: ______________      Date: ______________</p>
 <h2>Checklist and corners</h2>

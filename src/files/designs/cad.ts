@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { MM_PER, type Unit } from '../../domain/lengths';
 import { distance } from '../../domain/lengths/outlines';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
@@ -101,7 +102,7 @@ function codesOf(
   return namings.find((names) => names.every(isName) && new Set(names.map(codeKey)).size === names.length);
 }
 
-const layersOf = (figures: readonly Figure[]) => [...new Set(figures.map(({ stroke }) => stroke.layer))];
+const layersOf = (figures: readonly Figure[]) => uniq(figures.map(({ stroke }) => stroke.layer));
 
 const onLayers = (layers: readonly string[]) =>
   `on ${layers.length === 1 ? 'layer' : 'layers'} ${nameSome(layers.map((layer) => `“${layer}”`))}`;

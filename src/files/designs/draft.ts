@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math';
 import { toWholeMm, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { sizeProblems } from '../../domain/validation';
@@ -13,8 +14,6 @@ const MOST_POINTS = 4000;
 /** Where two hems meet, a cut line may overshoot in a loop. One under this share of the panel is dropped. */
 const STRAY_LOOP = 0.002;
 const MOST_STRAY_LOOPS = 16;
-
-const toHundredths = (mm: number) => Math.round(mm * 100) / 100;
 
 function withoutStrayLoops({ code, outline }: Cutout): Outline {
   let rest: Outline = simplify(outline, COLLINEAR);
@@ -50,8 +49,8 @@ export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
   const along = Math.min(1, size.lengthMm / (maxX - minX));
   const across = Math.min(1, size.widthMm / (maxY - minY));
   const points = outline.map(([x, y]): Point => [
-    toHundredths((x - minX) * along),
-    toHundredths((y - minY) * across),
+    round((x - minX) * along, 2),
+    round((y - minY) * across, 2),
   ]);
   if (!(areaOf(points) >= 1))
     throw new Refusal(

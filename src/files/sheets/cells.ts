@@ -7,7 +7,7 @@ import {
   parseLength,
   type Unit,
 } from '../../domain/lengths';
-import { countOf, nameSome, searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
+import { countOf, joined, nameSome, searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
 import { type Problems, quantityProblem } from '../../domain/validation';
 
 import { Refusal } from '../input';
@@ -192,7 +192,7 @@ export function readRows<Field extends string, Draft>(
     } catch (fault) {
       if (!(fault instanceof RowFault)) throw fault;
       if (cells.lacksUnit) return;
-      const text = tidyLine(row.cells.filter(Boolean).join(' · ').slice(0, 120));
+      const text = tidyLine(joined(row.cells).slice(0, 120));
       badRows.push({ number: row.number, text, cause: fault.message });
     }
     if (drafts.length > MOST_ROWS)

@@ -1,9 +1,10 @@
 import { formatDay } from '../../domain/days';
 import { formatAllowance, formatSize, formatSizes, formatStock } from '../../domain/lengths';
+import { joined } from '../../domain/text';
 import { shapeName } from '../sheets/shapeCells';
 import { facts, heading, remark, table } from './markdown';
 import type { SummaryPanel, SummaryProject } from './source';
-import { joined, type Wording } from './wording';
+import type { Wording } from './wording';
 
 function clothFacts({ cloth }: SummaryProject, { stock, money }: Wording) {
   if (!cloth) return null;

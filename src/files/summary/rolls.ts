@@ -1,8 +1,9 @@
 import { formatWeight } from '../../domain/cloth';
 import { formatCount, formatSize } from '../../domain/lengths';
+import { joined } from '../../domain/text';
 import { facts, heading, table } from './markdown';
 import type { SummaryClaim, SummaryEntry, SummaryPlan, SummaryRoll } from './source';
-import { joined, type Wording } from './wording';
+import type { Wording } from './wording';
 
 const rollFacts = (roll: SummaryRoll, { system, stock, money, day }: Wording) =>
   facts({

@@ -22,5 +22,3 @@ export function wordingFor(system: UnitSystem, currencySymbol: string) {
 }
 
 export type Wording = ReturnType<typeof wordingFor>;
-
-export const joined = (parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');

@@ -3,9 +3,9 @@ import { sumBy } from 'es-toolkit/math';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { clothKey, describeCloth } from '../../domain/cloth';
-import { formatNeed, formatSize, formatStock, shortfall, type Span } from '../../domain/lengths';
-import type { PlanOptions } from '../../domain/plans/options';
+import { clothKey, describeRoll } from '../../domain/cloth';
+import { formatNeed, formatStock, shortfall, type Span } from '../../domain/lengths';
+import { layingKey, type PlanOptions } from '../../domain/plans/options';
 import { clothArea } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
 import { wideEnough } from '../../stores/plans/choices';
@@ -56,19 +56,20 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
   const areaMm2 = useMemo(() => ROUNDING * sumBy(panels, clothArea), [panels]);
   useEffect(() => estimates.compare(wide), [estimates, wide]);
 
+  const [sought, currentCloth] = [searchKey(search), current && clothKey(current.roll)];
   const rows = wide
-    .filter((roll) => roll.searchKey.includes(searchKey(search)))
+    .filter((roll) => roll.searchKey.includes(sought))
     .map((roll) => {
-      const likeCurrent = roll.widthMm === current?.roll.widthMm && roll.oneWay === current.roll.oneWay;
+      const likeCurrent = current && layingKey(roll) === layingKey(current.roll);
       const glance = estimates.of(roll);
       const length = likeCurrent ? current.length : undefined;
       const estimate = glance && length ? { ...glance, length } : glance;
-      return { ...roll, estimate };
+      return { ...roll, estimate, otherCloth: !!current && clothKey(roll) !== currentCloth };
     });
   // By area rather than by the estimates, so that no row moves under a thumb as they arrive.
   const enough = (roll: RollToPlan) => roll.room.mm * roll.widthMm >= areaMm2;
   const ordered = sortBy(rows, [
-    (roll) => Number(!!current && clothKey(roll) !== clothKey(current.roll)),
+    (roll) => Number(roll.otherCloth),
     (roll) => Number(!enough(roll)),
     (roll) => (enough(roll) ? roll.room.mm : -roll.room.mm),
   ]);
@@ -87,13 +88,7 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
         renderItem={(roll) => (
           <Row
             title={roll.label}
-            subtitle={[
-              describeCloth(roll),
-              `${formatSize(roll.widthMm, system)} wide`,
-              roll.dyeLot && `Lot ${roll.dyeLot}`,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={describeRoll(roll, system)}
             badge={<Text variant="strong">{`${formatStock(roll.room.mm, system)} free`}</Text>}
             selected={roll.id === current?.roll.id}
             onPress={() => onPick(roll)}

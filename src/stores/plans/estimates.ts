@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import { observable, runInAction } from 'mobx';
 import type { Span } from '../../domain/lengths';
 import type { Brief } from '../../domain/plans/job';
-import type { PlanCloth } from '../../domain/plans/options';
+import { layingKey, type PlanCloth } from '../../domain/plans/options';
 import { areaOf } from '../../planner/geometry';
 import { inSlices, type Work } from './slices';
 import { Trial } from './trial';
@@ -18,8 +18,6 @@ export interface Estimate {
   leastMm: number;
 }
 
-const keyOf = ({ widthMm, oneWay }: PlanCloth) => `${widthMm}/${oneWay}`;
-
 /** What the same panels take from each width of cloth, by a short search of each. */
 export class Estimates {
   private readonly found = observable.map<string, Estimate>({}, { deep: false });
@@ -27,7 +25,7 @@ export class Estimates {
   constructor(private readonly brief: Omit<Brief, 'cloth'>) {}
 
   of(cloth: PlanCloth): Estimate | undefined {
-    return this.found.get(keyOf(cloth));
+    return this.found.get(layingKey(cloth));
   }
 
   /** Returns the way to stop. */
@@ -40,7 +38,7 @@ export class Estimates {
 
   private *work(cloths: readonly PlanCloth[]): Work {
     for (const searchMs of PASSES_MS)
-      for (const cloth of uniqBy(cloths, keyOf)) {
+      for (const cloth of uniqBy(cloths, layingKey)) {
         const known = this.of(cloth);
         if (known && known.leastMm >= known.length.mm) continue;
         const trial = yield* Trial.start({ ...this.brief, cloth });
@@ -51,7 +49,7 @@ export class Estimates {
           ? length.mm
           : sumBy(job.pieces, ({ outline }) => areaOf(outline)) / job.width;
         if (!known || length.mm <= known.length.mm)
-          runInAction(() => this.found.set(keyOf(cloth), { length, leastMm }));
+          runInAction(() => this.found.set(layingKey(cloth), { length, leastMm }));
       }
   }
 }

@@ -3,6 +3,7 @@ import { savePlans } from '../../data/commands/planning';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import { fits, type Span } from '../../domain/lengths';
 import type { Brief } from '../../domain/plans/job';
+import { layingKey } from '../../domain/plans/options';
 import type { Layout } from '../../planner';
 import type { Loft } from '../loft';
 import { pictureOf, type Picture } from './picture';
@@ -31,11 +32,7 @@ export interface Part {
 
 type Search = Trial<PanelToPlan>;
 
-function* partOf(roll: RollToPlan, { brief, job, best: layout, length }: Search): Work<Part> {
-  const laid = brief.panels.flatMap((panel, index) => {
-    const [piece, placement] = [job.pieces[index], layout.placements[index]];
-    return piece && placement ? { panel, outline: piece.outline, placement } : [];
-  });
+function* partOf(roll: RollToPlan, { brief, best: layout, laid, length }: Search): Work<Part> {
   const picture = yield* pictureOf(laid, { rollWidthMm: roll.widthMm, lengthMm: length.mm }, brief.system);
   return { roll, panels: brief.panels, layout, length, picture };
 }
@@ -75,8 +72,7 @@ export class Planning {
       before?.panels === panels &&
       before.options === options &&
       before.system === system &&
-      before.cloth.widthMm === roll.widthMm &&
-      before.cloth.oneWay === roll.oneWay;
+      layingKey(before.cloth) === layingKey(roll);
     if (!same) this.whole = null;
     this.request = request;
     this.show({ ready: false });

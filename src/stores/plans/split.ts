@@ -12,14 +12,11 @@ import { boundsOf, placeBounds, SLACK } from '../../planner/geometry';
 import type { Trial } from './trial';
 
 /** The pieces of a layout that end within `room`, with as many more as rows after them will hold. */
-export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, best }: Trial<Panel>, room: Span) {
+export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, laid }: Trial<Panel>, room: Span) {
   const { width, gap = 0, margin = 0 } = job;
   const end = shownMm(room, frame.measure) + SLACK;
-  const laid = brief.panels.flatMap((panel, index) => {
-    const [piece, placement] = [job.pieces[index], best.placements[index]];
-    return piece && placement ? { panel, placement, ...placeBounds(boundsOf(piece.outline), placement) } : [];
-  });
-  const [within, beyond] = partition(laid, ({ maxX }) => maxX <= end);
+  const boxes = laid.map((each) => ({ ...each, ...placeBounds(boundsOf(each.outline), each.placement) }));
+  const [within, beyond] = partition(boxes, ({ maxX }) => maxX <= end);
   const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
   let length = within.reduce((furthest, { maxX }) => Math.max(furthest, maxX), 0);
 

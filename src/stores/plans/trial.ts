@@ -36,6 +36,15 @@ export class Trial<Panel extends PlanPanel> {
     return floor && floor.length <= search.best.length + 1e-3 ? floor : search.best;
   }
 
+  /** Each panel with its cut line, and its place in the best layout. */
+  get laid() {
+    const { brief, job, best } = this;
+    return brief.panels.flatMap((panel, index) => {
+      const [piece, placement] = [job.pieces[index], best.placements[index]];
+      return piece && placement ? { panel, outline: piece.outline, placement } : [];
+    });
+  }
+
   get length(): Span {
     return this.frame.lengthOf(this.best.length);
   }
