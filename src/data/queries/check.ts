@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 import { NOTHING, type UnitSystem } from '../../domain/lengths';
 import type { Settings } from '../../domain/records';
 import { countOf } from '../../domain/text';
@@ -8,6 +9,7 @@ import { needsOf, reservedFor, storedReservations } from '../settle';
 import type { Query } from '../transaction';
 
 const MOST_OF_A_KIND = 5;
+const JOBS_AT_ONCE = 25;
 
 /** Each selects the name of every record that breaks a rule. */
 const RULES = [
@@ -39,14 +41,17 @@ async function wrongReservations(db: Db, system: UnitSystem): Promise<number> {
   const ids = await db.all<[string]>(
     sql`select id from projects where status <> 'Sewn' union select project_id from reservations`,
   );
-  const projectIds = ids.map(([id]) => id);
-  const needs = new Map((await needsOf(db, projectIds, system)).map(({ id, need }) => [id, need]));
-  const wrong = (await storedReservations(db, projectIds)).filter(({ stored, open, usedMm }) => {
-    const { reservedMm } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.holdMm, usedMm);
-    needs.delete(stored.id);
-    return !open || reservedMm !== stored.reservedMm;
-  });
-  return wrong.length + needs.size;
+  let wrong = 0;
+  for (const projectIds of chunk(ids.flat(), JOBS_AT_ONCE)) {
+    const needs = new Map((await needsOf(db, projectIds, system)).map(({ id, need }) => [id, need]));
+    for (const { stored, open, usedMm } of await storedReservations(db, projectIds)) {
+      const { reservedMm } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.holdMm, usedMm);
+      needs.delete(stored.id);
+      if (!open || reservedMm !== stored.reservedMm) wrong++;
+    }
+    wrong += needs.size;
+  }
+  return wrong;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { delay } from 'es-toolkit/promise';
 import Papa from 'papaparse';
 import { weightIn } from '../../domain/cloth';
@@ -134,12 +135,22 @@ export function sheetLines<Name extends Sheet>(
   return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
 }
 
-/** The whole file. It is written a slice at a time, so the app stays responsive. */
+function endToEnd(parts: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(sumBy(parts, (part) => part.length));
+  let at = 0;
+  for (const part of parts) {
+    whole.set(part, at);
+    at += part.length;
+  }
+  return whole;
+}
+
+/** The whole file. It is written and encoded a slice at a time, so the app stays responsive. */
 export async function buildSheet(
   sheet: Sheet,
   source: SummarySource,
   options: ExportOptions,
-): Promise<string> {
+): Promise<Uint8Array> {
   const { projects, rolls, settings } = source;
   const total = {
     projects: projects.length,
@@ -147,11 +158,12 @@ export async function buildSheet(
     panels: source.totals.totalPanels,
     ledger: source.entryCount,
   }[sheet];
-  const parts = [sheetHeader(sheet, settings.unitSystem)];
+  const utf8 = new TextEncoder();
+  const parts = [utf8.encode(sheetHeader(sheet, settings.unitSystem))];
   const count = countingTo(total, options);
 
   function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    parts.push(sheetLines(name, rows, settings.unitSystem));
+    parts.push(utf8.encode(sheetLines(name, rows, settings.unitSystem)));
     count(rows.length);
   }
 
@@ -180,5 +192,5 @@ export async function buildSheet(
           entries.map((entry) => ({ ...entry, rollLabel })),
         ),
       );
-  return parts.join('');
+  return endToEnd(parts);
 }
