@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, gt, sql, type GetColumnData } from 'drizzle-orm';
+import { and, count, desc, getTableColumns, gt, sql, type GetColumnData } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { groupBy, keyBy } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';

@@ -31,11 +31,7 @@ function measureFor(rows: Row<unknown>[], { cloth, system }: Brief): UnitSystem 
 }
 
 /** The panel's cut line, less the rounding by which a panel that fits the cloth would overhang it. */
-export function lineOn(
-  panel: PlanPanel,
-  on: Pick<Brief, 'cloth' | 'options'>,
-  measure: UnitSystem,
-): Outline {
+export function lineOn(panel: PlanPanel, on: Pick<Brief, 'cloth' | 'options'>, measure: UnitSystem): Outline {
   const line = cutLineOf(panel, measure);
   const room = withinMargins(on.cloth, on.options);
   const [length, width] = [cutLength(panel), cutWidth(panel)];
