@@ -1,11 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { NOTHING } from '../../domain/lengths';
+import { chunk } from 'es-toolkit/array';
+import { NOTHING, type UnitSystem } from '../../domain/lengths';
+import type { Settings } from '../../domain/records';
 import { countOf } from '../../domain/text';
+import type { Progress } from '../../files/progress';
 import type { Db } from '../connection';
 import { needsOf, reservedFor, storedReservations } from '../settle';
 import type { Query } from '../transaction';
 
 const MOST_OF_A_KIND = 5;
+const JOBS_AT_ONCE = 25;
 
 /** Each selects the name of every record that breaks a rule. */
 const RULES = [
@@ -33,39 +37,62 @@ const RULES = [
   },
 ];
 
-async function wrongReservations(db: Db, system: Parameters<typeof needsOf>[2]): Promise<number> {
+async function wrongReservations(db: Db, system: UnitSystem): Promise<number> {
   const ids = await db.all<[string]>(
     sql`select id from projects where status <> 'Sewn' union select project_id from reservations`,
   );
-  const projectIds = ids.map(([id]) => id);
-  const needs = new Map((await needsOf(db, projectIds, system)).map(({ id, need }) => [id, need]));
-  const wrong = (await storedReservations(db, projectIds)).filter(({ stored, open, usedMm }) => {
-    const { reservedMm } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.holdMm, usedMm);
-    needs.delete(stored.id);
-    return !open || reservedMm !== stored.reservedMm;
-  });
-  return wrong.length + needs.size;
+  let wrong = 0;
+  for (const projectIds of chunk(ids.flat(), JOBS_AT_ONCE)) {
+    const needs = new Map((await needsOf(db, projectIds, system)).map(({ id, need }) => [id, need]));
+    for (const { stored, open, usedMm } of await storedReservations(db, projectIds)) {
+      const { reservedMm } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.holdMm, usedMm);
+      needs.delete(stored.id);
+      if (!open || reservedMm !== stored.reservedMm) wrong++;
+    }
+    wrong += needs.size;
+  }
+  return wrong;
+}
+
+/**
+ * What SQLite finds wrong with its file. The quick check leaves out the indexes, which follow a table at a time:
+ * together they do what `integrity_check` does, in short stretches that can be told of and cancelled.
+ */
+export async function damageIn(db: Db, progress?: Progress): Promise<string[]> {
+  const tables = await db.all<[string]>(sql`select name from sqlite_schema where type = 'table'`);
+  const checks = [
+    sql.raw(`pragma quick_check(${MOST_OF_A_KIND})`),
+    ...tables.map(([name]) => sql`select * from pragma_integrity_check(${name}) limit ${MOST_OF_A_KIND}`),
+  ];
+  for (const [index, check] of checks.entries()) {
+    await progress?.(index / checks.length);
+    const findings = (await db.all<[string]>(check)).flat();
+    if (findings[0] !== 'ok') return findings.map((finding) => `The database file is damaged: ${finding}`);
+  }
+  return [];
+}
+
+/** The rules that the records break, in words. */
+export async function breachesIn(db: Db, { unitSystem }: Settings, progress?: Progress): Promise<string[]> {
+  const problems: string[] = [];
+  await progress?.(0);
+  const orphans = await db.all(sql`pragma foreign_key_check`);
+  if (orphans.length)
+    problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
+  for (const [index, { breach, find }] of RULES.entries()) {
+    await progress?.((index + 1) / (RULES.length + 1));
+    for (const [name] of await db.all<[string]>(sql`${find} limit ${MOST_OF_A_KIND}`))
+      problems.push(`${name}: ${breach}`);
+  }
+  await progress?.(1);
+  const wrong = await wrongReservations(db, unitSystem);
+  if (wrong)
+    problems.push(`${countOf(wrong, 'reservation does', 'reservations do')} not match the panels and holds`);
+  return problems;
 }
 
 /** What is wrong with the records, in words. Empty when they are sound. */
-export const checkRecords =
-  (): Query<string[]> =>
-  async (db, { unitSystem }) => {
-    const findings = await db.all<[string]>(sql.raw(`pragma integrity_check(${MOST_OF_A_KIND})`));
-    const damage = findings.map(([finding]) => finding).filter((finding) => finding !== 'ok');
-    if (damage.length) return damage.map((finding) => `The database file is damaged: ${finding}`);
-
-    const problems: string[] = [];
-    const orphans = await db.all(sql`pragma foreign_key_check`);
-    if (orphans.length)
-      problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-    for (const { breach, find } of RULES)
-      for (const [name] of await db.all<[string]>(sql`${find} limit ${MOST_OF_A_KIND}`))
-        problems.push(`${name}: ${breach}`);
-    const wrong = await wrongReservations(db, unitSystem);
-    if (wrong)
-      problems.push(
-        `${countOf(wrong, 'reservation does', 'reservations do')} not match the panels and holds`,
-      );
-    return problems;
-  };
+export const checkRecords = (): Query<string[]> => async (db, settings) => {
+  const damage = await damageIn(db);
+  return damage.length ? damage : breachesIn(db, settings);
+};

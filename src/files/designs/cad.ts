@@ -1,4 +1,6 @@
+import { uniq } from 'es-toolkit/array';
 import { MM_PER, type Unit } from '../../domain/lengths';
+import { distance } from '../../domain/lengths/outlines';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
 import { type Bounds, boundsOf } from '../../planner/geometry';
@@ -8,7 +10,7 @@ import { isGarbled, Refusal } from '../input';
 import { checkCount, type Cutout, damaged, tooDetailed } from './design';
 import type { Drawing, Stroke } from './drawing';
 import { compose, flatten, scaling } from './paths';
-import { covers, distance, pointAt } from './polygons';
+import { covers, pointAt } from './polygons';
 
 /** Points this near, in millimetres, are in the same place. */
 const TOUCHING = 0.5;
@@ -100,7 +102,7 @@ function codesOf(
   return namings.find((names) => names.every(isName) && new Set(names.map(codeKey)).size === names.length);
 }
 
-const layersOf = (figures: readonly Figure[]) => [...new Set(figures.map(({ stroke }) => stroke.layer))];
+const layersOf = (figures: readonly Figure[]) => uniq(figures.map(({ stroke }) => stroke.layer));
 
 const onLayers = (layers: readonly string[]) =>
   `on ${layers.length === 1 ? 'layer' : 'layers'} ${nameSome(layers.map((layer) => `“${layer}”`))}`;

@@ -1,9 +1,9 @@
+import { round } from 'es-toolkit/math';
 import { toWholeMm, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
-import type { Corner } from '../../domain/shape';
 import { sizeProblems } from '../../domain/validation';
 import { areaOf, boundsOf } from '../../planner/geometry';
-import type { Outline } from '../../planner/types';
+import type { Outline, Point } from '../../planner/types';
 import { Refusal } from '../input';
 import { type Cutout, tooDetailed } from './design';
 import { loopsAtCrossing, simplify } from './polygons';
@@ -14,8 +14,6 @@ const MOST_POINTS = 4000;
 /** Where two hems meet, a cut line may overshoot in a loop. One under this share of the panel is dropped. */
 const STRAY_LOOP = 0.002;
 const MOST_STRAY_LOOPS = 16;
-
-const toHundredths = (mm: number) => Math.round(mm * 100) / 100;
 
 function withoutStrayLoops({ code, outline }: Cutout): Outline {
   let rest: Outline = simplify(outline, COLLINEAR);
@@ -50,9 +48,9 @@ export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
 
   const along = Math.min(1, size.lengthMm / (maxX - minX));
   const across = Math.min(1, size.widthMm / (maxY - minY));
-  const points = outline.map(([x, y]): Corner => [
-    toHundredths((x - minX) * along),
-    toHundredths((y - minY) * across),
+  const points = outline.map(([x, y]): Point => [
+    round((x - minX) * along, 2),
+    round((y - minY) * across, 2),
   ]);
   if (!(areaOf(points) >= 1))
     throw new Refusal(

@@ -1,3 +1,6 @@
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { delay } from 'es-toolkit/promise';
 import Papa from 'papaparse';
 import { weightIn } from '../../domain/cloth';
 import { dayOf } from '../../domain/days';
@@ -10,12 +13,14 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
-import type {
-  SummaryEntry,
-  SummaryPanel,
-  SummaryProject,
-  SummaryRoll,
-  SummarySource,
+import { countingTo, type ExportOptions } from '../progress';
+import {
+  SLICE,
+  type SummaryEntry,
+  type SummaryPanel,
+  type SummaryProject,
+  type SummaryRoll,
+  type SummarySource,
 } from '../summary/source';
 import { FORMULA } from './cells';
 import type { Column } from './columns';
@@ -130,19 +135,22 @@ export function sheetLines<Name extends Sheet>(
   return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
 }
 
-export interface ExportOptions {
-  /** From 0 to 1, after every slice. */
-  onProgress: (share: number) => void;
-  /** Once it aborts, the build rejects. */
-  signal: AbortSignal;
+function endToEnd(parts: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(sumBy(parts, (part) => part.length));
+  let at = 0;
+  for (const part of parts) {
+    whole.set(part, at);
+    at += part.length;
+  }
+  return whole;
 }
 
-/** The whole file. Panels and the ledger are written as they are read, so the app stays responsive. */
+/** The whole file. It is written and encoded a slice at a time, so the app stays responsive. */
 export async function buildSheet(
   sheet: Sheet,
   source: SummarySource,
   options: ExportOptions,
-): Promise<string> {
+): Promise<Uint8Array> {
   const { projects, rolls, settings } = source;
   const total = {
     projects: projects.length,
@@ -150,18 +158,24 @@ export async function buildSheet(
     panels: source.totals.totalPanels,
     ledger: source.entryCount,
   }[sheet];
-  const parts = [sheetHeader(sheet, settings.unitSystem)];
-  let done = 0;
+  const utf8 = new TextEncoder();
+  const parts = [utf8.encode(sheetHeader(sheet, settings.unitSystem))];
+  const count = countingTo(total, options);
 
   function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    if (options.signal.aborted) throw new Error('The export was cancelled.');
-    parts.push(sheetLines(name, rows, settings.unitSystem));
-    done += rows.length;
-    options.onProgress(total ? done / total : 1);
+    parts.push(utf8.encode(sheetLines(name, rows, settings.unitSystem)));
+    count(rows.length);
   }
 
-  if (sheet === 'projects') add(sheet, projects);
-  if (sheet === 'rolls') add(sheet, rolls);
+  async function addAll<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
+    for (const slice of chunk(rows, SLICE)) {
+      add(name, slice);
+      await delay(0);
+    }
+  }
+
+  if (sheet === 'projects') await addAll(sheet, projects);
+  if (sheet === 'rolls') await addAll(sheet, rolls);
   if (sheet === 'panels')
     for (const { id, name: projectName } of projects)
       await source.panelsOf(id, (panels) =>
@@ -178,5 +192,5 @@ export async function buildSheet(
           entries.map((entry) => ({ ...entry, rollLabel })),
         ),
       );
-  return parts.join('');
+  return endToEnd(parts);
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { formatMoney } from '../../domain/cloth';
 import { dayOf, formatDay } from '../../domain/days';
 import { formatEdge, formatExact, formatStock, type Rounding, type UnitSystem } from '../../domain/lengths';
@@ -10,15 +11,14 @@ export function wordingFor(system: UnitSystem, currencySymbol: string) {
     <Rest extends unknown[]>(format: (value: number, ...rest: Rest) => string) =>
     (value: number | null, ...rest: Rest) =>
       value === null ? null : format(value, ...rest);
+  const dayText = memoize(formatDay);
   return {
     system,
     edge: unlessNull((mm) => exactly(formatEdge(mm, system), mm)),
     stock: unlessNull((mm, rounding: Rounding) => exactly(formatStock(mm, system, rounding), mm)),
     money: unlessNull((cents) => formatMoney(cents, currencySymbol)),
-    day: unlessNull((moment) => formatDay(dayOf(moment))),
+    day: unlessNull((moment) => dayText(dayOf(moment))),
   };
 }
 
 export type Wording = ReturnType<typeof wordingFor>;
-
-export const joined = (parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
