@@ -9,7 +9,9 @@ export async function printedBy(page: Page, action: () => Promise<unknown>): Pro
     html: new Promise<string>((resolve) => {
       // A frame's load event passes the document before it reaches the app's own handler.
       const watch = ({ target }) => {
-        if (target instanceof HTMLIFrameElement) target.contentWindow.print = () => resolve(target.srcdoc);
+        if (target instanceof HTMLIFrameElement)
+          target.contentWindow.print = () =>
+            resolve(`<!doctype html>${target.contentDocument.documentElement.outerHTML}`);
       };
       document.addEventListener('load', watch, true);
     }),

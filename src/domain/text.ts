@@ -31,7 +31,8 @@ export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
 /** `Dacron · White`, passing over what is not set. */
-export const joined = (parts: readonly (string | null | false)[]) => parts.filter(Boolean).join(' · ');
+export const joined = (parts: readonly (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
 
 /** `P1, P2 and 3 more`. */
 export function nameSome(names: readonly string[], most = 3): string {

@@ -1,9 +1,12 @@
+import { delay } from 'es-toolkit/promise';
 import type * as Phone from './print';
 
 const FRAME_ID = 'printed-page';
 
 /** Laying out thousands of rows for a frame that no one sees would freeze the app. */
 const PAPER_ONLY = '<style>@media screen { body { display: none } }</style>';
+
+const CHARACTERS_AT_ONCE = 40_000;
 
 const removeFrame = () => document.getElementById(FRAME_ID)?.remove();
 
@@ -14,11 +17,16 @@ export const printHtml: typeof Phone.printHtml = async (html, name, signal) => {
   frame.id = FRAME_ID;
   frame.title = name;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  frame.srcdoc = html.replace('</head>', `${PAPER_ONLY}</head>`);
-  await new Promise((resolve) => {
-    frame.onload = resolve;
-    document.body.append(frame);
-  });
+  document.body.append(frame);
+  // Written in pieces, since handing over ten years of records at once freezes the app for seconds.
+  const page = frame.contentDocument?.open();
+  const headEnd = html.indexOf('</head>');
+  page?.write(html.slice(0, headEnd) + PAPER_ONLY);
+  for (let at = headEnd; at < html.length && !signal?.aborted; at += CHARACTERS_AT_ONCE) {
+    await delay(0);
+    page?.write(html.slice(at, at + CHARACTERS_AT_ONCE));
+  }
+  page?.close();
   if (signal?.aborted) return removeFrame();
 
   // Browsers name the PDF after the outer page.

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatDay, formatDue } from '../../domain/days';
 import { formatCount, formatEdge } from '../../domain/lengths';
+import { joined } from '../../domain/text';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { Selection } from '../../stores/selection';
 import {
@@ -122,7 +123,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   return (
     <Screen
       title={project.name}
-      subtitle={[project.type, project.clientLabel].filter(Boolean).join(' · ')}
+      subtitle={joined([project.type, project.clientLabel])}
       back
       scroll={false}
       actions={[

@@ -11,6 +11,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
+import { joined } from '../../domain/text';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE } from '../theme';
 import { Touch } from '../Touch';
@@ -94,7 +95,7 @@ export const LengthField = steady(function LengthField({
       onChange={type}
       // Half-typed text, such as `54 1/`, is not yet a mistake.
       error={error ?? (reading && !reading.ok && !typing ? reading.error : undefined)}
-      hint={[reading?.ok && echo(reading.mm, reading.unit, kind, system), hint].filter(Boolean).join(' · ')}
+      hint={joined([reading?.ok && echo(reading.mm, reading.unit, kind, system), hint])}
       onFocus={() => {
         setTyping(true);
         onFocus?.();
