@@ -70,7 +70,7 @@ function tabBar(props: BottomTabBarProps) {
 export function Navigation() {
   const { scheme, colors } = useTheme();
   const dropQuestion = useDropQuestion();
-  const container = useNavigationContainerRef();
+  const container = useNavigationContainerRef<TabRoutes>();
   const shownKey = useRef<string>(undefined);
 
   /** A question belongs to the screen that asked it. The state also changes as a hidden tab is warmed. */
