@@ -61,6 +61,9 @@ function chord(outline: Outline, axis: 0 | 1, at: number, through?: number) {
   return best;
 }
 
+export const covers = ({ outline }: LaidPiece, [along, across]: Point) =>
+  chord(outline, 0, along, across).length > 0;
+
 /** A roomy place inside the outline for its label, and how much room there is each way. */
 export function heartOf(outline: Outline) {
   const { minX, maxX } = boundsOf(outline);

@@ -1,8 +1,9 @@
+import { meanBy, minBy } from 'es-toolkit';
 import { placeOutline, rectangle, signedAreaOf } from '../../planner/geometry';
 import { drawWhole } from './views';
 import { Lens } from './zoom';
 
-const LETTERING = { system: 'metric', size: 14, smallest: 9 };
+const LETTERING = { system: 'metric', size: 14, smallest: 14 };
 const PHONE = { width: 358, height: 440 };
 const pieces = Array.from({ length: 20 }, (_, index) => ({
   label: `P${index}`,
@@ -40,6 +41,22 @@ describe('zooming', () => {
     expect(Math.abs(labelAt(zoom, 'P9').y - y)).toBeLessThan(PHONE.height / 4);
     expect(labelAt(zoom, 'P0')).toBeUndefined();
     expect(lens.moved(zoom, { x, y, dx: 0, dy: 0, factor: 0.3 })).toBeNull();
+  });
+
+  test('by a tap goes close enough to read a piece that had no room for its label', () => {
+    const strip = {
+      label: 'Valance',
+      outline: placeOutline(rectangle(4000, 40), { rotation: 0, x: 0, y: 1400 }),
+    };
+    const withStrip = new Lens({ ...LONG, rollWidthMm: 1440, pieces: [...pieces, strip] }, PHONE, LETTERING);
+    const whole = withStrip.draw(null);
+    expect(whole.unlabelled).toEqual([strip]);
+    expect(whole.words.every(({ size }) => size >= 14)).toBe(true);
+
+    const corners = minBy(polygons(whole.paths.pieces), (outline) => Math.abs(signedAreaOf(outline)));
+    const [x, y] = [0, 1].map((axis) => meanBy(corners, (corner) => corner[axis]));
+    const { words } = withStrip.draw(withStrip.tapped(null, x, y));
+    expect(words.map(({ text }) => text)).toContain('Valance');
   });
 
   test("by the buttons starts at the roll's end and pages to the last piece", () => {

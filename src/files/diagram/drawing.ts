@@ -39,6 +39,8 @@ export interface Drawing {
   height: number;
   paths: Record<'cloth' | 'pieces' | 'breaks' | 'marks', string>;
   words: Words[];
+  /** The pieces in view that have no room for a label. */
+  unlabelled: LaidPiece[];
 }
 
 export interface Lettering {
@@ -66,6 +68,8 @@ export interface Run {
 export const tapeRoom = ({ size }: Lettering) => size * 2;
 
 const CHARACTER_WIDTH = 0.62;
+/** The room that a line of capitals needs, for type of size 1. */
+const LINE_HEIGHT = 0.86;
 const TAPE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 5000];
 const HEADINGS = { 0: [1, 0], 90: [0, 1], 180: [-1, 0], 270: [0, -1] } as const;
 
@@ -129,18 +133,19 @@ class Pen {
     ]);
   }
 
-  label({ label, shortLabel, rotation = 0 }: LaidPiece, outline: Outline): void {
+  /** False if there is no room. */
+  label({ label, shortLabel, rotation = 0 }: LaidPiece, outline: Outline): boolean {
     const { scale, upright } = this.run;
+    const { smallest } = this.lettering;
     const { along, across, roomAlong, roomAcross } = heartOf(outline);
     const letters = label.length * CHARACTER_WIDTH + 0.3;
     const sizeIn = (long: number, tall: number) =>
-      Math.min(this.lettering.size, (long * scale) / letters, tall * scale * 0.95);
+      Math.min(this.lettering.size, (long * scale) / letters, (tall * scale) / LINE_HEIGHT);
     const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
-    const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * 1.15;
+    const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * (sizeIn(wide, tall) < smallest ? 1 : 1.15);
     // Each size of type costs the renderer a font of its own.
     const size = Math.floor(turned ? sizeIn(tall, wide) : sizeIn(wide, tall));
-    if (size < this.lettering.smallest)
-      return shortLabel ? this.label({ label: shortLabel, outline, rotation }, outline) : undefined;
+    if (size < smallest) return !!shortLabel && this.label({ label: shortLabel, outline, rotation }, outline);
     this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });
 
     const line = size / scale;
@@ -148,6 +153,7 @@ class Pen {
     const crosswise = rotation % 180 !== 0;
     if (roomAlong > taken + 5 * line && roomAcross > (crosswise ? 2.2 : 1.1) * line)
       this.arrow([along + taken / 2 + 1.2 * line, across], HEADINGS[rotation], 1.6 * line);
+    return true;
   }
 
   /** Distances from the roll's end along the measuring edge, and the way the grain runs. */
@@ -183,7 +189,9 @@ export function drawRuns(
   frame: { width: number; height: number },
   lettering: Lettering,
 ): Drawing {
-  const drawing: Drawing = { ...frame, paths: { cloth: '', pieces: '', breaks: '', marks: '' }, words: [] };
+  const paths = { cloth: '', pieces: '', breaks: '', marks: '' };
+  const drawing: Drawing = { ...frame, paths, words: [], unlabelled: [] };
+  const labelled = new Map<LaidPiece, boolean>();
   for (const run of runs) {
     const { from, to, scale } = run;
     const pen = new Pen(drawing, run, lettering);
@@ -201,8 +209,11 @@ export function drawRuns(
       if (maxX <= from || minX >= to) continue;
       const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
       pen.line('pieces', outline, 'z');
-      if (Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest) pen.label(piece, outline);
+      const roomy = Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest * LINE_HEIGHT;
+      // A piece that runs over a fold needs its label on one side only.
+      labelled.set(piece, (roomy && pen.label(piece, outline)) || !!labelled.get(piece));
     }
   }
+  labelled.forEach((has, piece) => has || drawing.unlabelled.push(piece));
   return drawing;
 }

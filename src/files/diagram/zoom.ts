@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import { extentOf, type Cut } from './cut';
+import { covers, extentOf, type Cut } from './cut';
 import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
 import { foldInto, INSET, type Frame } from './views';
 
@@ -22,6 +22,9 @@ export interface Move {
 
 /** At the closest, the narrowest piece is this many lines of text wide, which is room for any label. */
 const CLOSEST_LINES = 14;
+
+/** How much closer a button or a tap goes. */
+export const STEP = 2;
 
 /** Looks at one cut through a frame. A null zoom is the whole cut, folded to fit. */
 export class Lens {
@@ -93,6 +96,16 @@ export class Lens {
     const [along, across] = this.clothAt(x, y, zoom);
     const [ahead, aside] = this.onCloth(x + dx - this.frame.width / 2, y + dy - this.frame.height / 2, scale);
     return this.kept({ scale, along: along - ahead, across: across - aside });
+  }
+
+  /** Centres on a tap and goes a step closer, or as many as the piece there needs for its label. */
+  tapped(zoom: Zoom | null, x: number, y: number): Zoom {
+    const [along, across] = this.clothAt(x, y, zoom);
+    const piece = this.cut.pieces.find((each) => covers(each, [along, across]));
+    for (let scale = (zoom?.scale ?? this.least) * STEP; ; scale *= STEP) {
+      const closer = this.kept({ scale: Math.min(scale, this.most), along, across });
+      if (scale >= this.most || !piece || !this.draw(closer).unlabelled.includes(piece)) return closer;
+    }
   }
 
   /** From the whole, it starts at the roll's end, where the cutting does. */

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import type { Launcher } from '../../stores/launcher';
-import { Banner, Button, useToast } from '../../ui';
+import { Banner, Button, More, Text, useToast } from '../../ui';
 import { useLoft } from '../common/loft';
 import { useJob } from '../common/useJob';
 
@@ -30,11 +30,12 @@ export function CheckButton({ launcher }: { launcher: Launcher }) {
   return (
     <>
       {problems.length > 0 && (
-        <Banner
-          tone="danger"
-          message="The records have problems"
-          detail={`${problems.join('.\n')}.\n\n${ADVICE}`}
-        />
+        <>
+          <Banner tone="danger" message="The records have problems" detail={ADVICE} />
+          <More label="What the check found">
+            <Text variant="detail" selectable>{`${problems.join('.\n')}.`}</Text>
+          </More>
+        </>
       )}
       <Button
         label="Check my records"

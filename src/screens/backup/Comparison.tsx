@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { formatMoment } from '../../domain/days';
 import { formatCount } from '../../domain/lengths';
 import type { Preview } from '../../stores/keeper';
-import { Banner, Card, makeStyles, SPACE, Text } from '../../ui';
+import { Banner, Card, makeStyles, SPACE, Text, useTextScale } from '../../ui';
 
 const COUNTS = [
   ['projects', 'Projects'],
@@ -14,6 +14,8 @@ const COUNTS = [
 /** What a backup holds, beside what it would replace. */
 export function Comparison({ preview, what }: { preview: Preview; what: 'Backup' | 'Snapshot' }) {
   const styles = useStyles();
+  // Each figure must stay under its heading, so large text puts the label on a line of its own.
+  const stacked = useTextScale() > 1.15;
   const { madeAt, theirs, ours, problems } = preview;
   const laterWorkAt = ours?.lastWorkAt && ours.lastWorkAt > madeAt ? ours.lastWorkAt : null;
 
@@ -27,13 +29,13 @@ export function Comparison({ preview, what }: { preview: Preview; what: 'Backup'
       }
       style={styles.line}
     >
-      <Text color="secondary" style={styles.label}>
+      <Text color="secondary" style={stacked ? styles.labelAbove : styles.label}>
         {label}
       </Text>
       {[there, here].map(
         (figure, column) =>
           figure && (
-            <Text key={column} variant={variant} style={styles.figure}>
+            <Text key={column} variant={variant} style={[styles.figure, stacked && styles.half]}>
               {figure}
             </Text>
           ),
@@ -44,12 +46,6 @@ export function Comparison({ preview, what }: { preview: Preview; what: 'Backup'
   return (
     <>
       <Text>Made {formatMoment(madeAt)}</Text>
-      <Card style={styles.table}>
-        {line('', what, ours && 'Now', 'caption')}
-        {COUNTS.map(([key, label]) =>
-          line(label, formatCount(theirs[key]), ours && formatCount(ours[key]), 'strong'),
-        )}
-      </Card>
       {laterWorkAt && (
         <Banner
           tone="warning"
@@ -64,6 +60,12 @@ export function Comparison({ preview, what }: { preview: Preview; what: 'Backup'
           detail={problems.join('\n')}
         />
       )}
+      <Card style={styles.table}>
+        {line('', what, ours && 'Now', 'caption')}
+        {COUNTS.map(([key, label]) =>
+          line(label, formatCount(theirs[key]), ours && formatCount(ours[key]), 'strong'),
+        )}
+      </Card>
       <Text variant="detail">
         {!ours
           ? 'The records that cannot be read are set aside, never deleted.'
@@ -81,9 +83,10 @@ const useStyles = makeStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  label: { flexGrow: 1, flexBasis: 80, minWidth: 'auto' },
+  label: { flex: 1 },
+  labelAbove: { width: '100%' },
+  half: { flex: 1, textAlign: 'left' },
   figure: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -10,7 +10,7 @@ export function ExportSheets() {
   async function chooseSheet(): Promise<Work | null> {
     const sheet = await ask({
       title: 'Export a spreadsheet',
-      message: 'A CSV file for Excel, Numbers or LibreOffice. Rolls and panels can be imported again.',
+      message: 'Rolls and panels can be imported again.',
       choices: [
         { label: 'Projects', value: 'projects', icon: 'projects' },
         { label: 'Rolls', value: 'rolls', icon: 'cloth' },

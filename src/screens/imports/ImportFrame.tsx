@@ -114,30 +114,19 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const [{ name: usual }] = ENCODINGS;
   const offersEncoding = intake.refusal instanceof UnknownEncoding && !intake.input.encoding;
 
-  const choosing = (
-    <>
-      {offersEncoding && <Button label={`Read as ${usual}`} onPress={() => intake.setEncoding(usual)} />}
-      <Columns least={130}>
-        <Button
-          variant="secondary"
-          compact={offersEncoding}
-          label="Paste cells"
-          onPress={() => setPasting(true)}
-        />
-        <Button
-          variant={offersEncoding ? 'secondary' : 'primary'}
-          compact={offersEncoding}
-          label="Choose a file"
-          onPress={intake.chooseFile}
-        />
-      </Columns>
-    </>
+  const choosing = offersEncoding ? (
+    <Button label={`Read as ${usual}`} onPress={() => intake.setEncoding(usual)} />
+  ) : (
+    <Columns least={130}>
+      <Button variant="secondary" label="Paste cells" onPress={() => setPasting(true)} />
+      <Button label="Choose a file" onPress={intake.chooseFile} />
+    </Columns>
   );
   const accepting = (
     <>
       {problem && <Banner tone="danger" message={problem.message} detail={problem.detail} />}
       {count > 0 && !needsUnit && badRows?.length ? (
-        <Text variant="label" color="danger" center>
+        <Text variant="label" color="danger" fixed center>
           {`${countOf(badRows.length, 'bad row')} will be left out`}
         </Text>
       ) : null}
@@ -160,7 +149,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const header = (
     <>
       {intake.turnedAway && <RefusalBanner refusal={intake.turnedAway} />}
-      {refusal && <RefusalBanner refusal={refusal} />}
+      {intake.refusal && <RefusalBanner refusal={intake.refusal} />}
       <Source intake={intake} onEdit={() => setPasting(true)} />
     </>
   );
@@ -192,6 +181,8 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
             <>
               {header}
               {children}
+              {/* Beneath the questions, so that a wrong answer does not move them. */}
+              {reading.refusal && <RefusalBanner refusal={reading.refusal} />}
               {notices.length > 0 && (
                 <Banner
                   message={`${countOf(notices.length, 'thing')} to check`}

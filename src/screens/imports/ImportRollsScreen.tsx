@@ -78,7 +78,7 @@ function RollPreview({ roll, taken, addTaken }: Arrival & { addTaken: boolean })
     roll.remainingLengthMm < roll.originalLengthMm &&
       `${formatStock(roll.originalLengthMm, system)} when new`,
     roll.priceCents !== null && `${formatMoney(roll.priceCents, currencySymbol)} per ${roll.priceUnit}`,
-    roll.dyeLot && `Lot ${roll.dyeLot}`,
+    roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
     roll.shelf,
   ];
   return (

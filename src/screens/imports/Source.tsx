@@ -1,7 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { type InputFile, UnknownEncoding } from '../../files/input';
 import { ENCODINGS, samplesOf } from '../../files/sheets/encodings';
-import { Button, Icon, IconButton, PickerField, Row, Sheet, Text, TextField } from '../../ui';
+import {
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  makeStyles,
+  PickerField,
+  Row,
+  Sheet,
+  SPACE,
+  Text,
+  TextField,
+  type IconSource,
+} from '../../ui';
 import type { Intake } from './intake';
 
 function EncodingSheet({ intake, file, onClose }: { intake: Intake; file: InputFile; onClose: () => void }) {
@@ -41,6 +54,20 @@ function EncodingField({ intake, file }: { intake: Intake; file: InputFile }) {
   );
 }
 
+/** Unlike a `Row`, it keeps its button on the same line at any text size, to leave room for the questions. */
+function Origin({ name, icon, children }: { name: string; icon: IconSource; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.origin}>
+      <Icon icon={icon} color="secondary" />
+      <Text variant="strong" fixed style={styles.name}>
+        {name}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
 /** Where the preview comes from, with the ways to change that. */
 export function Source({ intake, onEdit }: { intake: Intake; onEdit: () => void }) {
   const { files, pasted, encoding } = intake.input;
@@ -48,21 +75,14 @@ export function Source({ intake, onEdit }: { intake: Intake; onEdit: () => void 
   return (
     <>
       {files.map((file) => (
-        <Row
-          key={file.name}
-          title={file.name}
-          leading={<Icon icon="file" color="secondary" />}
-          trailing={
-            <IconButton icon="close" label={`Remove ${file.name}`} onPress={() => intake.removeFile(file)} />
-          }
-        />
+        <Origin key={file.name} name={file.name} icon="file">
+          <IconButton icon="close" label={`Remove ${file.name}`} onPress={() => intake.removeFile(file)} />
+        </Origin>
       ))}
       {pasted !== '' && (
-        <Row
-          title="Pasted cells"
-          leading={<Icon icon="copy" color="secondary" />}
-          trailing={<IconButton icon="edit" label="Edit the pasted cells" onPress={onEdit} />}
-        />
+        <Origin name="Pasted cells" icon="copy">
+          <IconButton icon="edit" label="Edit the pasted cells" onPress={onEdit} />
+        </Origin>
       )}
       {first && (encoding !== undefined || intake.refusal instanceof UnknownEncoding) && (
         <EncodingField intake={intake} file={first} />
@@ -94,3 +114,8 @@ export function PasteSheet({ text, onChange, onPreview, onClose }: PasteSheetPro
     </Sheet>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  origin: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.md },
+  name: { flex: 1 },
+}));

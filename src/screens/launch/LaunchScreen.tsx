@@ -1,13 +1,18 @@
 import { observer } from 'mobx-react-lite';
+import { ActivityIndicator } from 'react-native';
 import type { Launcher } from '../../stores/launcher';
-import { Banner, Button, EmptyState, Screen } from '../../ui';
+import { Banner, Button, EmptyState, Screen, useTheme } from '../../ui';
 import { Recovery } from '../backup/later';
 
 export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launcher: Launcher }) {
+  const { colors } = useTheme();
   const { launch } = launcher;
   if (launch.state === 'opening') return null;
   return (
-    <Screen title="Sail Loft">
+    <Screen
+      title="Sail Loft"
+      footer={launch.state === 'unreadable' && <Button label="Try again" onPress={launcher.open} />}
+    >
       {launch.state === 'elsewhere' && (
         <EmptyState
           icon="copy"
@@ -24,7 +29,7 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
       )}
       {launch.state === 'upgrading' && (
         <EmptyState
-          icon="info"
+          picture={<ActivityIndicator aria-label="Updating" size="large" color={colors.accent} />}
           title="Updating the records"
           message="This happens once, for the new version. A snapshot is kept first."
         />
@@ -36,7 +41,6 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
             message="Couldn't open the loft's records"
             detail={`Nothing has been changed.\n${launch.cause}`}
           />
-          <Button label="Try again" onPress={launcher.open} />
           <Recovery launcher={launcher} />
         </>
       )}

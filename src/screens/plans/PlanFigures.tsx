@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { useWindowDimensions, View } from 'react-native';
 import { formatExact, formatNeed, formatStock } from '../../domain/lengths';
 import type { Picture } from '../../stores/plans/picture';
-import { Inline, Text, useUnits } from '../../ui';
+import { Inline, Text, useTextScale, useUnits } from '../../ui';
 
 const WIDE_WINDOW = 900;
 
@@ -15,6 +15,8 @@ export function useDiagramHeight(taken = 0): number {
 /** The length, the share of it that is used, and the saving. */
 export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
   const { system } = useUnits();
+  // Large text would otherwise break the line between the millimetres and their unit.
+  const gap = useTextScale() > 1.3 ? '\n' : '  ';
   const lengthMm = sumBy(pictures, (picture) => picture.lengthMm);
   const clothMm2 = sumBy(pictures, (picture) => picture.lengthMm * picture.rollWidthMm);
   const used = Math.min(100, Math.round((100 * sumBy(pictures, ({ coveredMm2 }) => coveredMm2)) / clothMm2));
@@ -35,7 +37,7 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
       <Inline spread style={{ alignItems: 'baseline' }}>
         <Text variant="figure">
           {formatNeed(lengthMm, system)}
-          {system === 'metric' && <Text variant="detail">{`  ${formatExact(lengthMm)}`}</Text>}
+          {system === 'metric' && <Text variant="detail">{gap + formatExact(lengthMm)}</Text>}
         </Text>
         <Text variant="strong">{`${used}% used`}</Text>
       </Inline>

@@ -55,7 +55,7 @@ function TurningSheet({ panels, onSwitch, onClose }: TurningProps & { onClose: (
   const { system } = useUnits();
   const all = panels.every((panel) => panel.freeToTurn);
   const footer = (
-    <Columns least={110}>
+    <Columns least={60}>
       <Button
         variant="secondary"
         label={all ? 'None' : 'All'}

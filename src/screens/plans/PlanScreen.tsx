@@ -10,7 +10,21 @@ import { describeOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { SavedPlan } from '../../stores/plans/savedPlan';
-import { Banner, Button, Columns, Row, Screen, Text, useTheme, useToast, useUnits } from '../../ui';
+import {
+  Banner,
+  Button,
+  Columns,
+  IconButton,
+  Inline,
+  Row,
+  Screen,
+  SPACE,
+  Text,
+  useTextScale,
+  useTheme,
+  useToast,
+  useUnits,
+} from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
@@ -18,6 +32,8 @@ import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { CutPlanSheet } from './CutPlanSheet';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
+
+const SHARE = { flex: 1 };
 
 function whyStale({ roll, rollWidthMm, oneWay, pieces, pieceCount }: PlanDetail, system: UnitSystem): string {
   const changed = pieces.flatMap((piece) => (piece.changed ? piece.code : []));
@@ -61,23 +77,23 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       { ...remove, icon: 'delete', tone: 'danger' },
     ]);
 
+  const printer = { label: 'Print', icon: 'print', onPress: print } as const;
+  // Two buttons one above the other would leave large text no room for the diagram.
+  const largeText = useTextScale() > 1.3;
   const footer = stale ? (
     <Columns least={110}>
       <Button variant="danger" {...remove} />
       {canPlan && <Button {...again} />}
     </Columns>
   ) : (
-    <Columns least={110}>
-      <Button
-        variant="secondary"
-        icon="print"
-        label="Print"
-        busy={printing}
-        disabled={!picture}
-        onPress={print}
-      />
-      <Button label="Cut these" onPress={() => setCutting(true)} />
-    </Columns>
+    <Inline style={{ gap: SPACE.md }}>
+      {largeText ? (
+        <IconButton outlined {...printer} disabled={!picture || printing} />
+      ) : (
+        <Button variant="secondary" {...printer} busy={printing} disabled={!picture} style={SHARE} />
+      )}
+      <Button label="Cut these" onPress={() => setCutting(true)} style={SHARE} />
+    </Inline>
   );
 
   const shortMm = stale

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, makeStyles, SPACE, Text, useToast } from '../../ui';
+import { makeStyles, RADIUS, SIZE, SPACE, Text, Touch, useToast } from '../../ui';
 
 export function SampleNotice({ onLeave }: { onLeave: () => void }) {
   const styles = useStyles();
@@ -19,7 +19,12 @@ export function SampleNotice({ onLeave }: { onLeave: () => void }) {
           Changes are not kept
         </Text>
       </View>
-      <Button variant="secondary" compact label="Leave" name="Leave the sample loft" onPress={leave} />
+      {/* A `Button` would grow with the text, and take room from every screen. */}
+      <Touch aria-label="Leave the sample loft" onPress={leave} style={styles.leave}>
+        <Text variant="label" color="accent" fixed>
+          Leave
+        </Text>
+      </Touch>
     </View>
   );
 }
@@ -34,4 +39,13 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.warningTint,
   },
   words: { flex: 1 },
+  leave: {
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.card,
+  },
 }));

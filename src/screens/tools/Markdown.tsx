@@ -11,7 +11,7 @@ const known = (tokens: Token[]) => tokens as MarkedToken[];
 
 /** Joins the source's lines, and keeps each figure beside its unit. */
 const flow = (text: string) =>
-  text.replaceAll('\n', ' ').replace(/([\d¼-¾⅐-⅞]) (?=(mm|m|in|ft|oz)\b)/g, '$1\u00a0');
+  text.replaceAll('\n', ' ').replace(/([\d¼-¾⅐-⅞]) (?=(mm|cm|m|in|ft|yd|g|oz|sm)\b)/g, '$1\u00a0');
 
 function runs(tokens: Token[]): ReactNode[] {
   return known(tokens).map((token, index) => {

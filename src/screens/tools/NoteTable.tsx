@@ -1,7 +1,7 @@
 import type { Token, Tokens } from 'marked';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, makeStyles, SPACE, Text, useTextScale } from '../../ui';
+import { Card, Inline, makeStyles, SPACE, Text, useTextScale } from '../../ui';
 
 interface NoteTableProps {
   table: Tokens.Table;
@@ -25,10 +25,10 @@ export function NoteTable({ table: { header, rows }, draw }: NoteTableProps) {
     return rows.map((row, index) => (
       <Card key={index}>
         {row.map((cell, column) => (
-          <View key={column}>
+          <Inline key={column} spread>
             <Text variant="caption">{header[column]?.text}</Text>
             <Text variant={column ? 'body' : 'strong'}>{draw(cell.tokens)}</Text>
-          </View>
+          </Inline>
         ))}
       </Card>
     ));

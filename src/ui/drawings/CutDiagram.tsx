@@ -2,10 +2,12 @@ import { memo, useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { formatSize, formatStock } from '../../domain/lengths';
-import { countOf } from '../../domain/text';
+import { countOf, nameSome } from '../../domain/text';
 import type { Cut } from '../../files/diagram/cut';
 import { LAYERS, type Drawing, type Ink, type Layer, type Lettering } from '../../files/diagram/drawing';
-import { drawWhole } from '../../files/diagram/views';
+import { drawWhole, type Frame } from '../../files/diagram/views';
+import { useTextScale } from '../../platform/surface';
+import { Text } from '../Text';
 import { useTheme, type ColorName } from '../theme';
 import { useUnits } from '../units';
 
@@ -22,9 +24,18 @@ const PIECE_OPACITY = 0.22;
 
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 
-export function useLettering(): Lettering {
+const SMALLEST = 14;
+const LARGE = 18;
+/** A diagram this wide is on a tablet or a bench, and is read from further off. */
+const WIDE = 600;
+
+/** Taller frames that are tried, in turn, for the sake of the labels. */
+const STRETCHES = [1.5, 2];
+
+export function useLettering(width: number): Lettering {
   const { system } = useUnits();
-  return useMemo(() => ({ system, size: 14, smallest: 9 }), [system]);
+  const size = useTextScale() > 1.15 || width >= WIDE ? LARGE : SMALLEST;
+  return useMemo(() => ({ system, size, smallest: SMALLEST }), [system, size]);
 }
 
 export function useCutName({ pieces, lengthMm, rollWidthMm }: Cut) {
@@ -69,27 +80,38 @@ export const CutPicture = memo(function CutPicture({ drawing }: { drawing: Drawi
   );
 });
 
-/** The whole of a cut, as wide as its parent. */
+function drawLegibly(cut: Cut, { width, height }: Frame, lettering: Lettering): Drawing {
+  const usual = drawWhole(cut, { width, height }, lettering);
+  if (!usual.unlabelled.length) return usual;
+  const taller = STRETCHES.map((stretch) => drawWhole(cut, { width, height: height * stretch }, lettering));
+  return taller.find(({ unlabelled }) => !unlabelled.length) ?? usual;
+}
+
+/** The whole of a cut, as wide as its parent. It outgrows `maxHeight` only if that labels every piece. */
 export const CutDiagram = memo(function CutDiagram(props: Cut & { maxHeight?: number }) {
   const { rollWidthMm, lengthMm, pieces, maxHeight = 320 } = props;
-  const lettering = useLettering();
   const [width, setWidth] = useState(0);
+  const lettering = useLettering(width);
   const drawing = useMemo(
     () =>
       width && lengthMm
-        ? drawWhole({ rollWidthMm, lengthMm, pieces }, { width, height: maxHeight }, lettering)
+        ? drawLegibly({ rollWidthMm, lengthMm, pieces }, { width, height: maxHeight }, lettering)
         : null,
     [rollWidthMm, lengthMm, pieces, width, maxHeight, lettering],
   );
+  const unlabelled = drawing?.unlabelled.map(({ label }) => label) ?? [];
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={useCutName(props)}
-      style={{ height: drawing?.height ?? maxHeight }}
-      onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
-    >
-      {drawing && <CutPicture drawing={drawing} />}
-    </View>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={useCutName(props)}
+        style={{ height: drawing?.height ?? maxHeight }}
+        onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+      >
+        {drawing && <CutPicture drawing={drawing} />}
+      </View>
+      {unlabelled.length > 0 && <Text variant="detail">{`Too small to label: ${nameSome(unlabelled)}`}</Text>}
+    </>
   );
 });

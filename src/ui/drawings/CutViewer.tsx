@@ -2,16 +2,38 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Maximize from 'lucide-react-native/icons/maximize';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { memo, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { memo, useMemo, useRef, useState } from 'react';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { formatCount } from '../../domain/lengths';
 import type { Cut } from '../../files/diagram/cut';
-import { Lens, type Zoom } from '../../files/diagram/zoom';
+import { Lens, STEP, type Zoom } from '../../files/diagram/zoom';
 import { Pinchable } from '../../platform/Pinchable';
 import { IconButton } from '../Button';
+import { Text } from '../Text';
 import { makeStyles, SPACE } from '../theme';
 import { CutPicture, useCutName, useLettering } from './CutDiagram';
 
-const STEP = 2;
+/** A finger that travels further than this is dragging. */
+const TAP_SLOP = 8;
+
+/** Responder props that report a tap, and leave drags, pinches and scrolling to others. */
+function useTap(onTap: (x: number, y: number) => void): ViewProps {
+  const start = useRef<GestureResponderEvent['nativeEvent'] | null>(null);
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant({ nativeEvent }) {
+      start.current = { ...nativeEvent };
+    },
+    onResponderMove({ nativeEvent: { pageX, pageY, touches } }) {
+      const from = start.current;
+      if (from && (touches.length > 1 || Math.hypot(pageX - from.pageX, pageY - from.pageY) > TAP_SLOP))
+        start.current = null;
+    },
+    onResponderRelease() {
+      if (start.current) onTap(start.current.locationX, start.current.locationY);
+    },
+  };
+}
 
 interface CutViewerProps {
   cut: Cut;
@@ -23,8 +45,8 @@ interface CutViewerProps {
 /** A cutting diagram that zooms. It keeps its height, so nothing moves while a search improves the cut. */
 export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutViewerProps) {
   const styles = useStyles();
-  const lettering = useLettering();
   const [width, setWidth] = useState(0);
+  const lettering = useLettering(width);
   const [zoom, setZoom] = useState<Zoom | null>(null);
   const lens = useMemo(
     () => (width ? new Lens(cut, { width, height }, lettering) : null),
@@ -32,6 +54,9 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
   );
   const drawing = useMemo(() => lens?.draw(zoom), [lens, zoom]);
 
+  const unlabelled = drawing?.unlabelled.length ?? 0;
+
+  const tap = useTap((x, y) => setZoom(lens?.tapped(zoom, x, y) ?? null));
   const scale = (factor: number) => setZoom(lens?.scaled(zoom, factor) ?? null);
   const pager = (way: 1 | -1) => ({
     disabled: !lens?.canPage(zoom, way),
@@ -44,6 +69,7 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
         <View
           accessible
           role="img"
+          {...tap}
           aria-label={useCutName(cut)}
           style={[styles.frame, { height }, faded && styles.faded]}
           onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
@@ -52,6 +78,11 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
         </View>
       </Pinchable>
       <View style={styles.buttons}>
+        {!zoom && unlabelled > 0 && (
+          <Text variant="caption" fixed style={styles.hint}>
+            {`${formatCount(unlabelled)} too small to label. Tap one to read it.`}
+          </Text>
+        )}
         {zoom && (
           <>
             <IconButton
@@ -90,7 +121,9 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
 
 const useStyles = makeStyles(() => ({
   viewer: { gap: SPACE.xs },
-  frame: { overflow: 'hidden' },
+  // So that a tap is placed in the frame, and not in the shape that it lands on.
+  frame: { overflow: 'hidden', pointerEvents: 'box-only' },
+  hint: { flex: 1, alignSelf: 'center' },
   faded: { opacity: 0.5 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
 }));

@@ -1,0 +1,80 @@
+// Planning a cut, and what can stand in its way.
+import { sailcutDxf } from '../../test/dxf';
+import { expect } from '../fixtures';
+import { chooseFile, enterSample, find } from './steps';
+
+/** A radial sail's worth of thin pieces, most of them too thin for a label when all are in view. */
+const GORES = Array.from({ length: 28 }, (_, index) => {
+  const [length, foot] = [900 + 450 * (index % 7), 240 + 90 * (index % 4)];
+  return [
+    [0, 0],
+    [0, foot],
+    [length, 60],
+    [length, 0],
+  ];
+});
+
+export const PLANS = {
+  async 'a plan that does not fit'(app, look) {
+    await enterSample(app);
+    await find(app, 'Projects', 'Harbour office awning');
+    await app.press('Plan the cut');
+    await expect(app.text('Does not fit')).toBeVisible();
+    await look('plan-does-not-fit');
+    await app.press('Roll,');
+    await expect(app.text('Takes about')).toBeVisible();
+    await look('plan-compare-rolls');
+    await app.press('Close');
+    await app.press('More');
+    await app.fill({ 'Edge margin': '90 mm' });
+    await expect(app.button('Choose another roll')).toBeVisible();
+    await look('plan-options');
+    await app.press('Free to turn');
+    await look('plan-turning');
+    await app.press('Done');
+    await app.fill({ 'Edge margin': '' });
+    await app.press('Save plan');
+    await expect(app.button('Reserve anyway')).toBeVisible();
+    await look('plan-question');
+    await app.answer('Reserve anyway');
+    await expect(app.button('Cut these')).toBeVisible();
+    await app.press('Dismiss');
+    await look('plan-short');
+    await app.press('Cut these');
+    await look('plan-cut');
+    await app.press('Close');
+
+    await app.press('Sunbrella navy');
+    await app.press('Edit');
+    await app.fill({ Width: '60 in' });
+    await app.save();
+    await expect(app.heading('Sunbrella navy')).toBeVisible();
+    await app.press('Back');
+    await expect(app.text('This plan is out of date')).toBeVisible();
+    await look('plan-stale');
+  },
+
+  async 'a plan of many pieces'(app, look) {
+    await app.addRoll('Nylon red', '60 in', '50 m');
+    await app.addRoll('Nylon white', '54 in', '5 m');
+    await app.addProject('Radial spinnaker');
+    await app.menu('Import panels');
+    await chooseFile(app, 'spinnaker.dxf', sailcutDxf(GORES));
+    await app.press('Add 28 panels');
+    await app.press('Dismiss');
+    await app.press('Plan the cut');
+    await expect(app.text('Takes about')).toBeVisible();
+    await look('plan-choose-roll');
+    await app.press('Nylon red');
+    await app.press('Save plan');
+    await expect(app.button('Print')).toBeEnabled();
+    await app.press('Dismiss');
+    await look('plan-many');
+    await app
+      .top()
+      .getByRole('img', { name: /^Cutting diagram/ })
+      .tap();
+    await expect(app.button('Show it all')).toBeVisible();
+    await look('plan-zoomed');
+  },
+};
