@@ -1,9 +1,9 @@
 // Planning a cut, and what can stand in its way.
 import { sailcutDxf } from '../../test/dxf';
 import { expect } from '../fixtures';
-import { chooseFile, enterSample, find } from './steps';
+import { addProject, chooseFile, clearToast, enterSample, find } from './steps';
 
-/** A radial sail's worth of thin pieces, most of them too thin for a label when all are in view. */
+/** A radial sail's worth of pieces, some of them too thin for a label when all are in view. */
 const GORES = Array.from({ length: 28 }, (_, index) => {
   const [length, foot] = [900 + 450 * (index % 7), 240 + 90 * (index % 4)];
   return [
@@ -38,7 +38,7 @@ export const PLANS = {
     await look('plan-question');
     await app.answer('Reserve anyway');
     await expect(app.button('Cut these')).toBeVisible();
-    await app.press('Dismiss');
+    await clearToast(app);
     await look('plan-short');
     await app.press('Cut these');
     await look('plan-cut');
@@ -50,25 +50,29 @@ export const PLANS = {
     await app.save();
     await expect(app.heading('Sunbrella navy')).toBeVisible();
     await app.press('Back');
-    await expect(app.text('This plan is out of date')).toBeVisible();
+    await expect(app.text('This plan is out of date')).toBeInViewport();
+    await clearToast(app);
     await look('plan-stale');
   },
 
-  async 'a plan of many pieces'(app, look) {
-    await app.addRoll('Nylon red', '60 in', '50 m');
-    await app.addRoll('Nylon white', '54 in', '5 m');
-    await app.addProject('Radial spinnaker');
+  async 'a plan of many pieces'(app, look, page) {
+    await page.goto('/cloth/import');
+    await chooseFile(app, 'rolls.csv', 'Label,Width,Length\nNylon red,60 in,50 m\nNylon white,54 in,5 m');
+    await app.press('Add 2 rolls');
+    await expect(app.toast()).toContainText('2 rolls');
+    await addProject(app, 'Radial spinnaker');
     await app.menu('Import panels');
     await chooseFile(app, 'spinnaker.dxf', sailcutDxf(GORES));
     await app.press('Add 28 panels');
-    await app.press('Dismiss');
     await app.press('Plan the cut');
     await expect(app.text('Takes about')).toBeVisible();
+    await clearToast(app);
     await look('plan-choose-roll');
     await app.press('Nylon red');
+    await expect(app.text(/^Saves .* simple rows/)).toBeVisible();
     await app.press('Save plan');
     await expect(app.button('Print')).toBeEnabled();
-    await app.press('Dismiss');
+    await clearToast(app);
     await look('plan-many');
     await app
       .top()

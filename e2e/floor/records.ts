@@ -2,16 +2,15 @@
 import { backupOf, edited, olderImage, withTornTable } from '../../test/records/files';
 import { expect } from '../fixtures';
 import { seededImage, SMALL } from '../records';
-import { holdBack } from './steps';
+import { addProject, holdBack } from './steps';
 
 const DAY_MS = 86_400_000;
 
 export const RECORDS = {
   async 'backups and long jobs'(app, look, page) {
     await page.clock.install();
-    await app.start();
     const letKeeperLoad = await holdBack(page, 'keeper');
-    await app.addProject('Curlew jib');
+    await addProject(app, 'Curlew jib');
     await app.home('Loft');
     await page.clock.fastForward(8 * DAY_MS);
     await expect(app.text('has not been backed up')).toBeVisible();

@@ -16,6 +16,21 @@ export async function find(app, tab, name) {
   await list.getByRole('button', { name }).first().click();
 }
 
+/** By its link, which is the same at every width. */
+export async function addProject(app, name) {
+  await app.top().page().goto('/projects/new');
+  await app.fill({ Name: name });
+  await app.save();
+  await expect(app.heading(name)).toBeVisible();
+}
+
+/** Clears the view of a toast, unless it has already timed out. */
+export const clearToast = (app) =>
+  app
+    .toast()
+    .getByRole('button', { name: 'Dismiss' })
+    .evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+
 export async function chooseFile(app, name, content, button = 'Choose a file') {
   const [chooser] = await Promise.all([app.top().page().waitForEvent('filechooser'), app.press(button)]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });

@@ -8,22 +8,11 @@ import { type Refusal, UnknownEncoding } from '../../files/input';
 import type { BadRow } from '../../files/sheets/cells';
 import { ENCODINGS } from '../../files/sheets/encodings';
 import type { Attempt } from '../../stores/loft';
-import {
-  Banner,
-  Button,
-  Columns,
-  EmptyState,
-  Icon,
-  List,
-  Row,
-  Screen,
-  Section,
-  Text,
-  useTheme,
-} from '../../ui';
+import { Banner, Button, Columns, EmptyState, Icon, Row, Screen, Section, Text, useTheme } from '../../ui';
 import { useLeaveGuard } from '../common/leaving';
 import { useRunner } from '../common/run';
 import type { Intake } from './intake';
+import { Preview, useRoomBeside } from './Preview';
 import { PasteSheet, Source } from './Source';
 import type { Work } from './work';
 
@@ -85,6 +74,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const { title, subtitle, noun, guide, intake, reading, children, needsUnit, items, renderItem, count } =
     props;
   const { colors } = useTheme();
+  const beside = useRoomBeside();
   const navigation = useNavigation();
   const { perform } = useRunner();
   const [cells, setCells] = useState('');
@@ -163,6 +153,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
     <Screen
       {...{ title, subtitle }}
       back
+      wide={previewing && beside}
       scroll={!previewing}
       footer={previewing ? accepting : !parsing && choosing}
     >
@@ -172,26 +163,15 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
           title="Reading…"
         />
       ) : previewing ? (
-        <List
-          items={lines}
-          keyOf={keyOf}
-          kindOf={typeOf}
-          renderItem={renderLine}
-          header={
-            <>
-              {header}
-              {children}
-              {/* Beneath the questions, so that a wrong answer does not move them. */}
-              {reading.refusal && <RefusalBanner refusal={reading.refusal} />}
-              {notices.length > 0 && (
-                <Banner
-                  message={`${countOf(notices.length, 'thing')} to check`}
-                  detail={notices.join('\n')}
-                />
-              )}
-            </>
-          }
-        />
+        <Preview items={lines} keyOf={keyOf} kindOf={typeOf} renderItem={renderLine} beside={beside}>
+          {header}
+          {children}
+          {/* Beneath the questions, so that a wrong answer does not move them. */}
+          {reading.refusal && <RefusalBanner refusal={reading.refusal} />}
+          {notices.length > 0 && (
+            <Banner message={`${countOf(notices.length, 'thing')} to check`} detail={notices.join('\n')} />
+          )}
+        </Preview>
       ) : (
         <>
           {header}

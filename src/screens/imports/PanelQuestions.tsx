@@ -20,8 +20,8 @@ export function DesignQuestions(props: QuestionProps & { designs: Design[]; onAd
   const hint = lacksUnit(designs, choices)
     ? 'The drawing does not say.'
     : declared.includes(undefined)
-      ? 'Check the sizes below.'
-      : `Drawn in ${declared.join(' and ')}. Check the sizes below.`;
+      ? 'Check the sizes.'
+      : `Drawn in ${declared.join(' and ')}. Check the sizes.`;
   return (
     <>
       <Button variant="quiet" compact icon="file" label="Add another file" onPress={onAddFile} />

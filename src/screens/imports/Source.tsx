@@ -46,7 +46,7 @@ function EncodingField({ intake, file }: { intake: Intake; file: InputFile }) {
       <PickerField
         label="Text encoding"
         value={intake.input.encoding ?? null}
-        hint={intake.refusal ? undefined : 'If accents look wrong below, choose another.'}
+        hint={intake.refusal ? undefined : 'If accents look wrong, choose another.'}
         onPress={() => setChoosing(true)}
       />
       {choosing && <EncodingSheet intake={intake} file={file} onClose={() => setChoosing(false)} />}

@@ -9,7 +9,7 @@ const WIDE_WINDOW = 900;
 /** The diagram leaves room for the figures above it and the buttons below, which `taken` adds to. */
 export function useDiagramHeight(taken = 0): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.max(220, height - taken - (width < WIDE_WINDOW ? 400 : 350)));
+  return Math.round(Math.max(280, height - taken - (width < WIDE_WINDOW ? 400 : 350)));
 }
 
 /** The length, the share of it that is used, and the saving. */

@@ -52,7 +52,10 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const [go, toast, showMenu, { run }] = [useGo(), useToast(), useMenu(), useRunner()];
   const { system } = useUnits();
   const { colors } = useTheme();
-  const height = useDiagramHeight(stale ? 40 : 0);
+  const shortMm = stale
+    ? 0
+    : shortfall({ mm: plan.lengthMm, sixteenths: plan.sixteenths }, roll.room, system);
+  const height = useDiagramHeight(stale ? 40 : shortMm ? 90 : 0);
   const [cutting, setCutting] = useState(false);
   const [printing, setPrinting] = useState(false);
   const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
@@ -96,13 +99,12 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
     </Inline>
   );
 
-  const shortMm = stale
-    ? 0
-    : shortfall({ mm: plan.lengthMm, sixteenths: plan.sixteenths }, roll.room, system);
   const jobs = nameSome(uniq(pieces.map((piece) => piece.projectName)), 2);
   const facts = [...describeOptions(plan, plan.oneWay, system), `Planned ${formatMoment(plan.createdAt)}`];
   return (
     <Screen
+      // Back to the top when it goes out of date, since the reason is shown there.
+      key={String(stale)}
       title="Cut plan"
       subtitle={`${countOf(plan.pieceCount, 'panel')} of ${jobs}, from ${roll.label}`}
       back

@@ -45,7 +45,13 @@ export function useCutName({ pieces, lengthMm, rollWidthMm }: Cut) {
 }
 
 /** All the pieces share one path, so thousands cost little more than a few. */
-export const CutPicture = memo(function CutPicture({ drawing }: { drawing: Drawing }) {
+export const CutPicture = memo(function CutPicture({
+  drawing,
+  faded,
+}: {
+  drawing: Drawing;
+  faded?: boolean;
+}) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={drawing.width} height={drawing.height}>
@@ -58,6 +64,7 @@ export const CutPicture = memo(function CutPicture({ drawing }: { drawing: Drawi
           stroke={colors[INKS[stroke]]}
           strokeWidth={width}
           strokeDasharray={dashes}
+          opacity={faded ? 0.4 : 1}
           strokeLinejoin="round"
         />
       ))}

@@ -71,10 +71,10 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
           role="img"
           {...tap}
           aria-label={useCutName(cut)}
-          style={[styles.frame, { height }, faded && styles.faded]}
+          style={[styles.frame, { height }]}
           onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
         >
-          {drawing && <CutPicture drawing={drawing} />}
+          {drawing && <CutPicture drawing={drawing} faded={faded} />}
         </View>
       </Pinchable>
       <View style={styles.buttons}>
@@ -124,6 +124,5 @@ const useStyles = makeStyles(() => ({
   // So that a tap is placed in the frame, and not in the shape that it lands on.
   frame: { overflow: 'hidden', pointerEvents: 'box-only' },
   hint: { flex: 1, alignSelf: 'center' },
-  faded: { opacity: 0.5 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
 }));

@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { List, makeStyles, useTextScale } from '../../ui';
+
+const LEAST_WIDTH = 800;
+const NO_ITEMS: never[] = [];
+
+export function useRoomBeside(): boolean {
+  const { width } = useWindowDimensions();
+  return width >= LEAST_WIDTH * useTextScale();
+}
+
+type PreviewProps<Item> = ComponentProps<typeof List<Item>> & {
+  beside: boolean;
+  /** The questions. */
+  children: ReactNode;
+};
+
+/** An import's questions above its rows, or `beside` them, where each answer shows as it is given. */
+export function Preview<Item>({ beside, children, ...rows }: PreviewProps<Item>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.both}>
+      <View style={styles.half}>
+        <List {...rows} items={beside ? NO_ITEMS : rows.items} header={children} />
+      </View>
+      {beside && (
+        <View style={styles.half}>
+          <List {...rows} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  both: { flex: 1, flexDirection: 'row' },
+  half: { flex: 1 },
+}));
