@@ -13,7 +13,7 @@ import { PLANS } from './floor/plans';
 import { RECORDS } from './floor/records';
 import { enterSample } from './floor/steps';
 
-const { SHOTS } = process.env;
+const SHOTS = process.env.SHOTS;
 
 const HEIGHTS = { 320: 640, 390: 844, 820: 1180, 1280: 800 };
 

@@ -68,7 +68,7 @@ export interface Run {
 export const tapeRoom = ({ size }: Lettering) => size * 2;
 
 const CHARACTER_WIDTH = 0.62;
-/** The room that a line of capitals needs, for type of size 1. */
+/** The least room that a line of capitals needs, for type of size 1. */
 const LINE_HEIGHT = 0.86;
 const TAPE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 5000];
 const HEADINGS = { 0: [1, 0], 90: [0, 1], 180: [-1, 0], 270: [0, -1] } as const;
@@ -139,8 +139,10 @@ class Pen {
     const { smallest } = this.lettering;
     const { along, across, roomAlong, roomAcross } = heartOf(outline);
     const letters = label.length * CHARACTER_WIDTH + 0.3;
+    // Only the smallest type may crowd the lines, since the other choice is no label.
+    const sizeAcross = (room: number) => Math.max(room * 0.95, Math.min(smallest, room / LINE_HEIGHT));
     const sizeIn = (long: number, tall: number) =>
-      Math.min(this.lettering.size, (long * scale) / letters, (tall * scale) / LINE_HEIGHT);
+      Math.min(this.lettering.size, (long * scale) / letters, sizeAcross(tall * scale));
     const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
     const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * (sizeIn(wide, tall) < smallest ? 1 : 1.15);
     // Each size of type costs the renderer a font of its own.

@@ -15,7 +15,7 @@ const COUNTS = [
 export function Comparison({ preview, what }: { preview: Preview; what: 'Backup' | 'Snapshot' }) {
   const styles = useStyles();
   // Each figure must stay under its heading, so large text puts the label on a line of its own.
-  const stacked = useTextScale() > 1.15;
+  const stacked = useTextScale() > 1.15 && !!preview.ours;
   const { madeAt, theirs, ours, problems } = preview;
   const laterWorkAt = ours?.lastWorkAt && ours.lastWorkAt > madeAt ? ours.lastWorkAt : null;
 

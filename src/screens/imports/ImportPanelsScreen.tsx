@@ -62,8 +62,8 @@ interface Arrival {
 function PanelItem({ panel, given, rollWidthMm }: Arrival & { rollWidthMm: number | undefined }) {
   const { system } = useUnits();
   const tooWide = rollWidthMm !== undefined && !fitsAcross(panel, rollWidthMm, system);
-  const allowance =
-    panel.seamAllowanceMm > 0 ? ` + ${formatAllowance(panel.seamAllowanceMm, system)} seam` : '';
+  const seam = `+ ${formatAllowance(panel.seamAllowanceMm, system)} seam`.replaceAll(' ', '\u00a0');
+  const allowance = panel.seamAllowanceMm > 0 ? ` ${seam}` : '';
   return (
     <Row
       title={panel.code}

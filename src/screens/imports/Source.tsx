@@ -6,6 +6,7 @@ import {
   Card,
   Icon,
   IconButton,
+  List,
   makeStyles,
   PickerField,
   Row,
@@ -20,21 +21,24 @@ import type { Intake } from './intake';
 function EncodingSheet({ intake, file, onClose }: { intake: Intake; file: InputFile; onClose: () => void }) {
   const samples = useMemo(() => samplesOf(file.bytes), [file]);
   return (
-    <Sheet title="Text encoding" onClose={onClose}>
-      {ENCODINGS.map(({ name, usedFor }, index) => (
-        <Row
-          key={name}
-          title={name}
-          subtitle={usedFor}
-          selected={name === intake.input.encoding}
-          onPress={() => {
-            onClose();
-            intake.setEncoding(name);
-          }}
-        >
-          {samples[index] ? <Text>{`“${samples[index]}”`}</Text> : null}
-        </Row>
-      ))}
+    <Sheet title="Text encoding" scroll={false} onClose={onClose}>
+      <List
+        items={ENCODINGS}
+        keyOf={({ name }) => name}
+        renderItem={({ name, usedFor }, index) => (
+          <Row
+            title={name}
+            subtitle={usedFor}
+            selected={name === intake.input.encoding}
+            onPress={() => {
+              onClose();
+              intake.setEncoding(name);
+            }}
+          >
+            {samples[index] ? <Text>{`“${samples[index]}”`}</Text> : null}
+          </Row>
+        )}
+      />
     </Sheet>
   );
 }

@@ -41,7 +41,11 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
         </Text>
         <Text variant="strong">{`${used}% used`}</Text>
       </Inline>
-      <Text variant={savings.length ? 'label' : 'detail'} color={savings.length ? 'success' : undefined}>
+      <Text
+        fixed
+        variant={savings.length ? 'label' : 'detail'}
+        color={savings.length ? 'success' : undefined}
+      >
         {savings.length ? `Saves ${savings.join(', ')}` : 'No saving against simple rows'}
       </Text>
     </View>

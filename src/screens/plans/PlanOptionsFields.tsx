@@ -109,7 +109,7 @@ export function PlanOptionsFields({ form, roll, forceOpen, ...turning }: FieldsP
   );
   return (
     <More hint={inUse.join(' · ') || 'Gap, edge margin, straight cuts, turning'} forceOpen={forceOpen}>
-      <Columns>
+      <Columns least={150}>
         {spacing('gapMm')}
         {spacing('marginMm')}
       </Columns>
