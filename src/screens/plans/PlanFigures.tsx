@@ -2,19 +2,21 @@ import { sumBy } from 'es-toolkit/math';
 import { useWindowDimensions, View } from 'react-native';
 import { formatExact, formatNeed, formatStock } from '../../domain/lengths';
 import type { Picture } from '../../stores/plans/picture';
-import { Inline, Text, useUnits } from '../../ui';
+import { Inline, Text, useTextScale, useUnits } from '../../ui';
 
 const WIDE_WINDOW = 900;
 
 /** The diagram leaves room for the figures above it and the buttons below, which `taken` adds to. */
 export function useDiagramHeight(taken = 0): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.max(220, height - taken - (width < WIDE_WINDOW ? 400 : 350)));
+  return Math.round(Math.max(280, height - taken - (width < WIDE_WINDOW ? 400 : 350)));
 }
 
 /** The length, the share of it that is used, and the saving. */
 export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
   const { system } = useUnits();
+  // Large text would otherwise break the line between the millimetres and their unit.
+  const gap = useTextScale() > 1.3 ? '\n' : '  ';
   const lengthMm = sumBy(pictures, (picture) => picture.lengthMm);
   const clothMm2 = sumBy(pictures, (picture) => picture.lengthMm * picture.rollWidthMm);
   const used = Math.min(100, Math.round((100 * sumBy(pictures, ({ coveredMm2 }) => coveredMm2)) / clothMm2));
@@ -35,11 +37,15 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
       <Inline spread style={{ alignItems: 'baseline' }}>
         <Text variant="figure">
           {formatNeed(lengthMm, system)}
-          {system === 'metric' && <Text variant="detail">{`  ${formatExact(lengthMm)}`}</Text>}
+          {system === 'metric' && <Text variant="detail">{gap + formatExact(lengthMm)}</Text>}
         </Text>
         <Text variant="strong">{`${used}% used`}</Text>
       </Inline>
-      <Text variant={savings.length ? 'label' : 'detail'} color={savings.length ? 'success' : undefined}>
+      <Text
+        fixed
+        variant={savings.length ? 'label' : 'detail'}
+        color={savings.length ? 'success' : undefined}
+      >
         {savings.length ? `Saves ${savings.join(', ')}` : 'No saving against simple rows'}
       </Text>
     </View>

@@ -55,7 +55,7 @@ function TurningSheet({ panels, onSwitch, onClose }: TurningProps & { onClose: (
   const { system } = useUnits();
   const all = panels.every((panel) => panel.freeToTurn);
   const footer = (
-    <Columns least={110}>
+    <Columns least={60}>
       <Button
         variant="secondary"
         label={all ? 'None' : 'All'}
@@ -109,7 +109,7 @@ export function PlanOptionsFields({ form, roll, forceOpen, ...turning }: FieldsP
   );
   return (
     <More hint={inUse.join(' · ') || 'Gap, edge margin, straight cuts, turning'} forceOpen={forceOpen}>
-      <Columns>
+      <Columns least={150}>
         {spacing('gapMm')}
         {spacing('marginMm')}
       </Columns>

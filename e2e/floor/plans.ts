@@ -1,0 +1,84 @@
+// Planning a cut, and what can stand in its way.
+import { sailcutDxf } from '../../test/dxf';
+import { expect } from '../fixtures';
+import { addProject, chooseFile, clearToast, enterSample, find } from './steps';
+
+/** A radial sail's worth of pieces, some of them too thin for a label when all are in view. */
+const GORES = Array.from({ length: 28 }, (_, index) => {
+  const [length, foot] = [900 + 450 * (index % 7), 240 + 90 * (index % 4)];
+  return [
+    [0, 0],
+    [0, foot],
+    [length, 60],
+    [length, 0],
+  ];
+});
+
+export const PLANS = {
+  async 'a plan that does not fit'(app, look) {
+    await enterSample(app);
+    await find(app, 'Projects', 'Harbour office awning');
+    await app.press('Plan the cut');
+    await expect(app.text('Does not fit')).toBeVisible();
+    await look('plan-does-not-fit');
+    await app.press('Roll,');
+    await expect(app.text('Takes about')).toBeVisible();
+    await look('plan-compare-rolls');
+    await app.press('Close');
+    await app.press('More');
+    await app.fill({ 'Edge margin': '90 mm' });
+    await expect(app.button('Choose another roll')).toBeVisible();
+    await look('plan-options');
+    await app.press('Free to turn');
+    await look('plan-turning');
+    await app.press('Done');
+    await app.fill({ 'Edge margin': '' });
+    await app.press('Save plan');
+    await expect(app.button('Reserve anyway')).toBeVisible();
+    await look('plan-question');
+    await app.answer('Reserve anyway');
+    await expect(app.button('Cut these')).toBeVisible();
+    await clearToast(app);
+    await look('plan-short');
+    await app.press('Cut these');
+    await look('plan-cut');
+    await app.press('Close');
+
+    await app.press('Sunbrella navy');
+    await app.press('Edit');
+    await app.fill({ Width: '60 in' });
+    await app.save();
+    await expect(app.heading('Sunbrella navy')).toBeVisible();
+    await app.press('Back');
+    await expect(app.text('This plan is out of date')).toBeInViewport();
+    await clearToast(app);
+    await look('plan-stale');
+  },
+
+  async 'a plan of many pieces'(app, look, page) {
+    await page.goto('/cloth/import');
+    await chooseFile(app, 'rolls.csv', 'Label,Width,Length\nNylon red,60 in,50 m\nNylon white,54 in,5 m');
+    await app.press('Add 2 rolls');
+    await expect(app.toast()).toContainText('2 rolls');
+    await addProject(app, 'Radial spinnaker');
+    await app.menu('Import panels');
+    await chooseFile(app, 'spinnaker.dxf', sailcutDxf(GORES));
+    await app.press('Add 28 panels');
+    await app.press('Plan the cut');
+    await expect(app.text('Takes about')).toBeVisible();
+    await clearToast(app);
+    await look('plan-choose-roll');
+    await app.press('Nylon red');
+    await expect(app.text(/^Saves .* simple rows/)).toBeVisible();
+    await app.press('Save plan');
+    await expect(app.button('Print')).toBeEnabled();
+    await clearToast(app);
+    await look('plan-many');
+    await app
+      .top()
+      .getByRole('img', { name: /^Cutting diagram/ })
+      .tap();
+    await expect(app.button('Show it all')).toBeVisible();
+    await look('plan-zoomed');
+  },
+};
