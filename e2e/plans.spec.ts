@@ -32,7 +32,7 @@ async function savePlan(app) {
   await expect(app.text(/^3\.\d\d m/)).toBeVisible();
   await app.press('Save plan');
   await expect(app.heading('Cut plan')).toBeVisible();
-  const [, exact] = /([\d,]+) mm/.exec(await app.text(/^3\.\d\d m/).innerText());
+  const [, exact] = /([\d,]+) mm/.exec(await app.text(/^3\.\d\d m.* mm/).innerText());
   return Number(exact.replace(',', ''));
 }
 

@@ -85,6 +85,9 @@
           white-space: pre-wrap;
           overflow-wrap: break-word;
         }
+        .unbroken {
+          white-space: nowrap;
+        }
         .clamped {
           display: -webkit-box;
           -webkit-box-orient: vertical;
@@ -96,6 +99,17 @@
       }
       .sunken:enabled:active {
         background-color: var(--sunken);
+      }
+
+      /* For the rows of a list. The browser lays out and paints only those that changed. */
+      .apart {
+        contain: layout style;
+      }
+      .slide {
+        position: relative;
+        touch-action: pan-y pinch-zoom;
+        -webkit-user-select: none;
+        user-select: none;
       }
 
       /* For src/platform/navigators.web.tsx. A covered screen keeps its layout, and so comes back at once. */

@@ -58,6 +58,7 @@ export const OCCASIONAL = {
     await look('plan-no-cloth');
     await app.press('Add roll');
     await app.save();
+    await expect(app.text('Enter the width')).toBeVisible();
     await look('roll-form-errors');
 
     await page.goto('/projects');
@@ -67,5 +68,10 @@ export const OCCASIONAL = {
     await page.goto('/cloth/gone');
     await expect(app.text('Roll not found')).toBeVisible();
     await look('not-found');
+
+    await page.route('**/NotesScreen-*', (route) => route.abort());
+    await page.goto('/tools/notes');
+    await expect(app.button('Try again')).toBeVisible();
+    await look('not-loaded');
   },
 };

@@ -18,7 +18,7 @@ const EVERYDAY: Pick<ReturnType<typeof later>, 'preload' | 'isLoaded'>[] = [];
 type Everyday = typeof import('./everyday');
 
 function everyday<Name extends keyof Everyday>(name: Name) {
-  const screen = later(name, () => import('./everyday') as Promise<Record<Name, ComponentType>>);
+  const screen = later(name, () => import('./everyday') as Promise<Record<Name, ComponentType>>, 'screen');
   EVERYDAY.push(screen);
   return screen as unknown as Everyday[Name];
 }
@@ -37,19 +37,19 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
     task: true,
   },
   ImportPanels: {
-    component: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen')),
+    component: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen'), 'screen'),
     path: 'projects/:projectId/import',
     home: 'Projects',
     task: true,
   },
   NewPlan: {
-    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen')),
+    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen'),
     path: 'plans/new',
     home: 'Projects',
     task: true,
   },
   Plan: {
-    component: later('PlanScreen', () => import('../screens/plans/PlanScreen')),
+    component: later('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen'),
     path: 'plans/:id',
     home: 'Projects',
     task: true,
@@ -60,7 +60,7 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   Roll: { component: everyday('RollScreen'), path: 'cloth/:id', home: 'Cloth' },
   EditRoll: { component: everyday('EditRollScreen'), path: 'cloth/:id/edit', home: 'Cloth', task: true },
   ImportRolls: {
-    component: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen')),
+    component: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen'), 'screen'),
     path: 'cloth/import',
     home: 'Cloth',
     task: true,
@@ -73,12 +73,12 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
 
   Tools: { component: everyday('ToolsScreen'), path: 'tools', home: 'Tools' },
   Notes: {
-    component: later('NotesScreen', () => import('../screens/tools/NotesScreen')),
+    component: later('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen'),
     path: 'tools/notes',
     home: 'Tools',
   },
   Note: {
-    component: later('NoteScreen', () => import('../screens/tools/NoteScreen')),
+    component: later('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen'),
     path: 'tools/notes/:id',
     home: 'Tools',
   },

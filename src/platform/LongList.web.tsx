@@ -61,7 +61,7 @@ function useSpareRows(resetKey: string | undefined, hasRows: boolean) {
   return settled && settled.resetKey === resetKey ? SPARE_ROWS : 0;
 }
 
-/** Away from the top, new rows arrive a few at a time, so that no one task holds up a tap. */
+/** Away from the top, new rows arrive a few to a frame, so that no one task holds up a tap. */
 function useFewAtATime(rows: Rows) {
   const wanted = rows.getVirtualItems();
   const [had, setHad] = useState({ from: 0, to: -1 });
@@ -73,8 +73,10 @@ function useFewAtATime(rows: Rows) {
   const few = near.length > NEW_ROWS_AT_ONCE ? near : around(inView, inView - 2);
   const drawn = (rows.isScrolling || rows.scrollOffset) && few.length ? few : wanted;
   const [from, to] = [drawn[0]?.index ?? 0, drawn.at(-1)?.index ?? -1];
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- each drawing asks for the next few
-  useEffect(() => setHad({ from, to }), [from, to]);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setHad({ from, to }));
+    return () => cancelAnimationFrame(frame);
+  }, [from, to]);
   return drawn;
 }
 
@@ -123,10 +125,12 @@ export function LongList<Item>(props: LongListProps<Item>) {
     // It takes the focus so that a list with no controls scrolls by keyboard too.
     <div ref={scroller} tabIndex={0} style={SCROLLER}>
       <div style={{ paddingInline: padding.paddingHorizontal, paddingBottom: padding.paddingBottom }}>
-        <div ref={headerElement}>{header}</div>
+        <div ref={headerElement} className="apart">
+          {header}
+        </div>
         <div style={spacer(first ? first.start - scrollMargin : 0)} />
         {drawn.map(({ key, index }) => (
-          <div key={key} ref={rows.measureElement} data-index={index}>
+          <div key={key} ref={rows.measureElement} data-index={index} className="apart">
             <Cell item={items[index] as Item} index={index} renderItem={renderItem} />
           </div>
         ))}

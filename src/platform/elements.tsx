@@ -26,7 +26,12 @@ export interface ViewProps extends Shared, Pick<NativeViewProps, 'accessible' | 
 
 export type WordsProps = Pick<
   TextProps,
-  Extract<keyof TextProps, Described> | 'style' | 'children' | 'numberOfLines' | 'maxFontSizeMultiplier'
+  | Extract<keyof TextProps, Described>
+  | 'style'
+  | 'children'
+  | 'numberOfLines'
+  | 'selectable'
+  | 'maxFontSizeMultiplier'
 >;
 
 export interface PressableProps
@@ -42,6 +47,9 @@ export interface PressableProps
 export const View = NativeView as ComponentType<ViewProps>;
 
 export const Words = NativeText as ComponentType<WordsProps>;
+
+/** A run of words that stays on one line. */
+export const unbroken = (words: string, _key: number): ReactNode => words.replaceAll(' ', '\u00a0');
 
 export const Pressable = ({ style, pressed: look, ...props }: PressableProps) => (
   <NativePressable style={({ pressed }) => [style, pressed && look.style]} {...props} />

@@ -39,11 +39,23 @@ export const View = ({ style, accessible, onLayout, ...props }: Phone.ViewProps)
   <div {...(props as object)} {...cssOf('view', style)} />
 );
 
-export function Words({ style, numberOfLines, maxFontSizeMultiplier: _, ...props }: Phone.WordsProps) {
+export function Words({
+  style,
+  numberOfLines,
+  selectable,
+  maxFontSizeMultiplier,
+  ...props
+}: Phone.WordsProps) {
   const css = cssOf(numberOfLines ? 'words clamped' : 'words', style);
   if (numberOfLines) css.style = { ...css.style, WebkitLineClamp: numberOfLines };
   return <span {...props} {...css} />;
 }
+
+export const unbroken: typeof Phone.unbroken = (words, key) => (
+  <span key={key} className="unbroken">
+    {words}
+  </span>
+);
 
 /** As on a phone, a press leaves the focus in its field, so nothing moves before the release. */
 function keepFocus(event: MouseEvent) {

@@ -1,10 +1,8 @@
-import { useRef, type CSSProperties, type MouseEvent, type PointerEvent } from 'react';
+import { useRef, type MouseEvent, type PointerEvent } from 'react';
 import type { SlideProps } from './motion';
 
 // Pointer events do the job here, which keeps the gesture and animation libraries out of start-up.
 export { View as GestureRoot, View as Rise } from 'react-native';
-
-const STYLE: CSSProperties = { position: 'relative', touchAction: 'pan-y pinch-zoom', userSelect: 'none' };
 
 export function Slide({ slop, onDrag, onRelease, onRest, children }: SlideProps) {
   const start = useRef<{ id: number; x: number; y: number } | null>(null);
@@ -47,7 +45,7 @@ export function Slide({ slop, onDrag, onRelease, onRest, children }: SlideProps)
 
   return (
     <div
-      style={STYLE}
+      className="slide"
       onPointerDown={begin}
       onPointerMove={move}
       onPointerUp={end}

@@ -12,4 +12,4 @@ export const Polyline = 'polyline';
 export const Rect = 'rect';
 export const Text = 'text';
 
-export default Svg;
+export default 'svg';

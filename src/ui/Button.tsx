@@ -40,7 +40,7 @@ export const Button = steady(function Button(props: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const afterPress = useContext(AfterPressContext);
-  const ink = INKS[variant];
+  const ink = disabled ? 'secondary' : INKS[variant];
   const icon = props.icon ?? (variant === 'add' ? 'add' : undefined);
 
   function press() {
@@ -55,7 +55,7 @@ export const Button = steady(function Button(props: ButtonProps) {
       disabled={disabled}
       onPress={busy ? undefined : press}
       filled={variant === 'primary' || variant === 'add'}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      style={[styles.button, styles[variant], compact && styles.compact, disabled && styles.disabled, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && icon && <Icon icon={icon} color={ink} size={compact ? 20 : 22} />}
@@ -88,7 +88,7 @@ export const IconButton = steady(function IconButton({
       disabled={disabled}
       onPress={() => onPress()}
       filled={color === 'onFill'}
-      style={[styles.icon, outlined && styles.secondary]}
+      style={[styles.icon, outlined && styles.secondary, disabled && styles.faint]}
     >
       <Icon icon={icon} color={color ?? (outlined ? 'accent' : 'text')} />
     </Touch>
@@ -112,8 +112,11 @@ const useStyles = makeStyles((colors) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.accent },
   danger: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.danger },
+  // Its label may say what is missing, so it stays readable.
+  disabled: { backgroundColor: colors.sunken, borderColor: colors.sunken },
   quiet: {},
   add: { backgroundColor: colors.add },
+  faint: { opacity: 0.45 },
   icon: {
     width: SIZE.target,
     height: SIZE.target,

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
+import { Children, createContext, useContext, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
-import { Words, type WordsProps } from '../platform/elements';
+import { unbroken, Words, type WordsProps } from '../platform/elements';
 import { textSize } from '../platform/surface';
 import { makeStyles, type ColorName } from './theme';
 
@@ -28,6 +29,9 @@ export type TextVariant = keyof typeof FACES;
 
 const MOST_FIXED_SCALE = 1.3;
 
+/** True within what does not scroll, where every text is `fixed`. */
+export const FixedContext = createContext(false);
+
 export const mostScaleOf = (variant: TextVariant, fixed?: boolean) =>
   Math.min((FACES[variant] as Face).mostScale ?? 2, fixed ? MOST_FIXED_SCALE : Infinity);
 
@@ -47,7 +51,18 @@ export interface TextProps extends WordsProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', color, center, fixed, level, style, ...props }: TextProps) {
+/** `2.98 m`, `54 1/2 in` or `29 ft 6 in`. Across two lines it could be misread. */
+const FIGURE = /(\d[\d,.]*(?: \d+\/\d+| ft \d+(?: \d+\/\d+)?)? (?:mm|cm|m|in|ft|yd)\b)/;
+
+function keepFiguresWhole(words: ReactNode): ReactNode {
+  if (Array.isArray(words)) return Children.map(words as ReactNode[], keepFiguresWhole);
+  if (typeof words !== 'string' || !FIGURE.test(words)) return words;
+  return words.split(FIGURE).map((part, index) => (index % 2 ? unbroken(part, index) : part));
+}
+
+export function Text(given: TextProps) {
+  const inFixed = useContext(FixedContext);
+  const { variant = 'body', color, center, fixed = inFixed, level, style, children, ...props } = given;
   const faces = useFaces();
   const fixedFaces = useFixedFaces();
   const inks = useInks();
@@ -58,7 +73,9 @@ export function Text({ variant = 'body', color, center, fixed, level, style, ...
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[faces[variant], fixed && fixedFaces[variant], inks[ink], center && faces.center, style]}
       {...props}
-    />
+    >
+      {keepFiguresWhole(children)}
+    </Words>
   );
 }
 

@@ -8,14 +8,13 @@ export interface TouchProps extends Omit<PressableProps, 'pressed'> {
 }
 
 /** What every control is made from: a button unless given another role, which shows that it is pressed. */
-export function Touch({ style, filled, onPress, ...props }: TouchProps) {
+export function Touch({ filled, onPress, ...props }: TouchProps) {
   const styles = useStyles();
   const notePress = useNotePress();
   const look = filled ? 'faded' : 'sunken';
   return (
     <Pressable
       role="button"
-      style={[style, props.disabled && styles.disabled]}
       pressed={{ name: look, style: styles[look] }}
       onPress={
         onPress &&
@@ -32,5 +31,4 @@ export function Touch({ style, filled, onPress, ...props }: TouchProps) {
 const useStyles = makeStyles((colors) => ({
   sunken: { backgroundColor: colors.sunken },
   faded: { opacity: 0.8 },
-  disabled: { opacity: 0.45 },
 }));

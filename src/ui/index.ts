@@ -25,7 +25,7 @@ export { useTapGuard } from './overlays/tapGuard';
 export { useToast } from './overlays/toast';
 export { StatusChip, StatusMark, Stepper, Tag } from './status';
 export { steady } from './steady';
-export { Span, Text } from './Text';
+export { FixedContext, Span, Text } from './Text';
 export { makeStyles, RADIUS, SIZE, SPACE, useTheme } from './theme';
 export { Touch } from './Touch';
 export { UiProvider } from './UiProvider';

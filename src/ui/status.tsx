@@ -2,7 +2,7 @@ import { View } from '../platform/elements';
 import { PROJECT_STATUSES, type PanelStatus, type ProjectStatus } from '../domain/records';
 import { useTextScale } from '../platform/surface';
 import { Text } from './Text';
-import { makeStyles, RADIUS, SPACE, TONES, useTheme, type ColorName, type Tone } from './theme';
+import { makeStyles, RADIUS, SPACE, TONES, useEdges, useFills, type ColorName, type Tone } from './theme';
 import { Touch } from './Touch';
 import { steady } from './steady';
 
@@ -20,11 +20,12 @@ const STATUS_TONES = {
 export function StatusMark({ status, color }: { status: Status; color?: ColorName }) {
   const styles = useStyles();
   const tone = STATUS_TONES[status];
-  const ink = useTheme().colors[color ?? TONES[tone].ink];
-  if (tone === 'success') return <View style={[styles.tick, { borderColor: ink }]} />;
+  const [fills, edges] = [useFills(), useEdges()];
+  const ink = color ?? TONES[tone].ink;
+  if (tone === 'success') return <View style={[styles.tick, edges[ink]]} />;
   return (
-    <View style={[styles.ring, { borderColor: ink }]}>
-      {tone === 'info' && <View style={[styles.half, { backgroundColor: ink }]} />}
+    <View style={[styles.ring, edges[ink]]}>
+      {tone === 'info' && <View style={[styles.half, fills[ink]]} />}
     </View>
   );
 }
@@ -33,7 +34,7 @@ export function StatusChip({ status }: { status: Status }) {
   const styles = useStyles();
   const { ink, tint } = TONES[STATUS_TONES[status]];
   return (
-    <View style={[styles.chip, { backgroundColor: useTheme().colors[tint] }]}>
+    <View style={[styles.chip, useFills()[tint]]}>
       <StatusMark status={status} />
       <Text variant="caption" color={ink}>
         {status}
@@ -44,14 +45,9 @@ export function StatusChip({ status }: { status: Status }) {
 
 export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { ink, tint } = TONES[tone];
   return (
-    <Text
-      variant="caption"
-      color={ink}
-      style={[styles.tag, { backgroundColor: colors[tint], borderColor: colors[ink] }]}
-    >
+    <Text variant="caption" color={ink} style={[styles.tag, useFills()[tint], useEdges()[ink]]}>
       {label}
     </Text>
   );
@@ -64,14 +60,14 @@ interface StepperProps {
 
 export const Stepper = steady(function Stepper({ value, onChange }: StepperProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const [fills, edges] = [useFills(), useEdges()];
   const stacked = useTextScale() > 1.15;
   const reached = PROJECT_STATUSES.indexOf(value);
   return (
     <View role="radiogroup" aria-label="Status" style={[styles.steps, stacked && styles.stacked]}>
       {PROJECT_STATUSES.map((status, index) => {
         const current = index === reached;
-        const fill = colors[TONES[STATUS_TONES[status]].ink];
+        const fill = TONES[STATUS_TONES[status]].ink;
         const ink = current ? 'onFill' : index < reached ? 'text' : 'secondary';
         return (
           <Touch
@@ -80,11 +76,7 @@ export const Stepper = steady(function Stepper({ value, onChange }: StepperProps
             aria-checked={current}
             filled={current}
             onPress={() => current || onChange(status)}
-            style={[
-              styles.step,
-              index > reached && styles.ahead,
-              current && { backgroundColor: fill, borderColor: fill },
-            ]}
+            style={[styles.step, index > reached && styles.ahead, current && [fills[fill], edges[fill]]]}
           >
             <StatusMark status={status} color={ink} />
             <Text variant="label" color={ink}>

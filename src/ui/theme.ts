@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
@@ -88,6 +89,10 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle>>
     return (built[scheme] ??= StyleSheet.create(build(colors)) as Styles);
   };
 }
+
+/** A style for each colour. Unlike a style written in place, these cost nothing more for each row of a list. */
+export const useFills = makeStyles((colors) => mapValues(colors, (backgroundColor) => ({ backgroundColor })));
+export const useEdges = makeStyles((colors) => mapValues(colors, (borderColor) => ({ borderColor })));
 
 export const cardSurface = (colors: Colors) =>
   ({

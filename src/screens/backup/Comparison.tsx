@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { formatMoment } from '../../domain/days';
 import { formatCount } from '../../domain/lengths';
 import type { Preview } from '../../stores/keeper';
-import { Banner, Card, makeStyles, SPACE, Text, useTextScale } from '../../ui';
+import { Banner, Card, makeStyles, SPACE, Text, useTextScale, View } from '../../ui';
 
 const COUNTS = [
   ['projects', 'Projects'],

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { Button, EmptyState, SPACE, View } from '../../ui';
+import { Button, EmptyState, FixedContext, SPACE, View } from '../../ui';
 
 const STYLE = { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm };
 
 /** Stays in place above a list. */
-export const Filters = ({ children }: { children: ReactNode }) => <View style={STYLE}>{children}</View>;
+export const Filters = ({ children }: { children: ReactNode }) => (
+  <View style={STYLE}>
+    <FixedContext value>{children}</FixedContext>
+  </View>
+);
 
 export const NoMatches = ({ what, onClear }: { what: string; onClear: () => void }) => (
   <EmptyState icon="search" title={`No matching ${what}`}>

@@ -13,6 +13,7 @@ export class FieldReader<Values> {
   constructor(
     private readonly values: Values,
     private readonly decimalMark: DecimalMark,
+    private readonly labels: Record<string, string>,
   ) {}
 
   optionalLength(field: FieldOf<Values, LengthEntry>): number | null {
@@ -21,7 +22,7 @@ export class FieldReader<Values> {
   }
 
   length(field: FieldOf<Values, LengthEntry>): number {
-    return this.optionalLength(field) ?? this.fail(field, 'Enter a length');
+    return this.optionalLength(field) ?? this.fail(field, `Enter the ${this.labels[field]?.toLowerCase()}`);
   }
 
   optionalAmount(field: FieldOf<Values, string>): number | null {

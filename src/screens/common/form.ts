@@ -48,17 +48,19 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
   }
 
   function read(values: Values) {
-    const reader = new FieldReader(values, decimalMark);
+    const reader = new FieldReader(values, decimalMark, labels);
     return { draft: options.read(reader, values), problems: reader.problems };
   }
 
+  const save = (typed: Values) => perform(options.save(read(suggested(typed)).draft, typed), setRefusal);
+
   const formik = useFormik<Values>({
     initialValues,
-    // The problems are read afresh for each drawing, so Formik need check only on Save.
+    // The problems are read afresh for each drawing, so Formik need check only on a Save that has some.
     validateOnChange: false,
     validateOnBlur: false,
     validate: (values) => read(suggested(values)).problems,
-    onSubmit: (values) => perform(options.save(read(suggested(values)).draft, values), setRefusal),
+    onSubmit: save,
   });
   const { submitCount } = formik;
   const values = suggested(formik.values);
@@ -83,6 +85,8 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     saving.current = true;
     setRefusal(null);
     try {
+      // Formik draws the form twice more before it saves, which a sound one need not wait for.
+      if (!Object.keys(problems).length) return await save(formik.values);
       return ((await formik.submitForm()) as Done<Saved> | null | undefined) ?? null;
     } finally {
       saving.current = false;

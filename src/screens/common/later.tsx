@@ -1,5 +1,5 @@
 import { createElement, useEffect, useState, type ComponentType } from 'react';
-import { Button, EmptyState } from '../../ui';
+import { Button, EmptyState, Screen } from '../../ui';
 
 /**
  * A component whose code is not part of start-up. Unlike React's `lazy`, it draws at once when `preload`
@@ -8,6 +8,7 @@ import { Button, EmptyState } from '../../ui';
 export function later<Name extends string, Props extends object>(
   name: Name,
   load: () => Promise<Record<Name, ComponentType<Props>>>,
+  kind: 'part' | 'screen' = 'part',
 ) {
   let loaded: ComponentType<Props> | undefined;
   const preload = async () => void (loaded ??= (await load())[name]);
@@ -22,10 +23,17 @@ export function later<Name extends string, Props extends object>(
         );
     }, [state]);
     if (state !== 'failed') return loaded ? createElement(loaded, props) : null;
-    return (
+    const failure = (
       <EmptyState icon="warning" title="Couldn't load this part of the app">
         <Button label="Try again" onPress={() => setState('loading')} />
       </EmptyState>
+    );
+    return kind === 'part' ? (
+      failure
+    ) : (
+      <Screen title="Sail Loft" back>
+        {failure}
+      </Screen>
     );
   }
   return Object.assign(Later, { preload, isLoaded: () => !!loaded });

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { makeStyles, RADIUS, SPACE, Text } from '../../ui';
+import { makeStyles, RADIUS, SPACE, Text, View } from '../../ui';
 
 /** A few cells of a spreadsheet, with the header first. */
 export function Example({ rows }: { rows: readonly (readonly string[])[] }) {

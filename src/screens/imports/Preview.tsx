@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { List, makeStyles, useTextScale } from '../../ui';
+import { useWindowDimensions } from 'react-native';
+import { List, makeStyles, useTextScale, View } from '../../ui';
 
 const LEAST_WIDTH = 800;
 const NO_ITEMS: never[] = [];

@@ -17,6 +17,7 @@ import {
   StatusMark,
   Text,
   useUnits,
+  View,
 } from '../../ui';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SampleOffer } from '../sample/SampleOffer';
@@ -26,6 +27,9 @@ import { RollItem } from '../common/RollItem';
 import { useToday } from '../common/useToday';
 import { TheWeek } from './TheWeek';
 
+/** Two stand side by side on a tablet. */
+const COLUMN_WIDTH = 360;
+const COLUMN = { gap: SPACE.md };
 const TILE = { flexGrow: 1, gap: 2, padding: SPACE.md, justifyContent: 'space-between' } as const;
 
 function Tile({ label, figure, status }: { label: string; figure: string; status?: PanelStatus }) {
@@ -117,26 +121,31 @@ export const LoftScreen = observer(function LoftScreen() {
   return (
     <Screen
       title="Loft"
+      wide={!!loft?.totalPanels}
       actions={[{ label: 'Settings', icon: 'settings', onPress: () => go.navigate('Settings') }]}
     >
       {live.failed && <ReadFailure live={live} />}
       {loft && (
-        <>
-          <Tiles {...loft} />
-          {loft.totalPanels === 0 && <FirstSteps {...loft} />}
-          {loft.totalProjects > 0 && <ProjectCounts {...loft} />}
-          {loft.lowestRolls.length > 0 && (
-            <Section title="Least cloth left">
-              {loft.lowestRolls.map((roll) => (
-                <RollItem key={roll.id} roll={roll} onPress={({ id }) => go.navigate('Roll', { id })} />
-              ))}
-            </Section>
-          )}
-          <BelowTheFold>
-            <TheWeek {...loft} />
-            <BackupReminder />
-          </BelowTheFold>
-        </>
+        <Columns least={COLUMN_WIDTH}>
+          <View style={COLUMN}>
+            <Tiles {...loft} />
+            {loft.totalPanels === 0 && <FirstSteps {...loft} />}
+            {loft.totalProjects > 0 && <ProjectCounts {...loft} />}
+            {loft.lowestRolls.length > 0 && (
+              <Section title="Least cloth left">
+                {loft.lowestRolls.map((roll) => (
+                  <RollItem key={roll.id} roll={roll} onPress={({ id }) => go.navigate('Roll', { id })} />
+                ))}
+              </Section>
+            )}
+          </View>
+          <View style={COLUMN}>
+            <BelowTheFold>
+              <BackupReminder />
+              <TheWeek {...loft} />
+            </BelowTheFold>
+          </View>
+        </Columns>
       )}
     </Screen>
   );

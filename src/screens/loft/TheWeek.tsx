@@ -16,18 +16,21 @@ import {
   SPACE,
   Text,
   Touch,
+  useTextScale,
   useUnits,
   View,
 } from '../../ui';
 import { useLoft } from '../common/loft';
 
 const FIRST_FEW = 3;
+const DAY_WIDTH = 56;
 const MOVES = ['cut', 'sewn'] as const;
 
 function Days({ week, today }: Dashboard) {
   const styles = useStyles();
   const loft = useLoft();
   const openTab = useOpenTab();
+  const textScale = useTextScale();
   const days = week.filter(({ day }) => day <= today);
   const most = Math.max(1, ...days.flatMap(({ cut, sewn }) => [cut, sewn]));
   return (
@@ -37,7 +40,7 @@ function Days({ week, today }: Dashboard) {
         const name = day === today ? 'Today' : weekdayOf(day);
         return (
           <View key={day} style={styles.day}>
-            <Text variant="label" style={styles.name}>
+            <Text variant="label" style={{ width: DAY_WIDTH * textScale }}>
               {name}
             </Text>
             {MOVES.map((move) => {
@@ -93,15 +96,17 @@ export function TheWeek(loft: Dashboard) {
   const { week, today, due, short } = loft;
   return (
     <>
-      {loft.totalPanels > 0 && (
-        <Section title="This week">
-          {sumBy(week, ({ cut, sewn }) => cut + sewn) ? (
-            <Days {...loft} />
-          ) : (
-            <Text color="secondary">Nothing cut or sewn yet.</Text>
-          )}
-        </Section>
-      )}
+      <Few title="Short of cloth" items={short}>
+        {({ id, name, orders }) => (
+          <Row key={id} title={name} chevron onPress={() => go.navigate('Project', { id })}>
+            {orders.map(({ rollLabel, shortMm }, index) => (
+              <Text key={index} variant="label" color="danger">
+                Order {formatNeed(shortMm, system)} like {rollLabel}
+              </Text>
+            ))}
+          </Row>
+        )}
+      </Few>
       <Few title="Overdue or due soon" items={due}>
         {({ id, name, type, dueDate }) => (
           <Row
@@ -117,17 +122,15 @@ export function TheWeek(loft: Dashboard) {
           </Row>
         )}
       </Few>
-      <Few title="Short of cloth" items={short}>
-        {({ id, name, orders }) => (
-          <Row key={id} title={name} chevron onPress={() => go.navigate('Project', { id })}>
-            {orders.map(({ rollLabel, shortMm }, index) => (
-              <Text key={index} variant="label" color="danger">
-                Order {formatNeed(shortMm, system)} like {rollLabel}
-              </Text>
-            ))}
-          </Row>
-        )}
-      </Few>
+      {loft.totalPanels > 0 && (
+        <Section title="This week">
+          {sumBy(week, ({ cut, sewn }) => cut + sewn) ? (
+            <Days {...loft} />
+          ) : (
+            <Text color="secondary">Nothing cut or sewn yet.</Text>
+          )}
+        </Section>
+      )}
     </>
   );
 }
@@ -135,7 +138,6 @@ export function TheWeek(loft: Dashboard) {
 const useStyles = makeStyles((colors) => ({
   days: { gap: 0, paddingVertical: SPACE.sm },
   day: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  name: { minWidth: 56 },
   work: {
     flexGrow: 1,
     flexBasis: 80,

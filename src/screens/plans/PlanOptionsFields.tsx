@@ -29,7 +29,7 @@ export function usePlanOptions(initial: PlanOptions) {
     marginMm: lengthEntry(initial.marginMm || null, unitFor('allowance')),
     straightCuts: initial.straightCuts,
   }));
-  const reader = new FieldReader(values, decimalMark);
+  const reader = new FieldReader(values, decimalMark, SPACINGS);
   function read(field: keyof typeof SPACINGS) {
     const mm = reader.optionalLength(field) ?? 0;
     reader.check({ [field]: spacingProblem(mm, system) });

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { makeStyles, RADIUS, SIZE, SPACE, Text, Touch, useToast } from '../../ui';
+import { makeStyles, RADIUS, SIZE, SPACE, Text, Touch, useToast, View } from '../../ui';
 
 export function SampleNotice({ onLeave }: { onLeave: () => void }) {
   const styles = useStyles();

@@ -1,7 +1,6 @@
 import type { Token, Tokens } from 'marked';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Inline, makeStyles, SPACE, Text, useTextScale } from '../../ui';
+import { Card, Inline, makeStyles, SPACE, Text, useTextScale, View } from '../../ui';
 
 interface NoteTableProps {
   table: Tokens.Table;

@@ -1,10 +1,10 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { View } from '../../platform/elements';
 import { describedBy } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
-import { mostScaleOf, Text, typeStyle } from '../Text';
+import { FixedContext, mostScaleOf, Text, typeStyle } from '../Text';
 import { makeStyles, SIZE, SPACE, useTheme } from '../theme';
 import { Box, Field, type FieldProps } from './Field';
 import { useKeys, type Key } from './KeyStrip';
@@ -38,6 +38,7 @@ export function Input(props: InputProps) {
   const { onChange, onFocus, onBlur, onSubmit, disabled, ...native } = rest;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const fixed = useContext(FixedContext);
   const messageId = useId();
   const [focused, setFocused] = useState(false);
   useKeys(focused ? keys : undefined);
@@ -52,7 +53,7 @@ export function Input(props: InputProps) {
           readOnly={disabled}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.secondary}
-          maxFontSizeMultiplier={mostScaleOf('body')}
+          maxFontSizeMultiplier={mostScaleOf('body', fixed)}
           onChangeText={onChange}
           onSubmitEditing={onSubmit && (() => onSubmit())}
           onFocus={() => {
@@ -65,6 +66,7 @@ export function Input(props: InputProps) {
           }}
           style={[
             styles.input,
+            fixed && styles.fixed,
             native.multiline && styles.multiline,
             after ? styles.beforeAffix : null,
             !native.value && styles.placeholder,
@@ -146,6 +148,7 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  fixed: { fontSize: typeStyle('body', true).fontSize },
   multiline: { minHeight: 112, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   // At 7:1, colour alone does not tell a placeholder from typed text.
   placeholder: { fontStyle: 'italic' },

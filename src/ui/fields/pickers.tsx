@@ -76,7 +76,7 @@ export const DateField = steady(function DateField({ value, onChange, ...field }
       <Box invalid={!!field.error}>
         <DayInput
           {...{ label, value, onChange, scheme }}
-          textStyle={{ ...typeStyle('body'), color: colors.text }}
+          textStyle={{ ...typeStyle('body', true), color: colors.text }}
           renderOpener={(open) => (
             <Opener
               label={label}

@@ -3,6 +3,7 @@ import { View } from '../../platform/elements';
 import { FieldScroll } from '../../platform/keyboard';
 import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
 import { createSlot } from '../slot';
+import { FixedContext } from '../Text';
 import { makeStyles, SIZE, SPACE } from '../theme';
 import { AfterPressContext, MistakesContext, useMistakeFinder } from './mistakes';
 
@@ -45,12 +46,14 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
         ) : (
           <EndRoomContext value={endRoom}>{children}</EndRoomContext>
         )}
-        {floating}
+        <FixedContext value>{floating}</FixedContext>
       </View>
       <KeyStrip slot={keys} />
       {footer ? (
         <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          <AfterPressContext value={showFirst}>{footer}</AfterPressContext>
+          <AfterPressContext value={showFirst}>
+            <FixedContext value>{footer}</FixedContext>
+          </AfterPressContext>
         </View>
       ) : null}
     </KeysContext>

@@ -104,7 +104,7 @@ export function Screen(props: ScreenProps) {
               </Text>
             ) : null}
             {subtitle ? (
-              <Text variant="detail" fixed numberOfLines={3}>
+              <Text variant="detail" fixed numberOfLines={2}>
                 {subtitle}
               </Text>
             ) : null}

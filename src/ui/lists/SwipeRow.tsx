@@ -14,8 +14,6 @@ const FURTHEST = 132;
 /** A side without an action gives a little, to show that the drag was felt. */
 const GIVE = 12;
 
-const FRAME = { position: 'relative' } as const;
-
 type Side = 'advance' | 'revert';
 type SwipeAction = Action & { icon?: IconSource; tone?: Tone };
 
@@ -37,6 +35,7 @@ const sideOf = (travel: number): Side => (travel > 0 ? 'advance' : 'revert');
 
 /** Right advances and left reverts, on release past the threshold. */
 export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
+  const styles = useStyles();
   const [pull, setPull] = useState<{ side: Side; armed: boolean } | null>(null);
   const drag = useRef<{ id?: string } | null>(null);
 
@@ -65,7 +64,7 @@ export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
   const pulled = pull && actions[pull.side];
 
   return (
-    <View style={FRAME}>
+    <View style={styles.frame}>
       {pulled && <Underside {...pull} action={pulled} />}
       <Slide slop={SLOP} onDrag={follow} onRelease={release} onRest={() => setPull(null)}>
         <SwipeActionsContext value={spoken}>{children}</SwipeActionsContext>
@@ -96,6 +95,7 @@ function Underside({ side, armed, action }: { side: Side; armed: boolean; action
 }
 
 const useStyles = makeStyles(() => ({
+  frame: { position: 'relative' },
   underside: {
     position: 'absolute',
     top: 0,

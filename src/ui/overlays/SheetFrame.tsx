@@ -89,7 +89,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderTopWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.edge,
     backgroundColor: colors.page,
   },
   header: {
