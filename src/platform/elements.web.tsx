@@ -3,7 +3,8 @@ import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import type * as Phone from './elements';
 
 // react-native-web gives each element a dozen hooks and a paint layer of its own, which was over a third
-// of every tap. These are bare elements that share its style sheet.
+// of every tap. These are bare elements that share its style sheet. Unlike on a phone, a view that places
+// a child absolutely has to say that its own position is relative.
 
 const LONG_PRESS_MS = 500;
 

@@ -42,7 +42,7 @@ const KeyCap = memo(function KeyCap({
       ?.onPress();
   return (
     <Touch filled onPress={press} style={[styles.key, tinted && styles.tinted]}>
-      <Text variant="strong" fixed color={tinted ? 'accent' : 'text'}>
+      <Text variant="strong" color={tinted ? 'accent' : 'text'}>
         {label}
       </Text>
     </Touch>

@@ -48,20 +48,20 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
         )}
         <FixedContext value>{floating}</FixedContext>
       </View>
-      <KeyStrip slot={keys} />
-      {footer ? (
-        <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          <AfterPressContext value={showFirst}>
-            <FixedContext value>{footer}</FixedContext>
-          </AfterPressContext>
-        </View>
-      ) : null}
+      <FixedContext value>
+        <KeyStrip slot={keys} />
+        {footer ? (
+          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <AfterPressContext value={showFirst}>{footer}</AfterPressContext>
+          </View>
+        ) : null}
+      </FixedContext>
     </KeysContext>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  fill: { flex: 1 },
+  fill: { position: 'relative', flex: 1 },
   shrink: { flexShrink: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
   footer: {

@@ -7,7 +7,7 @@ import { GestureRoot, Rise } from '../../platform/motion';
 import { coveredSheetProps } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Body } from '../layout/Body';
-import { Text } from '../Text';
+import { FixedContext, Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { TapPatch } from './tapGuard';
 
@@ -55,25 +55,28 @@ export function SheetFrame({
       onRequestClose={onClose}
     >
       <DropKeyboard />
-      <GestureRoot style={[styles.root, room]}>
-        <Rise
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, !scroll && { height: LIST_HEIGHT + covered }, { paddingBottom: covered }]}
-        >
-          <View style={styles.header}>
-            <Text variant="heading" level={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <Body scroll={scroll} fill={!scroll} footer={footer}>
-            {children}
-          </Body>
-        </Rise>
-        {/* Last, so that the focus lands in the sheet. */}
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
-        <TapPatch />
-      </GestureRoot>
+      {/* A sheet may be opened from a footer or a filter. */}
+      <FixedContext value={false}>
+        <GestureRoot style={[styles.root, room]}>
+          <Rise
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, !scroll && { height: LIST_HEIGHT + covered }, { paddingBottom: covered }]}
+          >
+            <View style={styles.header}>
+              <Text variant="heading" level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <Body scroll={scroll} fill={!scroll} footer={footer}>
+              {children}
+            </Body>
+          </Rise>
+          {/* Last, so that the focus lands in the sheet. */}
+          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+          <TapPatch />
+        </GestureRoot>
+      </FixedContext>
     </Modal>
   );
 }
