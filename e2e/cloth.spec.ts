@@ -49,6 +49,7 @@ test('the ten panels that the yield tool promises are cut together, and come bac
   await app.answer('Assign a roll');
   await expect(app.row('Canvas')).toContainText('Wide enough');
   await app.press('Canvas');
+  await expect(app.text('10.00 m reserved')).toBeVisible();
   await selectAll(app);
   await app.press('Mark as cut (10)');
   await app.press('Cut 10 panels');

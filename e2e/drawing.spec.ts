@@ -59,3 +59,27 @@ test("a toast floats above a screen's main action, and the add button stays with
   ];
   expect(add.x + add.width).toBeLessThan(frame.x + frame.width);
 });
+
+test('a long press by touch ticks its own row, and presses nothing that moves in beneath', async ({
+  page,
+}) => {
+  const app = drive(page);
+  await app.start('Metric');
+  await app.addProject('Awning');
+  await app.addPanel('900 mm', '2000 mm', { Quantity: 12 });
+  await app.home('Panels');
+  await app.press('Dismiss');
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  // The filters leave from above the first place, and "Mark as cut" arrives at the second.
+  for (const y of [400, 745]) {
+    await expect(app.row('P6')).toBeVisible();
+    await touch('touchStart', [{ x: 220, y }]);
+    await expect(app.text('1 selected')).toBeVisible();
+    await touch('touchEnd', []);
+    await expect(app.top().getByRole('checkbox', { checked: true })).toHaveCount(1);
+    await app.press('Done');
+  }
+  await expect(app.button('Mark as sewn')).toBeHidden();
+});

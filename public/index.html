@@ -128,6 +128,11 @@
         z-index: -1;
         content-visibility: hidden;
       }
+      @supports not (content-visibility: hidden) {
+        .scene[aria-hidden='true'] {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

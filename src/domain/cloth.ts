@@ -35,7 +35,7 @@ export const describeRoll = (roll: RollDraft, system: UnitSystem) =>
   joined([
     describeCloth(roll),
     `${formatSize(roll.widthMm, system)} wide`,
-    roll.dyeLot && `Lot ${roll.dyeLot}`,
+    roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
   ]);
 
 /** Rolls hold the same cloth when their keys match. */

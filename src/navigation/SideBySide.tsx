@@ -5,13 +5,10 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useIsLoftOpen } from '../screens/common/loft';
-import { BesideContext, EmptyState, makeStyles, Screen, useTextScale, View, type IconSource } from '../ui';
+import { BesideContext, EmptyState, makeStyles, Screen, useRoomBeside, View, type IconSource } from '../ui';
 import type { Routes, Tab } from './routes';
 import { SCREENS } from './screens';
-
-const LEAST_WIDTH = 800;
 
 const PROMPTS: Partial<Record<Tab, { title: string; icon: IconSource }>> = {
   Projects: { title: 'Choose a project', icon: 'projects' },
@@ -19,10 +16,7 @@ const PROMPTS: Partial<Record<Tab, { title: string; icon: IconSource }>> = {
   Panels: { title: 'Choose a panel', icon: 'panels' },
 };
 
-function useRoomForBoth(tab: Tab) {
-  const { width } = useWindowDimensions();
-  return width >= LEAST_WIDTH * useTextScale() && tab in PROMPTS;
-}
+const useRoomForBoth = (tab: Tab) => useRoomBeside() && tab in PROMPTS;
 
 function Home({ tab }: { tab: Tab }) {
   return createElement(SCREENS[tab].component as ComponentType);

@@ -63,34 +63,38 @@ function keepFocus(event: MouseEvent) {
   if (document.activeElement?.matches('input, textarea')) event.preventDefault();
 }
 
+/** A long press changes the screen, and the browser would click whatever has moved in under the finger. */
+function swallowItsClick() {
+  const over = new AbortController();
+  const options = { capture: true, signal: over.signal };
+  addEventListener('click', (event) => (event.stopPropagation(), over.abort()), options);
+  for (const next of ['pointerdown', 'keydown']) addEventListener(next, () => over.abort(), options);
+}
+
 export function Pressable(given: Phone.PressableProps) {
   const { style, pressed, disabled, onPress, onLongPress, ...described } = given;
   const { accessibilityState, accessibilityActions, onAccessibilityAction, ...props } = described;
-  const holdRef = useRef<{ timer?: ReturnType<typeof setTimeout>; isLong?: boolean }>({});
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const letGo = () => clearTimeout(timer.current);
 
-  function hold({ button }: PointerEvent) {
-    if (button !== 0) return;
-    const timer = setTimeout(() => {
-      holdRef.current.isLong = true;
+  function hold({ button, isPrimary, currentTarget }: PointerEvent) {
+    letGo();
+    if (button !== 0 || !isPrimary) return;
+    timer.current = setTimeout(() => {
+      if (!currentTarget.isConnected) return;
+      swallowItsClick();
       onLongPress?.();
     }, LONG_PRESS_MS);
-    holdRef.current = { timer };
-  }
-
-  const letGo = () => clearTimeout(holdRef.current.timer);
-
-  function click(event: MouseEvent) {
-    // A click from the keyboard has no `detail`, and never ends a long press.
-    if (!holdRef.current.isLong || !event.detail) onPress?.(event as unknown as GestureResponderEvent);
-    holdRef.current = {};
   }
 
   return (
     <button
       type="button"
+      // Without it, Tab passes buttons by in Safari.
+      tabIndex={0}
       disabled={!!disabled || props['aria-disabled']}
       onMouseDown={keepFocus}
-      onClick={click}
+      onClick={(event) => onPress?.(event as unknown as GestureResponderEvent)}
       {...(onLongPress && {
         onPointerDown: hold,
         onPointerUp: letGo,

@@ -1,4 +1,4 @@
-import { when } from 'mobx';
+import { autorun, when } from 'mobx';
 import { openLoft } from '../../test/loft';
 import { Loft } from './loft';
 
@@ -33,7 +33,39 @@ test('a change replaces only the rows that it changed', async () => {
   expect(rows().map((row, index) => row === before[index])).toEqual([true, false, true]);
 });
 
-test('a list that is off screen reads nothing until it is back', async () => {
+test('a covered list follows a change unasked, unless it has been scrolled far', async () => {
+  const { loft, ids, rows, stop, settled } = await withPanels(100);
+  const far = loft.listPanels({});
+  await far.pages.load();
+  while (!far.pages.value.complete) {
+    far.more();
+    await settled();
+  }
+  stop();
+  [loft.panels, far].forEach(({ pages }) => pages.keep());
+
+  await loft.attempt('cutPanels', [ids[0]])();
+  await when(() => rows()[0].status === 'Cut');
+  expect(far.pages.value.rows[0].status).toBe('Marked');
+});
+
+test('answers that are asked for together are shown together', async () => {
+  const { loft, ids, rows } = await withPanels(1);
+  const detail = loft.live('panelDetail', ids[0]);
+  detail.watch();
+  await when(() => !!detail.value);
+  const seen = [];
+  autorun(() => seen.push([rows()[0].status, detail.value.status]));
+
+  await loft.attempt('cutPanels', ids)();
+  await when(() => detail.value.status === 'Cut');
+  expect(seen).toEqual([
+    ['Marked', 'Marked'],
+    ['Cut', 'Cut'],
+  ]);
+});
+
+test('a list that no screen has drawn reads nothing until it is back', async () => {
   const { loft, ids, rows, stop, settled } = await withPanels(1);
   stop();
   await loft.attempt('cutPanels', ids)();

@@ -62,6 +62,7 @@ export class Listing<Row extends { id: string }, Filter> {
   private async read(): Promise<Pages<Row, Filter>> {
     const { filter, wanted } = this;
     const { version } = this.changes;
+    this.pages.isLarge = wanted > FIRST_PAGE + NEXT_PAGE;
     const shown = this.pages.value;
     const stillTrue = shown?.filter === filter && shown.readAt === version ? shown.rows : [];
     const fresh = await this.readPage(filter, { offset: stillTrue.length, limit: wanted - stillTrue.length });

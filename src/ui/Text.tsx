@@ -52,7 +52,8 @@ export interface TextProps extends WordsProps {
 }
 
 /** `2.98 m`, `54 1/2 in` or `29 ft 6 in`. Across two lines it could be misread. */
-const FIGURE = /(\d[\d,.]*(?: \d+\/\d+| ft \d+(?: \d+\/\d+)?)? (?:mm|cm|m|in|ft|yd)\b)/;
+const FIGURE =
+  /((?:\d[\d,.]*[¼-¾⅐-⅞]?|[¼-¾⅐-⅞])(?: \d+\/\d+| ft \d+(?: \d+\/\d+)?)? (?:mm|cm|m|in|ft|yd|g|oz|sm oz)\b)/;
 
 function keepFiguresWhole(words: ReactNode): ReactNode {
   if (Array.isArray(words)) return Children.map(words as ReactNode[], keepFiguresWhole);
@@ -80,7 +81,9 @@ export function Text(given: TextProps) {
 }
 
 /** A run inside a `Text`, which keeps that text's size and colour. */
-export const Span = Words;
+export const Span = ({ children, ...props }: WordsProps) => (
+  <Words {...props}>{keepFiguresWhole(children)}</Words>
+);
 
 const useFaces = makeStyles(() => ({
   ...mapValues(FACES, (_, variant): TextStyle => ({

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
-import { describeCloth } from '../../domain/cloth';
-import { formatNeed, formatSize, formatStock } from '../../domain/lengths';
+import { describeRoll } from '../../domain/cloth';
+import { formatNeed, formatStock } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { Inline, RollBar, Row, Tag, Text, useUnits } from '../../ui';
 
@@ -31,14 +31,13 @@ interface RollItemProps {
 export const RollItem = memo(function RollItem({ roll, onPress, selected, children }: RollItemProps) {
   const { system } = useUnits();
   const free = roll.shortMm ? 'None' : formatStock(roll.freeMm, system);
-  const where = [roll.dyeLot && `Lot\u00a0${roll.dyeLot}`, roll.shelf && `Shelf\u00a0${roll.shelf}`];
   const flagged =
     roll.shortMm > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
   return (
     <Row
       recordId={roll.id}
       title={roll.label}
-      subtitle={joined([describeCloth(roll), `${formatSize(roll.widthMm, system)} wide`, ...where])}
+      subtitle={joined([describeRoll(roll, system), roll.shelf && `Shelf\u00a0${roll.shelf}`])}
       badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}
       selected={selected}
       onPress={() => onPress(roll)}

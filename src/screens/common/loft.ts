@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import type { Live } from '../../stores/live';
 import type { Loft, QueryArguments, QueryName } from '../../stores/loft';
 import { useRequired } from '../../ui/required';
@@ -10,11 +10,12 @@ export const useIsLoftOpen = () => useContext(LoftContext) !== null;
 
 export const useLoft = () => useRequired(LoftContext, 'LoftProvider');
 
-/** Keeps an answer current while its screen is the one on show. Use it inside an `observer`. */
+/** Keeps an answer current at once while its screen is on show, and soon after otherwise. Use it inside an `observer`. */
 export function useWatched<Value>(live: Live<Value>): Live<Value> {
   // Asking now, rather than after the first paint, lets the database work while React does.
   const watch = useMemo(() => live.catchUp().watch, [live]);
   useFocusEffect(watch);
+  useEffect(() => live.keep(), [live]);
   return live;
 }
 

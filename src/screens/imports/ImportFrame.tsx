@@ -8,11 +8,23 @@ import { type Refusal, UnknownEncoding } from '../../files/input';
 import type { BadRow } from '../../files/sheets/cells';
 import { ENCODINGS } from '../../files/sheets/encodings';
 import type { Attempt } from '../../stores/loft';
-import { Banner, Button, Columns, EmptyState, Icon, Row, Screen, Section, Text, useTheme } from '../../ui';
+import {
+  Banner,
+  Button,
+  Columns,
+  EmptyState,
+  Icon,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useRoomBeside,
+  useTheme,
+} from '../../ui';
 import { useLeaveGuard } from '../common/leaving';
 import { useRunner } from '../common/run';
 import type { Intake } from './intake';
-import { Preview, useRoomBeside } from './Preview';
+import { Preview } from './Preview';
 import { PasteSheet, Source } from './Source';
 import type { Work } from './work';
 

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { describeCloth, formatMoney } from '../../domain/cloth';
-import { formatSize, formatStock } from '../../domain/lengths';
+import { describeRoll, formatMoney } from '../../domain/cloth';
+import { formatStock } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
-import { codeKey, countOf } from '../../domain/text';
+import { codeKey, countOf, joined } from '../../domain/text';
 import { isDesign } from '../../files/designs';
 import { Refusal } from '../../files/input';
 import type { Units } from '../../files/sheets/cells';
@@ -73,18 +73,16 @@ function arrivalsOf(drafts: readonly RollDraft[], labels: ReadonlySet<string>): 
 function RollPreview({ roll, taken, addTaken }: Arrival & { addTaken: boolean }) {
   const { system, currencySymbol } = useUnits();
   const facts = [
-    describeCloth(roll),
-    `${formatSize(roll.widthMm, system)} wide`,
+    describeRoll(roll, system),
     roll.remainingLengthMm < roll.originalLengthMm &&
       `${formatStock(roll.originalLengthMm, system)} when new`,
     roll.priceCents !== null && `${formatMoney(roll.priceCents, currencySymbol)} per ${roll.priceUnit}`,
-    roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
     roll.shelf,
   ];
   return (
     <Row
       title={roll.label}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(facts)}
       badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}
     >
       {taken && (

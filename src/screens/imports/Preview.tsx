@@ -1,14 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { List, makeStyles, useTextScale, View } from '../../ui';
+import { List, makeStyles, View } from '../../ui';
 
-const LEAST_WIDTH = 800;
 const NO_ITEMS: never[] = [];
-
-export function useRoomBeside(): boolean {
-  const { width } = useWindowDimensions();
-  return width >= LEAST_WIDTH * useTextScale();
-}
 
 type PreviewProps<Item> = ComponentProps<typeof List<Item>> & {
   beside: boolean;

@@ -8,10 +8,6 @@ const EMPHASIS = { strong: { fontWeight: '700' }, em: { fontStyle: 'italic' } } 
 /** Without extensions, the lexer gives only its own kinds of token. */
 const known = (tokens: Token[]) => tokens as MarkedToken[];
 
-/** Joins the source's lines, and keeps each figure beside its unit. */
-const flow = (text: string) =>
-  text.replaceAll('\n', ' ').replace(/([\d¼-¾⅐-⅞]) (?=(mm|cm|m|in|ft|yd|g|oz|sm)\b)/g, '$1\u00a0');
-
 function runs(tokens: Token[]): ReactNode[] {
   return known(tokens).map((token, index) => {
     if (token.type === 'strong' || token.type === 'em')
@@ -20,7 +16,7 @@ function runs(tokens: Token[]): ReactNode[] {
           {runs(token.tokens)}
         </Span>
       );
-    return 'tokens' in token && token.tokens ? runs(token.tokens) : flow(token.raw);
+    return 'tokens' in token && token.tokens ? runs(token.tokens) : token.raw.replaceAll('\n', ' ');
   });
 }
 
