@@ -23,6 +23,8 @@ const RECORDS: Partial<Record<string, { name: keyof Routes; param: string }>> = 
 
 /** Puts a task's record between it and the list, as if the person had come that way. */
 const withRecordBeneath: typeof getStateFromPath = (path, config) => {
+  // The usual start is spared the building of every path's pattern.
+  if (path === '/') return { routes: [{ name: 'LoftTab', state: { routes: [{ name: 'Loft' }] } }] };
   const state = getStateFromPath(path, config);
   const tab = state?.routes[0];
   const [list, task] = tab?.state?.routes ?? [];

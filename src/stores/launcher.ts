@@ -54,7 +54,9 @@ export class Launcher {
     try {
       const database = await Database.open(await openFile(), this.surroundings, this.beforeUpgrade);
       database.onUse = this.whenQuiet;
-      this.show({ state: 'open', loft: new Loft(database) });
+      const loft = new Loft(database);
+      loft.dashboard(dayOf(this.surroundings.now())).catchUp();
+      this.show({ state: 'open', loft });
       this.afterStart();
     } catch (error) {
       if (error instanceof CannotOpen && error.reason === 'newer') this.show({ state: 'newer' });

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import * as commands from '../data/commands';
 import type { Database } from '../data/database';
@@ -8,7 +9,7 @@ import type { ProjectFilter, ProjectRow } from '../data/queries/projects';
 import type { RollFilter, RollRow } from '../data/queries/rolls';
 import type { Command, Query } from '../data/transaction';
 import type { Answers, Outcome } from '../domain/outcome';
-import type { Settings } from '../domain/records';
+import type { Day, Settings } from '../domain/records';
 import { Listing } from './listing';
 import { Changes, Live } from './live';
 import type { Selection } from './selection';
@@ -34,6 +35,9 @@ export class Loft {
   readonly projects: Listing<ProjectRow, ProjectFilter> = this.listProjects();
   readonly rolls: Listing<RollRow, RollFilter> = this.listRolls();
   readonly panels: Listing<PanelRow, PanelFilter> = this.listPanels({});
+
+  /** Kept here, so that the launcher can ask for it before there is a screen to show it. */
+  readonly dashboard = memoize((today: Day) => this.live('dashboard', today));
 
   constructor(readonly database: Database) {
     this.settings = database.settings;

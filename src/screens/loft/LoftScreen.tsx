@@ -22,7 +22,7 @@ import {
 import { BackupReminder } from '../backup/BackupReminder';
 import { SampleOffer } from '../sample/SampleOffer';
 import { ReadFailure } from '../common/Loaded';
-import { useLive, useLoft } from '../common/loft';
+import { useLoft, useWatched } from '../common/loft';
 import { RollItem } from '../common/RollItem';
 import { useToday } from '../common/useToday';
 import { TheWeek } from './TheWeek';
@@ -116,7 +116,7 @@ function ProjectCounts({ projects }: Dashboard) {
 
 export const LoftScreen = observer(function LoftScreen() {
   const go = useGo();
-  const live = useLive('dashboard', useToday());
+  const live = useWatched(useLoft().dashboard(useToday()));
   const loft = live.value;
   return (
     <Screen
