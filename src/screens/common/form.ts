@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type { LengthEntry } from '../../domain/lengths';
@@ -52,15 +53,13 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     return { draft: options.read(reader, values), problems: reader.problems };
   }
 
-  const save = (typed: Values) => perform(options.save(read(suggested(typed)).draft, typed), setRefusal);
-
   const formik = useFormik<Values>({
     initialValues,
     // The problems are read afresh for each drawing, so Formik need check only on a Save that has some.
     validateOnChange: false,
     validateOnBlur: false,
     validate: (values) => read(suggested(values)).problems,
-    onSubmit: save,
+    onSubmit: noop,
   });
   const { submitCount } = formik;
   const values = suggested(formik.values);
@@ -85,9 +84,10 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     saving.current = true;
     setRefusal(null);
     try {
-      // Formik draws the form twice more before it saves, which a sound one need not wait for.
-      if (!Object.keys(problems).length) return await save(formik.values);
-      return ((await formik.submitForm()) as Done<Saved> | null | undefined) ?? null;
+      if (!Object.keys(problems).length) return await perform(options.save(draft, formik.values), setRefusal);
+      // Formik's submit draws the form twice, so it is kept for showing what is wrong.
+      await formik.submitForm();
+      return null;
     } finally {
       saving.current = false;
     }
