@@ -2,14 +2,14 @@ import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit/array';
 import type { Db } from './connection';
-import type { Slot } from './prepared';
+import type { Param } from './prepared';
 
 // Lists travel as one JSON parameter. The statement's text is then the same for 1 row or 50,000,
 // so it is built and prepared once, and no limit on parameters applies.
 
 const ROWS_PER_STATEMENT = 2000;
 
-export const among = (column: SQLWrapper, values: readonly string[] | Slot<readonly string[]>): SQL =>
+export const among = (column: SQLWrapper, values: readonly string[] | Param<readonly string[]>): SQL =>
   sql`${column} in (select value from json_each(${Array.isArray(values) ? JSON.stringify(values) : values}))`;
 
 type Fields = [field: string, column: SQLiteColumn][];

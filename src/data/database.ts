@@ -13,20 +13,20 @@ const UNDO_STEPS = 5;
 /** Holds the indexes of a large import, which would otherwise be written out again and again. */
 const CACHE_KB = 32_768;
 
-export interface Surroundings {
+export interface Environment {
   now: () => number;
   newId: () => string;
   /** Used once, when the database is new. */
   firstUnitSystem: UnitSystem;
 }
 
-async function readSettings(db: Db, surroundings: Surroundings): Promise<Settings> {
+async function readSettings(db: Db, environment: Environment): Promise<Settings> {
   const [stored] = await db.select().from(settings);
   if (stored) {
     const { id: _id, ...chosen } = stored;
     return chosen;
   }
-  const chosen = defaultSettings(surroundings.firstUnitSystem);
+  const chosen = defaultSettings(environment.firstUnitSystem);
   await db.insert(settings).values({ id: 1, ...chosen });
   return chosen;
 }
@@ -41,13 +41,13 @@ export class Database {
 
   private constructor(
     readonly connection: Connection,
-    readonly surroundings: Surroundings,
+    readonly environment: Environment,
     public settings: Settings,
   ) {}
 
   static async open(
     sqlite: SQLiteDatabase,
-    surroundings: Surroundings,
+    environment: Environment,
     beforeUpgrade?: (connection: Connection) => Promise<void>,
   ): Promise<Database> {
     const connection = new Connection(sqlite);
@@ -61,8 +61,8 @@ export class Database {
         if (version > 0) await beforeUpgrade?.(connection);
         await migrate(connection, version);
       }
-      const chosen = await readSettings(connection.db, surroundings);
-      return new Database(connection, surroundings, chosen);
+      const chosen = await readSettings(connection.db, environment);
+      return new Database(connection, environment, chosen);
     } catch (error) {
       await connection.close().catch(() => undefined);
       throw error;
@@ -76,18 +76,12 @@ export class Database {
 
   /** A refusal or a question is an outcome; only a failure throws. Either way nothing has changed. */
   run<Value>(command: Command<Value>, answers: Answers = {}): Promise<Outcome<Value>> {
-    const { connection, surroundings } = this;
+    const { connection, environment } = this;
     this.onUse?.();
     return connection.inTurn(async () => {
       await this.startJournal();
 
-      const tx = new Transaction(
-        connection.db,
-        this.settings,
-        surroundings.now(),
-        surroundings.newId,
-        answers,
-      );
+      const tx = new Transaction(connection.db, this.settings, environment.now(), environment.newId, answers);
       try {
         const done = await connection.transaction(async () => {
           const value = await command(tx);

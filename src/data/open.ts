@@ -2,7 +2,7 @@ import { retry } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceRegion } from '../platform/region';
-import type { Surroundings } from './database';
+import type { Environment } from './database';
 
 export const FILE_NAME = 'sail-loft.db';
 
@@ -12,7 +12,7 @@ function newId(): string {
   return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
-export const deviceSurroundings = (): Surroundings => ({
+export const deviceEnvironment = (): Environment => ({
   now: Date.now,
   newId,
   get firstUnitSystem() {

@@ -13,7 +13,7 @@ import {
   setProjectStatus,
   setSewn,
 } from './commands';
-import { Database, type Surroundings } from './database';
+import { Database, type Environment } from './database';
 import { openMemory } from './open';
 import type { Command } from './transaction';
 
@@ -23,14 +23,14 @@ const HOUR_MS = 3_600_000;
 type Piece = [code: string, width: number, length: number, shape?: Shape];
 
 /** A small loft in memory, built by the same commands as a real one. */
-export async function openSample(surroundings: Surroundings): Promise<Database> {
+export async function openSample(environment: Environment): Promise<Database> {
   let then: number | null = null;
   const database = await Database.open(await openMemory(), {
-    ...surroundings,
-    now: () => then ?? surroundings.now(),
+    ...environment,
+    now: () => then ?? environment.now(),
   });
   try {
-    await fill(database, surroundings.now(), (moment) => (then = moment));
+    await fill(database, environment.now(), (moment) => (then = moment));
     then = null;
     return database;
   } catch (error) {

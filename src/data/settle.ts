@@ -5,7 +5,7 @@ import { longer, NOTHING, plus, span, type Span, type UnitSystem } from '../doma
 import { layRows, lengthOfRows } from '../domain/rows';
 import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
-import { prepared, type Slot } from './prepared';
+import { prepared, type Param } from './prepared';
 import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
 import { warnOfShortfalls } from './shortfalls';
 import type { Transaction } from './transaction';
@@ -51,41 +51,43 @@ async function settlePlans(db: Db): Promise<void> {
       and not exists (select 1 from plan_pieces where plan_id = plans.id)`);
 }
 
-const sizesWaiting = prepared((db, projectIds: Slot<readonly string[]>, leaving: Slot<readonly string[]>) => {
-  const broken = sql`select plan_id from plan_pieces where ${among(sql`id`, leaving)}`;
-  const planned = sql<number>`coalesce(not ${plans.stale} and ${plans.id} not in (${broken}), 0)`;
-  return db
-    .select({
-      projectId: panels.projectId,
-      rollId: rolls.id,
-      rollWidthMm: rolls.widthMm,
-      widthMm: panels.widthMm,
-      lengthMm: panels.lengthMm,
-      seamAllowanceMm: panels.seamAllowanceMm,
-      planned,
-      count: count(),
-      share: {
-        mm: sql<number>`total(${planPieces.shareMm})`,
-        sixteenths: sql<number>`total(${planPieces.shareSixteenths})`,
-      },
-    })
-    .from(projects)
-    .crossJoin(panels)
-    .innerJoin(rolls, eq(rolls.id, panels.rollId))
-    .leftJoin(planPieces, eq(planPieces.id, panels.id))
-    .leftJoin(plans, eq(plans.id, planPieces.planId))
-    .where(
-      and(
-        among(projects.id, projectIds),
-        ne(projects.status, 'Sewn'),
-        eq(panels.projectId, projects.id),
-        eq(panels.status, 'Marked'),
-        isNotNull(panels.rollId),
-        not(among(panels.id, leaving)),
-      ),
-    )
-    .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);
-});
+const sizesWaiting = prepared(
+  (db, projectIds: Param<readonly string[]>, leaving: Param<readonly string[]>) => {
+    const broken = sql`select plan_id from plan_pieces where ${among(sql`id`, leaving)}`;
+    const planned = sql<number>`coalesce(not ${plans.stale} and ${plans.id} not in (${broken}), 0)`;
+    return db
+      .select({
+        projectId: panels.projectId,
+        rollId: rolls.id,
+        rollWidthMm: rolls.widthMm,
+        widthMm: panels.widthMm,
+        lengthMm: panels.lengthMm,
+        seamAllowanceMm: panels.seamAllowanceMm,
+        planned,
+        count: count(),
+        share: {
+          mm: sql<number>`total(${planPieces.shareMm})`,
+          sixteenths: sql<number>`total(${planPieces.shareSixteenths})`,
+        },
+      })
+      .from(projects)
+      .crossJoin(panels)
+      .innerJoin(rolls, eq(rolls.id, panels.rollId))
+      .leftJoin(planPieces, eq(planPieces.id, panels.id))
+      .leftJoin(plans, eq(plans.id, planPieces.planId))
+      .where(
+        and(
+          among(projects.id, projectIds),
+          ne(projects.status, 'Sewn'),
+          eq(panels.projectId, projects.id),
+          eq(panels.status, 'Marked'),
+          isNotNull(panels.rollId),
+          not(among(panels.id, leaving)),
+        ),
+      )
+      .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);
+  },
+);
 
 /**
  * What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows.
@@ -105,7 +107,7 @@ export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, 
 }
 
 /** The stored reservations of these jobs, with what each job has cut since its hold. */
-export const storedReservations = prepared((db, projectIds: Slot<readonly string[]>) =>
+export const storedReservations = prepared((db, projectIds: Param<readonly string[]>) =>
   db
     .select({
       stored: reservations,

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit/promise';
 import type { ComponentType } from 'react';
 import { LoftScreen } from '../screens/loft/LoftScreen';
-import { later } from '../screens/common/later';
+import { loadOnDemand } from '../screens/common/loadOnDemand';
 import type { Routes, ScreenProps, Tab } from './routes';
 
 interface Place<Name extends keyof Routes> {
@@ -13,12 +13,16 @@ interface Place<Name extends keyof Routes> {
   task?: boolean;
 }
 
-const EVERYDAY: Pick<ReturnType<typeof later>, 'preload' | 'isLoaded'>[] = [];
+const EVERYDAY: Pick<ReturnType<typeof loadOnDemand>, 'preload' | 'isLoaded'>[] = [];
 
 type Everyday = typeof import('./everyday');
 
 function everyday<Name extends keyof Everyday>(name: Name) {
-  const screen = later(name, () => import('./everyday') as Promise<Record<Name, ComponentType>>, 'screen');
+  const screen = loadOnDemand(
+    name,
+    () => import('./everyday') as Promise<Record<Name, ComponentType>>,
+    'screen',
+  );
   EVERYDAY.push(screen);
   return screen as unknown as Everyday[Name];
 }
@@ -37,19 +41,23 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
     task: true,
   },
   ImportPanels: {
-    component: later('ImportPanelsScreen', () => import('../screens/imports/ImportPanelsScreen'), 'screen'),
+    component: loadOnDemand(
+      'ImportPanelsScreen',
+      () => import('../screens/imports/ImportPanelsScreen'),
+      'screen',
+    ),
     path: 'projects/:projectId/import',
     home: 'Projects',
     task: true,
   },
   NewPlan: {
-    component: later('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen'),
+    component: loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen'),
     path: 'plans/new',
     home: 'Projects',
     task: true,
   },
   Plan: {
-    component: later('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen'),
+    component: loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen'),
     path: 'plans/:id',
     home: 'Projects',
     task: true,
@@ -60,7 +68,11 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   Roll: { component: everyday('RollScreen'), path: 'cloth/:id', home: 'Cloth' },
   EditRoll: { component: everyday('EditRollScreen'), path: 'cloth/:id/edit', home: 'Cloth', task: true },
   ImportRolls: {
-    component: later('ImportRollsScreen', () => import('../screens/imports/ImportRollsScreen'), 'screen'),
+    component: loadOnDemand(
+      'ImportRollsScreen',
+      () => import('../screens/imports/ImportRollsScreen'),
+      'screen',
+    ),
     path: 'cloth/import',
     home: 'Cloth',
     task: true,
@@ -73,12 +85,12 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
 
   Tools: { component: everyday('ToolsScreen'), path: 'tools', home: 'Tools' },
   Notes: {
-    component: later('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen'),
+    component: loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen'),
     path: 'tools/notes',
     home: 'Tools',
   },
   Note: {
-    component: later('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen'),
+    component: loadOnDemand('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen'),
     path: 'tools/notes/:id',
     home: 'Tools',
   },

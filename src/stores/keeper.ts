@@ -21,7 +21,7 @@ import {
 } from '../data/backup/snapshots';
 import { noteBackup } from '../data/commands/backup';
 import type { Connection } from '../data/connection';
-import type { Database, Surroundings } from '../data/database';
+import type { Database, Environment } from '../data/database';
 import type { LastBackup } from '../data/queries/backup';
 import { checkRecords } from '../data/queries/check';
 import { dayOf, formatMoment } from '../domain/days';
@@ -70,15 +70,15 @@ export class Keeper {
   /** Jobs that write to the shelf go one at a time. */
   private readonly inTurn = limitAsync(<Value>(job: () => Promise<Value>) => job(), 1);
 
-  constructor(private readonly surroundings: Surroundings) {}
+  constructor(private readonly environment: Environment) {}
 
   /** A file that could not be restored is still handed over, as the best there is, but does not count. */
   async backUp(loft: Loft, progress?: Progress): Promise<BackedUp> {
     const { database } = loft;
-    const [madeAt, commandsDone] = [this.surroundings.now(), database.commandsDone];
+    const [madeAt, commandsDone] = [this.environment.now(), database.commandsDone];
     const image = await imageOf(database.connection);
     const checksum = await checksumOf(image, between(progress, 0.1, 0.3));
-    const health = await healthOf(image, this.surroundings, between(progress, 0.3, 0.9));
+    const health = await healthOf(image, this.environment, between(progress, 0.3, 0.9));
     const file = await writeBackup({ madeAt, image, checksum });
     await progress?.(1);
     await share('backup', madeAt, file);
@@ -109,7 +109,7 @@ export class Keeper {
       const file = await (isFile ? source.bytes() : readFromShelf(source.name));
       const { madeAt, image } = await readBackup(file, between(progress, 0.1, 0.4));
       const ours = (await live?.read(contents).catch(() => null)) ?? null;
-      const copy = await openCopy(image, this.surroundings, between(progress, 0.4, 1));
+      const copy = await openCopy(image, this.environment, between(progress, 0.4, 1));
       try {
         if (isFile) await copy.database.run(noteBackup({ backedUpAt: madeAt, changedAt: null }));
         return { kind: 'ready', ...copy, madeAt, ours, theirs: await copy.database.read(contents) };
@@ -130,7 +130,7 @@ export class Keeper {
   }
 
   async startAfresh(): Promise<void> {
-    const copy = await emptyCopy(this.surroundings);
+    const copy = await emptyCopy(this.environment);
     await this.restore(copy, null).finally(() => copy.database.close());
   }
 
@@ -141,14 +141,14 @@ export class Keeper {
   /** Empty records are passed over, lest they push out the last snapshots of a loft that has been wiped. */
   async takeDaily({ connection, settings }: Database): Promise<'kept' | 'empty' | 'unsound'> {
     if (await connection.inTurn(() => isEmpty(connection.db, settings))) return 'empty';
-    const today = dayOf(this.surroundings.now());
+    const today = dayOf(this.environment.now());
     if ((await listSnapshots('daily')).some(({ madeAt }) => dayOf(madeAt) === today)) return 'kept';
     return (await this.take('daily', connection)) ? 'kept' : 'unsound';
   }
 
   take(kind: SnapshotKind, connection: Connection): Promise<boolean> {
     return this.inTurn(async () => {
-      const name = await takeSnapshot(kind, await imageOf(connection), this.surroundings, () =>
+      const name = await takeSnapshot(kind, await imageOf(connection), this.environment, () =>
         giveWay(connection),
       );
       if (name) await rotate(kind, name);

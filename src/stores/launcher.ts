@@ -1,9 +1,9 @@
 import { debounce, noop } from 'es-toolkit/function';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Connection } from '../data/connection';
-import { Database, type Surroundings } from '../data/database';
+import { Database, type Environment } from '../data/database';
 import { CannotOpen } from '../data/migrate';
-import { deviceSurroundings, openFile } from '../data/open';
+import { deviceEnvironment, openFile } from '../data/open';
 import { dayOf } from '../domain/days';
 import { forgetAddress } from '../platform/address';
 import { waitToBeAlone } from '../platform/alone';
@@ -34,7 +34,7 @@ export class Launcher {
   private snapshotDay = '';
   private loaded: Keeper | null = null;
 
-  constructor(private readonly surroundings: Surroundings = deviceSurroundings()) {
+  constructor(private readonly environment: Environment = deviceEnvironment()) {
     makeObservable<this, 'show'>(this, {
       launch: observableRef,
       launches: observable,
@@ -52,10 +52,10 @@ export class Launcher {
   open = async (): Promise<void> => {
     this.show({ state: 'opening' });
     try {
-      const database = await Database.open(await openFile(), this.surroundings, this.beforeUpgrade);
+      const database = await Database.open(await openFile(), this.environment, this.beforeUpgrade);
       database.onUse = this.whenQuiet;
       const loft = new Loft(database);
-      loft.dashboard(dayOf(this.surroundings.now())).catchUp();
+      loft.dashboard(dayOf(this.environment.now())).catchUp();
       this.show({ state: 'open', loft });
       this.afterStart();
     } catch (error) {
@@ -73,7 +73,7 @@ export class Launcher {
 
   async keeper(): Promise<Keeper> {
     const { Keeper } = await import('./keeper');
-    return (this.loaded ??= new Keeper(this.surroundings));
+    return (this.loaded ??= new Keeper(this.environment));
   }
 
   async enterSample(): Promise<void> {
@@ -81,7 +81,7 @@ export class Launcher {
     if (launch.state !== 'open' || launch.sample) return;
     const { openSample } = await import('../data/sample');
     const sample = await openSample({
-      ...this.surroundings,
+      ...this.environment,
       firstUnitSystem: launch.loft.settings.unitSystem,
     });
     if (this.launch !== launch) return sample.close();
@@ -116,7 +116,7 @@ export class Launcher {
 
   private async takeDaily(): Promise<void> {
     const { database } = this;
-    const today = dayOf(this.surroundings.now());
+    const today = dayOf(this.environment.now());
     if (!database || this.snapshotDay === today) return;
     this.snapshotDay = today;
     const result = await this.keeper()

@@ -9,5 +9,5 @@ import type { Loft } from './loft';
 export async function exportSheet({ database }: Loft, sheet: Sheet, options: ExportOptions): Promise<void> {
   const csv = await database.read(withSummarySource((source) => buildSheet(sheet, source, options)));
   if (options.signal?.aborted) return;
-  await shareFile(`Sail Loft ${sheet} ${dayOf(database.surroundings.now())}.csv`, csv, 'text/csv');
+  await shareFile(`Sail Loft ${sheet} ${dayOf(database.environment.now())}.csv`, csv, 'text/csv');
 }

@@ -5,7 +5,7 @@ import { AfterPressContext } from './layout/mistakes';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SIZE, SPACE, useTheme, type ColorName } from './theme';
 import { Touch } from './Touch';
-import { steady } from './steady';
+import { memoControl } from './memoControl';
 
 const INKS = {
   primary: 'onFill',
@@ -35,7 +35,7 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Button = steady(function Button(props: ButtonProps) {
+export const Button = memoControl(function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', compact, disabled, busy, name, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
@@ -73,7 +73,7 @@ interface IconButtonProps extends Action {
   disabled?: boolean;
 }
 
-export const IconButton = steady(function IconButton({
+export const IconButton = memoControl(function IconButton({
   label,
   onPress,
   icon,

@@ -24,7 +24,7 @@ export { Sheet } from './overlays/Sheet';
 export { useTapGuard } from './overlays/tapGuard';
 export { useToast } from './overlays/toast';
 export { StatusChip, StatusMark, Stepper, Tag } from './status';
-export { steady } from './steady';
+export { memoControl } from './memoControl';
 export { FixedContext, Span, Text } from './Text';
 export { makeStyles, RADIUS, SIZE, SPACE, useTheme } from './theme';
 export { Touch } from './Touch';

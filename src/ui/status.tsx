@@ -4,7 +4,7 @@ import { useTextScale } from '../platform/surface';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE, TONES, useEdges, useFills, type ColorName, type Tone } from './theme';
 import { Touch } from './Touch';
-import { steady } from './steady';
+import { memoControl } from './memoControl';
 
 type Status = PanelStatus | ProjectStatus;
 
@@ -58,7 +58,7 @@ interface StepperProps {
   onChange: (status: ProjectStatus) => void;
 }
 
-export const Stepper = steady(function Stepper({ value, onChange }: StepperProps) {
+export const Stepper = memoControl(function Stepper({ value, onChange }: StepperProps) {
   const styles = useStyles();
   const [fills, edges] = [useFills(), useEdges()];
   const stacked = useTextScale() > 1.15;

@@ -3,7 +3,7 @@ import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } fr
 import { BadBackup, copyOf } from '../../files/backup';
 import { between, type Progress } from '../../files/progress';
 import { Connection } from '../connection';
-import { Database, type Surroundings } from '../database';
+import { Database, type Environment } from '../database';
 import { CannotOpen, schemaVersionOf } from '../migrate';
 import { openMemory } from '../open';
 import { breachesIn, damageIn } from '../queries/check';
@@ -52,13 +52,13 @@ const layout: Query<string> = async (db) =>
       where part.name not like 'sqlite%' order by 1, 2, 4`),
   );
 
-export const emptyCopy = async (surroundings: Surroundings): Promise<Copy> => ({
-  database: await Database.open(await openMemory(), surroundings),
+export const emptyCopy = async (environment: Environment): Promise<Copy> => ({
+  database: await Database.open(await openMemory(), environment),
   problems: [],
 });
 
-async function layoutOfThisVersion(surroundings: Surroundings): Promise<string> {
-  const { database } = await emptyCopy(surroundings);
+async function layoutOfThisVersion(environment: Environment): Promise<string> {
+  const { database } = await emptyCopy(environment);
   return database.read(layout).finally(() => database.close());
 }
 
@@ -86,7 +86,7 @@ function refuse(error: unknown): never {
 }
 
 async function problemsOf(database: Database, progress: Progress): Promise<string[]> {
-  if ((await database.read(layout)) !== (await layoutOfThisVersion(database.surroundings)))
+  if ((await database.read(layout)) !== (await layoutOfThisVersion(database.environment)))
     throw new Error('The tables are not those of its version');
   // One byte of the header can make a database read-only, which no other check notices.
   await database.connection.transaction(() => database.connection.db.run(sql`update settings set id = id`));
@@ -98,12 +98,12 @@ async function problemsOf(database: Database, progress: Progress): Promise<strin
 /** The image, migrated and checked; the caller closes it. Throws `BadBackup` if it cannot be used. */
 export async function openCopy(
   image: Uint8Array,
-  surroundings: Surroundings,
+  environment: Environment,
   progress?: Progress,
 ): Promise<Copy> {
   await progress?.(0);
   const database = await load(image)
-    .then((sqlite) => Database.open(sqlite, surroundings))
+    .then((sqlite) => Database.open(sqlite, environment))
     .catch(refuse);
   // What `progress` throws is a cancellation, and says nothing against the image.
   let isReporting = false;
@@ -126,11 +126,11 @@ export type Health = 'sound' | 'flawed' | 'damaged';
 
 export async function healthOf(
   image: Uint8Array,
-  surroundings: Surroundings,
+  environment: Environment,
   progress?: Progress,
 ): Promise<Health> {
   try {
-    const { database, problems } = await openCopy(image, surroundings, progress);
+    const { database, problems } = await openCopy(image, environment, progress);
     await database.close();
     return problems.length ? 'flawed' : 'sound';
   } catch (error) {

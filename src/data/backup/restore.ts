@@ -12,11 +12,11 @@ const overwrite = (destDatabase: SQLiteDatabase, { database: { connection } }: C
 
 /** Returns the snapshot's name, if it took one. Records that fail their checks are set aside instead. */
 async function keepSafetyCopy(live: Database, progress?: Progress): Promise<string | null> {
-  const { connection, settings, surroundings } = live;
+  const { connection, settings, environment } = live;
   if (await isEmpty(connection.db, settings).catch(() => false)) return null;
   const image = await connection.sqlite.serializeAsync().catch(() => null);
-  const name = image && (await takeSnapshot('restore', image, surroundings, progress));
-  if (!name && !(await setAside(surroundings.now()))) throw new Error('No safety copy could be kept');
+  const name = image && (await takeSnapshot('restore', image, environment, progress));
+  if (!name && !(await setAside(environment.now()))) throw new Error('No safety copy could be kept');
   return name;
 }
 
@@ -34,7 +34,7 @@ export const replaceOpen = (live: Database, copy: Copy, progress?: Progress): Pr
 
 /** SQLite cannot write over a file that it does not recognise, so that one makes way once it is set aside. */
 export async function replaceUnreadable(copy: Copy, progress?: Progress): Promise<void> {
-  const exists = await setAside(copy.database.surroundings.now());
+  const exists = await setAside(copy.database.environment.now());
   await progress?.(1);
   if (exists) await deleteDatabaseAsync(FILE_NAME);
   const sqlite = await openFile();

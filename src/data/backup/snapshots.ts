@@ -1,7 +1,7 @@
 import { checksumOf, readBackup, writeBackup, type Backup } from '../../files/backup';
 import { between, type Progress } from '../../files/progress';
 import { listShelf, putOnShelf, readDatabaseFile, readFromShelf, takeOffShelf } from '../../platform/shelf';
-import type { Surroundings } from '../database';
+import type { Environment } from '../database';
 import { FILE_NAME } from '../open';
 import { healthOf } from './copy';
 
@@ -52,14 +52,14 @@ async function shelve(kind: SnapshotKind, backup: Backup): Promise<string> {
 export async function takeSnapshot(
   kind: SnapshotKind,
   image: Uint8Array,
-  surroundings: Surroundings,
+  environment: Environment,
   progress?: Progress,
 ): Promise<string | null> {
   const checksum = await checksumOf(image, between(progress, 0, 0.3));
   const twin = await twinOf(kind, checksum);
   if (twin) return twin;
-  if ((await healthOf(image, surroundings, between(progress, 0.3, 0.9))) !== 'sound') return null;
-  return shelve(kind, { madeAt: surroundings.now(), image, checksum });
+  if ((await healthOf(image, environment, between(progress, 0.3, 0.9))) !== 'sound') return null;
+  return shelve(kind, { madeAt: environment.now(), image, checksum });
 }
 
 /** The latest is named, because a clock that was once set wrong can make it look the oldest. */

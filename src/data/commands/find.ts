@@ -2,7 +2,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { PanelStatus } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
 import { among } from '../bulk';
-import { prepared, type Slot } from '../prepared';
+import { prepared, type Param } from '../prepared';
 import { projectById } from '../queries/projects';
 import { rollsById } from '../queries/rolls';
 import { panels, projects, type Project, type Roll } from '../schema';
@@ -24,7 +24,7 @@ export async function findOpenRoll(tx: Transaction, id: string): Promise<Roll> {
   return roll.archivedAt === null ? roll : refuse(`${roll.label} is archived`);
 }
 
-const panelsById = prepared((db, ids: Slot<readonly string[]>) =>
+const panelsById = prepared((db, ids: Param<readonly string[]>) =>
   db
     .select({ ...getTableColumns(panels), projectName: projects.name })
     .from(panels)

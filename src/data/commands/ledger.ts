@@ -1,9 +1,10 @@
-import { eq, max } from 'drizzle-orm';
+import { desc, eq, max, sql, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
 import { formatNeed, formatStock, fits, type Span } from '../../domain/lengths';
 import type { EntryReason } from '../../domain/records';
 import { isLow, losers, NOT_ENOUGH, remainingOn, stockAfter, type Stock } from '../../domain/stock';
 import { insertAll } from '../bulk';
-import { prepared, type Slot } from '../prepared';
+import { prepared, type Param } from '../prepared';
 import { linesOnRolls } from '../queries/lines';
 import { entries, rolls, type Roll } from '../schema';
 import { refuse, type Transaction } from '../transaction';
@@ -16,7 +17,7 @@ export interface Posting {
   panel?: { id: string; code: string; projectName: string };
 }
 
-const lastEntry = prepared((db, rollId: Slot<string>) =>
+const lastEntry = prepared((db, rollId: Param<string>) =>
   db
     .select({ entryNo: max(entries.entryNo) })
     .from(entries)
@@ -52,6 +53,33 @@ export async function post(tx: Transaction, roll: Roll, postings: readonly Posti
   await insertAll(tx.db, entries, written);
   await tx.db.update(rolls).set(stock).where(eq(rolls.id, roll.id));
   return { roll: { ...roll, ...stock }, firstEntryNo };
+}
+
+/** Entries are never taken back. For an undo, each one that `entryIds` selects gets its opposite, last first. */
+export async function reverseEntries(tx: Transaction, entryIds: SQL): Promise<void> {
+  const written = await tx.db
+    .select()
+    .from(entries)
+    .where(sql`${entries.id} in (${entryIds})`)
+    .orderBy(desc(entries.entryNo));
+  for (const [rollId, onRoll] of Object.entries(groupBy(written, (entry) => entry.rollId))) {
+    const last = await lastEntryNo(tx, rollId);
+    await insertAll(
+      tx.db,
+      entries,
+      onRoll.map((entry, index) => ({
+        ...entry,
+        id: tx.newId(),
+        entryNo: last + 1 + index,
+        deltaMm: -entry.deltaMm,
+        originalDeltaMm: -entry.originalDeltaMm,
+        balanceMm: entry.balanceMm - entry.deltaMm - entry.originalDeltaMm,
+        reason: ({ Cut: 'Revert', Revert: 'Cut', Manual: 'Manual' } as const)[entry.reason],
+        note: entry.reason === 'Manual' && entry.note ? `Undo: ${entry.note}` : 'Undo',
+        createdAt: tx.now,
+      })),
+    );
+  }
 }
 
 export function refuseOvercut({ system }: Transaction, roll: Roll, length: Span, field?: string): void {

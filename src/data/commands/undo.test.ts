@@ -26,7 +26,7 @@ test('corrects the ledger with new entries, once', async () => {
 
 test('an app that starts again on the same connection saves, and undoes only its own work', async () => {
   const { sqlite, database, ids, rollId, read } = await afterCut();
-  const again = await Database.open(sqlite, database.surroundings);
+  const again = await Database.open(sqlite, database.environment);
   const remaining = async () => (await read('rollDetail', rollId)).remainingLengthMm;
 
   const { undoToken } = await again.run(revertCuts(ids));

@@ -1,10 +1,7 @@
-import { desc, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
-import { insertAll } from '../bulk';
+import { sql } from 'drizzle-orm';
 import { JOURNALLED, rowAsJson } from '../journal';
-import { entries } from '../schema';
 import { refuse, type Command, type Transaction } from '../transaction';
-import { lastEntryNo } from './ledger';
+import { reverseEntries } from './ledger';
 
 const LEDGER = 'yardage_adjustments';
 
@@ -15,33 +12,6 @@ const inStep = (step: number, table: string) => sql`journal.step = ${step} and j
 
 /** Drizzle keeps the database's own error as the cause. */
 const breaksRule = (error: Error) => /constraint failed/i.test(String(error.cause));
-
-/** Entries are never taken back: each that the step wrote gets its opposite, last first. */
-async function correctLedger(tx: Transaction, step: number): Promise<void> {
-  const written = await tx.db
-    .select()
-    .from(entries)
-    .where(sql`${entries.id} in (select id from journal where ${inStep(step, LEDGER)} and was is null)`)
-    .orderBy(desc(entries.entryNo));
-  for (const [rollId, onRoll] of Object.entries(groupBy(written, (entry) => entry.rollId))) {
-    const last = await lastEntryNo(tx, rollId);
-    await insertAll(
-      tx.db,
-      entries,
-      onRoll.map((entry, index) => ({
-        ...entry,
-        id: tx.newId(),
-        entryNo: last + 1 + index,
-        deltaMm: -entry.deltaMm,
-        originalDeltaMm: -entry.originalDeltaMm,
-        balanceMm: entry.balanceMm - entry.deltaMm - entry.originalDeltaMm,
-        reason: ({ Cut: 'Revert', Revert: 'Cut', Manual: 'Manual' } as const)[entry.reason],
-        note: entry.reason === 'Manual' && entry.note ? `Undo: ${entry.note}` : 'Undo',
-        createdAt: tx.now,
-      })),
-    );
-  }
-}
 
 async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
   const kinds = await db.all<[string, 'deleted' | 'updated' | 'inserted']>(sql`
@@ -95,7 +65,7 @@ export const undo =
       if (breaksRule(error)) movedOn();
       throw error;
     });
-    await correctLedger(tx, token);
+    await reverseEntries(tx, sql`select id from journal where ${inStep(token, LEDGER)} and was is null`);
     await tx.db.run(sql`delete from journal where step = ${token}`);
     tx.report('Undone');
   };

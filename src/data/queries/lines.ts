@@ -4,15 +4,15 @@ import type { UnitSystem } from '../../domain/lengths';
 import { remainingOn, serve } from '../../domain/stock';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { prepared, type Slot, type Slots } from '../prepared';
+import { prepared, type Param, type Params } from '../prepared';
 import { projects, reservations, rolls } from '../schema';
 
 /** True of a roll on which more is reserved than remains. */
 export const overbooked = sql`${rolls.remainingLengthMm} < (select total(reserved_mm) from reservations where roll_id = rolls.id)`;
 
 /** Makes a query for the jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
-export function linesWhere<Values extends unknown[]>(whichRolls: (...slots: Slots<Values>) => SQL) {
-  const claimsOn = prepared((db, ...slots: Slots<Values>) =>
+export function linesWhere<Values extends unknown[]>(whichRolls: (...params: Params<Values>) => SQL) {
+  const claimsOn = prepared((db, ...params: Params<Values>) =>
     db
       .select({
         id: reservations.id,
@@ -28,7 +28,7 @@ export function linesWhere<Values extends unknown[]>(whichRolls: (...slots: Slot
       .from(rolls)
       .innerJoin(reservations, eq(reservations.rollId, rolls.id))
       .innerJoin(projects, eq(projects.id, reservations.projectId))
-      .where(and(whichRolls(...slots), gt(reservations.reservedMm, 0)))
+      .where(and(whichRolls(...params), gt(reservations.reservedMm, 0)))
       .orderBy(reservations.place, reservations.id),
   );
   return async (db: Db, system: UnitSystem, ...values: Values) =>
@@ -37,6 +37,6 @@ export function linesWhere<Values extends unknown[]>(whichRolls: (...slots: Slot
     );
 }
 
-export const linesOnRolls = linesWhere((rollIds: Slot<readonly string[]>) => among(rolls.id, rollIds));
+export const linesOnRolls = linesWhere((rollIds: Param<readonly string[]>) => among(rolls.id, rollIds));
 
 export type ServedClaim = Awaited<ReturnType<typeof linesOnRolls>>[number];

@@ -6,7 +6,7 @@ import { layRows } from '../../domain/rows';
 import { codeKey, countUp, nextCode } from '../../domain/text';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { prepared, type Slot } from '../prepared';
+import { prepared, type Param } from '../prepared';
 import { cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
 import type { Page } from './page';
@@ -74,7 +74,7 @@ export const everyPanel =
   (db) =>
     listed(db, { id: ROW.id, status: ROW.status }, filter);
 
-const panelWithLinks = prepared((db, id: Slot<string>) =>
+const panelWithLinks = prepared((db, id: Param<string>) =>
   db
     .select({
       ...getTableColumns(panels),

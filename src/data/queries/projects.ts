@@ -3,7 +3,7 @@ import { clothKey, mixedLots } from '../../domain/cloth';
 import type { PanelStatus, ProjectType, Settings } from '../../domain/records';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
-import { prepared, type Slot } from '../prepared';
+import { prepared, type Param } from '../prepared';
 import { cuts, projects, reservations, rolls } from '../schema';
 import { linesWhere } from './lines';
 import type { Page } from './page';
@@ -55,7 +55,7 @@ export const projectPage =
 
 export type ProjectRow = Awaited<ReturnType<ReturnType<typeof projectPage>>>[number];
 
-const projectsById = prepared((db, id: Slot<string>) =>
+const projectsById = prepared((db, id: Param<string>) =>
   db.select().from(projects).where(eq(projects.id, id)),
 );
 
@@ -69,14 +69,14 @@ export async function panelCounts(db: Db, projectId: string): Promise<Record<Pan
   return counts ?? { Marked: 0, Cut: 0, Sewn: 0 };
 }
 
-const lotsCut = prepared((db, projectId: Slot<string>) =>
+const lotsCut = prepared((db, projectId: Param<string>) =>
   db
     .selectDistinct({ clothKey: cuts.clothKey, dyeLot: sql<string>`${cuts.dyeLot}` })
     .from(cuts)
     .where(and(eq(cuts.projectId, projectId), isNotNull(cuts.dyeLot), eq(cuts.spoiled, false))),
 );
 
-const lotsWaiting = prepared((db, projectId: Slot<string>) =>
+const lotsWaiting = prepared((db, projectId: Param<string>) =>
   db
     .select({ roll: rolls })
     .from(reservations)
@@ -98,7 +98,7 @@ export const CLOTH_USED = {
   costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
 };
 
-const projectWithTotals = prepared((db, id: Slot<string>) =>
+const projectWithTotals = prepared((db, id: Param<string>) =>
   db
     .select({
       project: projects,
@@ -113,7 +113,7 @@ const projectWithTotals = prepared((db, id: Slot<string>) =>
 );
 
 const linesJoinedBy = linesWhere(
-  (projectId: Slot<string>) =>
+  (projectId: Param<string>) =>
     sql`${rolls.id} in (select roll_id from reservations where project_id = ${projectId})`,
 );
 

@@ -4,7 +4,7 @@ import type { Material, Settings } from '../../domain/records';
 import { availability, isLow, remainingOn } from '../../domain/stock';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
-import { prepared, type Slot } from '../prepared';
+import { prepared, type Param } from '../prepared';
 import { cuts, entries, rolls, type Roll } from '../schema';
 import { linesOnRolls } from './lines';
 import type { Page } from './page';
@@ -71,14 +71,14 @@ export const offcutsNear = (widthMm: number, lengthMm: number) => async (db: Db,
   return withAvailability(db, found, settings);
 };
 
-export const rollsById = prepared((db, id: Slot<string>) => db.select().from(rolls).where(eq(rolls.id, id)));
+export const rollsById = prepared((db, id: Param<string>) => db.select().from(rolls).where(eq(rolls.id, id)));
 
 export const rollDetail = (id: string) => async (db: Db, settings: Settings) => {
   const [roll] = await withAvailability(db, await rollsById(db, id), settings);
   return roll ?? null;
 };
 
-const entriesOn = prepared((db, rollId: Slot<string>, limit: Slot<number>, offset: Slot<number>) =>
+const entriesOn = prepared((db, rollId: Param<string>, limit: Param<number>, offset: Param<number>) =>
   db
     .select()
     .from(entries)

@@ -1,8 +1,8 @@
 import type { Launcher } from '../../stores/launcher';
 import { useToast } from '../../ui';
-import { JobButton } from '../common/JobButton';
+import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
-import type { Work } from '../common/useJob';
+import type { Work } from '../common/useProgress';
 
 const WARNINGS = {
   flawed: 'It holds everything, but the records have problems. See "Check my records".',
@@ -23,5 +23,7 @@ export function BackUpButton({ launcher, variant }: { launcher: Launcher; varian
     });
   };
 
-  return <JobButton label="Back up" icon="export" primary={!variant} makes="backup" prepare={() => backUp} />;
+  return (
+    <ExportButton label="Back up" icon="export" primary={!variant} makes="backup" prepare={() => backUp} />
+  );
 }

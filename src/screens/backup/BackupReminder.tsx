@@ -6,7 +6,7 @@ import { Banner, Card, Text } from '../../ui';
 import { useLauncher } from '../launch/launcher';
 import { useLive } from '../common/loft';
 import { useToday } from '../common/useToday';
-import { BackUpButton } from './later';
+import { BackUpButton } from './onDemand';
 
 const PATIENCE_DAYS = 7;
 

@@ -1,6 +1,6 @@
 import { Section } from '../../ui';
 import { useLauncher } from '../launch/launcher';
-import { BackupControls } from './later';
+import { BackupControls } from './onDemand';
 
 export function BackupSection() {
   const launcher = useLauncher();

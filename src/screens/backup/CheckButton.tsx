@@ -3,14 +3,14 @@ import { useState } from 'react';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, More, Text, useToast } from '../../ui';
 import { useLoft } from '../common/loft';
-import { useJob } from '../common/useJob';
+import { useProgress } from '../common/useProgress';
 
 const ADVICE = 'Back up now, then restore a backup or a snapshot from before the fault.';
 
 export function CheckButton({ launcher }: { launcher: Launcher }) {
   const [loft, toast] = [useLoft(), useToast()];
   const [problems, setProblems] = useState<string[]>([]);
-  const { percent, start } = useJob();
+  const { percent, start } = useProgress();
 
   const check = () =>
     start(

@@ -2,12 +2,12 @@ import type { Launcher } from '../../stores/launcher';
 import { Button, Section, useAsk, useToast } from '../../ui';
 import { RestoreButton } from './RestoreButton';
 import { Snapshots } from './Snapshots';
-import { useJob } from '../common/useJob';
+import { useProgress } from '../common/useProgress';
 
 /** The ways on when the records will not open. */
 export function Recovery({ launcher }: { launcher: Launcher }) {
   const [ask, toast] = [useAsk(), useToast()];
-  const { percent, start } = useJob();
+  const { percent, start } = useProgress();
 
   async function startAfresh() {
     const confirmed = await ask({

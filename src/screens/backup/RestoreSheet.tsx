@@ -8,7 +8,7 @@ import type { Preview } from '../../stores/keeper';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, ProgressBar, Sheet, Text, useToast } from '../../ui';
 import { Comparison } from './Comparison';
-import { useJob } from '../common/useJob';
+import { useProgress } from '../common/useProgress';
 
 interface RestoreSheetProps {
   launcher: Launcher;
@@ -25,7 +25,7 @@ export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
   const what = 'bytes' in source ? 'Backup' : 'Snapshot';
   const [found, setFound] = useState<Preview | Refused | null>(null);
   const [failed, setFailed] = useState(false);
-  const { percent, start } = useJob();
+  const { percent, start } = useProgress();
   const preview = found?.kind === 'ready' ? found : null;
 
   const read = useEffectEvent(() =>

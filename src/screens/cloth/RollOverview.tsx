@@ -3,7 +3,19 @@ import type { RollRow } from '../../data/queries/rolls';
 import { formatMoney } from '../../domain/cloth';
 import { formatExact, formatNeed, formatSize, formatStock } from '../../domain/lengths';
 import { useGo } from '../../navigation/routes';
-import { Button, Card, Fact, Inline, RollBar, Row, Section, steady, Tag, Text, useUnits } from '../../ui';
+import {
+  Button,
+  Card,
+  Fact,
+  Inline,
+  RollBar,
+  Row,
+  Section,
+  memoControl,
+  Tag,
+  Text,
+  useUnits,
+} from '../../ui';
 import { RollTags, toneOf } from '../common/RollItem';
 
 function Balance({ roll }: { roll: RollRow }) {
@@ -50,7 +62,7 @@ interface RollOverviewProps {
   onHold: (claim: ServedClaim) => void;
 }
 
-export const RollOverview = steady(function RollOverview({ roll, onHold }: RollOverviewProps) {
+export const RollOverview = memoControl(function RollOverview({ roll, onHold }: RollOverviewProps) {
   const { system } = useUnits();
   const go = useGo();
   const { parentLabel, parentRollId, line } = roll;

@@ -1,8 +1,8 @@
 import Table from 'lucide-react-native/icons/table';
 import { useAsk } from '../../ui';
-import { JobButton } from '../common/JobButton';
+import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
-import type { Work } from '../common/useJob';
+import type { Work } from '../common/useProgress';
 
 export function ExportSheets() {
   const [loft, ask] = [useLoft(), useAsk()];
@@ -25,5 +25,5 @@ export function ExportSheets() {
     };
   }
 
-  return <JobButton label="Export CSV" icon={Table} makes="spreadsheet" prepare={chooseSheet} />;
+  return <ExportButton label="Export CSV" icon={Table} makes="spreadsheet" prepare={chooseSheet} />;
 }

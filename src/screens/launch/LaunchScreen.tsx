@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { ActivityIndicator } from 'react-native';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, EmptyState, Screen, useTheme } from '../../ui';
-import { Recovery } from '../backup/later';
+import { Recovery } from '../backup/onDemand';
 
 export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launcher: Launcher }) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { useUnits } from '../../ui';
-import { JobButton } from '../common/JobButton';
+import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
-import type { Work } from '../common/useJob';
+import type { Work } from '../common/useProgress';
 
 export function ExportSummary() {
   const [loft, { currencySymbol }] = [useLoft(), useUnits()];
@@ -9,5 +9,5 @@ export function ExportSummary() {
     const { exportSummary } = await import('../../stores/summary');
     await exportSummary(loft, { currencySymbol, signal, onProgress });
   };
-  return <JobButton label="Export PDF summary" icon="print" makes="summary" prepare={() => work} />;
+  return <ExportButton label="Export PDF summary" icon="print" makes="summary" prepare={() => work} />;
 }

@@ -19,7 +19,7 @@ import { useUnits } from '../units';
 import type { Key } from './KeyStrip';
 import { IMPERIAL_KEYS, isFraction, namesUnit, pressKey } from './lengthKeys';
 import { Affix, Input, type TextFieldProps } from './TextField';
-import { steady } from '../steady';
+import { memoControl } from '../memoControl';
 
 interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'multiline' | 'inputMode'> {
   kind: LengthKind;
@@ -35,7 +35,7 @@ function echo(mm: number, typedIn: Unit, kind: LengthKind, system: UnitSystem): 
   return `= ${exact ? formatExact(mm) : formatLength(mm, kind, system)}`;
 }
 
-export const LengthField = steady(function LengthField({
+export const LengthField = memoControl(function LengthField({
   kind,
   value,
   onChange,

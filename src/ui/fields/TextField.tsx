@@ -8,7 +8,7 @@ import { FixedContext, mostScaleOf, Text, typeStyle } from '../Text';
 import { makeStyles, SIZE, SPACE, useTheme } from '../theme';
 import { Box, Field, type FieldProps } from './Field';
 import { useKeys, type Key } from './KeyStrip';
-import { steady } from '../steady';
+import { memoControl } from '../memoControl';
 
 type Passed = 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'multiline' | 'inputMode';
 
@@ -79,7 +79,7 @@ export function Input(props: InputProps) {
   );
 }
 
-export const TextField = steady((props: TextFieldProps) => <Input {...props} />);
+export const TextField = memoControl((props: TextFieldProps) => <Input {...props} />);
 
 export function Affix({ children }: { children: string }) {
   const styles = useStyles();
@@ -100,7 +100,7 @@ interface NumberFieldProps extends TextFieldProps {
 const NO_KEYS: Key[] = [];
 
 /** Holds the text as typed; reading it is the form's job. */
-export const NumberField = steady(({ unit, whole, ...props }: NumberFieldProps) => (
+export const NumberField = memoControl(({ unit, whole, ...props }: NumberFieldProps) => (
   <Input
     inputMode={whole ? 'numeric' : 'decimal'}
     keys={NO_KEYS}

@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
 import { Field, type FieldProps } from './Field';
-import { steady } from '../steady';
+import { memoControl } from '../memoControl';
 
 export interface Option<Value> {
   value: Value;
@@ -51,7 +51,7 @@ function Options<Value>({
 }
 
 /** Wraps, or with `scroll` keeps to one line that runs to the screen's edges. */
-export const ChoiceChips = steady(function ChoiceChips<Value>({
+export const ChoiceChips = memoControl(function ChoiceChips<Value>({
   scroll: oneLine,
   ...props
 }: ChoiceProps<Value> & { scroll?: boolean }) {
@@ -66,7 +66,7 @@ export const ChoiceChips = steady(function ChoiceChips<Value>({
   return <Field {...props}>{scroll ? <Sideways style={styles.bleed}>{chips}</Sideways> : chips}</Field>;
 });
 
-export const Segmented = steady(function Segmented<Value>(props: ChoiceProps<Value>) {
+export const Segmented = memoControl(function Segmented<Value>(props: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <Field {...props}>
@@ -83,7 +83,7 @@ interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
 }
 
 /** The whole line is the switch, which is easier to hit than a platform switch at its end. */
-export const Toggle = steady(function Toggle({ label, hint, value, onChange }: ToggleProps) {
+export const Toggle = memoControl(function Toggle({ label, hint, value, onChange }: ToggleProps) {
   const styles = useStyles();
   return (
     <Touch role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.toggle}>

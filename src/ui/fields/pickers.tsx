@@ -8,7 +8,7 @@ import { Text, typeStyle } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE, useTheme } from '../theme';
 import { Touch } from '../Touch';
 import { Box, Field, type FieldProps } from './Field';
-import { steady } from '../steady';
+import { memoControl } from '../memoControl';
 
 interface OpenerProps {
   label: string;
@@ -50,7 +50,7 @@ interface PickerFieldProps extends FieldProps, OpenerProps {
   onClear?: () => void;
 }
 
-export const PickerField = steady(function PickerField({ onClear, ...props }: PickerFieldProps) {
+export const PickerField = memoControl(function PickerField({ onClear, ...props }: PickerFieldProps) {
   return (
     <Field {...props}>
       <Box invalid={!!props.error} locked={props.disabled}>
@@ -68,7 +68,7 @@ interface DateFieldProps extends FieldProps {
   onChange: (day: Day | null) => void;
 }
 
-export const DateField = steady(function DateField({ value, onChange, ...field }: DateFieldProps) {
+export const DateField = memoControl(function DateField({ value, onChange, ...field }: DateFieldProps) {
   const { scheme, colors } = useTheme();
   const { label } = field;
   return (

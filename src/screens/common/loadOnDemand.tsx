@@ -5,7 +5,7 @@ import { Button, EmptyState, Screen } from '../../ui';
  * A component whose code is not part of start-up. Unlike React's `lazy`, it draws at once when `preload`
  * has run, and is not held back by the pause that follows a Suspense fallback.
  */
-export function later<Name extends string, Props extends object>(
+export function loadOnDemand<Name extends string, Props extends object>(
   name: Name,
   load: () => Promise<Record<Name, ComponentType<Props>>>,
   kind: 'part' | 'screen' = 'part',
@@ -13,7 +13,7 @@ export function later<Name extends string, Props extends object>(
   let loaded: ComponentType<Props> | undefined;
   const preload = async () => void (loaded ??= (await load())[name]);
 
-  function Later(props: Props) {
+  function OnDemand(props: Props) {
     const [state, setState] = useState(loaded ? 'loaded' : 'loading');
     useEffect(() => {
       if (state === 'loading')
@@ -36,5 +36,5 @@ export function later<Name extends string, Props extends object>(
       </Screen>
     );
   }
-  return Object.assign(Later, { preload, isLoaded: () => !!loaded });
+  return Object.assign(OnDemand, { preload, isLoaded: () => !!loaded });
 }

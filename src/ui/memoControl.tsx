@@ -11,7 +11,7 @@ function createRelay(first: Props) {
     (handlers[name] ??= (...args) => (latest[name] as Handler | undefined)?.(...args));
   return {
     follow: (props: Props) => void (latest = props),
-    steadied: (props: Props) =>
+    withStableHandlers: (props: Props) =>
       mapValues(props, (value, name) => (value && name.startsWith('on') ? relay(name) : value)),
   };
 }
@@ -20,12 +20,12 @@ function createRelay(first: Props) {
  * Like `memo`, but a new `on…` handler alone does not draw the control again: the latest is called anyway.
  * A keystroke then draws one field of a form, not all of them.
  */
-export function steady<Control extends (props: never) => unknown>(control: Control): Control {
+export function memoControl<Control extends (props: never) => unknown>(control: Control): Control {
   const Drawn = memo(control as unknown as FunctionComponent<Props>);
-  function Steady(props: Props) {
+  function MemoControl(props: Props) {
     const [relay] = useState(() => createRelay(props));
     useLayoutEffect(() => relay.follow(props));
-    return <Drawn {...relay.steadied(props)} />;
+    return <Drawn {...relay.withStableHandlers(props)} />;
   }
-  return Steady as unknown as Control;
+  return MemoControl as unknown as Control;
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, ProgressBar, useToast, type IconSource } from '../../ui';
-import { useJob, type Work } from './useJob';
+import { useProgress, type Work } from './useProgress';
 
-interface JobButtonProps {
+interface ExportButtonProps {
   label: string;
   icon: IconSource;
   primary?: boolean;
@@ -14,9 +14,9 @@ interface JobButtonProps {
 }
 
 /** Starts a long job that makes a file, and shows its progress with a way to cancel. */
-export function JobButton({ label, icon, primary, makes, prepare }: JobButtonProps) {
+export function ExportButton({ label, icon, primary, makes, prepare }: ExportButtonProps) {
   const toast = useToast();
-  const { percent, start, cancel } = useJob();
+  const { percent, start, cancel } = useProgress();
   // Other screens would wait for the database until the job was done.
   useFocusEffect(useCallback(() => cancel, [cancel]));
 

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 export type Work = (progress: (share: number) => void, signal: AbortSignal) => Promise<void>;
 
 /** One long job at a time. Cancelling it, or leaving, stops it at its next report of progress. */
-export function useJob() {
+export function useProgress() {
   const [percent, setPercent] = useState<number | null>(null);
   const current = useRef<AbortController | null>(null);
 
