@@ -49,7 +49,7 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
   page.on('request', (request) => scripts.push(request.url()));
   await page.clock.install();
   await app.start();
-  expect(scripts.join()).not.toMatch(/keeper|sample|BackUp|BackupControls|Recovery/);
+  expect(scripts.join()).not.toMatch(/backups|sample|BackUp|BackupControls|Recovery/);
   await app.addProject('Curlew jib');
   await app.home('Loft');
   const reminder = app.text('has not been backed up');

@@ -9,7 +9,7 @@ const DAY_MS = 86_400_000;
 export const RECORDS = {
   async 'backups and long jobs'(app, look, page) {
     await page.clock.install();
-    const letKeeperLoad = await holdBack(page, 'keeper');
+    const letBackupsLoad = await holdBack(page, 'backups');
     await addProject(app, 'Curlew jib');
     await app.home('Loft');
     await page.clock.fastForward(8 * DAY_MS);
@@ -29,7 +29,7 @@ export const RECORDS = {
     await app.pickBackup(backup.slice(0, 50_000));
     await expect(app.text('Checking the file')).toBeVisible();
     await look('restore-progress');
-    letKeeperLoad();
+    letBackupsLoad();
     await expect(app.text('This backup is incomplete')).toBeVisible();
     await look('restore-refused');
     await app.press('OK');
@@ -61,11 +61,11 @@ export const RECORDS = {
     await look('launch-newer');
 
     await app.plant(olderImage(2));
-    const letKeeperLoad = await holdBack(page, 'keeper');
+    const letBackupsLoad = await holdBack(page, 'backups');
     await page.goto('/');
     await expect(app.text('Updating the records')).toBeVisible();
     await look('launch-upgrading');
-    letKeeperLoad();
+    letBackupsLoad();
     await expect(app.button('Total panels')).toBeVisible();
 
     await app.plant(new Uint8Array(9000).fill(1));

@@ -6,8 +6,8 @@ import { CannotOpen } from '../data/migrate';
 import { deviceEnvironment, openFile } from '../data/open';
 import { dayOf } from '../domain/days';
 import { forgetAddress } from '../platform/address';
-import { waitToBeAlone } from '../platform/alone';
-import type { Keeper } from './keeper';
+import { waitForOtherTabs } from '../platform/tabLock';
+import type { Backups } from './backups';
 import { Loft } from './loft';
 
 /** How long the records go unused before the day's snapshot is taken. */
@@ -32,7 +32,7 @@ export class Launcher {
   /** Why today has no snapshot, when it should. */
   snapshotTrouble: 'unsound' | 'unsaved' | null = null;
   private snapshotDay = '';
-  private loaded: Keeper | null = null;
+  private loaded: Backups | null = null;
 
   constructor(private readonly environment: Environment = deviceEnvironment()) {
     makeObservable<this, 'show'>(this, {
@@ -41,7 +41,7 @@ export class Launcher {
       snapshotTrouble: observable,
       show: action,
     });
-    void waitToBeAlone(() => this.show({ state: 'elsewhere' })).then(this.open);
+    void waitForOtherTabs(() => this.show({ state: 'elsewhere' })).then(this.open);
   }
 
   /** The real records, even while the sample is on show. */
@@ -71,9 +71,9 @@ export class Launcher {
     await this.open();
   }
 
-  async keeper(): Promise<Keeper> {
-    const { Keeper } = await import('./keeper');
-    return (this.loaded ??= new Keeper(this.environment));
+  async backups(): Promise<Backups> {
+    const { Backups } = await import('./backups');
+    return (this.loaded ??= new Backups(this.environment));
   }
 
   async enterSample(): Promise<void> {
@@ -105,8 +105,8 @@ export class Launcher {
   /** The upgrade is all or nothing, so the want of a snapshot is no reason to lock the loft out. */
   private readonly beforeUpgrade = async (connection: Connection): Promise<void> => {
     this.show({ state: 'upgrading' });
-    await this.keeper()
-      .then((keeper) => keeper.take('upgrade', connection))
+    await this.backups()
+      .then((backups) => backups.take('upgrade', connection))
       .catch(noop);
   };
 
@@ -119,8 +119,8 @@ export class Launcher {
     const today = dayOf(this.environment.now());
     if (!database || this.snapshotDay === today) return;
     this.snapshotDay = today;
-    const result = await this.keeper()
-      .then((keeper) => keeper.takeDaily(database))
+    const result = await this.backups()
+      .then((backups) => backups.takeDaily(database))
       .catch(() => 'unsaved' as const);
     if (result === 'empty' || database !== this.database) this.snapshotDay = '';
     else runInAction(() => (this.snapshotTrouble = result === 'kept' ? null : result));

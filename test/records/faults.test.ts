@@ -10,7 +10,7 @@ import { randomCommand, runAnswering } from '../randomCommands';
 import { work } from './busyLoft';
 import { backupOf, imageIn, olderImage, recordsInImage, withImage } from './files';
 import { picked, usePhone } from './phone';
-import { listShelf, readFromShelf, takeOffShelf } from './shelf';
+import { listSnapshotFiles, readSnapshotFile, deleteSnapshotFile } from './snapshotFiles';
 
 const CASES = Number(process.env.FAULT_CASES ?? 1);
 
@@ -166,7 +166,7 @@ describe('on a real file', () => {
     const after = phone.records();
 
     async function reset() {
-      for (const name of await listShelf()) await takeOffShelf(name);
+      for (const name of await listSnapshotFiles()) await deleteSnapshotFile(name);
       await phone.install(old);
       await phone.start();
     }
@@ -176,8 +176,8 @@ describe('on a real file', () => {
       async ({ status }) => {
         expect(phone.records()).toEqual(status === 'rejected' ? before : after);
         if (status === 'rejected') return;
-        const [safetyCopy] = await listShelf();
-        expect(recordsInImage(imageIn(await readFromShelf(safetyCopy)))).toEqual(before);
+        const [safetyCopy] = await listSnapshotFiles();
+        expect(recordsInImage(imageIn(await readSnapshotFile(safetyCopy)))).toEqual(before);
         await reset();
       },
     );
@@ -191,7 +191,7 @@ describe('on a real file', () => {
     await failEachStatement(
       () => phone.restore(file),
       async () => {
-        const kept = await Promise.all((await listShelf()).map(readFromShelf));
+        const kept = await Promise.all((await listSnapshotFiles()).map(readSnapshotFile));
         expect([phone.bytes(), ...kept.map(imageIn)]).toContainEqual(damaged);
         await phone.install(damaged);
         await phone.start();

@@ -52,7 +52,7 @@ test('this schema version has fixtures with every table filled (WRITE_FIXTURES=1
 async function expectWhole(image) {
   const { backup_state: _, ...records } = rowsIn(image);
   expect(rowsIn(phone.bytes())).toMatchObject(records);
-  expect(await phone.keeper.check(phone.loft)).toEqual([]);
+  expect(await phone.backups.check(phone.loft)).toEqual([]);
   // This also shows that its tables are those of a new database.
   expect((await phone.backUp()).flaw).toBeUndefined();
   expect(await phone.addProject('Jib')).toMatchObject({ kind: 'done' });

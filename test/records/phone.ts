@@ -11,7 +11,7 @@ import { recordsIn } from './files';
 
 jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-localization', () => ({}));
-jest.mock('../../src/platform/shelf', () => require('./shelf'));
+jest.mock('../../src/platform/snapshotFiles', () => require('./snapshotFiles'));
 jest.mock('../../src/platform/files', () => ({ shareFile: jest.fn() }));
 
 export const DAY_MS = 86_400_000;
@@ -34,7 +34,7 @@ class Phone {
     const newId = () => `phone-${++this.ids}`;
     this.launcher = new Launcher({ now: () => ++this.now, newId, firstUnitSystem: 'metric' });
     await when(() => !['opening', 'upgrading'].includes(this.launcher.launch.state));
-    this.keeper = await this.launcher.keeper();
+    this.backups = await this.launcher.backups();
     return this.launcher.launch.state;
   }
 
@@ -54,11 +54,11 @@ class Phone {
   records = () => recordsIn(this.path);
   run = (name, ...args) => this.loft.attempt(name, ...args)();
   addProject = (name) => this.run('addProject', projectDraft({ name }));
-  preview = (source, progress) => this.keeper.preview(source, this.launcher.database, progress);
-  kinds = async () => (await this.keeper.snapshots()).map(({ kind }) => kind);
+  preview = (source, progress) => this.backups.preview(source, this.launcher.database, progress);
+  kinds = async () => (await this.backups.snapshots()).map(({ kind }) => kind);
 
   async backUp() {
-    const result = await this.keeper.backUp(this.loft);
+    const result = await this.backups.backUp(this.loft);
     const [name, bytes] = shareFile.mock.lastCall;
     return { ...result, name, file: picked(bytes), bytes };
   }
@@ -67,7 +67,7 @@ class Phone {
     const preview = await this.preview(source, progress);
     if (preview.kind === 'refused') throw new Error(preview.message);
     try {
-      await this.keeper.restore(preview, this.launcher.database, progress);
+      await this.backups.restore(preview, this.launcher.database, progress);
     } finally {
       await preview.database.close().catch(() => undefined);
     }

@@ -20,7 +20,7 @@ describe('a backup', () => {
     await phone.start();
     await phone.restore(file);
     expect(phone.records()).toEqual(before);
-    expect(await phone.keeper.check(phone.loft)).toEqual([]);
+    expect(await phone.backups.check(phone.loft)).toEqual([]);
     expect(await phone.kinds()).toEqual([]);
   });
 
@@ -43,7 +43,7 @@ describe('a backup', () => {
     const before = phone.records();
     await phone.restore(file);
     expect(phone.records()).not.toEqual(before);
-    await phone.restore((await phone.keeper.snapshots('restore'))[0]);
+    await phone.restore((await phone.backups.snapshots('restore'))[0]);
     expect(phone.records()).toEqual(before);
   });
 
@@ -64,7 +64,7 @@ describe('a backup', () => {
   test.each([1, 2])('from schema version %i goes through the migrations', async (version) => {
     await phone.restore(picked(await backupOf(olderImage(version))));
     expect(await phone.loft.read('projectById', 'old')).toMatchObject({ name: 'Old jib' });
-    expect(await phone.keeper.check(phone.loft)).toEqual([]);
+    expect(await phone.backups.check(phone.loft)).toEqual([]);
   });
 
   test('whose ledger does not add up can be made and restored, with a warning each time', async () => {

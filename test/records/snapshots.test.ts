@@ -4,14 +4,14 @@ import { SCHEMA_VERSION } from '../../src/data/migrate';
 import { device } from '../expoSqlite';
 import { edited, imageIn, olderImage, recordsInImage, withTornTable } from './files';
 import { DAY_MS, usePhone } from './phone';
-import { onShelf } from './shelf';
+import { snapshotPath } from './snapshotFiles';
 
 let phone;
 usePhone((made) => (phone = made));
 afterEach(() => jest.useRealTimers());
 
-const daily = () => phone.keeper.takeDaily(phone.loft.database);
-const imageOf = ({ name }) => imageIn(fs.readFileSync(onShelf(name)));
+const daily = () => phone.backups.takeDaily(phone.loft.database);
+const imageOf = ({ name }) => imageIn(fs.readFileSync(snapshotPath(name)));
 
 async function workADay() {
   phone.now += DAY_MS;
@@ -23,7 +23,7 @@ describe('the daily snapshot', () => {
   beforeEach(() => phone.start());
 
   test('waits until the records have been left alone for a while', async () => {
-    const takeDaily = jest.spyOn(phone.keeper, 'takeDaily');
+    const takeDaily = jest.spyOn(phone.backups, 'takeDaily');
     jest.useFakeTimers();
     for (let tap = 0; tap < 5; tap++) {
       await phone.addProject('Jib');
@@ -62,7 +62,7 @@ describe('the daily snapshot', () => {
     for (let day = 0; day < 6; day++) await workADay();
     phone.now -= 400 * DAY_MS;
     await workADay();
-    const snapshots = await phone.keeper.snapshots();
+    const snapshots = await phone.backups.snapshots();
     expect(snapshots).toHaveLength(5);
     expect(recordsInImage(imageOf(snapshots.at(-1)))).toEqual(phone.records());
   });
@@ -79,7 +79,7 @@ test('an upgrade keeps the database as it was, and each kind rotates on its own'
     await phone.restore(file);
   }
   expect(await phone.kinds()).toEqual([...Array(3).fill('restore'), ...Array(5).fill('daily'), 'upgrade']);
-  expect(recordsInImage(imageOf((await phone.keeper.snapshots('upgrade'))[0]))).toEqual(before);
+  expect(recordsInImage(imageOf((await phone.backups.snapshots('upgrade'))[0]))).toEqual(before);
 });
 
 test('a safety copy is written again when the earlier one of the same records has been damaged', async () => {
@@ -87,13 +87,13 @@ test('a safety copy is written again when the earlier one of the same records ha
   await phone.addProject('Jib');
   const { file } = await phone.backUp();
   device.onStatement = function failAtTheLastStep(step) {
-    if (step === 'backup' && fs.readdirSync(onShelf()).length) throw new Error('Disk error');
+    if (step === 'backup' && fs.readdirSync(snapshotPath()).length) throw new Error('Disk error');
   };
   await expect(phone.restore(file)).rejects.toThrow('Disk error');
   device.onStatement = null;
-  fs.truncateSync(onShelf(fs.readdirSync(onShelf())[0]), 5000);
+  fs.truncateSync(snapshotPath(fs.readdirSync(snapshotPath())[0]), 5000);
   await phone.restore(file);
-  await phone.restore((await phone.keeper.snapshots())[0]);
+  await phone.restore((await phone.backups.snapshots())[0]);
 });
 
 test('a newer database is left untouched', async () => {
@@ -118,17 +118,17 @@ describe('a damaged database is set aside, byte for byte', () => {
     expect(await phone.start()).toBe(state);
     expect(phone.bytes()).toEqual(damaged);
 
-    await phone.restore((await phone.keeper.snapshots())[0]);
+    await phone.restore((await phone.backups.snapshots())[0]);
     expect(phone.records()).toEqual(sound);
     expect(await phone.kinds()).toEqual(['damaged', 'daily']);
-    expect(imageOf((await phone.keeper.snapshots())[0])).toEqual(damaged);
+    expect(imageOf((await phone.backups.snapshots())[0])).toEqual(damaged);
   });
 
   test('however often the person starts afresh', async () => {
     for (let count = 1; count <= 7; count++) {
       await phone.install(new Uint8Array(5000).fill(count));
       await phone.start();
-      await phone.keeper.startAfresh();
+      await phone.backups.startAfresh();
       await phone.launcher.reopen();
       expect(phone.launcher.launch.state).toBe('open');
     }

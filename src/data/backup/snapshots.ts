@@ -1,6 +1,12 @@
 import { checksumOf, readBackup, writeBackup, type Backup } from '../../files/backup';
 import { between, type Progress } from '../../files/progress';
-import { listShelf, putOnShelf, readDatabaseFile, readFromShelf, takeOffShelf } from '../../platform/shelf';
+import {
+  listSnapshotFiles,
+  writeSnapshotFile,
+  readDatabaseFile,
+  readSnapshotFile,
+  deleteSnapshotFile,
+} from '../../platform/snapshotFiles';
 import type { Environment } from '../database';
 import { FILE_NAME } from '../open';
 import { healthOf } from './copy';
@@ -24,7 +30,7 @@ const NAME = new RegExp(`^(${Object.keys(KEPT).join('|')})-(\\d+)-(\\d+)\\.saill
 
 /** Newest first. */
 export async function listSnapshots(only?: SnapshotKind): Promise<Snapshot[]> {
-  const snapshots = (await listShelf()).flatMap((name) => {
+  const snapshots = (await listSnapshotFiles()).flatMap((name) => {
     const [, kind, madeAt, checksum] = NAME.exec(name) ?? [];
     if (!kind || (only && kind !== only)) return [];
     return { name, kind: kind as SnapshotKind, madeAt: Number(madeAt), checksum: Number(checksum) };
@@ -36,7 +42,7 @@ export async function listSnapshots(only?: SnapshotKind): Promise<Snapshot[]> {
 async function twinOf(kind: SnapshotKind, checksum: number): Promise<string | null> {
   const twin = (await listSnapshots(kind)).find((snapshot) => snapshot.checksum === checksum);
   if (!twin) return null;
-  const isWhole = await readFromShelf(twin.name)
+  const isWhole = await readSnapshotFile(twin.name)
     .then(readBackup)
     .then(Boolean, () => false);
   return isWhole ? twin.name : null;
@@ -44,7 +50,7 @@ async function twinOf(kind: SnapshotKind, checksum: number): Promise<string | nu
 
 async function shelve(kind: SnapshotKind, backup: Backup): Promise<string> {
   const name = `${kind}-${backup.madeAt}-${backup.checksum}.sailloft`;
-  await putOnShelf(name, await writeBackup(backup));
+  await writeSnapshotFile(name, await writeBackup(backup));
   return name;
 }
 
@@ -65,7 +71,7 @@ export async function takeSnapshot(
 /** The latest is named, because a clock that was once set wrong can make it look the oldest. */
 export async function rotate(kind: SnapshotKind, latest: string): Promise<void> {
   const others = (await listSnapshots(kind)).filter(({ name }) => name !== latest);
-  for (const { name } of others.slice(KEPT[kind] - 1)) await takeOffShelf(name);
+  for (const { name } of others.slice(KEPT[kind] - 1)) await deleteSnapshotFile(name);
 }
 
 /** Keeps the database's file byte for byte, with any journal that SQLite could not play back. */
@@ -75,6 +81,6 @@ export async function setAside(madeAt: number): Promise<boolean> {
   const checksum = await checksumOf(image);
   const name = (await twinOf('damaged', checksum)) ?? (await shelve('damaged', { madeAt, image, checksum }));
   const journal = await readDatabaseFile(`${FILE_NAME}-journal`);
-  if (journal) await putOnShelf(`${name}-journal`, journal);
+  if (journal) await writeSnapshotFile(`${name}-journal`, journal);
   return true;
 }

@@ -14,7 +14,7 @@ export function BackUpButton({ launcher, variant }: { launcher: Launcher; varian
   const [loft, toast] = [useLoft(), useToast()];
 
   const backUp: Work = async (progress) => {
-    const { flaw, retract } = await (await launcher.keeper()).backUp(loft, progress);
+    const { flaw, retract } = await (await launcher.backups()).backUp(loft, progress);
     toast.show({
       message: 'Backup file made',
       detail: flaw ? WARNINGS[flaw] : 'Keep it somewhere other than this device.',

@@ -15,7 +15,7 @@ export function CheckButton({ launcher }: { launcher: Launcher }) {
   const check = () =>
     start(
       async () => {
-        const found = await (await launcher.keeper()).check(loft);
+        const found = await (await launcher.backups()).check(loft);
         setProblems(found);
         if (found.length) return;
         toast.show({

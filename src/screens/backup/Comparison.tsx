@@ -1,6 +1,6 @@
 import { formatMoment } from '../../domain/days';
 import { formatCount } from '../../domain/lengths';
-import type { Preview } from '../../stores/keeper';
+import type { Preview } from '../../stores/backups';
 import { Banner, Card, makeStyles, SPACE, Text, useTextScale, View } from '../../ui';
 
 const COUNTS = [

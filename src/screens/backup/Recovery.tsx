@@ -18,7 +18,7 @@ export function Recovery({ launcher }: { launcher: Launcher }) {
     if (!confirmed) return;
     await start(
       async () => {
-        await (await launcher.keeper()).startAfresh();
+        await (await launcher.backups()).startAfresh();
         await launcher.reopen();
       },
       () => toast.show({ message: "Couldn't set the records aside, try again", tone: 'danger' }),

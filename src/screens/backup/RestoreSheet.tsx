@@ -4,7 +4,7 @@ import type { Snapshot } from '../../data/backup/snapshots';
 import { formatMoment } from '../../domain/days';
 import type { Refused } from '../../domain/outcome';
 import type { PickedFile } from '../../platform/files';
-import type { Preview } from '../../stores/keeper';
+import type { Preview } from '../../stores/backups';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Button, ProgressBar, Sheet, Text, useToast } from '../../ui';
 import { Comparison } from './Comparison';
@@ -31,7 +31,7 @@ export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
   const read = useEffectEvent(() =>
     start(
       async (progress, signal) => {
-        const result = await (await launcher.keeper()).preview(source, launcher.database, progress);
+        const result = await (await launcher.backups()).preview(source, launcher.database, progress);
         if (!signal.aborted) setFound(result);
         else if (result.kind === 'ready') release(result);
       },
@@ -45,7 +45,7 @@ export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
     setFailed(false);
     return start(
       async (progress) => {
-        await (await launcher.keeper()).restore(chosen, launcher.database, progress);
+        await (await launcher.backups()).restore(chosen, launcher.database, progress);
         await launcher.reopen();
         if (launcher.database)
           toast.show({

@@ -19,15 +19,15 @@ export function Snapshots({ launcher, none }: { launcher: Launcher; none: string
 
   useEffect(() => {
     launcher
-      .keeper()
-      .then((keeper) => keeper.snapshots())
+      .backups()
+      .then((backups) => backups.snapshots())
       .then(setSnapshots, () => setSnapshots('failed'));
   }, [launcher]);
 
   const share = (snapshot: Snapshot) =>
     launcher
-      .keeper()
-      .then((keeper) => keeper.shareSnapshot(snapshot))
+      .backups()
+      .then((backups) => backups.shareSnapshot(snapshot))
       .catch(() => toast.show({ message: "Couldn't save a copy, try again", tone: 'danger' }));
 
   if (!snapshots) return null;

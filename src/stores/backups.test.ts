@@ -18,6 +18,6 @@ test('the daily snapshot stops checking its copy while the records are in use', 
     if (source.includes('quick_check')) void database.read(slowRead);
     if (source.includes('integrity_check')) events.push('check');
   };
-  expect(await phone.keeper.takeDaily(database)).toBe('kept');
+  expect(await phone.backups.takeDaily(database)).toBe('kept');
   expect(events.slice(0, 2)).toEqual(['read', 'check']);
 });

@@ -1,4 +1,4 @@
-import type * as Phone from './shelf';
+import type * as Phone from './snapshotFiles';
 
 /** expo-sqlite's files have random names. Each starts with a block that holds its real path. */
 const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
@@ -8,7 +8,7 @@ const folder = async (name = 'snapshots') =>
 
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
-export const listShelf: typeof Phone.listShelf = async () => {
+export const listSnapshotFiles: typeof Phone.listSnapshotFiles = async () => {
   const names: string[] = [];
   for await (const entry of (await folder()).values()) {
     // A file stays empty until its writing is closed, and may be taken away while this looks.
@@ -18,15 +18,16 @@ export const listShelf: typeof Phone.listShelf = async () => {
   return names;
 };
 
-export const readFromShelf: typeof Phone.readFromShelf = async (name) =>
+export const readSnapshotFile: typeof Phone.readSnapshotFile = async (name) =>
   bytesOf(await (await (await folder()).getFileHandle(name)).getFile());
 
-export const putOnShelf: typeof Phone.putOnShelf = async (name, bytes) => {
+export const writeSnapshotFile: typeof Phone.writeSnapshotFile = async (name, bytes) => {
   const file = await (await folder()).getFileHandle(name, { create: true });
   await new Blob([bytes as BlobPart]).stream().pipeTo(await file.createWritable());
 };
 
-export const takeOffShelf: typeof Phone.takeOffShelf = async (name) => (await folder()).removeEntry(name);
+export const deleteSnapshotFile: typeof Phone.deleteSnapshotFile = async (name) =>
+  (await folder()).removeEntry(name);
 
 export const readDatabaseFile: typeof Phone.readDatabaseFile = async (name) => {
   const path = `/${name}\0`;

@@ -1,9 +1,9 @@
-// The phone's shelf, as a folder beside the test's database.
+// The phone's snapshot folder, as a folder beside the test's database.
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { device } from '../expoSqlite';
 
-export function onShelf(name = '') {
+export function snapshotPath(name = '') {
   fs.mkdirSync(join(device.folder, 'snapshots'), { recursive: true });
   return join(device.folder, 'snapshots', name);
 }
@@ -18,10 +18,12 @@ const step =
 
 const read = (path) => new Uint8Array(fs.readFileSync(path));
 
-export const listShelf = step('list the shelf', () => [...fs.readdirSync(onShelf())]);
-export const readFromShelf = step('read from the shelf', (name) => read(onShelf(name)));
-export const putOnShelf = step('put on the shelf', (name, bytes) => fs.writeFileSync(onShelf(name), bytes));
-export const takeOffShelf = step('take off the shelf', (name) => fs.rmSync(onShelf(name)));
+export const listSnapshotFiles = step('list the snapshots', () => [...fs.readdirSync(snapshotPath())]);
+export const readSnapshotFile = step('read a snapshot', (name) => read(snapshotPath(name)));
+export const writeSnapshotFile = step('write a snapshot', (name, bytes) =>
+  fs.writeFileSync(snapshotPath(name), bytes),
+);
+export const deleteSnapshotFile = step('delete a snapshot', (name) => fs.rmSync(snapshotPath(name)));
 export const readDatabaseFile = step('read the file', (name) => {
   const path = join(device.folder, name);
   return fs.existsSync(path) ? read(path) : null;

@@ -29,7 +29,7 @@ import type { Refused } from '../domain/outcome';
 import { BadBackup, checksumOf, isTooLarge, readBackup, writeBackup } from '../files/backup';
 import { between, type Progress } from '../files/progress';
 import { shareFile, type PickedFile } from '../platform/files';
-import { readFromShelf } from '../platform/shelf';
+import { readSnapshotFile } from '../platform/snapshotFiles';
 import type { Loft } from './loft';
 
 /** Records that have been checked and are ready to take the place of the live ones. */
@@ -65,7 +65,7 @@ async function giveWay(connection: Connection): Promise<void> {
 }
 
 /** Backups, snapshots and restores. The launcher loads it when one of them is first wanted. */
-export class Keeper {
+export class Backups {
   readonly snapshots = listSnapshots;
   /** Jobs that write to the shelf go one at a time. */
   private readonly inTurn = limitAsync(<Value>(job: () => Promise<Value>) => job(), 1);
@@ -106,7 +106,7 @@ export class Keeper {
     const isFile = 'bytes' in source;
     try {
       if (isFile && isTooLarge(source.size)) throw new BadBackup('large');
-      const file = await (isFile ? source.bytes() : readFromShelf(source.name));
+      const file = await (isFile ? source.bytes() : readSnapshotFile(source.name));
       const { madeAt, image } = await readBackup(file, between(progress, 0.1, 0.4));
       const ours = (await live?.read(contents).catch(() => null)) ?? null;
       const copy = await openCopy(image, this.environment, between(progress, 0.4, 1));
@@ -135,7 +135,7 @@ export class Keeper {
   }
 
   async shareSnapshot({ name, kind, madeAt }: Snapshot): Promise<void> {
-    await share(kind === 'damaged' ? 'damaged records' : 'snapshot', madeAt, await readFromShelf(name));
+    await share(kind === 'damaged' ? 'damaged records' : 'snapshot', madeAt, await readSnapshotFile(name));
   }
 
   /** Empty records are passed over, lest they push out the last snapshots of a loft that has been wiped. */

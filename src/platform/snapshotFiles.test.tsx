@@ -1,5 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { listShelf, putOnShelf, readDatabaseFile, readFromShelf, takeOffShelf } from './shelf';
+import {
+  listSnapshotFiles,
+  writeSnapshotFile,
+  readDatabaseFile,
+  readSnapshotFile,
+  deleteSnapshotFile,
+} from './snapshotFiles';
 
 // The file system is jest-expo's, in memory.
 
@@ -7,12 +13,12 @@ beforeEach(() => new Directory(Paths.document).create({ idempotent: true }));
 afterEach(() => jest.restoreAllMocks());
 
 it('keeps, replaces and removes files', async () => {
-  await putOnShelf('a', Uint8Array.of(1));
-  await putOnShelf('a', Uint8Array.of(2, 3));
-  expect(await listShelf()).toEqual(['a']);
-  expect([...(await readFromShelf('a'))]).toEqual([2, 3]);
-  await takeOffShelf('a');
-  expect(await listShelf()).toEqual([]);
+  await writeSnapshotFile('a', Uint8Array.of(1));
+  await writeSnapshotFile('a', Uint8Array.of(2, 3));
+  expect(await listSnapshotFiles()).toEqual(['a']);
+  expect([...(await readSnapshotFile('a'))]).toEqual([2, 3]);
+  await deleteSnapshotFile('a');
+  expect(await listSnapshotFiles()).toEqual([]);
 });
 
 it('keeps nothing of a file that was written only in part', async () => {
@@ -20,8 +26,8 @@ it('keeps nothing of a file that was written only in part', async () => {
   jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
     return write.call(this, bytes.slice(1));
   });
-  await expect(putOnShelf('b', Uint8Array.of(1, 2))).rejects.toThrow('full');
-  expect(await listShelf()).toEqual([]);
+  await expect(writeSnapshotFile('b', Uint8Array.of(1, 2))).rejects.toThrow('full');
+  expect(await listSnapshotFiles()).toEqual([]);
 });
 
 it("reads a file in expo-sqlite's folder", async () => {

@@ -1,9 +1,9 @@
-import type * as Phone from './alone';
+import type * as Phone from './tabLock';
 
 /** After a reload, the page that was here takes a moment to let go. */
 const GRACE_MS = 500;
 
-export const waitToBeAlone: typeof Phone.waitToBeAlone = (onWaiting) =>
+export const waitForOtherTabs: typeof Phone.waitForOtherTabs = (onWaiting) =>
   new Promise((resolve) => {
     // Without HTTPS there are no locks, and no database either: opening it reports that.
     if (!navigator.locks) return resolve();

@@ -1,25 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { writeWhole } from './writeWhole';
 
-// The shelf is a folder of plain files that belongs to the app, and that the system never clears.
+// Snapshots are plain files in a folder that belongs to the app, and that the system never clears.
 
 function folder() {
-  const shelf = new Directory(Paths.document, 'snapshots');
-  shelf.create({ idempotent: true });
-  return shelf;
+  const snapshots = new Directory(Paths.document, 'snapshots');
+  snapshots.create({ idempotent: true });
+  return snapshots;
 }
 
-export const listShelf = (): Promise<string[]> =>
+export const listSnapshotFiles = (): Promise<string[]> =>
   Promise.resolve().then(() =>
     folder()
       .list()
       .map(({ name }) => name),
   );
 
-export const readFromShelf = (name: string): Promise<Uint8Array> => new File(folder(), name).bytes();
+export const readSnapshotFile = (name: string): Promise<Uint8Array> => new File(folder(), name).bytes();
 
 /** The file appears whole or not at all. Write one at a time. */
-export async function putOnShelf(name: string, bytes: Uint8Array): Promise<void> {
+export async function writeSnapshotFile(name: string, bytes: Uint8Array): Promise<void> {
   const draft = new File(folder(), 'unfinished');
   try {
     await writeWhole(draft, bytes);
@@ -30,7 +30,7 @@ export async function putOnShelf(name: string, bytes: Uint8Array): Promise<void>
   }
 }
 
-export const takeOffShelf = (name: string): Promise<void> =>
+export const deleteSnapshotFile = (name: string): Promise<void> =>
   Promise.resolve().then(() => new File(folder(), name).delete());
 
 /** One of expo-sqlite's files as it lies, however damaged. Null if there is none. */
