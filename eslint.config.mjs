@@ -128,9 +128,8 @@ export default defineConfig(
   ban('src/{domain,planner,files}/**', REACT, EXPO, DATABASE),
   ban('src/data/**', REACT),
   ban('src/platform/**', RAW_TEXT),
-  ban('src/platform/elements.tsx'),
   ban('src/ui/**', RAW_TEXT, DATABASE),
-  ban('src/ui/fields/TextField.tsx', DATABASE),
+  ban('src/ui/{Text,fields/TextField}.tsx', DATABASE),
   ban('src/screens/**', RAW_TEXT, DATABASE, DATA),
 
   { files: ['src/platform/**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', ...NETWORK] } },

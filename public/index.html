@@ -13,15 +13,13 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon.png" />
     <style>
-      /* Two of the theme's colours. The page is painted before any script has loaded. */
+      /* The theme's page colour. The page is painted before any script has loaded. */
       html {
         background: #f7f4ec;
-        --sunken: #ece8dc;
       }
       @media (prefers-color-scheme: dark) {
         html {
           background: #0a1622;
-          --sunken: #1e344a;
         }
       }
       html,
@@ -38,67 +36,6 @@
       }
       #root {
         display: flex;
-      }
-      body {
-        font:
-          14px -apple-system,
-          BlinkMacSystemFont,
-          'Segoe UI',
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
-      }
-
-      /* React Native's defaults, for src/platform/elements.web.tsx. In a layer, any other style beats them. */
-      @layer defaults {
-        .view {
-          display: flex;
-          flex-direction: column;
-          flex-shrink: 0;
-          align-content: flex-start;
-          align-items: stretch;
-          box-sizing: border-box;
-          min-width: 0;
-          min-height: 0;
-          border: 0 solid;
-        }
-        button.view {
-          margin: 0;
-          padding: 0;
-          background: none;
-          font: inherit;
-          text-align: start;
-          cursor: pointer;
-          touch-action: manipulation;
-        }
-        .sideways {
-          flex-direction: row;
-          flex-shrink: 1;
-          flex-grow: 1;
-          overflow: auto hidden;
-          scrollbar-width: none;
-        }
-        .words {
-          box-sizing: border-box;
-          border: 0 solid;
-          white-space: pre-wrap;
-          overflow-wrap: break-word;
-        }
-        .unbroken {
-          white-space: nowrap;
-        }
-        .clamped {
-          display: -webkit-box;
-          -webkit-box-orient: vertical;
-          overflow: clip;
-        }
-      }
-      .faded:enabled:active {
-        opacity: 0.8;
-      }
-      .sunken:enabled:active {
-        background-color: var(--sunken);
       }
 
       /* For the rows of a list. The browser lays out and paints only those that changed. */

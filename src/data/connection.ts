@@ -1,6 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-import { forRawRows } from '../platform/statement';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -46,7 +45,7 @@ export class Connection {
   }
 
   private async execute(source: string, params: SQLiteBindValue[]): Promise<unknown[][]> {
-    const statement = this.statements.get(source) ?? forRawRows(await this.sqlite.prepareAsync(source));
+    const statement = this.statements.get(source) ?? (await this.sqlite.prepareAsync(source));
     this.statements.delete(source);
     this.statements.set(source, statement);
     try {

@@ -5,8 +5,9 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useIsLoftOpen } from '../screens/common/loft';
-import { BesideContext, EmptyState, makeStyles, Screen, useRoomBeside, View, type IconSource } from '../ui';
+import { BesideContext, EmptyState, makeStyles, Screen, useRoomBeside, type IconSource } from '../ui';
 import type { Routes, Tab } from './routes';
 import { SCREENS } from './screens';
 

@@ -1,4 +1,10 @@
-import { AccessibilityInfo, Platform, useWindowDimensions, type TextStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  useWindowDimensions,
+  type PressableProps,
+  type TextStyle,
+} from 'react-native';
 
 /** The phone scales text itself, up to a text's `maxFontSizeMultiplier`. */
 export const textSize = (points: number, leading: number, _mostScale: number): TextStyle => ({
@@ -7,6 +13,12 @@ export const textSize = (points: number, leading: number, _mostScale: number): T
 });
 
 export const useTextScale = () => useWindowDimensions().fontScale;
+
+/** Spread on whatever can be pressed. */
+export const pressProps = (_onPress: PressableProps['onPress']): object => ({});
+
+/** Keeps the finger that made a long press from pressing anything else as it lifts. A phone sees to that. */
+export function finishLongPress(): void {}
 
 /** Ties an input to the line beneath it. */
 export const describedBy = (_id: string, message: string | undefined, _invalid: boolean): object => ({

@@ -1,3 +1,4 @@
+import type { KeyboardEvent, MouseEvent } from 'react';
 import type * as Phone from './surface';
 
 const ROOT_PX = 16;
@@ -14,6 +15,27 @@ let textScale: number | undefined;
 export const useTextScale = () =>
   (textScale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_PX);
 
+export const pressProps: typeof Phone.pressProps = (onPress) => ({
+  // As on a phone, a press leaves the focus in its field, so nothing moves before the release.
+  onMouseDown(event: MouseEvent) {
+    if (document.activeElement?.matches('input, textarea')) event.preventDefault();
+  },
+  // react-native-web gives the space bar to buttons only.
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ' || event.currentTarget.matches('button')) return;
+    event.preventDefault();
+    if (!event.repeat && !event.currentTarget.ariaDisabled) onPress?.(event as never);
+  },
+});
+
+/** A long press changes the screen, and the browser would click whatever has moved in under the finger. */
+export const finishLongPress: typeof Phone.finishLongPress = () => {
+  const over = new AbortController();
+  const options = { capture: true, signal: over.signal };
+  addEventListener('click', (event) => (event.stopPropagation(), over.abort()), options);
+  for (const next of ['pointerdown', 'keydown']) addEventListener(next, () => over.abort(), options);
+};
+
 export const describedBy: typeof Phone.describedBy = (id, message, invalid) => ({
   'aria-describedby': message ? id : undefined,
   'aria-invalid': invalid,
@@ -21,6 +43,6 @@ export const describedBy: typeof Phone.describedBy = (id, message, invalid) => (
 
 export const announce: typeof Phone.announce = () => {};
 
-export const fieldProps = { 'data-field': true };
+export const fieldProps = { dataSet: { field: true } };
 
 export const coveredSheetProps = { 'aria-hidden': true };

@@ -1,7 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import { Children, createContext, useContext, type ReactNode } from 'react';
-import type { TextStyle } from 'react-native';
-import { unbroken, Words, type WordsProps } from '../platform/elements';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { textSize } from '../platform/surface';
 import { makeStyles, type ColorName } from './theme';
 
@@ -40,7 +39,7 @@ export function typeStyle(variant: TextVariant, fixed?: boolean): TextStyle {
   return { ...textSize(size, size > 20 ? 1.2 : 1.35, mostScaleOf(variant, fixed)), fontWeight: weight };
 }
 
-export interface TextProps extends WordsProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** `detail` and `caption` are `secondary` unless told otherwise, and the rest `text`. */
   color?: ColorName;
@@ -53,12 +52,12 @@ export interface TextProps extends WordsProps {
 
 /** `2.98 m`, `54 1/2 in` or `29 ft 6 in`. Across two lines it could be misread. */
 const FIGURE =
-  /((?:\d[\d,.]*[¼-¾⅐-⅞]?|[¼-¾⅐-⅞])(?: \d+\/\d+| ft \d+(?: \d+\/\d+)?)? (?:mm|cm|m|in|ft|yd|g|oz|sm oz)\b)/;
+  /((?:\d[\d,.]*[¼-¾⅐-⅞]?|[¼-¾⅐-⅞])(?: \d+\/\d+| ft \d+(?: \d+\/\d+)?)? (?:mm|cm|m|in|ft|yd|g|oz|sm oz)\b)/g;
 
 function keepFiguresWhole(words: ReactNode): ReactNode {
   if (Array.isArray(words)) return Children.map(words as ReactNode[], keepFiguresWhole);
-  if (typeof words !== 'string' || !FIGURE.test(words)) return words;
-  return words.split(FIGURE).map((part, index) => (index % 2 ? unbroken(part, index) : part));
+  if (typeof words !== 'string') return words;
+  return words.replace(FIGURE, (figure) => figure.replaceAll(' ', '\u00a0'));
 }
 
 export function Text(given: TextProps) {
@@ -69,20 +68,20 @@ export function Text(given: TextProps) {
   const inks = useInks();
   const ink = color ?? (variant === 'detail' || variant === 'caption' ? 'secondary' : 'text');
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={mostScaleOf(variant, fixed)}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[faces[variant], fixed && fixedFaces[variant], inks[ink], center && faces.center, style]}
       {...props}
     >
       {keepFiguresWhole(children)}
-    </Words>
+    </NativeText>
   );
 }
 
 /** A run inside a `Text`, which keeps that text's size and colour. */
-export const Span = ({ children, ...props }: WordsProps) => (
-  <Words {...props}>{keepFiguresWhole(children)}</Words>
+export const Span = ({ children, ...props }: NativeTextProps) => (
+  <NativeText {...props}>{keepFiguresWhole(children)}</NativeText>
 );
 
 const useFaces = makeStyles(() => ({

@@ -1,21 +1,22 @@
-import { Pressable, type PressableProps } from '../platform/elements';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { finishLongPress, pressProps } from '../platform/surface';
 import { useNotePress } from './overlays/tapGuard';
 import { makeStyles } from './theme';
 
-export interface TouchProps extends Omit<PressableProps, 'pressed'> {
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
   /** A filled control fades when pressed; any other sinks. */
   filled?: boolean;
 }
 
 /** What every control is made from: a button unless given another role, which shows that it is pressed. */
-export function Touch({ filled, onPress, ...props }: TouchProps) {
+export function Touch({ style, filled, onPress, onLongPress, ...props }: TouchProps) {
   const styles = useStyles();
   const notePress = useNotePress();
-  const look = filled ? 'faded' : 'sunken';
   return (
     <Pressable
       role="button"
-      pressed={{ name: look, style: styles[look] }}
+      style={({ pressed }) => [style, pressed && (filled ? styles.faded : styles.sunken)]}
       onPress={
         onPress &&
         ((event) => {
@@ -23,6 +24,14 @@ export function Touch({ filled, onPress, ...props }: TouchProps) {
           onPress(event);
         })
       }
+      onLongPress={
+        onLongPress &&
+        ((event) => {
+          finishLongPress();
+          onLongPress(event);
+        })
+      }
+      {...pressProps(onPress)}
       {...props}
     />
   );

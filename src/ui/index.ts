@@ -1,4 +1,3 @@
-export { View } from '../platform/elements';
 export { useTextScale } from '../platform/surface';
 export { Button, IconButton, type Action } from './Button';
 export { OutlineThumb } from './drawings/OutlineThumb';

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { useEffect, type ReactNode } from 'react';
-import { View } from '../platform/elements';
+import { View } from 'react-native';
 import { announce } from '../platform/surface';
 import { Button, type Action } from './Button';
 import { Icon, type IconSource } from './Icon';

@@ -1,4 +1,4 @@
-import { View } from '../platform/elements';
+import { View } from 'react-native';
 import { PROJECT_STATUSES, type PanelStatus, type ProjectStatus } from '../domain/records';
 import { useTextScale } from '../platform/surface';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
+import { View } from 'react-native';
 import { formatMoment } from '../../domain/days';
 import { formatCount } from '../../domain/lengths';
 import type { Preview } from '../../stores/backups';
-import { Banner, Card, makeStyles, SPACE, Text, useTextScale, View } from '../../ui';
+import { Banner, Card, makeStyles, SPACE, Text, useTextScale } from '../../ui';
 
 const COUNTS = [
   ['projects', 'Projects'],

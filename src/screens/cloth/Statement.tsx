@@ -1,8 +1,9 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import type { Entry } from '../../data/schema';
 import { formatMoment } from '../../domain/days';
 import { formatExact, formatStock } from '../../domain/lengths';
-import { makeStyles, SPACE, Text, useUnits, View } from '../../ui';
+import { makeStyles, SPACE, Text, useUnits } from '../../ui';
 
 const signed = (mm: number, format: (mm: number) => string) =>
   `${mm < 0 ? '−' : mm > 0 ? '+' : ''}${format(Math.abs(mm))}`;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, EmptyState, FixedContext, SPACE, View } from '../../ui';
+import { View } from 'react-native';
+import { Button, EmptyState, FixedContext, SPACE } from '../../ui';
 
 const STYLE = { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm };
 

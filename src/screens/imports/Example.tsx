@@ -1,4 +1,5 @@
-import { makeStyles, RADIUS, SPACE, Text, View } from '../../ui';
+import { View } from 'react-native';
+import { makeStyles, RADIUS, SPACE, Text } from '../../ui';
 
 /** A few cells of a spreadsheet, with the header first. */
 export function Example({ rows }: { rows: readonly (readonly string[])[] }) {

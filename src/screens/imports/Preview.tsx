@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { List, makeStyles, View } from '../../ui';
+import { View } from 'react-native';
+import { List, makeStyles } from '../../ui';
 
 const NO_ITEMS: never[] = [];
 

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
@@ -17,7 +18,6 @@ import {
   StatusMark,
   Text,
   useUnits,
-  View,
 } from '../../ui';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SampleOffer } from '../sample/SampleOffer';

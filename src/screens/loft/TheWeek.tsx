@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatDue, weekdayOf } from '../../domain/days';
 import { formatCount, formatNeed } from '../../domain/lengths';
@@ -18,7 +19,6 @@ import {
   Touch,
   useTextScale,
   useUnits,
-  View,
 } from '../../ui';
 import { useLoft } from '../common/loft';
 

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { PanelFilter, PanelRow } from '../../data/queries/panels';
 import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatSizes } from '../../domain/lengths';
@@ -21,7 +22,6 @@ import {
   Touch,
   useTextScale,
   useUnits,
-  View,
 } from '../../ui';
 import { PagedList } from '../common/Loaded';
 import { useMovePanels } from './moves';

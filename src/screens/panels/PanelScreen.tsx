@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { PanelDetail } from '../../data/queries/panels';
 import { areaWithAllowance, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatMoment } from '../../domain/days';
@@ -20,7 +21,6 @@ import {
   StatusChip,
   Text,
   useUnits,
-  View,
 } from '../../ui';
 import { OffcutSheet } from '../cloth/OffcutSheet';
 import { NotLoaded } from '../common/Loaded';

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { RollToPlan } from '../../data/queries/plans';
 import { formatNeed, formatStock, shortfall } from '../../domain/lengths';
 import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
 import { countOf } from '../../domain/text';
 import type { Planning } from '../../stores/plans/planning';
 import { lengthToOrder } from '../../stores/plans/split';
-import { Banner, Fact, useTheme, useUnits, View } from '../../ui';
+import { Banner, Fact, useTheme, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 import { useReveal } from './useReveal';

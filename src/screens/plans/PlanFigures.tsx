@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatExact, formatNeed, formatStock } from '../../domain/lengths';
 import type { Picture } from '../../stores/plans/picture';
-import { Inline, Text, useTextScale, useUnits, View } from '../../ui';
+import { Inline, Text, useTextScale, useUnits } from '../../ui';
 
 const WIDE_WINDOW = 900;
 

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
 import type { Planning } from '../../stores/plans/planning';
-import { Button, makeStyles, ProgressBar, SPACE, View } from '../../ui';
+import { Button, makeStyles, ProgressBar, SPACE } from '../../ui';
 
 const Progress = observer(function Progress({ planning }: { planning: Planning }) {
   const { searching, progress } = planning;

@@ -1,4 +1,5 @@
-import { makeStyles, RADIUS, SIZE, SPACE, Text, Touch, useToast, View } from '../../ui';
+import { View } from 'react-native';
+import { makeStyles, RADIUS, SIZE, SPACE, Text, Touch, useToast } from '../../ui';
 
 export function SampleNotice({ onLeave }: { onLeave: () => void }) {
   const styles = useStyles();

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { Card, makeStyles, RADIUS, SPACE, Text, useTextScale, View } from '../../ui';
+import { View } from 'react-native';
+import { Card, makeStyles, RADIUS, SPACE, Text, useTextScale } from '../../ui';
 
 export interface Answer {
   figure: string;

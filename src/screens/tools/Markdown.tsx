@@ -1,6 +1,7 @@
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { useMemo, type ReactNode } from 'react';
-import { makeStyles, RADIUS, SPACE, Span, Text, View } from '../../ui';
+import { View } from 'react-native';
+import { makeStyles, RADIUS, SPACE, Span, Text } from '../../ui';
 import { NoteTable } from './NoteTable';
 
 const EMPHASIS = { strong: { fontWeight: '700' }, em: { fontStyle: 'italic' } } as const;

@@ -1,6 +1,7 @@
 import type { Token, Tokens } from 'marked';
 import type { ReactNode } from 'react';
-import { Card, Inline, makeStyles, SPACE, Text, useTextScale, View } from '../../ui';
+import { View } from 'react-native';
+import { Card, Inline, makeStyles, SPACE, Text, useTextScale } from '../../ui';
 
 interface NoteTableProps {
   table: Tokens.Table;

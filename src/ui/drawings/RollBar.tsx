@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { memo } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../Text';
 import { makeStyles, SIZE, SPACE, TONES, useTheme } from '../theme';

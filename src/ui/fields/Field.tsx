@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { announce, fieldProps } from '../../platform/surface';
 import { Button, type Action } from '../Button';
 import { useMistake } from '../layout/mistakes';

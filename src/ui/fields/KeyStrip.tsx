@@ -1,7 +1,7 @@
 import { createContext, memo, useContext, useDeferredValue, useLayoutEffect } from 'react';
-import { Keyboard } from 'react-native';
-import { Sideways, View } from '../../platform/elements';
+import { Keyboard, View } from 'react-native';
 import { Button, type Action } from '../Button';
+import { Sideways } from '../layout/Sideways';
 import { useSlot, type Slot } from '../slot';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, SIZE, SPACE } from '../theme';

@@ -1,6 +1,5 @@
 import { useContext, useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
-import { View } from '../../platform/elements';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { describedBy } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';

@@ -1,6 +1,7 @@
 import { useContext, type ReactNode } from 'react';
-import { Sideways, View } from '../../platform/elements';
+import { View } from 'react-native';
 import { BesideContext } from '../layout/beside';
+import { Sideways } from '../layout/Sideways';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';

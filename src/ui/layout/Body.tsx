@@ -1,5 +1,5 @@
 import { createContext, useState, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { FieldScroll } from '../../platform/keyboard';
 import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
 import { createSlot } from '../slot';

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { Keyboard } from 'react-native';
-import { View } from '../../platform/elements';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';

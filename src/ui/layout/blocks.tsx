@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { View } from '../../platform/elements';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTextScale } from '../../platform/surface';
 import { Button, type Action, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';

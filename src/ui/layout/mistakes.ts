@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import type { ScrollViewInstance, ViewInstance } from 'react-native';
-import { topWithin } from '../../platform/elements';
 import { SPACE } from '../theme';
 
 /** Long enough for a form to check itself and draw its errors. */
@@ -24,6 +23,9 @@ export function useMistake(isWrong: boolean) {
   }, [isWrong, mistakes]);
   return field;
 }
+
+const topWithin = (view: ViewInstance, ancestor: ViewInstance) =>
+  new Promise<number>((resolve) => view.measureLayout(ancestor, (_, top) => resolve(top)));
 
 /** Scrolls to the first error, since a Save that is refused out of sight seems to do nothing. */
 export function useMistakeFinder() {

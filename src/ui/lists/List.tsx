@@ -1,5 +1,5 @@
 import { useCallback, useContext, useMemo, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { LongList, type LongListProps } from '../../platform/LongList';
 import { EndRoomContext } from '../layout/Body';
 import { makeStyles, SPACE } from '../theme';

@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { useTextScale } from '../../platform/surface';
 import { Icon } from '../Icon';
 import { BesideContext } from '../layout/beside';
@@ -77,7 +77,7 @@ export function Row(props: RowProps) {
           aria-label={name}
           onPress={() => onPress()}
           onLongPress={onLongPress}
-          style={styles.main}
+          style={[styles.main, styles.pressable]}
         >
           {content}
         </Touch>
@@ -103,6 +103,8 @@ const useStyles = makeStyles((colors) => ({
     padding: SPACE.md,
     borderRadius: RADIUS.card - 1,
   },
+  // A long press replaces what is in the row, and a browser never ends a touch whose target has gone.
+  pressable: { pointerEvents: 'box-only' },
   lines: { flex: 1, gap: SPACE.xs },
   titleLine: {
     flexDirection: 'row',

@@ -1,7 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { createContext, useRef, useState, type ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import { View } from '../../platform/elements';
+import { View, type ViewProps } from 'react-native';
 import { Slide } from '../../platform/motion';
 import type { Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';

@@ -1,6 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable } from 'react-native';
-import { View } from '../../platform/elements';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../platform/keyboard';
 import { GestureRoot, Rise } from '../../platform/motion';

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { View } from '../../platform/elements';
+import { View } from 'react-native';
 import { announce } from '../../platform/surface';
 import { IconButton, type Action } from '../Button';
 import { useRequired } from '../required';
