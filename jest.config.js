@@ -45,6 +45,7 @@ module.exports = {
       ...shared,
       displayName: 'unit',
       testMatch: ['**/*.test.ts'],
+      moduleNameMapper: { ...shared.moduleNameMapper, '/logStorage$': '<rootDir>/test/logStorage.ts' },
       transform: { ...text, '\\.[cm]?[jt]sx?$': 'babel-jest' },
     },
     screens('ios'),
