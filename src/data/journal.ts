@@ -1,10 +1,33 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { cuts, entries, panels, planPieces, plans, projects, reservations, rolls, settings } from './schema';
 
 // Temporary triggers copy each changed row, before and after, into a table in memory. They see cascades
 // too, so undo and the settling of reservations need no help from the commands. The command in progress
 // is step 0; one that can be undone is then renumbered, and that number is its undo token.
+
+/**
+ * The same stored value must always give the same JSON, and that JSON must give the value back.
+ * Text that a JSON function has just made would be nested as JSON, so it is made plain text first.
+ * A real is quoted, since only `quote` promises every digit. Integers are exact as they are.
+ */
+function exactly(column: SQLiteColumn, row: string): string {
+  const value = `${row}.${column.name}`;
+  const type = column.getSQLType();
+  if (type === 'real') return `nullif(quote(${value} + 0.0), 'NULL')`;
+  return type.startsWith('text') ? `${value} || ''` : value;
+}
+
+/** A table as the journal sees it. A generated column follows from the others, and cannot be written. */
+export function journalled(table: SQLiteTable) {
+  const stored = Object.values<SQLiteColumn>(getTableColumns(table)).filter((column) => !column.generated);
+  return {
+    name: getTableName(table),
+    columns: stored.map((column) => column.name),
+    asJson: (row: string) =>
+      `json_object(${stored.map((column) => `'${column.name}', ${exactly(column, row)}`).join()})`,
+  };
+}
 
 /** In the order that deleted rows can be put back. */
 export const JOURNALLED = [
@@ -17,21 +40,15 @@ export const JOURNALLED = [
   plans,
   planPieces,
   settings,
-].map((table) => ({
-  name: getTableName(table),
-  columns: Object.values<SQLiteColumn>(getTableColumns(table)).map((column) => column.name),
-}));
+].map(journalled);
 
-export const rowAsJson = (columns: readonly string[], row: string) =>
-  `json_object(${columns.map((column) => `'${column}', ${row}.${column}`).join()})`;
-
-function triggers({ name, columns }: (typeof JOURNALLED)[number]): string {
+function triggers({ name, asJson }: (typeof JOURNALLED)[number]): string {
   const trigger = (event: string, row: string, was: string, now: string) => `
     create temp trigger if not exists journal_${name}_${event} after ${event} on ${name} begin
       insert into journal values (0, '${name}', ${row}.id, ${was}, ${now})
       on conflict do update set now = excluded.now;
     end;`;
-  const [before, after] = [rowAsJson(columns, 'old'), rowAsJson(columns, 'new')];
+  const [before, after] = [asJson('old'), asJson('new')];
   return (
     trigger('insert', 'new', 'null', after) +
     trigger('update', 'new', before, after) +

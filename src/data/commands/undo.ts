@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { JOURNALLED, rowAsJson } from '../journal';
+import { JOURNALLED } from '../journal';
 import { refuse, type Command, type Transaction } from '../transaction';
 import { reverseEntries } from './ledger';
 
@@ -25,10 +25,10 @@ async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
     JOURNALLED.filter(({ name }) => kinds.some(([table, kind]) => table === name && wanted.includes(kind)));
   const oldValues = (columns: string[]) => sql.raw(columns.map((column) => `was ->> '${column}'`).join());
 
-  for (const { name, columns } of tablesWith('deleted', 'updated', 'inserted')) {
+  for (const { name, asJson } of tablesWith('deleted', 'updated', 'inserted')) {
     const [differs] = await db.get<[number]>(sql`
       select exists (select 1 from journal where ${inStep(step, name)} and now is not
-        (select ${sql.raw(`${rowAsJson(columns, name)} from ${name} where ${name}.id = journal.id`)}))`);
+        (select ${sql.raw(`${asJson(name)} from ${name} where ${name}.id = journal.id`)}))`);
     if (differs) movedOn();
   }
   for (const { name, columns } of tablesWith('deleted'))
