@@ -16,7 +16,7 @@ const LAYERS = {
   data: ['domain', 'planner', 'files', 'platform'],
   stores: ['domain', 'planner', 'files', 'notes', 'platform', 'data'],
   ui: ['domain', 'planner/geometry.ts', 'files', 'platform'],
-  screens: ['domain', 'planner', 'files', 'notes', 'platform', 'data', 'stores', 'ui', 'navigation'],
+  screens: ['domain', 'planner', 'files', 'notes', 'platform', 'data', 'stores', 'ui'],
   navigation: ['domain', 'platform', 'stores', 'ui', 'screens'],
 };
 

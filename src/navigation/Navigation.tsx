@@ -9,9 +9,9 @@ import {
 import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 import { createBottomTabNavigator, createNativeStackNavigator } from '../platform/navigators';
 import { useIsLoftOpen } from '../screens/common/loft';
+import { TABS, type Routes, type TabRoutes } from '../screens/routes';
 import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
-import { TABS, type Routes, type TabRoutes } from './routes';
 import { SCREENS, screensOf } from './screens';
 import { SideBySide, StackBottom } from './SideBySide';
 import { Warmed } from './Warmed';

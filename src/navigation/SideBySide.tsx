@@ -7,8 +7,8 @@ import {
 import { createElement, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLoftOpen } from '../screens/common/loft';
+import type { Routes, Tab } from '../screens/routes';
 import { BesideContext, EmptyState, makeStyles, Screen, useRoomBeside, type IconSource } from '../ui';
-import type { Routes, Tab } from './routes';
 import { SCREENS } from './screens';
 
 const PROMPTS: Partial<Record<Tab, { title: string; icon: IconSource }>> = {

@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { wasAddressForgotten } from '../platform/address';
-import { TABS, type Routes, type Tab, type TabRoutes } from './routes';
+import { TABS, type Routes, type Tab, type TabRoutes } from '../screens/routes';
 import { SCREENS, screensOf } from './screens';
 
 /** A record opened from another tab has that tab in front of its path: `/panels/in/cloth/…`. */

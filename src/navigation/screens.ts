@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit/promise';
 import type { ComponentType } from 'react';
 import { LoftScreen } from '../screens/loft/LoftScreen';
 import { loadOnDemand } from '../screens/common/loadOnDemand';
-import type { Routes, ScreenProps, Tab } from './routes';
+import type { Routes, ScreenProps, Tab } from '../screens/routes';
 
 interface Place<Name extends keyof Routes> {
   component: ComponentType<ScreenProps<Name>>;

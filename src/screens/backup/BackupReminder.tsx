@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { dayOf, daysBetween, formatDay } from '../../domain/days';
-import { useGo } from '../../navigation/routes';
 import type { Launcher } from '../../stores/launcher';
 import { Banner, Card, Text } from '../../ui';
 import { useLauncher } from '../launch/launcher';
 import { useLive } from '../common/loft';
 import { useToday } from '../common/useToday';
+import { useGo } from '../routes';
 import { BackUpButton } from './onDemand';
 
 const PATIENCE_DAYS = 7;

@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
 import { MATERIALS } from '../../domain/records';
-import { useGo } from '../../navigation/routes';
 import { ChoiceChips, EmptyState, Screen, SearchField } from '../../ui';
 import { Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
 import { PagedList } from '../common/Loaded';
 import { useLoft } from '../common/loft';
 import { RollItem } from '../common/RollItem';
+import { useGo } from '../routes';
 
 const SHELVES = withAll([...MATERIALS, 'Archived'] as const);
 

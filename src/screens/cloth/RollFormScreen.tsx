@@ -4,7 +4,6 @@ import { toSailmakerOz, weightIn } from '../../domain/cloth';
 import { formatStock, isUntouched, lengthEntry, type LengthEntry } from '../../domain/lengths';
 import { MATERIALS, PRICE_UNITS, WEIGHT_UNITS, type RollDraft } from '../../domain/records';
 import { rollProblems, usedProblem } from '../../domain/validation';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
 import {
   BelowTheFold,
@@ -23,6 +22,7 @@ import { FormScreen } from '../common/FormFrames';
 import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
 import { useRaiseLongestRoll } from './longerRolls';
 
 const LABELS = {

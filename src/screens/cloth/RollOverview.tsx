@@ -2,7 +2,6 @@ import type { ServedClaim } from '../../data/queries/lines';
 import type { RollRow } from '../../data/queries/rolls';
 import { formatMoney } from '../../domain/cloth';
 import { formatExact, formatNeed, formatSize, formatStock } from '../../domain/lengths';
-import { useGo } from '../../navigation/routes';
 import {
   Button,
   Card,
@@ -17,6 +16,7 @@ import {
   useUnits,
 } from '../../ui';
 import { RollTags, toneOf } from '../common/RollItem';
+import { useGo } from '../routes';
 
 function Balance({ roll }: { roll: RollRow }) {
   const { system, currencySymbol } = useUnits();

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
-import { useGo, useOpenTab } from '../../navigation/routes';
 import {
   BelowTheFold,
   Button,
@@ -20,6 +19,7 @@ import {
   useUnits,
 } from '../../ui';
 import { BackupReminder } from '../backup/BackupReminder';
+import { useGo, useOpenTab } from '../routes';
 import { SampleOffer } from '../sample/SampleOffer';
 import { ReadFailure } from '../common/Loaded';
 import { useLoft, useWatched } from '../common/loft';

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatDue, weekdayOf } from '../../domain/days';
 import { formatCount, formatNeed } from '../../domain/lengths';
-import { useGo, useOpenTab } from '../../navigation/routes';
 import {
   Button,
   Card,
@@ -21,6 +20,7 @@ import {
   useUnits,
 } from '../../ui';
 import { useLoft } from '../common/loft';
+import { useGo, useOpenTab } from '../routes';
 
 const FIRST_FEW = 3;
 const DAY_WIDTH = 56;

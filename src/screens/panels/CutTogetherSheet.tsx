@@ -6,7 +6,6 @@ import { formatNeed, lengthEntry, type LengthEntry } from '../../domain/lengths'
 import { lengthOfRows } from '../../domain/rows';
 import { countOf } from '../../domain/text';
 import { lengthProblem, LIMITS } from '../../domain/validation';
-import { useGo } from '../../navigation/routes';
 import { feelCut } from '../../platform/haptics';
 import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
@@ -14,6 +13,7 @@ import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
 import { useLive, useLoft } from '../common/loft';
 import { Taking } from '../common/Taking';
+import { useGo } from '../routes';
 
 type Batch = RowsToCut['batches'][number];
 

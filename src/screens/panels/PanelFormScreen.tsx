@@ -6,7 +6,6 @@ import { formatArea } from '../../domain/lengths';
 import { trueArea } from '../../domain/shares';
 import { codeKey, countUp } from '../../domain/text';
 import { DUPLICATE_CODE } from '../../domain/validation';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
 import {
   ChoiceChips,
@@ -27,6 +26,7 @@ import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft } from '../common/loft';
 import { ProjectPicker } from '../common/ProjectPicker';
 import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
 import { LABELS, readPanel, startingValues } from './panelForm';
 import { RollField } from './RollField';
 

@@ -5,7 +5,6 @@ import type { PanelFilter, PanelRow } from '../../data/queries/panels';
 import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatSizes } from '../../domain/lengths';
 import { ADVANCE, REVERT, type Move } from '../../domain/moves';
-import { useGo } from '../../navigation/routes';
 import type { Listing } from '../../stores/listing';
 import type { Selection } from '../../stores/selection';
 import {
@@ -24,6 +23,7 @@ import {
   useUnits,
 } from '../../ui';
 import { PagedList } from '../common/Loaded';
+import { useGo } from '../routes';
 import { useMovePanels } from './moves';
 
 interface PanelItemProps {

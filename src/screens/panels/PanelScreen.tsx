@@ -7,7 +7,6 @@ import { formatMoment } from '../../domain/days';
 import { formatAllowance, formatArea, formatSize, formatSizes, shownMm } from '../../domain/lengths';
 import { ADVANCE, REVERT } from '../../domain/moves';
 import { trueArea } from '../../domain/shares';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import {
   Banner,
   Button,
@@ -27,6 +26,7 @@ import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
 import { useMovePanels } from './moves';
 
 function Facts({ panel }: { panel: PanelDetail }) {

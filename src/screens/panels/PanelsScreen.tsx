@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { formatDay } from '../../domain/days';
 import { PANEL_STATUSES } from '../../domain/records';
-import { useGo } from '../../navigation/routes';
 import { Selection } from '../../stores/selection';
 import { EmptyState, PickerField, Screen, Segmented } from '../../ui';
 import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
 import { useLive, useLoft } from '../common/loft';
 import { ProjectPicker } from '../common/ProjectPicker';
+import { useGo } from '../routes';
 import { PanelList } from './PanelList';
 import { SelectionBar } from './SelectionBar';
 

@@ -7,13 +7,13 @@ import { formatCount } from '../../domain/lengths';
 import { MOVES, type Move } from '../../domain/moves';
 import type { PanelSize } from '../../domain/records';
 import { countOf } from '../../domain/text';
-import { useGo } from '../../navigation/routes';
 import type { Selection } from '../../stores/selection';
 import { Button, Inline, Text } from '../../ui';
 import { useLoft } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { RollPicker } from '../common/RollPicker';
 import { useRunner } from '../common/run';
+import { useGo } from '../routes';
 import { CutTogetherSheet } from './CutTogetherSheet';
 import { useMovePanels } from './moves';
 

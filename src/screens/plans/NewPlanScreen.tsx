@@ -5,11 +5,11 @@ import type { PlanScope, ToPlan } from '../../data/queries/plans';
 import { formatCount } from '../../domain/lengths';
 import { MOST_PLANNED, PLAIN } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
-import { useGo, type Routes, type ScreenProps } from '../../navigation/routes';
 import { groupsOf } from '../../stores/plans/choices';
 import { Button, ChoiceChips, EmptyState, Screen } from '../../ui';
 import { ReadFailure } from '../common/Loaded';
 import { useLive } from '../common/loft';
+import { useGo, type Routes, type ScreenProps } from '../routes';
 import { Planner, PLAN_THE_CUT } from './Planner';
 import { useReveal } from './useReveal';
 

@@ -3,7 +3,6 @@ import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import { formatSizes, lengthEntry } from '../../domain/lengths';
 import { describeOptions, spacingProblem, type PlanOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
-import { useGo } from '../../navigation/routes';
 import {
   Button,
   Columns,
@@ -18,6 +17,7 @@ import {
   useUnits,
 } from '../../ui';
 import { FieldReader } from '../common/fieldReader';
+import { useGo } from '../routes';
 
 const SPACINGS = { gapMm: 'Gap between pieces', marginMm: 'Edge margin' } as const;
 

@@ -8,7 +8,6 @@ import { formatMoment } from '../../domain/days';
 import { formatNeed, formatSize, formatStock, shortfall, type UnitSystem } from '../../domain/lengths';
 import { describeOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import { SavedPlan } from '../../stores/plans/savedPlan';
 import {
   Banner,
@@ -30,6 +29,7 @@ import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
 import { CutPlanSheet } from './CutPlanSheet';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 

@@ -7,7 +7,6 @@ import { TOO_WIDE } from '../../domain/calculators';
 import { formatSize, formatStock } from '../../domain/lengths';
 import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
-import { useGo } from '../../navigation/routes';
 import { likelyRoll } from '../../stores/plans/choices';
 import { Planning } from '../../stores/plans/planning';
 import { sameCloth } from '../../stores/plans/split';
@@ -15,6 +14,7 @@ import { Banner, PickerField, Screen, Sheet, Text, useToast, useUnits } from '..
 import { Filters } from '../common/Filters';
 import { useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
+import { useGo } from '../routes';
 import { Layouts } from './Layouts';
 import { PlanOptionsFields, usePlanOptions } from './PlanOptionsFields';
 import { RollChoices } from './RollChoices';

@@ -1,8 +1,8 @@
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatNeed } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import { useGo } from '../../navigation/routes';
 import { Button, Row, Section, Tag, useUnits } from '../../ui';
+import { useGo } from '../routes';
 
 export function ProjectPlans({ project: { id: projectId, counts, plans } }: { project: ProjectDetail }) {
   const go = useGo();

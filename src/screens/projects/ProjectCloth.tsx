@@ -4,8 +4,8 @@ import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { formatNeed, formatStock } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
-import { useGo } from '../../navigation/routes';
 import { Banner, Card, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
+import { useGo } from '../routes';
 
 /** What the job needs, has used and is short of, and the rolls that it is waiting on. */
 export function ProjectCloth({ project: { cloth, status } }: { project: ProjectDetail }) {

@@ -3,7 +3,6 @@ import type { Project } from '../../data/schema';
 import { lengthEntry } from '../../domain/lengths';
 import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
 import { projectProblems } from '../../domain/validation';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import type { Attempt } from '../../stores/loft';
 import { BelowTheFold, ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
@@ -11,6 +10,7 @@ import { FormScreen } from '../common/FormFrames';
 import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
 
 const LABELS = {
   name: 'Name',

@@ -4,7 +4,6 @@ import type { ProjectDetail } from '../../data/queries/projects';
 import { formatDay, formatDue } from '../../domain/days';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { joined } from '../../domain/text';
-import { useGo, type ScreenProps } from '../../navigation/routes';
 import { Selection } from '../../stores/selection';
 import {
   Button,
@@ -28,6 +27,7 @@ import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { useToday } from '../common/useToday';
+import { useGo, type ScreenProps } from '../routes';
 import { ProjectCloth } from './ProjectCloth';
 
 function Facts({ project }: { project: ProjectDetail }) {

@@ -4,7 +4,6 @@ import type { ProjectRow } from '../../data/queries/projects';
 import { formatDue } from '../../domain/days';
 import { formatCount } from '../../domain/lengths';
 import { PROJECT_TYPES, type Day } from '../../domain/records';
-import { useGo } from '../../navigation/routes';
 import {
   ChoiceChips,
   EmptyState,
@@ -21,6 +20,7 @@ import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../commo
 import { PagedList } from '../common/Loaded';
 import { useLoft } from '../common/loft';
 import { useToday } from '../common/useToday';
+import { useGo } from '../routes';
 
 const TYPES = withAll(PROJECT_TYPES);
 

@@ -1,7 +1,7 @@
-import type { ScreenProps } from '../../navigation/routes';
 import { NOTES } from '../../notes';
 import { NOTE_BODIES } from '../../notes/bodies';
 import { Button, EmptyState, Screen, Text } from '../../ui';
+import type { ScreenProps } from '../routes';
 import { Markdown } from './Markdown';
 
 export function NoteScreen({ route, navigation }: ScreenProps<'Note'>) {

@@ -1,6 +1,6 @@
-import { useGo } from '../../navigation/routes';
 import { NOTE_SECTIONS, NOTES } from '../../notes';
 import { Row, Screen, Section } from '../../ui';
+import { useGo } from '../routes';
 
 export function NotesScreen() {
   const go = useGo();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useGo } from '../../navigation/routes';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { BelowTheFold, Fact, Icon, Row, Screen } from '../../ui';
+import { useGo } from '../routes';
 import { AreaCalculator } from './AreaCalculator';
 import { PinContext, type Pinned } from './Calculator';
 import { ReefCalculator } from './ReefCalculator';
