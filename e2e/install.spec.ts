@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { execSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
@@ -135,6 +136,29 @@ test('sail-loft says when its port is taken', ({ host }) => {
   const { status, stderr } = spawnSync(process.execPath, ['scripts/sail-loft.mjs', '--port', port]);
   expect(status).toBe(1);
   expect(String(stderr)).toContain(`Port ${port} is taken`);
+});
+
+test('the packed sail-loft serves the site with under 10 MB installed', async ({ host, request }) => {
+  const dir = fs.mkdtempSync(join(tmpdir(), 'sail-loft-packed-'));
+  const [{ files }] = JSON.parse(execSync('npm pack --dry-run --ignore-scripts --json', { stdio: 'pipe' }));
+  const { packages } = JSON.parse(fs.readFileSync('package-lock.json', 'utf8'));
+  const installed = Object.keys(packages).filter((path) => path !== '' && !packages[path].dev);
+  const paths = [...files.map(({ path }) => path), ...installed.flatMap((path) => fs.globSync(`${path}/**`))];
+  const bytes = paths.reduce((total, path) => total + fs.statSync(path).size, 0);
+  expect(bytes).toBeLessThan(10e6);
+
+  for (const path of paths) fs.cpSync(path, join(dir, path), { recursive: true });
+  const { port } = new URL(host.url);
+  host.close();
+  const command = spawn(process.execPath, [join(dir, 'scripts/sail-loft.mjs'), '--port', port]);
+  try {
+    const [said] = await Promise.race([once(command.stdout, 'data'), once(command.stderr, 'data')]);
+    expect(String(said)).toContain(`Sail Loft is at ${host.url}`);
+    expect(await (await request.get('/cloth')).text()).toContain('<title>Sail Loft</title>');
+  } finally {
+    command.kill();
+    fs.rmSync(dir, { recursive: true });
+  }
 });
 
 test('the tests notice an uncaught error, and a request to another origin', async ({
