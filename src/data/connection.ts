@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import { tablesNamedIn } from './tables';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -8,7 +9,9 @@ const KEPT_STATEMENTS = 150;
 /** Drizzle over expo-sqlite's async API: one code path for the phone, the browser and the tests. */
 export class Connection {
   readonly db: Db;
-  private readonly statements = new Map<string, SQLiteStatement>();
+  /** While this is set, the tables of each statement are added to it. */
+  tablesRead: Set<string> | undefined;
+  private readonly statements = new Map<string, { statement: SQLiteStatement; tables: string[] }>();
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(readonly sqlite: SQLiteDatabase) {
@@ -45,11 +48,15 @@ export class Connection {
   }
 
   private async execute(source: string, params: SQLiteBindValue[]): Promise<unknown[][]> {
-    const statement = this.statements.get(source) ?? (await this.sqlite.prepareAsync(source));
+    const kept = this.statements.get(source) ?? {
+      statement: await this.sqlite.prepareAsync(source),
+      tables: tablesNamedIn(source),
+    };
+    for (const table of kept.tables) this.tablesRead?.add(table);
     this.statements.delete(source);
-    this.statements.set(source, statement);
+    this.statements.set(source, kept);
     try {
-      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+      const result = await kept.statement.executeForRawResultAsync<Record<string, unknown>>(params);
       return await result.getAllAsync();
     } catch (error) {
       await this.forget(source);
@@ -61,7 +68,7 @@ export class Connection {
   }
 
   private async forget(source: string): Promise<void> {
-    const statement = this.statements.get(source);
+    const statement = this.statements.get(source)?.statement;
     this.statements.delete(source);
     // Finalizing repeats the statement's last error, which has been reported already.
     await statement?.finalizeAsync().catch(() => undefined);

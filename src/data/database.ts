@@ -3,7 +3,7 @@ import type { UnitSystem } from '../domain/lengths';
 import type { Answers, Outcome } from '../domain/outcome';
 import { defaultSettings, type Settings } from '../domain/records';
 import { Connection, type Db } from './connection';
-import { journalSetUp } from './journal';
+import { CHANGED_TABLES, journalSetUp, NOT_JOURNALLED } from './journal';
 import { migrate, SCHEMA_VERSION, schemaVersionOf } from './migrate';
 import { settings } from './schema';
 import { settle } from './settle';
@@ -36,6 +36,8 @@ export class Database {
   /** Called as each query or command is asked for, so that housekeeping can wait for a quiet moment. */
   onUse: (() => void) | null = null;
   commandsDone = 0;
+  /** For each table, what `commandsDone` was after the last command that changed it. */
+  private readonly changedAt = new Map<string, number>();
   private lastStep = 0;
   private journalling = false;
 
@@ -69,9 +71,24 @@ export class Database {
     }
   }
 
-  read<Value>(query: Query<Value>): Promise<Value> {
+  /** Adds the tables that the query reads to `tables`. */
+  read<Value>(query: Query<Value>, tables?: Set<string>): Promise<Value> {
+    const { connection } = this;
     this.onUse?.();
-    return this.connection.inTurn(() => query(this.connection.db, this.settings));
+    return connection.inTurn(async () => {
+      // Every query is handed the settings.
+      connection.tablesRead = tables?.add('settings');
+      try {
+        return await query(connection.db, this.settings);
+      } finally {
+        connection.tablesRead = undefined;
+      }
+    });
+  }
+
+  /** Whether any of these tables has changed since `commandsDone` stood at `since`. */
+  hasChanged(tables: ReadonlySet<string>, since: number): boolean {
+    return [...tables].some((table) => (this.changedAt.get(table) ?? 0) > since);
   }
 
   /** A refusal or a question is an outcome; only a failure throws. Either way nothing has changed. */
@@ -83,13 +100,15 @@ export class Database {
 
       const tx = new Transaction(connection.db, this.settings, environment.now(), environment.newId, answers);
       try {
-        const done = await connection.transaction(async () => {
+        const { changed, ...done } = await connection.transaction(async () => {
           const value = await command(tx);
           await settle(tx);
-          return { value, undoToken: await this.closeStep(tx) };
+          const changed = (await tx.db.all<[string]>(CHANGED_TABLES)).flat();
+          return { value, changed, undoToken: await this.closeStep(tx, changed) };
         });
         this.settings = tx.settings;
         this.commandsDone++;
+        for (const table of [...changed, ...NOT_JOURNALLED]) this.changedAt.set(table, this.commandsDone);
         return { kind: 'done', message: tx.message, warnings: tx.warnings, ...done };
       } catch (error) {
         if (error instanceof Halt) return error.outcome;
@@ -113,11 +132,11 @@ export class Database {
   }
 
   /** Also starts the backup reminder's week. A change of settings alone is not work. */
-  private async closeStep({ now, undoable }: Transaction): Promise<number | null> {
+  private async closeStep({ now, undoable }: Transaction, changed: string[]): Promise<number | null> {
     const step = undoable ? ++this.lastStep : null;
+    const isWork = changed.some((table) => table !== 'settings');
     await this.connection.sqlite.execAsync(`
-      update backup_state set changed_at = ${now}
-        where changed_at is null and exists (select 1 from journal where step = 0 and tbl <> 'settings');
+      ${isWork ? `update backup_state set changed_at = ${now} where changed_at is null;` : ''}
       ${step ? `update journal set step = ${step} where step = 0;` : ''}
       delete from journal where step <= ${Math.max(0, this.lastStep - UNDO_STEPS)}`);
     return step;

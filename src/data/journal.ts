@@ -1,6 +1,7 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { cuts, entries, panels, planPieces, plans, projects, reservations, rolls, settings } from './schema';
+import { TABLE_NAMES } from './tables';
 
 // Temporary triggers copy each changed row, before and after, into a table in memory. They see cascades
 // too, so undo and the settling of reservations need no help from the commands. The command in progress
@@ -41,6 +42,11 @@ export const JOURNALLED = [
   planPieces,
   settings,
 ].map(journalled);
+
+/** The journal does not see these, such as the tally that triggers keep, so any command may have changed them. */
+export const NOT_JOURNALLED = TABLE_NAMES.filter((table) => !JOURNALLED.some(({ name }) => name === table));
+
+export const CHANGED_TABLES = sql`select distinct tbl from journal where step = 0`;
 
 function triggers({ name, asJson }: (typeof JOURNALLED)[number]): string {
   const trigger = (event: string, row: string, was: string, now: string) => `

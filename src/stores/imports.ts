@@ -8,8 +8,7 @@ import type { Loft } from './loft';
 const sameKeys = (a: unknown, b: unknown) =>
   a instanceof Set && b instanceof Set && a.size === b.size && [...a].every((key) => b.has(key));
 
-const liveKeys = ({ changes, database }: Loft, query: Query<Set<string>>) =>
-  new Live(changes, () => database.read(query), sameKeys);
+const liveKeys = ({ liveQueries }: Loft, query: Query<Set<string>>) => new Live(query, liveQueries, sameKeys);
 
 export const liveCodes = (loft: Loft, projectId: string) => liveKeys(loft, takenCodes(projectId));
 

@@ -2,7 +2,8 @@ import { debounce } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { Page } from '../data/queries/page';
-import { Live, type Changes } from './live';
+import type { Query } from '../data/transaction';
+import { Live, type LiveQueries } from './live';
 
 const FIRST_PAGE = 20;
 const NEXT_PAGE = 60;
@@ -22,11 +23,11 @@ export class Listing<Row extends { id: string }, Filter> {
   private wanted = FIRST_PAGE;
 
   constructor(
-    private readonly changes: Changes,
-    private readonly readPage: (filter: Filter, page: Page) => Promise<Row[]>,
+    private readonly queries: LiveQueries,
+    private readonly pageOf: (filter: Filter, page: Page) => Query<Row[]>,
     public filter: Filter,
   ) {
-    this.pages = new Live(changes, () => this.read(), Object.is);
+    this.pages = new Live(this.read, queries, Object.is);
     makeObservable<this, 'setFilter'>(this, { filter: observableRef, setFilter: action });
   }
 
@@ -59,18 +60,18 @@ export class Listing<Row extends { id: string }, Filter> {
     this.wanted = FIRST_PAGE;
   }
 
-  private async read(): Promise<Pages<Row, Filter>> {
+  private readonly read: Query<Pages<Row, Filter>> = async (db, settings) => {
     const { filter, wanted } = this;
-    const { version } = this.changes;
-    this.pages.isLarge = wanted > FIRST_PAGE + NEXT_PAGE;
+    const readAt = this.queries.database.commandsDone;
     const shown = this.pages.value;
-    const stillTrue = shown?.filter === filter && shown.readAt === version ? shown.rows : [];
-    const fresh = await this.readPage(filter, { offset: stillTrue.length, limit: wanted - stillTrue.length });
+    const stillTrue = shown?.filter === filter && shown.readAt === readAt ? shown.rows : [];
+    const page = { offset: stillTrue.length, limit: wanted - stillTrue.length };
+    const fresh = await this.pageOf(filter, page)(db, settings);
 
     // A row that has not changed keeps its identity, so that it is not drawn again.
     const before = new Map(shown?.rows.map((row) => [row.id, row]));
     const kept = fresh.map((row) => (isEqual(before.get(row.id), row) ? (before.get(row.id) ?? row) : row));
     const rows = [...stillTrue, ...kept];
-    return { filter, rows, complete: rows.length < wanted, readAt: version };
-  }
+    return { filter, rows, complete: rows.length < wanted, readAt };
+  };
 }

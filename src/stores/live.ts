@@ -1,97 +1,112 @@
-import { debounce } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { Database } from '../data/database';
+import type { Query } from '../data/transaction';
+import { logError } from '../platform/log';
 
-/** By then the screen on show has been painted. */
-const PAINTED_MS = 150;
+type AnyLive = Pick<Live<unknown>, 'catchUp' | 'isOutOfDate' | 'failed'>;
 
-/** Knows which answers are on screen, and asks for them again after each change. */
-export class Changes {
-  version = 0;
-  readonly onScreen = new Set<{ load(): Promise<void> }>();
-  /** Those of covered screens too. They follow a moment later, so that going back shows no old figure. */
-  readonly drawn = new Set<{ catchUp(): unknown; isLarge: boolean }>();
-  private followed = 0;
+/** The queries whose answers screens have drawn. After a command, those that read a changed table run again. */
+export class LiveQueries {
+  readonly onScreen = new Set<AnyLive>();
+  /** Those of covered screens too, so that going back shows no old figure. */
+  readonly drawn = new Set<AnyLive>();
   private reading = 0;
   private arrived: (() => void)[] = [];
 
-  announce(): void {
-    this.version++;
-    for (const live of this.onScreen) void live.load();
-    this.followWhenQuiet();
+  constructor(readonly database: Database) {}
+
+  refresh(): void {
+    for (const live of this.onScreen) live.catchUp();
+    this.refreshNextCovered();
   }
 
   /** Shows an answer with the last of those being read, so that a screen is drawn once, and whole. */
-  async showTogether<Value>(answer: Promise<Value>, show: (value: Value | undefined) => void): Promise<void> {
+  async showTogether(answer: Promise<() => void>): Promise<void> {
     this.reading++;
-    this.follow.cancel();
-    const value = await answer.catch(() => undefined);
+    const show = await answer;
     await new Promise<void>((shown) => {
-      this.arrived.push(() => (show(value), shown()));
-      if (--this.reading === 0) runInAction(() => this.arrived.splice(0).forEach((reveal) => reveal()));
+      this.arrived.push(show, shown);
+      if (--this.reading === 0) runInAction(() => this.arrived.splice(0).forEach((call) => call()));
     });
-    this.followWhenQuiet();
+    this.refreshNextCovered();
   }
 
-  private followWhenQuiet(): void {
-    if (!this.reading && this.drawn.size && this.followed !== this.version) this.follow();
+  /** One at a time and newest first, so that the screen on show never waits for more than one of them. */
+  private refreshNextCovered(): void {
+    if (!this.reading) [...this.drawn].findLast((live) => !live.failed && live.isOutOfDate)?.catchUp();
   }
-
-  private readonly follow = debounce(() => {
-    this.followed = this.version;
-    for (const live of this.drawn) if (!live.isLarge) live.catchUp();
-  }, PAINTED_MS);
 }
 
-/** The answer to a query. It is kept current while it is watched, and catches up when watched again. */
+/** The answer to a query. It is kept current while a screen has drawn it, and catches up when one does again. */
 export class Live<Value> {
   /** Undefined until it has been read. */
   value: Value | undefined = undefined;
   failed = false;
-  /** Too much to read again while no one is looking. */
-  isLarge = false;
-  private loadedAt = -1;
-  private requests = 0;
+  /** Every table that the query has read so far. */
+  private readonly tables = new Set<string>();
+  /** The count of commands when it was last read, or null if there is no answer. */
+  private readAt: number | null = null;
+  private waitingReads = 0;
   private watchers = 0;
 
   constructor(
-    private readonly changes: Changes,
-    private readonly read: () => Promise<Value>,
+    private readonly query: Query<Value>,
+    private readonly queries: LiveQueries,
     private readonly same: (a: unknown, b: unknown) => boolean = isEqual,
   ) {
     makeObservable<this, 'show'>(this, { value: observableRef, failed: observable, show: action });
   }
 
+  /** A read that is still waiting its turn will see every command that has ended. */
+  get isOutOfDate(): boolean {
+    if (this.waitingReads) return false;
+    return this.readAt === null || this.queries.database.hasChanged(this.tables, this.readAt);
+  }
+
   watch = (): (() => void) => {
     this.watchers++;
-    this.changes.onScreen.add(this);
+    this.queries.onScreen.add(this);
     this.catchUp();
     return () => {
-      if (--this.watchers === 0) this.changes.onScreen.delete(this);
+      if (--this.watchers === 0) this.queries.onScreen.delete(this);
     };
   };
 
   /** For as long as a screen has drawn it, whether or not that screen is on show. */
   keep = (): (() => void) => {
-    this.changes.drawn.add(this);
-    return () => void this.changes.drawn.delete(this);
+    this.queries.drawn.add(this);
+    return () => void this.queries.drawn.delete(this);
   };
 
   catchUp(): this {
-    if (this.loadedAt !== this.changes.version) void this.load();
+    if (this.isOutOfDate) void this.load();
     return this;
   }
 
-  load = async (): Promise<void> => {
-    const request = ++this.requests;
-    this.loadedAt = this.changes.version;
-    await this.changes.showTogether(this.read(), (value) => request === this.requests && this.show(value));
-  };
+  load = (): Promise<void> => this.queries.showTogether(this.read());
+
+  /** Resolves to the function that shows the answer. */
+  private async read(): Promise<() => void> {
+    const { database } = this.queries;
+    this.waitingReads++;
+    const value = await database
+      .read((db, settings) => {
+        this.waitingReads--;
+        this.readAt = database.commandsDone;
+        return this.query(db, settings);
+      }, this.tables)
+      .catch((error: unknown) => {
+        logError('Reading the records', error);
+        this.readAt = null;
+        return undefined;
+      });
+    return () => this.show(value);
+  }
 
   /** A failed read shows as a failure, never as the figures from before. */
   private show(value: Value | undefined): void {
     this.failed = value === undefined;
-    if (this.failed) this.loadedAt = -1;
     if (!this.same(value, this.value)) this.value = value;
   }
 }

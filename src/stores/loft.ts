@@ -3,7 +3,6 @@ import { makeObservable, observableRef, runInAction } from 'mobx';
 import * as commands from '../data/commands';
 import type { Database } from '../data/database';
 import * as queries from '../data/queries';
-import type { Page } from '../data/queries/page';
 import type { PanelFilter, PanelRow } from '../data/queries/panels';
 import type { ProjectFilter, ProjectRow } from '../data/queries/projects';
 import type { RollFilter, RollRow } from '../data/queries/rolls';
@@ -11,7 +10,7 @@ import type { Command, Query } from '../data/transaction';
 import type { Answers, Outcome } from '../domain/outcome';
 import type { Day, Settings } from '../domain/records';
 import { Listing } from './listing';
-import { Changes, Live } from './live';
+import { Live, LiveQueries } from './live';
 import type { Selection } from './selection';
 
 type Commands = typeof commands;
@@ -28,19 +27,26 @@ export type CommandName = keyof Commands;
 export type CommandArguments<Name extends CommandName> = Parameters<Commands[Name]>;
 export type Result<Name extends CommandName> = Awaited<ReturnType<ReturnType<Commands[Name]>>>;
 
+const queryNamed = <Name extends QueryName>(name: Name, args: QueryArguments<Name>) =>
+  (queries[name] as (...given: unknown[]) => Query<Answer<Name>>)(...args);
+
 /** The root store: what the screens show, and the one way that they change it. */
 export class Loft {
   settings: Settings;
-  readonly changes = new Changes();
-  readonly projects: Listing<ProjectRow, ProjectFilter> = this.listProjects();
-  readonly rolls: Listing<RollRow, RollFilter> = this.listRolls();
-  readonly panels: Listing<PanelRow, PanelFilter> = this.listPanels({});
+  readonly liveQueries: LiveQueries;
+  readonly projects: Listing<ProjectRow, ProjectFilter>;
+  readonly rolls: Listing<RollRow, RollFilter>;
+  readonly panels: Listing<PanelRow, PanelFilter>;
 
   /** Kept here, so that the launcher can ask for it before there is a screen to show it. */
   readonly dashboard = memoize((today: Day) => this.live('dashboard', today));
 
   constructor(readonly database: Database) {
     this.settings = database.settings;
+    this.liveQueries = new LiveQueries(database);
+    this.projects = this.listProjects();
+    this.rolls = this.listRolls();
+    this.panels = this.listPanels({});
     makeObservable(this, { settings: observableRef });
   }
 
@@ -54,55 +60,42 @@ export class Loft {
     return async (answers) => {
       const outcome = await this.database.run(command, answers);
       if (outcome.kind === 'done') runInAction(() => (this.settings = this.database.settings));
-      // A refusal may mean that the screen was out of date.
-      if (outcome.kind !== 'question') this.changes.announce();
+      this.liveQueries.refresh();
       return outcome;
     };
   }
 
   read<Name extends QueryName>(name: Name, ...args: QueryArguments<Name>): Promise<Answer<Name>> {
-    const make = queries[name] as (...given: unknown[]) => Query<Answer<Name>>;
-    return this.database.read(make(...args));
+    return this.database.read(queryNamed(name, args));
   }
 
   live<Name extends QueryName>(name: Name, ...args: QueryArguments<Name>): Live<Answer<Name>> {
-    return new Live(this.changes, () => this.read(name, ...args));
+    return new Live(queryNamed(name, args), this.liveQueries);
   }
 
   /** Keeps a selection's statuses true, until the returned function is called. */
   keepCurrent(selection: Selection): () => void {
-    const read = async () => {
+    const read: Query<null> = async (db) => {
       const { ids } = selection;
-      if (ids.length) selection.follow(ids, await this.read('statusesOf', ids));
+      selection.follow(ids, await queries.statusesOf(ids)(db));
       return null;
     };
-    return new Live(this.changes, read).watch();
+    return new Live(read, this.liveQueries).watch();
   }
 
-  listProjects() {
-    return this.list(queries.projectPage, {});
+  listProjects(): Listing<ProjectRow, ProjectFilter> {
+    return new Listing(this.liveQueries, queries.projectPage, {});
   }
 
-  listRolls() {
-    return this.list(queries.rollPage, {});
+  listRolls(): Listing<RollRow, RollFilter> {
+    return new Listing(this.liveQueries, queries.rollPage, {});
   }
 
   listPanels(filter: PanelFilter) {
-    return this.list(queries.panelPage, filter);
+    return new Listing(this.liveQueries, queries.panelPage, filter);
   }
 
   listEntries(rollId: string) {
-    return this.list(queries.statementPage, rollId);
-  }
-
-  private list<Row extends { id: string }, Filter>(
-    query: (filter: Filter, page: Page) => Query<Row[]>,
-    filter: NoInfer<Filter>,
-  ) {
-    return new Listing(
-      this.changes,
-      (chosen: Filter, page) => this.database.read(query(chosen, page)),
-      filter,
-    );
+    return new Listing(this.liveQueries, queries.statementPage, rollId);
   }
 }

@@ -10,7 +10,7 @@ export const useIsLoftOpen = () => useContext(LoftContext) !== null;
 
 export const useLoft = () => useRequired(LoftContext, 'LoftProvider');
 
-/** Keeps an answer current at once while its screen is on show, and soon after otherwise. Use it inside an `observer`. */
+/** Keeps an answer current at once while its screen is on show, and straight after otherwise. Use it inside an `observer`. */
 export function useWatched<Value>(live: Live<Value>): Live<Value> {
   // Asking now, rather than after the first paint, lets the database work while React does.
   const watch = useMemo(() => live.catchUp().watch, [live]);
