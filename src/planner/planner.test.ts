@@ -77,18 +77,18 @@ const anyJob = fc
 
 describe('any job', () => {
   // The search is run bare, since `startSearch` would hide an invalid layout.
-  it('gets only valid layouts', () => {
+  it('gets only valid layouts', async () => {
     const valid = fc.property(anyJob, fc.nat(), (job, seed) => {
       run(complete(searchShapes(job, seed)), 200, (layout) => expect(layoutFault(job, layout)).toBeNull());
     });
-    fc.assert(valid, { seed: 1, numRuns: 30 });
+    await fc.assert(valid, { seed: 1, numRuns: 30 });
   });
 
-  it('repeats for a seed and a number of steps', () => {
+  it('repeats for a seed and a number of steps', async () => {
     const repeats = fc.property(anyJob, fc.nat(), (job, seed) => {
       expect(run(startSearch(job, seed), 150)).toEqual(run(startSearch(job, seed), 150));
     });
-    fc.assert(repeats, { seed: 2, numRuns: 8 });
+    await fc.assert(repeats, { seed: 2, numRuns: 8 });
   });
 });
 

@@ -53,7 +53,7 @@ it('refuses a forbidden turn, a missing piece, no position and a wrong length', 
   expect(checkLayout(job, laid(0, 0, 399))).toBe(false);
 });
 
-it('agrees with a search for a separating line, on any two triangles', () => {
+it('agrees with a search for a separating line, on any two triangles', async () => {
   const side = (a, b, p) => (b[0] - a[0]) * (p[1] - a[1]) - (b[1] - a[1]) * (p[0] - a[0]);
   const separates = (t, other) =>
     t.some((a, k) => other.every((p) => side(a, t[(k + 1) % 3], p) * side(...t) <= 0));
@@ -62,5 +62,5 @@ it('agrees with a search for a separating line, on any two triangles', () => {
   const agrees = fc.property(anyTriangle, anyTriangle, (a, b) => {
     expect(pair([a, 0.1, 0.7], [b, 0.1, 0.7]) === null).toBe(separates(a, b) || separates(b, a));
   });
-  fc.assert(agrees, { seed: 1, numRuns: 1000 });
+  await fc.assert(agrees, { seed: 1, numRuns: 1000 });
 });

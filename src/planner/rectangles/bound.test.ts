@@ -41,12 +41,12 @@ it('allows for a box on its side', () => {
   expect(lowerBoundOf(stripOf(10, [[2, 10, true]]))).toBe(2);
 });
 
-it('is exactly the height of full rows', () => {
+it('is exactly the height of full rows', async () => {
   const row = fc.record({
     cuts: fc.uniqueArray(fc.integer({ min: 1, max: 59 }), { maxLength: 6 }),
     height: fc.integer({ min: 1, max: 40 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(row), (rows) => {
       const sizes = rows.flatMap(({ cuts, height }) =>
         [...cuts, 60].sort((a, b) => a - b).map((cut, i, all) => [cut - (all[i - 1] ?? 0), height]),

@@ -82,8 +82,8 @@ const jobs = fc
 const SEEDED = { seed: 7, numRuns: 120 };
 
 describe('any job', () => {
-  it('gets valid layouts that only get shorter', () => {
-    fc.assert(
+  it('gets valid layouts that only get shorter', async () => {
+    await fc.assert(
       fc.property(jobs, fc.nat(), (job, seed) => {
         const search = started(job, seed);
         let shown;
@@ -98,8 +98,8 @@ describe('any job', () => {
     );
   });
 
-  it('can be cut straight when that is asked for', () => {
-    fc.assert(
+  it('can be cut straight when that is asked for', async () => {
+    await fc.assert(
       fc.property(jobs, fc.nat(), (job, seed) => {
         const { best } = searched({ ...job, straightCuts: true }, 12, seed);
         expect(cutsStraight(boundsIn(job, best), job.gap)).toBe(true);
@@ -108,8 +108,8 @@ describe('any job', () => {
     );
   });
 
-  it('repeats for a seed and a number of steps, even beside another search', () => {
-    fc.assert(
+  it('repeats for a seed and a number of steps, even beside another search', async () => {
+    await fc.assert(
       fc.property(jobs, fc.nat(), (job, seed) => {
         const [one, other] = [started(job, seed), started(job, seed + 1)];
         for (let step = 0; step < 5; step++) {
@@ -122,13 +122,13 @@ describe('any job', () => {
     );
   });
 
-  it('starts no longer than rows of like pieces', () => {
+  it('starts no longer than rows of like pieces', async () => {
     const kind = fc.tuple(
       fc.integer({ min: 1, max: 12 }),
       fc.integer({ min: 50, max: 1370 }),
       fc.integer({ min: 50, max: 3000 }),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(kind, { minLength: 1, maxLength: 5 }), fc.boolean(), (kinds, straightCuts) => {
         const rows = kinds.reduce(
           (sum, [count, across, along]) => sum + Math.ceil(count / Math.floor(1370 / across)) * along,

@@ -1,13 +1,13 @@
 import { usableWidth } from '../fit';
-import { boundsOf, placeBounds, type Bounds } from '../geometry';
+import { boundsOf, placeBounds, SLACK, type Bounds } from '../geometry';
 import type { Job, Layout, Placement, Rotation } from '../types';
 import type { Laid, Strip } from './strip';
 
-/** Fine enough that rounding is far below any tolerance, yet 90 km of cloth is still counted exactly. */
+/** A tick is a hundredth of the tolerance. It divides 1/64 in, and 90 km in ticks is still an exact integer. */
 const TICKS_PER_MM = 1e8;
 
 /** Lets an exact fit through when its sizes, such as thirds, all round up. */
-const WIDTH_SLACK_TICKS = 50;
+const WIDTH_SLACK_TICKS = Math.round((SLACK / 2) * TICKS_PER_MM);
 
 /** A piece's bounds in one rotation. */
 interface Pose {
@@ -72,7 +72,8 @@ export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (laid: readonl
         y: margin + (left * acrossUnit) / TICKS_PER_MM - pose.minAcross,
       };
     }
-    return { placements, length };
+    // Rounding to ticks removes the error of adding floats, so rows of inch sizes come to an exact length.
+    return { placements, length: Math.round(length * TICKS_PER_MM) / TICKS_PER_MM };
   }
 
   return { strip: { width, boxes }, layoutOf };

@@ -52,6 +52,7 @@ export interface Arrangement {
 const MOST_CELLS = 15000;
 const FINEST_CELL = 1 / 8;
 const DISC_SIDES = 16;
+const MM_PER_INCH = 25.4;
 
 /** The top of a polygon drawn round a circle, flat where it meets either axis. */
 function discArch(radius: number): Arch {
@@ -65,6 +66,20 @@ function discArch(radius: number): Arch {
 /** The quarter turns, 0 or 90, that a kind takes with or without a further half turn. */
 const quartersOf = (kind: Kind) =>
   ([0, 90] as const).filter((q) => kind.rotations.some((r) => r % 180 === q));
+
+/**
+ * A cell of about the `wanted` size that divides the `room` across the cloth. Pieces can fill the room exactly
+ * only if it divides their `widths` too, so it is based on the millimetre or the inch, whichever divides more.
+ */
+function cellAcross(wanted: number, room: number, widths: number[]): number {
+  const basedOn = (unit: number) => unit * 2 ** Math.ceil(Math.log2(wanted / unit));
+  const dividingRoom = (cell: number) => room / Math.ceil((room - SLACK) / cell);
+  const widthsDividedBy = (cell: number) =>
+    widths.filter((width) => Math.abs(width - cell * Math.round(width / cell)) < SLACK).length;
+  const metric = dividingRoom(wanted < 1.5 ? Math.min(1, basedOn(1)) : wanted);
+  const imperial = dividingRoom(basedOn(MM_PER_INCH));
+  return widthsDividedBy(imperial) > widthsDividedBy(metric) ? imperial : metric;
+}
 
 /** The cell sizes at which the no-fit tables hold about `budget` entries. */
 function cellSizes(job: Job, kinds: Kind[], budget: number): Point {
@@ -81,9 +96,8 @@ function cellSizes(job: Job, kinds: Kind[], budget: number): Point {
     const longest = Math.max(...sizes.map((size) => size[axis]));
     return Math.max((2 * total * sizes.length) / budget, longest / MOST_CELLS, FINEST_CELL);
   };
-  // Fine cells divide a millimetre and all divide the cloth, so that exact fits stay exact.
-  const across = cellOn(1) < 1.5 ? 2 ** Math.min(0, Math.ceil(Math.log2(cellOn(1)))) : cellOn(1);
-  return [cellOn(0), room / Math.ceil(room / across)];
+  const widths = sizes.map((size) => size[1]);
+  return [cellOn(0), cellAcross(cellOn(1), room, widths)];
 }
 
 function halfTurns(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Point): Pose[] {
