@@ -4,12 +4,12 @@ import { sumBy } from 'es-toolkit/math';
 
 import { tooWide } from '../src/planner';
 import { areaOf, rectangle } from '../src/planner/geometry';
-import type { Job, Outline, Piece, Rotation } from '../src/planner/types';
+import type { Outline, Piece, Problem, Rotation } from '../src/planner/types';
 
-export interface NamedJob {
+export interface NamedProblem {
   name: string;
-  job: Job;
-  /** For each piece of the job, the entry of the file's `pieces` that it is a copy of. */
+  problem: Problem;
+  /** For each piece of the problem, the entry of the file's `pieces` that it is a copy of. */
   sources: number[];
   /** Lengths to compare with, which only the benchmark reads. */
   best?: number;
@@ -45,7 +45,7 @@ function pieceOf(entry: unknown, where: string): { piece: Piece; count: number }
   return { piece: { outline: outlineOf(fieldsOf(entry), where), rotations: rotations as Rotation[] }, count };
 }
 
-function jobOf(instance: unknown, index: number): NamedJob {
+function problemOf(instance: unknown, index: number): NamedProblem {
   const { name, width, pieces, gap = 0, margin = 0, straightCuts, best, peer } = fieldsOf(instance);
   if (typeof name !== 'string') throw new Error(`Job ${index} needs a "name".`);
   if (!isPositive(width)) throw new Error(`Job "${name}" needs a "width" above 0.`);
@@ -61,12 +61,18 @@ function jobOf(instance: unknown, index: number): NamedJob {
     Array.from({ length: count }, () => ({ piece, source })),
   );
   const sources = copies.map(({ source }) => source);
-  const job = { width, gap, margin, straightCuts: straightCuts === true, pieces: copies.map((c) => c.piece) };
-  const [wide] = tooWide(job);
+  const problem = {
+    width,
+    gap,
+    margin,
+    straightCuts: straightCuts === true,
+    pieces: copies.map((c) => c.piece),
+  };
+  const [wide] = tooWide(problem);
   if (wide !== undefined) throw new Error(`Piece ${sources[wide]} of job "${name}" is wider than the cloth.`);
   return {
     name,
-    job,
+    problem,
     sources,
     best: isPositive(best) ? best : undefined,
     peer: isPositive(peer) ? peer : undefined,
@@ -74,15 +80,15 @@ function jobOf(instance: unknown, index: number): NamedJob {
 }
 
 /** Reads and checks a whole jobs file, so that a mistake shows before any time is spent searching. */
-export function readJobs(path: string): NamedJob[] {
+export function readProblems(path: string): NamedProblem[] {
   let file: unknown;
   try {
     file = JSON.parse(readFileSync(path, 'utf8'));
   } catch (cause) {
-    const problem = cause instanceof SyntaxError ? 'is not valid JSON' : 'cannot be read';
-    throw new Error(`${path} ${problem}: ${(cause as Error).message}`, { cause });
+    const fault = cause instanceof SyntaxError ? 'is not valid JSON' : 'cannot be read';
+    throw new Error(`${path} ${fault}: ${(cause as Error).message}`, { cause });
   }
   const { instances } = fieldsOf(file);
   if (!isList(instances)) throw new Error(`${path} needs a list of jobs named "instances".`);
-  return instances.map(jobOf);
+  return instances.map(problemOf);
 }

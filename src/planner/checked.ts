@@ -1,15 +1,13 @@
 import { Checker } from './check';
-import type { Job, Layout, Search } from './types';
-import { advance, type Task } from './work';
+import { SCHEDULE } from './config';
+import type { Layout, Problem, Search } from './types';
+import { runOneStep, type Coroutine } from './work';
 
-/** Steps of search between checks, for each step that the last check took. */
-const SEARCH_PER_CHECK = 8;
-
-/** Shows only those layouts of a search that pass the check, which it runs in slices of its own. */
+/** Wraps a search so that only layouts that pass the check are shown. Checking takes steps of its own. */
 export class CheckedSearch implements Search {
   best: Layout;
   private candidate: Layout;
-  private check: Task<string | null> | null = null;
+  private check: Coroutine<string | null> | null = null;
   private stepsOwed = 0;
 
   private constructor(
@@ -19,8 +17,8 @@ export class CheckedSearch implements Search {
     this.best = this.candidate = search.best;
   }
 
-  static *of(job: Job, search: Search): Task<Search> {
-    const checker = new Checker(job);
+  static *of(problem: Problem, search: Search): Coroutine<Search> {
+    const checker = new Checker(problem);
     const fault = yield* checker.faultOf(search.best);
     if (fault) throw new Error(`The first layout is invalid: ${fault}.`);
     return new CheckedSearch(checker, search);
@@ -37,8 +35,8 @@ export class CheckedSearch implements Search {
       this.check = this.checker.faultOf(this.candidate);
     }
     if (this.check) {
-      this.stepsOwed += SEARCH_PER_CHECK;
-      const ended = advance(this.check);
+      this.stepsOwed += SCHEDULE.searchStepsPerCheckStep;
+      const ended = runOneStep(this.check);
       if (ended) this.check = null;
       if (ended?.result === null) this.best = this.candidate;
     } else if (!search.finished) {

@@ -3,21 +3,21 @@ import { tooWide } from './fit';
 import { isRectangle } from './geometry';
 import { searchRectangles } from './rectangles';
 import { searchShapes } from './shapes';
-import type { Job, Search } from './types';
-import { complete, type Task } from './work';
+import type { Problem, Search } from './types';
+import { complete, type Coroutine } from './work';
 
 export { Checker, checkLayout } from './check';
 export { tooWide } from './fit';
 export type * from './types';
 
-/** Makes a search whose `best` is always a checked layout. Throws if a piece is `tooWide`. */
-export function* prepareSearch(job: Job, seed: number): Task<Search> {
-  const [wide] = tooWide(job);
+/** Makes a search whose `best` has always passed the layout check. Throws if a piece is `tooWide`. */
+export function* prepareSearch(problem: Problem, seed: number): Coroutine<Search> {
+  const [wide] = tooWide(problem);
   if (wide !== undefined) throw new RangeError(`Piece ${wide} is wider than the cloth.`);
-  const byBounds = job.straightCuts || job.pieces.every((piece) => isRectangle(piece.outline));
-  yield 10 * job.pieces.length;
-  return yield* CheckedSearch.of(job, yield* (byBounds ? searchRectangles : searchShapes)(job, seed));
+  const byBoxes = problem.straightCuts || problem.pieces.every((piece) => isRectangle(piece.outline));
+  yield 10 * problem.pieces.length;
+  return yield* CheckedSearch.of(problem, yield* (byBoxes ? searchRectangles : searchShapes)(problem, seed));
 }
 
-/** The same without a pause, where no screen is waiting. */
-export const startSearch = (job: Job, seed: number): Search => complete(prepareSearch(job, seed));
+/** Does what `prepareSearch` does without pausing, for callers that have no screen to keep moving. */
+export const startSearch = (problem: Problem, seed: number): Search => complete(prepareSearch(problem, seed));

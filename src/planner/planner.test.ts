@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
 import { layoutFault } from './check';
+import { SCHEDULE } from './config';
 import { areaOf, boundsOf, placeOutline, rectangle } from './geometry';
 import { prepareSearch, startSearch, tooWide } from './index';
 import { searchRectangles } from './rectangles';
 import { searchShapes } from './shapes';
-import { complete, STEP_WORK } from './work';
+import { complete } from './work';
 
 const HALF_TURNS = [0, 180];
 const points = (...flat) => flat.flatMap((x, k) => (k % 2 ? [] : [[x, flat[k + 1]]]));
@@ -24,7 +25,7 @@ function run(search, steps, onBest = (_layout) => {}) {
   return search.best;
 }
 
-const planned = (job, steps = 500) => run(startSearch(job, 1), steps);
+const planned = (problem, steps = 500) => run(startSearch(problem, 1), steps);
 
 const size = fc.oneof(
   fc.integer({ min: 1, max: 9 }).map((n) => n * 100),
@@ -60,33 +61,35 @@ const anyPieces = fc
     return copies(count, clockwise ? outline.reverse() : outline, rotations);
   });
 /** With no spare width, some piece is exactly as wide as the cloth. */
-const anyJob = fc
+const anyProblem = fc
   .record({
     pieces: fc.array(anyPieces, { minLength: 1, maxLength: 5 }).map((groups) => groups.flat()),
     spare: fc.constantFrom(0, -5e-7, 0.3, 457.2),
     gap: fc.constantFrom(0, 0, 0.4, 12.7),
     margin: fc.constantFrom(0, 6.35),
   })
-  .map(({ spare, ...job }) => {
-    const widths = job.pieces.map(({ outline, rotations }) => {
+  .map(({ spare, ...problem }) => {
+    const widths = problem.pieces.map(({ outline, rotations }) => {
       const { minY, maxY } = boundsOf(placeOutline(outline, { rotation: rotations[0], x: 0, y: 0 }));
       return maxY - minY;
     });
-    return { ...job, width: Math.max(...widths) + 2 * job.margin + spare };
+    return { ...problem, width: Math.max(...widths) + 2 * problem.margin + spare };
   });
 
-describe('any job', () => {
+describe('any problem', () => {
   // The search is run bare, since `startSearch` would hide an invalid layout.
   it('gets only valid layouts', async () => {
-    const valid = fc.property(anyJob, fc.nat(), (job, seed) => {
-      run(complete(searchShapes(job, seed)), 200, (layout) => expect(layoutFault(job, layout)).toBeNull());
+    const valid = fc.property(anyProblem, fc.nat(), (problem, seed) => {
+      run(complete(searchShapes(problem, seed)), 200, (layout) =>
+        expect(layoutFault(problem, layout)).toBeNull(),
+      );
     });
     await fc.assert(valid, { seed: 1, numRuns: 30 });
   });
 
   it('repeats for a seed and a number of steps', async () => {
-    const repeats = fc.property(anyJob, fc.nat(), (job, seed) => {
-      expect(run(startSearch(job, seed), 150)).toEqual(run(startSearch(job, seed), 150));
+    const repeats = fc.property(anyProblem, fc.nat(), (problem, seed) => {
+      expect(run(startSearch(problem, seed), 150)).toEqual(run(startSearch(problem, seed), 150));
     });
     await fc.assert(repeats, { seed: 2, numRuns: 8 });
   });
@@ -97,12 +100,12 @@ describe('startSearch', () => {
     const pieces = Array.from({ length: 200 }, (_, i) => copies(1, triangle(500 + 7 * i, 200 + i))).flat();
     const works = [...prepareSearch({ width: 900, pieces }, 1)];
     expect(works.length).toBeGreaterThan(pieces.length);
-    expect(Math.max(...works)).toBeLessThan(3 * STEP_WORK);
+    expect(Math.max(...works)).toBeLessThan(3 * SCHEDULE.stepWork);
   });
 
   it('pairs triangles by turning half of them', () => {
-    const job = { width: 914.4, pieces: copies(6, triangle(2000, 914.4)) };
-    expect(planned(job).length).toBeLessThan(6010);
+    const problem = { width: 914.4, pieces: copies(6, triangle(2000, 914.4)) };
+    expect(planned(problem).length).toBeLessThan(6010);
   });
 
   it('turns nothing on one-way cloth', () => {
@@ -111,8 +114,8 @@ describe('startSearch', () => {
   });
 
   it('keeps the gap and the margins, and no more', () => {
-    const job = { width: 1020, margin: 10, gap: 10, pieces: copies(2, triangle(1000, 1000)) };
-    expect(planned(job).length).toBeCloseTo(1000 + 10 * Math.SQRT2, -0.5);
+    const problem = { width: 1020, margin: 10, gap: 10, pieces: copies(2, triangle(1000, 1000)) };
+    expect(planned(problem).length).toBeCloseTo(1000 + 10 * Math.SQRT2, -0.5);
   });
 
   it('lays a piece in the hollow of another', () => {
@@ -126,8 +129,8 @@ describe('startSearch', () => {
   });
 
   it('turns a piece across when only that fits', () => {
-    const job = { width: 500, pieces: copies(2, triangle(500, 2000), [0, 90, 180, 270]) };
-    expect(planned(job).length).toBeLessThan(2005);
+    const problem = { width: 500, pieces: copies(2, triangle(500, 2000), [0, 90, 180, 270]) };
+    expect(planned(problem).length).toBeLessThan(2005);
   });
 
   it('nests outlines of hundreds of points', () => {
@@ -139,7 +142,7 @@ describe('startSearch', () => {
     expect(planned({ width: 900, pieces: copies(6, wavy) }).length).toBeLessThan(2200);
   });
 
-  it('nests a big job in sections', () => {
+  it('nests a big problem in sections', () => {
     const pieces = Array.from({ length: 300 }, (_, k) =>
       copies(1, triangle(900 + k, 200 + (k % 7) * 20)),
     ).flat();
@@ -148,17 +151,19 @@ describe('startSearch', () => {
   });
 
   it('lays bounds when cuts must be straight', () => {
-    const job = { width: 900, straightCuts: true, pieces: copies(2, triangle(2000, 900)) };
-    expect(planned(job).length).toBe(4000);
+    const problem = { width: 900, straightCuts: true, pieces: copies(2, triangle(2000, 900)) };
+    expect(planned(problem).length).toBe(4000);
   });
 
-  it('does as well as laying bounds on a job of mostly rectangles', () => {
+  it('does as well as laying bounds on a problem of mostly rectangles', () => {
     const pieces = [
       ...[304.8, 609.6, 457.2, 152.4].flatMap((across, k) => copies(4, rectangle(500 + 111 * k, across))),
       ...copies(1, triangle(200, 100)),
     ];
-    const job = { width: 914.4, pieces };
-    expect(planned(job, 1500).length).toBeLessThanOrEqual(run(complete(searchRectangles(job, 1)), 50).length);
+    const problem = { width: 914.4, pieces };
+    expect(planned(problem, 1500).length).toBeLessThanOrEqual(
+      run(complete(searchRectangles(problem, 1)), 50).length,
+    );
   });
 
   it('has nothing to do for no pieces', () => {
@@ -168,7 +173,7 @@ describe('startSearch', () => {
 });
 
 describe('tooWide', () => {
-  const job = {
+  const problem = {
     width: 920,
     margin: 10,
     pieces: [
@@ -179,10 +184,10 @@ describe('tooWide', () => {
   };
 
   it('lists the pieces that fit in no allowed rotation', () => {
-    expect(tooWide(job)).toEqual([1]);
+    expect(tooWide(problem)).toEqual([1]);
   });
 
   it('stops a search from starting', () => {
-    expect(() => startSearch(job, 1)).toThrow('Piece 1 is wider than the cloth.');
+    expect(() => startSearch(problem, 1)).toThrow('Piece 1 is wider than the cloth.');
   });
 });

@@ -1,4 +1,4 @@
-/** Numbers in [0, 1) that repeat for a seed. Xorshift needs no call or multiplication, so it is cheap without a JIT. */
+/** Makes numbers in [0, 1) that repeat for a seed. It uses xorshift, which is cheap without a JIT. */
 export function seededRandom(seed: number): () => number {
   // Neighbouring seeds are scrambled apart, and the state must never be zero.
   let state = Math.imul(seed ^ 0x5bd1e995, 0x9e3779b1);

@@ -11,7 +11,8 @@ export interface Piece {
   rotations: readonly Rotation[];
 }
 
-export interface Job {
+/** One instance of the strip packing problem. All lengths are in millimetres. */
+export interface Problem {
   /** The width of the cloth. */
   width: number;
   pieces: readonly Piece[];
@@ -19,7 +20,9 @@ export interface Job {
   gap?: number;
   /** Cloth left clear along each selvedge. */
   margin?: number;
-  /** Every cut runs right across what is left of the cloth. Pieces are laid by their bounds. */
+  /**
+   * Asks for guillotine cuts, which each run right across what is left. Pieces are laid as bounding boxes.
+   */
   straightCuts?: boolean;
 }
 
@@ -31,17 +34,20 @@ export interface Placement {
 }
 
 export interface Layout {
-  /** One for each piece of the job, in the same order. */
+  /** One for each piece of the problem, in the same order. */
   placements: readonly Placement[];
   length: number;
 }
 
 /** A search that the caller drives, so that it repeats exactly for a seed and a number of steps. */
 export interface Search {
-  /** Does one small slice of work. */
+  /** Searches for about two milliseconds. */
   step(): void;
-  /** The shortest layout so far; a new object whenever it improves. */
+  /** The shortest layout so far. It is a new object each time it improves. */
   readonly best: Layout;
   /** True once no shorter layout can exist. */
   readonly finished: boolean;
 }
+
+/** The former name of `Problem`, which remains only until its importers are renamed. */
+export type Job = Problem;

@@ -1,24 +1,26 @@
+import { SCHEDULE } from './config';
+
+const { stepWork } = SCHEDULE;
+
 /**
- * A computation that pauses often. Each pause yields the work done since the last, in units of about a
- * microsecond on an engine with no JIT. Work is counted, never timed, so a search repeats exactly.
+ * A computation that pauses often. At each pause it yields an estimate of the work done since the last, in
+ * units of about a microsecond on an engine with no JIT. The bare numbers beside each `yield` in the planner
+ * are these estimates. Work is counted and never timed, so a search repeats exactly.
  */
-export type Task<Result = void> = Generator<number, Result, void>;
+export type Coroutine<Result = void> = Generator<number, Result, void>;
 
-/** The work of one `Search.step()`. */
-export const STEP_WORK = 1500;
-
-/** Runs a task to its end without pausing. */
-export function complete<Result>(task: Task<Result>): Result {
+/** Runs a coroutine to its end without pausing. */
+export function complete<Result>(coroutine: Coroutine<Result>): Result {
   for (;;) {
-    const next = task.next();
+    const next = coroutine.next();
     if (next.done) return next.value;
   }
 }
 
-/** Runs a task for one step's work. Returns its result if it ends. */
-export function advance<Result>(task: Task<Result>): { result: Result } | null {
-  for (let work = 0; work < STEP_WORK;) {
-    const next = task.next();
+/** Runs a coroutine for one step's work, and returns its result if it ends. */
+export function runOneStep<Result>(coroutine: Coroutine<Result>): { result: Result } | null {
+  for (let work = 0; work < stepWork;) {
+    const next = coroutine.next();
     if (next.done) return { result: next.value };
     work += next.value;
   }

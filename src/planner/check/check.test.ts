@@ -44,13 +44,13 @@ it('keeps pieces on the cloth and out of the margins', () => {
 });
 
 it('refuses a forbidden turn, a missing piece, no position and a wrong length', () => {
-  const job = { width: 1000, pieces: [{ outline: TRIANGLE, rotations: [0] }] };
+  const problem = { width: 1000, pieces: [{ outline: TRIANGLE, rotations: [0] }] };
   const laid = (x, rotation, length) => ({ placements: [{ x, y: 300, rotation }], length });
-  expect(checkLayout(job, laid(0, 0, 400))).toBe(true);
-  expect(checkLayout(job, laid(400, 180, 400))).toBe(false);
-  expect(checkLayout(job, { placements: [], length: 0 })).toBe(false);
-  expect(checkLayout(job, laid(NaN, 0, 400))).toBe(false);
-  expect(checkLayout(job, laid(0, 0, 399))).toBe(false);
+  expect(checkLayout(problem, laid(0, 0, 400))).toBe(true);
+  expect(checkLayout(problem, laid(400, 180, 400))).toBe(false);
+  expect(checkLayout(problem, { placements: [], length: 0 })).toBe(false);
+  expect(checkLayout(problem, laid(NaN, 0, 400))).toBe(false);
+  expect(checkLayout(problem, laid(0, 0, 399))).toBe(false);
 });
 
 it('agrees with a search for a separating line, on any two triangles', async () => {

@@ -1,7 +1,7 @@
 import { signedAreaOf } from '../geometry';
 import type { Outline } from '../types';
 
-/** An edge from its end nearer the start of the roll. */
+/** An edge of an outline, directed along the roll so that `x0` is never beyond `x1`. */
 export interface Edge {
   x0: number;
   y0: number;
@@ -28,9 +28,9 @@ export function edgesOf(outline: Outline): Edge[] {
 }
 
 /**
- * This pair's term in the area that two outlines share, with `f` moved by (dx, dy). An outline is a signed
- * sum of the regions under its edges, so the terms add up to that area whether or not the outlines are
- * concave or touch.
+ * Returns what two edges add to the area that their outlines share, with `f` moved by (dx, dy). An outline is
+ * the regions under its top edges less the regions under its bottom edges. The signed terms of all pairs
+ * therefore add up to the shared area, even if the outlines are concave or touch.
  */
 function sharedArea(e: Edge, f: Edge, dx: number, dy: number): number {
   const start = f.x0 + dx;

@@ -1,35 +1,35 @@
+import { SCHEDULE } from '../config';
 import { type Bounds, boundsOf, placeBounds, placeOutline, SLACK } from '../geometry';
-import type { Job, Layout, Placement } from '../types';
-import { complete, type Task } from '../work';
+import type { Layout, Placement, Problem } from '../types';
+import { complete, type Coroutine } from '../work';
 import { contactOf, type Edge, edgesOf } from './edges';
 
-/** Wider than the searches' slack, which adds up over a few roundings. */
+const { maxPiecesCached } = SCHEDULE;
+
+/** A search may use up `SLACK` at each of a few roundings, so the check allows ten times as much. */
 const TOLERANCE = 10 * SLACK;
 
-/** A bigger job drops each piece's edges once the sweep has passed it, to save memory. */
-const MOST_PIECES_CACHED = 128;
-
-interface Laid extends Bounds {
+interface PlacedPiece extends Bounds {
   index: number;
   placement: Placement;
 }
 
-const keyOf = ({ index, placement }: Laid) => index * 360 + placement.rotation;
+const keyOf = ({ index, placement }: PlacedPiece) => index * 360 + placement.rotation;
 
-/** Checks layouts of one job against its true outlines. It shares no geometry with the searches. */
+/** Checks layouts against the true outlines. It shares no overlap test with the searches that it judges. */
 export class Checker {
   private readonly bounds: Bounds[] = [];
   private readonly edges = new Map<number, Edge[]>();
   private work = 0;
 
-  constructor(private readonly job: Job) {}
+  constructor(private readonly problem: Problem) {}
 
   /** What is wrong with the layout, or null when nothing is. */
-  *faultOf(layout: Layout): Task<string | null> {
-    const { pieces, width, margin = 0, gap = 0 } = this.job;
+  *faultOf(layout: Layout): Coroutine<string | null> {
+    const { pieces, width, margin = 0, gap = 0 } = this.problem;
     if (layout.placements.length !== pieces.length) return 'each piece needs one placement';
 
-    const laid: Laid[] = [];
+    const laid: PlacedPiece[] = [];
     let length = 0;
     for (let index = 0; index < pieces.length; index++) {
       const { outline, rotations } = pieces[index]!;
@@ -62,14 +62,14 @@ export class Checker {
         yield this.work;
         this.work = 0;
       }
-      if (laid.length > MOST_PIECES_CACHED) this.edges.delete(keyOf(a));
+      if (laid.length > maxPiecesCached) this.edges.delete(keyOf(a));
       yield 1 + ((j - i) >> 3);
     }
     return null;
   }
 
-  private clash(a: Laid, b: Laid): string | null {
-    const gap = Math.max(0, (this.job.gap ?? 0) - TOLERANCE);
+  private clash(a: PlacedPiece, b: PlacedPiece): string | null {
+    const gap = Math.max(0, (this.problem.gap ?? 0) - TOLERANCE);
     const dx = b.placement.x - a.placement.x;
     const dy = b.placement.y - a.placement.y;
     const { shared, near, compared } = contactOf(this.edgesOf(a), this.edgesOf(b), dx, dy, gap);
@@ -80,7 +80,7 @@ export class Checker {
     return near ? 'are nearer than the gap' : null;
   }
 
-  private edgesOf(laid: Laid): Edge[] {
+  private edgesOf(laid: PlacedPiece): Edge[] {
     const {
       index,
       placement: { rotation },
@@ -88,7 +88,7 @@ export class Checker {
     const key = keyOf(laid);
     let edges = this.edges.get(key);
     if (!edges) {
-      edges = edgesOf(placeOutline(this.job.pieces[index]!.outline, { rotation, x: 0, y: 0 }));
+      edges = edgesOf(placeOutline(this.problem.pieces[index]!.outline, { rotation, x: 0, y: 0 }));
       this.edges.set(key, edges);
       this.work += 3 * edges.length;
     }
@@ -97,11 +97,11 @@ export class Checker {
 }
 
 /** What is wrong with the layout, or null when nothing is. */
-export function layoutFault(job: Job, layout: Layout): string | null {
-  return complete(new Checker(job).faultOf(layout));
+export function layoutFault(problem: Problem, layout: Layout): string | null {
+  return complete(new Checker(problem).faultOf(layout));
 }
 
 /** True when each piece lies on the cloth, turned as allowed, within the margins and a gap from the rest. */
-export function checkLayout(job: Job, layout: Layout): boolean {
-  return layoutFault(job, layout) === null;
+export function checkLayout(problem: Problem, layout: Layout): boolean {
+  return layoutFault(problem, layout) === null;
 }

@@ -1,93 +1,95 @@
-import type { Attempt, Node } from './attempt';
-import type { Catalogue } from './catalogue';
-import type { Demand, Slot } from './cloth';
+import type { BeamSetup, Node } from './beamSetup';
+import type { BoxIndex } from './boxIndex';
+import type { RemainingSizes, Valley } from './skylineRules';
 import type { Shortlist } from './shortlist';
 
-/** Finds and prices the moves that a part-built layout allows. */
+/** Finds the moves that a partial packing allows, and offers them to the shortlist with their costs. */
 export class Brancher {
-  /** Effort that has not been reported yet. */
-  effort = 0;
-  private readonly slot: Slot = { at: 0, width: 0, bottom: 0, room: 0, leftWall: 0, rightWall: 0 };
-  private readonly demand: Demand = { narrowest: 0, shortest: 0, tallest: 0 };
+  /** Work that has not been reported yet, in tenths of a unit. */
+  tenths = 0;
+  private readonly valley: Valley = { at: 0, width: 0, bottom: 0, room: 0, leftWall: 0, rightWall: 0 };
+  private readonly remaining: RemainingSizes = { narrowest: 0, shortest: 0, tallest: 0 };
 
   constructor(
-    private readonly attempt: Attempt,
-    private readonly catalogue: Catalogue,
+    private readonly setup: BeamSetup,
+    private readonly boxIndex: BoxIndex,
     private readonly shortlist: Shortlist,
   ) {}
 
-  takeEffort(): number {
-    const { effort } = this;
-    this.effort = 0;
-    return effort;
+  takeTenths(): number {
+    const { tenths } = this;
+    this.tenths = 0;
+    return tenths;
   }
 
-  /** Offers the moves in a node's next slot, after giving up any slots that no box fits. May add a node. */
-  branch(nodes: Node[], index: number): void {
-    const node = nodes[index]!;
-    const { demand, slot } = this;
-    const { cloth, narrowestFirst, skipsSlots } = this.attempt;
+  /**
+   * Offers the moves in a node's next valley, after wasting any valleys that no box fits. It may add a node.
+   */
+  branch(nodes: Node[], nodeIndex: number): void {
+    const node = nodes[nodeIndex]!;
+    const { remaining, valley } = this;
+    const { rules, narrowestFirst, skipsValleys } = this.setup;
     const { wordOf, bitOf, widths, heights, leastHeights, narrowFirst, shortFirst, tallFirst } =
-      this.catalogue;
-    const { offered, free } = node;
+      this.boxIndex;
+    const { offered, skyline } = node;
     let item: number;
     while (!(offered[wordOf[(item = narrowFirst[node.narrowest]!)]!]! & bitOf[item]!)) node.narrowest++;
-    demand.narrowest = widths[item]!;
+    remaining.narrowest = widths[item]!;
     while (!(offered[wordOf[(item = shortFirst[node.shortest]!)]!]! & bitOf[item]!)) node.shortest++;
-    demand.shortest = heights[item]!;
+    remaining.shortest = heights[item]!;
     while (!(offered[wordOf[(item = tallFirst[node.tallest]!)]!]! & bitOf[item]!)) node.tallest++;
-    demand.tallest = leastHeights[item]!;
-    this.effort += 6;
+    remaining.tallest = leastHeights[item]!;
+    this.tenths += 6;
 
-    while (node.slack >= 0 && cloth.findSlot(free, demand, narrowestFirst, slot)) {
-      this.effort += 5 + (free.length >> 2);
-      const lowerWall = slot.leftWall < slot.rightWall ? slot.leftWall : slot.rightWall;
-      if (slot.width >= demand.narrowest && this.offerMoves(node, index, lowerWall)) {
-        if (skipsSlots) this.skipSlot(node, lowerWall, nodes);
+    while (node.spareArea >= 0 && rules.findValley(skyline, remaining, narrowestFirst, valley)) {
+      this.tenths += 5 + (skyline.length >> 2);
+      const lowerWall = valley.leftWall < valley.rightWall ? valley.leftWall : valley.rightWall;
+      if (valley.width >= remaining.narrowest && this.offerMoves(node, nodeIndex, lowerWall)) {
+        if (skipsValleys) this.skipValley(node, lowerWall, nodes);
         return;
       }
-      this.abandonSlot(node, lowerWall);
+      this.abandonValley(node, lowerWall);
     }
   }
 
-  /** Fills the slot with waste up to its lower wall, which smooths the skyline by a step. */
-  private abandonSlot(node: Node, rise: number): void {
-    const { at, width } = this.slot;
-    const { cloth, costs } = this.attempt;
-    cloth.abandon(node.free, at, rise);
-    node.slack -= width * rise;
+  /** Fills the valley with waste up to its lower wall, which leaves the skyline with one segment fewer. */
+  private abandonValley(node: Node, rise: number): void {
+    const { at, width } = this.valley;
+    const { rules, costs } = this.setup;
+    rules.abandon(node.skyline, at, rise);
+    node.spareArea -= width * rise;
     node.cost += (width * rise * costs.waste - costs.roughness) | 0;
   }
 
-  /** Adds a twin of the node that leaves the slot empty, if its best box could still make the shortlist. */
-  private skipSlot(node: Node, rise: number, nodes: Node[]): void {
-    const { width, room } = this.slot;
-    if (rise === room || width * rise > node.slack) return;
-    const { worths, wordBits } = this.catalogue;
+  /** Adds a copy of the node that leaves the valley empty, if its best box could still make the shortlist. */
+  private skipValley(node: Node, rise: number, nodes: Node[]): void {
+    const { width, room } = this.valley;
+    if (rise === room || width * rise > node.spareArea) return;
+    const { values, wordBits } = this.boxIndex;
     const { offered } = node;
     let word = 0;
     while (offered[word] === 0) word++;
-    const mostWorth = worths[word * wordBits + 31 - Math.clz32(offered[word]! & -offered[word]!)]!;
-    this.effort += 4;
-    if (node.cost + width * rise * this.attempt.costs.waste - mostWorth >= this.shortlist.cutoff) return;
-    const twin = { ...node, free: node.free.slice(), hash: node.hash ^ 1 };
-    this.abandonSlot(twin, rise);
-    nodes.push(twin);
-    this.effort += 8;
+    const bestValue = values[word * wordBits + 31 - Math.clz32(offered[word]! & -offered[word]!)]!;
+    this.tenths += 4;
+    if (node.cost + width * rise * this.setup.costs.waste - bestValue >= this.shortlist.cutoff) return;
+    const sibling = { ...node, skyline: node.skyline.slice(), hash: node.hash ^ 1 };
+    this.abandonValley(sibling, rise);
+    nodes.push(sibling);
+    this.tenths += 8;
   }
 
-  /** Answers whether any box fits the slot. This is the hot loop, so it makes few calls. */
-  private offerMoves(node: Node, index: number, lowerWall: number): boolean {
+  /** Offers each box that is cheap enough, and returns whether any fits. This hot loop makes few calls. */
+  private offerMoves(node: Node, nodeIndex: number, lowerWall: number): boolean {
     const { shortlist } = this;
-    const { widths, heights, worths, words, wordBits, sizeMask, ofWidth, ofHeight, upToWidth, rowOfCell } =
-      this.catalogue;
-    const { cellsPerUnit, unfillable } = this.attempt.grid;
-    const { waste, likelyWaste, overshoot, roughness, otherSide } = this.attempt.costs;
-    const { width: span, room, leftWall, rightWall } = this.slot;
-    const { narrowest, shortest } = this.demand;
-    const { offered, slack, cost: costSoFar } = node;
-    node.at = this.slot.at;
-    node.bottom = this.slot.bottom;
+    const { widths, heights, values, words, wordBits, sizeMask, ofWidth, ofHeight, upToWidth, rowOfCell } =
+      this.boxIndex;
+    const { cellsPerUnit, unfillable } = this.setup.widthTable;
+    const { waste, likelyWaste, overshoot, roughness, otherSide } = this.setup.costs;
+    const { width: span, room, leftWall, rightWall } = this.valley;
+    const { narrowest, shortest } = this.remaining;
+    const { offered, spareArea, cost: costSoFar } = node;
+    node.at = this.valley.at;
+    node.bottom = this.valley.bottom;
     node.room = room;
 
     const fitting = rowOfCell[(span * cellsPerUnit) | 0]!;
@@ -99,33 +101,34 @@ export class Brancher {
     const rightIsTaller = rightWall > leftWall;
     let { cutoff } = shortlist;
     let anyFits = false;
-    let onlySnug = false;
-    let effort = 6 + (words >> 1);
+    let onlyExactFits = false;
+    let tenths = 6 + (words >> 1);
 
     for (let word = 0; word < words; word++) {
       let bits = offered[word]! & upToWidth[fitting + word]!;
       if (bits === 0) continue;
-      const snug =
+      const exactFits =
         ofWidth[spanning + word]! |
         ofHeight[toLeft + word]! |
         ofHeight[toRight + word]! |
         ofHeight[toCeiling + word]!;
-      if (onlySnug) bits &= snug;
+      if (onlyExactFits) bits &= exactFits;
       while (bits !== 0) {
         const bit = bits & -bits;
         bits ^= bit;
-        effort++;
+        tenths++;
         const item = word * wordBits + 31 - Math.clz32(bit);
         const height = heights[item]!;
         const width = widths[item]!;
         if (height > room || width > span) continue;
         anyFits = true;
 
-        let cost = costSoFar - worths[item]!;
-        if (!onlySnug && cost + roughness >= cutoff) {
-          // Later items are worth less still, so only a snug fit can make up for it.
-          onlySnug = true;
-          bits &= snug;
+        let cost = costSoFar - values[item]!;
+        if (!onlyExactFits && cost + roughness >= cutoff) {
+          // Later items have even less value, so only one that matches the valley's width or a wall can
+          // compete.
+          onlyExactFits = true;
+          bits &= exactFits;
         }
         const beside = span - width;
         let onRight = rightIsTaller;
@@ -144,9 +147,9 @@ export class Brancher {
         if (height === room) cost -= ceilingBonus;
         if (cost >= cutoff) continue;
 
-        effort++;
-        // What follows is foreseen waste. It ranks this move, and is paid later if it comes about.
-        const lasting = cost;
+        tenths++;
+        // The rest is predicted waste. It ranks this move, but is added to the node only if it really occurs.
+        const settledCost = cost;
         if (height > lowerWall) cost += ((height - lowerWall) * width * overshoot) | 0;
         let lost = room - height < shortest ? width * (room - height) : 0;
         if (beside > 0) {
@@ -155,19 +158,19 @@ export class Brancher {
           if (beside < narrowest) lost += beside * depth;
           else cost += (unfillable[(beside * cellsPerUnit) | 0]! * depth * likelyWaste) | 0;
         }
-        if (lost > slack) continue;
+        if (lost > spareArea) continue;
         if (lost > 0) cost += (lost * waste) | 0;
         if (cost >= cutoff) continue;
 
-        effort += 4;
-        cutoff = shortlist.offer(cost, lasting, index, onRight ? ~item : item);
+        tenths += 4;
+        cutoff = shortlist.offer(cost, settledCost, nodeIndex, onRight ? ~item : item);
         if (eitherSide && beside >= narrowest && cost + otherSide < cutoff) {
-          effort += 4;
-          cutoff = shortlist.offer(cost + otherSide, lasting, index, onRight ? item : ~item);
+          tenths += 4;
+          cutoff = shortlist.offer(cost + otherSide, settledCost, nodeIndex, onRight ? item : ~item);
         }
       }
     }
-    this.effort += effort;
+    this.tenths += tenths;
     return anyFits;
   }
 }

@@ -5,19 +5,19 @@ import { boundsOf, placeOutline, rectangle } from '../geometry';
 import { complete } from '../work';
 import { searchRectangles } from '.';
 
-const started = (job, seed) => complete(searchRectangles(job, seed));
+const started = (problem, seed) => complete(searchRectangles(problem, seed));
 
 const panels = (count, across, along, rotations = [0, 180]) =>
   Array.from({ length: count }, () => ({ outline: rectangle(along, across), rotations }));
 
-function searched(job, steps, seed = 1) {
-  const search = started(job, seed);
+function searched(problem, steps, seed = 1) {
+  const search = started(problem, seed);
   for (let step = 0; step < steps && !search.finished; step++) search.step();
   return search;
 }
 
-const boundsIn = (job, layout) =>
-  job.pieces.map(({ outline }, i) => boundsOf(placeOutline(outline, layout.placements[i])));
+const boundsIn = (problem, layout) =>
+  problem.pieces.map(({ outline }, i) => boundsOf(placeOutline(outline, layout.placements[i])));
 
 /** Whether cuts right across part all the pieces, each cut as wide as the gap. */
 function cutsStraight(bounds, gap = 0) {
@@ -50,7 +50,7 @@ const PINWHEEL = {
 };
 
 /** Sizes in a few units, so that there are ties, fractions and numbers with no common measure. */
-const jobs = fc
+const problems = fc
   .record({
     unit: fc.constantFrom(10, 25.4, 100 / 3, Math.PI),
     gap: fc.constantFrom(0, 0, 5, 3.175),
@@ -81,17 +81,17 @@ const jobs = fc
 
 const SEEDED = { seed: 7, numRuns: 120 };
 
-describe('any job', () => {
+describe('any problem', () => {
   it('gets valid layouts that only get shorter', async () => {
     await fc.assert(
-      fc.property(jobs, fc.nat(), (job, seed) => {
-        const search = started(job, seed);
+      fc.property(problems, fc.nat(), (problem, seed) => {
+        const search = started(problem, seed);
         let shown;
         for (let step = 0; step < 12; step++, search.step()) {
           if (search.best === shown) continue;
           expect(search.best.length).toBeLessThan(shown?.length ?? Infinity);
           shown = search.best;
-          expect(layoutFault(job, shown)).toBeNull();
+          expect(layoutFault(problem, shown)).toBeNull();
         }
       }),
       SEEDED,
@@ -100,9 +100,9 @@ describe('any job', () => {
 
   it('can be cut straight when that is asked for', async () => {
     await fc.assert(
-      fc.property(jobs, fc.nat(), (job, seed) => {
-        const { best } = searched({ ...job, straightCuts: true }, 12, seed);
-        expect(cutsStraight(boundsIn(job, best), job.gap)).toBe(true);
+      fc.property(problems, fc.nat(), (problem, seed) => {
+        const { best } = searched({ ...problem, straightCuts: true }, 12, seed);
+        expect(cutsStraight(boundsIn(problem, best), problem.gap)).toBe(true);
       }),
       SEEDED,
     );
@@ -110,13 +110,13 @@ describe('any job', () => {
 
   it('repeats for a seed and a number of steps, even beside another search', async () => {
     await fc.assert(
-      fc.property(jobs, fc.nat(), (job, seed) => {
-        const [one, other] = [started(job, seed), started(job, seed + 1)];
+      fc.property(problems, fc.nat(), (problem, seed) => {
+        const [one, other] = [started(problem, seed), started(problem, seed + 1)];
         for (let step = 0; step < 5; step++) {
           one.step();
           other.step();
         }
-        expect(one.best).toEqual(searched(job, 5, seed).best);
+        expect(one.best).toEqual(searched(problem, 5, seed).best);
       }),
       { ...SEEDED, numRuns: 25 },
     );
@@ -156,9 +156,9 @@ describe('fits', () => {
   });
 
   it('keeps the gap between pieces only, and the margin along the selvedges only', () => {
-    const job = { width: 1050, gap: 10, margin: 20, pieces: panels(4, 500, 700) };
-    expect(searched(job, 0).best.length).toBe(1410);
-    expect(searched({ ...job, width: 1049 }, 0).best.length).toBe(2830);
+    const problem = { width: 1050, gap: 10, margin: 20, pieces: panels(4, 500, 700) };
+    expect(searched(problem, 0).best.length).toBe(1410);
+    expect(searched({ ...problem, width: 1049 }, 0).best.length).toBe(2830);
   });
 
   it('turns a piece only if it may', () => {
@@ -216,13 +216,13 @@ describe('the search', () => {
 
   it.each([false, true])('lays 2,000 pieces with little waste (straight cuts: %s)', (straightCuts) => {
     const sizes = Array.from({ length: 2000 }, (_, i) => [60 + ((i * 37) % 641), 200 + ((i * 101) % 1801)]);
-    const job = {
+    const problem = {
       width: 1524,
       straightCuts,
       pieces: sizes.flatMap(([across, along]) => panels(1, across, along)),
     };
-    const { best } = searched(job, 100);
-    expect(layoutFault(job, best)).toBeNull();
+    const { best } = searched(problem, 100);
+    expect(layoutFault(problem, best)).toBeNull();
     expect(
       sizes.reduce((sum, [across, along]) => sum + across * along, 0) / (1524 * best.length),
     ).toBeGreaterThan(0.95);

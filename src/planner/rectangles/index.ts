@@ -1,12 +1,12 @@
 import { seededRandom } from '../random';
-import type { Job, Layout, Search } from '../types';
-import { advance, type Task } from '../work';
+import type { Layout, Problem, Search } from '../types';
+import { runOneStep, type Coroutine } from '../work';
 import { Packer } from './packer';
-import type { Box, Laid, Packing } from './strip';
+import type { Box, Packing, PlacedBox } from './strip';
 import { inWholeUnits } from './units';
 
-/** A packing with each of `boxes` after it, in a row of its own. */
-function followedBy({ laid, height }: Packing, boxes: readonly Box[]): Laid[] {
+/** Adds each of `boxes` to the end of a packing, in a row of its own. */
+function followedBy({ laid, height }: Packing, boxes: readonly Box[]): PlacedBox[] {
   let top = height;
   return laid.concat(
     boxes.map((box) => {
@@ -17,18 +17,18 @@ function followedBy({ laid, height }: Packing, boxes: readonly Box[]): Laid[] {
   );
 }
 
-/** Searches for the shortest layout of a job's pieces, each laid by its bounds. */
-export function* searchRectangles(job: Job, seed: number): Task<Search> {
-  const { strip, layoutOf } = inWholeUnits(job);
-  yield 20 * job.pieces.length;
+/** Searches for the shortest layout in which each piece takes up its bounding box. */
+export function* searchRectangles(problem: Problem, seed: number): Coroutine<Search> {
+  const { strip, layoutOf } = inWholeUnits(problem);
+  yield 20 * problem.pieces.length;
   const { width } = strip;
   // A box that nothing fits beside takes its own length wherever it lies, so it need not be searched.
   const narrowest = strip.boxes.reduce((least, box) => Math.min(least, box.width), width);
   const standsAlone = (box: Box) => !box.turnable && box.width + narrowest > width;
-  const loners = strip.boxes.filter(standsAlone);
+  const fullRowBoxes = strip.boxes.filter(standsAlone);
   const boxes = strip.boxes.filter((box) => !standsAlone(box));
 
-  const packer = new Packer({ width, boxes }, job.straightCuts ?? false, seededRandom(seed));
+  const packer = new Packer({ width, boxes }, problem.straightCuts ?? false, seededRandom(seed));
   yield 10 * boxes.length;
   yield* packer.start();
   const improving = packer.improve();
@@ -36,11 +36,11 @@ export function* searchRectangles(job: Job, seed: number): Task<Search> {
 
   return {
     step() {
-      if (!packer.finished) advance(improving);
+      if (!packer.finished) runOneStep(improving);
     },
     get best() {
       if (shown?.packing !== packer.best)
-        shown = { packing: packer.best, layout: layoutOf(followedBy(packer.best, loners)) };
+        shown = { packing: packer.best, layout: layoutOf(followedBy(packer.best, fullRowBoxes)) };
       return shown.layout;
     },
     get finished() {

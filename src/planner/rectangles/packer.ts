@@ -1,40 +1,43 @@
-import type { Task } from '../work';
+import { BEAM, LOOSE_WEIGHTS, STRAIGHT_CUT_WEIGHTS, STRATEGIES, TIGHT_WEIGHTS, TIGHTNESS } from '../config';
+import type { Coroutine } from '../work';
 import { packByBeam } from './beam';
 import { lowerBoundOf } from './bound';
-import { gridOf, type Grid } from './grid';
-import { guillotine } from './guillotine';
-import { liftEnd, shuffleBands } from './loosen';
-import { learnPrices } from './prices';
+import { freeCuts } from './freeCuts';
+import { guillotineCuts } from './guillotineCuts';
+import { updatePrices } from './prices';
 import { packInRows } from './rows';
-import { skyline } from './skyline';
-import { areaOfBoxes, packingOf, type Box, type Laid, type Packing, type Strip } from './strip';
-import { drawWeights, LOOSE, LOOSE_STRAIGHT, notesOn, TIGHT, type Notes } from './style';
+import { liftEnd, shuffleBands } from './ruin';
+import { areaOfBoxes, packingOf, type Box, type PlacedBox, type Packing, type Strip } from './strip';
+import { drawWeights, statsOf, type BoxStats } from './weights';
+import { widthTableOf, type WidthTable } from './widthTable';
 
-/** Limits on a beam's breadth, and on its breadth times its depth, which keep memory and pauses small. */
-const MOST_BREADTH = 4000;
-const MOST_NODES = 2 ** 18;
+const { aimAtBound, aimLower, repackEnd, learnPrices } = STRATEGIES;
 
-interface Tactic {
-  /** Its share of the work on a loose job, and on a tight one. */
+/** A setting with one value for a loose problem and another for a tight one. */
+interface ByTightness {
   loose: number;
   tight: number;
-  run(turn: number): Task;
+}
+
+interface Strategy {
+  share: ByTightness;
+  run(turn: number): Coroutine;
   turns: number;
   spent: number;
 }
 
-/** Packs a strip, and keeps lowering the packing by giving four tactics their turns with the beam. */
+/** Packs a strip, then keeps lowering the packing with four strategies that take turns to run the beam. */
 export class Packer {
   best: Packing;
   private readonly bound: number;
-  private readonly grid: Grid;
-  private readonly notes: Notes;
-  /** As low as the best, but free to drift between packings of that height. */
+  private readonly widthTable: WidthTable;
+  private readonly stats: BoxStats;
+  /** The latest packing that is as low as the best. Repacking starts from it. */
   private current: Packing;
   /** From 0 to 1, how likely it looks that the boxes fit together with next to no waste. */
-  private tightness = 0.5;
-  /** How far below the best the next fresh packing aims, and with what breadth. */
-  private readonly aim = { gain: Infinity, breadth: 2 };
+  private tightness = TIGHTNESS.initial;
+  /** How far below the best `aimLower` will aim next, and with what beam width. */
+  private readonly aim = { gain: Infinity, beamWidth: aimLower.firstWidth };
 
   constructor(
     private readonly strip: Strip,
@@ -43,13 +46,13 @@ export class Packer {
   ) {
     this.best = this.current = packInRows(strip);
     this.bound = lowerBoundOf(strip);
-    this.grid = gridOf(strip);
-    this.notes = notesOn(strip.boxes);
+    this.widthTable = widthTableOf(strip);
+    this.stats = statsOf(strip.boxes);
   }
 
-  /** Improves on plain rows once, for a first packing that is worth showing. */
-  *start(): Task {
-    if (!this.finished) yield* this.packFreely(1);
+  /** Runs one narrow beam, so that the first packing shown is usually better than simple rows. */
+  *start(): Coroutine {
+    if (!this.finished) yield* this.learnPrices(0);
   }
 
   get finished(): boolean {
@@ -57,18 +60,21 @@ export class Packer {
   }
 
   /** Ends only when the packing meets the lower bound. */
-  *improve(): Task {
-    // Prices matter little to a small job, where one broad beam sees most of the choices.
-    const pricing = 0.8 * Math.min(1, this.strip.boxes.length / 80);
-    const tactics: Tactic[] = [
-      { loose: 0.02, tight: 0.27, run: (turn: number) => this.aimAtBound(2 * 1.7 ** turn) },
-      { loose: 0.22, tight: 0.55, run: () => this.aimLower() },
-      { loose: 0.5, tight: 0.15, run: (turn: number) => this.redoEnd(1 + turn / 200) },
-      { loose: pricing, tight: 0.002, run: (turn: number) => this.packFreely(1 + turn / 5) },
-    ].map((tactic) => ({ ...tactic, turns: 0, spent: 0 }));
-    const lead = ({ spent, loose, tight }: Tactic) => (spent + 1) / this.blend(loose, tight);
+  *improve(): Coroutine {
+    const sizeFactor = Math.min(1, this.strip.boxes.length / learnPrices.fullShareBoxes);
+    const strategies: Strategy[] = [
+      { share: aimAtBound.share, run: (turn: number) => this.aimAtBound(turn) },
+      { share: aimLower.share, run: () => this.aimLower() },
+      { share: repackEnd.share, run: (turn: number) => this.repackEnd(turn) },
+      {
+        share: { ...learnPrices.share, loose: learnPrices.share.loose * sizeFactor },
+        run: (turn: number) => this.learnPrices(turn),
+      },
+    ].map((strategy) => ({ ...strategy, turns: 0, spent: 0 }));
+    // The strategy that has used the least of its share goes next.
+    const shareUsed = ({ spent, share }: Strategy) => (spent + 1) / this.blend(share);
     while (!this.finished) {
-      const next = tactics.reduce((a, b) => (lead(b) < lead(a) ? b : a));
+      const next = strategies.reduce((a, b) => (shareUsed(b) < shareUsed(a) ? b : a));
       for (const work of next.run(next.turns++)) {
         next.spent += work;
         yield work;
@@ -77,66 +83,76 @@ export class Packer {
   }
 
   /** Packs with room to spare, which nearly always succeeds, and learns the boxes' prices from it. */
-  private *packFreely(breadth: number): Task {
-    const ceiling = Math.ceil(this.best.height * 1.2);
-    yield* this.learnFrom(yield* this.attempt(this.strip.boxes, [], ceiling, breadth, false));
+  private *learnPrices(turn: number): Coroutine {
+    const beamWidth = 1 + turn / learnPrices.turnsToWiden;
+    const ceiling = Math.ceil(this.best.height * learnPrices.headroom);
+    yield* this.learnFrom(yield* this.runBeam(this.strip.boxes, [], ceiling, beamWidth, false));
   }
 
   /** Allows no more waste than the bound does, which prunes so hard that a perfect fit is often found. */
-  private *aimAtBound(breadth: number): Task {
+  private *aimAtBound(turn: number): Coroutine {
+    const beamWidth = aimAtBound.firstWidth * aimAtBound.growth ** turn;
     const { boxes, width } = this.strip;
-    const { laid } = yield* this.attempt(boxes, [], this.bound, breadth, true);
+    const { laid } = yield* this.runBeam(boxes, [], this.bound, beamWidth, true);
     const area = areaOfBoxes(boxes);
-    // A job is tight if most of it can be laid without waste, and its bound leaves room for none.
-    const reach = areaOfBoxes(laid.map(({ box }) => box)) / area;
-    const evidence = area > 0.98 * this.bound * width ? Math.max(0, Math.min(1, (reach - 0.45) / 0.3)) : 0;
+    // A problem is tight if its bound leaves almost no room for waste, and most boxes fit under it.
+    const placedShare = areaOfBoxes(laid.map(({ box }) => box)) / area;
+    const { minDensity, minPlaced, placedRange } = TIGHTNESS;
+    const dense = area > minDensity * this.bound * width;
+    const evidence = dense ? Math.max(0, Math.min(1, (placedShare - minPlaced) / placedRange)) : 0;
     this.tightness = (this.tightness + evidence) / 2;
   }
 
-  /** Packs everything afresh below the best. Each failure asks for less, of a broader beam. */
-  private *aimLower(): Task {
+  /** Packs everything afresh below the best. After a failure it aims for half the gain with a wider beam. */
+  private *aimLower(): Coroutine {
     const { aim } = this;
-    aim.gain = Math.min(aim.gain, Math.max(1, Math.floor((this.best.height - this.bound) / 10)));
-    const packing = yield* this.attempt(this.strip.boxes, [], this.best.height - aim.gain, aim.breadth);
+    aim.gain = Math.min(
+      aim.gain,
+      Math.max(1, Math.floor((this.best.height - this.bound) / aimLower.gapParts)),
+    );
+    const packing = yield* this.runBeam(this.strip.boxes, [], this.best.height - aim.gain, aim.beamWidth);
     yield* this.learnFrom(packing);
     if (this.isWhole(packing)) return;
-    aim.breadth *= 1.3;
+    aim.beamWidth *= aimLower.growth;
     aim.gain = Math.ceil(aim.gain / 2);
   }
 
-  /** Lays the last few dozen boxes again. An equal height is often accepted, so that the packing keeps changing. */
-  private *redoEnd(broadening: number): Task {
+  /** Removes the last few dozen boxes and packs them again, as a ruin-and-recreate search does. */
+  private *repackEnd(turn: number): Coroutine {
     const { random, current } = this;
-    const ceiling = current.height - (random() < 0.35 ? 0 : 1);
-    const count = Math.floor(6 + random() * this.blend(33, 50));
+    const ceiling = current.height - (random() < repackEnd.equalHeightChance ? 0 : 1);
+    const count = Math.floor(repackEnd.minBoxes + random() * this.blend(repackEnd.extraBoxes));
     const shuffled = yield* shuffleBands(current, this.strip.width, random);
     const { kept, lifted } = yield* liftEnd(shuffled, count, ceiling);
-    yield* this.attempt(lifted, kept, ceiling, this.blend(10, 20) * broadening);
+    const beamWidth = this.blend(repackEnd.firstWidth) * (1 + turn / repackEnd.turnsToWiden);
+    yield* this.runBeam(lifted, kept, ceiling, beamWidth);
   }
 
-  /** Runs one beam, and keeps the packing if it is whole and no higher than the best. */
-  private *attempt(
+  /** Runs one beam, and keeps the packing if it holds every box and is no higher than the best. */
+  private *runBeam(
     boxes: readonly Box[],
-    staying: readonly Laid[],
+    staying: readonly PlacedBox[],
     ceiling: number,
-    breadth: number,
+    beamWidth: number,
     tight = this.random() < this.tightness,
-  ): Task<Packing> {
-    const { straightCuts, grid } = this;
-    const cloth = straightCuts ? guillotine : skyline;
-    const { free, area, kept } = yield* cloth.around(staying, this.strip.width, ceiling);
-    const style = tight ? TIGHT : straightCuts ? LOOSE_STRAIGHT : LOOSE;
-    const weights = drawWeights(style, boxes, this.notes, this.random);
+  ): Coroutine<Packing> {
+    const { straightCuts, widthTable } = this;
+    const rules = straightCuts ? guillotineCuts : freeCuts;
+    const { skyline, area, kept } = yield* rules.above(staying, this.strip.width, ceiling);
+    const baseWeights = tight ? TIGHT_WEIGHTS : straightCuts ? STRAIGHT_CUT_WEIGHTS : LOOSE_WEIGHTS;
+    const weights = drawWeights(baseWeights, boxes, this.stats, this.random);
     yield 10 + boxes.length;
     const { laid } = yield* packByBeam({
       ...weights,
-      cloth,
-      grid,
-      free,
-      slack: area - areaOfBoxes(boxes),
-      breadth: Math.ceil(Math.min(Math.round(breadth), MOST_BREADTH, MOST_NODES / boxes.length)) | 0,
-      // Straight cuts close a band by giving up its narrow columns. Free layouts gain only where boxes are few.
-      skipsSlots: straightCuts || (!tight && boxes.length < 40 && this.random() < 0.5),
+      rules,
+      widthTable,
+      skyline,
+      spareArea: area - areaOfBoxes(boxes),
+      beamWidth: Math.ceil(Math.min(Math.round(beamWidth), BEAM.maxWidth, BEAM.maxNodes / boxes.length)) | 0,
+      // Straight cuts must waste narrow columns to close a band. Free cuts gain only when boxes are few.
+      skipsValleys:
+        straightCuts ||
+        (!tight && boxes.length < BEAM.skipValleysBelow && this.random() < BEAM.skipValleysChance),
     });
     const packing = packingOf(kept.concat(laid));
     if (this.isWhole(packing) && packing.height <= this.best.height) {
@@ -146,15 +162,15 @@ export class Packer {
     return packing;
   }
 
-  private *learnFrom(packing: Packing): Task {
-    if (this.isWhole(packing)) yield* learnPrices(this.notes.prices, packing, this.strip.width);
+  private *learnFrom(packing: Packing): Coroutine {
+    if (this.isWhole(packing)) yield* updatePrices(this.stats.prices, packing, this.strip.width);
   }
 
   private isWhole({ laid }: Packing): boolean {
     return laid.length === this.strip.boxes.length;
   }
 
-  private blend(loose: number, tight: number): number {
+  private blend({ loose, tight }: ByTightness): number {
     return loose + (tight - loose) * this.tightness;
   }
 }

@@ -1,17 +1,14 @@
-import type { Task } from '../work';
+import { BEAM_COSTS } from '../config';
+import type { Coroutine } from '../work';
 import { sortingWork, topOf, type Packing } from './strip';
 
-/** One packing says little, so prices settle over some dozens. */
-const LEARNING_RATE = 0.03;
-
-/** The share of its area that the last box of a packing is charged for being left so late. */
-const LATENESS = 0.07;
+const { priceLearningRate, latenessCharge } = BEAM_COSTS;
 
 /**
- * Moves each box's price towards its share of the cloth that lies bare beside it in a packing. A beam that is
- * paid that price for laying a box has no reason to put the awkward ones off until nothing is left to fill in.
+ * Moves each box's price towards its share of the waste beside it in a packing. The beam earns that price for
+ * laying the box, so it lays awkward boxes early, while small ones remain to fill in around them.
  */
-export function* learnPrices(prices: number[], { laid, height }: Packing, stripWidth: number): Task {
+export function* updatePrices(prices: number[], { laid, height }: Packing, stripWidth: number): Coroutine {
   const widthChange = new Map<number, number>();
   for (const one of laid) {
     const top = topOf(one);
@@ -22,7 +19,7 @@ export function* learnPrices(prices: number[], { laid, height }: Packing, stripW
   const levels = Array.from(widthChange.keys()).sort((a, b) => a - b);
   yield sortingWork(levels);
 
-  /** The bare area below each level, for one unit of the boxes' width. */
+  /** For each level, the waste below it that is charged to one unit of a box's width. */
   const bareBelow = new Map<number, number>();
   let [bare, covered, previous] = [0, 0, 0];
   for (const level of levels) {
@@ -33,8 +30,8 @@ export function* learnPrices(prices: number[], { laid, height }: Packing, stripW
   }
   for (const one of laid) {
     const share = one.width * (bareBelow.get(topOf(one))! - bareBelow.get(one.bottom)!);
-    const lateness = LATENESS * one.width * one.height * ((2 * one.bottom) / height - 1);
-    prices[one.box.id]! += LEARNING_RATE * (share + lateness - prices[one.box.id]!);
+    const lateness = latenessCharge * one.width * one.height * ((2 * one.bottom) / height - 1);
+    prices[one.box.id]! += priceLearningRate * (share + lateness - prices[one.box.id]!);
   }
   yield laid.length;
 }

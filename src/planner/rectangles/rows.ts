@@ -1,9 +1,9 @@
-import { packingOf, type Box, type Laid, type Packing, type Strip } from './strip';
+import { packingOf, type Box, type PlacedBox, type Packing, type Strip } from './strip';
 
 const sidesAsDrawn = ({ width, height, drawnTurned }: Box): [number, number] =>
   drawnTurned ? [height, width] : [width, height];
 
-/** Like boxes side by side in plain rows, each size whichever way up is shorter. No plan may be longer. */
+/** Lays boxes of each size in simple rows, turned whichever way is shorter. The search starts from this. */
 export function packInRows({ width: stripWidth, boxes }: Strip): Packing {
   const sizes = new Map<string, Box[]>();
   for (const box of boxes) {
@@ -12,7 +12,7 @@ export function packInRows({ width: stripWidth, boxes }: Strip): Packing {
     else sizes.set(size, [box]);
   }
 
-  const laid: Laid[] = [];
+  const laid: PlacedBox[] = [];
   let floor = 0;
   for (const alike of sizes.values()) {
     const perRow = (width: number) => Math.floor(stripWidth / width);

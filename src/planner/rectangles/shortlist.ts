@@ -1,4 +1,6 @@
-/** A cost and a move's number share one float, so that the engine's own numeric sort can rank them. */
+/**
+ * A move's cost and number are packed into one float, so that the engine's fast numeric sort can rank them.
+ */
 const MOVES = 2 ** 21;
 const COST_OFFSET = 2 ** 31;
 const NO_CUTOFF = 2 ** 30 - 1;
@@ -7,10 +9,12 @@ const NO_CUTOFF = 2 ** 30 - 1;
 export class Shortlist {
   /** Moves that cost this much or more are not worth offering. */
   cutoff = NO_CUTOFF;
-  /** For each move, by its number: the node that it starts from, what it does, and the cost that it passes on. */
+  /**
+   * These three lists hold, by move number, its parent node, its item and its cost without predicted waste.
+   */
   readonly parents: number[] = [];
   readonly moves: number[] = [];
-  readonly lastingCosts: number[] = [];
+  readonly settledCosts: number[] = [];
   private readonly keys: Float64Array;
   private held = 0;
   private offered = 0;
@@ -19,13 +23,13 @@ export class Shortlist {
     this.keys = new Float64Array(2 * size);
   }
 
-  /** Answers the new cutoff. */
-  offer(cost: number, lastingCost: number, parent: number, move: number): number {
+  /** Adds a move and returns the new cutoff. */
+  offer(cost: number, settledCost: number, parent: number, move: number): number {
     const { keys } = this;
     const number = this.offered++;
     this.parents[number] = parent;
     this.moves[number] = move;
-    this.lastingCosts[number] = lastingCost;
+    this.settledCosts[number] = settledCost;
     keys[this.held++] = ((cost | 0) + COST_OFFSET) * MOVES + number;
     if (this.held === keys.length) {
       keys.sort();
@@ -35,7 +39,7 @@ export class Shortlist {
     return this.cutoff;
   }
 
-  /** Empties the list, and answers the numbers of the best moves, cheapest first. */
+  /** Empties the list and returns the numbers of the best moves, cheapest first. */
   close(): number[] {
     const keys = this.keys.subarray(0, this.held).sort();
     const numbers: number[] = [];

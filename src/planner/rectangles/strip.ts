@@ -1,15 +1,18 @@
 /**
- * The bare problem, in whole units: boxes that may touch, on a strip with no margin. The packer pictures the
- * strip standing up, so a box's width lies across the roll and its height along it.
+ * The problem in whole units, as boxes that may touch on a strip with no margin. The strip is pictured
+ * standing up, so a box's width lies across the roll and its height lies along it.
  */
 export interface Strip {
   width: number;
   boxes: readonly Box[];
 }
 
-/** Fits the strip as it stands. If it is `turnable` it also fits on its side, where it is wider. */
+/**
+ * A piece's bounding box, which always fits the strip. A `turnable` box also fits on its side, where it is
+ * wider.
+ */
 export interface Box {
-  /** Its place among the job's pieces. */
+  /** The index of its piece in the problem. */
   id: number;
   width: number;
   height: number;
@@ -19,7 +22,7 @@ export interface Box {
 }
 
 /** A box where it lies, with its sides swapped if it is turned. */
-export interface Laid {
+export interface PlacedBox {
   box: Box;
   left: number;
   bottom: number;
@@ -28,7 +31,7 @@ export interface Laid {
 }
 
 export interface Packing {
-  laid: readonly Laid[];
+  laid: readonly PlacedBox[];
   height: number;
 }
 
@@ -39,14 +42,14 @@ export const areaOfBoxes = (boxes: readonly Box[]): number =>
 
 export const leastHeightOf = (box: Box): number => (box.turnable ? box.width : box.height);
 
-export const topOf = ({ bottom, height }: Laid): number => bottom + height;
+export const topOf = ({ bottom, height }: PlacedBox): number => bottom + height;
 
-export const packingOf = (laid: readonly Laid[]): Packing => ({
+export const packingOf = (laid: readonly PlacedBox[]): Packing => ({
   laid,
   height: laid.reduce((height, one) => Math.max(height, one.bottom + one.height), 0),
 });
 
-export const movedTo = ({ box, left, width, height }: Laid, bottom: number): Laid => ({
+export const movedTo = ({ box, left, width, height }: PlacedBox, bottom: number): PlacedBox => ({
   box,
   left,
   bottom,
@@ -54,26 +57,26 @@ export const movedTo = ({ box, left, width, height }: Laid, bottom: number): Lai
   height,
 });
 
-/** The work of sorting a list with a comparer, in the units of a `Task`. */
+/** Estimates the work of sorting a list with a comparer, for a coroutine to yield. */
 export const sortingWork = ({ length }: readonly unknown[]): number => length * Math.log2(length + 1) * 0.06;
 
 /** Boxes that lie between two neighbouring straight cuts. */
-export interface Run {
+export interface BoxGroup {
   start: number;
   end: number;
-  laid: Laid[];
+  laid: PlacedBox[];
 }
 
-/** Parts boxes wherever a straight cut across the strip, or else along it, passes between them. */
-export function runsOf(laid: readonly Laid[], across: boolean): Run[] {
-  const runs: Run[] = [];
-  let run: Run | undefined;
+/** Splits boxes into groups at every straight cut that runs `across` the strip, or else along it. */
+export function groupsBetweenCuts(laid: readonly PlacedBox[], across: boolean): BoxGroup[] {
+  const groups: BoxGroup[] = [];
+  let group: BoxGroup | undefined;
   for (const one of laid.slice().sort(across ? (a, b) => a.bottom - b.bottom : (a, b) => a.left - b.left)) {
     const start = across ? one.bottom : one.left;
     const end = start + (across ? one.height : one.width);
-    if (!run || start >= run.end) runs.push((run = { start, end, laid: [] }));
-    if (end > run.end) run.end = end;
-    run.laid.push(one);
+    if (!group || start >= group.end) groups.push((group = { start, end, laid: [] }));
+    if (end > group.end) group.end = end;
+    group.laid.push(one);
   }
-  return runs;
+  return groups;
 }

@@ -1,16 +1,16 @@
 import { usableWidth } from '../fit';
 import { boundsOf, placeBounds, SLACK, type Bounds } from '../geometry';
-import type { Job, Layout, Placement, Rotation } from '../types';
-import type { Laid, Strip } from './strip';
+import type { Layout, Placement, Problem, Rotation } from '../types';
+import type { PlacedBox, Strip } from './strip';
 
-/** A tick is a hundredth of the tolerance. It divides 1/64 in, and 90 km in ticks is still an exact integer. */
+/** A tick is a hundredth of the tolerance. It divides 1/64 in, and 90 km is still counted exactly. */
 const TICKS_PER_MM = 1e8;
 
-/** Lets an exact fit through when its sizes, such as thirds, all round up. */
-const WIDTH_SLACK_TICKS = Math.round((SLACK / 2) * TICKS_PER_MM);
+/** Sizes such as thirds can all round up to the next tick, so the strip gains half of the tolerance. */
+const WIDTH_TOLERANCE_TICKS = Math.round((SLACK / 2) * TICKS_PER_MM);
 
 /** A piece's bounds in one rotation. */
-interface Pose {
+interface TurnedBounds {
   rotation: Rotation;
   minAlong: number;
   minAcross: number;
@@ -18,7 +18,7 @@ interface Pose {
   across: number;
 }
 
-function poseOf(bounds: Bounds, rotation: Rotation): Pose {
+function turnedBoundsOf(bounds: Bounds, rotation: Rotation): TurnedBounds {
   const { minX, minY, maxX, maxY } = placeBounds(bounds, { rotation, x: 0, y: 0 });
   return { rotation, minAlong: minX, minAcross: minY, along: maxX - minX, across: maxY - minY };
 }
@@ -26,29 +26,36 @@ function poseOf(bounds: Bounds, rotation: Rotation): Pose {
 const greatestDivisor = (a: number, b: number): number => (b ? greatestDivisor(b, a % b) : a);
 
 /**
- * Restates a job in the coarsest whole units that measure all its pieces. Ties and fits are then exact, and
- * the numbers stay small, which an interpreter handles fastest. Each box carries one gap on two of its sides.
+ * Restates a problem in the largest whole units that measure all its pieces. Ties and fits are then exact,
+ * and the numbers stay small, which an interpreter handles fastest. Each box is enlarged by one gap in width
+ * and in height, so that boxes may touch.
  */
-export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (laid: readonly Laid[]) => Layout } {
-  const { gap = 0, margin = 0 } = job;
+export function inWholeUnits(problem: Problem): {
+  strip: Strip;
+  layoutOf: (laid: readonly PlacedBox[]) => Layout;
+} {
+  const { gap = 0, margin = 0 } = problem;
   const ticks = (mm: number) => Math.max(1, Math.round((mm + gap) * TICKS_PER_MM));
-  const room = ticks(usableWidth(job)) + WIDTH_SLACK_TICKS;
+  const room = ticks(usableWidth(problem)) + WIDTH_TOLERANCE_TICKS;
 
-  const poses = job.pieces.map((piece) => {
+  const orientations = problem.pieces.map((piece) => {
     const bounds = boundsOf(piece.outline);
     const [narrow, wide] = [0, 90]
       .flatMap((quarter) => piece.rotations.find((rotation) => rotation % 180 === quarter) ?? [])
-      .map((rotation) => poseOf(bounds, rotation))
-      .sort((a, b) => a.across - b.across) as [Pose, Pose?];
+      .map((rotation) => turnedBoundsOf(bounds, rotation))
+      .sort((a, b) => a.across - b.across) as [TurnedBounds, TurnedBounds?];
     const worthTurning = wide && ticks(wide.across) <= room && ticks(wide.across) > ticks(narrow.across);
     return { upright: narrow, turned: worthTurning ? wide : undefined };
   });
 
-  let acrossUnit = poses.reduce((unit, { upright }) => greatestDivisor(ticks(upright.across), unit), 0) || 1;
-  let alongUnit = poses.reduce((unit, { upright }) => greatestDivisor(ticks(upright.along), unit), 0) || 1;
-  if (poses.some(({ turned }) => turned)) acrossUnit = alongUnit = greatestDivisor(acrossUnit, alongUnit);
+  let acrossUnit =
+    orientations.reduce((unit, { upright }) => greatestDivisor(ticks(upright.across), unit), 0) || 1;
+  let alongUnit =
+    orientations.reduce((unit, { upright }) => greatestDivisor(ticks(upright.along), unit), 0) || 1;
+  if (orientations.some(({ turned }) => turned))
+    acrossUnit = alongUnit = greatestDivisor(acrossUnit, alongUnit);
 
-  const boxes = poses.map(({ upright, turned }, id) => ({
+  const boxes = orientations.map(({ upright, turned }, id) => ({
     id,
     width: Math.round(ticks(upright.across) / acrossUnit),
     height: Math.round(ticks(upright.along) / alongUnit),
@@ -58,18 +65,18 @@ export function inWholeUnits(job: Job): { strip: Strip; layoutOf: (laid: readonl
   // A piece may be wider than the cloth by less than the check's tolerance.
   const width = boxes.reduce((widest, box) => Math.max(widest, box.width), Math.floor(room / acrossUnit));
 
-  function layoutOf(laid: readonly Laid[]): Layout {
+  function layoutOf(laid: readonly PlacedBox[]): Layout {
     const placements = new Array<Placement>(laid.length);
     let length = 0;
     for (const { box, left, bottom, width: lyingWidth } of laid) {
-      const { upright, turned } = poses[box.id]!;
-      const pose = lyingWidth === box.width ? upright : turned!;
+      const { upright, turned } = orientations[box.id]!;
+      const lying = lyingWidth === box.width ? upright : turned!;
       const start = (bottom * alongUnit) / TICKS_PER_MM;
-      length = Math.max(length, start + pose.along);
+      length = Math.max(length, start + lying.along);
       placements[box.id] = {
-        rotation: pose.rotation,
-        x: start - pose.minAlong,
-        y: margin + (left * acrossUnit) / TICKS_PER_MM - pose.minAcross,
+        rotation: lying.rotation,
+        x: start - lying.minAlong,
+        y: margin + (left * acrossUnit) / TICKS_PER_MM - lying.minAcross,
       };
     }
     // Rounding to ticks removes the error of adding floats, so rows of inch sizes come to an exact length.

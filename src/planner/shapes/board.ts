@@ -1,8 +1,8 @@
-import type { Task } from '../work';
+import type { Coroutine } from '../work';
 import type { Arrangement, Grid, GridAxis } from './grid';
 import { BIAS } from './noFit';
 
-/** Far outside any strip, so that a hidden piece meets nothing. */
+/** This position is far outside any strip, so a hidden piece overlaps nothing. */
 const OFF_BOARD = 1 << 29;
 
 export interface Axis extends Omit<GridAxis, 'exact'> {
@@ -43,8 +43,8 @@ export class Board {
   readonly across: Axis;
   readonly pose: Int32Array;
   /** For each piece, those that it overlaps. */
-  readonly rivals: number[][];
-  /** For each pair that overlaps, the shortest move along or across that parts it. */
+  readonly overlapping: number[][];
+  /** For each pair that overlaps, its penetration depth: the shortest move along or across that parts it. */
   readonly depths: Int32Array;
   overlaps = 0;
   /** The work of one `put`. */
@@ -55,12 +55,12 @@ export class Board {
     this.along = axisOn(grid.along, count, 0);
     this.across = axisOn(grid.across, count, grid.width);
     this.pose = new Int32Array(count);
-    this.rivals = grid.choices.map(() => []);
+    this.overlapping = grid.choices.map(() => []);
     this.depths = new Int32Array(count * count);
     this.putWork = 4 + count / 20;
   }
 
-  /** Takes a piece out of sight for a trial. Its overlaps stay on record. */
+  /** Hides a piece while other places are tried for it. Its overlaps stay on record. */
   hide(piece: number): void {
     this.along.low[piece] = this.across.low[piece] = OFF_BOARD;
   }
@@ -78,10 +78,10 @@ export class Board {
   }
 
   lift(piece: number): void {
-    const rivals = this.rivals[piece]!;
-    this.overlaps -= rivals.length;
-    while (rivals.length > 0) {
-      const theirs = this.rivals[rivals.pop()!]!;
+    const overlapping = this.overlapping[piece]!;
+    this.overlaps -= overlapping.length;
+    while (overlapping.length > 0) {
+      const theirs = this.overlapping[overlapping.pop()!]!;
       theirs[theirs.indexOf(piece)] = theirs[theirs.length - 1]!;
       theirs.pop();
     }
@@ -90,7 +90,7 @@ export class Board {
 
   /** Lays a lifted piece and records its overlaps. */
   put(piece: number, pose: number, x: number, y: number): void {
-    const { along, across, count, depths, rivals } = this;
+    const { along, across, count, depths, overlapping } = this;
     const { low: lefts, high: rights, poseLow } = along;
     const { low: bottoms, high: tops } = across;
     const left = x + poseLow[pose]!;
@@ -116,8 +116,8 @@ export class Board {
       const depth = Math.min(up, down, onward, back) - bias;
       if (depth <= 0) continue;
       depths[piece * count + other] = depths[other * count + piece] = depth;
-      rivals[piece]!.push(other);
-      rivals[other]!.push(piece);
+      overlapping[piece]!.push(other);
+      overlapping[other]!.push(piece);
       this.overlaps++;
     }
     this.show(piece, pose, x, y);
@@ -138,8 +138,10 @@ export class Board {
     return { pose: pose.slice(), x: along.at.slice(), y: across.at.slice(), length: along.limit };
   }
 
-  /** Lays an arrangement on a strip of another length, by moving the pieces beyond `split` with its end. */
-  *restore(from: Arrangement, length: number, split: number): Task {
+  /**
+   * Lays an arrangement on a strip of another length. Pieces beyond `split` move with the end of the strip.
+   */
+  *restore(from: Arrangement, length: number, split: number): Coroutine {
     const { along, across, grid } = this;
     this.clear(length);
     for (let piece = 0; piece < this.count; piece++) {

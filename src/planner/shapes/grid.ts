@@ -1,12 +1,15 @@
+import { NO_FIT } from '../config';
 import { usableWidth } from '../fit';
 import { type Bounds, placeBounds, placeOutline, SLACK } from '../geometry';
-import type { Job, Layout, Placement, Point } from '../types';
-import type { Task } from '../work';
+import type { Layout, Placement, Point, Problem } from '../types';
+import type { Coroutine } from '../work';
 import type { Kind } from './kinds';
 import { chainOf, type Face, type NoFit, noFitOf, type TableSpace } from './noFit';
 import { type Arch, archesOver, silhouetteOf } from './silhouette';
 
-/** A kind in one rotation. Its anchor is a cell near its middle. */
+const { finestCell, discSides, snapCellBelow } = NO_FIT;
+
+/** A kind of piece in one rotation. Its anchor is the cell near its middle by which it is positioned. */
 interface Pose {
   kind: Kind;
   /** Lays the outline with its anchor at the origin. */
@@ -25,9 +28,9 @@ export interface GridAxis extends NoFit {
   poseHigh: Int32Array;
 }
 
-/** A job restated in whole cells, with each piece grown by half the gap. */
+/** A problem restated in whole cells, with each piece grown by half the gap. */
 export interface Grid {
-  job: Job;
+  problem: Problem;
   poses: Pose[];
   /** The poses that each piece may take. */
   choices: number[][];
@@ -48,17 +51,15 @@ export interface Arrangement {
   length: number;
 }
 
-/** Keeps the sum of two extents within a table entry. */
+/** No piece may span more cells than this, so that the sum of two extents fits a 16-bit table entry. */
 const MOST_CELLS = 15000;
-const FINEST_CELL = 1 / 8;
-const DISC_SIDES = 16;
 const MM_PER_INCH = 25.4;
 
 /** The top of a polygon drawn round a circle, flat where it meets either axis. */
 function discArch(radius: number): Arch {
-  const reach = radius / Math.cos(Math.PI / DISC_SIDES);
-  return Array.from({ length: DISC_SIDES / 2 }, (_, k): Point => {
-    const angle = ((2 * k + 1) * Math.PI) / DISC_SIDES;
+  const reach = radius / Math.cos(Math.PI / discSides);
+  return Array.from({ length: discSides / 2 }, (_, k): Point => {
+    const angle = ((2 * k + 1) * Math.PI) / discSides;
     return [-reach * Math.cos(angle), reach * Math.sin(angle)];
   });
 }
@@ -68,33 +69,34 @@ const quartersOf = (kind: Kind) =>
   ([0, 90] as const).filter((q) => kind.rotations.some((r) => r % 180 === q));
 
 /**
- * A cell of about the `wanted` size that divides the `room` across the cloth. Pieces can fill the room exactly
- * only if it divides their `widths` too, so it is based on the millimetre or the inch, whichever divides more.
+ * Returns a cell of about the `wanted` size that divides the `room` across the cloth. Pieces can fill the
+ * room exactly only if the cell divides their `widths` too, so it is based on the millimetre or the inch,
+ * whichever divides more of them.
  */
 function cellAcross(wanted: number, room: number, widths: number[]): number {
   const basedOn = (unit: number) => unit * 2 ** Math.ceil(Math.log2(wanted / unit));
   const dividingRoom = (cell: number) => room / Math.ceil((room - SLACK) / cell);
   const widthsDividedBy = (cell: number) =>
     widths.filter((width) => Math.abs(width - cell * Math.round(width / cell)) < SLACK).length;
-  const metric = dividingRoom(wanted < 1.5 ? Math.min(1, basedOn(1)) : wanted);
+  const metric = dividingRoom(wanted < snapCellBelow ? Math.min(1, basedOn(1)) : wanted);
   const imperial = dividingRoom(basedOn(MM_PER_INCH));
   return widthsDividedBy(imperial) > widthsDividedBy(metric) ? imperial : metric;
 }
 
 /** The cell sizes at which the no-fit tables hold about `budget` entries. */
-function cellSizes(job: Job, kinds: Kind[], budget: number): Point {
-  const gap = job.gap ?? 0;
+function cellSizes(problem: Problem, kinds: Kind[], budget: number): Point {
+  const gap = problem.gap ?? 0;
   const sizes = kinds.flatMap((kind) =>
     kind.rotations.map((rotation) => {
       const { minX, minY, maxX, maxY } = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
       return [maxX - minX + gap, maxY - minY + gap] as const;
     }),
   );
-  const room = usableWidth(job) + gap;
+  const room = usableWidth(problem) + gap;
   const cellOn = (axis: 0 | 1) => {
     const total = sizes.reduce((sum, size) => sum + size[axis], 0);
     const longest = Math.max(...sizes.map((size) => size[axis]));
-    return Math.max((2 * total * sizes.length) / budget, longest / MOST_CELLS, FINEST_CELL);
+    return Math.max((2 * total * sizes.length) / budget, longest / MOST_CELLS, finestCell);
   };
   const widths = sizes.map((size) => size[1]);
   return [cellOn(0), cellAcross(cellOn(1), room, widths)];
@@ -125,7 +127,7 @@ function* axisOf(
   cells: Point,
   axis: 0 | 1,
   space: TableSpace,
-): Task<GridAxis> {
+): Coroutine<GridAxis> {
   const cell = cells[axis];
   const otherCell = cells[1 - axis]!;
   const growth = gap > 0 ? [discArch(gap / 2)] : [];
@@ -153,14 +155,14 @@ function* axisOf(
 
 /** Builds the finest grid whose no-fit tables hold about `budget` entries. */
 export function* gridOf(
-  job: Job,
+  problem: Problem,
   kinds: Kind[],
   budget: number,
   spaces: [TableSpace, TableSpace],
-): Task<Grid> {
-  const gap = job.gap ?? 0;
+): Coroutine<Grid> {
+  const gap = problem.gap ?? 0;
   const distinct = [...new Set(kinds)];
-  const cells = cellSizes(job, distinct, budget);
+  const cells = cellSizes(problem, distinct, budget);
   const poses = distinct.flatMap((kind) => quartersOf(kind).flatMap((q) => halfTurns(kind, q, gap, cells)));
   const used = [...poses.keys()].filter((p) =>
     poses[p]!.kind.rotations.includes(poses[p]!.placement.rotation),
@@ -170,26 +172,26 @@ export function* gridOf(
   const lengthOf = (pose: number) => poses[pose]!.box.maxX - poses[pose]!.box.minX;
   yield 20 * poses.length;
   return {
-    job,
+    problem,
     poses,
     choices: kinds.map((kind) => posesOf.get(kind)!),
     shortest: Math.max(...[...posesOf.values()].map((own) => Math.min(...own.map(lengthOf)))),
     areas: kinds.map((kind) => kind.area),
-    width: Math.round((usableWidth(job) + gap) / cells[1]),
+    width: Math.round((usableWidth(problem) + gap) / cells[1]),
     along: yield* axisOf(poses, used, gap, cells, 0, spaces[0]),
     across: yield* axisOf(poses, used, gap, cells, 1, spaces[1]),
   };
 }
 
-/** The layout of an arrangement whose anchors lie `x` along, in cells that need not be whole. */
+/** Converts an arrangement to a layout, with its anchors moved to the fractional places `x`. */
 export function layoutOf(
-  { job, poses, along, across }: Grid,
+  { problem, poses, along, across }: Grid,
   { pose, y }: Arrangement,
   x: Float64Array,
 ): Layout {
-  const { gap = 0, margin = 0 } = job;
+  const { gap = 0, margin = 0 } = problem;
   let length = 0;
-  const placements = job.pieces.map((_, piece): Placement => {
+  const placements = problem.pieces.map((_, piece): Placement => {
     const { placement, reach } = poses[pose[piece]!]!;
     const anchor = x[piece]! * along.cell - gap / 2;
     length = Math.max(length, anchor + reach);
@@ -203,8 +205,8 @@ export function layoutOf(
 }
 
 /** The nearest arrangement to a layout. Rounding may leave it with small overlaps. */
-export function arrangementOf({ job, poses, choices, along, across }: Grid, layout: Layout): Arrangement {
-  const { gap = 0, margin = 0 } = job;
+export function arrangementOf({ problem, poses, choices, along, across }: Grid, layout: Layout): Arrangement {
+  const { gap = 0, margin = 0 } = problem;
   const pose = Int32Array.from(layout.placements, ({ rotation }, piece) => {
     return choices[piece]!.find((p) => poses[p]!.placement.rotation === rotation)!;
   });

@@ -1,64 +1,63 @@
+import { SCHEDULE } from '../config';
 import { seededRandom } from '../random';
 import { searchRectangles } from '../rectangles';
-import type { Job, Layout, Search } from '../types';
-import { advance, type Task } from '../work';
+import type { Layout, Problem, Search } from '../types';
+import { runOneStep, type Coroutine } from '../work';
 import { kindsOf, leastLength } from './kinds';
 import { TableSpace } from './noFit';
 import { nestInSections } from './sections';
 
-/** One step in this many goes to laying bounds, while that leads and while it only might. */
-const TURN_WHEN_LEADING = 3;
-const TURN_WHEN_TRAILING = 12;
+const { boxesPeriodWhenLeading, boxesPeriodWhenTrailing } = SCHEDULE;
 
-/** Nests true shapes, and races that against laying their bounds, which can win when most are rectangles. */
+/** Nests the true outlines. It also packs their bounding boxes, which can win when most are rectangles. */
 class ShapeSearch implements Search {
   best: Layout;
   finished = false;
-  private readonly nesting: Task;
+  private readonly nesting: Coroutine;
   private nested: Layout | null = null;
   private steps = 0;
   private least = 0;
-  private leastByBounds = 0;
+  private leastByBoxes = 0;
 
   constructor(
-    job: Job,
+    problem: Problem,
     seed: number,
-    private readonly bounds: Search,
+    private readonly boxSearch: Search,
   ) {
-    this.best = bounds.best;
-    this.nesting = this.nest(job, seed);
+    this.best = boxSearch.best;
+    this.nesting = this.nest(problem, seed);
   }
 
   step(): void {
     if (this.finished) return;
-    const { bounds, nested } = this;
-    const hopeful = nested && !bounds.finished && this.leastByBounds < nested.length;
-    const turn = this.best === nested ? TURN_WHEN_TRAILING : TURN_WHEN_LEADING;
-    if (hopeful && ++this.steps % turn === 0) bounds.step();
-    else if (advance(this.nesting)) this.finished = true;
+    const { boxSearch, nested } = this;
+    const boxesMayWin = nested && !boxSearch.finished && this.leastByBoxes < nested.length;
+    const period = this.best === nested ? boxesPeriodWhenTrailing : boxesPeriodWhenLeading;
+    if (boxesMayWin && ++this.steps % period === 0) boxSearch.step();
+    else if (runOneStep(this.nesting)) this.finished = true;
 
-    for (const layout of [bounds.best, this.nested]) {
+    for (const layout of [boxSearch.best, this.nested]) {
       if (layout && layout.length < this.best.length) this.best = layout;
     }
     if (this.best.length <= this.least) this.finished = true;
   }
 
-  private *nest(job: Job, seed: number): Task {
-    const kinds = yield* kindsOf(job);
-    this.least = leastLength(job, kinds, (kind) => kind.area);
-    this.leastByBounds = leastLength(job, kinds, ({ bounds: b }) => (b.maxX - b.minX) * (b.maxY - b.minY));
+  private *nest(problem: Problem, seed: number): Coroutine {
+    const kinds = yield* kindsOf(problem);
+    this.least = leastLength(problem, kinds, (kind) => kind.area);
+    this.leastByBoxes = leastLength(problem, kinds, ({ bounds: b }) => (b.maxX - b.minX) * (b.maxY - b.minY));
     yield kinds.length;
     yield* nestInSections({
-      job,
+      problem,
       kinds,
       spaces: [new TableSpace(), new TableSpace()],
       random: seededRandom(seed),
-      rival: () => this.bounds.best,
+      bestByBoxes: () => this.boxSearch.best,
       offer: (layout) => (this.nested = layout),
     });
   }
 }
 
-export function* searchShapes(job: Job, seed: number): Task<Search> {
-  return new ShapeSearch(job, seed, yield* searchRectangles(job, seed));
+export function* searchShapes(problem: Problem, seed: number): Coroutine<Search> {
+  return new ShapeSearch(problem, seed, yield* searchRectangles(problem, seed));
 }

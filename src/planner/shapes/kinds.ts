@@ -1,7 +1,7 @@
 import { fittingRotations, usableWidth } from '../fit';
 import { areaOf, type Bounds, boundsOf, SLACK } from '../geometry';
-import type { Job, Outline, Rotation } from '../types';
-import type { Task } from '../work';
+import type { Outline, Problem, Rotation } from '../types';
+import type { Coroutine } from '../work';
 
 /** Pieces with the same outline and rotations, which share their no-fit tables. */
 export interface Kind {
@@ -16,12 +16,12 @@ export interface Kind {
 const same = (a: Outline, b: Outline) => a === b || a.every((p, k) => p[0] === b[k]![0] && p[1] === b[k]![1]);
 
 /** The kind of each piece. */
-export function* kindsOf(job: Job): Task<Kind[]> {
+export function* kindsOf(problem: Problem): Coroutine<Kind[]> {
   const known = new Map<string, Kind[]>();
   const kinds: Kind[] = [];
-  for (const piece of job.pieces) {
+  for (const piece of problem.pieces) {
     const { outline } = piece;
-    const rotations = fittingRotations(job, piece);
+    const rotations = fittingRotations(problem, piece);
     const area = areaOf(outline);
     const key = `${outline.length} ${area} ${rotations.join()}`;
     const alike = known.get(key) ?? [];
@@ -39,13 +39,13 @@ export function* kindsOf(job: Job): Task<Kind[]> {
   return kinds;
 }
 
-/** No layout is shorter than this, when each piece takes up `areaTaken`. */
-export function leastLength(job: Job, kinds: Kind[], areaTaken: (kind: Kind) => number): number {
+/** Returns a lower bound on the length when each piece takes up `areaTaken`, with the tolerance added. */
+export function leastLength(problem: Problem, kinds: Kind[], areaTaken: (kind: Kind) => number): number {
   let area = 0;
   let longest = 0;
   for (const kind of kinds) {
     area += areaTaken(kind);
     if (kind.length > longest) longest = kind.length;
   }
-  return Math.max(longest, area / usableWidth(job)) + SLACK;
+  return Math.max(longest, area / usableWidth(problem)) + SLACK;
 }

@@ -1,24 +1,21 @@
+import { MOVES } from '../config';
 import type { Axis, Board } from './board';
 import { BIAS } from './noFit';
-import type { Prices } from './prices';
-
-/** How far a near search looks, as shares of the piece's own size. */
-const NEAR_ALONG = 0.5;
-const NEAR_ACROSS = 0.45;
+import type { Penalties } from './penalties';
 
 /** The stretch of a line on which the moving piece may overlap one other. */
-class Block {
+class Interval {
   from = 0;
   to = 0;
-  price = Infinity;
-  /** Where the ways out to either side of the line are tabled, before adding the place on it. */
+  weight = Infinity;
+  /** Adding a place on the line to these gives the table entries for escaping to either side of the line. */
   ahead = 0;
   behind = 0;
   /** How far the line passes from the other piece's anchor. */
   offset = 0;
 
-  /** An interpreter follows a link faster than it indexes an array. */
-  constructor(readonly previous: Block | undefined) {}
+  /** Intervals form a linked list, because an interpreter follows a link faster than it indexes an array. */
+  constructor(readonly previous: Interval | undefined) {}
 }
 
 /** A direction to slide in, with the places and the other pieces that a search considers. */
@@ -38,34 +35,35 @@ export class Track {
 }
 
 /**
- * Finds the cheapest place for a hidden piece on a line along or across the strip. Overlap is least where
- * the piece just touches another or an edge, so only those places are priced.
+ * Finds the cheapest place for a hidden piece on a line along or across the strip. Overlap is measured by
+ * directional penetration depth, as in Umetani et al. (see separator.ts). Only places where the piece just
+ * touches another piece or an edge are tried, because overlap is least there.
  */
 export class LineSearch {
   readonly along: Track;
   readonly across: Track;
   /** The cost of the place last found, or the bound if there was none. */
   cost = 0;
-  /** A running count, which the caller resets. */
+  /** A running count of work, which the caller resets. */
   work = 0;
-  private readonly everyone: number[];
+  private readonly allPieces: number[];
   private readonly near: number[];
   private others: number[];
   private otherCount = 0;
-  private readonly blocks: Block[] = [];
-  private blockCount = 0;
+  private readonly intervals: Interval[] = [];
+  private intervalCount = 0;
   private readonly stops: number[];
 
   constructor(
     private readonly board: Board,
-    private readonly prices: Prices,
+    private readonly penalties: Penalties,
   ) {
-    this.along = new Track(board.along, board.across, NEAR_ALONG);
-    this.across = new Track(board.across, board.along, NEAR_ACROSS);
-    this.others = this.everyone = [...board.pose.keys()];
-    this.near = [...this.everyone];
-    for (let k = 0; k < board.count; k++) this.blocks.push(new Block(this.blocks[k - 1]));
-    this.stops = [0, 0, ...this.everyone, ...this.everyone];
+    this.along = new Track(board.along, board.across, MOVES.nearAlong);
+    this.across = new Track(board.across, board.along, MOVES.nearAcross);
+    this.others = this.allPieces = [...board.pose.keys()];
+    this.near = [...this.allPieces];
+    for (let k = 0; k < board.count; k++) this.intervals.push(new Interval(this.intervals[k - 1]));
+    this.stops = [0, 0, ...this.allPieces, ...this.allPieces];
   }
 
   /** Lets the next slides of a pose run the whole length of a track. */
@@ -73,8 +71,8 @@ export class LineSearch {
     const { axis } = track;
     track.first = 0 - axis.poseLow[pose]!;
     track.last = axis.limit - axis.poseHigh[pose]!;
-    this.others = this.everyone;
-    this.otherCount = this.everyone.length;
+    this.others = this.allPieces;
+    this.otherCount = this.allPieces.length;
   }
 
   /** Keeps the next slides of a pose near to (x, y), where few pieces matter. */
@@ -112,12 +110,12 @@ export class LineSearch {
    * least, or `start` if none costs less than `bound`.
    */
   slide(piece: number, pose: number, track: Track, line: number, start: number, bound: number): number {
-    const { blocks, stops, others, otherCount } = this;
+    const { intervals, stops, others, otherCount } = this;
     const { axis, cross, first, last } = track;
     const { at, cells, origins } = axis;
     const { at: crossAt, cells: crossCells, origins: crossOrigins, low, high, poseLow } = cross;
     const { pose: poseOf, count } = this.board;
-    const prices = this.prices.ofPair;
+    const penalties = this.penalties.ofPair;
     const bias = BIAS;
     const poses = poseLow.length;
     const bottom = line + poseLow[pose]!;
@@ -126,8 +124,8 @@ export class LineSearch {
     stops[0] = first;
     stops[1] = last;
     let stopCount = first < last ? 2 : 1;
-    let blockCount = 0;
-    let lastBlock: Block | undefined;
+    let intervalCount = 0;
+    let lastInterval: Interval | undefined;
     for (let n = 0; n < otherCount; n++) {
       const other = others[n]!;
       if (low[other]! >= top || high[other]! <= bottom) continue;
@@ -142,41 +140,41 @@ export class LineSearch {
       if (from >= last || from >= to) continue;
       if (from > first) stops[stopCount++] = from;
       if (to < last) stops[stopCount++] = to;
-      const block = (lastBlock = blocks[blockCount++]!);
-      block.from = from;
-      block.to = to;
-      block.price = prices[piece * count + other]!;
-      block.ahead = crossOrigins[ahead]! - anchor;
-      block.behind = crossOrigins[behind]! + anchor;
-      block.offset = offset;
+      const interval = (lastInterval = intervals[intervalCount++]!);
+      interval.from = from;
+      interval.to = to;
+      interval.weight = penalties[piece * count + other]!;
+      interval.ahead = crossOrigins[ahead]! - anchor;
+      interval.behind = crossOrigins[behind]! + anchor;
+      interval.offset = offset;
     }
-    this.blockCount = blockCount;
+    this.intervalCount = intervalCount;
 
     let best = start;
     for (let s = 0; s < stopCount && bound > 0; s++) {
       const place = stops[s]!;
       let cost = 0;
-      let block = lastBlock;
-      for (; block !== undefined; block = block.previous) {
-        if (place <= block.from || place >= block.to) continue;
-        const offset = block.offset;
-        const up = crossCells[block.ahead + place]! - offset;
-        const down = crossCells[block.behind - place]! + offset;
+      let interval = lastInterval;
+      for (; interval !== undefined; interval = interval.previous) {
+        if (place <= interval.from || place >= interval.to) continue;
+        const offset = interval.offset;
+        const up = crossCells[interval.ahead + place]! - offset;
+        const down = crossCells[interval.behind - place]! + offset;
         let depth = (up < down ? up : down) - bias;
         if (depth <= 0) continue;
-        const back = place - block.from;
+        const back = place - interval.from;
         if (back < depth) depth = back;
-        const onward = block.to - place;
+        const onward = interval.to - place;
         if (onward < depth) depth = onward;
-        cost += depth * block.price;
+        cost += depth * interval.weight;
         if (cost >= bound) break;
       }
-      if (block !== undefined) continue;
+      if (interval !== undefined) continue;
       bound = cost;
       best = place;
     }
     this.cost = bound;
-    this.work += (60 + 2 * otherCount + 14 * blockCount + stopCount * (14 + blockCount)) / 50;
+    this.work += (60 + 2 * otherCount + 14 * intervalCount + stopCount * (14 + intervalCount)) / 50;
     return best;
   }
 
@@ -184,10 +182,10 @@ export class LineSearch {
   firstClear(piece: number, pose: number, y: number, from: number): number {
     this.lookEverywhere(pose, this.along);
     this.slide(piece, pose, this.along, y, 0, 0);
-    this.work += this.blockCount;
+    this.work += this.intervalCount;
     let x = Math.max(from, this.along.first);
-    for (const block of this.blocks.slice(0, this.blockCount).sort((a, b) => a.from - b.from)) {
-      if (block.from < x && block.to > x) x = block.to;
+    for (const interval of this.intervals.slice(0, this.intervalCount).sort((a, b) => a.from - b.from)) {
+      if (interval.from < x && interval.to > x) x = interval.to;
     }
     return x;
   }

@@ -1,38 +1,25 @@
+import { MOVES } from '../config';
 import { type Board, clamp } from './board';
 import type { LineSearch } from './lineSearch';
-import type { Prices } from './prices';
+import type { Penalties } from './penalties';
 
-/** The most slides in one descent. */
-const SLIDES = 3;
-/** A trial is dropped if it costs this many times too much after its first slide, or after a later one. */
-const HOPELESS_AT_FIRST = 3;
-const HOPELESS_LATER = 2;
-const TURN_CHANCE = 0.3;
-/** Lines tried in one look round the whole strip, and the share of them that run along it. */
-const FAR_LINES = 5;
-const ALONG_SHARE = 0.8;
-const SWAPS = 1.7;
-/** Above 1, a swap favours pieces of a like size. */
-const LIKENESS = 1.8;
-/** A mate that overlaps too has something to gain, so a few are drawn in hope of one. */
-const DRAWS = 4;
-/** A piece looks far, or swaps, only once it costs this share of what a far place usually does. */
-const WORTH_LOOKING = 0.75;
-const WORTH_SWAPPING = 0.15;
+const { maxSlides, firstSlideCutoff, laterSlideCutoff, turnChance, farLines, farAlongShare, farThreshold } =
+  MOVES;
+const { swaps, similarSizeBias, partnerDraws, swapThreshold, farCostFall, farCostRise } = MOVES;
 
-/** Moves one overlapping piece to wherever it costs less: near by, far off, or in another's place. */
+/** Moves one overlapping piece to where it costs less. That may be near by, far off, or another's place. */
 export class Mover {
-  /** The outcome of the last trial. */
+  /** The best place found so far for the piece being moved. */
   private pose = 0;
   private x = 0;
   private y = 0;
   private cost = Infinity;
   private readonly usualFarCost: Float64Array;
-  private readonly mates: number[][] = [];
+  private readonly partners: number[][] = [];
 
   constructor(
     private readonly board: Board,
-    private readonly prices: Prices,
+    private readonly penalties: Penalties,
     private readonly line: LineSearch,
     private readonly random: () => number,
   ) {
@@ -43,31 +30,32 @@ export class Mover {
   move(piece: number): number {
     const { board, line, random } = this;
     line.work = 2 + board.putWork;
-    const before = this.prices.costOf(piece, -1);
+    const before = this.penalties.costOf(piece, -1);
     board.lift(piece);
     this.pose = board.pose[piece]!;
     this.x = board.along.at[piece]!;
     this.y = board.across.at[piece]!;
     this.cost = Infinity;
     this.descend(piece, this.pose, this.x, this.y, before, random() < 0.5, false);
-    if (this.cost > 0 && random() < TURN_CHANCE) this.turn(piece);
+    if (this.cost > 0 && random() < turnChance) this.turn(piece);
     const usual = this.usualFarCost[piece]!;
-    if (this.cost > usual * WORTH_LOOKING) this.lookFar(piece);
+    if (this.cost > usual * farThreshold) this.lookFar(piece);
     board.put(piece, this.pose, this.x, this.y);
-    if (this.cost > usual * WORTH_SWAPPING) {
-      for (let left = SWAPS - random(); left > 0; left--) if (this.swap(piece)) break;
+    if (this.cost > usual * swapThreshold) {
+      for (let left = swaps - random(); left > 0; left--) if (this.swap(piece)) break;
     }
     return line.work;
   }
 
-  /** Forgets what far places cost, for when prices fall. */
-  forget(): void {
+  /** Forgets what far places usually cost, which is out of date once the weights are reset. */
+  resetFarCosts(): void {
     this.usualFarCost.fill(0);
   }
 
   /**
-   * Slides along and across by turns from a place of known cost, and keeps the outcome if it beats the last.
-   * `settled` says that the place is already the best on the other axis. Returns the cost reached.
+   * Runs a coordinate descent, sliding along and across by turns from a place of known cost. It keeps the
+   * result if that is the best so far, and returns the cost reached. `settled` says that the starting place
+   * is already the best on the other axis.
    */
   private descend(
     piece: number,
@@ -80,12 +68,12 @@ export class Mover {
   ): number {
     const { line, cost: toBeat } = this;
     line.lookNear(pose, x, y);
-    for (let slide = 0; slide < SLIDES && cost > 0; slide++) {
+    for (let slide = 0; slide < maxSlides && cost > 0; slide++) {
       if (along) x = line.slide(piece, pose, line.along, y, x, cost);
       else y = line.slide(piece, pose, line.across, x, y, cost);
       if (settled && line.cost >= cost) break;
       cost = line.cost;
-      if (cost > toBeat * (settled ? HOPELESS_LATER : HOPELESS_AT_FIRST)) break;
+      if (cost > toBeat * (settled ? laterSlideCutoff : firstSlideCutoff)) break;
       settled = true;
       along = !along;
     }
@@ -129,10 +117,10 @@ export class Mover {
     let x = 0;
     let y = 0;
     let wasAlong = false;
-    for (let left = FAR_LINES; left > 0 && least > 0; left--) {
+    for (let left = farLines; left > 0 && least > 0; left--) {
       const pose = poses[(random() * poses.length) | 0]!;
       if (!board.holds(pose)) continue;
-      const along = random() < ALONG_SHARE;
+      const along = random() < farAlongShare;
       const track = along ? line.along : line.across;
       const at = clamp(track.cross, pose, (random() * track.cross.limit) | 0);
       line.lookEverywhere(pose, track);
@@ -145,9 +133,8 @@ export class Mover {
       wasAlong = along;
     }
     if (least === Infinity) return;
-    const surprise = this.descend(piece, bestPose, x, y, least, !wasAlong, true) - usualFarCost[piece]!;
-    // It falls fast and rises slowly, so that it follows the better finds.
-    usualFarCost[piece]! += surprise * (surprise < 0 ? 0.5 : 0.1);
+    const difference = this.descend(piece, bestPose, x, y, least, !wasAlong, true) - usualFarCost[piece]!;
+    usualFarCost[piece]! += difference * (difference < 0 ? farCostFall : farCostRise);
   }
 
   /** Whether some pose of a hidden piece costs less than `bound` near (x, y). */
@@ -160,24 +147,24 @@ export class Mover {
 
   /** Exchanges a piece with another if that costs less. In a full layout that is often the only way out. */
   private swap(piece: number): boolean {
-    const { board, prices, line } = this;
+    const { board, penalties, line } = this;
     const { along, across, grid } = board;
-    const mates = (this.mates[piece] ??= this.matesOf(piece));
-    if (mates.length === 0) return false;
-    let mate = piece;
-    for (let draw = 0; draw < DRAWS; draw++) {
-      mate = mates[(this.random() ** LIKENESS * mates.length) | 0]!;
-      if (board.rivals[mate]!.length > 0) break;
+    const partners = (this.partners[piece] ??= this.partnersOf(piece));
+    if (partners.length === 0) return false;
+    let partner = piece;
+    for (let draw = 0; draw < partnerDraws; draw++) {
+      partner = partners[(this.random() ** similarSizeBias * partners.length) | 0]!;
+      if (board.overlapping[partner]!.length > 0) break;
     }
-    // The larger goes first, since it is the likelier to fail.
-    const a = grid.areas[mate]! > grid.areas[piece]! ? mate : piece;
-    const b = a === mate ? piece : mate;
+    // The larger piece is tried first, because it is more likely to fail.
+    const a = grid.areas[partner]! > grid.areas[piece]! ? partner : piece;
+    const b = a === partner ? piece : partner;
     const poseA = board.pose[a]!;
     const xA = along.at[a]!;
     const yA = across.at[a]!;
     const xB = along.at[b]!;
     const yB = across.at[b]!;
-    const before = prices.costOf(a, -1) + prices.costOf(b, a);
+    const before = penalties.costOf(a, -1) + penalties.costOf(b, a);
     board.hide(a);
     board.hide(b);
     line.work += 6;
@@ -199,11 +186,11 @@ export class Mover {
   }
 
   /** The pieces of other kinds, those nearest in size first. */
-  private matesOf(piece: number): number[] {
+  private partnersOf(piece: number): number[] {
     const { choices, areas, along, across } = this.board.grid;
     const own = choices[piece]![0]!;
     const apart = (a: number, b: number) => (a > b ? a / b : b / a);
-    const unlikeness = choices.map((poses, other) => {
+    const sizeDifference = choices.map((poses, other) => {
       const pose = poses[0]!;
       return (
         apart(1 + along.poseHigh[own]!, 1 + along.poseHigh[pose]!) *
@@ -213,6 +200,6 @@ export class Mover {
     });
     this.line.work += 2 * choices.length;
     const others = [...choices.keys()].filter((other) => choices[other]![0] !== own);
-    return others.sort((a, b) => unlikeness[a]! - unlikeness[b]!);
+    return others.sort((a, b) => sizeDifference[a]! - sizeDifference[b]!);
   }
 }

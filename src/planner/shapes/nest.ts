@@ -1,37 +1,32 @@
-import type { Job, Layout } from '../types';
-import type { Task } from '../work';
-import { closeUp } from './closeUp';
+import { SHRINK } from '../config';
+import type { Layout, Problem } from '../types';
+import type { Coroutine } from '../work';
+import { compact } from './compact';
 import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './grid';
 import type { Kind } from './kinds';
 import type { TableSpace } from './noFit';
 import { Separator } from './separator';
 import { turnEnd } from './turnEnd';
 
-export interface Order {
-  job: Job;
+const { maxShrink, minShrink, shrinkDecay, firstCompression, lastCompression } = SHRINK;
+const { maxPatience, patiencePerPiece, shortPatience, failuresBeforeRestart } = SHRINK;
+
+export interface NestingContext {
+  problem: Problem;
   kinds: Kind[];
   spaces: [along: TableSpace, across: TableSpace];
   random: () => number;
   /** Receives each layout that is shorter than the last. */
   offer: (layout: Layout) => void;
-  /** The best layout found some other way, which is worth improving while it leads. */
-  rival: () => Layout;
+  /** Returns the best layout of bounding boxes. Nesting continues from it whenever it is the shorter. */
+  bestByBoxes: () => Layout;
 }
 
-/** The share of its length by which the strip is cut. It eases after each failure, then starts over. */
-const DEEPEST_CUT = 0.02;
-const SLIGHTEST_CUT = 0.0015;
-const EASING = 0.55;
-const FIRST_POLISH = 0.003;
-const LAST_POLISH = 0.0003;
-
-/** Rounds without progress before an attempt is given up. A small job gains more from restarts. */
-const PATIENCE = 160;
-const PATIENCE_PER_PIECE = 6;
-const HASTE = 25;
-const FAILURES_BEFORE_RESTART = 30;
-
-/** Shortens the strip on one grid. */
+/**
+ * Shortens the strip on one grid, by shrinking it and then separating the pieces that overlap. The split into
+ * exploration and compression follows sparrow (Gardeyn, Vanden Berghe and Wauters,
+ * https://github.com/JeroenGar/sparrow).
+ */
 class Shrinker {
   private readonly separator: Separator;
   /** The best since the last restart. */
@@ -50,98 +45,103 @@ class Shrinker {
     return this.best.length <= this.grid.shortest;
   }
 
-  *restart(): Task {
+  *restart(): Coroutine {
     yield* this.keep(yield* this.separator.fresh());
   }
 
-  /** Starts from a layout made off this grid, lengthening the strip until rounding causes no overlap. */
-  *adopt(layout: Layout): Task {
+  /** Starts from a layout made elsewhere, and lengthens the strip until no overlap is left. */
+  *adopt(layout: Layout): Coroutine {
     let from = arrangementOf(this.grid, layout);
-    yield 3 * layout.placements.length + this.separator.forget();
-    for (let extra = 0; ; extra = 2 * extra + SLIGHTEST_CUT) {
+    yield 3 * layout.placements.length + this.separator.resetPenalties();
+    for (let extra = 0; ; extra = 2 * extra + minShrink) {
       const length = Math.max(this.grid.shortest, Math.ceil(from.length * (1 + extra)));
-      const { arrangement, loss } = yield* this.separator.attempt(from, length, HASTE);
+      const { arrangement, loss } = yield* this.separator.separate(from, length, shortPatience);
       if (loss === 0) return yield* this.keep(arrangement);
       from = arrangement;
     }
   }
 
-  /** Takes what comes easily, halving the cut after each failure. */
-  *squeeze(firstCut: number, lastCut: number): Task {
-    for (let cut = firstCut; cut >= lastCut && !this.finished;) {
-      yield this.separator.forget();
-      const { arrangement, loss } = yield* this.separator.attempt(this.best, this.lengthAfter(cut), HASTE);
+  /** Makes the easy gains. It gives up on each shrink quickly, and halves the shrink after each failure. */
+  *compress(firstShrink: number, lastShrink: number): Coroutine {
+    for (let shrink = firstShrink; shrink >= lastShrink && !this.finished;) {
+      yield this.separator.resetPenalties();
+      const { arrangement, loss } = yield* this.separator.separate(
+        this.best,
+        this.lengthAfter(shrink),
+        shortPatience,
+      );
       if (loss === 0) yield* this.keep(arrangement);
-      else cut /= 2;
+      else shrink /= 2;
     }
   }
 
   /**
-   * A deep cut makes pieces change places, and easing it lets the new order come clear. Ends after
-   * many failures in a row, or once it is `overtaken`.
+   * Looks for a better order. A deep shrink forces pieces to change places, and smaller ones then let the new
+   * order come free of overlap. It ends after many failures in a row, or when the layout of bounding boxes
+   * has `overtaken` it.
    */
-  *explore(overtaken: () => boolean): Task {
+  *explore(overtaken: () => boolean): Coroutine {
     let from = this.best;
-    const fullPatience = Math.min(PATIENCE, PATIENCE_PER_PIECE * from.pose.length);
-    let cut = DEEPEST_CUT;
-    let polished = false;
-    for (let failures = 0; failures < FAILURES_BEFORE_RESTART && !this.finished;) {
-      const patience = cut < DEEPEST_CUT ? fullPatience / 2 : fullPatience;
-      const { arrangement, loss } = yield* this.separator.attempt(from, this.lengthAfter(cut), patience);
+    const fullPatience = Math.min(maxPatience, patiencePerPiece * from.pose.length);
+    let shrink = maxShrink;
+    let compressed = false;
+    for (let failures = 0; failures < failuresBeforeRestart && !this.finished;) {
+      const patience = shrink < maxShrink ? fullPatience / 2 : fullPatience;
+      const { arrangement, loss } = yield* this.separator.separate(from, this.lengthAfter(shrink), patience);
       from = arrangement;
       if (loss === 0) {
         yield* this.keep(arrangement);
-        cut = Math.min(DEEPEST_CUT, 2 * cut);
+        shrink = Math.min(maxShrink, 2 * shrink);
         failures = 0;
-        polished = false;
+        compressed = false;
         continue;
       }
-      if (!polished) yield* this.squeeze(FIRST_POLISH, LAST_POLISH);
+      if (!compressed) yield* this.compress(firstCompression, lastCompression);
       if (overtaken()) return;
-      polished = true;
+      compressed = true;
       failures++;
-      cut *= EASING;
-      if (cut < SLIGHTEST_CUT) {
-        cut = DEEPEST_CUT;
+      shrink *= shrinkDecay;
+      if (shrink < minShrink) {
+        shrink = maxShrink;
         from = turnEnd(this.grid, from, this.random);
         yield 4 * from.pose.length;
       }
     }
   }
 
-  private lengthAfter(cut: number): number {
-    return Math.max(this.grid.shortest, Math.floor(this.best.length * (1 - cut)));
+  private lengthAfter(shrink: number): number {
+    return Math.max(this.grid.shortest, Math.floor(this.best.length * (1 - shrink)));
   }
 
-  private *keep(arrangement: Arrangement): Task {
+  private *keep(arrangement: Arrangement): Coroutine {
     this.best = arrangement;
-    this.offer(layoutOf(this.grid, arrangement, yield* closeUp(this.grid, arrangement)));
+    this.offer(layoutOf(this.grid, arrangement, yield* compact(this.grid, arrangement)));
   }
 }
 
 /**
- * Nests a job with no-fit tables of about `entries`, from the layout `start` if there is one. Ends only when
- * the longest piece sets the length.
+ * Nests a problem with no-fit tables of about `entries` entries, from the layout `start` if there is one. It
+ * ends only when the strip is as short as the longest piece.
  */
 export function* nest(
-  { job, kinds, spaces, random, offer, rival }: Order,
+  { problem, kinds, spaces, random, offer, bestByBoxes }: NestingContext,
   entries: number,
   start?: Layout,
-): Task {
+): Coroutine {
   let length = start?.length ?? Infinity;
   let adopted = start;
-  const overtaken = () => rival() !== adopted && rival().length < length;
-  const shrinker = new Shrinker(yield* gridOf(job, kinds, entries, spaces), random, (layout) => {
+  const overtaken = () => bestByBoxes() !== adopted && bestByBoxes().length < length;
+  const shrinker = new Shrinker(yield* gridOf(problem, kinds, entries, spaces), random, (layout) => {
     if (layout.length >= length) return;
     length = layout.length;
     offer(layout);
   });
   yield (kinds.length * kinds.length) / 20;
   yield* start ? shrinker.adopt(start) : shrinker.restart();
-  yield* shrinker.squeeze(DEEPEST_CUT, DEEPEST_CUT);
+  yield* shrinker.compress(maxShrink, maxShrink);
   for (;;) {
     yield* shrinker.explore(overtaken);
     if (shrinker.finished) return;
-    yield* overtaken() ? shrinker.adopt((adopted = rival())) : shrinker.restart();
+    yield* overtaken() ? shrinker.adopt((adopted = bestByBoxes())) : shrinker.restart();
   }
 }

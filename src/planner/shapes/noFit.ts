@@ -1,7 +1,9 @@
-import type { Task } from '../work';
+import type { Coroutine } from '../work';
 import type { Arch } from './silhouette';
 
-/** Added to every table entry, so that storing a fraction always rounds the same way and 0 means "clear". */
+/**
+ * This is added to every table entry to keep it positive. Storing it then rounds down, and 0 means "clear".
+ */
 export const BIAS = 32768;
 
 /** An arch as its first point and its edges, steepest first, in cells. */
@@ -36,15 +38,22 @@ export function chainOf(arches: Arch[], cellX: number, cellY: number): Chain {
   return { x, y, span, edges: flat };
 }
 
-/** Raises a table to the sum of two chains, rounded up to whole cells. Returns the work done. */
-function raise(cells: Uint16Array, origin: number, a: Chain, b: Chain, slackX: number, slackY: number) {
+/** Raises a table's entries to the Minkowski sum of two chains, in whole cells. Returns the work done. */
+function raise(
+  cells: Uint16Array,
+  origin: number,
+  a: Chain,
+  b: Chain,
+  toleranceX: number,
+  toleranceY: number,
+) {
   const first = a.edges;
   const second = b.edges;
   let x = a.x + b.x;
-  let y = a.y + b.y + BIAS + 1 - slackY;
+  let y = a.y + b.y + BIAS + 1 - toleranceY;
   // Pieces that meet only at the ends of these chains slide past each other, so the ends are left out.
-  let column = Math.floor(x + slackX) + 1;
-  const end = x + a.span + b.span - slackX;
+  let column = Math.floor(x + toleranceX) + 1;
+  const end = x + a.span + b.span - toleranceX;
   const edges = (first.length + second.length) / 2 - 2;
   for (let left = edges, i = 1, j = 1; left > 0; left--) {
     let slope = first[i]!;
@@ -91,7 +100,7 @@ function heightAt(a: Chain, b: Chain, column: number): number {
   }
 }
 
-/** How a pose looks from the high end of one axis. */
+/** One side of a pose, as seen from the high end of an axis. */
 export interface Face {
   chains: Chain[];
   /** Its extent on the other axis, in cells. */
@@ -100,8 +109,9 @@ export interface Face {
 }
 
 /**
- * One side of every no-fit polygon, sampled at whole cells. With pose `b` offset by `d` from pose `a` on the
- * other axis, `b` is clear of `a` from `cells[origins[a * poses + b] + d] - BIAS` onwards on this one.
+ * One side of the no-fit polygon of every pair of poses, sampled at whole cells. A no-fit polygon is the set
+ * of offsets at which two pieces overlap. When pose `b` is offset by `d` from pose `a` on the other axis, it
+ * is clear of `a` from `cells[origins[a * poses + b] + d] - BIAS` onwards on this axis.
  */
 export interface NoFit {
   cells: Uint16Array;
@@ -110,7 +120,7 @@ export interface NoFit {
   exact: (a: number, b: number, offset: number) => number;
 }
 
-/** Memory for one axis's tables. Each grid takes it over from the last, so discarded tables do not pile up. */
+/** Memory for one axis's tables. Each grid reuses it, so that discarded tables do not pile up. */
 export class TableSpace {
   private cells = new Uint16Array(0);
 
@@ -120,14 +130,14 @@ export class TableSpace {
   }
 }
 
-/** Poses `p` and `p ^ 1` are half turns of each other. Only pairs of `used` poses get a table. */
+/** Builds a table for each pair of `used` poses. Poses `p` and `p ^ 1` are half turns of each other. */
 export function* noFitOf(
   faces: Face[],
   used: number[],
-  slackX: number,
-  slackY: number,
+  toleranceX: number,
+  toleranceY: number,
   space: TableSpace,
-): Task<NoFit> {
+): Coroutine<NoFit> {
   const count = faces.length;
   const origins = new Int32Array(count * count).fill(-1);
   const tables: number[] = [];
@@ -147,7 +157,7 @@ export function* noFitOf(
   for (const pair of tables) {
     const moving = faces[(pair % count) ^ 1]!.chains;
     for (const a of faces[Math.floor(pair / count)]!.chains) {
-      for (const b of moving) yield raise(cells, origins[pair]!, a, b, slackX, slackY);
+      for (const b of moving) yield raise(cells, origins[pair]!, a, b, toleranceX, toleranceY);
     }
   }
   const exact = (a: number, b: number, offset: number) => {
@@ -155,7 +165,7 @@ export function* noFitOf(
     for (const fixed of faces[a]!.chains) {
       for (const moving of faces[b ^ 1]!.chains) {
         const ahead = offset - fixed.x - moving.x;
-        if (ahead <= slackX || ahead >= fixed.span + moving.span - slackX) continue;
+        if (ahead <= toleranceX || ahead >= fixed.span + moving.span - toleranceX) continue;
         height = Math.max(height, heightAt(fixed, moving, offset));
       }
     }

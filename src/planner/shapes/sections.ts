@@ -1,48 +1,32 @@
+import { NO_FIT, SCHEDULE, SECTIONS } from '../config';
 import { searchRectangles } from '../rectangles';
-import type { Job, Layout, Placement, Search } from '../types';
-import { STEP_WORK, type Task } from '../work';
+import type { Layout, Placement, Problem, Search } from '../types';
+import type { Coroutine } from '../work';
 import type { Kind } from './kinds';
-import { nest, type Order } from './nest';
+import { nest, type NestingContext } from './nest';
 
-/** Tables grow with the square of the kinds and moves slow with the pieces, so big jobs nest better split. */
-const EASY = { kinds: 48, pieces: 128 };
-const MOST = { kinds: 128, pieces: 256 };
+const { firstEntries, maxEntries } = NO_FIT;
+const { preferredSize, maxSize, minLengthInPieces, piecesPerDeal } = SECTIONS;
+const { coarseWork, firstPassWork, passGrowth, boxSteps } = SECTIONS;
 
-/** A section should be this many times as long as its pieces, or its ends waste too much. */
-const LEAST_DEPTH = 5;
-
-/** Neighbours in a job often share an edge, so they are dealt to the sections in runs. */
-const RUN = 4;
-
-/** No-fit table entries, of two bytes each. The first grid is coarse, so that it is ready almost at once. */
-const FIRST_ENTRIES = 4e5;
-const MOST_ENTRIES = 2.5e6;
-
-/** The work for each piece on the first grid, when a job is nested whole. */
-const ROUGH_WORK = 30_000;
-
-/** The work for each piece in the first pass over the sections, and how much more each later pass does. */
-const FIRST_WORK = 4000;
-const PASS_GROWTH = 3;
-
-/** Steps of laying a section's bounds, which gives it a layout to start with and one to beat. */
-const BOUNDS_STEPS = 20;
-
-function sectionCount(job: Job, kinds: Kind[]): number {
+function sectionCount(problem: Problem, kinds: Kind[]): number {
   const distinct = new Set(kinds).size;
-  // Dealing spreads the copies of a kind over the sections, so only jobs of few kinds escape that limit.
-  const within = (limit: typeof EASY) =>
+  // Each section gets copies of most kinds, so with many kinds every piece is counted as a kind of its own.
+  const within = (limit: typeof preferredSize) =>
     Math.ceil(kinds.length / (distinct > limit.kinds ? limit.kinds : limit.pieces));
-  const length = kinds.reduce((sum, kind) => sum + kind.area, 0) / job.width;
+  const length = kinds.reduce((sum, kind) => sum + kind.area, 0) / problem.width;
   const meanPiece = kinds.reduce((sum, kind) => sum + kind.length, 0) / kinds.length;
-  return Math.max(within(MOST), Math.min(within(EASY), Math.floor(length / (LEAST_DEPTH * meanPiece))));
+  return Math.max(
+    within(maxSize),
+    Math.min(within(preferredSize), Math.floor(length / (minLengthInPieces * meanPiece))),
+  );
 }
 
-/** Nests until `work` is done after the first new layout. Returns the shortest that it knows. */
-function* nestFor(work: number, order: Order, entries: number, start?: Layout): Task<Layout> {
+/** Nests until it has a layout and has then done `work`. Returns the shortest layout that it knows. */
+function* nestFor(work: number, context: NestingContext, entries: number, start?: Layout): Coroutine<Layout> {
   let best = start;
-  const offer = (layout: Layout) => order.offer((best = layout));
-  for (const done of nest({ ...order, offer }, entries, start)) {
+  const offer = (layout: Layout) => context.offer((best = layout));
+  for (const done of nest({ ...context, offer }, entries, start)) {
     yield done;
     if (best && (work -= done) <= 0) break;
   }
@@ -50,18 +34,18 @@ function* nestFor(work: number, order: Order, entries: number, start?: Layout): 
 }
 
 interface Section {
-  /** The indexes of its pieces in the whole job. */
+  /** The indexes of its pieces in the whole problem. */
   members: number[];
-  job: Job;
-  bounds: Search;
+  problem: Problem;
+  boxSearch: Search;
   nested?: Layout;
 }
 
-const bestOf = ({ bounds, nested }: Section) =>
-  nested && nested.length < bounds.best.length ? nested : bounds.best;
+const bestOf = ({ boxSearch, nested }: Section) =>
+  nested && nested.length < boxSearch.best.length ? nested : boxSearch.best;
 
-function endToEnd(job: Job, sections: Section[]): Layout {
-  const placements = new Array<Placement>(job.pieces.length);
+function endToEnd(problem: Problem, sections: Section[]): Layout {
+  const placements = new Array<Placement>(problem.pieces.length);
   let start = 0;
   let length = 0;
   for (const section of sections) {
@@ -70,50 +54,54 @@ function endToEnd(job: Job, sections: Section[]): Layout {
       placements[section.members[index]!] = { rotation, x: start + x, y };
     });
     length = start + layout.length;
-    start = length + (job.gap ?? 0);
+    start = length + (problem.gap ?? 0);
   }
   return { placements, length };
 }
 
-/** Only one section holds tables at a time, so memory hardly grows with the job. */
-function* nestSections({ job, kinds, spaces, random, offer }: Order, count: number): Task {
+/** Nests the sections in turn. Only one holds tables at a time, so memory hardly grows with the problem. */
+function* nestSections({ problem, kinds, spaces, random, offer }: NestingContext, count: number): Coroutine {
   const dealt = Array.from({ length: count }, (): number[] => []);
-  kinds.forEach((_, piece) => dealt[Math.floor(piece / RUN) % count]!.push(piece));
+  kinds.forEach((_, piece) => dealt[Math.floor(piece / piecesPerDeal) % count]!.push(piece));
   const sections: Section[] = [];
   for (const members of dealt) {
-    const part = { ...job, pieces: members.map((piece) => job.pieces[piece]!) };
-    sections.push({ members, job: part, bounds: yield* searchRectangles(part, sections.length) });
+    const part = { ...problem, pieces: members.map((piece) => problem.pieces[piece]!) };
+    sections.push({ members, problem: part, boxSearch: yield* searchRectangles(part, sections.length) });
   }
 
-  for (let effort = 1; ; effort *= PASS_GROWTH) {
+  for (let scale = 1; ; scale *= passGrowth) {
     for (const section of sections) {
-      const { members, bounds, nested } = section;
+      const { members, boxSearch, nested } = section;
       const before = bestOf(section);
-      const steps = before === bounds.best ? BOUNDS_STEPS * effort : 0;
-      for (let step = 0; step < steps && !bounds.finished; step++) {
-        bounds.step();
-        yield STEP_WORK;
+      const steps = before === boxSearch.best ? boxSteps * scale : 0;
+      for (let step = 0; step < steps && !boxSearch.finished; step++) {
+        boxSearch.step();
+        yield SCHEDULE.stepWork;
       }
-      const order = {
-        job: section.job,
+      const context = {
+        problem: section.problem,
         kinds: members.map((piece) => kinds[piece]!),
         spaces,
         random,
         offer: (layout: Layout) => (section.nested = layout),
-        rival: () => bounds.best,
+        bestByBoxes: () => boxSearch.best,
       };
-      const entries = Math.min(MOST_ENTRIES, FIRST_ENTRIES * effort);
-      yield* nestFor(FIRST_WORK * members.length * effort, order, entries, nested && bestOf(section));
-      if (bestOf(section) !== before) offer(endToEnd(job, sections));
+      const entries = Math.min(maxEntries, firstEntries * scale);
+      yield* nestFor(firstPassWork * members.length * scale, context, entries, nested && bestOf(section));
+      if (bestOf(section) !== before) offer(endToEnd(problem, sections));
       yield kinds.length;
     }
   }
 }
 
-/** Nests a small job whole, and a big one as sections laid end to end, each with a like mix of pieces. */
-export function* nestInSections(order: Order): Task {
-  const count = sectionCount(order.job, order.kinds);
-  if (count > 1) return yield* nestSections(order, count);
-  const rough = yield* nestFor(ROUGH_WORK * order.kinds.length, order, FIRST_ENTRIES);
-  yield* nest(order, MOST_ENTRIES, rough);
+/**
+ * Nests a small problem whole, and a big one as sections laid end to end, each with a similar mix of pieces.
+ * Splitting pays because tables grow with the square of the number of kinds, and moves slow down with the
+ * number of pieces.
+ */
+export function* nestInSections(context: NestingContext): Coroutine {
+  const count = sectionCount(context.problem, context.kinds);
+  if (count > 1) return yield* nestSections(context, count);
+  const coarse = yield* nestFor(coarseWork * context.kinds.length, context, firstEntries);
+  yield* nest(context, maxEntries, coarse);
 }

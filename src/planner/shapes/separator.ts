@@ -1,24 +1,29 @@
-import type { Task } from '../work';
+import { SCHEDULE, SHRINK } from '../config';
+import type { Coroutine } from '../work';
 import { Board } from './board';
-import { fill } from './fill';
+import { construct } from './construct';
 import type { Arrangement, Grid } from './grid';
 import { LineSearch } from './lineSearch';
 import { Mover } from './mover';
-import { Prices } from './prices';
+import { Penalties } from './penalties';
 
-/** A round counts as progress if it leaves less than this share of the least overlap so far. */
-const PROGRESS = 0.98;
+const { separatorPauseWork } = SCHEDULE;
+const { progressRatio } = SHRINK;
 
-/** How an attempt ended: the arrangement with the least overlap, and that overlap, which is 0 on success. */
-export interface Attempt {
+/** The arrangement with the least overlap that a separation reached. Its `loss` is 0 on success. */
+export interface Separation {
   arrangement: Arrangement;
   loss: number;
 }
 
-/** Pushes overlapping pieces apart on a strip of fixed length, by guided local search. */
+/**
+ * Pushes overlapping pieces apart on a strip of fixed length. The method follows Umetani, Yagiura, Imahori,
+ * Imamichi, Nonobe and Ibaraki, "Solving the irregular strip packing problem via guided local search for
+ * overlap minimization".
+ */
 export class Separator {
   private readonly board: Board;
-  private readonly prices: Prices;
+  private readonly penalties: Penalties;
   private readonly line: LineSearch;
   private readonly mover: Mover;
   /** The pieces that overlap, shuffled. */
@@ -29,46 +34,46 @@ export class Separator {
     private readonly random: () => number,
   ) {
     this.board = new Board(grid);
-    this.prices = new Prices(this.board);
-    this.line = new LineSearch(this.board, this.prices);
-    this.mover = new Mover(this.board, this.prices, this.line, random);
+    this.penalties = new Penalties(this.board);
+    this.line = new LineSearch(this.board, this.penalties);
+    this.mover = new Mover(this.board, this.penalties, this.line, random);
   }
 
   /** A new arrangement with no overlap. */
-  *fresh(): Task<Arrangement> {
-    yield* fill(this.board, this.line, this.random);
-    yield this.forget();
+  *fresh(): Coroutine<Arrangement> {
+    yield* construct(this.board, this.line, this.random);
+    yield this.resetPenalties();
     return this.board.snapshot();
   }
 
-  /** Returns every price to its base, and the work that took. */
-  forget(): number {
-    this.mover.forget();
-    return this.prices.lower(0);
+  /** Resets every penalty weight to its base. Returns the work done. */
+  resetPenalties(): number {
+    this.mover.resetFarCosts();
+    return this.penalties.lower(0);
   }
 
   /** Fits an arrangement to another length, giving up after `patience` rounds without progress. */
-  *attempt(from: Arrangement, length: number, patience: number): Task<Attempt> {
-    const { board, prices, mover, queue } = this;
+  *separate(from: Arrangement, length: number, patience: number): Coroutine<Separation> {
+    const { board, penalties, mover, queue } = this;
     yield* board.restore(from, length, this.random() * from.length);
-    let least: Attempt = { arrangement: from, loss: Infinity };
+    let least: Separation = { arrangement: from, loss: Infinity };
     this.enqueue();
     for (let idle = 0; board.overlaps > 0; idle++) {
       if (idle >= patience) return least;
       let work = 3 + board.count / 10;
       for (let k = 0; k < queue.length; k++) {
-        if (board.rivals[queue[k]!]!.length > 0) work += mover.move(queue[k]!);
-        // Resuming a stack of generators is slow, so small moves share a pause.
-        if (work > 250) {
+        if (board.overlapping[queue[k]!]!.length > 0) work += mover.move(queue[k]!);
+        // Resuming nested generators is slow, so several small moves share one pause.
+        if (work > separatorPauseWork) {
           yield work;
           work = 0;
         }
       }
       this.enqueue();
-      work += prices.raise(queue);
-      if (prices.loss < least.loss) {
-        if (prices.loss < least.loss * PROGRESS) idle = 0;
-        least = { arrangement: board.snapshot(), loss: prices.loss };
+      work += penalties.raise(queue);
+      if (penalties.loss < least.loss) {
+        if (penalties.loss < least.loss * progressRatio) idle = 0;
+        least = { arrangement: board.snapshot(), loss: penalties.loss };
       }
       yield work;
     }
@@ -78,13 +83,13 @@ export class Separator {
 
   private enqueue(): void {
     const { queue, random } = this;
-    const { rivals, count } = this.board;
+    const { overlapping, count } = this.board;
     let size = 0;
     for (let piece = 0; piece < count; piece++) {
-      if (rivals[piece]!.length === 0) continue;
-      const slot = (random() * (size + 1)) | 0;
-      queue[size++] = queue[slot] ?? piece;
-      queue[slot] = piece;
+      if (overlapping[piece]!.length === 0) continue;
+      const index = (random() * (size + 1)) | 0;
+      queue[size++] = queue[index] ?? piece;
+      queue[index] = piece;
     }
     queue.length = size;
   }

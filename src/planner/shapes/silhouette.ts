@@ -1,10 +1,8 @@
+import { NO_FIT } from '../config';
 import type { Outline, Point } from '../types';
 
-/** Points in order of x, each edge sloping less than the one before: the top of a convex shape. */
+/** The upper hull of a convex shape. Its points are in order of x, and its slope keeps falling. */
 export type Arch = readonly Point[];
-
-/** More arches follow an outline more closely, but the cost of a no-fit table grows with their number. */
-const MOST_ARCHES = 8;
 
 /** The outline as seen from above, in order of x. Where it jumps, two points share an x. */
 export function silhouetteOf(outline: Outline): Point[] {
@@ -73,10 +71,13 @@ function spanOver(points: Point[]): Span {
   return { points, arch: corners.map((index) => points[index]!), depth, deepest };
 }
 
-/** Arches that together cover a silhouette, bridging only hollows shallower than `tolerance` if they can. */
+/**
+ * Covers a silhouette with arches. It splits them at the deepest hollow until every hollow is within
+ * `tolerance`, or there are `maxArches` of them.
+ */
 export function archesOver(silhouette: Point[], tolerance: number): Arch[] {
   const spans = [spanOver(silhouette)];
-  while (spans.length < MOST_ARCHES) {
+  while (spans.length < NO_FIT.maxArches) {
     const worst = spans.reduce((a, b) => (b.depth > a.depth ? b : a));
     if (worst.depth <= tolerance) break;
     const halves = [worst.points.slice(0, worst.deepest + 1), worst.points.slice(worst.deepest)];

@@ -1,21 +1,20 @@
+import { BEAM } from '../config';
 import type { Strip } from './strip';
 
-const MOST_CELLS = 2048;
-
-/** The strip's width in cells, so that a width can index a table however fine the units are. */
-export interface Grid {
+/** Divides the strip's width into cells, so that a width can index a table however fine the units are. */
+export interface WidthTable {
   cellsPerUnit: number;
-  /** For each cell, about how much of a space that wide stays bare whichever boxes stand in it. */
+  /** For a space that many cells wide, about how much of its width no combination of boxes can fill. */
   unfillable: number[];
 }
 
-export function gridOf({ width, boxes }: Strip): Grid {
-  const unitsPerCell = Math.ceil(width / MOST_CELLS);
+export function widthTableOf({ width, boxes }: Strip): WidthTable {
+  const unitsPerCell = Math.ceil(width / BEAM.maxWidthCells);
   const cellsPerUnit = unitsPerCell === 1 ? 1 : 1 / unitsPerCell;
   const cells = Math.floor(width * cellsPerUnit) + 1;
   const cellsOf = (size: number) => BigInt(Math.round(size * cellsPerUnit));
 
-  // Bit n is set if some boxes side by side are n cells wide.
+  // This is the subset-sum table. Bit n is set if some boxes side by side are n cells wide.
   let sums = 1n;
   for (const box of boxes) {
     const turned = box.turnable ? sums << cellsOf(box.height) : 0n;

@@ -1,10 +1,11 @@
-import type { Task } from '../work';
+import { NO_FIT } from '../config';
+import type { Coroutine } from '../work';
 import type { Arrangement, Grid } from './grid';
 import { BIAS } from './noFit';
 
-/** Pieces within this many cells of touching are worth measuring exactly. */
-const NEAR = 8;
-/** Keeps rounding errors from going round a loop of locked pieces for ever. */
+const { exactWithinCells } = NO_FIT;
+
+/** Smaller moves than this are ignored, or rounding errors could push interlocked pieces along for ever. */
 const NEGLIGIBLE = 1e-9;
 
 /** Piece `ahead` lies at least `distance` beyond piece `behind`. */
@@ -15,13 +16,13 @@ interface Spacing {
 }
 
 /**
- * Slides every piece towards the start of the strip until it touches, free of the grid. That wins back the
- * part of a cell lost at each joint. Returns the anchors' places along the strip.
+ * Slides every piece towards the start of the strip until it touches another, ignoring the grid. That wins
+ * back the part of a cell lost between each two pieces. Returns the anchors' places along the strip.
  */
-export function* closeUp(
-  { job, poses, along, across }: Grid,
+export function* compact(
+  { problem, poses, along, across }: Grid,
   { pose, x, y }: Arrangement,
-): Task<Float64Array> {
+): Coroutine<Float64Array> {
   const { cells, origins } = along;
   const order = [...x.keys()].sort((a, b) => x[a]! - x[b]!);
   const bottoms = y.map((at, piece) => at + across.poseLow[pose[piece]!]!);
@@ -41,7 +42,7 @@ export function* closeUp(
       if (entry === 0 || isBehind) continue;
       // A piece that is neither ahead nor behind lies in a hollow, and keeps its place there.
       let distance = Math.min(dx, entry - bias);
-      if (dx >= entry - bias && dx - distance < NEAR) {
+      if (dx >= entry - bias && dx - distance < exactWithinCells) {
         distance = Math.min(distance, along.exact(own, theirs, dy));
         work += 10;
       }
@@ -52,7 +53,7 @@ export function* closeUp(
   }
 
   // A pose reaches as far back as its half turn reaches forward.
-  const places = Float64Array.from(pose, (p) => (poses[p ^ 1]!.reach + (job.gap ?? 0) / 2) / along.cell);
+  const places = Float64Array.from(pose, (p) => (poses[p ^ 1]!.reach + (problem.gap ?? 0) / 2) / along.cell);
   for (let moved = true; moved;) {
     moved = false;
     for (let k = 0; k < spacings.length; k++) {

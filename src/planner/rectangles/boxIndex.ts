@@ -1,43 +1,48 @@
-import type { Task } from '../work';
-import type { Grid } from './grid';
+import type { Coroutine } from '../work';
+import type { WidthTable } from './widthTable';
 import { areaOfBox, leastHeightOf, sortingWork, type Box } from './strip';
 
-/** Sets of items are lists of words. Thirty bits keep a word a small integer in every engine. */
+/**
+ * A set of items is a bit set in a list of words. Thirty bits keep a word a small integer in every engine.
+ */
 const WORD_BITS = 30;
 
-/** Sizes are looked up by their low bits. Two that share them only add a candidate. */
+/** Sizes are looked up by their low bits. A collision is harmless, because it only adds a candidate. */
 const SIZE_MASK = 255;
 
-/** A box and what it is worth to have laid it. Boxes of one `kind` can stand in for each other. */
-export interface Wanted {
+/** A box and the reward for laying it. Boxes of one `kind` are interchangeable. */
+export interface ValuedBox {
   box: Box;
   kind: number;
-  worth: number;
+  value: number;
 }
 
 /**
- * The boxes of one attempt, indexed for the beam. An item is a box either way up. Items are numbered from
- * the most worth to the least, so walking the bits of a set meets the best first.
+ * The boxes of one run of the beam, indexed by size. An item is a box in one orientation. Items are numbered
+ * in order of falling value, so a walk through the bits of a set meets the best first.
  */
-export type Catalogue = ReturnType<typeof catalogueOf> extends Task<infer Result> ? Result : never;
+export type BoxIndex = ReturnType<typeof indexBoxes> extends Coroutine<infer Result> ? Result : never;
 
-export function* catalogueOf(wanted: readonly Wanted[], { cellsPerUnit, unfillable }: Grid) {
-  const ranked = wanted.slice().sort((a, b) => b.worth - a.worth);
+export function* indexBoxes(valuedBoxes: readonly ValuedBox[], { cellsPerUnit, unfillable }: WidthTable) {
+  const ranked = valuedBoxes.slice().sort((a, b) => b.value - a.value);
   yield sortingWork(ranked);
 
   const boxes: Box[] = [];
   const widths: number[] = [];
   const heights: number[] = [];
   const areas: number[] = [];
-  const worths: number[] = [];
+  const values: number[] = [];
   const kinds: number[] = [];
   const wordOf: number[] = [];
   const bitOf: number[] = [];
-  /** The items that change hands when an item is laid: its box goes, and the next of its kind comes. */
+  /**
+   * The items whose bits flip when an item is laid. Its own box leaves the set, and the next of its kind
+   * joins.
+   */
   const toggles: number[][] = [];
   const firstOfKind: number[] = [];
   const lastOfKind = new Map<number, number[]>();
-  for (const { box, kind, worth } of ranked) {
+  for (const { box, kind, value } of ranked) {
     const items = box.turnable ? [boxes.length, boxes.length + 1] : [boxes.length];
     (lastOfKind.get(kind) ?? firstOfKind).push(...items);
     lastOfKind.set(kind, items);
@@ -48,7 +53,7 @@ export function* catalogueOf(wanted: readonly Wanted[], { cellsPerUnit, unfillab
       widths[item] = turned ? box.height : box.width;
       heights[item] = turned ? box.width : box.height;
       areas[item] = areaOfBox(box);
-      worths[item] = worth;
+      values[item] = value;
       kinds[item] = kind;
       wordOf[item] = (item / WORD_BITS) | 0;
       bitOf[item] = 1 << (item % WORD_BITS);
@@ -57,7 +62,7 @@ export function* catalogueOf(wanted: readonly Wanted[], { cellsPerUnit, unfillab
   }
   yield boxes.length;
 
-  function* sortedBy(sizes: readonly number[], direction = 1): Task<number[]> {
+  function* sortedBy(sizes: readonly number[], direction = 1): Coroutine<number[]> {
     const items = sizes.map((_, item) => item).sort((a, b) => direction * (sizes[a]! - sizes[b]!));
     yield sortingWork(items);
     return items;
@@ -104,7 +109,7 @@ export function* catalogueOf(wanted: readonly Wanted[], { cellsPerUnit, unfillab
     heights,
     leastHeights,
     areas,
-    worths,
+    values,
     kinds,
     wordOf,
     bitOf,

@@ -1,23 +1,35 @@
-import type { Task } from '../work';
-import { movedTo, runsOf, sortingWork, topOf, type Box, type Laid, type Packing } from './strip';
+import { STRATEGIES } from '../config';
+import type { Coroutine } from '../work';
+import {
+  movedTo,
+  groupsBetweenCuts,
+  sortingWork,
+  topOf,
+  type Box,
+  type PlacedBox,
+  type Packing,
+} from './strip';
 
-/** How strongly bands with much bare cloth are drawn towards the end. */
-const PULL_OF_WASTE = 2;
+const { wastePull } = STRATEGIES.repackEnd;
 
 /**
- * Shuffles a packing's bands, the parts between cuts right across, and turns some end for end. Its height
- * stays the same, but any part of it can come to lie at the end.
+ * Shuffles a packing's bands and turns some of them end for end. A band is the part between two cuts right
+ * across the strip. The height stays the same, but any band can come to lie at the end.
  */
-export function* shuffleBands({ laid }: Packing, stripWidth: number, random: () => number): Task<Laid[]> {
-  const bands = runsOf(laid, true).map((band) => {
+export function* shuffleBands(
+  { laid }: Packing,
+  stripWidth: number,
+  random: () => number,
+): Coroutine<PlacedBox[]> {
+  const bands = groupsBetweenCuts(laid, true).map((band) => {
     const used = band.laid.reduce((sum, { width, height }) => sum + width * height, 0);
     const bareShare = 1 - used / ((band.end - band.start) * stripWidth);
-    return { band, turn: random() * (1 + PULL_OF_WASTE * bareShare) };
+    return { band, rank: random() * (1 + wastePull * bareShare) };
   });
   yield sortingWork(laid) + laid.length / 2;
-  bands.sort((a, b) => a.turn - b.turn);
+  bands.sort((a, b) => a.rank - b.rank);
 
-  const shuffled: Laid[] = [];
+  const shuffled: PlacedBox[] = [];
   let floor = 0;
   for (const { band } of bands) {
     const reversed = random() < 0.5;
@@ -32,10 +44,10 @@ export function* shuffleBands({ laid }: Packing, stripWidth: number, random: () 
 
 /** Lifts off the `count` boxes that reach highest, and any others that pass the ceiling. */
 export function* liftEnd(
-  laid: readonly Laid[],
+  laid: readonly PlacedBox[],
   count: number,
   ceiling: number,
-): Task<{ kept: Laid[]; lifted: Box[] }> {
+): Coroutine<{ kept: PlacedBox[]; lifted: Box[] }> {
   const rising = laid.slice().sort((a, b) => a.bottom + a.height - b.bottom - b.height);
   yield sortingWork(rising);
   let keep = Math.max(0, rising.length - count);
