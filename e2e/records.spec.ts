@@ -1,4 +1,4 @@
-import { driveRecords, seededBackup, seededImage, SMALL } from './records';
+import { driveRecords, seededBackup, seededImage, SMALL, unmigratable } from './records';
 
 import { backupOf, edited, imageIn, olderImage, recordsInImage, withTornTable } from '../test/records/files';
 import { expect, test } from './fixtures';
@@ -58,10 +58,10 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
   await expect(reminder).toBeHidden();
   await page.clock.fastForward(DAY_MS);
   await expect(reminder).toBeVisible();
+  await app.backUp('No');
+  await expect(reminder).toBeVisible();
   await app.backUp();
   await expect(reminder).toBeHidden();
-  await page.getByRole('button', { name: "I didn't save it" }).click();
-  await expect(reminder).toBeVisible();
 
   await app.press('Settings');
   // The snapshot is taken in the background, and the list is read each time that it is unfolded.
@@ -69,6 +69,65 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
     await app.press('Snapshots');
     await expect(app.text('Daily')).toBeVisible({ timeout: 1000 });
   }).toPass();
+});
+
+test('a backup counts once the save picker has written it', async ({ page }) => {
+  await app.start();
+  await app.addProject('Curlew jib');
+  await page.goto('/settings');
+  // The first picker is cancelled. The second gives a real file, in the site's own storage.
+  await page.evaluate(() => {
+    let picks = 0;
+    window.showSaveFilePicker = async ({ suggestedName }) => {
+      if (!picks++) throw new DOMException('Cancelled', 'AbortError');
+      const folder = await navigator.storage.getDirectory();
+      return (window.chosen = await folder.getFileHandle(suggestedName, { create: true }));
+    };
+  });
+  await app.press('Back up');
+  await expect(app.toast()).toContainText('No backup was saved');
+  await expect(app.text('Last backup saved')).toBeHidden();
+  await app.press('Back up');
+  await expect(app.text('Last backup saved')).toBeVisible();
+  const saved = await page.evaluate(async () => (await (await window.chosen.getFile()).bytes()).toBase64());
+  expect(recordsInImage(imageIn(Buffer.from(saved, 'base64')))).toEqual(recordsInImage(await app.database()));
+});
+
+for (const isPersistent of [false, true])
+  test(`a browser that ${isPersistent ? 'grants' : 'refuses'} persistent storage`, async ({ page }) => {
+    await page.addInitScript((answer) => {
+      navigator.storage.persisted = async () => ((window.wasAsked = true), answer);
+    }, isPersistent);
+    await page.goto('/settings');
+    await page.waitForFunction(() => window.wasAsked);
+    await app.press('Snapshots');
+    await expect(app.text('This browser may clear the records')).toBeVisible({ visible: !isPersistent });
+  });
+
+test('an upgrade waits for a copy of the records, and a saved file will do', async ({ page }) => {
+  await app.start();
+  await app.plant(olderImage(2));
+  await app.refuseSnapshots();
+  await page.goto('/');
+  await expect(app.text("Couldn't keep a copy before the update")).toBeVisible();
+  await app.backUp('No', 'Save the records as a file');
+  expect(Buffer.compare(await app.database(), olderImage(2))).toBe(0);
+  const saved = await app.backUp('Yes, I saved it', 'Save the records as a file');
+  expect(Buffer.compare(imageIn(saved), olderImage(2))).toBe(0);
+  await app.open('Projects', 'Old jib');
+});
+
+test('an upgrade that fails leaves every byte, keeps a copy, and offers no fresh start', async ({ page }) => {
+  await app.start();
+  await app.plant(unmigratable());
+  await page.goto('/');
+  await expect(app.text("Couldn't update the records")).toBeVisible();
+  await app.press('Try again');
+  await app.press('Earlier copies');
+  await expect(page.getByText('Before an update')).toHaveCount(1);
+  await expect(app.button('Start with no records')).toBeHidden();
+  expect(Buffer.compare(await app.database(), unmigratable())).toBe(0);
+  expect(Buffer.compare(imageIn(await app.download(() => app.press('Save a copy'))), unmigratable())).toBe(0);
 });
 
 test('records that will not open are set aside, and a snapshot takes their place', async ({ page }) => {
@@ -87,9 +146,15 @@ test('records that will not open are set aside, and a snapshot takes their place
   await app.home('Loft');
   await app.press('Settings');
   await app.press('Snapshots');
-  await expect(app.text('Damaged, set aside')).toBeVisible();
+  await expect(app.text('Could not be used, set aside')).toBeVisible();
   const setAside = await app.download(() => app.press('Save a copy'));
   expect(Buffer.compare(imageIn(setAside), damaged)).toBe(0);
+
+  await app.text('Could not be used, set aside').click();
+  await app.press('Delete this snapshot');
+  await app.answer('Delete for good');
+  await expect(app.text('Could not be used, set aside')).toBeHidden();
+  await expect(app.text('Before an update')).toBeVisible();
 });
 
 test('with no snapshot, the ways on are a backup file or empty records', async ({ page }) => {
@@ -119,7 +184,7 @@ test('damage inside records that open is found by the check, and mended by a res
   await app.press('Settings');
   await app.expectSound();
   await app.press('Snapshots');
-  await expect(app.text('Damaged, set aside')).toBeVisible();
+  await expect(app.text('Could not be used, set aside')).toBeVisible();
 });
 
 test('records from a newer version are left untouched', async ({ page }) => {
@@ -207,7 +272,7 @@ test("backups, restores and snapshots take none of the browser's six database fi
   expect((await app.poolPaths()).sort()).toEqual(['', '', '', '', '', '/sail-loft.db']);
   await page.goto('/settings');
   await app.press('Snapshots');
-  await expect(page.getByText('Before a restore')).toHaveCount(3);
+  await expect(page.getByText('Before a restore')).toHaveCount(7);
 });
 
 test('the sample loft says what it is on every screen, and leaves no trace', async ({ page }) => {

@@ -1,7 +1,7 @@
 // Backups, long jobs, and records that will not open.
 import { backupOf, edited, olderImage, withTornTable } from '../../test/records/files';
 import { expect } from '../fixtures';
-import { seededImage, SMALL } from '../records';
+import { seededImage, SMALL, unmigratable } from '../records';
 import { addProject, holdBack } from './steps';
 
 const DAY_MS = 86_400_000;
@@ -42,9 +42,26 @@ export const RECORDS = {
     await app.press('Snapshots');
     await app.text('Before a restore').scrollIntoViewIfNeeded();
     await look('snapshots');
-    await app.backUp();
-    await expect(app.toast()).toContainText('Backup file made');
+    await page.evaluate(() => (window.showSaveFilePicker = undefined));
+    await app.press('Back up');
+    await expect(app.text('Did you save the backup?')).toBeVisible();
+    await look('backup-question');
+    await app.answer('Yes, I saved it');
+    await expect(app.toast()).toContainText('Backup saved');
     await look('backup-made');
+  },
+
+  async 'an upgrade that stops'(app, look, page) {
+    await app.plant(unmigratable());
+    await page.goto('/');
+    await expect(app.button('Save the records as a file')).toBeVisible();
+    await look('launch-upgrade-failed');
+
+    await app.plant(olderImage(2));
+    await app.refuseSnapshots();
+    await page.goto('/');
+    await expect(app.button('Save the records as a file')).toBeVisible();
+    await look('launch-upgrade-blocked');
   },
 
   async 'records that will not open'(app, look, page) {

@@ -18,6 +18,10 @@ const FAULTS = {
   short: ['This backup is incomplete', `Its end is missing, as when a copy is cut short. ${ANOTHER}`],
   altered: ['This backup has been altered or damaged', `It no longer matches its checksum. ${ANOTHER}`],
   unsound: ['The records in this backup are damaged', 'Try an earlier backup.'],
+  upgrade: [
+    'This version could not update the backup',
+    'The file is whole. Keep it, and restore it once Sail Loft has been updated.',
+  ],
   newer: ['This backup is from a newer version', 'Update Sail Loft, then restore it.'],
 } as const;
 
@@ -39,7 +43,7 @@ export interface Backup {
 
 export const isTooLarge = (bytes: number) => bytes > LARGEST_MB * MEGABYTE;
 
-/** A megabyte at a time, so that the screen keeps answering. */
+/** Works a megabyte at a time, so that the screen stays responsive. */
 async function inPieces(
   bytes: Uint8Array,
   take: (piece: Uint8Array, at: number) => void,
@@ -58,7 +62,7 @@ export async function checksumOf(bytes: Uint8Array, progress?: Progress): Promis
   return sum >>> 0;
 }
 
-/** The bytes in a buffer of their own, after `room` empty ones. */
+/** Copies the bytes into a new buffer, leaving `room` bytes free at its start. */
 export async function copyOf(bytes: Uint8Array, room = 0): Promise<Uint8Array> {
   const copy = new Uint8Array(room + bytes.length);
   await inPieces(bytes, (piece, at) => copy.set(piece, room + at));

@@ -11,8 +11,10 @@ async function keepOfflineCopy() {
 }
 
 export const keepInstalled: typeof Phone.keepInstalled = () => {
-  // Browsers offer both only over HTTPS and on loopback, and may refuse either. The app runs regardless.
+  // Service workers and persistent storage need HTTPS or loopback. The app runs even if they are refused.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   navigator.storage.persist().catch(noop);
   window.addEventListener('load', () => void keepOfflineCopy().catch(noop));
 };
+
+export const mayBeCleared: typeof Phone.mayBeCleared = async () => !(await navigator.storage.persisted());

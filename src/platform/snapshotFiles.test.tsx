@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import {
+  hasSnapshotFile,
   listSnapshotFiles,
   writeSnapshotFile,
   readDatabaseFile,
@@ -16,6 +17,7 @@ it('keeps, replaces and removes files', async () => {
   await writeSnapshotFile('a', Uint8Array.of(1));
   await writeSnapshotFile('a', Uint8Array.of(2, 3));
   expect(await listSnapshotFiles()).toEqual(['a']);
+  expect([await hasSnapshotFile('a'), await hasSnapshotFile('b')]).toEqual([true, false]);
   expect([...(await readSnapshotFile('a'))]).toEqual([2, 3]);
   await deleteSnapshotFile('a');
   expect(await listSnapshotFiles()).toEqual([]);

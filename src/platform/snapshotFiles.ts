@@ -3,8 +3,10 @@ import { writeWhole } from './writeWhole';
 
 // Snapshots are plain files in a folder that belongs to the app, and that the system never clears.
 
+const FOLDER = 'snapshots';
+
 function folder() {
-  const snapshots = new Directory(Paths.document, 'snapshots');
+  const snapshots = new Directory(Paths.document, FOLDER);
   snapshots.create({ idempotent: true });
   return snapshots;
 }
@@ -15,6 +17,9 @@ export const listSnapshotFiles = (): Promise<string[]> =>
       .list()
       .map(({ name }) => name),
   );
+
+export const hasSnapshotFile = (name: string): Promise<boolean> =>
+  Promise.resolve().then(() => new File(Paths.document, FOLDER, name).exists);
 
 export const readSnapshotFile = (name: string): Promise<Uint8Array> => new File(folder(), name).bytes();
 
@@ -33,7 +38,7 @@ export async function writeSnapshotFile(name: string, bytes: Uint8Array): Promis
 export const deleteSnapshotFile = (name: string): Promise<void> =>
   Promise.resolve().then(() => new File(folder(), name).delete());
 
-/** One of expo-sqlite's files as it lies, however damaged. Null if there is none. */
+/** The bytes of one of expo-sqlite's files, however damaged it is. Null if there is none. */
 export async function readDatabaseFile(name: string): Promise<Uint8Array | null> {
   const file = new File(Paths.document, 'SQLite', name);
   return file.exists ? await file.bytes() : null;

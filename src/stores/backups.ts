@@ -1,34 +1,37 @@
 import { limitAsync } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import {
   contents,
   emptyCopy,
   healthOf,
+  imageOf,
   isEmpty,
   openCopy,
   type Contents,
   type Copy,
   type Health,
 } from '../data/backup/copy';
-import { replaceOpen, replaceUnreadable } from '../data/backup/restore';
+import { finishRestore, replaceOpen, replaceUnreadable } from '../data/backup/restore';
 import {
+  deleteSnapshot,
+  findIdentical,
+  keepSnapshot,
   listSnapshots,
   rotate,
-  takeSnapshot,
   type Snapshot,
   type SnapshotKind,
 } from '../data/backup/snapshots';
 import { noteBackup } from '../data/commands/backup';
 import type { Connection } from '../data/connection';
 import type { Database, Environment } from '../data/database';
-import type { LastBackup } from '../data/queries/backup';
+import { openFile } from '../data/open';
 import { checkRecords } from '../data/queries/check';
 import { dayOf, formatMoment } from '../domain/days';
 import type { Refused } from '../domain/outcome';
 import { BadBackup, checksumOf, isTooLarge, readBackup, writeBackup } from '../files/backup';
 import { between, type Progress } from '../files/progress';
-import { shareFile, type PickedFile } from '../platform/files';
+import { clearCachedCopies, saveFile, shareFile, type Delivery, type PickedFile } from '../platform/files';
+import { logError } from '../platform/log';
 import { readSnapshotFile } from '../platform/snapshotFiles';
 import type { Loft } from './loft';
 
@@ -41,60 +44,83 @@ export interface Preview extends Copy {
   ours: Contents | null;
 }
 
-interface BackedUp {
+/** A backup goes to a folder that the person picks, or to the share sheet. */
+export type Destination = 'folder' | 'share';
+
+/** Asks the person whether the file was saved. It is called only when the system cannot say. */
+type AskIfSaved = () => Promise<boolean>;
+
+interface BackupResult {
+  saved: boolean;
   flaw?: Exclude<Health, 'sound'> | 'large';
-  /** Puts the reminder back as it was, for when the file went nowhere. */
-  retract?: () => Promise<void>;
 }
 
-const share = (what: string, madeAt: number, file: Uint8Array) =>
-  shareFile(
-    `Sail Loft ${what} ${dayOf(madeAt)} ${formatMoment(madeAt).slice(-5).replace(':', '')}.sailloft`,
-    file,
-    'application/octet-stream',
-  );
+const FILE_TYPE = 'application/octet-stream';
 
-const imageOf = (connection: Connection) => connection.inTurn(() => connection.sqlite.serializeAsync());
+const fileName = (what: string, madeAt: number) =>
+  `Sail Loft ${what} ${dayOf(madeAt)} ${formatMoment(madeAt).slice(-5).replace(':', '')}.sailloft`;
+
+const DAILY_KINDS = { sound: 'daily', flawed: 'flawed', damaged: 'corrupt' } as const;
 
 const BACK_OFF_MS = 500;
 
-/** Waits until the records are not in use. A browser has one thread for them and for the copy being checked. */
-async function giveWay(connection: Connection): Promise<void> {
+/** A browser has one thread for the live records and the copy being checked, so the check waits for them. */
+async function waitUntilIdle(connection: Connection): Promise<void> {
   const isIdle = () => Promise.race([connection.inTurn(() => Promise.resolve(true)), delay(0)]);
   while (!(await isIdle())) await delay(BACK_OFF_MS);
 }
 
-/** Backups, snapshots and restores. The launcher loads it when one of them is first wanted. */
+/** Backups, snapshots and restores. The launcher loads this when one of them is first wanted. */
 export class Backups {
   readonly snapshots = listSnapshots;
-  /** Jobs that write to the shelf go one at a time. */
-  private readonly inTurn = limitAsync(<Value>(job: () => Promise<Value>) => job(), 1);
+  readonly finishRestore = finishRestore;
+  readonly clearCachedCopies = clearCachedCopies;
+  /** Snapshot files are written one at a time. */
+  private readonly inTurn = limitAsync(<Value>(write: () => Promise<Value>) => write(), 1);
 
   constructor(private readonly environment: Environment) {}
 
-  /** A file that could not be restored is still handed over, as the best there is, but does not count. */
-  async backUp(loft: Loft, progress?: Progress): Promise<BackedUp> {
+  /** A file that could not be restored is still saved, as the best there is, but the reminder stays. */
+  async backUp(
+    loft: Loft,
+    to: Destination,
+    askIfSaved: AskIfSaved,
+    progress?: Progress,
+  ): Promise<BackupResult> {
     const { database } = loft;
-    const [madeAt, commandsDone] = [this.environment.now(), database.commandsDone];
-    const image = await imageOf(database.connection);
-    const checksum = await checksumOf(image, between(progress, 0.1, 0.3));
-    const health = await healthOf(image, this.environment, between(progress, 0.3, 0.9));
-    const file = await writeBackup({ madeAt, image, checksum });
-    await progress?.(1);
-    await share('backup', madeAt, file);
-
-    if (isTooLarge(file.length)) return { flaw: 'large' };
-    if (health === 'damaged') return { flaw: health };
-
-    const changedAt = database.commandsDone === commandsDone ? null : madeAt;
-    // On a full disk the date cannot be noted, and the backup matters all the more.
-    const note = (state: LastBackup) => loft.attemptCommand(noteBackup(state))().then(noop, noop);
-    const before = await loft.read('lastBackup');
-    await note({ backedUpAt: madeAt, changedAt });
-    return {
-      flaw: health === 'sound' ? undefined : health,
-      retract: () => note({ ...before, changedAt: before.changedAt ?? madeAt }),
+    const made: Omit<BackupResult, 'saved'> & { at: number; commandsDone: number } = {
+      at: 0,
+      commandsDone: 0,
     };
+    const saved = await this.deliver(to, askIfSaved, async () => {
+      [made.at, made.commandsDone] = [this.environment.now(), database.commandsDone];
+      const image = await imageOf(database.connection);
+      const checksum = await checksumOf(image, between(progress, 0.1, 0.3));
+      const health = await healthOf(image, this.environment, between(progress, 0.3, 0.9));
+      const file = await writeBackup({ madeAt: made.at, image, checksum });
+      if (isTooLarge(file.length)) made.flaw = 'large';
+      else if (health !== 'sound') made.flaw = health;
+      await progress?.(1);
+      return file;
+    });
+
+    if (saved && made.flaw !== 'large' && made.flaw !== 'damaged') {
+      const changedAt = database.commandsDone === made.commandsDone ? null : made.at;
+      // On a full disk the date cannot be noted, but the backup has been made.
+      await loft
+        .attemptCommand(noteBackup({ backedUpAt: made.at, changedAt }))()
+        .catch((error) => logError('Noting a backup', error));
+    }
+    return { saved, flaw: made.flaw };
+  }
+
+  /** Saves records that are waiting for an upgrade as a backup file, just as they are. */
+  saveUnopened(askIfSaved: AskIfSaved): Promise<boolean> {
+    return this.deliver('folder', askIfSaved, async () => {
+      const sqlite = await openFile();
+      const image = await sqlite.serializeAsync().finally(() => sqlite.closeAsync());
+      return writeBackup({ madeAt: this.environment.now(), image, checksum: await checksumOf(image) });
+    });
   }
 
   /** Changes nothing. Close the preview's database when it is no longer wanted. */
@@ -135,28 +161,57 @@ export class Backups {
   }
 
   async shareSnapshot({ name, kind, madeAt }: Snapshot): Promise<void> {
-    await share(kind === 'damaged' ? 'damaged records' : 'snapshot', madeAt, await readSnapshotFile(name));
+    const what = kind === 'damaged' || kind === 'corrupt' ? 'damaged records' : 'snapshot';
+    await shareFile(fileName(what, madeAt), await readSnapshotFile(name), FILE_TYPE);
   }
 
-  /** Empty records are passed over, lest they push out the last snapshots of a loft that has been wiped. */
+  deleteSnapshot(snapshot: Snapshot): Promise<void> {
+    return this.inTurn(() => deleteSnapshot(snapshot));
+  }
+
+  /** Empty records get no snapshot, which would push out the last ones of a loft that has been wiped. */
   async takeDaily({ connection, settings }: Database): Promise<'kept' | 'empty' | 'unsound'> {
     if (await connection.inTurn(() => isEmpty(connection.db, settings))) return 'empty';
-    const today = dayOf(this.environment.now());
-    if ((await listSnapshots('daily')).some(({ madeAt }) => dayOf(madeAt) === today)) return 'kept';
-    return (await this.take('daily', connection)) ? 'kept' : 'unsound';
+    const madeAt = this.environment.now();
+    const hasToday = async (kind: SnapshotKind) =>
+      (await listSnapshots(kind)).some((snapshot) => dayOf(snapshot.madeAt) === dayOf(madeAt));
+    if (await hasToday('daily')) return 'kept';
+
+    return this.inTurn(async () => {
+      const pause = () => waitUntilIdle(connection);
+      const image = await imageOf(connection);
+      const checksum = await checksumOf(image, pause);
+      if (await findIdentical('daily', checksum)) return 'kept';
+      const kind = DAILY_KINDS[await healthOf(image, this.environment, pause)];
+      if (!(await hasToday(kind)))
+        await rotate(kind, await keepSnapshot(kind, { madeAt, image, checksum }), madeAt);
+      return kind === 'daily' ? 'kept' : 'unsound';
+    });
   }
 
-  take(kind: SnapshotKind, connection: Connection): Promise<boolean> {
+  /**
+   * Keeps the records as they are, unchecked: a check would have to run the migration that the copy guards against.
+   * Call the returned function once the upgrade has succeeded, so that failed starts push no copy out.
+   */
+  keepBeforeUpgrade(connection: Connection): Promise<() => Promise<void>> {
     return this.inTurn(async () => {
-      const name = await takeSnapshot(kind, await imageOf(connection), this.environment, () =>
-        giveWay(connection),
-      );
-      if (name) await rotate(kind, name);
-      return name !== null;
+      const [madeAt, image] = [this.environment.now(), await imageOf(connection)];
+      const name = await keepSnapshot('upgrade', { madeAt, image, checksum: await checksumOf(image) });
+      return () => rotate('upgrade', name, madeAt);
     });
   }
 
   check({ database }: Loft): Promise<string[]> {
     return database.read(checkRecords());
+  }
+
+  /** True only if the system or the person says that the file was saved. */
+  private async deliver(to: Destination, askIfSaved: AskIfSaved, make: () => Promise<Uint8Array>) {
+    const name = fileName('backup', this.environment.now());
+    const delivery: Delivery =
+      to === 'folder'
+        ? await saveFile(name, make, FILE_TYPE)
+        : await shareFile(name, await make(), FILE_TYPE).then(() => 'unconfirmed');
+    return delivery === 'unconfirmed' ? askIfSaved() : delivery === 'saved';
   }
 }

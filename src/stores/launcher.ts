@@ -3,9 +3,11 @@ import { action, makeObservable, observable, observableRef, runInAction } from '
 import type { Connection } from '../data/connection';
 import { Database, type Environment } from '../data/database';
 import { CannotOpen } from '../data/migrate';
-import { deviceEnvironment, openFile } from '../data/open';
+import { awaitsUpgrade, deviceEnvironment, isBlank, openFile, PENDING_RESTORE } from '../data/open';
 import { dayOf } from '../domain/days';
 import { forgetAddress } from '../platform/address';
+import { logError } from '../platform/log';
+import { hasSnapshotFile } from '../platform/snapshotFiles';
 import { waitForOtherTabs } from '../platform/tabLock';
 import type { Backups } from './backups';
 import { Loft } from './loft';
@@ -13,8 +15,11 @@ import { Loft } from './loft';
 /** How long the records go unused before the day's snapshot is taken. */
 const QUIET_MS = 10_000;
 
-/** By then the dashboard has been read. */
+/** How long after opening the first command is prepared for. The dashboard has been read by then. */
 const STARTED_MS = 600;
+
+/** An upgrade is blocked when no copy could be kept first. Either way, the old records are whole. */
+export type UpgradeTrouble = 'upgradeBlocked' | 'upgradeFailed';
 
 export type Launch =
   | { state: 'opening' }
@@ -22,14 +27,14 @@ export type Launch =
   | { state: 'open'; loft: Loft; sample?: Loft }
   | { state: 'elsewhere' }
   | { state: 'newer' }
-  | { state: 'unreadable'; cause: string };
+  | { state: UpgradeTrouble | 'unreadable'; cause: string };
 
 /** Opens the loft's records, or says why it cannot. */
 export class Launcher {
   launch: Launch = { state: 'opening' };
-  /** Goes up whenever open records are left, so that no screen carries anything over from other records. */
+  /** Counts each change from one set of records to another, so that screens can start afresh. */
   launches = 0;
-  /** Why today has no snapshot, when it should. */
+  /** Set when the records failed today's check, or today's snapshot could not be saved. */
   snapshotTrouble: 'unsound' | 'unsaved' | null = null;
   private snapshotDay = '';
   private loaded: Backups | null = null;
@@ -49,22 +54,12 @@ export class Launcher {
     return this.launch.state === 'open' ? this.launch.loft.database : null;
   }
 
-  open = async (): Promise<void> => {
-    this.show({ state: 'opening' });
-    try {
-      const database = await Database.open(await openFile(), this.environment, this.beforeUpgrade);
-      database.onUse = this.whenQuiet;
-      const loft = new Loft(database);
-      loft.dashboard(dayOf(this.environment.now())).catchUp();
-      this.show({ state: 'open', loft });
-      this.afterStart();
-    } catch (error) {
-      if (error instanceof CannotOpen && error.reason === 'newer') this.show({ state: 'newer' });
-      else this.show({ state: 'unreadable', cause: rootCause(error) });
-    }
-  };
+  open = (): Promise<void> => this.openRecords({ isSavedAsFile: false });
 
-  /** After a restore. A new `Loft` has none of the old one's settings, lists or undo tokens. */
+  /** The person has saved the old records as a file, so the upgrade may run even if no snapshot can be kept. */
+  upgradeAfterSaving = (): Promise<void> => this.openRecords({ isSavedAsFile: true });
+
+  /** Opens the records after a restore. A new `Loft` has none of the old one's settings, lists or undo tokens. */
   async reopen(): Promise<void> {
     forgetAddress();
     runInAction(() => (this.snapshotTrouble = null));
@@ -102,15 +97,55 @@ export class Launcher {
     this.whenQuiet.cancel();
   };
 
-  /** The upgrade is all or nothing, so the want of a snapshot is no reason to lock the loft out. */
-  private readonly beforeUpgrade = async (connection: Connection): Promise<void> => {
-    this.show({ state: 'upgrading' });
-    await this.backups()
-      .then((backups) => backups.take('upgrade', connection))
-      .catch(noop);
-  };
+  private async openRecords({ isSavedAsFile }: { isSavedAsFile: boolean }): Promise<void> {
+    this.show({ state: 'opening' });
+    const upgrade: { stopsAs?: UpgradeTrouble; rotateCopies?: () => Promise<void> } = {};
 
-  private readonly afterStart = debounce(() => void this.database?.getReady().catch(noop), STARTED_MS);
+    const beforeUpgrade = async (connection: Connection) => {
+      this.show({ state: 'upgrading' });
+      upgrade.stopsAs = 'upgradeBlocked';
+      try {
+        upgrade.rotateCopies = await (await this.backups()).keepBeforeUpgrade(connection);
+      } catch (error) {
+        if (!isSavedAsFile) throw error;
+        logError('Keeping a copy before an upgrade', error);
+      }
+      upgrade.stopsAs = 'upgradeFailed';
+    };
+
+    try {
+      const sqlite = await this.openAfterPendingRestore();
+      const database = await Database.open(sqlite, this.environment, beforeUpgrade);
+      await upgrade.rotateCopies?.().catch((error) => logError('Rotating snapshots', error));
+      database.onUse = this.whenQuiet;
+      const loft = new Loft(database);
+      loft.dashboard(dayOf(this.environment.now())).catchUp();
+      this.show({ state: 'open', loft });
+      this.afterStart();
+    } catch (error) {
+      if (error instanceof CannotOpen && error.reason === 'newer') return this.show({ state: 'newer' });
+      logError('Opening the records', error);
+      // The screen calls the records whole only after looking at them.
+      const state =
+        upgrade.stopsAs && (await awaitsUpgrade().catch(() => false)) ? upgrade.stopsAs : 'unreadable';
+      this.show({ state, cause: rootCause(error) });
+    }
+  }
+
+  /** Only a blank database is written over, so a pending file that was left behind cannot undo later work. */
+  private async openAfterPendingRestore() {
+    const [file, pending] = await Promise.allSettled([openFile(), hasSnapshotFile(PENDING_RESTORE)]);
+    if (file.status === 'rejected') throw file.reason;
+    if (pending.status === 'fulfilled' && !pending.value) return file.value;
+    await file.value.closeAsync();
+    if (await isBlank()) await (await this.backups()).finishRestore();
+    return openFile();
+  }
+
+  private readonly afterStart = debounce(
+    () => void this.database?.getReady().catch((error) => logError('Preparing for commands', error)),
+    STARTED_MS,
+  );
 
   private readonly whenQuiet = debounce(() => void this.takeDaily(), QUIET_MS);
 
@@ -121,7 +156,13 @@ export class Launcher {
     this.snapshotDay = today;
     const result = await this.backups()
       .then((backups) => backups.takeDaily(database))
-      .catch(() => 'unsaved' as const);
+      .catch((error) => {
+        logError('Taking the daily snapshot', error);
+        return 'unsaved' as const;
+      });
+    await this.backups()
+      .then((backups) => backups.clearCachedCopies())
+      .catch((error) => logError('Clearing the cache', error));
     if (result === 'empty' || database !== this.database) this.snapshotDay = '';
     else runInAction(() => (this.snapshotTrouble = result === 'kept' ? null : result));
   }

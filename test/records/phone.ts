@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { when } from 'mobx';
 import { FILE_NAME } from '../../src/data/open';
-import { shareFile } from '../../src/platform/files';
+import { saveFile, shareFile } from '../../src/platform/files';
 import { Launcher } from '../../src/stores/launcher';
 import { device } from '../expoSqlite';
 import { projectDraft } from '../loft';
@@ -11,8 +11,13 @@ import { recordsIn } from './files';
 
 jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-localization', () => ({}));
+jest.mock('../../src/platform/log', () => ({ logError: jest.fn() }));
 jest.mock('../../src/platform/snapshotFiles', () => require('./snapshotFiles'));
-jest.mock('../../src/platform/files', () => ({ shareFile: jest.fn() }));
+jest.mock('../../src/platform/files', () => ({
+  saveFile: jest.fn(),
+  shareFile: jest.fn(),
+  clearCachedCopies: jest.fn(),
+}));
 
 export const DAY_MS = 86_400_000;
 
@@ -24,6 +29,20 @@ class Phone {
   launcher = null;
   ids = 0;
   path = join(device.folder, FILE_NAME);
+
+  /** What the system says of a file that is saved to a folder, and what the person says when asked. */
+  delivery = 'saved';
+  saysSaved = false;
+  lastFile = null;
+
+  constructor() {
+    const receive = (name, bytes) => void (this.lastFile = { name, bytes, file: picked(bytes) });
+    shareFile.mockImplementation(async (name, bytes) => receive(name, bytes));
+    saveFile.mockImplementation(async (name, make) => {
+      if (this.delivery !== 'cancelled') receive(name, await make());
+      return this.delivery;
+    });
+  }
 
   get loft() {
     return this.launcher.launch.loft;
@@ -50,17 +69,17 @@ class Phone {
     fs.writeFileSync(this.path, bytes);
   }
 
-  bytes = () => new Uint8Array(fs.readFileSync(this.path));
+  /** To SQLite, a missing file is the same as an empty one. */
+  bytes = () => new Uint8Array(fs.existsSync(this.path) ? fs.readFileSync(this.path) : []);
   records = () => recordsIn(this.path);
   run = (name, ...args) => this.loft.attempt(name, ...args)();
   addProject = (name) => this.run('addProject', projectDraft({ name }));
   preview = (source, progress) => this.backups.preview(source, this.launcher.database, progress);
   kinds = async () => (await this.backups.snapshots()).map(({ kind }) => kind);
 
-  async backUp() {
-    const result = await this.backups.backUp(this.loft);
-    const [name, bytes] = shareFile.mock.lastCall;
-    return { ...result, name, file: picked(bytes), bytes };
+  async backUp(to = 'folder', progress) {
+    const result = await this.backups.backUp(this.loft, to, async () => this.saysSaved, progress);
+    return { ...result, ...this.lastFile };
   }
 
   async restore(source, progress) {

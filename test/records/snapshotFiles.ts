@@ -19,6 +19,7 @@ const step =
 const read = (path) => new Uint8Array(fs.readFileSync(path));
 
 export const listSnapshotFiles = step('list the snapshots', () => [...fs.readdirSync(snapshotPath())]);
+export const hasSnapshotFile = step('look for a snapshot', (name) => fs.existsSync(snapshotPath(name)));
 export const readSnapshotFile = step('read a snapshot', (name) => read(snapshotPath(name)));
 export const writeSnapshotFile = step('write a snapshot', (name, bytes) =>
   fs.writeFileSync(snapshotPath(name), bytes),

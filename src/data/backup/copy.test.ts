@@ -3,6 +3,7 @@ import { withImage } from '../../../test/records/files';
 import { healthOf } from './copy';
 
 jest.mock('expo-crypto', () => ({}));
+jest.mock('../../platform/log', () => ({ logError: jest.fn() }));
 jest.mock('expo-localization', () => ({}));
 
 async function smallLoft() {

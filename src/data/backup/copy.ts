@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { BadBackup, copyOf } from '../../files/backup';
 import { between, type Progress } from '../../files/progress';
+import { logError } from '../../platform/log';
 import { Connection } from '../connection';
 import { Database, type Environment } from '../database';
 import { CannotOpen, schemaVersionOf } from '../migrate';
@@ -32,7 +33,8 @@ export const contents: Query<Contents> = async (db) => {
     select (select count(*) from projects), (select count(*) from rolls), (select count(*) from panels),
       (select count(*) from yardage_adjustments), max(at)
     from (select max(updated_at) as at from projects union all select max(created_at) from rolls
-      union all select max(updated_at) from panels union all select max(created_at) from yardage_adjustments)`);
+      union all select max(updated_at) from panels union all select max(created_at) from yardage_adjustments
+      union all select changed_at from backup_state)`);
   return { projects, rolls, panels, entries, lastWorkAt };
 };
 
@@ -43,7 +45,7 @@ export const isEmpty: Query<boolean> = async (db) => {
   return !any;
 };
 
-/** Names rather than SQL, whose text can vary with the version of SQLite that ran a migration. */
+/** Lists names rather than SQL, because the SQL's text can vary with the SQLite that ran a migration. */
 const layout: Query<string> = async (db) =>
   JSON.stringify(
     await db.all(sql`
@@ -51,6 +53,9 @@ const layout: Query<string> = async (db) =>
       from sqlite_schema as part left join pragma_table_info(part.name) as field
       where part.name not like 'sqlite%' order by 1, 2, 4`),
   );
+
+export const imageOf = (connection: Connection) =>
+  connection.inTurn(() => connection.sqlite.serializeAsync());
 
 export const emptyCopy = async (environment: Environment): Promise<Copy> => ({
   database: await Database.open(await openMemory(), environment),
@@ -63,8 +68,8 @@ async function layoutOfThisVersion(environment: Environment): Promise<string> {
 }
 
 /** In the browser a deserialised database crashes when it grows, so it moves to an ordinary one first. */
-async function load(image: Uint8Array): Promise<SQLiteDatabase> {
-  // Native code is given a whole buffer, rather than trusted with a view into one.
+export async function loadImage(image: Uint8Array): Promise<SQLiteDatabase> {
+  // Native code may ignore a view's offset, so it is given a buffer of its own.
   const source = new Connection(
     await deserializeDatabaseAsync(image.byteOffset ? await copyOf(image) : image),
   );
@@ -81,8 +86,19 @@ async function load(image: Uint8Array): Promise<SQLiteDatabase> {
   }
 }
 
-function refuse(error: unknown): never {
-  throw new BadBackup(error instanceof CannotOpen && error.reason === 'newer' ? 'newer' : 'unsound');
+/** An older image is checked for damage first, so that a faulty migration is not blamed on the file. */
+async function openImage(image: Uint8Array, environment: Environment): Promise<Database> {
+  let fault: BadBackup['fault'] = 'unsound';
+  try {
+    return await Database.open(await loadImage(image), environment, async ({ db }) => {
+      const [damage] = await damageIn(db);
+      if (damage) throw new Error(damage);
+      fault = 'upgrade';
+    });
+  } catch (error) {
+    logError('Opening a copy of the records', error);
+    throw new BadBackup(error instanceof CannotOpen && error.reason === 'newer' ? 'newer' : fault);
+  }
 }
 
 async function problemsOf(database: Database, progress: Progress): Promise<string[]> {
@@ -102,10 +118,8 @@ export async function openCopy(
   progress?: Progress,
 ): Promise<Copy> {
   await progress?.(0);
-  const database = await load(image)
-    .then((sqlite) => Database.open(sqlite, environment))
-    .catch(refuse);
-  // What `progress` throws is a cancellation, and says nothing against the image.
+  const database = await openImage(image, environment);
+  // What `progress` throws is a cancellation, and does not mean that the image is damaged.
   let isReporting = false;
   async function report(share: number) {
     isReporting = true;
@@ -117,7 +131,8 @@ export async function openCopy(
   } catch (error) {
     await database.close();
     if (isReporting) throw error;
-    refuse(error);
+    logError('Checking a copy of the records', error);
+    throw new BadBackup('unsound');
   }
 }
 

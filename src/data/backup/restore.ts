@@ -1,23 +1,30 @@
-import { noop } from 'es-toolkit/function';
 import { backupDatabaseAsync, deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { checksumOf, readBackup, writeBackup } from '../../files/backup';
 import { between, type Progress } from '../../files/progress';
+import { logError } from '../../platform/log';
+import { deleteSnapshotFile, readSnapshotFile, writeSnapshotFile } from '../../platform/snapshotFiles';
 import type { Database } from '../database';
-import { FILE_NAME, openFile } from '../open';
-import { isEmpty, type Copy } from './copy';
-import { rotate, setAside, takeSnapshot } from './snapshots';
+import { FILE_NAME, openFile, PENDING_RESTORE } from '../open';
+import { lastBackup } from '../queries/backup';
+import { healthOf, imageOf, isEmpty, loadImage, type Copy } from './copy';
+import { keepSnapshot, rotate, setAside } from './snapshots';
 
 /** SQLite writes every page in one transaction, so this is all or nothing even if the power fails. */
-const overwrite = (destDatabase: SQLiteDatabase, { database: { connection } }: Copy) =>
-  connection.inTurn(() => backupDatabaseAsync({ sourceDatabase: connection.sqlite, destDatabase }));
+const overwrite = (destDatabase: SQLiteDatabase, sourceDatabase: SQLiteDatabase) =>
+  backupDatabaseAsync({ sourceDatabase, destDatabase });
 
-/** Returns the snapshot's name, if it took one. Records that fail their checks are set aside instead. */
-async function keepSafetyCopy(live: Database, progress?: Progress): Promise<string | null> {
-  const { connection, settings, environment } = live;
+/** Returns the snapshot, if it took one. Records that fail their checks are set aside instead. */
+async function keepSafetyCopy({ connection, settings, environment }: Database, progress?: Progress) {
   if (await isEmpty(connection.db, settings).catch(() => false)) return null;
   const image = await connection.sqlite.serializeAsync().catch(() => null);
-  const name = image && (await takeSnapshot('restore', image, environment, progress));
-  if (!name && !(await setAside(environment.now()))) throw new Error('No safety copy could be kept');
-  return name;
+  if (image && (await healthOf(image, environment, between(progress, 0, 0.7))) === 'sound') {
+    const { changedAt } = await lastBackup()(connection.db, settings);
+    const kind = changedAt === null ? 'restore' : 'unsaved';
+    const checksum = await checksumOf(image, between(progress, 0.7, 1));
+    return { kind, name: await keepSnapshot(kind, { madeAt: environment.now(), image, checksum }) } as const;
+  }
+  if (!(await setAside(environment.now()))) throw new Error('No safety copy could be kept');
+  return null;
 }
 
 /** Progress reaches 1 when it is too late to cancel. */
@@ -25,18 +32,40 @@ export const replaceOpen = (live: Database, copy: Copy, progress?: Progress): Pr
   live.connection.inTurn(async () => {
     const safetyCopy = await keepSafetyCopy(live, between(progress, 0, 0.9));
     await progress?.(1);
-    await overwrite(live.connection.sqlite, copy);
-    // Closed within the turn, so that nothing meant for the old records can reach the new ones.
-    await live.connection.close().catch(noop);
-    // Only now, since the oldest may be the very snapshot that was being restored.
-    if (safetyCopy) await rotate('restore', safetyCopy).catch(noop);
+    const source = copy.database.connection;
+    await source.inTurn(() => overwrite(live.connection.sqlite, source.sqlite));
+    // Closing within the turn keeps a command that was meant for the old records from reaching the new ones.
+    await live.connection.close().catch((error) => logError('Closing replaced records', error));
+    // Rotation comes last, because the oldest snapshot may be the one that was being restored.
+    if (safetyCopy)
+      await rotate(safetyCopy.kind, safetyCopy.name, live.environment.now()).catch((error) =>
+        logError('Rotating snapshots', error),
+      );
   });
 
-/** SQLite cannot write over a file that it does not recognise, so that one makes way once it is set aside. */
-export async function replaceUnreadable(copy: Copy, progress?: Progress): Promise<void> {
-  const exists = await setAside(copy.database.environment.now());
+/**
+ * SQLite cannot write over a file that it does not recognise, so that file has to be deleted. The new records
+ * are written down first, and a start that finds them beside a blank database finishes the restore.
+ */
+export async function replaceUnreadable({ database }: Copy, progress?: Progress): Promise<void> {
+  const madeAt = database.environment.now();
+  const exists = await setAside(madeAt);
+  const image = await imageOf(database.connection);
+  const file = await writeBackup({ madeAt, image, checksum: await checksumOf(image) });
   await progress?.(1);
+  await writeSnapshotFile(PENDING_RESTORE, file);
   if (exists) await deleteDatabaseAsync(FILE_NAME);
-  const sqlite = await openFile();
-  await overwrite(sqlite, copy).finally(() => sqlite.closeAsync());
+  await finishRestore();
+}
+
+export async function finishRestore(): Promise<void> {
+  const { image } = await readBackup(await readSnapshotFile(PENDING_RESTORE));
+  const source = await loadImage(image);
+  try {
+    const sqlite = await openFile();
+    await overwrite(sqlite, source).finally(() => sqlite.closeAsync());
+  } finally {
+    await source.closeAsync();
+  }
+  await deleteSnapshotFile(PENDING_RESTORE).catch((error) => logError('Finishing a restore', error));
 }

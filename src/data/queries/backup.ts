@@ -1,7 +1,7 @@
 import { backupState } from '../schema';
 import type { Query } from '../transaction';
 
-export type LastBackup = Omit<typeof backupState.$inferSelect, 'id'>;
+export type LastBackup = Pick<typeof backupState.$inferSelect, 'backedUpAt' | 'changedAt'>;
 
 export const lastBackup = (): Query<LastBackup> => async (db) => {
   const [state] = await db.select().from(backupState);

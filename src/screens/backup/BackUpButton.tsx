@@ -1,8 +1,11 @@
+import Share from 'lucide-react-native/icons/share-2';
+import type { Destination } from '../../stores/backups';
 import type { Launcher } from '../../stores/launcher';
 import { useToast } from '../../ui';
 import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
 import type { Work } from '../common/useProgress';
+import { useAskIfSaved } from './useAskIfSaved';
 
 const WARNINGS = {
   flawed: 'It holds everything, but the records have problems. See "Check my records".',
@@ -10,20 +13,29 @@ const WARNINGS = {
   large: 'It is too large for Sail Loft to restore. Delete old projects, then back up again.',
 };
 
-export function BackUpButton({ launcher, variant }: { launcher: Launcher; variant?: 'secondary' }) {
-  const [loft, toast] = [useLoft(), useToast()];
+const LOOKS = {
+  folder: { label: 'Back up', icon: 'export' },
+  share: { label: 'Share a backup', icon: Share },
+} as const;
+
+interface BackUpButtonProps {
+  launcher: Launcher;
+  to?: Destination;
+  variant?: 'secondary';
+}
+
+export function BackUpButton({ launcher, to = 'folder', variant }: BackUpButtonProps) {
+  const [loft, toast, askIfSaved] = [useLoft(), useToast(), useAskIfSaved()];
 
   const backUp: Work = async (progress) => {
-    const { flaw, retract } = await (await launcher.backups()).backUp(loft, progress);
+    const { saved, flaw } = await (await launcher.backups()).backUp(loft, to, askIfSaved, progress);
+    if (!saved) return toast.show({ message: 'No backup was saved' });
     toast.show({
-      message: 'Backup file made',
-      detail: flaw ? WARNINGS[flaw] : 'Keep it somewhere other than this device.',
-      tone: flaw ? 'warning' : 'neutral',
-      action: retract && { label: "I didn't save it", onPress: () => void retract() },
+      message: 'Backup saved',
+      detail: flaw ? WARNINGS[flaw] : 'Keep a copy somewhere other than this device.',
+      tone: flaw ? 'warning' : 'success',
     });
   };
 
-  return (
-    <ExportButton label="Back up" icon="export" primary={!variant} makes="backup" prepare={() => backUp} />
-  );
+  return <ExportButton {...LOOKS[to]} primary={!variant} makes="backup" prepare={() => backUp} />;
 }

@@ -13,7 +13,8 @@ const PATIENCE_DAYS = 7;
 const TROUBLES = {
   unsound: {
     message: "The records failed today's check",
-    detail: '"Check my records" in Settings says what is wrong. Earlier snapshots are kept.',
+    detail:
+      '"Check my records" in Settings says what is wrong. The snapshots from before the fault are kept.',
   },
   unsaved: {
     message: "Couldn't save today's snapshot",

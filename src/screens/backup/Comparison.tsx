@@ -68,7 +68,7 @@ export function Comparison({ preview, what }: { preview: Preview; what: 'Backup'
       </Card>
       <Text variant="detail">
         {!ours
-          ? 'The records that cannot be read are set aside, never deleted.'
+          ? 'The records that could not be opened are set aside first, under Snapshots.'
           : ours.projects || ours.rolls
             ? 'Everything here is replaced, settings too. A safety copy is kept first, under Snapshots.'
             : 'Its settings replace the ones here.'}

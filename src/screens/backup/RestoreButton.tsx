@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { pickFile, type PickedFile } from '../../platform/files';
+import { logError } from '../../platform/log';
 import type { Launcher } from '../../stores/launcher';
 import { Button, useToast } from '../../ui';
 import { RestoreSheet } from './RestoreSheet';
@@ -18,7 +19,8 @@ export function RestoreButton({ launcher, label }: { launcher: Launcher; label: 
       const picked = await pickFile();
       if (Platform.OS === 'ios') await delay(PICKER_CLOSING_MS);
       setFile(picked);
-    } catch {
+    } catch (error) {
+      logError('Picking a backup', error);
       toast.show({ message: "Couldn't open the file, try again", tone: 'danger' });
     }
   }

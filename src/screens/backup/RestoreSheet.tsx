@@ -14,13 +14,15 @@ interface RestoreSheetProps {
   launcher: Launcher;
   source: PickedFile | Snapshot;
   onClose: () => void;
+  /** Given for a snapshot that the app never deletes by itself. */
+  onDelete?: () => void;
 }
 
 const UNREAD: Refused = { kind: 'refused', message: "Couldn't read the file", detail: 'Try again.' };
 
 const release = ({ database }: Preview) => void database.close().catch(noop);
 
-export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
+export function RestoreSheet({ launcher, source, onClose, onDelete }: RestoreSheetProps) {
   const toast = useToast();
   const what = 'bytes' in source ? 'Backup' : 'Snapshot';
   const [found, setFound] = useState<Preview | Refused | null>(null);
@@ -98,6 +100,9 @@ export function RestoreSheet({ launcher, source, onClose }: RestoreSheetProps) {
         <Banner tone="danger" message={found.message} detail={`${found.detail} Nothing has been changed.`} />
       )}
       {preview && <Comparison preview={preview} what={what} />}
+      {onDelete && percent === null && (
+        <Button label="Delete this snapshot" variant="quiet" onPress={onDelete} />
+      )}
     </Sheet>
   );
 }

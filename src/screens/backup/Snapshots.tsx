@@ -1,19 +1,23 @@
 import { useEffect, useState } from 'react';
 import type { Snapshot, SnapshotKind } from '../../data/backup/snapshots';
 import { formatMoment } from '../../domain/days';
+import { logError } from '../../platform/log';
 import type { Launcher } from '../../stores/launcher';
-import { IconButton, Row, Text, useToast } from '../../ui';
+import { IconButton, Row, Text, useAsk, useToast } from '../../ui';
 import { RestoreSheet } from './RestoreSheet';
 
 const KINDS: Record<SnapshotKind, string> = {
   daily: 'Daily',
+  flawed: 'Daily, with problems',
+  corrupt: 'Daily, damaged',
   upgrade: 'Before an update',
   restore: 'Before a restore',
-  damaged: 'Damaged, set aside',
+  unsaved: 'Before a restore, not in any backup',
+  damaged: 'Could not be used, set aside',
 };
 
 export function Snapshots({ launcher, none }: { launcher: Launcher; none: string }) {
-  const toast = useToast();
+  const [ask, toast] = [useAsk(), useToast()];
   const [snapshots, setSnapshots] = useState<Snapshot[] | 'failed' | null>(null);
   const [chosen, setChosen] = useState<Snapshot | null>(null);
 
@@ -21,14 +25,38 @@ export function Snapshots({ launcher, none }: { launcher: Launcher; none: string
     launcher
       .backups()
       .then((backups) => backups.snapshots())
-      .then(setSnapshots, () => setSnapshots('failed'));
+      .then(setSnapshots, (error) => {
+        logError('Listing snapshots', error);
+        setSnapshots('failed');
+      });
   }, [launcher]);
 
-  const share = (snapshot: Snapshot) =>
-    launcher
-      .backups()
-      .then((backups) => backups.shareSnapshot(snapshot))
-      .catch(() => toast.show({ message: "Couldn't save a copy, try again", tone: 'danger' }));
+  async function share(snapshot: Snapshot) {
+    try {
+      await (await launcher.backups()).shareSnapshot(snapshot);
+    } catch (error) {
+      logError('Sharing a snapshot', error);
+      toast.show({ message: "Couldn't save a copy, try again", tone: 'danger' });
+    }
+  }
+
+  async function remove(snapshot: Snapshot) {
+    const confirmed = await ask({
+      title: 'Delete this snapshot?',
+      message: 'It may be the only copy of some of your work. This cannot be undone.',
+      choices: [{ label: 'Delete for good', value: true, tone: 'danger' }],
+    });
+    if (!confirmed) return;
+    setChosen(null);
+    try {
+      const backups = await launcher.backups();
+      await backups.deleteSnapshot(snapshot);
+      setSnapshots(await backups.snapshots());
+    } catch (error) {
+      logError('Deleting a snapshot', error);
+      toast.show({ message: "Couldn't delete it, try again", tone: 'danger' });
+    }
+  }
 
   if (!snapshots) return null;
   if (snapshots === 'failed') return <Text variant="detail">The snapshots could not be read.</Text>;
@@ -55,7 +83,14 @@ export function Snapshots({ launcher, none }: { launcher: Launcher; none: string
           />
         );
       })}
-      {chosen && <RestoreSheet launcher={launcher} source={chosen} onClose={() => setChosen(null)} />}
+      {chosen && (
+        <RestoreSheet
+          launcher={launcher}
+          source={chosen}
+          onClose={() => setChosen(null)}
+          onDelete={chosen.isPermanent ? () => void remove(chosen) : undefined}
+        />
+      )}
     </>
   );
 }

@@ -1,8 +1,26 @@
 import { observer } from 'mobx-react-lite';
 import { ActivityIndicator } from 'react-native';
 import type { Launcher } from '../../stores/launcher';
-import { Banner, Button, EmptyState, Screen, useTheme } from '../../ui';
-import { Recovery } from '../backup/onDemand';
+import { Banner, Button, EmptyState, Screen, Text, useTheme } from '../../ui';
+import { Recovery, StoppedUpgrade } from '../backup/onDemand';
+
+const TROUBLES = {
+  upgradeBlocked: {
+    tone: 'warning',
+    message: "Couldn't keep a copy before the update",
+    detail: 'So the update has not run. Your records are whole, and nothing has been changed.',
+  },
+  upgradeFailed: {
+    tone: 'warning',
+    message: "Couldn't update the records for this version",
+    detail: 'The update was taken back. Your records are whole, as they were before it.',
+  },
+  unreadable: {
+    tone: 'danger',
+    message: "Couldn't open the loft's records",
+    detail: 'Nothing has been deleted.',
+  },
+} as const;
 
 export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launcher: Launcher }) {
   const { colors } = useTheme();
@@ -11,7 +29,7 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
   return (
     <Screen
       title="Sail Loft"
-      footer={launch.state === 'unreadable' && <Button label="Try again" onPress={launcher.open} />}
+      footer={'cause' in launch && <Button label="Try again" onPress={launcher.open} />}
     >
       {launch.state === 'elsewhere' && (
         <EmptyState
@@ -34,14 +52,17 @@ export const LaunchScreen = observer(function LaunchScreen({ launcher }: { launc
           message="This happens once, for the new version. A snapshot is kept first."
         />
       )}
-      {launch.state === 'unreadable' && (
+      {'cause' in launch && (
         <>
-          <Banner
-            tone="danger"
-            message="Couldn't open the loft's records"
-            detail={`Nothing has been changed.\n${launch.cause}`}
-          />
-          <Recovery launcher={launcher} />
+          <Banner {...TROUBLES[launch.state]} />
+          <Text variant="detail" selectable>
+            Cause: {launch.cause}
+          </Text>
+          {launch.state === 'unreadable' ? (
+            <Recovery launcher={launcher} />
+          ) : (
+            <StoppedUpgrade launcher={launcher} trouble={launch.state} />
+          )}
         </>
       )}
     </Screen>

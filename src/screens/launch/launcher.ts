@@ -3,5 +3,5 @@ import type { Launcher } from '../../stores/launcher';
 
 export const LauncherContext = createContext<Launcher | null>(null);
 
-/** Null in the sample loft, which so has no way to reach the real records or their backups. */
+/** Null in the sample loft, so that it cannot reach the real records or their backups. */
 export const useLauncher = () => useContext(LauncherContext);
