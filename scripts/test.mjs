@@ -20,9 +20,13 @@ const SIDE_BY_SIDE = {
 
 /** These spread over every core themselves. */
 const ONE_BY_ONE = {
+  bundles: 'node --test --test-reporter=spec "test/phone/*.test.mjs"',
   jest: `jest --maxWorkers ${Math.min(availableParallelism(), 8)}`,
   e2e: 'playwright test',
 };
+
+/** The build that each of these tests. */
+const BUILDS = { bundles: 'phone', e2e: 'web' };
 
 const CHECKS = { ...SIDE_BY_SIDE, ...ONE_BY_ONE };
 const named = process.argv.slice(2);
@@ -30,7 +34,7 @@ if (!named.every((name) => name in CHECKS)) {
   console.error(`The checks are: ${Object.keys(CHECKS).join(', ')}`);
   process.exit(1);
 }
-if (named.includes('e2e')) named.push('web');
+for (const [name, build] of Object.entries(BUILDS)) if (named.includes(name)) named.push(build);
 const chosen = (group) => Object.keys(group).filter((name) => named.length === 0 || named.includes(name));
 
 const failed = [];
@@ -55,7 +59,7 @@ async function run(name) {
 
 await Promise.all(chosen(SIDE_BY_SIDE).map(limitAsync(run, availableParallelism())));
 for (const name of chosen(ONE_BY_ONE)) {
-  if (name === 'e2e' && failed.includes('web')) failed.push('e2e (no build to test)');
+  if (failed.includes(BUILDS[name])) failed.push(`${name} (no build to test)`);
   else await run(name);
 }
 
