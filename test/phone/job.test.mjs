@@ -114,12 +114,12 @@ testOn(['android'], 'Back closes one thing at a time, and leaves the app last', 
   assert.deepEqual(statusesOn(phone), ['Marked', 'Cut']);
 });
 
-testOn(PLATFORMS, 'a backup leaves by the share sheet, and comes back by the file picker', (app, phone) => {
+testOn(PLATFORMS, 'a backup is saved to a folder, and restored from there', (app, phone) => {
   addRoll(app, 'Søren’s roll', '150 cm', '20 m');
   app.home('Loft');
   app.press('Settings');
   app.press('Back up');
-  phone.fileToPick = app.until('the share sheet', () => phone.shared[0]);
+  [phone.fileToPick] = fs.globSync(`${phone.folderToPick}/*.sailloft`);
   addRoll(app, 'Later roll', '150 cm', '20 m');
 
   app.home('Loft');
@@ -130,4 +130,5 @@ testOn(PLATFORMS, 'a backup leaves by the share sheet, and comes back by the fil
   app.home('Cloth');
   app.sees('Søren’s roll | 20.00 m');
   assert.deepEqual(rowsOf(phone, 'select label from rolls'), [['Søren’s roll']]);
+  assert.ok(fs.existsSync(phone.fileToPick));
 });

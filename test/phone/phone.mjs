@@ -29,6 +29,8 @@ export class Phone {
   shared = [];
   /** The path that the file picker answers with. Without one, it is cancelled. */
   fileToPick = null;
+  /** The path that the folder picker answers with. */
+  folderToPick = join(this.dir, 'Downloads');
 
   /** `newLayout` gives a `Layout`, or something that answers for one. */
   constructor(platform, { newLayout, bundle = bundleOf(platform), startsAt, seed = 1, meter }) {

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { fileSystemModule } from './fileSystem.mjs';
@@ -38,14 +38,6 @@ export function expoGlobal(phone) {
       ExpoHaptics: lenient({}, (...args) => engine.async(() => void phone.haptics.push(...args))),
       ExpoPrint: { printToFileAsync: (options) => engine.async(() => print(options)) },
       ExpoSharing: { shareAsync: (uri) => engine.async(() => void phone.shared.push(fileURLToPath(uri))) },
-      ExpoDocumentPicker: {
-        getDocumentAsync: () =>
-          engine.async(() => ({
-            assets: phone.fileToPick && [
-              { uri: pathToFileURL(phone.fileToPick).href, name: basename(phone.fileToPick) },
-            ],
-          })),
-      },
       // Expo loads these, and the app does not use them.
       ExpoAsset: {},
       ExponentConstants: {},

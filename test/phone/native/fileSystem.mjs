@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 const uriOf = (...parts) => pathToFileURL(join(...parts)).href;
@@ -49,18 +49,30 @@ export function fileSystemModule(phone) {
     write(content, options) {
       return engine.async(() => this.writeSync(content, options));
     }
-    move(to, { overwrite } = {}) {
+    copy(to, options) {
+      return engine.async(() => fs.copyFileSync(this.path, this.#destination(to, options)));
+    }
+    move(to, options) {
       return engine.async(() => {
-        if (to.exists && !overwrite) throw new Error(`${to.uri} already exists`);
-        fs.renameSync(this.path, to.path);
-        this.uri = to.uri;
+        const path = this.#destination(to, options);
+        fs.renameSync(this.path, path);
+        this.uri = uriOf(path);
       });
+    }
+    #destination(to, { overwrite } = {}) {
+      const path = to instanceof FileSystemDirectory ? join(to.path, basename(this.path)) : to.path;
+      if (fs.existsSync(path) && !overwrite) throw new Error(`${path} already exists`);
+      return path;
     }
   }
 
   class FileSystemDirectory extends Entry {
     create({ idempotent } = {}) {
       fs.mkdirSync(this.path, { recursive: idempotent });
+    }
+    createFile(name) {
+      fs.writeFileSync(join(this.path, name), '', { flag: 'wx' });
+      return { uri: uriOf(this.path, name) };
     }
     listAsRecords() {
       const entries = fs.readdirSync(this.path, { withFileTypes: true });
@@ -71,16 +83,23 @@ export function fileSystemModule(phone) {
     }
   }
 
-  for (const name of ['documents', 'cache']) fs.mkdirSync(join(dir, name), { recursive: true });
+  /** iOS hands over a temporary copy, and Android the person's own file. */
+  function pickFile() {
+    if (!phone.fileToPick) throw new Error('The picker was cancelled');
+    if (phone.platform === 'android') return { uri: uriOf(phone.fileToPick) };
+    const copy = join(fs.mkdtempSync(join(dir, 'picked-')), basename(phone.fileToPick));
+    fs.copyFileSync(phone.fileToPick, copy);
+    return { uri: uriOf(copy) };
+  }
+
+  for (const folder of [join(dir, 'documents'), join(dir, 'cache'), phone.folderToPick])
+    fs.mkdirSync(folder, { recursive: true });
   return {
     FileSystemFile,
     FileSystemDirectory,
     documentDirectory: uriOf(dir, 'documents/'),
     cacheDirectory: uriOf(dir, 'cache/'),
-    pickFileAsync: () =>
-      engine.async(() => {
-        if (!phone.fileToPick) throw new Error('The picker was cancelled');
-        return { uri: uriOf(phone.fileToPick) };
-      }),
+    pickFileAsync: () => engine.async(pickFile),
+    pickDirectoryAsync: () => engine.async(() => ({ uri: uriOf(phone.folderToPick, '/') })),
   };
 }
