@@ -172,6 +172,25 @@ test('with no snapshot, the ways on are a backup file or empty records', async (
   await expect(app.button('Total panels, 100')).toBeVisible();
 });
 
+test('a restore that was cut off after the damaged file had gone is finished at the next start', async ({
+  page,
+}) => {
+  await app.start();
+  await app.plant(new Uint8Array());
+  await page.evaluate(
+    async (bytes) => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('snapshots', { create: true });
+      const file = await folder.getFileHandle('pending-restore.sailloft', { create: true });
+      await new Blob([Uint8Array.fromBase64(bytes)]).stream().pipeTo(await file.createWritable());
+    },
+    Buffer.from(await seededBackup()).toString('base64'),
+  );
+  await page.goto('/');
+  await expect(app.button('Total panels, 100')).toBeVisible();
+});
+
 test('damage inside records that open is found by the check, and mended by a restore', async ({ page }) => {
   const image = await seededImage(SMALL);
   await app.start();

@@ -35,7 +35,7 @@ async function pool({ read, write }: { read?: boolean; write?: string }) {
     paths.push(path);
     if (path !== '/sail-loft.db') continue;
     if (read) return new Uint8Array(await file.slice(4096).arrayBuffer()).toBase64();
-    if (write) {
+    if (write !== undefined) {
       const content = new Blob([await file.slice(0, 4096).arrayBuffer(), Uint8Array.fromBase64(write)]);
       await content.stream().pipeTo(await handle.createWritable());
     }

@@ -10,7 +10,7 @@ import { projectDraft } from '../loft';
 import { recordsIn } from './files';
 
 jest.mock('expo-crypto', () => ({}));
-jest.mock('expo-localization', () => ({}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{}] }));
 jest.mock('../../src/platform/log', () => ({ logError: jest.fn() }));
 jest.mock('../../src/platform/snapshotFiles', () => require('./snapshotFiles'));
 jest.mock('../../src/platform/files', () => ({

@@ -152,6 +152,15 @@ test('a safety copy is written again when the earlier one of the same records ha
   await phone.restore((await phone.backups.snapshots())[0]);
 });
 
+test('a pending restore that was left behind does not undo later work', async () => {
+  await phone.start();
+  await phone.addProject('Jib');
+  const before = phone.records();
+  fs.writeFileSync(snapshotPath('pending-restore.sailloft'), await backupOf(olderImage(2)));
+  expect(await phone.start()).toBe('open');
+  expect(phone.records()).toEqual(before);
+});
+
 test('a newer database is left untouched', async () => {
   const newer = edited(olderImage(2), `pragma user_version = ${SCHEMA_VERSION + 1}`);
   await phone.install(newer);

@@ -48,13 +48,13 @@ export const BackupControls = observer(function BackupControls({ launcher }: { l
       {Platform.OS !== 'web' && <BackUpButton launcher={launcher} to="share" variant="secondary" />}
       <RestoreButton launcher={launcher} label="Restore" />
       <CheckButton launcher={launcher} />
+      <StorageWarning />
       <More label="Snapshots" hint="Automatic copies on this device">
         <Snapshots
           launcher={launcher}
           none="None yet. One is kept for each day that the records change, and before an update or a restore."
         />
       </More>
-      <StorageWarning />
     </>
   );
 });

@@ -8,7 +8,7 @@ const TROUBLES = {
   upgradeBlocked: {
     tone: 'warning',
     message: "Couldn't keep a copy before the update",
-    detail: 'So the update has not run. Your records are whole, and nothing has been changed.',
+    detail: 'The update has not run. Your records are whole, and nothing has been changed.',
   },
   upgradeFailed: {
     tone: 'warning',
