@@ -2,12 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import { autorun } from 'mobx';
 import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { Navigation } from './navigation/Navigation';
+import { ErrorBoundary } from './screens/errors/ErrorBoundary';
 import { LauncherContext } from './screens/launch/launcher';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
 import { SampleNotice } from './screens/sample/SampleNotice';
 import { LoftProvider } from './screens/common/LoftProvider';
 import { Launcher } from './stores/launcher';
-import { ScreenNoticeProvider, UiProvider } from './ui';
+import { ScreenNoticeProvider, UiProvider, useToast } from './ui';
 
 /** Follows the launcher only once mounted: as an `observer`, each step of opening would restart the first drawing. */
 function useLaunch(launcher: Launcher) {
@@ -25,9 +26,11 @@ function useLaunch(launcher: Launcher) {
 function Launched({ launcher }: { launcher: Launcher }) {
   const { launch, launches } = useLaunch(launcher);
   const open = launch.state === 'open' ? launch : null;
+  const { withdrawOffers } = useToast();
+  // An Undo belongs to the records that offered it.
+  useEffect(() => withdrawOffers, [withdrawOffers, launches]);
   return (
-    <UiProvider>
-      <StatusBar />
+    <ErrorBoundary>
       {open || launch.state === 'opening' ? (
         <LauncherContext key={launches} value={open?.sample ? null : launcher}>
           <ScreenNoticeProvider value={open?.sample && <SampleNotice onLeave={launcher.leaveSample} />}>
@@ -39,7 +42,7 @@ function Launched({ launcher }: { launcher: Launcher }) {
       ) : (
         <LaunchScreen launcher={launcher} />
       )}
-    </UiProvider>
+    </ErrorBoundary>
   );
 }
 
@@ -47,5 +50,12 @@ export function App() {
   const [launcher] = useState(() => new Launcher());
   useEffect(() => launcher.stop, [launcher]);
   // The tabs are drawn in slices while the database opens, instead of after it.
-  return useDeferredValue(true, false) && <Launched launcher={launcher} />;
+  return (
+    useDeferredValue(true, false) && (
+      <UiProvider>
+        <StatusBar />
+        <Launched launcher={launcher} />
+      </UiProvider>
+    )
+  );
 }

@@ -6,6 +6,22 @@ export type Db = SqliteRemoteDatabase;
 
 const KEPT_STATEMENTS = 150;
 
+/** Marks an error as SQLite's own, and not a script's. */
+class SqliteError extends Error {}
+
+function rethrowAsSqlite(cause: Error): never {
+  throw new SqliteError(cause.message, { cause });
+}
+
+/** What SQLite says of a statement that could never work. */
+const WRONG_STATEMENT = /constraint failed|syntax error|no such (table|column|function)|malformed JSON/i;
+
+/** Whether the database could not do a sound piece of work, as on a full disk. Any other error is a bug. */
+export function isStorageFailure(error: unknown): boolean {
+  if (error instanceof SqliteError) return !WRONG_STATEMENT.test(error.message);
+  return error instanceof Error && isStorageFailure(error.cause);
+}
+
 /** Drizzle over expo-sqlite's async API: one code path for the phone, the browser and the tests. */
 export class Connection {
   readonly db: Db;
@@ -16,7 +32,7 @@ export class Connection {
 
   constructor(readonly sqlite: SQLiteDatabase) {
     this.db = drizzle(async (source, params: SQLiteBindValue[], method) => {
-      const rows = await this.execute(source, params);
+      const rows = await this.execute(source, params).catch(rethrowAsSqlite);
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     });
   }
@@ -28,15 +44,20 @@ export class Connection {
     return result;
   }
 
+  /** Runs statements that have no parameters and give no rows. */
+  exec(source: string): Promise<void> {
+    return this.sqlite.execAsync(source).catch(rethrowAsSqlite);
+  }
+
   async transaction<T>(work: () => Promise<T>): Promise<T> {
     try {
-      await this.sqlite.execAsync('begin immediate');
+      await this.exec('begin immediate');
       const result = await work();
-      await this.sqlite.execAsync('commit');
+      await this.exec('commit');
       return result;
     } catch (error) {
       // After a full disk SQLite has rolled back already, and this second error would hide the first.
-      await this.sqlite.execAsync('rollback').catch(() => undefined);
+      await this.exec('rollback').catch(() => undefined);
       throw error;
     }
   }

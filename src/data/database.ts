@@ -1,3 +1,4 @@
+import { dropWhile } from 'es-toolkit/array';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { UnitSystem } from '../domain/lengths';
 import type { Answers, Outcome } from '../domain/outcome';
@@ -9,7 +10,8 @@ import { settings } from './schema';
 import { settle } from './settle';
 import { Halt, Transaction, type Command, type Query } from './transaction';
 
-const UNDO_STEPS = 5;
+/** A step is kept while it is one of the last few, or young enough for its Undo to be still on offer. */
+const KEPT_STEPS = { count: 3, ms: 120_000 };
 /** Holds the indexes of a large import, which would otherwise be written out again and again. */
 const CACHE_KB = 32_768;
 
@@ -38,6 +40,8 @@ export class Database {
   commandsDone = 0;
   /** For each table, what `commandsDone` was after the last command that changed it. */
   private readonly changedAt = new Map<string, number>();
+  /** When each step that the journal still holds was made, oldest first. */
+  private stepTimes: number[] = [];
   private lastStep = 0;
   private journalling = false;
 
@@ -127,18 +131,23 @@ export class Database {
   }
 
   private async startJournal(): Promise<void> {
-    if (!this.journalling) await this.connection.sqlite.execAsync(journalSetUp());
+    if (!this.journalling) await this.connection.exec(journalSetUp());
     this.journalling = true;
   }
 
   /** Also starts the backup reminder's week. A change of settings alone is not work. */
   private async closeStep({ now, undoable }: Transaction, changed: string[]): Promise<number | null> {
     const step = undoable ? ++this.lastStep : null;
+    if (step) this.stepTimes.push(now);
+    this.stepTimes = dropWhile(
+      this.stepTimes,
+      (time, index, all) => index < all.length - KEPT_STEPS.count && Math.abs(now - time) > KEPT_STEPS.ms,
+    );
     const isWork = changed.some((table) => table !== 'settings');
-    await this.connection.sqlite.execAsync(`
+    await this.connection.exec(`
       ${isWork ? `update backup_state set changed_at = ${now} where changed_at is null;` : ''}
       ${step ? `update journal set step = ${step} where step = 0;` : ''}
-      delete from journal where step <= ${Math.max(0, this.lastStep - UNDO_STEPS)}`);
+      delete from journal where step <= ${this.lastStep - this.stepTimes.length}`);
     return step;
   }
 }

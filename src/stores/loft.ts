@@ -1,14 +1,16 @@
 import { memoize } from 'es-toolkit/function';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import * as commands from '../data/commands';
+import { isStorageFailure } from '../data/connection';
 import type { Database } from '../data/database';
 import * as queries from '../data/queries';
 import type { PanelFilter, PanelRow } from '../data/queries/panels';
 import type { ProjectFilter, ProjectRow } from '../data/queries/projects';
 import type { RollFilter, RollRow } from '../data/queries/rolls';
 import type { Command, Query } from '../data/transaction';
-import type { Answers, Outcome } from '../domain/outcome';
+import { SAVE_FAILED, type Answers, type Outcome, type Refused } from '../domain/outcome';
 import type { Day, Settings } from '../domain/records';
+import { logError } from '../platform/log';
 import { Listing } from './listing';
 import { Live, LiveQueries } from './live';
 import type { Selection } from './selection';
@@ -29,6 +31,16 @@ export type Result<Name extends CommandName> = Awaited<ReturnType<ReturnType<Com
 
 const queryNamed = <Name extends QueryName>(name: Name, args: QueryArguments<Name>) =>
   (queries[name] as (...given: unknown[]) => Query<Answer<Name>>)(...args);
+
+/** What to tell the person about an error that a command threw. Trying again does not help with a bug. */
+export const explainFailure = (error: unknown): Refused =>
+  isStorageFailure(error)
+    ? { kind: 'refused', message: SAVE_FAILED }
+    : {
+        kind: 'refused',
+        message: 'The app has a fault',
+        detail: 'Nothing was changed. To help get it mended, share the error log from Settings.',
+      };
 
 /** The root store: what the screens show, and the one way that they change it. */
 export class Loft {
@@ -58,7 +70,10 @@ export class Loft {
   /** For a command that is loaded only when it is wanted. */
   attemptCommand<Value>(command: Command<Value>): Attempt<Value> {
     return async (answers) => {
-      const outcome = await this.database.run(command, answers);
+      const outcome = await this.database.run(command, answers).catch((error: unknown) => {
+        logError('Running a command', error);
+        throw error;
+      });
       if (outcome.kind === 'done') runInAction(() => (this.settings = this.database.settings));
       this.liveQueries.refresh();
       return outcome;

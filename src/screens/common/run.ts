@@ -1,11 +1,22 @@
 import { useMemo } from 'react';
-import { questionKey, SAVE_FAILED, type Done, type Refused } from '../../domain/outcome';
+import { questionKey, type Done, type Refused } from '../../domain/outcome';
 import { feelRefusal } from '../../platform/haptics';
-import type { Attempt, CommandArguments, CommandName, Loft } from '../../stores/loft';
+import {
+  explainFailure,
+  type Attempt,
+  type CommandArguments,
+  type CommandName,
+  type Loft,
+} from '../../stores/loft';
 import { useAsk, useTapGuard, useToast, type Ask } from '../../ui';
 import { useLoft } from './loft';
 
-function createRunner(loft: Loft, ask: Ask, toast: ReturnType<typeof useToast>, guardTaps: () => void) {
+function createRunner(
+  loft: Loft,
+  ask: Ask,
+  toast: ReturnType<typeof useToast>,
+  guardTaps: ReturnType<typeof useTapGuard>,
+) {
   function showProblem({ message, detail }: Refused) {
     toast.show({ message, detail, tone: 'danger' });
   }
@@ -13,27 +24,25 @@ function createRunner(loft: Loft, ask: Ask, toast: ReturnType<typeof useToast>, 
   function showDone({ message, warnings, undoToken }: Done<unknown>) {
     const [first, ...rest] = message ? [message, ...warnings] : warnings;
     if (!first) return;
-    toast.show({
+    const words = {
       message: first,
       detail: rest.join('\n'),
       tone: warnings.length ? 'warning' : 'neutral',
-      action: undoToken ? { label: 'Undo', onPress: () => void run('undo', undoToken) } : undefined,
-    });
+    } as const;
+    if (!undoToken) return toast.show(words);
+    const undo = async () => (await carryOut(loft.attempt('undo', undoToken), showProblem)) !== 'failed';
+    toast.offerUndo({ ...words, undo });
   }
 
-  /** Puts the command's questions to the person. Resolves to null unless the change was made. */
-  async function perform<Value>(
-    attempt: Attempt<Value>,
-    onProblem = showProblem,
-  ): Promise<Done<Value> | null> {
+  /** Puts the command's questions to the person, and tells them how it ended. */
+  async function carryOut<Value>(attempt: Attempt<Value>, onProblem: typeof showProblem) {
     const answers: Record<string, string> = {};
     for (;;) {
-      guardTaps();
-      const outcome = await attempt(answers).catch((): Refused => ({
-        kind: 'refused',
-        message: SAVE_FAILED,
-      }));
-      guardTaps();
+      let failed = false;
+      const outcome = await guardTaps(attempt(answers)).catch((error: unknown) => {
+        failed = true;
+        return explainFailure(error);
+      });
       if (outcome.kind === 'done') {
         showDone(outcome);
         return outcome;
@@ -41,12 +50,21 @@ function createRunner(loft: Loft, ask: Ask, toast: ReturnType<typeof useToast>, 
       if (outcome.kind === 'refused') {
         feelRefusal();
         onProblem(outcome);
-        return null;
+        return failed ? 'failed' : 'refused';
       }
       const answer = await ask(outcome.question);
-      if (answer === null) return null;
+      if (answer === null) return 'cancelled';
       answers[questionKey(outcome.question)] = answer;
     }
+  }
+
+  /** Resolves to null unless the change was made. */
+  async function perform<Value>(
+    attempt: Attempt<Value>,
+    onProblem = showProblem,
+  ): Promise<Done<Value> | null> {
+    const ending = await carryOut(attempt, onProblem);
+    return typeof ending === 'string' ? null : ending;
   }
 
   let running = false;

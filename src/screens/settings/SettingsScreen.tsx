@@ -4,6 +4,7 @@ import { formatLength, lengthEntry } from '../../domain/lengths';
 import { settingsProblems } from '../../domain/validation';
 import { BelowTheFold, LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
+import { ShareLogButton } from '../errors/ShareLogButton';
 import { ExportSheets } from '../imports/ExportSheets';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
@@ -89,6 +90,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
       </Section>
       <BelowTheFold>
         <BackupSection />
+        <ShareLogButton />
         <Text variant="detail" center>
           Your records stay on this device. Sail Loft has no accounts, and sends nothing anywhere.
         </Text>

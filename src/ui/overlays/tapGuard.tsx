@@ -1,18 +1,25 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { announce } from '../../platform/surface';
 import { useRequired } from '../required';
 import { createSlot, useSlot } from '../slot';
+import { Text } from '../Text';
+import { FLOATING, makeStyles, RADIUS, SPACE, useTheme } from '../theme';
 
 // A change is so quick that the second half of a double tap would land on whatever has taken the
 // button's place: "Mark as sewn", the next panel, or "Cut anyway". A patch covers that spot for a moment.
+// A slow change invites more taps, so it shows that it is at work.
 
 const GUARD_MS = 400;
 /** A press older than this did not cause the change. */
 const RECENT_MS = 1500;
 const PATCH = 64;
+/** Work that ends sooner shows nothing, since a spinner would only flicker. */
+const SLOW_MS = 400;
 
 function createGuard() {
   const patch = createSlot<{ left: number; top: number } | null>(null);
+  const slowCount = createSlot(0);
   let press = { place: { left: 0, top: 0 }, at: 0 };
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,23 +44,60 @@ function createGuard() {
     patch.set(press.place);
   }
 
-  return { patch, notePress, raise, lower };
+  async function guardTaps<Value>(work: Promise<Value>): Promise<Value> {
+    let isSlow = false;
+    const slowTimer = setTimeout(() => {
+      isSlow = true;
+      slowCount.set(slowCount.get() + 1);
+      announce('Working');
+    }, SLOW_MS);
+    raise();
+    try {
+      return await work;
+    } finally {
+      clearTimeout(slowTimer);
+      if (isSlow) slowCount.set(slowCount.get() - 1);
+      raise();
+    }
+  }
+
+  return { patch, slowCount, notePress, guardTaps, lower };
 }
 
 const GuardContext = createContext<ReturnType<typeof createGuard> | null>(null);
 
 export const useNotePress = () => useContext(GuardContext)?.notePress;
 
-/** Returns a function that covers the spot last pressed. */
-export const useTapGuard = () => useRequired(GuardContext, 'UiProvider').raise;
+/** Returns a function that covers the spot last pressed as some work starts and ends, and shows if it is slow. */
+export const useTapGuard = () => useRequired(GuardContext, 'UiProvider').guardTaps;
+
+function Working() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.middle]}>
+      <View accessible role="progressbar" aria-label="Working" style={styles.working}>
+        <ActivityIndicator aria-hidden color={colors.onFill} />
+        <Text variant="strong" color="onFill">
+          Working…
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 /** Goes last in the app, and in each sheet. */
 export function TapPatch() {
-  const place = useSlot(useRequired(GuardContext, 'UiProvider').patch);
-  return place && <View style={[STYLE, place]} onStartShouldSetResponder={() => true} />;
+  const styles = useStyles();
+  const guard = useRequired(GuardContext, 'UiProvider');
+  const [place, slowCount] = [useSlot(guard.patch), useSlot(guard.slowCount)];
+  return (
+    <>
+      {slowCount > 0 && <Working />}
+      {place && <View style={[styles.patch, place]} onStartShouldSetResponder={() => true} />}
+    </>
+  );
 }
-
-const STYLE = { position: 'absolute', zIndex: 2, width: PATCH, height: PATCH } as const;
 
 export function TapGuardProvider({ children }: { children: ReactNode }) {
   const [guard] = useState(createGuard);
@@ -65,3 +109,17 @@ export function TapGuardProvider({ children }: { children: ReactNode }) {
     </GuardContext>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  patch: { position: 'absolute', zIndex: 2, width: PATCH, height: PATCH },
+  middle: { zIndex: 2, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  working: {
+    ...FLOATING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,43 +1,18 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { announce } from '../../platform/surface';
 import { IconButton, type Action } from '../Button';
+import { Icon } from '../Icon';
 import { useRequired } from '../required';
-import { createSlot, useSlot } from '../slot';
+import { useSlot } from '../slot';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, RADIUS, SIZE, SPACE, TONES, useTheme, type Tone } from '../theme';
 import { Touch } from '../Touch';
+import { createToaster, type Toast, type Toaster, type UndoOffer } from './toaster';
 
-export interface Toast {
-  message: string;
-  detail?: string;
-  tone?: Tone;
-  action?: Action;
-}
+/** More rows than this would not fit a small phone. The list shows the oldest, which run out first. */
+const MOST_LISTED = 4;
 
-/** Long enough to put the shears down and reach for Undo. */
-const staysMs = ({ action, detail, tone }: Toast) => (action || detail || tone === 'danger' ? 12_000 : 5000);
-
-function createToaster() {
-  const slot = createSlot<Toast | null>(null);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function dismiss() {
-    clearTimeout(timer);
-    slot.set(null);
-  }
-
-  function show(toast: Toast) {
-    clearTimeout(timer);
-    timer = setTimeout(dismiss, staysMs(toast));
-    slot.set(toast);
-    announce([toast.message, toast.detail].filter(Boolean).join('. '));
-  }
-
-  return { slot, show, dismiss };
-}
-
-const ToastContext = createContext<ReturnType<typeof createToaster> | null>(null);
+const ToastContext = createContext<Toaster | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toaster] = useState(createToaster);
@@ -47,64 +22,134 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
 const useToaster = () => useRequired(ToastContext, 'UiProvider');
 
-export const useToast: () => { show: (toast: Toast) => void; dismiss: () => void } = useToaster;
+export const useToast: () => Pick<Toaster, 'show' | 'offerUndo' | 'withdrawOffers' | 'dismiss'> = useToaster;
+
+function Card({ tone = 'neutral', children }: { tone?: Tone; children: ReactNode }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return <View style={[styles.card, { backgroundColor: colors[TONES[tone].ink] }]}>{children}</View>;
+}
+
+interface LineProps extends Pick<Toast, 'message' | 'detail'> {
+  action?: Action & { name?: string };
+  onDismiss?: () => void;
+}
+
+function Line({ message, detail, action, onDismiss }: LineProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="label" color="onFill">
+            {message}
+          </Text>
+          {detail ? (
+            <Text variant="detail" color="onFill">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Touch filled aria-label={action.name} onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color="onFill">
+              {action.label}
+            </Text>
+          </Touch>
+        )}
+      </View>
+      <View style={styles.corner}>
+        {onDismiss && <IconButton icon="close" label="Dismiss" color="onFill" onPress={onDismiss} />}
+      </View>
+    </View>
+  );
+}
+
+function Message({ toast }: { toast: Toast }) {
+  const toaster = useToaster();
+
+  function act() {
+    // A second tap can land before the toast has gone.
+    if (toaster.toast.get() !== toast) return;
+    toaster.dismissToast();
+    toast.action?.onPress();
+  }
+
+  const action = toast.action && { label: toast.action.label, onPress: act };
+  return (
+    <Card tone={toast.tone}>
+      <Line {...toast} action={action} onDismiss={toaster.dismissToast} />
+    </Card>
+  );
+}
+
+function EarlierOffers({ offers }: { offers: readonly UndoOffer[] }) {
+  const styles = useStyles();
+  const { accept, prolongOffers } = useToaster();
+  const [listed, setListed] = useState(false);
+
+  function list() {
+    prolongOffers();
+    setListed(true);
+  }
+
+  if (listed)
+    return offers
+      .slice(0, MOST_LISTED)
+      .map((offer, index) => (
+        <Line
+          key={index}
+          message={offer.message}
+          action={{ label: 'Undo', name: `Undo: ${offer.message}`, onPress: () => accept(offer) }}
+        />
+      ));
+  return (
+    <Touch filled onPress={list} style={styles.earlier}>
+      <Icon icon="up" size={20} color="onFill" />
+      <Text variant="detail" color="onFill">
+        {`${offers.length} earlier`}
+      </Text>
+    </Touch>
+  );
+}
 
 /** The live region is there before its message, or screen readers would miss the change. */
 export function ToastSlot() {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { slot, dismiss } = useToaster();
-  const toast = useSlot(slot);
-
-  function act() {
-    // A second tap can land before the toast has gone.
-    if (slot.get() !== toast) return;
-    dismiss();
-    toast?.action?.onPress();
-  }
-
+  const toaster = useToaster();
+  const [toast, offers] = [useSlot(toaster.toast), useSlot(toaster.offers)];
+  const newest = offers.at(-1);
   return (
-    <View role="status" aria-live="polite" style={styles.slot}>
-      {toast && (
-        <View style={[styles.toast, { backgroundColor: colors[TONES[toast.tone ?? 'neutral'].ink] }]}>
-          <View style={styles.body}>
-            <View style={styles.words}>
-              <Text variant="label" color="onFill">
-                {toast.message}
-              </Text>
-              {toast.detail ? (
-                <Text variant="detail" color="onFill">
-                  {toast.detail}
-                </Text>
-              ) : null}
-            </View>
-            {toast.action && (
-              <Touch filled onPress={act} style={styles.action}>
-                <Text variant="label" color="onFill">
-                  {toast.action.label}
-                </Text>
-              </Touch>
-            )}
-          </View>
-          <IconButton icon="close" label="Dismiss" color="onFill" onPress={dismiss} />
-        </View>
+    <View role="status" aria-live="polite" style={styles.region}>
+      {toast && <Message toast={toast} />}
+      {newest && (
+        <Card tone={newest.tone}>
+          {offers.length > 1 && <EarlierOffers offers={offers.slice(0, -1)} />}
+          <Line
+            {...newest}
+            action={{ label: 'Undo', onPress: () => toaster.accept(newest) }}
+            // With one cross on show, a tap meant for the message cannot throw an Undo away.
+            onDismiss={toast ? undefined : toaster.withdrawOffers}
+          />
+        </Card>
       )}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  slot: { alignSelf: 'stretch' },
-  toast: {
+  region: { alignSelf: 'stretch', gap: SPACE.sm },
+  card: {
     ...FLOATING,
-    flexDirection: 'row',
-    alignItems: 'center',
+    gap: SPACE.sm,
     paddingVertical: SPACE.sm,
     paddingLeft: SPACE.lg,
     borderRadius: RADIUS.card,
   },
+  line: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  corner: { width: SIZE.target },
   action: {
     minHeight: SIZE.target,
     maxWidth: '100%',
@@ -113,5 +158,12 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.onFill,
     borderRadius: RADIUS.control,
+  },
+  earlier: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginVertical: -SPACE.sm,
   },
 }));
