@@ -48,22 +48,32 @@ export const NOT_JOURNALLED = TABLE_NAMES.filter((table) => !JOURNALLED.some(({ 
 
 export const CHANGED_TABLES = sql`select distinct tbl from journal where step = 0`;
 
-function triggers({ name, asJson }: (typeof JOURNALLED)[number]): string {
-  const trigger = (event: string, row: string, was: string, now: string) => `
+/** A bit for each column that an update changed, so that an undo leaves the others and their indexes alone. */
+const changedBits = (columns: readonly string[]) =>
+  columns.map((column, bit) => `((old.${column} is not new.${column}) << ${bit})`).join(' | ');
+
+export const columnsInBits = (columns: readonly string[], bits: number) =>
+  columns.filter((_, bit) => Math.floor(bits / 2 ** bit) % 2);
+
+function triggers({ name, columns, asJson }: (typeof JOURNALLED)[number]): string {
+  const trigger = (event: string, row: string, was: string, now: string, bits: string | number) => `
     create temp trigger if not exists journal_${name}_${event} after ${event} on ${name} begin
-      insert into journal values (0, '${name}', ${row}.id, ${was}, ${now})
-      on conflict do update set now = excluded.now;
+      insert into journal values (0, '${name}', ${row}.id, ${bits}, ${was}, ${now})
+      on conflict do update set now = excluded.now, changed = changed | excluded.changed;
     end;`;
   const [before, after] = [asJson('old'), asJson('new')];
+  // A row that is deleted and then inserted again may differ in any column.
+  const everyBit = 2 ** columns.length - 1;
   return (
-    trigger('insert', 'new', 'null', after) +
-    trigger('update', 'new', before, after) +
-    trigger('delete', 'old', before, 'null')
+    trigger('insert', 'new', 'null', after, everyBit) +
+    trigger('update', 'new', before, after, changedBits(columns)) +
+    trigger('delete', 'old', before, 'null', everyBit)
   );
 }
 
 /** Android can start the app again on the connection that it had, with the old steps still in the table. */
 export const journalSetUp = () => `
-  create temp table if not exists journal (step integer, tbl text, id text, was text, now text, unique (step, tbl, id));
+  create temp table if not exists journal
+    (step integer, tbl text, id text, changed integer, was text, now text, unique (step, tbl, id));
   delete from journal;
   ${JOURNALLED.map(triggers).join('')}`;

@@ -1,6 +1,8 @@
-import { openLoft, panelDraft } from '../../../test/loft';
+import { omit } from 'es-toolkit';
+import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
+import { plan } from '../../../test/plans';
 import { Database } from '../database';
-import { revertCuts, undo } from '.';
+import { addPanels, addRolls, revertCuts, undo } from '.';
 
 async function afterCut() {
   const loft = await openLoft();
@@ -93,4 +95,66 @@ describe('refuses, and changes nothing,', () => {
     await loft.must('deleteProject', loft.projectId);
     await expectRefusal(loft, deletion);
   });
+});
+
+describe('of an import', () => {
+  /** Runs a command with an Undo on offer, whether or not it would offer one itself. */
+  const undoable = ({ database }, command) =>
+    database.run(async (tx) => {
+      const ids = await command(tx);
+      tx.offerUndo('Imported');
+      return ids;
+    });
+
+  async function afterImports() {
+    const loft = await openLoft();
+    const [projectId, olderRollId] = [await loft.addProject(), await loft.addRoll()];
+    const olderPanelId = await loft.addPanel(projectId, { code: 'Older' });
+    const before = loft.dump();
+    const partUsed = rollDraft({ remainingLengthMm: 5000 });
+    const rolls = await undoable(loft, addRolls([partUsed, rollDraft()]));
+    const drafts = ['A', 'B'].map((code) => panelDraft({ code, rollId: olderRollId }));
+    const panels = await undoable(loft, addPanels(projectId, drafts));
+    return { ...loft, projectId, olderRollId, olderPanelId, before, rolls, panels };
+  }
+
+  test("takes it all away, with a part-used roll's entry and what the panels reserved", async () => {
+    const loft = await afterImports();
+    expect([loft.dump().yardage_adjustments.length, loft.dump().reservations.length]).toEqual([1, 1]);
+    await loft.must('undo', loft.rolls.undoToken);
+    await loft.must('undo', loft.panels.undoToken);
+    expect(omit(loft.dump(), ['backup_state'])).toEqual(omit(loft.before, ['backup_state']));
+  });
+
+  const assign = (loft) => loft.must('assignRoll', [loft.olderPanelId], loft.rolls.value[0]);
+  test.each([
+    ['rolls', 'a panel waits on one', assign],
+    [
+      'rolls',
+      'one has been cut',
+      (loft) => assign(loft).then(() => loft.must('cutPanels', [loft.olderPanelId])),
+    ],
+    ['rolls', 'one has a plan', (loft) => plan(loft, { projectId: loft.projectId }, loft.rolls.value[1])],
+    ['panels', 'one has been cut', (loft) => loft.must('cutPanels', [loft.panels.value[0]])],
+    ['panels', 'they have a plan', (loft) => plan(loft, { projectId: loft.projectId }, loft.olderRollId)],
+  ])('of %s is refused once %s', async (kind, _, goOn) => {
+    const loft = await afterImports();
+    await goOn(loft);
+    const before = loft.dump();
+    expect(await loft.run('undo', loft[kind].undoToken)).toMatchObject({ message: "Can't undo" });
+    expect(loft.dump()).toEqual(before);
+  });
+});
+
+test('is kept while it can still be on offer, however much follows it, and then let go', async () => {
+  const loft = await afterCut();
+  const deletions = [];
+  for (let count = 0; count < 12; count++)
+    deletions.push(await loft.must('deleteProject', await loft.addProject()));
+  expect((await loft.run('undo', loft.cut.undoToken)).kind).toBe('done');
+
+  loft.clock.now += 3_600_000;
+  await loft.addProject();
+  expect((await loft.run('undo', deletions[0].undoToken)).kind).toBe('refused');
+  expect((await loft.run('undo', deletions[11].undoToken)).kind).toBe('done');
 });

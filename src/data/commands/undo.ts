@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { JOURNALLED } from '../journal';
+import { uniq, without } from 'es-toolkit/array';
+import { columnsInBits, JOURNALLED } from '../journal';
 import { refuse, type Command, type Transaction } from '../transaction';
 import { reverseEntries } from './ledger';
 
@@ -14,8 +15,8 @@ const inStep = (step: number, table: string) => sql`journal.step = ${step} and j
 const breaksRule = (error: Error) => /constraint failed/i.test(String(error.cause));
 
 async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
-  const kinds = await db.all<[string, 'deleted' | 'updated' | 'inserted']>(sql`
-    select distinct tbl, iif(was is null, 'inserted', iif(now is null, 'deleted', 'updated'))
+  const kinds = await db.all<[string, 'deleted' | 'updated' | 'inserted', number]>(sql`
+    select distinct tbl, iif(was is null, 'inserted', iif(now is null, 'deleted', 'updated')), changed
     from journal where step = ${step} and was is not now`);
   if (!kinds.length) {
     const [known] = await db.get<[number]>(sql`select exists (select 1 from journal where step = ${step})`);
@@ -36,7 +37,8 @@ async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
       insert into ${sql.raw(`${name} (${columns.join()})`)} select ${oldValues(columns)}
       from journal where ${inStep(step, name)} and now is null and was is not null`);
   for (const { name, columns } of tablesWith('updated')) {
-    const fields = columns.filter((column) => column !== 'id');
+    const changes = kinds.filter(([table, kind]) => table === name && kind === 'updated');
+    const fields = without(uniq(changes.flatMap(([, , bits]) => columnsInBits(columns, bits))), 'id');
     await db.run(sql`
       update ${sql.raw(`${name} set (${fields.join()})`)} = (${oldValues(fields)})
       from journal where ${inStep(step, name)} and was <> now and journal.id = ${sql.raw(name)}.id`);
@@ -47,13 +49,12 @@ async function putRowsBack({ db }: Transaction, step: number): Promise<void> {
         delete from ${sql.raw(name)} where id in (select id from journal where ${inStep(step, name)} and was is null)`);
 
   // A cascade that reached beyond the step has found a later record that depends on it.
-  const [strayed] = await db.get<[number]>(sql`
+  const [strayed, waitsOnArchived] = await db.get<[number, number]>(sql`
     select exists (select 1 from journal as undone where step = 0 and not exists
-      (select 1 from journal where step = ${step} and tbl = undone.tbl and id = undone.id))`);
-  const [waitsOnArchived] = await db.get<[number]>(sql`
-    select exists (select 1 from journal cross join rolls on rolls.id = coalesce(now ->> 'roll_id', journal.id)
-      cross join panels on panels.roll_id = rolls.id
-      where step = 0 and archived_at is not null and cut_at is null)`);
+      (select 1 from journal where step = ${step} and tbl = undone.tbl and id = undone.id)),
+    exists (select 1 from rolls cross join panels on panels.roll_id = rolls.id
+      where archived_at is not null and cut_at is null and exists (select 1 from journal where step = 0
+        and (tbl = 'panels' and journal.id = panels.id or tbl = 'rolls' and journal.id = rolls.id)))`);
   if (strayed || waitsOnArchived) movedOn();
 }
 
