@@ -59,7 +59,22 @@ export function drive(page: Page) {
       .getByRole('button', { name: startingWith(label) })
       .click();
 
+  /** Moves real fingers in a straight line, each from its first place to its second. */
+  async function drag(from, to) {
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const at = (share) =>
+      from.map(({ x, y }, id) => ({ id, x: x + (to[id].x - x) * share, y: y + (to[id].y - y) * share }));
+    await touch('touchStart', at(0));
+    for (let step = 1; step <= 10; step++) await touch('touchMove', at(step / 10));
+    // A finger that rests before it lifts does not fling.
+    await page.waitForTimeout(100);
+    await touch('touchEnd', []);
+    await session.detach();
+  }
+
   return {
+    drag,
     ...{ top, button, field, text, toast, heading, press, choose, tab, home, open, save, fill, pick, answer },
 
     /** The row of a list, by the words it starts with. */
@@ -115,13 +130,7 @@ export function drive(page: Page) {
       const box = await button(rowName).boundingBox();
       const sign = direction === 'right' ? 1 : -1;
       const [x, y] = [box.x + box.width / 2 - 60 * sign, box.y + box.height / 2];
-      const session = await page.context().newCDPSession(page);
-      const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-      await touch('touchStart', [{ x, y }]);
-      for (let travel = 15; travel <= 150; travel += 15)
-        await touch('touchMove', [{ x: x + travel * sign, y }]);
-      await touch('touchEnd', []);
-      await session.detach();
+      await drag([{ x, y }], [{ x: x + 150 * sign, y }]);
     },
   };
 }

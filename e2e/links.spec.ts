@@ -39,9 +39,6 @@ test('after a reload, each edit form saves back to its record, above its list', 
   await rename('Code', 'P3');
 });
 
-/** Warming a tab rewrites the address. If a refused Back is waiting just then, the next Back goes one screen further. */
-const tabsWarmed = (page) => expect(page.getByText('Reference notes')).toBeAttached();
-
 for (const reloaded of [false, true]) {
   const when = reloaded ? 'after a reload' : 'within a visit';
 
@@ -51,7 +48,6 @@ for (const reloaded of [false, true]) {
     await app.press('Edit');
     await expect(page).toHaveURL(`${record}/edit`);
     if (reloaded) await page.reload();
-    await tabsWarmed(page);
     await app.fill({ Label: 'Typed' });
 
     for (let times = 0; times < 2; times++) {
@@ -75,7 +71,6 @@ for (const reloaded of [false, true]) {
     const app = await withRoll(page);
     const record = page.url();
     if (reloaded) await page.reload();
-    await tabsWarmed(page);
     await app.press('Adjust yardage');
     await app.top().getByRole('textbox').first().fill('7m');
     await page.goBack();

@@ -37,39 +37,6 @@
       #root {
         display: flex;
       }
-
-      /* For the rows of a list. The browser lays out and paints only those that changed. */
-      .apart {
-        contain: layout style;
-      }
-      .slide {
-        position: relative;
-        touch-action: pan-y pinch-zoom;
-        -webkit-user-select: none;
-        user-select: none;
-      }
-
-      /* For src/platform/navigators.web.tsx. A covered screen keeps its layout, and so comes back at once. */
-      .scenes {
-        position: relative;
-        flex: 1;
-      }
-      .scene {
-        position: absolute;
-        inset: 0;
-        display: flex;
-        flex-direction: column;
-        contain: strict;
-      }
-      .scene[aria-hidden='true'] {
-        z-index: -1;
-        content-visibility: hidden;
-      }
-      @supports not (content-visibility: hidden) {
-        .scene[aria-hidden='true'] {
-          visibility: hidden;
-        }
-      }
     </style>
   </head>
   <body>

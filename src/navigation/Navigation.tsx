@@ -1,25 +1,28 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
-  useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
-import { createBottomTabNavigator, createNativeStackNavigator } from '../platform/navigators';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { useIsLoftOpen } from '../screens/common/loft';
 import { TABS, type Routes, type TabRoutes } from '../screens/routes';
 import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
 import { LINKS } from './links';
 import { SCREENS, screensOf } from './screens';
 import { SideBySide, StackBottom } from './SideBySide';
-import { Warmed } from './Warmed';
+
+// A phone does this by default. Without it, the Tab key reaches the tabs that a browser is not showing.
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
-const TAB_OPTIONS = { headerShown: false, lazy: false };
+const TAB_OPTIONS = { headerShown: false };
 /** Recent iOS goes back on a swipe from anywhere, which would take the swipe that cuts a panel. */
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const TITLE = { formatter: () => 'Sail Loft' };
@@ -35,7 +38,7 @@ const OnceOpen = ({ children }: { children: ReactElement }) => (useIsLoftOpen() 
 
 const onceOpen = ({ children }: { children: ReactElement }) => <OnceOpen>{children}</OnceOpen>;
 
-const STACKS = TABS.map((tab, turn) => {
+const STACKS = TABS.map((tab) => {
   const Bottom = () => <StackBottom tab={tab} />;
   const TabStack = () => (
     <Stack.Navigator
@@ -48,17 +51,12 @@ const STACKS = TABS.map((tab, turn) => {
         <Stack.Screen
           key={name}
           name={name}
-          component={name === tab ? Bottom : (SCREENS[name].component as ComponentType)}
+          getComponent={() => (name === tab ? Bottom : (SCREENS[name].getComponent() as ComponentType))}
         />
       ))}
     </Stack.Navigator>
   );
-  const WarmedStack = () => (
-    <Warmed turn={turn}>
-      <TabStack />
-    </Warmed>
-  );
-  return { tab, component: WarmedStack };
+  return { tab, component: TabStack };
 });
 
 function tabBar(props: BottomTabBarProps) {
@@ -69,30 +67,14 @@ function tabBar(props: BottomTabBarProps) {
 
 export function Navigation() {
   const { scheme, colors } = useTheme();
+  // A question belongs to the screen that asked it.
   const dropQuestion = useDropQuestion();
-  const container = useNavigationContainerRef<TabRoutes>();
-  const shownKey = useRef<string>(undefined);
-
-  /** A question belongs to the screen that asked it. The state also changes as a hidden tab is warmed. */
-  function followScreen() {
-    const key = container.getCurrentRoute()?.key;
-    if (key !== shownKey.current) dropQuestion();
-    shownKey.current = key;
-  }
-
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
   return (
-    <NavigationContainer
-      ref={container}
-      onReady={followScreen}
-      linking={LINKS}
-      theme={theme}
-      documentTitle={TITLE}
-      onStateChange={followScreen}
-    >
+    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE} onStateChange={dropQuestion}>
       <Tabs.Navigator tabBar={tabBar} screenOptions={TAB_OPTIONS} backBehavior="history">
         {STACKS.map(({ tab, component }) => (
           <Tabs.Screen key={tab} name={`${tab}Tab`} component={component} options={{ title: tab }} />

@@ -20,7 +20,7 @@ const PROMPTS: Partial<Record<Tab, { title: string; icon: IconSource }>> = {
 const useRoomForBoth = (tab: Tab) => useRoomBeside() && tab in PROMPTS;
 
 function Home({ tab }: { tab: Tab }) {
-  return createElement(SCREENS[tab].component as ComponentType);
+  return createElement(SCREENS[tab].getComponent() as ComponentType);
 }
 
 /** The bottom of a tab's stack: its list, or a prompt when the list stands beside the stack. */

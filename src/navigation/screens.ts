@@ -1,11 +1,22 @@
-import { delay } from 'es-toolkit/promise';
 import type { ComponentType } from 'react';
-import { LoftScreen } from '../screens/loft/LoftScreen';
+import { ClothScreen } from '../screens/cloth/ClothScreen';
+import { EditRollScreen, NewRollScreen } from '../screens/cloth/RollFormScreen';
+import { RollScreen } from '../screens/cloth/RollScreen';
 import { loadOnDemand } from '../screens/common/loadOnDemand';
+import { LoftScreen } from '../screens/loft/LoftScreen';
+import { EditPanelScreen, NewPanelScreen } from '../screens/panels/PanelFormScreen';
+import { PanelScreen } from '../screens/panels/PanelScreen';
+import { PanelsScreen } from '../screens/panels/PanelsScreen';
+import { EditProjectScreen, NewProjectScreen } from '../screens/projects/ProjectFormScreen';
+import { ProjectScreen } from '../screens/projects/ProjectScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import type { Routes, ScreenProps, Tab } from '../screens/routes';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ToolsScreen } from '../screens/tools/ToolsScreen';
 
 interface Place<Name extends keyof Routes> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's modules run only when it is first opened. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   path: string;
   /** The tab that its link opens in. */
   home: Tab;
@@ -13,87 +24,58 @@ interface Place<Name extends keyof Routes> {
   task?: boolean;
 }
 
-const EVERYDAY: Pick<ReturnType<typeof loadOnDemand>, 'preload' | 'isLoaded'>[] = [];
-
-type Everyday = typeof import('./everyday');
-
-function everyday<Name extends keyof Everyday>(name: Name) {
-  const screen = loadOnDemand(
-    name,
-    () => import('./everyday') as Promise<Record<Name, ComponentType>>,
-    'screen',
-  );
-  EVERYDAY.push(screen);
-  return screen as unknown as Everyday[Name];
-}
+// The rarer screens bring large libraries with them, which the first bundle does without.
+const ImportPanelsScreen = loadOnDemand(
+  'ImportPanelsScreen',
+  () => import('../screens/imports/ImportPanelsScreen'),
+  'screen',
+);
+const ImportRollsScreen = loadOnDemand(
+  'ImportRollsScreen',
+  () => import('../screens/imports/ImportRollsScreen'),
+  'screen',
+);
+const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
+const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
+const NotesScreen = loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen');
+const NoteScreen = loadOnDemand('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen');
 
 export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
-  Loft: { component: LoftScreen, path: '', home: 'Loft' },
-  Settings: { component: everyday('SettingsScreen'), path: 'settings', home: 'Loft' },
+  Loft: { getComponent: () => LoftScreen, path: '', home: 'Loft' },
+  Settings: { getComponent: () => SettingsScreen, path: 'settings', home: 'Loft' },
 
-  Projects: { component: everyday('ProjectsScreen'), path: 'projects', home: 'Projects' },
-  NewProject: { component: everyday('NewProjectScreen'), path: 'projects/new', home: 'Projects', task: true },
-  Project: { component: everyday('ProjectScreen'), path: 'projects/:id', home: 'Projects' },
+  Projects: { getComponent: () => ProjectsScreen, path: 'projects', home: 'Projects' },
+  NewProject: { getComponent: () => NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },
+  Project: { getComponent: () => ProjectScreen, path: 'projects/:id', home: 'Projects' },
   EditProject: {
-    component: everyday('EditProjectScreen'),
+    getComponent: () => EditProjectScreen,
     path: 'projects/:id/edit',
     home: 'Projects',
     task: true,
   },
   ImportPanels: {
-    component: loadOnDemand(
-      'ImportPanelsScreen',
-      () => import('../screens/imports/ImportPanelsScreen'),
-      'screen',
-    ),
+    getComponent: () => ImportPanelsScreen,
     path: 'projects/:projectId/import',
     home: 'Projects',
     task: true,
   },
-  NewPlan: {
-    component: loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen'),
-    path: 'plans/new',
-    home: 'Projects',
-    task: true,
-  },
-  Plan: {
-    component: loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen'),
-    path: 'plans/:id',
-    home: 'Projects',
-    task: true,
-  },
+  NewPlan: { getComponent: () => NewPlanScreen, path: 'plans/new', home: 'Projects', task: true },
+  Plan: { getComponent: () => PlanScreen, path: 'plans/:id', home: 'Projects', task: true },
 
-  Cloth: { component: everyday('ClothScreen'), path: 'cloth', home: 'Cloth' },
-  NewRoll: { component: everyday('NewRollScreen'), path: 'cloth/new', home: 'Cloth', task: true },
-  Roll: { component: everyday('RollScreen'), path: 'cloth/:id', home: 'Cloth' },
-  EditRoll: { component: everyday('EditRollScreen'), path: 'cloth/:id/edit', home: 'Cloth', task: true },
-  ImportRolls: {
-    component: loadOnDemand(
-      'ImportRollsScreen',
-      () => import('../screens/imports/ImportRollsScreen'),
-      'screen',
-    ),
-    path: 'cloth/import',
-    home: 'Cloth',
-    task: true,
-  },
+  Cloth: { getComponent: () => ClothScreen, path: 'cloth', home: 'Cloth' },
+  NewRoll: { getComponent: () => NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },
+  Roll: { getComponent: () => RollScreen, path: 'cloth/:id', home: 'Cloth' },
+  EditRoll: { getComponent: () => EditRollScreen, path: 'cloth/:id/edit', home: 'Cloth', task: true },
+  ImportRolls: { getComponent: () => ImportRollsScreen, path: 'cloth/import', home: 'Cloth', task: true },
 
-  Panels: { component: everyday('PanelsScreen'), path: 'panels', home: 'Panels' },
-  NewPanel: { component: everyday('NewPanelScreen'), path: 'panels/new', home: 'Panels', task: true },
-  Panel: { component: everyday('PanelScreen'), path: 'panels/:id', home: 'Panels' },
-  EditPanel: { component: everyday('EditPanelScreen'), path: 'panels/:id/edit', home: 'Panels', task: true },
+  Panels: { getComponent: () => PanelsScreen, path: 'panels', home: 'Panels' },
+  NewPanel: { getComponent: () => NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },
+  Panel: { getComponent: () => PanelScreen, path: 'panels/:id', home: 'Panels' },
+  EditPanel: { getComponent: () => EditPanelScreen, path: 'panels/:id/edit', home: 'Panels', task: true },
 
-  Tools: { component: everyday('ToolsScreen'), path: 'tools', home: 'Tools' },
-  Notes: {
-    component: loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen'),
-    path: 'tools/notes',
-    home: 'Tools',
-  },
-  Note: {
-    component: loadOnDemand('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen'),
-    path: 'tools/notes/:id',
-    home: 'Tools',
-  },
+  Tools: { getComponent: () => ToolsScreen, path: 'tools', home: 'Tools' },
+  Notes: { getComponent: () => NotesScreen, path: 'tools/notes', home: 'Tools' },
+  Note: { getComponent: () => NoteScreen, path: 'tools/notes/:id', home: 'Tools' },
 };
 
 const NAMES = Object.keys(SCREENS) as (keyof Routes)[];
@@ -105,12 +87,3 @@ export const screensOf = (tab: Tab) =>
     if (home === tab) return true;
     return tab !== 'Tools' && name !== home && home !== 'Tools' && home !== 'Loft';
   });
-
-/** Runs the everyday screens' modules one at a time, so that no tap has to, or waits long for one. */
-export async function loadEverydayScreens(): Promise<void> {
-  for (const screen of EVERYDAY) {
-    if (screen.isLoaded()) continue;
-    await screen.preload();
-    await delay(0);
-  }
-}

@@ -1,7 +1,6 @@
 import { observeElementRect, useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
 import {
   memo,
-  startTransition,
   useCallback,
   useEffect,
   useLayoutEffect,
@@ -17,13 +16,11 @@ import type { LongListProps } from './LongList';
 
 const ROW_GUESS = 112;
 const SPARE_ROWS = 6;
-const SPARES_AFTER_MS = 150;
-const NEW_ROWS_AT_ONCE = 2;
 const ASK_AHEAD_ROWS = 12;
 
 type Rows = Virtualizer<HTMLDivElement, Element>;
 
-const SCROLLER: CSSProperties = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto', contain: 'strict' };
+const SCROLLER: CSSProperties = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto' };
 const spacer = (height: number): CSSProperties => ({ height, overflowAnchor: 'none' });
 
 // Behind another screen everything measures 0, which must not disturb the list.
@@ -50,36 +47,6 @@ function useHeightOf(present: boolean) {
   return [element, height] as const;
 }
 
-/** The rows in view are painted first, and the spares around them at leisure. */
-function useSpareRows(resetKey: string | undefined, hasRows: boolean) {
-  const [settled, setSettled] = useState<{ resetKey?: string } | null>(null);
-  useEffect(() => {
-    if (!hasRows) return;
-    const timer = setTimeout(() => startTransition(() => setSettled({ resetKey })), SPARES_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [resetKey, hasRows]);
-  return settled && settled.resetKey === resetKey ? SPARE_ROWS : 0;
-}
-
-/** Away from the top, new rows arrive a few to a frame, so that no one task holds up a tap. */
-function useFewAtATime(rows: Rows) {
-  const wanted = rows.getVirtualItems();
-  const [had, setHad] = useState({ from: 0, to: -1 });
-  const around = (from: number, to: number) =>
-    wanted.filter(({ index }) => index >= from - NEW_ROWS_AT_ONCE && index <= to + NEW_ROWS_AT_ONCE);
-  const near = around(had.from, had.to);
-  // A list that has outrun its rows starts again from those in view.
-  const inView = (rows.range?.startIndex ?? 0) + NEW_ROWS_AT_ONCE;
-  const few = near.length > NEW_ROWS_AT_ONCE ? near : around(inView, inView - 2);
-  const drawn = (rows.isScrolling || rows.scrollOffset) && few.length ? few : wanted;
-  const [from, to] = [drawn[0]?.index ?? 0, drawn.at(-1)?.index ?? -1];
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setHad({ from, to }));
-    return () => cancelAnimationFrame(frame);
-  }, [from, to]);
-  return drawn;
-}
-
 const Cell = memo(function Cell<Item>(
   props: Pick<LongListProps<Item>, 'renderItem'> & { item: Item; index: number },
 ) {
@@ -100,7 +67,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     estimateSize: () => ROW_GUESS,
     observeElementRect: observeShownRect,
     measureElement: measureShown,
-    overscan: useSpareRows(resetKey, items.length > 0),
+    overscan: SPARE_ROWS,
     scrollMargin,
     useFlushSync: false,
   });
@@ -113,7 +80,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     shownKey.current = resetKey;
   }, [resetKey, rows]);
 
-  const drawn = useFewAtATime(rows);
+  const drawn = rows.getVirtualItems();
   const [first, last] = [drawn[0], drawn.at(-1)];
   const nearEnd = !!last && !!rows.scrollOffset && last.index >= items.length - ASK_AHEAD_ROWS;
   const atEnd = last?.index === items.length - 1;
@@ -125,12 +92,10 @@ export function LongList<Item>(props: LongListProps<Item>) {
     // It takes the focus so that a list with no controls scrolls by keyboard too.
     <div ref={scroller} tabIndex={0} style={SCROLLER}>
       <div style={{ paddingInline: padding.paddingHorizontal, paddingBottom: padding.paddingBottom }}>
-        <div ref={headerElement} className="apart">
-          {header}
-        </div>
+        <div ref={headerElement}>{header}</div>
         <div style={spacer(first ? first.start - scrollMargin : 0)} />
         {drawn.map(({ key, index }) => (
-          <div key={key} ref={rows.measureElement} data-index={index} className="apart">
+          <div key={key} ref={rows.measureElement} data-index={index}>
             <Cell item={items[index] as Item} index={index} renderItem={renderItem} />
           </div>
         ))}

@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle, useRef, useSyncExternalStore, type CSSProperties } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { ScrollView } from 'react-native';
 import type { FieldScrollProps } from './keyboard';
 
 export { Fragment as KeyboardRoot } from 'react';
@@ -37,23 +37,7 @@ export const useKeyboardUp = () => useSyncExternalStore(subscribe, () => isUp);
 
 const keepFieldInView = () => focusedField()?.closest('[data-field]')?.scrollIntoView({ block: 'nearest' });
 
-const SCROLLER: CSSProperties = { flex: '1 1 auto', minHeight: 0, overflow: 'hidden auto' };
-
-export function FieldScroll({ ref, children }: FieldScrollProps) {
-  const scroller = useRef<HTMLDivElement>(null);
-  useImperativeHandle(ref, () => {
-    const scrollTo = ({ y }: { y: number }) => scroller.current?.scrollTo({ top: y, behavior: 'smooth' });
-    return { scrollTo } as unknown as ScrollViewInstance;
-  }, []);
-  useEffect(() => {
-    const observer = new ResizeObserver(keepFieldInView);
-    if (scroller.current) observer.observe(scroller.current);
-    return () => observer.disconnect();
-  }, []);
-  return (
-    // It takes the focus so that a page of plain text scrolls by keyboard too.
-    <div ref={scroller} tabIndex={0} style={SCROLLER} onFocus={keepFieldInView}>
-      {children}
-    </div>
-  );
-}
+/** It takes the focus so that a page of plain text scrolls by keyboard too. */
+export const FieldScroll = ({ clearance: _, ...props }: FieldScrollProps) => (
+  <ScrollView tabIndex={0} onLayout={keepFieldInView} onFocus={keepFieldInView} {...props} />
+);

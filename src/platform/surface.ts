@@ -17,8 +17,8 @@ export const useTextScale = () => useWindowDimensions().fontScale;
 /** Spread on whatever can be pressed. */
 export const pressProps = (_onPress: PressableProps['onPress']): object => ({});
 
-/** Keeps the finger that made a long press from pressing anything else as it lifts. A phone sees to that. */
-export function finishLongPress(): void {}
+/** Keeps a long press or a drag from pressing anything as the finger lifts. A phone sees to that. */
+export function ignoreRelease(): void {}
 
 /** Ties an input to the line beneath it. */
 export const describedBy = (_id: string, message: string | undefined, _invalid: boolean): object => ({

@@ -28,8 +28,8 @@ export const pressProps: typeof Phone.pressProps = (onPress) => ({
   },
 });
 
-/** A long press changes the screen, and the browser would click whatever has moved in under the finger. */
-export const finishLongPress: typeof Phone.finishLongPress = () => {
+/** A browser clicks whatever is under the finger as it lifts, even if that has only just moved in. */
+export const ignoreRelease: typeof Phone.ignoreRelease = () => {
   const over = new AbortController();
   const options = { capture: true, signal: over.signal };
   addEventListener('click', (event) => (event.stopPropagation(), over.abort()), options);

@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { finishLongPress, pressProps } from '../platform/surface';
+import { ignoreRelease, pressProps } from '../platform/surface';
 import { useNotePress } from './overlays/tapGuard';
 import { makeStyles } from './theme';
 
@@ -27,7 +27,7 @@ export function Touch({ style, filled, onPress, onLongPress, ...props }: TouchPr
       onLongPress={
         onLongPress &&
         ((event) => {
-          finishLongPress();
+          ignoreRelease();
           onLongPress(event);
         })
       }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '../platform/keyboard';
-import { GestureRoot } from '../platform/motion';
 import { AskProvider } from './overlays/ask';
 import { TapGuardProvider } from './overlays/tapGuard';
 import { ToastProvider } from './overlays/toast';

@@ -2,8 +2,8 @@ import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { Button, EmptyState, Screen } from '../../ui';
 
 /**
- * A component whose code is not part of start-up. Unlike React's `lazy`, it draws at once when `preload`
- * has run, and is not held back by the pause that follows a Suspense fallback.
+ * A component whose code is not part of start-up. Unlike React's `lazy`, it can try again
+ * after a failure, and is not held back by the pause that follows a Suspense fallback.
  */
 export function loadOnDemand<Name extends string, Props extends object>(
   name: Name,
@@ -11,13 +11,13 @@ export function loadOnDemand<Name extends string, Props extends object>(
   kind: 'part' | 'screen' = 'part',
 ) {
   let loaded: ComponentType<Props> | undefined;
-  const preload = async () => void (loaded ??= (await load())[name]);
+  const fetchCode = async () => void (loaded ??= (await load())[name]);
 
-  function OnDemand(props: Props) {
+  return function OnDemand(props: Props) {
     const [state, setState] = useState(loaded ? 'loaded' : 'loading');
     useEffect(() => {
       if (state === 'loading')
-        preload().then(
+        fetchCode().then(
           () => setState('loaded'),
           () => setState('failed'),
         );
@@ -35,6 +35,5 @@ export function loadOnDemand<Name extends string, Props extends object>(
         {failure}
       </Screen>
     );
-  }
-  return Object.assign(OnDemand, { preload, isLoaded: () => !!loaded });
+  };
 }

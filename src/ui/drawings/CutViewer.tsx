@@ -7,11 +7,11 @@ import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { formatCount } from '../../domain/lengths';
 import type { Cut } from '../../files/diagram/cut';
 import { Lens, STEP, type Zoom } from '../../files/diagram/zoom';
-import { Pinchable } from '../../platform/Pinchable';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { makeStyles, SPACE } from '../theme';
 import { CutPicture, useCutName, useLettering } from './CutDiagram';
+import { Pinchable } from './Pinchable';
 
 /** A finger that travels further than this is dragging. */
 const TAP_SLOP = 8;

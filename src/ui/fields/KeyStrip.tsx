@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useDeferredValue, useLayoutEffect } from 'react';
+import { createContext, memo, useContext, useLayoutEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button, type Action } from '../Button';
 import { Sideways } from '../layout/Sideways';
@@ -49,14 +49,6 @@ const KeyCap = memo(function KeyCap({
   );
 });
 
-const KEYS_IN_VIEW = 7;
-
-/** Those beyond the screen's edge follow at leisure. */
-function KeyCaps({ keys, slot }: { keys: Keys; slot: Slot<Keys | null> }) {
-  const count = useDeferredValue(keys.length, KEYS_IN_VIEW);
-  return keys.slice(0, count).map(({ label, tinted }) => <KeyCap key={label} {...{ label, tinted, slot }} />);
-}
-
 export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
   const styles = useStyles();
   const keys = useSlot(slot);
@@ -65,7 +57,9 @@ export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
     <View role="toolbar" aria-label="Extra keys" style={styles.strip}>
       <Sideways>
         <View style={styles.keys}>
-          <KeyCaps keys={keys} slot={slot} />
+          {keys.map(({ label, tinted }) => (
+            <KeyCap key={label} {...{ label, tinted, slot }} />
+          ))}
         </View>
       </Sideways>
       <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />

@@ -61,7 +61,7 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
 }
 
 const useStyles = makeStyles((colors) => ({
-  fill: { position: 'relative', flex: 1 },
+  fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
   footer: {

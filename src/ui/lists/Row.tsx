@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTextScale } from '../../platform/surface';
 import { Icon } from '../Icon';
@@ -39,6 +39,9 @@ export function Row(props: RowProps) {
   const openId = useContext(BesideContext)?.openId;
   const open = !!openId && openId === props.recordId && checked === undefined;
   const swipeActions = useContext(SwipeActionsContext);
+  // A long press makes the row a checkbox only as the finger lifts. A browser makes a new element for a new
+  // role, and never ends a touch whose element has gone.
+  const [held, setHeld] = useState(false);
   const largeText = useTextScale() > 1.3;
 
   const content = (
@@ -71,12 +74,18 @@ export function Row(props: RowProps) {
     <View style={[styles.row, largeText && styles.stacked, (checked || selected || open) && styles.chosen]}>
       {onPress ? (
         <Touch
-          {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
+          {...(checked !== undefined && !held && { role: 'checkbox', 'aria-checked': checked })}
           {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
           {...swipeActions}
           aria-label={name}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
+          {...(onLongPress && {
+            onLongPress() {
+              setHeld(checked === undefined);
+              onLongPress();
+            },
+            onPressOut: () => setHeld(false),
+          })}
           style={[styles.main, styles.pressable]}
         >
           {content}
@@ -103,7 +112,7 @@ const useStyles = makeStyles((colors) => ({
     padding: SPACE.md,
     borderRadius: RADIUS.card - 1,
   },
-  // A long press replaces what is in the row, and a browser never ends a touch whose target has gone.
+  // The touch belongs to the row, since a long press may replace what is in it.
   pressable: { pointerEvents: 'box-only' },
   lines: { flex: 1, gap: SPACE.xs },
   titleLine: {

@@ -1,12 +1,15 @@
 import { clamp } from 'es-toolkit/math';
-import { createContext, useRef, useState, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { Slide } from '../../platform/motion';
+import { createContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Animated, View, type ViewProps } from 'react-native';
+import { GestureDetector, usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler';
+import { ignoreRelease } from '../../platform/surface';
 import type { Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SPACE, TONES, useTheme, type Tone } from '../theme';
+import { withTouchAction } from '../touchAction';
 
+/** How far the finger travels sideways before it is a drag. */
 const SLOP = 12;
 const THRESHOLD = 80;
 const FURTHEST = 132;
@@ -32,26 +35,53 @@ const SIDES: Side[] = ['advance', 'revert'];
 
 const sideOf = (travel: number): Side => (travel > 0 ? 'advance' : 'revert');
 
-/** Right advances and left reverts, on release past the threshold. */
-export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
-  const styles = useStyles();
-  const [pull, setPull] = useState<{ side: Side; armed: boolean } | null>(null);
-  const drag = useRef<{ id?: string } | null>(null);
+type Pull = { side: Side; armed: boolean } | null;
+
+/** Made once for each row, because a new configuration is sent to the native side again. */
+function createSwipe(onPull: (pull: Pull) => void) {
+  const offset = new Animated.Value(0);
+  let row: Omit<SwipeRowProps, 'children'> = {};
+  let startedOn: string | undefined;
+  let pull: Pull = null;
 
   function follow(travel: number) {
-    drag.current ??= { id };
-    const side = sideOf(travel);
-    const armed = Math.abs(travel) >= THRESHOLD;
-    if (pull?.side !== side || pull.armed !== armed) setPull({ side, armed });
-    const reach = actions[side] ? FURTHEST : GIVE;
-    return clamp(travel, -reach, reach);
+    const [side, armed] = [sideOf(travel), Math.abs(travel) >= THRESHOLD];
+    if (pull?.side !== side || pull.armed !== armed) onPull((pull = { side, armed }));
+    const reach = row[side] ? FURTHEST : GIVE;
+    offset.setValue(clamp(travel, -reach, reach));
   }
 
   function release(travel: number) {
-    const sameRecord = drag.current?.id === id;
-    drag.current = null;
-    if (sameRecord && Math.abs(travel) >= THRESHOLD) actions[sideOf(travel)]?.onPress();
+    const rest = () => onPull((pull = null));
+    Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: true }).start(rest);
+    if (startedOn === row.id && Math.abs(travel) >= THRESHOLD) row[sideOf(travel)]?.onPress();
   }
+
+  const gesture = withTouchAction<PanGestureConfig>('pan-y', {
+    disableReanimated: true,
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate() {
+      startedOn = row.id;
+      ignoreRelease();
+    },
+    onUpdate: (event) => follow(event.translationX),
+    onDeactivate: (event) => release(event.canceled ? 0 : event.translationX),
+  });
+
+  return {
+    gesture,
+    style: { transform: [{ translateX: offset }] },
+    setRow: (next: typeof row) => void (row = next),
+  };
+}
+
+/** Right advances and left reverts, on release past the threshold. */
+export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
+  const [pull, setPull] = useState<Pull>(null);
+  const [swipe] = useState(() => createSwipe(setPull));
+  useLayoutEffect(() => swipe.setRow({ id, ...actions }));
+  const pan = usePanGesture(swipe.gesture);
 
   const spoken = {
     accessibilityActions: SIDES.flatMap((name) =>
@@ -63,11 +93,13 @@ export function SwipeRow({ id, children, ...actions }: SwipeRowProps) {
   const pulled = pull && actions[pull.side];
 
   return (
-    <View style={styles.frame}>
+    <View>
       {pulled && <Underside {...pull} action={pulled} />}
-      <Slide slop={SLOP} onDrag={follow} onRelease={release} onRest={() => setPull(null)}>
-        <SwipeActionsContext value={spoken}>{children}</SwipeActionsContext>
-      </Slide>
+      <GestureDetector gesture={pan}>
+        <Animated.View style={swipe.style}>
+          <SwipeActionsContext value={spoken}>{children}</SwipeActionsContext>
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 }
@@ -94,7 +126,6 @@ function Underside({ side, armed, action }: { side: Side; armed: boolean; action
 }
 
 const useStyles = makeStyles(() => ({
-  frame: { position: 'relative' },
   underside: {
     position: 'absolute',
     top: 0,

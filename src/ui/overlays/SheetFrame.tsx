@@ -1,8 +1,8 @@
-import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Keyboard, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../platform/keyboard';
-import { GestureRoot, Rise } from '../../platform/motion';
 import { coveredSheetProps } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Body } from '../layout/Body';
@@ -31,6 +31,18 @@ function DropKeyboard() {
   return null;
 }
 
+/** The style of a view that rises into place as it appears. */
+function useRising() {
+  const [offset] = useState(() => new Animated.Value(80));
+  useEffect(() => {
+    const easing = Easing.out(Easing.cubic);
+    const rise = Animated.timing(offset, { toValue: 0, duration: 160, easing, useNativeDriver: true });
+    rise.start();
+    return () => rise.stop();
+  }, [offset]);
+  return { transform: [{ translateY: offset }] };
+}
+
 export function SheetFrame({
   title,
   onClose,
@@ -40,6 +52,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps & { hidden?: boolean }) {
   const styles = useStyles();
+  const rising = useRising();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardHeight() || insets.bottom;
   const room = { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left, paddingRight: insets.right };
@@ -56,10 +69,15 @@ export function SheetFrame({
       <DropKeyboard />
       {/* A sheet may be opened from a footer or a filter. */}
       <FixedContext value={false}>
-        <GestureRoot style={[styles.root, room]}>
-          <Rise
+        <GestureHandlerRootView style={[styles.root, room]}>
+          <Animated.View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, !scroll && { height: LIST_HEIGHT + covered }, { paddingBottom: covered }]}
+            style={[
+              styles.sheet,
+              !scroll && { height: LIST_HEIGHT + covered },
+              { paddingBottom: covered },
+              rising,
+            ]}
           >
             <View style={styles.header}>
               <Text variant="heading" level={2} style={styles.title}>
@@ -70,11 +88,11 @@ export function SheetFrame({
             <Body scroll={scroll} fill={!scroll} footer={footer}>
               {children}
             </Body>
-          </Rise>
+          </Animated.View>
           {/* Last, so that the focus lands in the sheet. */}
           <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
           <TapPatch />
-        </GestureRoot>
+        </GestureHandlerRootView>
       </FixedContext>
     </Modal>
   );
