@@ -57,6 +57,34 @@ for (const condition of SHOTS ? CONDITIONS : Object.keys(USUAL))
       });
   });
 
+test('the checks find faults that are planted, on a screen and in a sheet', async ({ page }) => {
+  const app = drive(page);
+
+  async function plant(element, style, check, fault) {
+    expect(await check(page)).toEqual([]);
+    const before = await element.getAttribute('style');
+    await element.evaluate((it, css) => (it.style.cssText += css), style);
+    expect(await check(page)).toContainEqual(expect.stringMatching(fault));
+    await element.evaluate((it, css) => (it.style.cssText = css ?? ''), before);
+  }
+
+  async function plantEach(words, control) {
+    const [text, button] = [app.text(words), app.button(control)];
+    await plant(text, 'font-size: 13px', misfitsOn, `^${words} is set in 13 pt`);
+    await plant(text, 'translate: 400px', misfitsOn, `^${words} spills`);
+    await plant(text, 'max-width: 20px; white-space: nowrap', misfitsOn, `^${words} spills`);
+    await plant(button, 'min-height: 0; height: 40px', misfitsOn, `^${control} is .* × 40`);
+    await plant(text, 'color: #666', violationsOn, '^color-contrast-enhanced');
+  }
+
+  await app.start();
+  await plantEach('Total panels', 'Settings');
+  await app.press('Settings');
+  await app.press('Export CSV');
+  await app.button('Close').click({ trial: true });
+  await plantEach('Export a spreadsheet', 'Close');
+});
+
 test.describe('on a bench computer', () => {
   test.use({ viewport: { width: 1280, height: 800 } });
 
