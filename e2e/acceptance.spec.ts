@@ -92,7 +92,7 @@ test('6. Roll yield', async ({ page }) => {
   });
   await expect(card).toContainText('10 panels');
   await expect(card).toContainText('2 across × 5 along');
-  await expect(card).toContainText(/Leftover.*0\.00 m.*\b0 mm/);
+  await expect(card).toContainText(/Leftover.*0\.00\sm.*\b0\smm/);
 });
 
 test('7. Cut deducts yardage', async ({ page }) => {

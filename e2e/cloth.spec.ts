@@ -79,8 +79,10 @@ test('a hold is set, stands before a repair, and is released', async ({ page }) 
   await expect(app.text('8,500 mm remaining')).toBeVisible();
 
   await app.press('Dismiss');
+  await expect(app.text('Reserved for')).toBeVisible();
   await app.press('Hold for Job A');
   await app.answer('Release the hold');
+  await expect(app.text('8,500 mm remaining')).toBeVisible();
   await expect(app.text('Reserved for')).toBeHidden();
 });
 

@@ -88,5 +88,7 @@ test('a long list draws only the rows in view', async ({ page }) => {
   await choose(page, 'flags.csv', ['Code,Width mm,Length mm', ...rows].join('\n'));
   await expect(app.button('Add 5,000 panels')).toBeEnabled();
   await expect(shown(page, 'F0')).toBeVisible();
-  expect(await shown(page, '20 × 30 cm').count()).toBeLessThan(60);
+  const drawn = await shown(page, '20 × 30 cm').count();
+  expect(drawn).toBeGreaterThan(0);
+  expect(drawn).toBeLessThan(60);
 });

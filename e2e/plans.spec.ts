@@ -29,22 +29,18 @@ async function importSail(page, app) {
 
 /** Resolves to the millimetres that the saved plan takes. */
 async function savePlan(app) {
-  await expect(app.text(/^3\.\d\d m/)).toBeVisible();
+  await expect(app.text(/^3\.\d\d\sm/)).toBeVisible();
   await app.press('Save plan');
   await expect(app.heading('Cut plan')).toBeVisible();
-  const [, exact] = /([\d,]+) mm/.exec(await app.text(/^3\.\d\d m.* mm/).innerText());
+  const [, exact] = /([\d,]+)\smm/.exec(await app.text(/^3\.\d\d\sm.*\smm/).innerText());
   return Number(exact.replace(',', ''));
 }
 
 async function spreadTwoFingers(page, target) {
   const box = await target.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const apart = (by) => [-by, by].map((dx, id) => ({ id, x: x + dx, y }));
-  await touch('touchStart', apart(20));
-  for (let by = 30; by <= 90; by += 10) await touch('touchMove', apart(by));
-  await touch('touchEnd', []);
+  const apart = (by) => [-by, by].map((dx) => ({ x: x + dx, y }));
+  await drive(page).drag(apart(20), apart(90));
 }
 
 const exactly = (mm) => `${mm.toLocaleString('en-US')} mm`;

@@ -49,6 +49,7 @@ test('the reminder comes after a week, and a day of work leaves a snapshot', asy
   page.on('request', (request) => scripts.push(request.url()));
   await page.clock.install();
   await app.start();
+  expect(scripts.join()).toMatch(/index-.*\.js/);
   expect(scripts.join()).not.toMatch(/backups|sample|BackUp|BackupControls|Recovery/);
   await app.addProject('Curlew jib');
   await app.home('Loft');

@@ -19,7 +19,9 @@ test('every section has notes, each with its own link', () => {
 test.each(NOTES)('$id uses only Markdown that is drawn', (note) => {
   const json = JSON.stringify(lexer(NOTE_BODIES[note.id]));
   const drawn = /^(space|heading|paragraph|blockquote|list|list_item|table|text|strong|em)$/;
-  for (const [, type] of json.matchAll(/"type":"(\w+)"/g)) expect(type).toMatch(drawn);
+  const types = [...json.matchAll(/"type":"(\w+)"/g)].map(([, type]) => type);
+  expect(types).toContain('paragraph');
+  for (const type of types) expect(type).toMatch(drawn);
 });
 
 test('the reef table agrees with the calculator', () => {

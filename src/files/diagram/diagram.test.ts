@@ -51,7 +51,7 @@ describe('zooming', () => {
     const withStrip = new Lens({ ...LONG, rollWidthMm: 1440, pieces: [...pieces, strip] }, PHONE, LETTERING);
     const whole = withStrip.draw(null);
     expect(whole.unlabelled).toEqual([strip]);
-    expect(whole.words.every(({ size }) => size >= 14)).toBe(true);
+    expect(minBy(whole.words, ({ size }) => size).size).toBeGreaterThanOrEqual(14);
 
     const corners = minBy(polygons(whole.paths.pieces), (outline) => Math.abs(signedAreaOf(outline)));
     const [x, y] = [0, 1].map((axis) => meanBy(corners, (corner) => corner[axis]));
