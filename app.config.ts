@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 // A development build loads its code from a computer, so it keeps the network. It installs beside the
 // release under another name, and never opens the loft's real records or its links.
@@ -19,6 +19,15 @@ const withoutLocalNetwork: ConfigPlugin = (config) =>
     delete plist.modResults.NSBonjourServices;
     delete plist.modResults.NSLocalNetworkUsageDescription;
     return plist;
+  });
+
+/** Otherwise Android restarts the activity when the text or display size changes, and an open form is lost. */
+const withLiveTextSize: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults);
+    const handled = activity['android:configChanges']?.split('|') ?? [];
+    activity['android:configChanges'] = [...new Set([...handled, 'fontScale', 'density'])].join('|');
+    return manifest;
   });
 
 const config: ExpoConfig = {
@@ -63,4 +72,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default isDevelopment ? config : withoutLocalNetwork(config);
+export default withLiveTextSize(isDevelopment ? config : withoutLocalNetwork(config));

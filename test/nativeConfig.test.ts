@@ -85,6 +85,11 @@ describe('a release build', () => {
     expect(app.infoPlist).toContain('<string>sailloft</string>');
   });
 
+  it("keeps an open form when Android's text or display size changes", () => {
+    const handled = app.manifest.application.activity.configChanges.split('|');
+    expect(handled).toEqual(expect.arrayContaining(['fontScale', 'density', 'orientation', 'uiMode']));
+  });
+
   it('follows dark mode and runs on an iPad', () => {
     expect(app.infoPlist).toContain('<key>UIUserInterfaceStyle</key><string>Automatic</string>');
     expect(app.xcodeProject).toContain('TARGETED_DEVICE_FAMILY = "1,2"');

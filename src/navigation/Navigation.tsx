@@ -11,8 +11,8 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useIsLoftOpen } from '../screens/common/loft';
 import { TABS, type Routes, type TabRoutes } from '../screens/routes';
-import { Screen, TabBar, useDropQuestion, useTheme } from '../ui';
-import { LINKS } from './links';
+import { Screen, TabBar, useCloseUpperSheets, useDropQuestion, useTheme } from '../ui';
+import { linksAfter } from './links';
 import { SCREENS, screensOf } from './screens';
 import { SideBySide, StackBottom } from './SideBySide';
 
@@ -69,12 +69,14 @@ export function Navigation() {
   const { scheme, colors } = useTheme();
   // A question belongs to the screen that asked it.
   const dropQuestion = useDropQuestion();
+  const closeUpperSheets = useCloseUpperSheets();
+  const links = useMemo(() => linksAfter(closeUpperSheets), [closeUpperSheets]);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
   return (
-    <NavigationContainer linking={LINKS} theme={theme} documentTitle={TITLE} onStateChange={dropQuestion}>
+    <NavigationContainer linking={links} theme={theme} documentTitle={TITLE} onStateChange={dropQuestion}>
       <Tabs.Navigator tabBar={tabBar} screenOptions={TAB_OPTIONS} backBehavior="history">
         {STACKS.map(({ tab, component }) => (
           <Tabs.Screen key={tab} name={`${tab}Tab`} component={component} options={{ title: tab }} />

@@ -62,3 +62,28 @@ test('a link closes an open sheet, and shows its list only once', async () => {
   expect(screen.queryByLabelText('Close', HIDDEN_TOO)).toBeNull();
   expect(screen.getAllByLabelText('Add roll', HIDDEN_TOO)).toHaveLength(1);
 });
+
+test.each([
+  ['a picker', () => press(/^Project,/), 'Choose a project'],
+  ['a question', () => fill({ 'Length to hold': '2m' }).then(() => press('Close')), 'Discard your changes?'],
+])(
+  'a link closes %s over a sheet first, since iOS cannot dismiss two at once',
+  async (kind, openUpper, title) => {
+    const [first, second] = await withRolls();
+    await follow(`cloth/${first}`);
+    await press('More actions');
+    await press('Hold cloth');
+    await openUpper();
+    await find('heading', title);
+
+    jest.useFakeTimers();
+    await follow(`cloth/${second}`);
+    expect(screen.queryByRole('heading', { name: title })).toBeNull();
+    expect(screen.getByText('Hold cloth')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    jest.useRealTimers();
+    if (kind === 'a question') await press('Discard');
+    expect(await find('heading', 'Second')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Close', HIDDEN_TOO)).toBeNull();
+  },
+);

@@ -45,3 +45,12 @@ export const LINKS: LinkingOptions<TabRoutes> = {
   // asks nothing, stacks a list on itself, and leaves an open sheet over the new screen.
   getActionFromState: () => undefined,
 };
+
+/** The same, but a link that arrives while the app is open waits for `prepare`. */
+export const linksAfter = (prepare: () => Promise<void>): LinkingOptions<TabRoutes> => ({
+  ...LINKS,
+  subscribe(follow) {
+    const listener = Linking.addEventListener('url', ({ url }) => void prepare().then(() => follow(url)));
+    return () => listener.remove();
+  },
+});

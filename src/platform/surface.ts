@@ -6,11 +6,17 @@ import {
   type TextStyle,
 } from 'react-native';
 
-/** The phone scales text itself, up to a text's `maxFontSizeMultiplier`. */
-export const textSize = (points: number, leading: number, _mostScale: number): TextStyle => ({
-  fontSize: points,
-  lineHeight: Math.round(points * leading),
-});
+/** The largest text size that Android offers. */
+const ANDROID_MOST_SCALE = 2;
+
+/**
+ * The phone scales text itself, up to a text's `maxFontSizeMultiplier`. Android goes on scaling the line
+ * height beyond that, so text with a lower limit takes its font's own line height there.
+ */
+export function textSize(points: number, leading: number, mostScale: number): TextStyle {
+  if (Platform.OS === 'android' && mostScale < ANDROID_MOST_SCALE) return { fontSize: points };
+  return { fontSize: points, lineHeight: Math.round(points * leading) };
+}
 
 export const useTextScale = () => useWindowDimensions().fontScale;
 

@@ -1,6 +1,11 @@
 import { mapValues } from 'es-toolkit/object';
 import { Children, createContext, useContext, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { textSize } from '../platform/surface';
 import { makeStyles, type ColorName } from './theme';
 
@@ -63,15 +68,13 @@ function keepFiguresWhole(words: ReactNode): ReactNode {
 export function Text(given: TextProps) {
   const inFixed = useContext(FixedContext);
   const { variant = 'body', color, center, fixed = inFixed, level, style, children, ...props } = given;
-  const faces = useFaces();
-  const fixedFaces = useFixedFaces();
   const inks = useInks();
   const ink = color ?? (variant === 'detail' || variant === 'caption' ? 'secondary' : 'text');
   return (
     <NativeText
       maxFontSizeMultiplier={mostScaleOf(variant, fixed)}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[faces[variant], fixed && fixedFaces[variant], inks[ink], center && faces.center, style]}
+      style={[(fixed ? FIXED_STYLES : STYLES)[variant], inks[ink], center && ALIGNED.center, style]}
       {...props}
     >
       {keepFiguresWhole(children)}
@@ -84,18 +87,20 @@ export const Span = ({ children, ...props }: NativeTextProps) => (
   <NativeText {...props}>{keepFiguresWhole(children)}</NativeText>
 );
 
-const useFaces = makeStyles(() => ({
-  ...mapValues(FACES, (_, variant): TextStyle => ({
-    ...typeStyle(variant),
-    flexShrink: 1,
-    // Lets a long unbroken name wrap in a browser, as it does on a phone.
-    minWidth: 0,
-    maxWidth: '100%',
-    ...(variant === 'figure' && { fontVariant: ['tabular-nums'] }),
-  })),
-  center: { textAlign: 'center' },
-}));
+const stylesOf = (fixed: boolean) =>
+  StyleSheet.create(
+    mapValues(FACES, (_, variant): TextStyle => ({
+      ...typeStyle(variant, fixed),
+      flexShrink: 1,
+      // Lets a long unbroken name wrap in a browser, as it does on a phone.
+      minWidth: 0,
+      maxWidth: '100%',
+      ...(variant === 'figure' && { fontVariant: ['tabular-nums'] }),
+    })),
+  );
 
-const useFixedFaces = makeStyles(() => mapValues(FACES, (_, variant) => typeStyle(variant, true)));
+const STYLES = stylesOf(false);
+const FIXED_STYLES = stylesOf(true);
+const ALIGNED = StyleSheet.create({ center: { textAlign: 'center' } });
 
 const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));

@@ -18,7 +18,7 @@ export { List } from './lists/List';
 export { Row } from './lists/Row';
 export { SwipeRow } from './lists/SwipeRow';
 export { Banner, EmptyState, ProgressBar } from './notices';
-export { useAsk, useDropQuestion, type Ask, type Choice } from './overlays/ask';
+export { useAsk, useCloseUpperSheets, useDropQuestion, type Ask, type Choice } from './overlays/ask';
 export { Sheet } from './overlays/Sheet';
 export { useTapGuard } from './overlays/tapGuard';
 export { useToast } from './overlays/toast';

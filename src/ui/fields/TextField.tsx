@@ -1,8 +1,18 @@
-import { useContext, useId, useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { describedBy } from '../../platform/surface';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
+import { SheetShownContext } from '../overlays/shown';
 import { FixedContext, mostScaleOf, Text, typeStyle } from '../Text';
 import { makeStyles, SIZE, SPACE, useTheme } from '../theme';
 import { Box, Field, type FieldProps } from './Field';
@@ -32,20 +42,33 @@ interface InputProps extends TextFieldProps {
   selectTextOnFocus?: boolean;
 }
 
+/** Android raises no keyboard for a field that takes the focus before its sheet has appeared. */
+function useAutoFocus(autoFocus: boolean | undefined, ref: TextFieldProps['ref']) {
+  const input = useRef<TextInputInstance>(null);
+  const sheetShown = useContext(SheetShownContext);
+  useImperativeHandle(ref, () => input.current as TextInputInstance, []);
+  useEffect(() => {
+    if (autoFocus && sheetShown) input.current?.focus();
+  }, [autoFocus, sheetShown]);
+  return { ref: input, autoFocus: autoFocus && sheetShown === null };
+}
+
 export function Input(props: InputProps) {
   const { label, error, hint, fix, hideLabel, keepLine, before, after, keys, ...rest } = props;
-  const { onChange, onFocus, onBlur, onSubmit, disabled, ...native } = rest;
+  const { onChange, onFocus, onBlur, onSubmit, disabled, autoFocus, ref, ...native } = rest;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const fixed = useContext(FixedContext);
   const messageId = useId();
   const [focused, setFocused] = useState(false);
+  const focusProps = useAutoFocus(autoFocus, ref);
   useKeys(focused ? keys : undefined);
   return (
     <Field {...{ label, error, hint, fix, hideLabel, keepLine, messageId }}>
       <Box focused={focused} invalid={!!error} locked={disabled}>
         {before}
         <TextInput
+          {...focusProps}
           aria-label={label}
           {...describedBy(messageId, error ?? hint, !!error)}
           autoComplete="off"

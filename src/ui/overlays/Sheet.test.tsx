@@ -1,6 +1,6 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { Sheet, UiProvider, useAsk } from '..';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
+import { Sheet, TextField, UiProvider, useAsk } from '..';
 
 const expose = jest.fn();
 
@@ -31,4 +31,25 @@ test.each([
   expect(screen.queryAllByText('Next')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   await act(() => jest.advanceTimersByTime(100));
   expect(screen.getByText('Next')).toBeOnTheScreen();
+});
+
+test("a sheet's field takes the focus once the sheet has shown, and a screen's at once", async () => {
+  const { focus } = TextInput.prototype;
+  const field = (label) => <TextField label={label} value="" onChange={() => {}} autoFocus />;
+  await render(
+    <>
+      {field('Name')}
+      <Sheet title="Use cloth" onClose={() => {}}>
+        {field('Length')}
+        <TextField label="Note" value="" onChange={() => {}} />
+      </Sheet>
+    </>,
+    { wrapper: UiProvider },
+  );
+  expect(screen.getByLabelText('Name').props.autoFocus).toBe(true);
+  expect(screen.getByLabelText('Length').props.autoFocus).toBeFalsy();
+  expect(focus).not.toHaveBeenCalled();
+
+  await fireEvent(screen.getByLabelText('Use cloth'), 'show');
+  expect(focus.mock.contexts.map((input) => input.props['aria-label'])).toEqual(['Length']);
 });

@@ -3,7 +3,7 @@ import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /** Shown for as long as it is mounted. */
 export function Sheet({ children, ...frame }: SheetFrameProps) {
-  const { covered, questions } = useAskHost();
+  const { covered, questions } = useAskHost(frame.onClose);
   return (
     <AfterLastSheet>
       <SheetFrame {...frame} hidden={covered}>

@@ -8,6 +8,7 @@ import { IconButton } from '../Button';
 import { Body } from '../layout/Body';
 import { FixedContext, Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
+import { SheetShownContext } from './shown';
 import { TapPatch } from './tapGuard';
 
 /** Any taller, and the first rows of a list would be beyond the thumb. */
@@ -53,6 +54,7 @@ export function SheetFrame({
 }: SheetFrameProps & { hidden?: boolean }) {
   const styles = useStyles();
   const rising = useRising();
+  const [shown, setShown] = useState(false);
   const insets = useSafeAreaInsets();
   const covered = useKeyboardHeight() || insets.bottom;
   const room = { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left, paddingRight: insets.right };
@@ -64,6 +66,7 @@ export function SheetFrame({
       supportedOrientations={ORIENTATIONS}
       aria-label={title}
       {...(hidden && coveredSheetProps)}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
       <DropKeyboard />
@@ -86,7 +89,7 @@ export function SheetFrame({
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             <Body scroll={scroll} fill={!scroll} footer={footer}>
-              {children}
+              <SheetShownContext value={shown}>{children}</SheetShownContext>
             </Body>
           </Animated.View>
           {/* Last, so that the focus lands in the sheet. */}

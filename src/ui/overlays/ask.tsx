@@ -1,6 +1,8 @@
+import { delay } from 'es-toolkit/promise';
 import {
   createContext,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
@@ -42,7 +44,7 @@ const CLOSING_MS = Platform.OS === 'ios' ? 80 : 0;
 
 function createAsker() {
   const asked = createSlot<Asked | null>(null);
-  const hosts = createSlot<string[]>([]);
+  const hosts = createSlot<{ id: string; close: () => void }[]>([]);
   const lastClosedAt = createSlot(-Infinity);
 
   const drop = () => asked.get()?.answer(null);
@@ -62,7 +64,17 @@ function createAsker() {
       asked.set(current);
     });
 
-  return { asked, hosts, lastClosedAt, ask, drop };
+  /** iOS ignores the dismissal of a sheet whose upper one is still leaving, and it then takes every touch. */
+  async function closeUpperSheets() {
+    const closers = hosts.get().map(({ close }) => close);
+    if (asked.get()) closers.push(drop);
+    for (const close of closers.slice(1).reverse()) {
+      close();
+      await delay(CLOSING_MS);
+    }
+  }
+
+  return { asked, hosts, lastClosedAt, ask, drop, closeUpperSheets };
 }
 
 const AskContext = createContext<ReturnType<typeof createAsker> | null>(null);
@@ -72,6 +84,9 @@ const useAsker = () => useRequired(AskContext, 'UiProvider');
 export const useAsk = () => useAsker().ask;
 
 export const useDropQuestion = () => useAsker().drop;
+
+/** Returns a function that leaves at most one sheet open, so that its screen can then be removed. */
+export const useCloseUpperSheets = () => useAsker().closeUpperSheets;
 
 export function AskProvider({ children }: { children: ReactNode }) {
   const [asker] = useState(createAsker);
@@ -102,14 +117,20 @@ export function AfterLastSheet({ children }: { children: ReactNode }) {
 }
 
 /** Each open sheet hosts its own questions, because iOS shows a second sheet only from inside the first. */
-export function useAskHost() {
+export function useAskHost(onClose: () => void) {
   const { hosts, asked } = useAsker();
   const id = useId();
+  const close = useEffectEvent(onClose);
   useEffect(() => {
-    hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((host) => host !== id));
+    hosts.set([...hosts.get(), { id, close: () => close() }]);
+    return () => hosts.set(hosts.get().filter((host) => host.id !== id));
   }, [hosts, id]);
-  const underSheet = useSyncExternalStore(hosts.subscribe, () => hosts.get().slice(0, -1).includes(id));
+  const underSheet = useSyncExternalStore(hosts.subscribe, () =>
+    hosts
+      .get()
+      .slice(0, -1)
+      .some((host) => host.id === id),
+  );
   const covered = useSlot(asked) !== null || underSheet;
   return { covered, questions: <QuestionSheet host={id} /> };
 }
@@ -117,7 +138,7 @@ export function useAskHost() {
 function QuestionSheet({ host }: { host?: string }) {
   const { asked, hosts } = useAsker();
   const question = useSlot(asked);
-  const topHost = useSlot(hosts).at(-1);
+  const topHost = useSlot(hosts).at(-1)?.id;
   if (!question || host !== topHost) return null;
 
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
