@@ -65,6 +65,11 @@ it.each([
   expect(readLog()).toContain(`at cut ${place}`);
 });
 
+it('gives no name to a function that has none', () => {
+  logError('Opening', Object.assign(new Error('Wrong'), { stack: '    at http://localhost/index.js:3:4' }));
+  expect(readLog()).toContain('at ? index.js:3:4');
+});
+
 it('drops the oldest entries, whole, to stay small', () => {
   for (let count = 0; count < 200; count++) logError(`Step ${count}`, new Error());
   expect(readLog().length).toBeLessThanOrEqual(32_000);

@@ -25,7 +25,7 @@ const SAFE_PHRASES = new RegExp(
 
 /** A function's name, and its place in a script. The rest of the address could hold a link's words. */
 const FRAME =
-  /^\s*(?:at (?:async |new )?)?([\w$.<>]*)(?:.*[/ (@])([\w.-]+\.(?:\w*bundle|js|tsx?):\d+:\d+)\)?$/;
+  /^\s*(?:at (?:async |new )?)?([\w$.<>]+(?=[ @]))?(?:.*[/ (@])([\w.-]+\.(?:\w*bundle|js|tsx?):\d+:\d+)\)?$/;
 
 function describe(error: unknown, depth = 0): string[] {
   if (typeof error !== 'object' || error === null || !('message' in error)) return [`Thrown ${typeof error}`];
