@@ -2,7 +2,7 @@ import { createContext, memo, useContext, useLayoutEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button, type Action } from '../Button';
 import { Sideways } from '../layout/Sideways';
-import { useSlot, type Slot } from '../slot';
+import { useExternalState, type ExternalState } from '../externalState';
 import { Text } from '../Text';
 import { makeStyles, RADIUS, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
@@ -14,29 +14,29 @@ export interface Key extends Action {
 
 export type Keys = readonly Key[];
 
-export const KeysContext = createContext<Slot<Keys | null> | null>(null);
+export const KeysContext = createContext<ExternalState<Keys | null> | null>(null);
 
 /** Offers keys on the strip of the screen or sheet around the caller. */
 export function useKeys(keys: Keys | undefined) {
-  const slot = useContext(KeysContext);
+  const shownKeys = useContext(KeysContext);
   useLayoutEffect(() => {
-    if (!keys || !slot) return;
-    slot.set(keys);
+    if (!keys || !shownKeys) return;
+    shownKeys.set(keys);
     return () => {
-      if (slot.get() === keys) slot.set(null);
+      if (shownKeys.get() === keys) shownKeys.set(null);
     };
-  }, [keys, slot]);
+  }, [keys, shownKeys]);
 }
 
 /** Every keystroke brings new actions, so a key looks its own up when pressed instead of rendering again. */
 const KeyCap = memo(function KeyCap({
   label,
   tinted,
-  slot,
-}: Omit<Key, 'onPress'> & { slot: Slot<Keys | null> }) {
+  shownKeys,
+}: Omit<Key, 'onPress'> & { shownKeys: ExternalState<Keys | null> }) {
   const styles = useStyles();
   const press = () =>
-    slot
+    shownKeys
       .get()
       ?.find((key) => key.label === label)
       ?.onPress();
@@ -49,16 +49,16 @@ const KeyCap = memo(function KeyCap({
   );
 });
 
-export function KeyStrip({ slot }: { slot: Slot<Keys | null> }) {
+export function KeyStrip({ shownKeys }: { shownKeys: ExternalState<Keys | null> }) {
   const styles = useStyles();
-  const keys = useSlot(slot);
+  const keys = useExternalState(shownKeys);
   if (!keys) return null;
   return (
     <View role="toolbar" aria-label="Extra keys" style={styles.strip}>
       <Sideways>
         <View style={styles.keys}>
           {keys.map(({ label, tinted }) => (
-            <KeyCap key={label} {...{ label, tinted, slot }} />
+            <KeyCap key={label} {...{ label, tinted, shownKeys }} />
           ))}
         </View>
       </Sideways>

@@ -2,7 +2,7 @@ import { createContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldScroll } from '../../platform/keyboard';
 import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
-import { createSlot } from '../slot';
+import { createExternalState } from '../externalState';
 import { FixedContext } from '../Text';
 import { makeStyles, SIZE, SPACE } from '../theme';
 import { AfterPressContext, MistakesContext, useMistakeFinder } from './mistakes';
@@ -27,7 +27,7 @@ interface BodyProps {
 /** What a screen and a sheet share. The key strip comes and goes above the footer, so Save never moves. */
 export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, footer }: BodyProps) {
   const styles = useStyles();
-  const [keys] = useState(() => createSlot<Keys | null>(null));
+  const [keys] = useState(() => createExternalState<Keys | null>(null));
   const [footerHeight, setFooterHeight] = useState(0);
   const { mistakes, scroller, content, showFirst } = useMistakeFinder();
   return (
@@ -49,7 +49,7 @@ export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, foo
         <FixedContext value>{floating}</FixedContext>
       </View>
       <FixedContext value>
-        <KeyStrip slot={keys} />
+        <KeyStrip shownKeys={keys} />
         {footer ? (
           <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             <AfterPressContext value={showFirst}>{footer}</AfterPressContext>

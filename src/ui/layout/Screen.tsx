@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight, useKeyboardUp } from '../../platform/keyboard';
 import { IconButton, type Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
-import { ToastSlot } from '../overlays/toast';
+import { Toasts } from '../overlays/toast';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
@@ -74,7 +74,7 @@ export function Screen(props: ScreenProps) {
     <View style={styles.floating}>
       {!beside && (
         <WhileOnTop>
-          <ToastSlot />
+          <Toasts />
         </WhileOnTop>
       )}
       {add && !keyboardUp && (

@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 import { Button, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';
 import { useRequired } from '../required';
-import { createSlot, useSlot } from '../slot';
+import { createExternalState, useExternalState } from '../externalState';
 import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
 
@@ -43,9 +43,9 @@ interface Asked extends Question<unknown> {
 const CLOSING_MS = Platform.OS === 'ios' ? 80 : 0;
 
 function createAsker() {
-  const asked = createSlot<Asked | null>(null);
-  const hosts = createSlot<{ id: string; close: () => void }[]>([]);
-  const lastClosedAt = createSlot(-Infinity);
+  const asked = createExternalState<Asked | null>(null);
+  const hosts = createExternalState<{ id: string; close: () => void }[]>([]);
+  const lastClosedAt = createExternalState(-Infinity);
 
   const drop = () => asked.get()?.answer(null);
 
@@ -131,14 +131,14 @@ export function useAskHost(onClose: () => void) {
       .slice(0, -1)
       .some((host) => host.id === id),
   );
-  const covered = useSlot(asked) !== null || underSheet;
+  const covered = useExternalState(asked) !== null || underSheet;
   return { covered, questions: <QuestionSheet host={id} /> };
 }
 
 function QuestionSheet({ host }: { host?: string }) {
   const { asked, hosts } = useAsker();
-  const question = useSlot(asked);
-  const topHost = useSlot(hosts).at(-1)?.id;
+  const question = useExternalState(asked);
+  const topHost = useExternalState(hosts).at(-1)?.id;
   if (!question || host !== topHost) return null;
 
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { ActivityIndicator, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { announce } from '../../platform/surface';
 import { useRequired } from '../required';
-import { createSlot, useSlot } from '../slot';
+import { createExternalState, useExternalState } from '../externalState';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, RADIUS, SPACE, useTheme } from '../theme';
 
@@ -18,8 +18,8 @@ const PATCH = 64;
 const SLOW_MS = 400;
 
 function createGuard() {
-  const patch = createSlot<{ left: number; top: number } | null>(null);
-  const slowCount = createSlot(0);
+  const patch = createExternalState<{ left: number; top: number } | null>(null);
+  const slowCount = createExternalState(0);
   let press = { place: { left: 0, top: 0 }, at: 0 };
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -90,7 +90,7 @@ function Working() {
 export function TapPatch() {
   const styles = useStyles();
   const guard = useRequired(GuardContext, 'UiProvider');
-  const [place, slowCount] = [useSlot(guard.patch), useSlot(guard.slowCount)];
+  const [place, slowCount] = [useExternalState(guard.patch), useExternalState(guard.slowCount)];
   return (
     <>
       {slowCount > 0 && <Working />}

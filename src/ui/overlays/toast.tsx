@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton, type Action } from '../Button';
 import { Icon } from '../Icon';
 import { useRequired } from '../required';
-import { useSlot } from '../slot';
+import { useExternalState } from '../externalState';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, RADIUS, SIZE, SPACE, TONES, useTheme, type Tone } from '../theme';
 import { Touch } from '../Touch';
@@ -114,10 +114,10 @@ function EarlierOffers({ offers }: { offers: readonly UndoOffer[] }) {
 }
 
 /** The live region is there before its message, or screen readers would miss the change. */
-export function ToastSlot() {
+export function Toasts() {
   const styles = useStyles();
   const toaster = useToaster();
-  const [toast, offers] = [useSlot(toaster.toast), useSlot(toaster.offers)];
+  const [toast, offers] = [useExternalState(toaster.toast), useExternalState(toaster.offers)];
   const newest = offers.at(-1);
   return (
     <View role="status" aria-live="polite" style={styles.region}>

@@ -1,6 +1,6 @@
 import { announce } from '../../platform/surface';
 import type { Action } from '../Button';
-import { createSlot } from '../slot';
+import { createExternalState } from '../externalState';
 import type { Tone } from '../theme';
 
 interface Words {
@@ -26,9 +26,9 @@ const speak = ({ message, detail }: Words) => announce([message, detail].filter(
 
 /** One message at a time, and apart from it each offer of Undo, which nothing later displaces. */
 export function createToaster() {
-  const toast = createSlot<Toast | null>(null);
+  const toast = createExternalState<Toast | null>(null);
   /** Oldest first. */
-  const offers = createSlot<readonly UndoOffer[]>([]);
+  const offers = createExternalState<readonly UndoOffer[]>([]);
   let toastTimer: ReturnType<typeof setTimeout> | undefined;
   /** An offer has no timer while its undo is running. */
   const offerTimers = new Map<UndoOffer, ReturnType<typeof setTimeout>>();

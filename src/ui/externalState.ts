@@ -1,13 +1,13 @@
 import { useSyncExternalStore } from 'react';
 
 /** A value held outside React, so that setting it renders only what reads it. */
-export interface Slot<Value> {
+export interface ExternalState<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (onChange: () => void) => () => void;
 }
 
-export function createSlot<Value>(value: Value): Slot<Value> {
+export function createExternalState<Value>(value: Value): ExternalState<Value> {
   const listeners = new Set<() => void>();
   return {
     get: () => value,
@@ -22,4 +22,5 @@ export function createSlot<Value>(value: Value): Slot<Value> {
   };
 }
 
-export const useSlot = <Value>(slot: Slot<Value>) => useSyncExternalStore(slot.subscribe, slot.get);
+export const useExternalState = <Value>(state: ExternalState<Value>) =>
+  useSyncExternalStore(state.subscribe, state.get);
