@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { fitsAcross, TOO_WIDE } from '../src/domain/calculators';
-import { parseLength, type Unit, unitNamed } from '../src/domain/lengths';
+import { parseLength, toMm, type Length, type Unit, unitNamed } from '../src/domain/lengths';
 import { defaultSettings, type PanelDraft } from '../src/domain/records';
 import { outlineOf } from '../src/domain/shape';
 import { nameSome } from '../src/domain/text';
@@ -27,11 +27,11 @@ function load(name: string): InputFile {
   return { name, bytes: readFileSync(name) };
 }
 
-function rollWidthIn(text: string): number {
+function rollWidthIn(text: string): Length {
   const reading = parseLength(text, 'mm');
-  const problem = reading.ok ? widthProblem(reading.mm, 'metric') : reading.error;
+  const problem = reading.ok ? widthProblem(reading.length, 'metric') : reading.error;
   if (!reading.ok || problem) throw new Error(`--roll-width: ${problem}.`);
-  return reading.mm;
+  return reading.length;
 }
 
 function readDesigns(files: InputFile[], unit: Unit | undefined): Panels {
@@ -74,7 +74,7 @@ export function read(args: string[]): void {
   });
   const unit = unitNamed(values.unit ?? '');
   if (values.unit !== undefined && !unit) throw new Error(`“${values.unit}” is not a unit. ${NAME_THE_UNIT}`);
-  const rollWidthMm = values['roll-width'] === undefined ? undefined : rollWidthIn(values['roll-width']);
+  const rollWidth = values['roll-width'] === undefined ? undefined : rollWidthIn(values['roll-width']);
   const files = positionals.map(load);
   const [first] = files;
   if (!first || (files.length > 1 && !isDesign(first))) throw new Error(USAGE);
@@ -84,7 +84,7 @@ export function read(args: string[]): void {
     : readList(first, unit, values.encoding);
   const panels = withDistinctCodes(drafts);
   const renamed = panels.filter((panel, index) => panel !== drafts[index]);
-  const tooWide = panels.filter((panel) => rollWidthMm && !fitsAcross(panel, rollWidthMm, 'metric'));
+  const tooWide = panels.filter((panel) => rollWidth && !fitsAcross(panel, rollWidth));
   const codes = (some: PanelDraft[]) =>
     nameSome(
       some.map(({ code }) => code),
@@ -95,8 +95,14 @@ export function read(args: string[]): void {
   for (const notice of notices) console.error(notice);
 
   const lines = panels.map((panel) => {
-    const { code, widthMm, lengthMm, seamAllowanceMm } = panel;
-    return JSON.stringify({ code, widthMm, lengthMm, seamAllowanceMm, outline: outlineOf(panel) });
+    const [widthMm, lengthMm, seamAllowanceMm] = [panel.width, panel.length, panel.seamAllowance].map(toMm);
+    return JSON.stringify({
+      code: panel.code,
+      widthMm,
+      lengthMm,
+      seamAllowanceMm,
+      outline: outlineOf(panel),
+    });
   });
   process.stdout.write(`[\n${lines.join(',\n')}\n]\n`);
 }

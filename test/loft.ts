@@ -1,3 +1,4 @@
+import { mm } from '../src/domain/lengths';
 import * as commands from '../src/data/commands';
 import { Database } from '../src/data/database';
 import * as queries from '../src/data/queries';
@@ -8,23 +9,23 @@ export const projectDraft = (changes = {}) => ({
   name: 'Sloop main',
   type: 'Mainsail',
   clientLabel: null,
-  luffMm: null,
-  footMm: null,
-  leechMm: null,
+  luff: null,
+  foot: null,
+  leech: null,
   dueDate: null,
   notes: null,
   ...changes,
 });
 
-export const rollDraft = ({ lengthMm = 10_000, ...changes } = {}) => ({
+export const rollDraft = ({ length = mm(10_000), ...changes } = {}) => ({
   label: 'Dacron 1',
   material: 'Dacron',
   color: null,
   weightOz: null,
   weightUnit: 'sm oz',
-  widthMm: 1500,
-  originalLengthMm: lengthMm,
-  remainingLengthMm: lengthMm,
+  width: mm(1500),
+  originalLength: length,
+  remainingLength: length,
   dyeLot: null,
   shelf: null,
   priceCents: null,
@@ -35,9 +36,9 @@ export const rollDraft = ({ lengthMm = 10_000, ...changes } = {}) => ({
 
 export const panelDraft = (changes = {}) => ({
   code: 'P1',
-  widthMm: 1400,
-  lengthMm: 2000,
-  seamAllowanceMm: 0,
+  width: mm(1400),
+  length: mm(2000),
+  seamAllowance: 0,
   shape: null,
   freeToTurn: false,
   notes: null,

@@ -21,7 +21,6 @@ export async function layOut(records, scope, rollId, { split = false, turn = [],
     roll,
     spare: split ? sameCloth(roll, rolls) : [],
     options: { ...PLAIN, ...options },
-    system: records.database.settings.unitSystem,
   });
   expect(planning.failed).toBe(false);
 

@@ -1,24 +1,29 @@
+import { mm, toMm } from '../src/domain/lengths';
 import { PROJECT_STATUSES } from '../src/domain/records';
 import { questionKey } from '../src/domain/outcome';
 import * as commands from '../src/data/commands';
 import { panelDraft, projectDraft, rollDraft } from './loft';
+import { inches } from './lengths';
 
 /** Chooses `[name, ...arguments]` for a command of any kind. Some are refused, as a stale screen's would be. */
 export function randomCommand({ native }, random, undoTokens = []) {
   const upTo = (most) => Math.floor(random() * most);
   const oneOf = (items) => items[upTo(items.length)];
+  /** In whole millimetres or whole sixteenths, as lofts mix them. */
+  const lengthUpTo = (mostMm, leastMm = 0) =>
+    random() < 0.5 ? mm(leastMm + upTo(mostMm)) : inches(Math.ceil((leastMm + upTo(mostMm)) / 1.5875) / 16);
   const rows = (source) => native.prepare(source).all();
   const ids = (source) => rows(source).map(({ id }) => id);
 
   const projectId = oneOf(ids('select id from projects order by id'));
   const roll = oneOf(rows('select * from rolls order by id'));
   if (!projectId || random() < 0.03)
-    return ['addProject', projectDraft({ name: `Job ${upTo(1000)}`, luffMm: 1 + upTo(9000) })];
+    return ['addProject', projectDraft({ name: `Job ${upTo(1000)}`, luff: lengthUpTo(9000, 1) })];
   if (!roll || random() < 0.03) {
-    const lengthMm = 5000 + upTo(40_000);
-    const remainingLengthMm = random() < 0.3 ? upTo(lengthMm) : lengthMm;
+    const length = lengthUpTo(40_000, 5000);
+    const remainingLength = random() < 0.3 ? lengthUpTo(toMm(length) - 2) : length;
     const extras = { dyeLot: oneOf([null, 'A', 'B']), priceCents: oneOf([null, 1250]) };
-    return ['addRolls', [rollDraft({ label: `Roll ${upTo(1000)}`, lengthMm, remainingLengthMm, ...extras })]];
+    return ['addRolls', [rollDraft({ label: `Roll ${upTo(1000)}`, length, remainingLength, ...extras })]];
   }
 
   const some = (status) => {
@@ -30,13 +35,13 @@ export function randomCommand({ native }, random, undoTokens = []) {
   const panel = () =>
     panelDraft({
       code: `P${upTo(60)}`,
-      widthMm: oneOf([305, 700, 1143, 1 + upTo(1700)]),
-      lengthMm: oneOf([305, 2000, 1 + upTo(4000)]),
-      seamAllowanceMm: oneOf([0, 13, upTo(101)]),
+      width: oneOf([inches(12), mm(700), inches(45), lengthUpTo(1700, 1)]),
+      length: oneOf([inches(12), mm(2000), lengthUpTo(4000, 1)]),
+      seamAllowance: oneOf([0, mm(13), inches(0.5), lengthUpTo(99)]),
       shape: oneOf([null, null, { kind: 'triangle', square: true }]),
       rollId: random() < 0.85 ? roll.id : null,
     });
-  const { originalLengthMm: _, remainingLengthMm: __, ...rollFields } = rollDraft({ label: roll.label });
+  const { originalLength: _, remainingLength: __, ...rollFields } = rollDraft({ label: roll.label });
   const batchId = () => oneOf(ids(`select batch_id as id from cuts where roll_id = '${roll.id}' order by 1`));
 
   const weighted = [
@@ -44,7 +49,7 @@ export function randomCommand({ native }, random, undoTokens = []) {
     [1, () => ['addPanels', projectId, [panel(), panel()]]],
     [3, () => ['updatePanel', some()[0] ?? '', projectId, panel()]],
     [3, () => ['assignRoll', some('Marked'), oneOf([roll.id, roll.id, null])]],
-    [14, () => ['cutPanels', some('Marked'), random() < 0.2 ? { [roll.id]: 1 + upTo(5000) } : {}]],
+    [14, () => ['cutPanels', some('Marked'), random() < 0.2 ? { [roll.id]: lengthUpTo(5000, 1) } : {}]],
     [8, () => ['revertCuts', some('Cut')]],
     [3, () => ['setSewn', some('Cut'), true]],
     [2, () => ['setSewn', some('Sewn'), false]],
@@ -54,9 +59,12 @@ export function randomCommand({ native }, random, undoTokens = []) {
     [3, () => ['setProjectStatus', projectId, oneOf(PROJECT_STATUSES)]],
     [1, () => ['duplicateProject', projectId]],
     [2, () => ['deleteProject', projectId]],
-    [3, () => ['adjustYardage', roll.id, upTo(roll.original_length_mm * 1.2), 'Recount', random() < 0.5]],
-    [2, () => ['recordUse', roll.id, upTo(3000), 'Repair']],
-    [3, () => ['setHold', roll.id, projectId, oneOf([0, upTo(9000), upTo(9000)])]],
+    [
+      3,
+      () => ['adjustYardage', roll.id, lengthUpTo(roll.original_length_mm * 1.2), 'Recount', random() < 0.5],
+    ],
+    [2, () => ['recordUse', roll.id, lengthUpTo(3000), 'Repair']],
+    [3, () => ['setHold', roll.id, projectId, oneOf([0, lengthUpTo(9000), lengthUpTo(9000)])]],
     [
       3,
       () => [
@@ -64,8 +72,8 @@ export function randomCommand({ native }, random, undoTokens = []) {
         roll.id,
         {
           label: 'Offcut',
-          widthMm: 1 + upTo(600),
-          lengthMm: 1 + upTo(900),
+          width: lengthUpTo(600, 1),
+          length: lengthUpTo(900, 1),
           batchId: oneOf([null, batchId(), batchId()]) ?? null,
         },
       ],
@@ -77,15 +85,18 @@ export function randomCommand({ native }, random, undoTokens = []) {
         roll.id,
         {
           ...rollFields,
-          widthMm: oneOf([roll.width_mm, 900, 1524]),
-          originalLengthMm: oneOf([undefined, 1 + upTo(50_000)]),
-          remainingLengthMm: oneOf([undefined, undefined, upTo(20_000)]),
+          width: oneOf([roll.width_nm, mm(900), inches(60)]),
+          originalLength: oneOf([undefined, lengthUpTo(50_000, 1)]),
+          remainingLength: oneOf([undefined, undefined, lengthUpTo(20_000)]),
         },
       ],
     ],
     [2, () => ['setArchived', roll.id, roll.archived_at === null && random() < 0.4]],
     [2, () => ['deleteRoll', roll.id]],
-    [1, () => ['changeSettings', { unitSystem: oneOf(['metric', 'imperial']), lowThresholdMm: upTo(9000) }]],
+    [
+      1,
+      () => ['changeSettings', { unitSystem: oneOf(['metric', 'imperial']), lowThreshold: lengthUpTo(9000) }],
+    ],
     [undoTokens.length ? 4 : 0, () => ['undo', oneOf(undoTokens.slice(-6))]],
   ];
   return oneOf(weighted.flatMap(([weight, make]) => Array(weight).fill(make)))();

@@ -3,7 +3,7 @@ import { insertAll } from '../src/data/bulk';
 import { cuts, entries, panels, projects, rolls } from '../src/data/schema';
 import { clothKey } from '../src/domain/cloth';
 import { addDays, dayOf } from '../src/domain/days';
-import { toSixteenths } from '../src/domain/lengths';
+import { mm, toMm } from '../src/domain/lengths';
 import { MATERIALS, PROJECT_TYPES } from '../src/domain/records';
 import { searchKey, sortKey } from '../src/domain/text';
 import { seededRandom } from '../src/planner/random';
@@ -52,9 +52,9 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
       color,
       weightOz: 4 + upTo(6),
       weightUnit: 'sm oz',
-      widthMm: [1372, 1422, 1524][upTo(3)],
-      originalLengthMm: 400_000,
-      remainingLengthMm: 400_000,
+      width: mm([1372, 1422, 1524][upTo(3)]),
+      originalLength: mm(400_000),
+      remainingLength: mm(400_000),
       countedAtEntry: 0,
       dyeLot: `L${100 + upTo(50)}`,
       priceCents: 1200 + upTo(2000),
@@ -67,17 +67,17 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
   });
 
   const [allProjects, allPanels, allCuts, allEntries] = [[], [], [], []];
-  function post(roll, deltaMm, entry) {
-    roll.remainingLengthMm += deltaMm;
+  function post(roll, delta, entry) {
+    roll.remainingLength += delta;
     const entryNo = ++roll.entryCount;
-    const balanceMm = roll.remainingLengthMm;
+    const balance = roll.remainingLength;
     allEntries.push({
       id: newId(),
       rollId: roll.id,
       entryNo,
-      deltaMm,
-      originalDeltaMm: 0,
-      balanceMm,
+      delta,
+      originalDelta: 0,
+      balance,
       ...entry,
     });
     return entryNo;
@@ -97,7 +97,7 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
       type,
       clientLabel: `Berth ${1 + upTo(300)}`,
       status: open ? ['Lofted', 'Measured'][index % 2] : 'Sewn',
-      luffMm: 4000 + upTo(12_000),
+      luff: mm(4000 + upTo(12_000)),
       dueDate: addDays(dayOf(open ? now : createdAt), upTo(90) - 5),
       createdAt,
       updatedAt: createdAt,
@@ -109,19 +109,19 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
       const status =
         !open || number <= panelsEach / 5 ? 'Sewn' : number <= panelsEach / 2.5 ? 'Cut' : 'Marked';
       const cutAt = status === 'Marked' ? null : Math.min(now, createdAt + upTo(20 * DAY_MS));
-      const lengthMm = 800 + upTo(3000);
+      const length = mm(800 + upTo(3000));
       const panel = {
         id: newId(),
         projectId: project.id,
         rollId: roll.id,
         code: `P${number}`,
         sortKey: sortKey(`P${number}`),
-        widthMm: 500 + upTo(800),
-        lengthMm,
-        seamAllowanceMm: 13,
+        width: mm(500 + upTo(800)),
+        length,
+        seamAllowance: mm(13),
         freeToTurn: false,
         status,
-        cutLengthMm: cutAt && lengthMm + 26,
+        cutLength: cutAt && length + mm(26),
         cutAt,
         sewnAt: status === 'Sewn' ? Math.min(now, cutAt + upTo(5 * DAY_MS)) : null,
         createdAt,
@@ -143,24 +143,22 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
         rollId: roll.id,
         batchId: newId(),
         batchSize: 1,
-        entryNo: post(roll, -panel.cutLengthMm, about),
-        lengthMm: panel.cutLengthMm,
-        sixteenths: toSixteenths(panel.cutLengthMm),
-        wasteMm2: panel.cutLengthMm * (roll.widthMm - panel.widthMm - 26),
+        entryNo: post(roll, -panel.cutLength, about),
+        length: panel.cutLength,
+        wasteMm2: toMm(panel.cutLength) * (toMm(roll.width - panel.width) - 26),
         spoiled: false,
-        costMillicents: panel.cutLengthMm * roll.priceCents,
+        costMillicents: toMm(panel.cutLength) * roll.priceCents,
         clothKey: clothKey(roll),
         dyeLot: roll.dyeLot,
       });
     }
   }
   for (let index = 0; allEntries.length < size.entries; index++)
-    post(allRolls[index % size.rolls], -100 - upTo(2000), {
+    post(allRolls[index % size.rolls], mm(-100 - upTo(2000)), {
       reason: 'Manual',
       note: 'Repair',
       createdAt: now,
     });
-  for (const roll of allRolls) roll.remainingSixteenths = toSixteenths(roll.remainingLengthMm);
 
   const { connection } = database;
   await connection.transaction(async () => {

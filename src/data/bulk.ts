@@ -14,6 +14,9 @@ export const among = (column: SQLWrapper, values: readonly string[] | Param<read
 
 type Fields = [field: string, column: SQLiteColumn][];
 
+const storedFields = (table: SQLiteTable): Fields =>
+  Object.entries<SQLiteColumn>(getTableColumns(table)).filter(([, column]) => !column.generated);
+
 const pack = (rows: readonly object[], fields: Fields) =>
   JSON.stringify(
     rows.map((row) =>
@@ -29,7 +32,7 @@ export async function insertAll<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
-  const fields: Fields = Object.entries(getTableColumns(table));
+  const fields = storedFields(table);
   const names = sql.raw(fields.map(([, column]) => column.name).join());
   const values = sql.raw(fields.map((_, index) => `value ->> ${index}`).join());
   for (const part of chunk(rows, ROWS_PER_STATEMENT))
@@ -44,7 +47,7 @@ export async function updateAll<Table extends SQLiteTable>(
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
-  const fields: Fields = Object.entries(getTableColumns(table)).filter(([field]) => field in first);
+  const fields = storedFields(table).filter(([field]) => field in first);
   const assignments = fields.map(([, column], index) => `${column.name} = given.value ->> ${index}`);
   const idAt = fields.findIndex(([field]) => field === 'id');
   const [sameId] = assignments.splice(idAt, 1);

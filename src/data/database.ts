@@ -25,7 +25,7 @@ export interface Environment {
 async function readSettings(db: Db, environment: Environment): Promise<Settings> {
   const [stored] = await db.select().from(settings);
   if (stored) {
-    const { id: _id, ...chosen } = stored;
+    const { id: _id, lowThresholdMm: _low, defaultSeamAllowanceMm: _seam, ...chosen } = stored;
     return chosen;
   }
   const chosen = defaultSettings(environment.firstUnitSystem);
@@ -65,7 +65,7 @@ export class Database {
       );
       if (version < SCHEMA_VERSION) {
         if (version > 0) await beforeUpgrade?.(connection);
-        await migrate(connection, version);
+        await migrate(connection, version, environment);
       }
       const chosen = await readSettings(connection.db, environment);
       return new Database(connection, environment, chosen);
@@ -145,7 +145,7 @@ export class Database {
     );
     const isWork = changed.some((table) => table !== 'settings');
     await this.connection.exec(`
-      ${isWork ? `update backup_state set changed_at = ${now} where changed_at is null;` : ''}
+      ${isWork ? `update backup_state set changed_at = coalesce(changed_at, ${now}), worked_at = ${now};` : ''}
       ${step ? `update journal set step = ${step} where step = 0;` : ''}
       delete from journal where step <= ${this.lastStep - this.stepTimes.length}`);
     return step;

@@ -1,6 +1,17 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { cuts, entries, panels, planPieces, plans, projects, reservations, rolls, settings } from './schema';
+import {
+  cuts,
+  entries,
+  panels,
+  planPieces,
+  plans,
+  projects,
+  reservations,
+  rolls,
+  settings,
+  spentOffcuts,
+} from './schema';
 import { TABLE_NAMES } from './tables';
 
 // Temporary triggers copy each changed row, before and after, into a table in memory. They see cascades
@@ -36,6 +47,7 @@ export const JOURNALLED = [
   panels,
   cuts,
   rolls,
+  spentOffcuts,
   entries,
   reservations,
   plans,

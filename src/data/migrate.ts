@@ -30,13 +30,18 @@ export async function schemaVersionOf({ db }: Connection): Promise<number> {
 }
 
 /** All or nothing, with foreign keys off: rebuilding a table with them on deletes its children. */
-export async function migrate(connection: Connection, fromVersion: number): Promise<void> {
+export async function migrate(
+  connection: Connection,
+  fromVersion: number,
+  { now, newId }: { now: () => number; newId: () => string },
+): Promise<void> {
   const { sqlite, db } = connection;
+  const scripts = MIGRATIONS.slice(fromVersion).map((script) => () => sqlite.execAsync(script));
+  const upgrade = fromVersion > 0 ? await import('./upgrade') : null;
   await sqlite.execAsync('pragma foreign_keys = off');
   await connection.transaction(async () => {
-    for (const script of MIGRATIONS.slice(fromVersion)) await sqlite.execAsync(script);
-    const orphans = await db.all(sql`pragma foreign_key_check`);
-    if (orphans.length) throw new Error('The upgrade would have broken links between records');
+    if (upgrade) await upgrade.upgradeRecords({ db, now: now(), newId }, fromVersion, scripts);
+    else for (const runScript of scripts) await runScript();
     await sqlite.execAsync(
       `pragma application_id = ${APPLICATION_ID}; pragma user_version = ${SCHEMA_VERSION}`,
     );

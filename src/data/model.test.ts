@@ -9,17 +9,17 @@ import { checkRecords } from './queries/check';
 const SEEDS = [1, 2, 3, 4];
 const STEPS = 250;
 
-/** All that a person can see, apart from the statements, which only ever grow. */
-const withoutLedger = ({ yardage_adjustments: _, ...tables }) => tables;
+/** All that a person can see, apart from the statements, which only ever grow, and the time of the last work. */
+const withoutLedger = ({ yardage_adjustments: _, backup_state: __, ...tables }) => tables;
 
 function expectLedgerToBalance({ rolls, yardage_adjustments: entries }, before) {
   const statements = groupBy(entries, (entry) => entry.roll_id);
   for (const roll of rolls) {
     const statement = statements[roll.id] ?? [];
-    expect(roll.original_length_mm + sumBy(statement, (entry) => entry.delta_mm)).toBe(
-      roll.remaining_length_mm,
+    expect(roll.original_length_nm + sumBy(statement, (entry) => entry.delta_nm)).toBe(
+      roll.remaining_length_nm,
     );
-    expect(roll.remaining_length_mm >= 0 && roll.remaining_length_mm <= roll.original_length_mm).toBe(true);
+    expect(roll.remaining_length_nm >= 0 && roll.remaining_length_nm <= roll.original_length_nm).toBe(true);
   }
   const kept = before.yardage_adjustments.filter((entry) => rolls.some(({ id }) => id === entry.roll_id));
   const now = new Set(entries.map((entry) => JSON.stringify(entry)));
@@ -30,33 +30,31 @@ function expectSharesToAddUp(before, after) {
   const wasCut = new Set(before.panels.filter((panel) => panel.status !== 'Marked').map(({ id }) => id));
   for (const roll of after.rolls) {
     const cut = after.panels.filter((p) => p.roll_id === roll.id && p.status === 'Cut' && !wasCut.has(p.id));
-    const takenMm =
-      before.rolls.find(({ id }) => id === roll.id).remaining_length_mm - roll.remaining_length_mm;
-    expect(sumBy(cut, (panel) => panel.cut_length_mm)).toBe(takenMm);
+    const taken =
+      before.rolls.find(({ id }) => id === roll.id).remaining_length_nm - roll.remaining_length_nm;
+    expect(sumBy(cut, (panel) => panel.cut_length_nm)).toBe(taken);
   }
 }
 
 /** Works each reservation out afresh from the panels and holds, and compares it with what the screens get. */
-async function expectReservedToBeItsParts(loft, { panels, projects, reservations, cuts, settings }) {
+async function expectReservedToBeItsParts(loft, { panels, projects, reservations, cuts }) {
   for (const roll of await loft.read('rollPage', {}, EVERYTHING)) {
     const parts = projects.flatMap(({ id, status }) => {
       if (status === 'Sewn') return [];
       const own = (row) => row.roll_id === roll.id && row.project_id === id;
       const marked = panels
         .filter((panel) => own(panel) && panel.status === 'Marked')
-        .map((p) => ({ widthMm: p.width_mm, lengthMm: p.length_mm, seamAllowanceMm: p.seam_allowance_mm }));
+        .map((p) => ({ width: p.width_nm, length: p.length_nm, seamAllowance: p.seam_allowance_nm }));
       const hold = reservations.find(own);
       const since = cuts.filter((cut) => own(cut) && cut.entry_no > hold?.hold_after_entry);
-      const heldMm = (hold?.hold_mm ?? 0) - sumBy(since, (cut) => cut.length_mm);
-      const mm = Math.max(heldMm, lengthOfRows(layRows(marked, roll.widthMm, settings[0].unit_system)).mm);
-      return mm > 0 ? [[id, mm]] : [];
+      const held = (hold?.hold_nm ?? 0) - sumBy(since, (cut) => cut.length_nm);
+      const reserved = Math.max(held, lengthOfRows(layRows(marked, roll.width)));
+      return reserved > 0 ? [[id, reserved]] : [];
     });
-    const shown = roll.line.map((claim) => [claim.projectId, claim.reserved.mm]);
+    const shown = roll.line.map((claim) => [claim.projectId, claim.reserved]);
     expect(Object.fromEntries(shown)).toEqual(Object.fromEntries(parts));
-    if (settings[0].unit_system === 'metric') {
-      expect(roll.reservedMm).toBe(sumBy(parts, ([, mm]) => mm));
-      expect(roll.freeMm - roll.shortMm).toBe(roll.remainingLengthMm - roll.reservedMm);
-    }
+    expect(roll.reserved).toBe(sumBy(parts, ([, reserved]) => reserved));
+    expect(roll.free - roll.short).toBe(roll.remainingLength - roll.reserved);
   }
 }
 

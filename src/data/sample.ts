@@ -1,5 +1,5 @@
 import { addDays, dayOf, startOf, weekOf } from '../domain/days';
-import { toWholeMm } from '../domain/lengths';
+import { lengthOf } from '../domain/lengths';
 import { questionKey } from '../domain/outcome';
 import type { ProjectDraft, RollDraft } from '../domain/records';
 import type { Shape } from '../domain/shape';
@@ -42,8 +42,9 @@ export async function openSample(environment: Environment): Promise<Database> {
 async function fill(database: Database, now: number, setClock: (moment: number) => void): Promise<void> {
   const metric = database.settings.unitSystem === 'metric';
   // Round figures in either system.
-  const size = (inches: number) => (metric ? Math.round(inches * 2.54) * 10 : toWholeMm(inches, 'in'));
-  const stock = (amount: number) => toWholeMm(amount, metric ? 'm' : 'yd');
+  const size = (inches: number) =>
+    metric ? lengthOf(Math.round(inches * 2.54), 'cm') : lengthOf(inches, 'in');
+  const stock = (amount: number) => lengthOf(amount, metric ? 'm' : 'yd');
   const today = dayOf(now);
   const workdays = weekOf(today).filter((day) => day <= today);
   const goTo = (day: string, hour: number) => setClock(Math.min(now, +startOf(day) + hour * HOUR_MS));
@@ -63,23 +64,23 @@ async function fill(database: Database, now: number, setClock: (moment: number) 
     'label' | 'material' | 'color' | 'weightOz' | 'dyeLot' | 'shelf' | 'priceCents'
   >;
   async function roll(cloth: Cloth & Partial<RollDraft>, width: number, original: number, remaining: number) {
-    const lengths = { originalLengthMm: stock(original), remainingLengthMm: stock(remaining) };
+    const lengths = { originalLength: stock(original), remainingLength: stock(remaining) };
     const units = { weightUnit: 'sm oz', priceUnit: metric ? 'm' : 'yd' } as const;
     const [id = ''] = await run(
-      addRolls([{ ...units, oneWay: false, widthMm: size(width), ...lengths, ...cloth }]),
+      addRolls([{ ...units, oneWay: false, width: size(width), ...lengths, ...cloth }]),
     );
     return id;
   }
 
   type Job = Pick<ProjectDraft, 'name' | 'type' | 'clientLabel'> & Partial<ProjectDraft>;
   async function job(about: Job, edges: number[], rollId: string, pieces: Piece[]) {
-    const [luffMm = null, footMm = null, leechMm = null] = edges.map(size);
-    const id = await run(addProject({ luffMm, footMm, leechMm, dueDate: null, notes: null, ...about }));
+    const [luff = null, foot = null, leech = null] = edges.map(size);
+    const id = await run(addProject({ luff, foot, leech, dueDate: null, notes: null, ...about }));
     const drafts = pieces.map(([code, width, length, shape = null]) => ({
       code,
-      widthMm: size(width),
-      lengthMm: size(length),
-      seamAllowanceMm: database.settings.defaultSeamAllowanceMm,
+      width: size(width),
+      length: size(length),
+      seamAllowance: database.settings.defaultSeamAllowance,
       shape,
       freeToTurn: false,
       notes: null,
@@ -88,7 +89,7 @@ async function fill(database: Database, now: number, setClock: (moment: number) 
     return { id, panels: await run(addPanels(id, drafts)) };
   }
 
-  const taper = (end: number): Shape => ({ kind: 'taper', endWidthMm: size(end), square: true });
+  const taper = (end: number): Shape => ({ kind: 'taper', endWidth: size(end), square: true });
   const triangle: Shape = { kind: 'triangle', square: true };
 
   goTo(addDays(today, -24), 9);

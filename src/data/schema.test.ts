@@ -11,18 +11,18 @@ async function smallLoft() {
 }
 
 test.each([
-  'update rolls set remaining_length_mm = original_length_mm + 1',
-  'update rolls set remaining_length_mm = -1',
-  'update rolls set width_mm = 10001',
-  'update panels set length_mm = 60001',
-  'update panels set seam_allowance_mm = 101',
+  'update rolls set remaining_length_nm = original_length_nm + 1',
+  'update rolls set remaining_length_nm = -1',
+  'update rolls set width_nm = 10001e6',
+  'update panels set length_nm = 60001e6',
+  'update panels set seam_allowance_nm = 101e6',
   "update panels set status = 'Lost'",
   "update panels set status = 'Marked'",
   "update panels set sort_key = 'same'",
   "update panels set project_id = 'missing'",
   "update projects set name = ''",
   "update projects set due_date = '6 Jan'",
-  'update yardage_adjustments set delta_mm = 0',
+  'update yardage_adjustments set delta_nm = 0',
 ])('the database itself refuses: %s', async (statement) => {
   const loft = await smallLoft();
   await expect(loft.sqlite.execAsync(statement)).rejects.toThrow(/constraint failed|never edited/);
@@ -41,10 +41,10 @@ test('a write to a full database fails, changes nothing, and works once there is
 });
 
 test.each([
-  ['update rolls set remaining_length_mm = 5', 'Dacron 1: Its statement does not add up'],
+  ['update rolls set remaining_length_nm = 5', 'Dacron 1: Its statement does not add up'],
   ['update panel_tally set count = 9', "The dashboard's count"],
-  ['update reservations set reserved_mm = 1', '1 reservation does not match'],
-  ['update cuts set length_mm = 1', 'P1: Its cut length differs'],
+  ['update reservations set reserved_nm = 1', '1 reservation does not match'],
+  ['update cuts set length_nm = 1', 'P1: Its cut length differs'],
   ['pragma foreign_keys = off; delete from projects', 'at one that is missing'],
 ])('the check finds: %s', async (statement, finding) => {
   const loft = await smallLoft();

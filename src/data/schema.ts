@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
-import { UNIT_SYSTEMS } from '../domain/lengths';
+import { toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
 import {
   ENTRY_REASONS,
   MATERIALS,
@@ -26,6 +26,7 @@ import { LIMITS } from '../domain/validation';
 const rule = (name: string, condition: string) => check(name, sql.raw(condition));
 const between = (column: string, least: number, most: number | string) =>
   rule(`${column}_range`, `${column} between ${least} and ${most}`);
+const withinMm = (name: string, leastMm: number, most: Length) => between(`${name}_mm`, leastMm, toMm(most));
 const filled = (column: string, most: number) =>
   rule(`${column}_length`, `length(${column}) between 1 and ${most}`);
 const oneOf = (column: string, values: readonly string[]) =>
@@ -34,13 +35,18 @@ const oneOf = (column: string, values: readonly string[]) =>
 const id = () => text('id').primaryKey();
 const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
 const whole = (name: string) => integer(name).notNull();
+const lengthIn = (name: string) => integer(`${name}_nm`).$type<Length>();
+/** The specification's field in whole millimetres. Its limits are checked on this, and nothing else reads it. */
+const nearestMm = (name: string) =>
+  integer(`${name}_mm`).generatedAlwaysAs(sql.raw(`round(${name}_nm / 1e6)`), { mode: 'virtual' });
+const batchList = () => text('within_batches', { mode: 'json' }).$type<string[]>();
 const belongsTo = (name: string, parent: () => AnySQLiteColumn) =>
   text(name).notNull().references(parent, { onDelete: 'cascade' });
 const pointsAt = (name: string, other: () => AnySQLiteColumn) =>
   text(name).references(other, { onDelete: 'set null' });
 const known = (column: string) => sql.raw(`${column} is not null`);
 
-// Moments are milliseconds since 1970.
+// Moments are milliseconds since 1970, and lengths are nanometres.
 
 export const projects = sqliteTable(
   'projects',
@@ -51,26 +57,29 @@ export const projects = sqliteTable(
     type: text('type', { enum: PROJECT_TYPES }).notNull(),
     clientLabel: text('client_label'),
     status: text('status', { enum: PROJECT_STATUSES }).notNull(),
-    luffMm: integer('luff_mm'),
-    footMm: integer('foot_mm'),
-    leechMm: integer('leech_mm'),
+    luff: lengthIn('luff'),
+    foot: lengthIn('foot'),
+    leech: lengthIn('leech'),
     dueDate: text('due_date'),
     notes: text('notes'),
     /** Unique, so that panels can be read in project order without sorting. */
     createdAt: whole('created_at'),
     updatedAt: whole('updated_at'),
+    luffMm: nearestMm('luff'),
+    footMm: nearestMm('foot'),
+    leechMm: nearestMm('leech'),
   },
   (t) => [
     uniqueIndex('projects_by_age').on(t.createdAt),
     index('projects_listed').on(sql`(status <> 'Sewn')`, t.createdAt, t.type, t.searchKey, t.status),
-    index('projects_by_status').on(t.status, t.luffMm),
+    index('projects_by_status').on(t.status, t.luff),
     index('projects_due')
       .on(t.dueDate)
       .where(sql`status <> 'Sewn'`),
     filled('name', LIMITS.name),
     oneOf('type', PROJECT_TYPES),
     oneOf('status', PROJECT_STATUSES),
-    ...['luff_mm', 'foot_mm', 'leech_mm'].map((edge) => between(edge, 1, LIMITS.lengthMm)),
+    ...['luff', 'foot', 'leech'].map((edge) => withinMm(edge, 1, LIMITS.length)),
     rule('due_date_real', 'due_date is date(due_date)'),
   ],
 );
@@ -86,10 +95,9 @@ export const rolls = sqliteTable(
     color: text('color'),
     weightOz: real('weight_oz'),
     weightUnit: text('weight_unit', { enum: WEIGHT_UNITS }).notNull(),
-    widthMm: whole('width_mm'),
-    originalLengthMm: whole('original_length_mm'),
-    remainingLengthMm: whole('remaining_length_mm'),
-    remainingSixteenths: whole('remaining_sixteenths'),
+    width: lengthIn('width').notNull(),
+    originalLength: lengthIn('original_length').notNull(),
+    remainingLength: lengthIn('remaining_length').notNull(),
     /** The ledger entry of the latest recount, or 0. */
     countedAtEntry: whole('counted_at_entry'),
     dyeLot: text('dye_lot'),
@@ -102,12 +110,17 @@ export const rolls = sqliteTable(
     parentLabel: text('parent_label'),
     /** Set on an offcut that was kept from a cut's waste. */
     fromCutId: pointsAt('from_cut_id', (): AnySQLiteColumn => cuts.id),
+    /** The batches whose waste this cloth came from, the latest last. An offcut inherits its parent's. */
+    withinBatches: batchList(),
     archivedAt: integer('archived_at'),
     createdAt: whole('created_at'),
+    widthMm: nearestMm('width'),
+    originalLengthMm: nearestMm('original_length'),
+    remainingLengthMm: nearestMm('remaining_length'),
   },
   (t) => [
     index('rolls_listed').on(t.archivedAt, t.material, t.isOffcut, t.sortKey),
-    index('rolls_lowest').on(t.archivedAt, t.isOffcut, t.remainingLengthMm),
+    index('rolls_lowest').on(t.archivedAt, t.isOffcut, t.remainingLength),
     index('rolls_by_parent').on(t.parentRollId).where(known('parent_roll_id')),
     index('rolls_by_cut').on(t.fromCutId).where(known('from_cut_id')),
     filled('label', LIMITS.label),
@@ -116,9 +129,9 @@ export const rolls = sqliteTable(
     oneOf('price_unit', PRICE_UNITS),
     rule('weight_positive', 'weight_oz > 0'),
     between('price_cents', 0, LIMITS.priceCents),
-    between('width_mm', 1, LIMITS.widthMm),
-    between('original_length_mm', 1, LIMITS.longestRollMm),
-    between('remaining_length_mm', 0, 'original_length_mm'),
+    withinMm('width', 1, LIMITS.width),
+    withinMm('original_length', 1, LIMITS.longestRoll),
+    between('remaining_length_nm', 0, 'original_length_nm'),
   ],
 );
 
@@ -130,18 +143,22 @@ export const panels = sqliteTable(
     rollId: pointsAt('roll_id', () => rolls.id),
     code: text('code').notNull(),
     sortKey: text('sort_key').notNull(),
-    widthMm: whole('width_mm'),
-    lengthMm: whole('length_mm'),
-    seamAllowanceMm: whole('seam_allowance_mm'),
+    width: lengthIn('width').notNull(),
+    length: lengthIn('length').notNull(),
+    seamAllowance: lengthIn('seam_allowance').notNull(),
     shape: text('shape', { mode: 'json' }).$type<Shape>(),
     freeToTurn: flag('free_to_turn'),
     status: text('status', { enum: PANEL_STATUSES }).notNull(),
-    cutLengthMm: integer('cut_length_mm'),
+    cutLength: lengthIn('cut_length'),
     cutAt: integer('cut_at'),
     sewnAt: integer('sewn_at'),
     notes: text('notes'),
     createdAt: whole('created_at'),
     updatedAt: whole('updated_at'),
+    widthMm: nearestMm('width'),
+    lengthMm: nearestMm('length'),
+    seamAllowanceMm: nearestMm('seam_allowance'),
+    cutLengthMm: nearestMm('cut_length'),
   },
   (t) => [
     uniqueIndex('panels_by_code').on(t.projectId, t.sortKey),
@@ -151,11 +168,11 @@ export const panels = sqliteTable(
     index('panels_by_sewn_day').on(t.sewnAt).where(known('sewn_at')),
     filled('code', LIMITS.code),
     oneOf('status', PANEL_STATUSES),
-    between('width_mm', 1, LIMITS.widthMm),
-    between('length_mm', 1, LIMITS.lengthMm),
-    between('seam_allowance_mm', 0, LIMITS.allowanceMm),
-    between('cut_length_mm', 0, LIMITS.longestRollMm),
-    rule('marked_is_uncut', "status <> 'Marked' or cut_length_mm is null"),
+    withinMm('width', 1, LIMITS.width),
+    withinMm('length', 1, LIMITS.length),
+    withinMm('seam_allowance', 0, LIMITS.allowance),
+    withinMm('cut_length', 0, LIMITS.longestRoll),
+    rule('marked_is_uncut', "status <> 'Marked' or cut_length_nm is null"),
     rule('moves_dated', "(cut_at is null) = (status = 'Marked') and (sewn_at is null) = (status <> 'Sewn')"),
   ],
 );
@@ -174,10 +191,10 @@ export const entries = sqliteTable(
     rollId: belongsTo('roll_id', () => rolls.id),
     /** Counts from 1 on each roll. */
     entryNo: whole('entry_no'),
-    deltaMm: whole('delta_mm'),
+    delta: lengthIn('delta').notNull(),
     /** A change to the original length, which moves the balance too. */
-    originalDeltaMm: whole('original_delta_mm'),
-    balanceMm: whole('balance_mm'),
+    originalDelta: lengthIn('original_delta').notNull(),
+    balance: lengthIn('balance').notNull(),
     reason: text('reason', { enum: ENTRY_REASONS }).notNull(),
     note: text('note'),
     /** No foreign key: the entry outlives its panel, unchanged. */
@@ -185,11 +202,12 @@ export const entries = sqliteTable(
     panelCode: text('panel_code'),
     projectName: text('project_name'),
     createdAt: whole('created_at'),
+    deltaMm: nearestMm('delta'),
   },
   (t) => [
     uniqueIndex('entries_in_order').on(t.rollId, t.entryNo),
     oneOf('reason', ENTRY_REASONS),
-    between('balance_mm', 0, LIMITS.longestRollMm),
+    rule('balance_not_negative', 'balance_nm >= 0'),
   ],
 );
 
@@ -206,8 +224,7 @@ export const cuts = sqliteTable(
     batchId: text('batch_id').notNull(),
     batchSize: whole('batch_size'),
     entryNo: whole('entry_no'),
-    lengthMm: whole('length_mm'),
-    sixteenths: whole('sixteenths'),
+    length: lengthIn('length').notNull(),
     /** Cloth in this share that the panel did not cover. */
     wasteMm2: whole('waste_mm2'),
     spoiled: flag('spoiled'),
@@ -215,14 +232,29 @@ export const cuts = sqliteTable(
     costMillicents: integer('cost_millicents'),
     clothKey: text('cloth_key').notNull(),
     dyeLot: text('dye_lot'),
+    /** A job that had a share in one of these batches has used this cloth already. */
+    withinBatches: batchList(),
   },
   (t) => [
     index('cuts_by_project').on(t.projectId, t.rollId),
     uniqueIndex('cuts_by_panel').on(t.panelId),
     index('cuts_by_roll').on(t.rollId, t.entryNo),
     index('cuts_by_batch').on(t.batchId),
-    between('length_mm', 0, LIMITS.longestRollMm),
+    rule('length_not_negative', 'length_nm >= 0'),
   ],
+);
+
+/** An offcut that was kept from a cut's waste, used, and deleted. Its cloth can never go back on the roll. */
+export const spentOffcuts = sqliteTable(
+  'spent_offcuts',
+  {
+    id: id(),
+    fromCutId: belongsTo('from_cut_id', () => cuts.id),
+    label: text('label').notNull(),
+    width: lengthIn('width').notNull(),
+    length: lengthIn('length').notNull(),
+  },
+  (t) => [index('spent_offcuts_by_cut').on(t.fromCutId)],
 );
 
 /** One job's claim on one roll. Only the hold is the person's; the rest is settled after every command. */
@@ -234,17 +266,16 @@ export const reservations = sqliteTable(
     projectId: belongsTo('project_id', () => projects.id),
     /** The order of the line: the lowest is served first. */
     place: whole('place'),
-    holdMm: whole('hold_mm'),
+    hold: lengthIn('hold').notNull(),
     /** The job's cuts after this ledger entry use the hold up. */
     holdAfterEntry: whole('hold_after_entry'),
-    holdLeftMm: whole('hold_left_mm'),
-    reservedMm: whole('reserved_mm'),
-    reservedSixteenths: whole('reserved_sixteenths'),
+    holdLeft: lengthIn('hold_left').notNull(),
+    reserved: lengthIn('reserved').notNull(),
   },
   (t) => [
     index('reservations_in_line').on(t.rollId, t.place),
     uniqueIndex('reservations_by_project').on(t.projectId, t.rollId),
-    between('hold_left_mm', 0, 'min(hold_mm, reserved_mm)'),
+    between('hold_left_nm', 0, 'min(hold_nm, reserved_nm)'),
   ],
 );
 
@@ -254,20 +285,19 @@ export const plans = sqliteTable(
     id: id(),
     rollId: belongsTo('roll_id', () => rolls.id),
     /** The roll's width and direction when the plan was made. */
-    rollWidthMm: whole('roll_width_mm'),
+    rollWidth: lengthIn('roll_width').notNull(),
     oneWay: flag('one_way'),
-    lengthMm: whole('length_mm'),
-    sixteenths: whole('sixteenths'),
-    /** The layout's coordinates stand for the sizes as this system shows them. */
-    unitSystem: text('unit_system', { enum: UNIT_SYSTEMS }).notNull(),
-    gapMm: whole('gap_mm'),
-    marginMm: whole('margin_mm'),
+    length: lengthIn('length').notNull(),
+    gap: lengthIn('gap').notNull(),
+    margin: lengthIn('margin').notNull(),
     straightCuts: flag('straight_cuts'),
     pieceCount: whole('piece_count'),
     stale: flag('stale'),
+    /** Why it is stale, where its panels and roll do not show that. */
+    staleNote: text('stale_note'),
     createdAt: whole('created_at'),
   },
-  (t) => [index('plans_by_roll').on(t.rollId), rule('length_positive', 'length_mm > 0')],
+  (t) => [index('plans_by_roll').on(t.rollId), rule('length_positive', 'length_nm > 0')],
 );
 
 export const planPieces = sqliteTable(
@@ -276,12 +306,10 @@ export const planPieces = sqliteTable(
     /** The panel's id, so that a panel is in one plan at most. */
     id: id().references(() => panels.id, { onDelete: 'cascade' }),
     planId: belongsTo('plan_id', () => plans.id),
-    /** In thousandths of a millimetre. */
-    alongUm: whole('along_um'),
-    acrossUm: whole('across_um'),
+    along: lengthIn('along').notNull(),
+    across: lengthIn('across').notNull(),
     rotation: whole('rotation').$type<0 | 90 | 180 | 270>(),
-    shareMm: whole('share_mm'),
-    shareSixteenths: whole('share_sixteenths'),
+    share: lengthIn('share').notNull(),
     /** The panel as it was planned. The plan goes stale when the two differ. */
     plannedAs: text('planned_as').notNull(),
   },
@@ -293,17 +321,19 @@ export const settings = sqliteTable(
   {
     id: integer('id').primaryKey(),
     unitSystem: text('unit_system', { enum: UNIT_SYSTEMS }).notNull(),
-    lowThresholdMm: whole('low_threshold_mm'),
-    defaultSeamAllowanceMm: whole('default_seam_allowance_mm'),
-    longestRollMm: whole('longest_roll_mm'),
+    lowThreshold: lengthIn('low_threshold').notNull(),
+    defaultSeamAllowance: lengthIn('default_seam_allowance').notNull(),
+    longestRoll: lengthIn('longest_roll').notNull(),
     metricUnits: text('metric_units', { mode: 'json' }).notNull().$type<Settings['metricUnits']>(),
+    lowThresholdMm: nearestMm('low_threshold'),
+    defaultSeamAllowanceMm: nearestMm('default_seam_allowance'),
   },
   () => [
     rule('one_row', 'id = 1'),
     oneOf('unit_system', UNIT_SYSTEMS),
-    between('low_threshold_mm', 0, LIMITS.longestRollMm),
-    between('default_seam_allowance_mm', 0, LIMITS.allowanceMm),
-    between('longest_roll_mm', LIMITS.lengthMm, LIMITS.longestRollMm),
+    withinMm('low_threshold', 0, LIMITS.longestRoll),
+    withinMm('default_seam_allowance', 0, LIMITS.allowance),
+    rule('longest_roll_positive', 'longest_roll_nm > 0'),
   ],
 );
 
@@ -315,6 +345,8 @@ export const backupState = sqliteTable(
     backedUpAt: integer('backed_up_at'),
     /** The first change that no backup holds. */
     changedAt: integer('changed_at'),
+    /** The latest change to any record. */
+    workedAt: integer('worked_at'),
   },
   () => [rule('one_row', 'id = 1')],
 );

@@ -1,13 +1,15 @@
+import { mm, toMm } from '../domain/lengths';
 import { openLoft } from '../../test/loft';
+import { yards } from '../../test/lengths';
 
 /** A roll with 10 m, of which job A reserves 7. */
 async function withJobA() {
   const loft = await openLoft();
   const rollId = await loft.addRoll();
   const [a, b] = [await loft.addProject({ name: 'A' }), await loft.addProject({ name: 'B' })];
-  const panelOfA = await loft.addPanel(a, { rollId, lengthMm: 7000 });
+  const panelOfA = await loft.addPanel(a, { rollId, length: mm(7000) });
   const line = async () =>
-    (await loft.roll(rollId)).line.map((c) => [c.projectName, c.reserved.mm, c.shortMm]);
+    (await loft.roll(rollId)).line.map((c) => [c.projectName, toMm(c.reserved), toMm(c.short)]);
   return { ...loft, rollId, a, b, panelOfA, line };
 }
 
@@ -15,20 +17,20 @@ test('Marked panels reserve their simple rows', async () => {
   const loft = await openLoft();
   const [lone, ten] = [await loft.addRoll(), await loft.addRoll()];
   const projectId = await loft.addProject();
-  await loft.addPanel(projectId, { rollId: lone, seamAllowanceMm: 10 });
-  await loft.addPanels(projectId, 10, { rollId: ten, widthMm: 700 });
-  expect((await loft.roll(lone)).reservedMm).toBe(2020);
-  expect(await loft.roll(ten)).toMatchObject({ reservedMm: 10_000, freeMm: 0, shortMm: 0 });
+  await loft.addPanel(projectId, { rollId: lone, seamAllowance: mm(10) });
+  await loft.addPanels(projectId, 10, { rollId: ten, width: mm(700) });
+  expect((await loft.roll(lone)).reserved).toBe(mm(2020));
+  expect(await loft.roll(ten)).toMatchObject({ reserved: mm(10_000), free: 0, short: 0 });
 });
 
 test('free is remaining less reserved, and little free is flagged apart from Low', async () => {
   const loft = await withJobA();
-  expect(await loft.roll(loft.rollId)).toMatchObject({ freeMm: 3000, low: false, littleFree: true });
+  expect(await loft.roll(loft.rollId)).toMatchObject({ free: mm(3000), low: false, littleFree: true });
 });
 
 test('a shortfall counts once, against the later job, which hears of it when the roll is assigned', async () => {
   const loft = await withJobA();
-  const id = await loft.addPanel(loft.b, { lengthMm: 4000 });
+  const id = await loft.addPanel(loft.b, { length: mm(4000) });
   expect((await loft.must('assignRoll', [id], loft.rollId)).warnings).toEqual([
     'B is short of 1.00 m on Dacron 1',
   ]);
@@ -37,17 +39,17 @@ test('a shortfall counts once, against the later job, which hears of it when the
     ['B', 4000, 1000],
   ]);
   expect((await loft.read('dashboard', '2027-01-06')).short).toEqual([
-    { id: loft.b, name: 'B', orders: [{ rollLabel: 'Dacron 1', shortMm: 1000 }] },
+    { id: loft.b, name: 'B', shortfalls: [{ rollLabel: 'Dacron 1', short: mm(1000), isOffcut: false }] },
   ]);
 });
 
 test("a cut or a repair that takes another job's cloth names that job and the shortfall", async () => {
   const loft = await withJobA();
-  const id = await loft.addPanel(loft.b, { rollId: loft.rollId, lengthMm: 4000 });
+  const id = await loft.addPanel(loft.b, { rollId: loft.rollId, length: mm(4000) });
   expect((await loft.run('cutPanels', [id])).question.message).toBe(
     'This leaves A short of 1.00 m on Dacron 1.',
   );
-  expect((await loft.run('recordUse', loft.rollId, 3500, 'Repair')).question.message).toContain(
+  expect((await loft.run('recordUse', loft.rollId, mm(3500), 'Repair')).question.message).toContain(
     'A short of 0.50 m',
   );
   await loft.must('cutPanels', [id]);
@@ -56,19 +58,19 @@ test("a cut or a repair that takes another job's cloth names that job and the sh
 
 test("neither a job's own reservation nor a later one stands in its way", async () => {
   const loft = await withJobA();
-  await loft.must('setHold', loft.rollId, loft.b, 9000);
+  await loft.must('setHold', loft.rollId, loft.b, mm(9000));
   expect((await loft.run('cutPanels', [loft.panelOfA])).kind).toBe('done');
 });
 
 test('a hold reserves the larger of itself and the panels, and later cuts use it up', async () => {
   const loft = await withJobA();
-  await loft.must('setHold', loft.rollId, loft.a, 5000);
+  await loft.must('setHold', loft.rollId, loft.a, mm(5000));
   expect(await loft.line()).toEqual([['A', 7000, 0]]);
-  await loft.must('setHold', loft.rollId, loft.a, 9000);
+  await loft.must('setHold', loft.rollId, loft.a, mm(9000));
   expect(await loft.line()).toEqual([['A', 9000, 0]]);
   await loft.must('cutPanels', [loft.panelOfA]);
   expect(await loft.line()).toEqual([['A', 2000, 0]]);
-  await loft.must('setHold', loft.rollId, loft.a, 2500);
+  await loft.must('setHold', loft.rollId, loft.a, mm(2500));
   expect(await loft.line()).toEqual([['A', 2500, 0]]);
   await loft.must('setHold', loft.rollId, loft.a, 0);
   expect(await loft.line()).toEqual([]);
@@ -76,7 +78,7 @@ test('a hold reserves the larger of itself and the panels, and later cuts use it
 
 test('a Sewn job releases its cloth, and is last in line when reopened', async () => {
   const loft = await withJobA();
-  await loft.addPanel(loft.b, { rollId: loft.rollId, lengthMm: 4000 });
+  await loft.addPanel(loft.b, { rollId: loft.rollId, length: mm(4000) });
   expect((await loft.run('setProjectStatus', loft.a, 'Sewn')).question.message).toContain(
     '1 panel is not sewn yet',
   );
@@ -91,7 +93,7 @@ test('a Sewn job releases its cloth, and is last in line when reopened', async (
 
 test('a deleted job releases its cloth, and undo gives it back its place', async () => {
   const loft = await withJobA();
-  await loft.addPanel(loft.b, { rollId: loft.rollId, lengthMm: 4000 });
+  await loft.addPanel(loft.b, { rollId: loft.rollId, length: mm(4000) });
   const { undoToken } = await loft.must('deleteProject', loft.a);
   expect(await loft.line()).toEqual([['B', 4000, 0]]);
   await loft.must('undo', undoToken);
@@ -115,14 +117,14 @@ test('mixing lots of one cloth within a job is pointed out', async () => {
 
 test('whoever a command leaves shorter is named, once', async () => {
   const loft = await withJobA();
-  await loft.must('setHold', loft.rollId, loft.b, 3000);
+  await loft.must('setHold', loft.rollId, loft.b, mm(3000));
   const warningsOf = async (...command) =>
     (await loft.must(...command)).warnings.filter((text) => !/^Low/.test(text));
-  expect(await warningsOf('setHold', loft.rollId, loft.a, 8000)).toEqual([
+  expect(await warningsOf('setHold', loft.rollId, loft.a, mm(8000))).toEqual([
     'B is short of 1.00 m on Dacron 1',
   ]);
   expect(await warningsOf('cutPanels', [loft.panelOfA])).toEqual([]);
-  expect(await warningsOf('adjustYardage', loft.rollId, 500, 'Recount')).toEqual([
+  expect(await warningsOf('adjustYardage', loft.rollId, mm(500), 'Recount')).toEqual([
     'A is short of 0.50 m on Dacron 1',
     'B is short of 3.00 m on Dacron 1',
   ]);
@@ -132,7 +134,7 @@ test.each(['revertCuts', 'recutPanels'])(
   '%s keeps the job its place, where new panels would not',
   async (command) => {
     const loft = await withJobA();
-    await loft.must('setHold', loft.rollId, loft.b, 1000);
+    await loft.must('setHold', loft.rollId, loft.b, mm(1000));
     const order = async () => (await loft.line()).map(([name]) => name);
     await loft.must('cutPanels', [loft.panelOfA]);
     await loft.must(command, [loft.panelOfA]);
@@ -145,7 +147,8 @@ test.each(['revertCuts', 'recutPanels'])(
 
 test('jobs of 7 yd and 4 yd on a 10 yd roll are short of 1 yd, not 1.01', async () => {
   const loft = await openLoft({ unitSystem: 'imperial' });
-  const rollId = await loft.addRoll({ lengthMm: 9144 });
-  for (const lengthMm of [6401, 3658]) await loft.must('setHold', rollId, await loft.addProject(), lengthMm);
-  expect(await loft.roll(rollId)).toMatchObject({ shortMm: 914, reservedMm: 10_058 });
+  const rollId = await loft.addRoll({ length: mm(9144) });
+  for (const length of [yards(7), yards(4)])
+    await loft.must('setHold', rollId, await loft.addProject(), length);
+  expect(await loft.roll(rollId)).toMatchObject({ short: yards(1), reserved: yards(11) });
 });

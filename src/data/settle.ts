@@ -1,7 +1,7 @@
 import { and, count, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { longer, NOTHING, plus, span, type Span, type UnitSystem } from '../domain/lengths';
+import { excess, longer, NOTHING, plus, totalOf, type Length } from '../domain/lengths';
 import { layRows, lengthOfRows } from '../domain/rows';
 import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
@@ -15,7 +15,7 @@ import type { Transaction } from './transaction';
 export const reservationId = (rollId: string, projectId: string) => `${rollId}/${projectId}`;
 
 /** Everything about a panel that a plan depends on. */
-export const PLANNED_AS = sql<string>`json_array(panels.width_mm, panels.length_mm, panels.seam_allowance_mm,
+export const PLANNED_AS = sql<string>`json_array(panels.width_nm, panels.length_nm, panels.seam_allowance_nm,
   panels.status, panels.roll_id, panels.free_to_turn, panels.shape)`;
 
 const changed = (table: string) => sql.raw(`from journal where step = 0 and tbl = '${table}'`);
@@ -35,15 +35,13 @@ const TOUCHED_PROJECTS = sql`
     union select project_id from panels where id in
       (select id from plan_pieces where plan_id in (select id ${changed('plans')}))
     union select project_id from reservations where roll_id in
-      (select id ${changed('rolls')} and was ->> 'width_mm' <> now ->> 'width_mm')
-    union select project_id from (select 1 ${changed('settings')} and was ->> 'unit_system' <> now ->> 'unit_system')
-      cross join reservations
+      (select id ${changed('rolls')} and was ->> 'width_nm' <> now ->> 'width_nm')
   ) where project_id is not null`;
 
 async function settlePlans(db: Db): Promise<void> {
   await db.run(sql`
     update plans set stale = 1 where id in (${TOUCHED_PLANS}) and not stale and (
-      (roll_width_mm, one_way) <> (select width_mm, one_way from rolls where rolls.id = plans.roll_id)
+      (roll_width_nm, one_way) <> (select width_nm, one_way from rolls where rolls.id = plans.roll_id)
       or piece_count <> (select count(*) from plan_pieces join panels on panels.id = plan_pieces.id
                          where plan_id = plans.id and planned_as = ${PLANNED_AS}))`);
   await db.run(sql`
@@ -59,16 +57,13 @@ const sizesWaiting = prepared(
       .select({
         projectId: panels.projectId,
         rollId: rolls.id,
-        rollWidthMm: rolls.widthMm,
-        widthMm: panels.widthMm,
-        lengthMm: panels.lengthMm,
-        seamAllowanceMm: panels.seamAllowanceMm,
+        rollWidth: rolls.width,
+        width: panels.width,
+        length: panels.length,
+        seamAllowance: panels.seamAllowance,
         planned,
         count: count(),
-        share: {
-          mm: sql<number>`total(${planPieces.shareMm})`,
-          sixteenths: sql<number>`total(${planPieces.shareSixteenths})`,
-        },
+        share: sql<Length>`total(${planPieces.share})`,
       })
       .from(projects)
       .crossJoin(panels)
@@ -85,7 +80,7 @@ const sizesWaiting = prepared(
           not(among(panels.id, leaving)),
         ),
       )
-      .groupBy(panels.projectId, rolls.id, panels.widthMm, panels.lengthMm, panels.seamAllowanceMm, planned);
+      .groupBy(panels.projectId, rolls.id, panels.width, panels.length, panels.seamAllowance, planned);
   },
 );
 
@@ -93,15 +88,18 @@ const sizesWaiting = prepared(
  * What the Marked panels of open jobs need from each roll: their plan's share, or else simple rows.
  * With `leaving`, it is what they would need once those panels had left their rolls and plans.
  */
-export async function needsOf(db: Db, projectIds: string[], system: UnitSystem, leaving: string[] = []) {
+export async function needsOf(db: Db, projectIds: string[], leaving: string[] = []) {
   const groups = await sizesWaiting(db, projectIds, leaving);
   const byReservation = groupBy(groups, ({ rollId, projectId }) => reservationId(rollId, projectId));
   return Object.entries(byReservation).flatMap(([id, sizes]) => {
     const [first] = sizes;
     if (!first) return [];
     const loose = sizes.flatMap((size) => (size.planned ? [] : Array<typeof size>(size.count).fill(size)));
-    const inRows = lengthOfRows(layRows(loose, first.rollWidthMm, system));
-    const need = sizes.reduce((sum, size) => (size.planned ? plus(sum, size.share) : sum), inRows);
+    const inRows = lengthOfRows(layRows(loose, first.rollWidth));
+    const need = plus(
+      inRows,
+      totalOf(sizes, (size) => (size.planned ? size.share : NOTHING)),
+    );
     return [{ id, rollId: first.rollId, projectId: first.projectId, need }];
   });
 }
@@ -114,7 +112,7 @@ export const storedReservations = prepared((db, projectIds: Param<readonly strin
       open: sql<number>`${projects.status} <> 'Sewn'`,
       hasCut: sql<number>`exists (select 1 from cuts indexed by cuts_by_project
         where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id)`,
-      usedMm: sql<number>`iif(hold_mm, (select total(length_mm) from cuts indexed by cuts_by_project
+      used: sql<Length>`iif(hold_nm, (select total(length_nm) from cuts indexed by cuts_by_project
         where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id
           and cuts.entry_no > hold_after_entry), 0)`,
     })
@@ -123,39 +121,46 @@ export const storedReservations = prepared((db, projectIds: Param<readonly strin
     .where(among(reservations.projectId, projectIds)),
 );
 
-export function reservedFor(need: Span, holdMm: number, usedMm: number) {
-  const holdLeftMm = Math.max(0, holdMm - usedMm);
-  const reserved = longer(need, span(holdLeftMm));
-  return { holdLeftMm, reservedMm: reserved.mm, reservedSixteenths: reserved.sixteenths };
+export function reservedFor(need: Length, hold: Length, used: Length) {
+  const holdLeft = excess(hold, used);
+  return { holdLeft, reserved: longer(need, holdLeft) };
 }
 
-async function settleReservations(tx: Transaction, projectIds: string[]): Promise<void> {
-  const { db } = tx;
-  const needs = new Map((await needsOf(db, projectIds, tx.system)).map((need) => [need.id, need]));
+export async function settleReservations(
+  { db, now, keepsPlaces }: Pick<Transaction, 'db' | 'now' | 'keepsPlaces'>,
+  projectIds: string[],
+): Promise<void> {
+  const needs = new Map((await needsOf(db, projectIds)).map((need) => [need.id, need]));
   const released: string[] = [];
-  const changes: { row: Reservation; wasMm: number; isNew: boolean }[] = [];
+  const changes: { row: Reservation; was: Length; isNew: boolean }[] = [];
 
-  for (const { stored, open, hasCut, usedMm } of await storedReservations(db, projectIds)) {
+  for (const { stored, open, hasCut, used } of await storedReservations(db, projectIds)) {
     const need = needs.get(stored.id)?.need;
     needs.delete(stored.id);
-    const row = { ...stored, ...reservedFor(need ?? NOTHING, stored.holdMm, usedMm) };
+    const row = { ...stored, ...reservedFor(need ?? NOTHING, stored.hold, used) };
     // A claim that has been cut stays, at 0, since reverting a cut gives back its place and its hold.
-    if (!open || (!need && !stored.holdMm && !hasCut)) released.push(stored.id);
-    else if (!isEqual(row, stored)) changes.push({ row, wasMm: stored.reservedMm, isNew: false });
+    if (!open || (!need && !stored.hold && !hasCut)) released.push(stored.id);
+    else if (!isEqual(row, stored)) changes.push({ row, was: stored.reserved, isNew: false });
   }
   for (const { need, ...ids } of needs.values()) {
-    const row = { ...ids, place: 0, holdMm: 0, holdAfterEntry: 0, ...reservedFor(need, 0, 0) };
-    changes.push({ row, wasMm: 0, isNew: true });
+    const row = {
+      ...ids,
+      place: 0,
+      hold: NOTHING,
+      holdAfterEntry: 0,
+      ...reservedFor(need, NOTHING, NOTHING),
+    };
+    changes.push({ row, was: NOTHING, isNew: true });
   }
 
-  const joining = changes.filter(({ wasMm, isNew }) => isNew || (wasMm === 0 && !tx.keepsPlaces));
+  const joining = changes.filter(({ was, isNew }) => isNew || (was === 0 && !keepsPlaces));
   if (joining.length) {
     const rollIds = joining.map(({ row }) => row.rollId);
     const [last] = await db.get<[number | null]>(
       sql`select max(place) from reservations where ${among(reservations.rollId, rollIds)}`,
     );
     // Starting from the clock keeps a place unused after its job leaves, should undo bring the job back.
-    joining.forEach(({ row }, index) => (row.place = Math.max(tx.now, (last ?? 0) + 1) + index));
+    joining.forEach(({ row }, index) => (row.place = Math.max(now, (last ?? 0) + 1) + index));
   }
 
   const rowsWhere = (isNew: boolean) =>

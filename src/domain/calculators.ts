@@ -1,43 +1,56 @@
 import {
-  fits,
-  howManyFit,
-  shownMm,
-  span,
-  takenFrom,
+  areaOfRectangle,
+  formatSize,
+  longer,
+  minus,
+  NOTHING,
+  plus,
   times,
-  withAllowance,
-  type Span,
+  type Length,
   type UnitSystem,
 } from './lengths';
 import type { PanelSize } from './records';
+import { nameSome } from './text';
 
 export const TOO_WIDE = 'Panel wider than roll';
 export const REEF_PRESETS = [12, 15, 25];
 
-export const cutWidth = (panel: PanelSize) => withAllowance(panel.widthMm, panel.seamAllowanceMm);
+export const cutWidth = (panel: PanelSize) => plus(panel.width, times(panel.seamAllowance, 2));
 
-export const cutLength = (panel: PanelSize) => withAllowance(panel.lengthMm, panel.seamAllowanceMm);
+export const cutLength = (panel: PanelSize) => plus(panel.length, times(panel.seamAllowance, 2));
 
-export const fitsAcross = (panel: PanelSize, rollWidthMm: number, system: UnitSystem) =>
-  fits(cutWidth(panel), span(rollWidthMm), system);
+export const fitsAcross = (panel: PanelSize, rollWidth: Length) => cutWidth(panel) <= rollWidth;
 
-/** In mm². */
-export const areaWithAllowance = (panel: PanelSize, system: UnitSystem) =>
-  shownMm(cutWidth(panel), system) * shownMm(cutLength(panel), system);
+/**
+ * `P1 is cut 36 1/2 in wide, and Dacron 1 is 36 in wide.` The two widths round away from each other, so that
+ * a panel which is only just too wide never reads as fitting.
+ */
+export function describeTooWide<Panel extends PanelSize>(
+  panels: readonly Panel[],
+  nameOf: (panel: Panel) => string,
+  roll: { label: string; width: Length },
+  system: UnitSystem,
+): string {
+  const widest = panels.reduce((most, panel) => longer(most, cutWidth(panel)), NOTHING);
+  const names = `${nameSome(panels.map(nameOf))} ${panels.length > 1 ? 'are cut up to' : 'is cut'}`;
+  const included = panels.some((panel) => panel.seamAllowance) ? ', allowance included' : '';
+  return `${names} ${formatSize(widest, system, 'up')} wide${included}, and ${roll.label} is ${formatSize(roll.width, system, 'down')} wide.`;
+}
 
-export const reefHeight = (luffMm: number, percent: number) => Math.round((luffMm * percent) / 100);
+export const areaWithAllowance = (panel: PanelSize) => areaOfRectangle(cutWidth(panel), cutLength(panel));
+
+export const reefHeight = (luff: Length, percent: number) => times(luff, percent / 100);
 
 export interface Yield {
   /** 0 when the panel is wider than the roll. */
   across: number;
   along: number;
   count: number;
-  leftoverMm: number;
+  leftover: Length;
 }
 
-export function rollYield(panel: PanelSize, rollWidthMm: number, remaining: Span, system: UnitSystem): Yield {
-  const across = howManyFit(cutWidth(panel), span(rollWidthMm), system);
-  const along = across ? howManyFit(cutLength(panel), remaining, system) : 0;
-  const usedMm = along ? takenFrom(remaining, times(cutLength(panel), along), system) : 0;
-  return { across, along, count: across * along, leftoverMm: remaining.mm - usedMm };
+export function rollYield(panel: PanelSize, rollWidth: Length, remaining: Length): Yield {
+  const across = Math.floor(rollWidth / cutWidth(panel));
+  const along = across ? Math.floor(remaining / cutLength(panel)) : 0;
+  return { across, along, count: across * along, leftover: minus(remaining, times(cutLength(panel), along)) };
 }

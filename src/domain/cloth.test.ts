@@ -1,4 +1,5 @@
 import { costInCents, formatMoney, formatWeight, parseAmount, toSailmakerOz, weightIn } from './cloth';
+import { mm } from './lengths';
 
 test("a sailmaker's ounce is 42.83 g/m², or 1.26 oz/yd²", () => {
   expect([formatWeight(1, 'sm oz'), formatWeight(1, 'g/m²'), formatWeight(1, 'oz/yd²')]).toEqual([
@@ -17,8 +18,8 @@ test.each([
 );
 
 test('cost follows the unit of the price', () => {
-  expect(formatMoney(costInCents(91_440, 1250, 'yd'), '$')).toBe('$1,250.00');
-  expect(formatMoney(costInCents(2020, 1999, 'm'), '€')).toBe('€40.38');
+  expect(formatMoney(costInCents(mm(91_440), 1250, 'yd'), '$')).toBe('$1,250.00');
+  expect(formatMoney(costInCents(mm(2020), 1999, 'm'), '€')).toBe('€40.38');
 });
 
 test('an amount is read whole or refused', () => {

@@ -1,5 +1,5 @@
 import { groupBy, uniqBy } from 'es-toolkit/array';
-import { formatCount, formatSize, MM_PER, type UnitSystem } from './lengths';
+import { formatCount, formatSize, formatSizes, NM_PER, type Length, type UnitSystem } from './lengths';
 import type { PriceUnit, RollDraft, WeightUnit } from './records';
 import { codeKey, joined, searchKey } from './text';
 
@@ -13,11 +13,20 @@ export const toSailmakerOz = (weight: number, unit: WeightUnit) =>
 export const weightIn = (weightOz: number, unit: WeightUnit) =>
   roundTo((weightOz * GRAMS_PER_M2['sm oz']) / GRAMS_PER_M2[unit], 2);
 
-export const formatWeight = (weightOz: number, unit: WeightUnit) => `${weightIn(weightOz, unit)} ${unit}`;
+/** As the trade gives a weight: from 100 g/m² up, in whole grams. */
+export function weightText(weightOz: number, unit: WeightUnit): string {
+  const weight = weightIn(weightOz, unit);
+  return String(unit === 'g/m²' && weight >= 100 ? Math.round(weight) : weight);
+}
+
+export const formatWeight = (weightOz: number, unit: WeightUnit) => `${weightText(weightOz, unit)} ${unit}`;
 
 /** Unrounded, so that many small cuts add up to the right sum. */
-export const costInCents = (lengthMm: number, priceCents: number, priceUnit: PriceUnit) =>
-  (lengthMm / MM_PER[priceUnit]) * priceCents;
+export const costInCents = (length: Length, priceCents: number, priceUnit: PriceUnit) =>
+  (length * priceCents) / NM_PER[priceUnit];
+
+export const priceIn = (priceCents: number, from: PriceUnit, to: PriceUnit) =>
+  Math.round((priceCents * NM_PER[to]) / NM_PER[from]);
 
 export function formatMoney(cents: number, symbol: string): string {
   const whole = Math.round(cents);
@@ -30,11 +39,13 @@ type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit'>;
 export const describeCloth = ({ material, color, weightOz, weightUnit }: Cloth) =>
   joined([material, color, !!weightOz && formatWeight(weightOz, weightUnit)]);
 
-/** `Dacron · White · 150 cm wide · Lot 7`. */
-export const describeRoll = (roll: RollDraft, system: UnitSystem) =>
+/** `Dacron · White · 150 cm wide · Lot 7`. An offcut is told by both its sizes. */
+export const describeRoll = (roll: RollDraft & { isOffcut?: boolean }, system: UnitSystem) =>
   joined([
     describeCloth(roll),
-    `${formatSize(roll.widthMm, system)} wide`,
+    roll.isOffcut
+      ? formatSizes(roll.width, roll.remainingLength, system)
+      : `${formatSize(roll.width, system)} wide`,
     roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
   ]);
 

@@ -1,4 +1,4 @@
-import type { LengthKind, MetricUnit, UnitSystem } from './lengths';
+import { lengthOf, mm, type Length, type LengthKind, type MetricUnit, type UnitSystem } from './lengths';
 import type { Shape } from './shape';
 
 export const PROJECT_TYPES = [
@@ -35,9 +35,9 @@ export interface ProjectDraft {
   name: string;
   type: ProjectType;
   clientLabel: string | null;
-  luffMm: number | null;
-  footMm: number | null;
-  leechMm: number | null;
+  luff: Length | null;
+  foot: Length | null;
+  leech: Length | null;
   dueDate: Day | null;
   notes: string | null;
 }
@@ -49,9 +49,9 @@ export interface RollDraft {
   /** Always in sailmaker's ounces; `weightUnit` is how it is shown. */
   weightOz: number | null;
   weightUnit: WeightUnit;
-  widthMm: number;
-  originalLengthMm: number;
-  remainingLengthMm: number;
+  width: Length;
+  originalLength: Length;
+  remainingLength: Length;
   dyeLot: string | null;
   shelf: string | null;
   /** Hundredths of the loft's currency, for one `priceUnit` of length. */
@@ -63,9 +63,9 @@ export interface RollDraft {
 
 /** Width runs across the roll and length along it. Neither includes the allowance. */
 export interface PanelSize {
-  widthMm: number;
-  lengthMm: number;
-  seamAllowanceMm: number;
+  width: Length;
+  length: Length;
+  seamAllowance: Length;
 }
 
 export interface PanelDraft extends PanelSize {
@@ -79,17 +79,17 @@ export interface PanelDraft extends PanelSize {
 
 export interface Settings {
   unitSystem: UnitSystem;
-  lowThresholdMm: number;
-  defaultSeamAllowanceMm: number;
-  longestRollMm: number;
+  lowThreshold: Length;
+  defaultSeamAllowance: Length;
+  longestRoll: Length;
   /** The unit last chosen for typing each kind of length in metric. */
   metricUnits: Record<LengthKind, MetricUnit>;
 }
 
 export const defaultSettings = (unitSystem: UnitSystem): Settings => ({
   unitSystem,
-  lowThresholdMm: 4572,
-  defaultSeamAllowanceMm: 13,
-  longestRollMm: 60_000,
-  metricUnits: { size: 'mm', allowance: 'mm', edge: 'mm', stock: 'mm' },
+  lowThreshold: lengthOf(5, 'yd'),
+  defaultSeamAllowance: unitSystem === 'metric' ? mm(13) : lengthOf(1 / 2, 'in'),
+  longestRoll: lengthOf(60, 'm'),
+  metricUnits: { size: 'mm', allowance: 'mm', edge: 'm', stock: 'm' },
 });

@@ -1,11 +1,11 @@
 import { cutLength, cutWidth } from './calculators';
-import { fits, longer, NOTHING, plus, span, type Span, type UnitSystem } from './lengths';
+import { longer, NOTHING, plus, shorter, totalOf, type Length } from './lengths';
 import type { PanelSize } from './records';
 
 export interface Row<Panel> {
   panels: Panel[];
-  width: Span;
-  length: Span;
+  width: Length;
+  length: Length;
 }
 
 /** Looking no further back than this keeps a cut list of many thousand panels linear. */
@@ -15,24 +15,16 @@ const OPEN_ROWS = 32;
  * Lays panels in simple rows across a roll, longest first, each in the first row that has room.
  * A panel wider than the roll gets a row of its own.
  */
-export function layRows<Panel extends PanelSize>(
-  panels: readonly Panel[],
-  rollWidthMm: number,
-  system: UnitSystem,
-): Row<Panel>[] {
-  const roll = span(rollWidthMm);
+export function layRows<Panel extends PanelSize>(panels: readonly Panel[], rollWidth: Length): Row<Panel>[] {
   const pieces = panels
     .map((panel) => ({ panel, width: cutWidth(panel), length: cutLength(panel) }))
-    .sort(
-      (a, b) =>
-        b.length.mm - a.length.mm || b.width.mm - a.width.mm || b.width.sixteenths - a.width.sixteenths,
-    );
-  const narrowest = pieces.reduce((least, { width }) => (width.mm < least.mm ? width : least), roll);
+    .sort((a, b) => b.length - a.length || b.width - a.width);
+  const narrowest = pieces.reduce((least, { width }) => shorter(least, width), rollWidth);
 
   const rows: Row<Panel>[] = [];
   let open: Row<Panel>[] = [];
   for (const { panel, width, length } of pieces) {
-    let row = open.find((candidate) => fits(plus(candidate.width, width), roll, system));
+    let row = open.find((candidate) => candidate.width + width <= rollWidth);
     if (!row) {
       row = { panels: [], width: NOTHING, length: NOTHING };
       rows.push(row);
@@ -41,10 +33,24 @@ export function layRows<Panel extends PanelSize>(
     row.panels.push(panel);
     row.width = plus(row.width, width);
     row.length = longer(row.length, length);
-    if (!fits(plus(row.width, narrowest), roll, system)) open = open.filter((other) => other !== row);
+    if (row.width + narrowest > rollWidth) open = open.filter((other) => other !== row);
   }
   return rows;
 }
 
-export const lengthOfRows = (rows: readonly Row<unknown>[]) =>
-  rows.reduce((sum, row) => plus(sum, row.length), NOTHING);
+export const lengthOfRows = (rows: readonly Row<unknown>[]) => totalOf(rows, (row) => row.length);
+
+/** Where each panel of the rows starts, along the roll and across it. */
+export function placesInRows<Panel extends PanelSize>(rows: readonly Row<Panel>[]) {
+  const places = new Map<Panel, { along: Length; across: Length }>();
+  let along = NOTHING;
+  for (const row of rows) {
+    let across = NOTHING;
+    for (const panel of row.panels) {
+      places.set(panel, { along, across });
+      across = plus(across, cutWidth(panel));
+    }
+    along = plus(along, row.length);
+  }
+  return places;
+}

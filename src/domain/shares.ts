@@ -1,43 +1,52 @@
 import { sum } from 'es-toolkit/math';
-import { cutLength, cutWidth } from './calculators';
-import type { Span } from './lengths';
+import { areaWithAllowance } from './calculators';
+import { areaOfRectangle, minus, mm, plus, squareMm, toMm, toSquareMm } from './lengths';
+import type { Area, Length } from './lengths';
 import { areaOf } from './lengths/outlines';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
 
-/** Whole shares in proportion to the weights, adding up exactly. The largest remainders round up. */
-export function apportion(total: number, weights: readonly number[]): number[] {
-  const whole = sum(weights);
-  const exact = weights.map((weight) => (total * weight) / whole);
-  const shares = exact.map(Math.floor);
+/**
+ * Shares in proportion to the weights, in whole millimetres that add up exactly. The largest remainders
+ * round up, and the last share takes any fraction of a millimetre.
+ */
+export function apportion(total: Length, weights: readonly number[]): Length[] {
+  const wholeMm = Math.floor(toMm(total));
+  const weight = sum(weights);
+  const exact = weights.map((each) => (weight ? (wholeMm * each) / weight : 0));
+  const floors = exact.map(Math.floor);
   const roundUp = new Set(
     exact
       .map((share, index) => ({ index, remainder: share % 1 }))
       .sort((a, b) => b.remainder - a.remainder)
-      .slice(0, total - sum(shares))
+      .slice(0, wholeMm - sum(floors))
       .map(({ index }) => index),
   );
-  return shares.map((share, index) => (roundUp.has(index) ? share + 1 : share));
+  return floors.map((floor, index) => {
+    const share = mm(roundUp.has(index) ? floor + 1 : floor);
+    return index === floors.length - 1 ? plus(share, minus(total, mm(wholeMm))) : share;
+  });
 }
 
-type Sized = Pick<PanelDraft, 'widthMm' | 'lengthMm' | 'seamAllowanceMm' | 'shape'>;
+type Sized = Pick<PanelDraft, 'width' | 'length' | 'seamAllowance' | 'shape'>;
 
-/** The area inside the panel's own outline, in mm², without its allowance. */
-export const trueArea = (panel: Omit<Sized, 'seamAllowanceMm'>) => areaOf(outlineOf(panel));
+/** The area inside the panel's own outline, without its allowance. */
+export const trueArea = (panel: Omit<Sized, 'seamAllowance'>) => squareMm(areaOf(outlineOf(panel)));
 
-/** About what the panel covers with its allowance, in mm². */
-export function clothArea(panel: Sized): number {
-  const filled = panel.shape ? trueArea(panel) / (panel.widthMm * panel.lengthMm) : 1;
-  return cutWidth(panel).mm * cutLength(panel).mm * filled || 1;
+/** What the panel covers with its allowance. For a shape it is an estimate, which errs on the small side. */
+export function clothArea(panel: Sized): Area {
+  const bounds = areaWithAllowance(panel);
+  return panel.shape ? (bounds * trueArea(panel)) / areaOfRectangle(panel.width, panel.length) : bounds;
 }
+
+export const clothAreaOfAll = (panels: readonly Sized[]): Area =>
+  panels.reduce((total, panel) => total + clothArea(panel), 0n);
 
 /** Shares a length among the panels that are cut from it, by area. */
-export function shareByArea<Panel extends Sized>(length: Span, panels: readonly Panel[]) {
-  const areas = panels.map(clothArea);
-  const mm = apportion(length.mm, areas);
-  const sixteenths = apportion(length.sixteenths, areas);
-  return panels.map((panel, index) => ({
-    panel,
-    share: { mm: mm[index] ?? 0, sixteenths: sixteenths[index] ?? 0 },
-  }));
+export function shareByArea<Panel extends Sized>(length: Length, panels: readonly Panel[]) {
+  const shares = apportion(
+    length,
+    panels.map((panel) => toSquareMm(clothArea(panel)) || 1),
+  );
+  return panels.map((panel, index) => ({ panel, share: shares[index] as Length }));
 }

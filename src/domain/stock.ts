@@ -1,108 +1,75 @@
-import { sumBy } from 'es-toolkit/math';
-import {
-  minus,
-  NOTHING,
-  plus,
-  shortfall,
-  takenFrom,
-  toSixteenths,
-  type Span,
-  type UnitSystem,
-} from './lengths';
+import { excess, lengthOf, longer, minus, mm, NOTHING, shorter, totalOf } from './lengths';
+import type { Length, UnitSystem } from './lengths';
 
 export const NOT_ENOUGH = 'Not enough cloth on roll';
 
-/** A roll's lengths. `remainingSixteenths` is the balance on paper, which rounding each cut must not wear away. */
-export interface Stock {
-  originalLengthMm: number;
-  remainingLengthMm: number;
-  remainingSixteenths: number;
-}
+export const isLow = (roll: { remainingLength: Length; isOffcut: boolean }, threshold: Length) =>
+  !roll.isOffcut && roll.remainingLength < threshold;
 
-export const remainingOn = (roll: Omit<Stock, 'originalLengthMm'>): Span => ({
-  mm: roll.remainingLengthMm,
-  sixteenths: roll.remainingSixteenths,
-});
-
-export function stockAfter(roll: Stock, change: Span, originalChangeMm: number, system: UnitSystem): Stock {
-  const originalLengthMm = roll.originalLengthMm + originalChangeMm;
-  const remainingLengthMm = roll.remainingLengthMm + change.mm + originalChangeMm;
-  const keepsPaperBalance =
-    system === 'imperial' &&
-    !originalChangeMm &&
-    remainingLengthMm > 0 &&
-    remainingLengthMm < originalLengthMm;
-  const remainingSixteenths = keepsPaperBalance
-    ? Math.max(0, roll.remainingSixteenths + change.sixteenths)
-    : toSixteenths(remainingLengthMm);
-  return { originalLengthMm, remainingLengthMm, remainingSixteenths };
-}
-
-/** What a length that fits takes from the roll. A lone cut takes just its own length, or else all that remains. */
-export function lengthTaken(roll: Stock, length: Span, panelCount: number, system: UnitSystem): Span {
-  const remaining = remainingOn(roll);
-  const mm = panelCount > 1 ? takenFrom(remaining, length, system) : Math.min(length.mm, remaining.mm);
-  return { mm, sixteenths: length.sixteenths };
-}
-
-export const isLow = (roll: { remainingLengthMm: number; isOffcut: boolean }, thresholdMm: number) =>
-  !roll.isOffcut && roll.remainingLengthMm < thresholdMm;
+/** So little cloth was more likely typed in the wrong unit than meant. */
+export const isSliver = (length: Length, system: UnitSystem) =>
+  length > 0 && length < (system === 'metric' ? mm(20) : lengthOf(1, 'in'));
 
 /** What one job has reserved on one roll. */
 export interface Claim {
   projectId: string;
   projectName: string;
-  reserved: Span;
+  reserved: Length;
 }
 
 /** Serves the claims in the order they were made, so that a shortfall is counted once, against the later job. */
-export function serve<C extends Pick<Claim, 'reserved'>>(
-  line: readonly C[],
-  remaining: Span,
-  system: UnitSystem,
-) {
+export function serve<C extends Pick<Claim, 'reserved'>>(line: readonly C[], remaining: Length) {
   let left = remaining;
   return line.map((claim) => {
-    const shortMm = shortfall(claim.reserved, left, system);
-    // A claim that fits only on paper takes no more than is left.
-    const reservedMm = shortMm ? claim.reserved.mm : Math.min(claim.reserved.mm, left.mm);
-    left = minus(left, claim.reserved);
-    return { ...claim, reservedMm, shortMm };
+    const short = excess(claim.reserved, left);
+    left = excess(left, claim.reserved);
+    return { ...claim, short };
   });
 }
 
 export interface Availability {
-  reservedMm: number;
-  /** Never negative: see `shortMm`. */
-  freeMm: number;
-  shortMm: number;
+  reserved: Length;
+  /** Never negative: see `short`. */
+  free: Length;
+  short: Length;
 }
 
-export function availability(line: readonly Claim[], remaining: Span, system: UnitSystem): Availability {
-  const served = serve(line, remaining, system);
-  const shortMm = sumBy(served, (claim) => claim.shortMm);
-  const reservedMm = shortMm ? remaining.mm + shortMm : sumBy(served, (claim) => claim.reservedMm);
-  return { reservedMm, freeMm: Math.max(0, remaining.mm - reservedMm), shortMm };
+export function availability(line: readonly Claim[], remaining: Length): Availability {
+  const reserved = totalOf(line, (claim) => claim.reserved);
+  return { reserved, free: excess(remaining, reserved), short: excess(reserved, remaining) };
+}
+
+/** A length that is about to leave a roll. Cloth for no job, such as a repair, is last in line. */
+export interface Take {
+  projectId: string | null;
+  length: Length;
+}
+
+/** The jobs that would lose cloth if these lengths were taken, and how short each would then be. */
+export function jobsLeftShort(line: readonly Claim[], remaining: Length, takes: readonly Take[]) {
+  let left = remaining;
+  let behind = takes;
+  return line.flatMap(({ projectId, projectName, reserved }) => {
+    behind = behind.filter((take) => take.projectId !== projectId);
+    const taken = totalOf(behind, (take) => take.length);
+    const [before, short] = [excess(reserved, left), excess(reserved, excess(left, taken))];
+    left = excess(left, reserved);
+    return short > before ? [{ projectName, short }] : [];
+  });
 }
 
 /**
- * The jobs that would lose cloth if these lengths were taken, and how much each.
- * A taker with no claim, such as a repair, is last in line.
+ * How much of a cut lives on in the offcuts that were kept from its waste: the longest of them if they
+ * fit side by side, else their sum, and never more than the cut.
  */
-export function losers(
-  line: readonly Claim[],
-  remaining: Span,
-  takes: readonly { projectId: string | null; length: Span }[],
-  system: UnitSystem,
-) {
-  let left = remaining;
-  let behind = takes;
-  return line.flatMap((claim) => {
-    behind = behind.filter((take) => take.projectId !== claim.projectId);
-    const taken = behind.reduce((sum, take) => plus(sum, take.length), NOTHING);
-    const shortMm = shortfall(claim.reserved, minus(left, taken), system);
-    const lostMm = shortMm - shortfall(claim.reserved, left, system);
-    left = minus(left, claim.reserved);
-    return lostMm > 0 ? [{ projectName: claim.projectName, shortMm }] : [];
-  });
+export function spanOfOffcuts(
+  offcuts: readonly { width: Length; length: Length }[],
+  cut: { width: Length; length: Length },
+): Length {
+  const sideBySide = totalOf(offcuts, (offcut) => offcut.width) <= cut.width;
+  const longest = offcuts.reduce((most, offcut) => longer(most, offcut.length), NOTHING);
+  return shorter(cut.length, sideBySide ? longest : totalOf(offcuts, (offcut) => offcut.length));
 }
+
+export const usedOf = (roll: { originalLength: Length; remainingLength: Length }) =>
+  minus(roll.originalLength, roll.remainingLength);

@@ -1,13 +1,14 @@
 import { isDay } from './days';
-import { formatExact, formatLength, formatStock, type LengthKind, type UnitSystem } from './lengths';
+import { formatLength, formatMillimetres, formatStock, mm, toMm } from './lengths';
+import type { Length, LengthKind, UnitSystem } from './lengths';
 import type { PanelDraft, PanelSize, ProjectDraft, RollDraft, Settings } from './records';
 
 /** Forms, file imports, commands and the schema all take their limits from here. */
 export const LIMITS = {
-  widthMm: 10_000,
-  lengthMm: 60_000,
-  longestRollMm: 500_000,
-  allowanceMm: 100,
+  width: mm(10_000),
+  length: mm(60_000),
+  longestRoll: mm(500_000),
+  allowance: mm(100),
   name: 60,
   label: 40,
   code: 20,
@@ -23,7 +24,7 @@ export const DUPLICATE_CODE = 'This code is already used in this project';
 /** A message for each field that is wrong; empty when all is well. */
 export type Problems<Draft> = Partial<Record<keyof Draft, string>>;
 
-type Limits = Pick<Settings, 'unitSystem' | 'longestRollMm'>;
+type Limits = Pick<Settings, 'unitSystem' | 'longestRoll'>;
 
 function found<Draft>(checks: Partial<Record<keyof Draft, string | undefined>>): Problems<Draft> {
   return Object.fromEntries(Object.entries(checks).filter(([, problem]) => problem)) as Problems<Draft>;
@@ -37,36 +38,51 @@ const nameProblem = (text: string, what: string, most: number) =>
 
 export const reasonProblem = (reason: string) => nameProblem(reason, 'reason', LIMITS.line);
 
-const limitText = (mm: number, kind: LengthKind, system: UnitSystem) =>
-  system === 'metric' ? formatExact(mm) : formatLength(mm, kind, system);
+const limitText = (limit: Length, kind: LengthKind, system: UnitSystem) =>
+  system === 'metric' ? formatMillimetres(limit) : formatLength(limit, kind, system);
 
-export function lengthProblem(mm: number | null, mostMm: number, kind: LengthKind, system: UnitSystem) {
-  if (mm === null) return undefined;
-  if (!(mm > 0)) return 'Must be greater than 0';
-  if (mm > mostMm) return `Cannot be more than ${limitText(mostMm, kind, system)}`;
-  return Number.isInteger(mm) ? undefined : 'Must be whole millimetres';
+/** The specification sets its limits in whole millimetres, so 3 15/16 in is within 100 mm. */
+const nearestMm = (length: Length) => Math.round(toMm(length));
+
+export function lengthProblem(length: Length | null, most: Length, kind: LengthKind, system: UnitSystem) {
+  if (length === null) return undefined;
+  if (!(length > 0)) return 'Must be greater than 0';
+  if (nearestMm(length) < 1) return 'Must be at least 1 mm';
+  return nearestMm(length) > nearestMm(most)
+    ? `Cannot be more than ${limitText(most, kind, system)}`
+    : undefined;
 }
 
-export const widthProblem = (mm: number, system: UnitSystem) =>
-  lengthProblem(mm, LIMITS.widthMm, 'size', system);
+export const widthProblem = (width: Length, system: UnitSystem) =>
+  lengthProblem(width, LIMITS.width, 'size', system);
 
-export const edgeProblem = (mm: number | null, system: UnitSystem) =>
-  lengthProblem(mm, LIMITS.lengthMm, 'edge', system);
+export const panelLengthProblem = (length: Length, system: UnitSystem) =>
+  lengthProblem(length, LIMITS.length, 'size', system);
 
-export const stockProblem = (mm: number, { unitSystem, longestRollMm }: Limits) =>
-  lengthProblem(mm, longestRollMm, 'stock', unitSystem);
+export const edgeProblem = (edge: Length | null, system: UnitSystem) =>
+  lengthProblem(edge, LIMITS.length, 'edge', system);
+
+/** For the length of a whole roll. */
+export const stockProblem = (length: Length, { unitSystem, longestRoll }: Limits) =>
+  lengthProblem(length, longestRoll, 'stock', unitSystem);
+
+/** For a length that is taken from a roll, or held on one. */
+export const takeProblem = (length: Length | null, system: UnitSystem) =>
+  lengthProblem(length, LIMITS.longestRoll, 'stock', system);
 
 const within = (value: number, most: number) => Number.isInteger(value) && value >= 0 && value <= most;
 
-export const allowanceProblem = (mm: number, system: UnitSystem) =>
-  within(mm, LIMITS.allowanceMm)
-    ? undefined
-    : `Must be between 0 and ${limitText(LIMITS.allowanceMm, 'allowance', system)}`;
+export const isWithin = (length: Length, most: Length) => length >= 0 && nearestMm(length) <= toMm(most);
 
-export const remainingProblem = (mm: number, originalMm: number, system: UnitSystem) =>
-  within(mm, originalMm)
+export const allowanceProblem = (allowance: Length, system: UnitSystem) =>
+  isWithin(allowance, LIMITS.allowance)
     ? undefined
-    : `Must be between 0 and the original length, ${formatStock(originalMm, system)}`;
+    : `Must be between 0 and ${limitText(LIMITS.allowance, 'allowance', system)}`;
+
+export const remainingProblem = (remaining: Length, original: Length, system: UnitSystem) =>
+  within(remaining, original)
+    ? undefined
+    : `Must be between 0 and the original length, ${formatStock(original, system)}`;
 
 export const reefPercentProblem = (percent: number) =>
   percent >= 1 && percent <= 50 ? undefined : 'Must be between 1 and 50';
@@ -80,9 +96,9 @@ export const projectProblems = (draft: ProjectDraft, system: UnitSystem) =>
   found<ProjectDraft>({
     name: nameProblem(draft.name, 'name', LIMITS.name),
     clientLabel: textProblem(draft.clientLabel, LIMITS.line),
-    luffMm: edgeProblem(draft.luffMm, system),
-    footMm: edgeProblem(draft.footMm, system),
-    leechMm: edgeProblem(draft.leechMm, system),
+    luff: edgeProblem(draft.luff, system),
+    foot: edgeProblem(draft.foot, system),
+    leech: edgeProblem(draft.leech, system),
     dueDate: draft.dueDate === null || isDay(draft.dueDate) ? undefined : 'Not a date',
     notes: textProblem(draft.notes, LIMITS.notes),
   });
@@ -97,11 +113,11 @@ export const rollProblems = (draft: RollDraft, limits: Limits) =>
         : draft.weightOz > 0
           ? 'Heavier than any cloth. Check the unit'
           : 'Must be greater than 0',
-    widthMm: widthProblem(draft.widthMm, limits.unitSystem),
-    originalLengthMm: stockProblem(draft.originalLengthMm, limits),
-    remainingLengthMm:
-      draft.originalLengthMm > 0
-        ? remainingProblem(draft.remainingLengthMm, draft.originalLengthMm, limits.unitSystem)
+    width: widthProblem(draft.width, limits.unitSystem),
+    originalLength: stockProblem(draft.originalLength, limits),
+    remainingLength:
+      draft.originalLength > 0
+        ? remainingProblem(draft.remainingLength, draft.originalLength, limits.unitSystem)
         : undefined,
     dyeLot: textProblem(draft.dyeLot, LIMITS.label),
     shelf: textProblem(draft.shelf, LIMITS.label),
@@ -110,18 +126,18 @@ export const rollProblems = (draft: RollDraft, limits: Limits) =>
 
 export const sizeProblems = (size: PanelSize, system: UnitSystem) =>
   found<PanelSize>({
-    widthMm: widthProblem(size.widthMm, system),
-    lengthMm: lengthProblem(size.lengthMm, LIMITS.lengthMm, 'size', system),
-    seamAllowanceMm: allowanceProblem(size.seamAllowanceMm, system),
+    width: widthProblem(size.width, system),
+    length: panelLengthProblem(size.length, system),
+    seamAllowance: allowanceProblem(size.seamAllowance, system),
   });
 
-function shapeProblem({ shape, widthMm, lengthMm }: PanelDraft): string | undefined {
+function shapeProblem({ shape, width, length }: PanelDraft): string | undefined {
   if (shape?.kind === 'taper')
-    return shape.endWidthMm > 0 && shape.endWidthMm < widthMm
+    return shape.endWidth > 0 && shape.endWidth < width
       ? undefined
       : 'The narrow end must be greater than 0 and less than the width';
   if (shape?.kind !== 'imported') return undefined;
-  const inside = shape.points.every(([x, y]) => x >= 0 && x < lengthMm + 1 && y >= 0 && y < widthMm + 1);
+  const inside = shape.points.every(([x, y]) => x >= 0 && mm(x) <= length && y >= 0 && mm(y) <= width);
   return inside && shape.points.length >= 3 ? undefined : 'The outline does not match the width and length';
 }
 
@@ -135,28 +151,28 @@ export const panelProblems = (draft: PanelDraft, system: UnitSystem) =>
 
 export const settingsProblems = ({ unitSystem, ...settings }: Settings) =>
   found<Settings>({
-    lowThresholdMm: within(settings.lowThresholdMm, LIMITS.longestRollMm)
+    lowThreshold: isWithin(settings.lowThreshold, LIMITS.longestRoll)
       ? undefined
-      : `Must be between 0 and ${formatStock(LIMITS.longestRollMm, unitSystem)}`,
-    defaultSeamAllowanceMm: allowanceProblem(settings.defaultSeamAllowanceMm, unitSystem),
-    longestRollMm:
-      settings.longestRollMm >= LIMITS.lengthMm && within(settings.longestRollMm, LIMITS.longestRollMm)
+      : `Must be between 0 and ${formatStock(LIMITS.longestRoll, unitSystem)}`,
+    defaultSeamAllowance: allowanceProblem(settings.defaultSeamAllowance, unitSystem),
+    longestRoll:
+      settings.longestRoll >= LIMITS.length && isWithin(settings.longestRoll, LIMITS.longestRoll)
         ? undefined
-        : `Must be between ${formatStock(LIMITS.lengthMm, unitSystem, 'up')} and ${formatStock(LIMITS.longestRollMm, unitSystem)}`,
+        : `Must be between ${formatStock(LIMITS.length, unitSystem, 'up')} and ${formatStock(LIMITS.longestRoll, unitSystem)}`,
   });
 
 /** An original length cannot be less than what has been used of it. */
-export const usedProblem = (originalMm: number, usedMm: number, system: UnitSystem) =>
-  originalMm > 0 && originalMm < usedMm
-    ? `${formatStock(usedMm, system, 'up')} of this roll is used already`
+export const usedProblem = (original: Length, used: Length, system: UnitSystem) =>
+  original > 0 && original < used
+    ? `${formatStock(used, system, 'up')} of this roll is used already`
     : undefined;
 
 export const offcutProblems = (
-  offcut: { label: string; widthMm: number; lengthMm: number },
+  offcut: { label: string; width: Length; length: Length },
   system: UnitSystem,
 ) =>
   found<typeof offcut>({
     label: nameProblem(offcut.label, 'label', LIMITS.label),
-    widthMm: widthProblem(offcut.widthMm, system),
-    lengthMm: lengthProblem(offcut.lengthMm, LIMITS.lengthMm, 'size', system),
+    width: widthProblem(offcut.width, system),
+    length: panelLengthProblem(offcut.length, system),
   });

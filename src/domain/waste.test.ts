@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { span } from './lengths';
+import { mm } from './lengths';
 import { hasAreaFor, mayLieBeside } from './waste';
 
 const piece = (widthMm, lengthMm, changes = {}) => ({
-  widthMm,
-  lengthMm,
-  seamAllowanceMm: 0,
+  width: mm(widthMm),
+  length: mm(lengthMm),
+  seamAllowance: 0,
   shape: null,
   freeToTurn: false,
   ...changes,
@@ -35,12 +35,12 @@ test('any one part of a cloth that is cut up with no waste may be the offcut', (
       const pieces = parts.map(([width, length], index) =>
         (turns >> index) & 1 ? piece(length, width, { freeToTurn: true }) : piece(width, length),
       );
-      const cut = { widthMm, length: span(lengthMm), pieces };
+      const cut = { width: mm(widthMm), length: mm(lengthMm), pieces };
       expect(mayLieBeside(piece(...offcut), cut)).toBe(true);
-      expect(hasAreaFor(piece(...offcut), cut, offcut[0] * offcut[1])).toBe(true);
+      expect(hasAreaFor(piece(...offcut), offcut[0] * offcut[1])).toBe(true);
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  return fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test('the corner beside a taper may be an offcut, and one a little larger each way may not', () => {
@@ -51,13 +51,14 @@ test('the corner beside a taper may be an offcut, and one a little larger each w
     share,
     fc.boolean(),
     (widthMm, lengthMm, end, at, square) => {
-      const shape = { kind: 'taper', endWidthMm: Math.round(widthMm * end), square };
-      const cut = { widthMm, length: span(lengthMm), pieces: [piece(widthMm, lengthMm, { shape })] };
-      const width = Math.floor(((widthMm - shape.endWidthMm) * (1 - at)) / (square ? 1 : 2));
+      const endWidthMm = Math.round(widthMm * end);
+      const shape = { kind: 'taper', endWidth: mm(endWidthMm), square };
+      const cut = { width: mm(widthMm), length: mm(lengthMm), pieces: [piece(widthMm, lengthMm, { shape })] };
+      const width = Math.floor(((widthMm - endWidthMm) * (1 - at)) / (square ? 1 : 2));
       const length = Math.floor(lengthMm * at);
       expect(mayLieBeside(piece(width, length), cut)).toBe(true);
       expect(mayLieBeside(piece(width + 10, length + 10 + lengthMm / 100), cut)).toBe(false);
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  return fc.assert(property, { seed: 1, numRuns: 300 });
 });

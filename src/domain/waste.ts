@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { cutLength, cutWidth } from './calculators';
-import { shownMm, span, type Span } from './lengths';
+import { toMm, type Length } from './lengths';
 import type { Outline, Point } from './lengths/outlines';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
@@ -11,12 +11,13 @@ export type CutPiece = Omit<PanelDraft, 'code' | 'notes'>;
 
 /** A length that was cut off a roll. */
 export interface CutCloth {
-  widthMm: number;
-  length: Span;
+  width: Length;
+  length: Length;
   /** What is known to have come out of it. */
   pieces: readonly CutPiece[];
 }
 
+/** In millimetres. */
 interface Size {
   across: number;
   along: number;
@@ -27,28 +28,25 @@ interface Pose extends Size {
   outline: Outline | null;
 }
 
-/** An offcut is measured with a tape, and its sizes are rounded. */
+/** An offcut is measured with a tape, which may read this much over. */
 const MEASURING_MM = 2;
+/** Covers the floating-point error of the geometry below. */
 const HAIR_MM = 0.01;
 const MOST_LANES = 32;
 /** How many places along a shaped piece an offcut is tried in. */
 const PLACES = 128;
 
-// The cut may have fitted in millimetres or on paper, so pieces count as the smaller and cloth as the larger.
-const least = (length: Span) => Math.min(length.mm, shownMm(length, 'imperial'));
-const most = (length: Span) => Math.max(length.mm, shownMm(length, 'imperial'));
-
-const sizeOfCloth = (cut: CutCloth): Size => ({ across: most(span(cut.widthMm)), along: most(cut.length) });
+const sizeOfCloth = (cut: CutCloth): Size => ({ across: toMm(cut.width), along: toMm(cut.length) });
 const sizeOfPiece = (piece: CutPiece): Size => ({
-  across: least(cutWidth(piece)),
-  along: least(cutLength(piece)),
+  across: toMm(cutWidth(piece)),
+  along: toMm(cutLength(piece)),
 });
 
-type Offcut = Pick<CutPiece, 'widthMm' | 'lengthMm'>;
+type Offcut = Pick<CutPiece, 'width' | 'length'>;
 
-const sizeOfOffcut = ({ widthMm, lengthMm }: Offcut): Size => ({
-  across: Math.max(0, widthMm - MEASURING_MM),
-  along: Math.max(0, lengthMm - MEASURING_MM),
+const sizeOfOffcut = ({ width, length }: Offcut): Size => ({
+  across: Math.max(0, toMm(width) - MEASURING_MM),
+  along: Math.max(0, toMm(length) - MEASURING_MM),
 });
 
 const areaOf = ({ across, along }: Size) => across * along;
@@ -58,7 +56,7 @@ const within = (size: number, room: number) => size <= room + HAIR_MM;
 /** The ways that a piece may lie on this cloth. */
 function posesOf(piece: CutPiece, cloth: Size): Pose[] {
   const size = sizeOfPiece(piece);
-  const inset = least(span(piece.seamAllowanceMm));
+  const inset = toMm(piece.seamAllowance);
   const outline = piece.shape && outlineOf(piece).map(([x, y]): Point => [x + inset, y + inset]);
   const poses = [{ ...size, outline }];
   if (piece.freeToTurn) poses.push({ ...turned(size), outline: outline && outline.map(([x, y]) => [y, x]) });
@@ -137,12 +135,4 @@ export function mayLieBeside(offcut: Offcut, cut: CutCloth): boolean {
   return hasRoomFor(size) || !hasRoomFor({ across: 0, along: 0 });
 }
 
-/** Whether that much waste is enough. It was counted in whole millimetres, and there may be more on paper. */
-export function hasAreaFor(offcut: Offcut, cut: CutCloth, wasteMm2: number): boolean {
-  const moreCloth = areaOf(sizeOfCloth(cut)) - cut.widthMm * cut.length.mm;
-  const lessUsed = sumBy(
-    cut.pieces,
-    (piece) => cutWidth(piece).mm * cutLength(piece).mm - areaOf(sizeOfPiece(piece)),
-  );
-  return areaOf(sizeOfOffcut(offcut)) <= wasteMm2 + moreCloth + lessUsed;
-}
+export const hasAreaFor = (offcut: Offcut, wasteMm2: number) => areaOf(sizeOfOffcut(offcut)) <= wasteMm2;

@@ -1,7 +1,7 @@
 import { lexer } from 'marked';
 import { reefHeight } from '../domain/calculators';
 import { weightIn } from '../domain/cloth';
-import { formatExact } from '../domain/lengths';
+import { formatMillimetres, mm } from '../domain/lengths';
 import { NOTE_SECTIONS, NOTES } from '.';
 import { NOTE_BODIES } from './bodies';
 
@@ -27,7 +27,7 @@ test.each(NOTES)('$id uses only Markdown that is drawn', (note) => {
 test('the reef table agrees with the calculator', () => {
   for (const [share, height, area] of rowsOf('reef-marks')) {
     const percent = parseFloat(share);
-    expect(height).toBe(formatExact(reefHeight(9000, percent)));
+    expect(height).toBe(formatMillimetres(reefHeight(mm(9000), percent)));
     expect(area).toBe(`${Math.round(100 * (1 - percent / 100) ** 2)}%`);
   }
 });

@@ -48,6 +48,3 @@ export interface Search {
   /** True once no shorter layout can exist. */
   readonly finished: boolean;
 }
-
-/** The former name of `Problem`, which remains only until its importers are renamed. */
-export type Job = Problem;

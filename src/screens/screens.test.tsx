@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { mm } from '../domain/lengths';
 import { EVERYTHING, openLoft } from '../../test/loft';
 import { fill, find, press, sees, showApp } from '../../test/screens';
 import * as shape from '../domain/shape';
@@ -32,7 +33,7 @@ test('a roll, a project and a panel are added, and the cut comes off the roll', 
   await press(/^Dacron 54/);
   await press('Save');
   await press('Mark as cut, P1');
-  await sees('P1 cut. 9.29 yd left on Dacron 54');
+  await sees('P1 cut. 9.3 yd left on Dacron 54');
 });
 
 test('a full database keeps the form and changes nothing, and the save goes through once there is room', async () => {
@@ -64,7 +65,7 @@ test("a row's swipes are accessibility actions too, and each offers Undo", async
   await sees('P1 back to marked. 2.00 m put back on Dacron 1');
   await press('Undo');
   await find('button', 'Mark as sewn, P1');
-  expect((await loft.roll(loft.rollId)).remainingLengthMm).toBe(8000);
+  expect((await loft.roll(loft.rollId)).remainingLength).toBe(mm(8000));
 });
 
 test('one cut draws only its own row again', async () => {

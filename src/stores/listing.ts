@@ -37,6 +37,11 @@ export class Listing<Row extends { id: string }, Filter> {
     void this.pages.load();
   };
 
+  /** A record that was just added may not match the filter, and would seem not to have been saved. */
+  clearFilter = (): void => {
+    if (Object.values(this.filter as object).some(Boolean)) this.show({} as Filter);
+  };
+
   narrow = (changes: Partial<Filter>): void => this.show({ ...this.filter, ...changes });
 
   search = (search: string): void => {

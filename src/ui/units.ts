@@ -1,5 +1,14 @@
 import { createContext } from 'react';
-import type { DecimalMark, LengthKind, MetricUnit, Unit, UnitSystem } from '../domain/lengths';
+import type {
+  DecimalMark,
+  Length,
+  LengthEntry,
+  LengthKind,
+  MetricUnit,
+  Plausible,
+  Unit,
+  UnitSystem,
+} from '../domain/lengths';
 import { useRequired } from './required';
 
 export interface Units {
@@ -8,6 +17,8 @@ export interface Units {
   currencySymbol: string;
   /** The unit of a bare number in an empty field. */
   unitFor: (kind: LengthKind) => Unit;
+  /** What a length field opens with. `plausible` settles whether a bare 300 is metres or millimetres. */
+  entryFor: (kind: LengthKind, length?: Length | null, plausible?: Plausible) => LengthEntry;
   rememberUnit: (kind: LengthKind, unit: MetricUnit) => void;
 }
 

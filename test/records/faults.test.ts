@@ -1,3 +1,4 @@
+import { mm } from '../../src/domain/lengths';
 import * as commands from '../../src/data/commands';
 import { noteBackup } from '../../src/data/commands/backup';
 import { SCHEMA_VERSION } from '../../src/data/migrate';
@@ -82,7 +83,7 @@ describe('a fault at any statement leaves the records as they were', () => {
   test.each(OF_PLANS)('in saving a plan, and in %s', async (name) => {
     const loft = await openLoft();
     const [projectId, rollId] = [await loft.addProject(), await loft.addRoll()];
-    await loft.addPanels(projectId, 4, { widthMm: 700, rollId });
+    await loft.addPanels(projectId, 4, { width: mm(700), rollId });
     const { save } = await layOut(loft, { projectId }, rollId);
     const [planId] = (await runWithFaults(loft, () => save({ confirm: true }))).value;
     await runWithFaults(loft, () => loft.must(name, planId));
@@ -102,7 +103,7 @@ describe('a fault at any statement leaves the records as they were', () => {
     await runWithFaults(loft, () =>
       loft.must(
         'addRolls',
-        many((label) => rollDraft({ label, remainingLengthMm: 5 })),
+        many((label) => rollDraft({ label, remainingLength: mm(5) })),
       ),
     );
   });

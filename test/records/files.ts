@@ -16,6 +16,10 @@ export const migrationScripts = () =>
     .sort()
     .map((name) => fs.readFileSync(join(MIGRATIONS, name), 'utf8'));
 
+export const FIXTURES = join(__dirname, '../fixtures');
+
+export const fixture = (name) => new Uint8Array(fs.readFileSync(join(FIXTURES, name)));
+
 const tablesOf = (native) =>
   native
     .prepare(`select name from sqlite_schema where type = 'table' and name <> 'backup_state' order by 1`)

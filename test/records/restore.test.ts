@@ -4,6 +4,7 @@ import { rollDraft } from '../loft';
 import { work } from './busyLoft';
 import { backupOf, edited, imageIn, olderImage, withTornTable } from './files';
 import { DAY_MS, picked, usePhone } from './phone';
+import { mm } from '../../src/domain/lengths';
 
 let phone;
 usePhone((made) => (phone = made));
@@ -60,7 +61,7 @@ describe('a backup', () => {
 
   test('brings its settings, and no undo or late command from before reaches it', async () => {
     const [rollId] = (await phone.run('addRolls', [rollDraft()])).value;
-    const { undoToken } = await phone.run('recordUse', rollId, 1000, 'Repair');
+    const { undoToken } = await phone.run('recordUse', rollId, mm(1000), 'Repair');
     const [{ file }, backedUp] = [await phone.backUp(), phone.records()];
     await phone.run('changeSettings', { unitSystem: 'imperial' });
     const old = phone.loft;

@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 /** A new database is still made as usual, as it would be by a release with one bad step. */
 const breakMigration = (faulty) =>
-  migrate.mockImplementation((connection, from) => (from ? faulty : realMigrate)(connection, from));
+  migrate.mockImplementation((...given) => (given[1] ? faulty : realMigrate)(...given));
 
 const throwsHalfway = (connection) =>
   connection.transaction(async () => {
@@ -30,8 +30,8 @@ const throwsHalfway = (connection) =>
     throw new Error('A faulty step');
   });
 
-async function spoilsAndCommits(connection, from) {
-  await realMigrate(connection, from);
+async function spoilsAndCommits(connection, ...rest) {
+  await realMigrate(connection, ...rest);
   await connection.sqlite.execAsync('delete from projects; update panel_tally set count = 9');
 }
 

@@ -31,10 +31,7 @@ export const contents: Query<Contents> = async (db) => {
     [number, number, number, number, number | null]
   >(sql`
     select (select count(*) from projects), (select count(*) from rolls), (select count(*) from panels),
-      (select count(*) from yardage_adjustments), max(at)
-    from (select max(updated_at) as at from projects union all select max(created_at) from rolls
-      union all select max(updated_at) from panels union all select max(created_at) from yardage_adjustments
-      union all select changed_at from backup_state)`);
+      (select count(*) from yardage_adjustments), (select worked_at from backup_state)`);
   return { projects, rolls, panels, entries, lastWorkAt };
 };
 
@@ -108,7 +105,7 @@ async function problemsOf(database: Database, progress: Progress): Promise<strin
   await database.connection.transaction(() => database.connection.db.run(sql`update settings set id = id`));
   const [damage] = await database.read((db) => damageIn(db, between(progress, 0.2, 0.8)));
   if (damage) throw new Error(damage);
-  return database.read((db, settings) => breachesIn(db, settings, between(progress, 0.8, 1)));
+  return database.read((db) => breachesIn(db, between(progress, 0.8, 1)));
 }
 
 /** The image, migrated and checked; the caller closes it. Throws `BadBackup` if it cannot be used. */

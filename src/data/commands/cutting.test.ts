@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
+import { mm, toMm } from '../../domain/lengths';
 import { openLoft, panelDraft } from '../../../test/loft';
 import { rollYield } from '../../domain/calculators';
-import { remainingOn } from '../../domain/stock';
+import { inches } from '../../../test/lengths';
 
 async function withRoll(roll = {}, unitSystem = 'metric') {
   const loft = await openLoft({ unitSystem });
@@ -12,32 +13,32 @@ async function withRoll(roll = {}, unitSystem = 'metric') {
     rollId,
     projectId,
     add: (count, size) => loft.addPanels(projectId, count, { rollId, ...size }),
-    remaining: async () => (await loft.roll(rollId)).remainingLengthMm,
+    remaining: async () => toMm((await loft.roll(rollId)).remainingLength),
   };
 }
 
 describe('a lone cut', () => {
   test('deducts length + 2a, logs it, and warns when the roll is low', async () => {
-    const loft = await withRoll({ lengthMm: 5000 });
-    const ids = await loft.add(1, { seamAllowanceMm: 10 });
+    const loft = await withRoll({ length: mm(5000) });
+    const ids = await loft.add(1, { seamAllowance: mm(10) });
     expect(await loft.run('cutPanels', ids)).toMatchObject({
       kind: 'done',
       warnings: ['Low: 2.98 m left on Dacron 1'],
     });
     expect(await loft.panel(ids[0])).toMatchObject({
       status: 'Cut',
-      cutLengthMm: 2020,
+      cutLength: mm(2020),
       cutAt: loft.clock.now,
     });
     expect(await loft.statement(loft.rollId)).toMatchObject([
-      { reason: 'Cut', deltaMm: -2020, balanceMm: 2980, panelCode: 'P1', projectName: 'Sloop main' },
+      { reason: 'Cut', delta: mm(-2020), balance: mm(2980), panelCode: 'P1', projectName: 'Sloop main' },
     ]);
   });
 
   test('is refused first and alone when there is not enough cloth', async () => {
-    const loft = await withRoll({ lengthMm: 1000 });
-    await loft.must('setHold', loft.rollId, await loft.addProject({ name: 'Earlier' }), 900);
-    const ids = await loft.add(1, { widthMm: 2000 });
+    const loft = await withRoll({ length: mm(1000) });
+    await loft.must('setHold', loft.rollId, await loft.addProject({ name: 'Earlier' }), mm(900));
+    const ids = await loft.add(1, { width: mm(2000) });
     const before = loft.dump();
     expect(await loft.run('cutPanels', ids)).toMatchObject({
       kind: 'refused',
@@ -46,10 +47,10 @@ describe('a lone cut', () => {
     expect(loft.dump()).toEqual(before);
   });
 
-  test('raises its other doubts in one confirmation', async () => {
+  test('raises its other cautions in one confirmation', async () => {
     const loft = await withRoll();
-    await loft.must('setHold', loft.rollId, await loft.addProject({ name: 'Earlier' }), 9000);
-    const ids = await loft.add(1, { widthMm: 1501 });
+    await loft.must('setHold', loft.rollId, await loft.addProject({ name: 'Earlier' }), mm(9000));
+    const ids = await loft.add(1, { width: mm(1501) });
     const { question } = await loft.run('cutPanels', ids);
     expect(question.title).toBe('Panel wider than roll');
     expect(question.message).toContain('Earlier short of 1.00 m');
@@ -60,7 +61,7 @@ describe('a lone cut', () => {
     const loft = await withRoll();
     const ids = await loft.add(1, { rollId: null });
     await loft.must('cutPanels', ids);
-    expect(await loft.panel(ids[0])).toMatchObject({ status: 'Cut', cutLengthMm: null });
+    expect(await loft.panel(ids[0])).toMatchObject({ status: 'Cut', cutLength: null });
     expect(await loft.remaining()).toBe(10_000);
   });
 
@@ -85,9 +86,9 @@ describe('a lone cut', () => {
     ).toMatchObject({ field: 'rollId' });
   });
 
-  test('still fits after earlier cuts were rounded: five of 2 yd from 10 yd', async () => {
-    const loft = await withRoll({ lengthMm: 9144 }, 'imperial');
-    for (const id of await loft.add(5, { lengthMm: 1803, seamAllowanceMm: 13 }))
+  test('fits to the end of the roll: five of 2 yd from 10 yd', async () => {
+    const loft = await withRoll({ length: mm(9144) }, 'imperial');
+    for (const id of await loft.add(5, { length: inches(71), seamAllowance: inches(0.5) }))
       await loft.must('cutPanels', [id]);
     expect(await loft.remaining()).toBe(0);
   });
@@ -107,13 +108,13 @@ describe('reverting', () => {
       'updatePanel',
       loft.ids[0],
       loft.projectId,
-      panelDraft({ rollId: loft.rollId, lengthMm: 500 }),
+      panelDraft({ rollId: loft.rollId, length: mm(500) }),
     );
     expect((await loft.must('revertCuts', loft.ids)).message).toBe(
       'P1 back to marked. 2.00 m put back on Dacron 1',
     );
     expect(await loft.remaining()).toBe(10_000);
-    expect(await loft.panel(loft.ids[0])).toMatchObject({ status: 'Marked', cutLengthMm: null, cutAt: null });
+    expect(await loft.panel(loft.ids[0])).toMatchObject({ status: 'Marked', cutLength: null, cutAt: null });
   });
 
   test.each([
@@ -121,7 +122,7 @@ describe('reverting', () => {
     ['missing', 9000],
   ])('asks after a recount: %s leaves %i mm', async (answer, remainingMm) => {
     const loft = await afterCut();
-    await loft.must('adjustYardage', loft.rollId, 7000, 'Recount');
+    await loft.must('adjustYardage', loft.rollId, mm(7000), 'Recount');
     expect((await loft.run('revertCuts', loft.ids)).question.message).toBe(
       'Did that count already include these 2.00 m?',
     );
@@ -131,18 +132,18 @@ describe('reverting', () => {
 
   test('does not ask after a use for a repair', async () => {
     const loft = await afterCut();
-    await loft.must('recordUse', loft.rollId, 500, 'Repair');
+    await loft.must('recordUse', loft.rollId, mm(500), 'Repair');
     expect((await loft.run('revertCuts', loft.ids)).kind).toBe('done');
   });
 
   test('stops at the original length, and logs and says what it restored', async () => {
     const loft = await afterCut();
-    await loft.must('adjustYardage', loft.rollId, 9500, 'Recount');
+    await loft.must('adjustYardage', loft.rollId, mm(9500), 'Recount');
     expect((await loft.answering(['missing'], 'revertCuts', loft.ids)).message).toContain('0.50 m put back');
     expect((await loft.statement(loft.rollId)).at(-1)).toMatchObject({
       reason: 'Revert',
-      deltaMm: 500,
-      balanceMm: 10_000,
+      delta: mm(500),
+      balance: mm(10_000),
     });
   });
 
@@ -156,10 +157,10 @@ describe('reverting', () => {
   test('is not what a recut does', async () => {
     const loft = await afterCut();
     await loft.must('recutPanels', loft.ids);
-    expect(await loft.panel(loft.ids[0])).toMatchObject({ status: 'Marked', cutLengthMm: null });
+    expect(await loft.panel(loft.ids[0])).toMatchObject({ status: 'Marked', cutLength: null });
     await loft.must('cutPanels', loft.ids);
     expect(await loft.remaining()).toBe(6000);
-    expect((await loft.project(loft.projectId)).cloth).toMatchObject({ usedMm: 4000, spoiledMm: 2000 });
+    expect((await loft.project(loft.projectId)).cloth).toMatchObject({ used: mm(4000), spoiled: mm(2000) });
   });
 
   test('is not what deleting a cut panel does, and the entry keeps its names', async () => {
@@ -175,19 +176,21 @@ describe('reverting', () => {
 describe('cutting together', () => {
   test('gives the ten panels that the yield tool promises, leaving 0', async () => {
     const loft = await withRoll();
-    const ids = await loft.add(10, { widthMm: 700 });
+    const ids = await loft.add(10, { width: mm(700) });
     await loft.must('cutPanels', ids);
     expect(await loft.remaining()).toBe(0);
-    expect((await loft.statement(loft.rollId)).map((entry) => entry.deltaMm)).toEqual(Array(10).fill(-1000));
+    expect((await loft.statement(loft.rollId)).map((entry) => entry.delta)).toEqual(
+      Array(10).fill(mm(-1000)),
+    );
   });
 
   test('gives all 150 squares of 12 in from 60 in × 10 yd, leaving 0', async () => {
-    const loft = await withRoll({ widthMm: 1524, lengthMm: 9144 }, 'imperial');
-    const square = { widthMm: 305, lengthMm: 305, seamAllowanceMm: 0 };
+    const loft = await withRoll({ width: mm(1524), length: mm(9144) }, 'imperial');
+    const square = { width: inches(12), length: inches(12), seamAllowance: 0 };
     const ids = await loft.add(150, square);
     const roll = await loft.roll(loft.rollId);
-    expect(rollYield(square, roll.widthMm, remainingOn(roll), 'imperial').count).toBe(150);
-    expect(roll).toMatchObject({ shortMm: 0, freeMm: 0, reservedMm: 9144, line: [{ reservedMm: 9144 }] });
+    expect(rollYield(square, roll.width, roll.remainingLength).count).toBe(150);
+    expect(roll).toMatchObject({ short: 0, free: 0, reserved: mm(9144), line: [{ reserved: mm(9144) }] });
     expect((await loft.run('cutPanels', ids)).kind).toBe('done');
     expect(await loft.remaining()).toBe(0);
     await loft.must('revertCuts', ids);
@@ -198,7 +201,7 @@ describe('cutting together', () => {
     const loft = await withRoll();
     const ids = [
       ...(await loft.add(2)),
-      ...(await loft.add(1, { rollId: await loft.addRoll({ lengthMm: 1999 }) })),
+      ...(await loft.add(1, { rollId: await loft.addRoll({ length: mm(1999) }) })),
     ];
     const before = loft.dump();
     expect((await loft.run('cutPanels', ids)).message).toBe('Not enough cloth on roll');
@@ -208,15 +211,15 @@ describe('cutting together', () => {
   test('shares a corrected length by area, exactly, even as 0 mm', async () => {
     const loft = await withRoll();
     const ids = [
-      ...(await loft.add(1, { widthMm: 900 })),
-      ...(await loft.add(1, { widthMm: 450 })),
-      ...(await loft.add(1, { widthMm: 1, lengthMm: 1 })),
+      ...(await loft.add(1, { width: mm(900) })),
+      ...(await loft.add(1, { width: mm(450) })),
+      ...(await loft.add(1, { width: mm(1), length: mm(1) })),
     ];
-    await loft.must('cutPanels', ids, { [loft.rollId]: 2101 });
+    await loft.must('cutPanels', ids, { [loft.rollId]: mm(2101) });
     const panels = await Promise.all(ids.map(loft.panel));
-    expect(panels.map((panel) => panel.cutLengthMm)).toEqual([1401, 700, 0]);
+    expect(panels.map((panel) => panel.cutLength)).toEqual([1401, 700, 0].map(mm));
     const statement = await loft.statement(loft.rollId);
-    expect([statement.length, sumBy(statement, (entry) => entry.deltaMm)]).toEqual([3, -2101]);
+    expect([statement.length, sumBy(statement, (entry) => entry.delta)]).toEqual([3, mm(-2101)]);
   });
 
   test.each([
@@ -224,7 +227,7 @@ describe('cutting together', () => {
     ['recut', 8000, ['Marked', 'Cut']],
   ])('reverting one of a batch offers %s', async (answer, remainingMm, statuses) => {
     const loft = await withRoll();
-    const ids = await loft.add(2, { widthMm: 700 });
+    const ids = await loft.add(2, { width: mm(700) });
     await loft.must('cutPanels', ids);
     expect((await loft.answering([answer], 'revertCuts', [ids[0]])).kind).toBe('done');
     expect(await loft.remaining()).toBe(remainingMm);
@@ -233,7 +236,7 @@ describe('cutting together', () => {
 
   test('the last of a batch that was partly recut cannot give its share back', async () => {
     const loft = await withRoll();
-    const ids = await loft.add(2, { widthMm: 700 });
+    const ids = await loft.add(2, { width: mm(700) });
     await loft.must('cutPanels', ids);
     await loft.must('recutPanels', [ids[0]]);
     expect((await loft.run('revertCuts', [ids[1]])).question.choices).toMatchObject([{ value: 'recut' }]);
@@ -241,7 +244,7 @@ describe('cutting together', () => {
 
   test('a batch with a sewn panel can only be recut', async () => {
     const loft = await withRoll();
-    const ids = await loft.add(2, { widthMm: 700 });
+    const ids = await loft.add(2, { width: mm(700) });
     await loft.must('cutPanels', ids);
     await loft.must('setSewn', [ids[1]], true);
     expect((await loft.run('revertCuts', [ids[0]])).question.choices.map(({ value }) => value)).toEqual([
@@ -258,5 +261,5 @@ test("a job's use and cost stay with it, at the price when it was cut", async ()
   await loft.must('updateRoll', loft.rollId, { ...(await loft.roll(loft.rollId)), priceCents: 1500 });
   await loft.must('cutPanels', ids);
   await loft.must('deleteRoll', loft.rollId);
-  expect((await loft.project(loft.projectId)).cloth).toMatchObject({ usedMm: 4000, costCents: 5000 });
+  expect((await loft.project(loft.projectId)).cloth).toMatchObject({ used: mm(4000), costCents: 5000 });
 });

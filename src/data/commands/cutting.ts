@@ -1,58 +1,86 @@
 import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { cutLength, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { clothKey, costInCents } from '../../domain/cloth';
-import { fits, formatNeed, formatSize, span, times, type Span } from '../../domain/lengths';
+import { codesOf } from '../../domain/codes';
+import {
+  areaOfRectangle,
+  formatNeed,
+  nm,
+  NOTHING,
+  plus,
+  times,
+  toSquareMm,
+  totalOf,
+} from '../../domain/lengths';
+import type { Length } from '../../domain/lengths';
 import { layRows, lengthOfRows } from '../../domain/rows';
-import { clothArea, shareByArea } from '../../domain/shares';
-import { lengthTaken } from '../../domain/stock';
+import { clothArea, clothAreaOfAll, shareByArea } from '../../domain/shares';
 import { countOf } from '../../domain/text';
-import { stockProblem } from '../../domain/validation';
+import { takeProblem } from '../../domain/validation';
 import { insertAll, updateAll } from '../bulk';
 import { plansHolding } from '../queries/plans';
 import { cuts, panels, planPieces, plans, type Roll } from '../schema';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './find';
-import { doubtsOverReserved, leftOn, post, refuseOvercut, RESERVED_ELSEWHERE, warnIfLow } from './ledger';
+import {
+  confirmDespite,
+  leftOn,
+  post,
+  refuseOvercut,
+  reservedCautions,
+  sliverCautions,
+  warnIfLow,
+  type Caution,
+} from './ledger';
 
 /** Panels that come off one roll in one length. */
 interface Batch {
   roll: Roll;
   panels: FoundPanel[];
-  length: Span;
+  /** The length of their rows, or of their plan. */
+  laid: Length;
   /** Set when the person corrected the length. */
-  usedMm?: number;
+  used?: Length;
   /** A plan has placed every panel on the cloth already, turning those that may turn. */
   planned?: boolean;
 }
 
-function sharesOf(tx: Transaction, { roll, panels: together, length, usedMm }: Batch) {
-  if (usedMm !== undefined)
-    refuseProblems({ usedMm: stockProblem(usedMm, { ...tx.settings, longestRollMm: Infinity }) });
-  const wanted = usedMm === undefined ? length : span(usedMm);
-  refuseOvercut(tx, roll, wanted);
-  return shareByArea(lengthTaken(roll, wanted, together.length, tx.system), together);
+/** A corrected length is wrong in the form's field for that roll, which goes by the roll's id. */
+function refuseTooShort({ system }: Transaction, { roll, panels: together, laid, used }: Batch): void {
+  if (used === undefined) return;
+  refuseProblems({ [roll.id]: takeProblem(used, system) });
+  const covered = clothAreaOfAll(together);
+  if (used >= laid || areaOfRectangle(roll.width, used) >= covered) return;
+  const least = formatNeed(nm(Number(covered) / roll.width), system);
+  refuse(`Too short: with no waste at all, this takes ${least}`, { field: roll.id });
 }
 
-function doubtsOverSize({ system }: Transaction, { roll, panels: together, usedMm, planned }: Batch) {
-  const tooWide = planned ? [] : together.filter((panel) => !fitsAcross(panel, roll.widthMm, system));
-  const tooLong = together.filter(
-    (panel) => usedMm !== undefined && !panel.freeToTurn && !fits(cutLength(panel), span(usedMm), system),
-  );
-  const doubts = [];
-  if (tooWide.length) {
-    const width = formatSize(roll.widthMm, system);
-    doubts.push({
-      title: TOO_WIDE,
-      text: `${listCodes(tooWide)} will not fit across ${roll.label}, ${width} wide.`,
-    });
+function sharesOf(tx: Transaction, batch: Batch) {
+  const length = batch.used ?? batch.laid;
+  refuseOvercut(tx, batch.roll, length);
+  refuseTooShort(tx, batch);
+  return shareByArea(length, batch.panels);
+}
+
+function sizeCautions(
+  tx: Transaction,
+  all: FoundPanel[],
+  { roll, panels: together, laid, used, planned }: Batch,
+) {
+  const tooWide = planned ? [] : together.filter((panel) => !fitsAcross(panel, roll.width));
+  const liesWithin = (length: Length) => (panel: FoundPanel) =>
+    cutLength(panel) <= length ||
+    (panel.freeToTurn && cutWidth(panel) <= length && cutLength(panel) <= roll.width);
+  const tooLong = used ? together.filter((panel) => !liesWithin(used)(panel)) : [];
+  const cautions: Caution[] = [];
+  if (tooWide.length)
+    cautions.push({ title: TOO_WIDE, text: describeTooWide(tooWide, codesOf(all), roll, tx.system) });
+  if (used && tooLong.length) {
+    const text = `${listCodes(tooLong, all)} will not fit in ${formatNeed(used, tx.system)}.`;
+    cautions.push({ title: 'Panel longer than the length used', text });
   }
-  if (tooLong.length) {
-    const text = `${listCodes(tooLong)} will not fit in ${formatNeed(usedMm ?? 0, system)}.`;
-    doubts.push({ title: 'Panel longer than the length used', text });
-  }
-  return doubts;
+  return [...cautions, ...sliverCautions(tx, used ?? laid)];
 }
 
 async function book(tx: Transaction, roll: Roll, shares: ReturnType<typeof sharesOf>): Promise<Roll> {
@@ -64,10 +92,14 @@ async function book(tx: Transaction, roll: Roll, shares: ReturnType<typeof share
   );
   const batchId = tx.newId();
   const { priceCents, priceUnit } = roll;
-  await insertAll(
-    tx.db,
-    cuts,
-    shares.map(({ panel, share }, index) => ({
+  const millicentsFor = (length: Length) =>
+    Math.round(1000 * costInCents(length, priceCents ?? 0, priceUnit));
+  let booked = NOTHING;
+  const rows = shares.map(({ panel, share }, index) => {
+    // Rounding the running total, rather than each share, makes the costs add up to the batch's.
+    const before = booked;
+    booked = plus(booked, share);
+    return {
       id: tx.newId(),
       projectId: panel.projectId,
       panelId: panel.id,
@@ -75,59 +107,46 @@ async function book(tx: Transaction, roll: Roll, shares: ReturnType<typeof share
       batchId,
       batchSize: shares.length,
       entryNo: posted.firstEntryNo + index,
-      lengthMm: share.mm,
-      sixteenths: share.sixteenths,
-      wasteMm2: Math.round(share.mm * roll.widthMm - clothArea(panel)),
+      length: share,
+      wasteMm2: Math.round(toSquareMm(areaOfRectangle(roll.width, share) - clothArea(panel))),
       spoiled: false,
-      costMillicents:
-        priceCents === null ? null : Math.round(1000 * costInCents(share.mm, priceCents, priceUnit)),
+      costMillicents: priceCents === null ? null : millicentsFor(booked) - millicentsFor(before),
       clothKey: clothKey(roll),
       dyeLot: roll.dyeLot,
-    })),
-  );
+      withinBatches: roll.withinBatches,
+    };
+  });
+  await insertAll(tx.db, cuts, rows);
   return posted.roll;
-}
-
-interface Doubt {
-  title: string;
-  text: string;
 }
 
 async function cut(
   tx: Transaction,
   all: FoundPanel[],
   batches: Batch[],
-  others: Doubt[] = [],
+  others: Caution[] = [],
 ): Promise<void> {
-  // Too little cloth is refused before any doubt is raised.
+  // Too little cloth is refused before any caution is raised.
   const shared = batches.map((batch) => ({ ...batch, shares: sharesOf(tx, batch) }));
 
-  const doubts = shared.flatMap((batch) => doubtsOverSize(tx, batch));
+  const cautions = shared.flatMap((batch) => sizeCautions(tx, all, batch));
   for (const { roll, shares } of shared) {
     const takes = shares.map(({ panel, share }) => ({ projectId: panel.projectId, length: share }));
-    for (const text of await doubtsOverReserved(tx, roll, takes))
-      doubts.push({ title: RESERVED_ELSEWHERE, text });
+    cautions.push(...(await reservedCautions(tx, roll, takes)));
   }
-  doubts.push(...others);
-  if (doubts[0]) {
-    const { title } = doubts[0];
-    const sentences = doubts.map((doubt) =>
-      doubt.title === title ? doubt.text : `${doubt.title}: ${doubt.text}`,
-    );
-    tx.confirm(title, sentences, 'Cut anyway', 'danger');
-  }
+  confirmDespite(tx, [...cautions, ...others], 'Cut anyway');
 
   const after: Roll[] = [];
   for (const { roll, shares } of shared) after.push(await book(tx, roll, shares));
   const shares = shared.flatMap((batch) => batch.shares);
-  const shareOf = new Map(shares.map(({ panel, share }) => [panel.id, share.mm]));
+  const shareOf = new Map(shares.map(({ panel, share }) => [panel.id, share]));
   await updateAll(
     tx.db,
     panels,
     all.map((panel) => ({
       id: panel.id,
       status: 'Cut' as const,
-      cutLengthMm: shareOf.get(panel.id) ?? null,
+      cutLength: shareOf.get(panel.id) ?? null,
       cutAt: tx.now,
       updatedAt: tx.now,
     })),
@@ -135,38 +154,33 @@ async function cut(
 
   for (const roll of after) warnIfLow(tx, roll);
   const [only] = after;
-  const used =
-    after.length > 1
-      ? `, ${formatNeed(
-          sumBy(shares, ({ share }) => share.mm),
-          tx.system,
-        )} in all`
-      : '';
+  const total = totalOf(shares, ({ share }) => share);
+  const used = after.length > 1 ? `, ${formatNeed(total, tx.system)} in all` : '';
   const left = only && after.length === 1 && !tx.warnings.length ? `. ${leftOn(only, tx)}` : '';
   tx.offerUndo(`${namePanels(all)} cut${used}${left}`);
 }
 
-/** The panels of each roll are cut together, in simple rows. `usedMm` corrects a roll's length, by its id. */
+/** The panels of each roll are cut together, in simple rows. `used` corrects a roll's length, by its id. */
 export const cutPanels =
-  (panelIds: readonly string[], usedMm: Readonly<Record<string, number>> = {}): Command =>
+  (panelIds: readonly string[], used: Readonly<Record<string, Length>> = {}): Command =>
   async (tx) => {
     const all = await findPanels(tx, panelIds, 'Marked');
     const batches: Batch[] = [];
     for (const [rollId, together] of Object.entries(groupBy(all, (panel) => panel.rollId ?? ''))) {
       if (!rollId) continue;
       const roll = await findRoll(tx, rollId);
-      const length = lengthOfRows(layRows(together, roll.widthMm, tx.system));
-      batches.push({ roll, panels: together, length, usedMm: usedMm[rollId] });
+      const laid = lengthOfRows(layRows(together, roll.width));
+      batches.push({ roll, panels: together, laid, used: used[rollId] });
     }
-    const doubts = (await plansHolding(tx.db, panelIds)).map(({ lengthMm, pieceCount }) => ({
+    const cautions = (await plansHolding(tx.db, panelIds)).map(({ length, pieceCount }) => ({
       title: 'Part of a cut plan',
-      text: `A plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(lengthMm, tx.system)}. Cutting without it books whole rows, and puts it out of date.`,
+      text: `A plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(length, tx.system)}. Cutting without it books whole rows, and puts it out of date.`,
     }));
-    await cut(tx, all, batches, doubts);
+    await cut(tx, all, batches, cautions);
   };
 
 export const cutPlan =
-  (planId: string, usedMm?: number): Command =>
+  (planId: string, used?: Length): Command =>
   async (tx) => {
     const [plan] = await tx.db.select().from(plans).where(eq(plans.id, planId));
     if (!plan) refuse('That plan has been cut or deleted');
@@ -181,9 +195,8 @@ export const cutPlan =
       pieces.map(({ id }) => id),
       'Marked',
     );
-    const length = { mm: plan.lengthMm, sixteenths: plan.sixteenths };
     await cut(tx, all, [
-      { roll: await findRoll(tx, plan.rollId), panels: all, length, usedMm, planned: true },
+      { roll: await findRoll(tx, plan.rollId), panels: all, laid: plan.length, used, planned: true },
     ]);
     await tx.db.delete(plans).where(eq(plans.id, planId));
   };

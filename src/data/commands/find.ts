@@ -1,4 +1,5 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import { codesOf, type JobPanel } from '../../domain/codes';
 import type { PanelStatus } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
 import { among } from '../bulk';
@@ -51,6 +52,7 @@ export async function findPanel(tx: Transaction, id: string): Promise<FoundPanel
 
 /** `P3`, or `12 panels`. */
 export const namePanels = (named: readonly { code: string }[]) =>
-  named.length === 1 ? listCodes(named) : countOf(named.length, 'panel');
+  named.length === 1 ? (named[0]?.code ?? '') : countOf(named.length, 'panel');
 
-export const listCodes = (named: readonly { code: string }[]) => nameSome(named.map(({ code }) => code));
+/** Names some of a set of panels, with their jobs if the set has several. */
+export const listCodes = (some: readonly JobPanel[], all = some) => nameSome(some.map(codesOf(all)));

@@ -1,4 +1,5 @@
 export { cutPanels, cutPlan } from './cutting';
+export { keepOffcut } from './offcuts';
 export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';
 export { deletePlan } from './plans';
 export { addProject, deleteProject, duplicateProject, setProjectStatus, updateProject } from './projects';
@@ -6,4 +7,4 @@ export { recutPanels, revertCuts } from './reverting';
 export { addRolls, deleteRoll, setArchived, updateRoll } from './rolls';
 export { changeSettings } from './settings';
 export { undo } from './undo';
-export { adjustYardage, keepOffcut, recordUse, setHold } from './yardage';
+export { adjustYardage, recordUse, setHold } from './yardage';

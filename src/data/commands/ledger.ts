@@ -1,8 +1,17 @@
 import { desc, eq, max, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { formatNeed, formatStock, fits, type Span } from '../../domain/lengths';
+import {
+  formatAllowance,
+  formatNeed,
+  formatStock,
+  minus,
+  NOTHING,
+  plus,
+  times,
+  type Length,
+} from '../../domain/lengths';
 import type { EntryReason } from '../../domain/records';
-import { isLow, losers, NOT_ENOUGH, remainingOn, stockAfter, type Stock } from '../../domain/stock';
+import { isLow, isSliver, jobsLeftShort, NOT_ENOUGH, type Take } from '../../domain/stock';
 import { insertAll } from '../bulk';
 import { prepared, type Param } from '../prepared';
 import { linesOnRolls } from '../queries/lines';
@@ -11,8 +20,8 @@ import { refuse, type Transaction } from '../transaction';
 
 export interface Posting {
   reason: EntryReason;
-  change: Span;
-  originalChangeMm?: number;
+  change: Length;
+  originalChange?: Length;
   note?: string | null;
   panel?: { id: string; code: string; projectName: string };
 }
@@ -32,16 +41,17 @@ export async function lastEntryNo({ db }: Transaction, rollId: string): Promise<
 /** The only way that a roll's lengths change. Returns the roll as it now is, and the first entry's number. */
 export async function post(tx: Transaction, roll: Roll, postings: readonly Posting[]) {
   const firstEntryNo = (await lastEntryNo(tx, roll.id)) + 1;
-  let stock: Stock = roll;
-  const written = postings.map(({ reason, change, originalChangeMm = 0, note, panel }, index) => {
-    stock = stockAfter(stock, change, originalChangeMm, tx.system);
+  let { originalLength, remainingLength } = roll;
+  const written = postings.map(({ reason, change, originalChange = NOTHING, note, panel }, index) => {
+    originalLength = plus(originalLength, originalChange);
+    remainingLength = plus(remainingLength, plus(change, originalChange));
     return {
       id: tx.newId(),
       rollId: roll.id,
       entryNo: firstEntryNo + index,
-      deltaMm: change.mm,
-      originalDeltaMm: originalChangeMm,
-      balanceMm: stock.remainingLengthMm,
+      delta: change,
+      originalDelta: originalChange,
+      balance: remainingLength,
       reason,
       note,
       panelId: panel?.id,
@@ -51,8 +61,8 @@ export async function post(tx: Transaction, roll: Roll, postings: readonly Posti
     };
   });
   await insertAll(tx.db, entries, written);
-  await tx.db.update(rolls).set(stock).where(eq(rolls.id, roll.id));
-  return { roll: { ...roll, ...stock }, firstEntryNo };
+  await tx.db.update(rolls).set({ originalLength, remainingLength }).where(eq(rolls.id, roll.id));
+  return { roll: { ...roll, originalLength, remainingLength }, firstEntryNo };
 }
 
 /** Entries are never taken back. For an undo, each one that `entryIds` selects gets its opposite, last first. */
@@ -71,9 +81,9 @@ export async function reverseEntries(tx: Transaction, entryIds: SQL): Promise<vo
         ...entry,
         id: tx.newId(),
         entryNo: last + 1 + index,
-        deltaMm: -entry.deltaMm,
-        originalDeltaMm: -entry.originalDeltaMm,
-        balanceMm: entry.balanceMm - entry.deltaMm - entry.originalDeltaMm,
+        delta: times(entry.delta, -1),
+        originalDelta: times(entry.originalDelta, -1),
+        balance: minus(entry.balance, plus(entry.delta, entry.originalDelta)),
         reason: ({ Cut: 'Revert', Revert: 'Cut', Manual: 'Manual' } as const)[entry.reason],
         note: entry.reason === 'Manual' && entry.note ? `Undo: ${entry.note}` : 'Undo',
         createdAt: tx.now,
@@ -82,33 +92,56 @@ export async function reverseEntries(tx: Transaction, entryIds: SQL): Promise<vo
   }
 }
 
-export function refuseOvercut({ system }: Transaction, roll: Roll, length: Span, field?: string): void {
-  if (fits(length, remainingOn(roll), system)) return;
-  const left = formatStock(roll.remainingLengthMm, system);
+export function refuseOvercut({ system }: Transaction, roll: Roll, length: Length, field?: string): void {
+  if (length <= roll.remainingLength) return;
+  const left = formatStock(roll.remainingLength, system);
   refuse(NOT_ENOUGH, {
-    detail: `This takes ${formatNeed(length.mm, system)}, and ${roll.label} has ${left}.`,
+    detail: `This takes ${formatNeed(length, system)}, and ${roll.label} has ${left}.`,
     field,
   });
 }
 
-export const RESERVED_ELSEWHERE = 'Cloth reserved for another job';
-
-/** A sentence for each job that would lose cloth. */
-export async function doubtsOverReserved(
-  { db, system }: Transaction,
-  roll: Roll,
-  takes: Parameters<typeof losers>[2],
-): Promise<string[]> {
-  const line = await linesOnRolls(db, system, [roll.id]);
-  return losers(line, remainingOn(roll), takes, system).map(
-    ({ projectName, shortMm }) =>
-      `This leaves ${projectName} short of ${formatNeed(shortMm, system)} on ${roll.label}.`,
-  );
+/** Something that the person should know before going on. */
+export interface Caution {
+  title: string;
+  text: string;
 }
 
+/** Puts all the cautions in one confirmation, under the title of the first. */
+export function confirmDespite(tx: Transaction, cautions: readonly Caution[], label: string): void {
+  const [first] = cautions;
+  if (!first) return;
+  const sentences = cautions.map(({ title, text }) => (title === first.title ? text : `${title}: ${text}`));
+  tx.confirm(first.title, sentences, label, 'danger');
+}
+
+/** A caution for each job that would lose cloth. */
+export async function reservedCautions(
+  { db, system }: Transaction,
+  roll: Roll,
+  takes: Take[],
+): Promise<Caution[]> {
+  const line = await linesOnRolls(db, [roll.id]);
+  return jobsLeftShort(line, roll.remainingLength, takes).map(({ projectName, short }) => ({
+    title: 'Cloth reserved for another job',
+    text: `This leaves ${projectName} short of ${formatNeed(short, system)} on ${roll.label}.`,
+  }));
+}
+
+/** A caution if any of these lengths is so short that its unit was probably mistaken. */
+export function sliverCautions({ system }: Transaction, ...lengths: (Length | undefined)[]): Caution[] {
+  const sliver = lengths.find((length) => length && isSliver(length, system));
+  if (!sliver) return [];
+  const title = `Only ${formatAllowance(sliver, system)} of cloth?`;
+  return [{ title, text: 'That is very little. Check the figure and its unit.' }];
+}
+
+export const confirmSlivers = (tx: Transaction, ...lengths: (Length | undefined)[]) =>
+  confirmDespite(tx, sliverCautions(tx, ...lengths), 'Yes, that is right');
+
 export const leftOn = (roll: Roll, { system }: Transaction) =>
-  `${formatStock(roll.remainingLengthMm, system)} left on ${roll.label}`;
+  `${formatStock(roll.remainingLength, system)} left on ${roll.label}`;
 
 export function warnIfLow(tx: Transaction, roll: Roll): void {
-  if (isLow(roll, tx.settings.lowThresholdMm)) tx.warnings.push(`Low: ${leftOn(roll, tx)}`);
+  if (isLow(roll, tx.settings.lowThreshold)) tx.warnings.push(`Low: ${leftOn(roll, tx)}`);
 }

@@ -1,4 +1,6 @@
 import { and, eq } from 'drizzle-orm';
+import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { formatSize } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
 import type { PanelDraft } from '../../domain/records';
 import { codeKey, countOf, countUp, sortKey, tidied } from '../../domain/text';
@@ -7,13 +9,24 @@ import { among, insertAll } from '../bulk';
 import { takenCodes } from '../queries/panels';
 import { cuts, panels } from '../schema';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
-import { findOpenRoll, findPanel, findPanels, findProject, listCodes, namePanels } from './find';
+import {
+  findOpenRoll,
+  findPanel,
+  findPanels,
+  findProject,
+  findRoll,
+  listCodes,
+  namePanels,
+  type FoundPanel,
+} from './find';
+import { confirmDespite, type Caution } from './ledger';
+import { offerToReopen } from './reopening';
 
 export type PanelOnRoll = PanelDraft & { rollId: string | null };
 
 function checked(tx: Transaction, given: PanelOnRoll, detail?: string) {
-  const { code, widthMm, lengthMm, seamAllowanceMm, shape, freeToTurn, notes, rollId } = given;
-  const draft = tidied({ code, widthMm, lengthMm, seamAllowanceMm, shape, freeToTurn, notes }, 'code');
+  const { code, width, length, seamAllowance, shape, freeToTurn, notes, rollId } = given;
+  const draft = tidied({ code, width, length, seamAllowance, shape, freeToTurn, notes }, 'code');
   refuseProblems(panelProblems(draft, tx.system), detail);
   return { ...draft, rollId, sortKey: sortKey(draft.code), updatedAt: tx.now };
 }
@@ -34,7 +47,8 @@ export const addPanels =
       return { ...panel, id: tx.newId(), projectId, status: 'Marked' as const, createdAt: tx.now };
     });
     await insertAll(tx.db, panels, added);
-    tx.report(`${namePanels(added)} added`);
+    await offerToReopen(tx, added);
+    tx.offerUndo(`${namePanels(added)} added`);
     return added.map(({ id }) => id);
   };
 
@@ -57,6 +71,21 @@ export const addLikePanels =
     )(tx);
   };
 
+/** Editing a cut panel moves no cloth, so a size that its cut could not have had is queried. */
+async function resizeCautions(tx: Transaction, stored: FoundPanel, edited: PanelDraft): Promise<Caution[]> {
+  if (stored.cutLength === null || !stored.rollId) return [];
+  const roll = await findRoll(tx, stored.rollId);
+  const cautions: Caution[] = [];
+  if (cutWidth(edited) > cutWidth(stored) && !fitsAcross(edited, roll.width))
+    cautions.push({ title: TOO_WIDE, text: describeTooWide([edited], ({ code }) => code, roll, tx.system) });
+  if (cutLength(edited) > cutLength(stored) && cutLength(edited) > stored.cutLength) {
+    const text = `${edited.code} would take ${formatSize(cutLength(edited), tx.system, 'up')}, and ${formatSize(stored.cutLength, tx.system, 'down')} was booked for it.`;
+    cautions.push({ title: 'Panel longer than its cut', text });
+  }
+  const advice = `It is already cut, so ${roll.label} stays as it is. To cut it again, choose Recut.`;
+  return cautions[0] ? [...cautions, { title: cautions[0].title, text: advice }] : [];
+}
+
 export const updatePanel =
   (id: string, projectId: string, draft: PanelOnRoll): Command =>
   async (tx) => {
@@ -71,6 +100,7 @@ export const updatePanel =
       .from(panels)
       .where(and(eq(panels.projectId, projectId), eq(panels.sortKey, panel.sortKey)));
     if (twin && twin.id !== id) refuse(DUPLICATE_CODE, { field: 'code' });
+    confirmDespite(tx, await resizeCautions(tx, stored, panel), 'Save anyway');
     if (projectId !== stored.projectId) {
       await findProject(tx, projectId);
       await tx.db.update(cuts).set({ projectId }).where(eq(cuts.panelId, id));
@@ -79,6 +109,8 @@ export const updatePanel =
       .update(panels)
       .set({ ...panel, projectId })
       .where(eq(panels.id, id));
+    const claimsAnew = projectId !== stored.projectId || (panel.rollId && panel.rollId !== stored.rollId);
+    if (stored.status === 'Marked' && claimsAnew) await offerToReopen(tx, [{ projectId }]);
   };
 
 export const assignRoll =
@@ -86,9 +118,14 @@ export const assignRoll =
   async (tx) => {
     const chosen = await findPanels(tx, panelIds);
     const locked = chosen.filter((panel) => panel.status !== 'Marked' && panel.rollId !== rollId);
-    if (locked.length) refuse(ROLL_LOCKED, { detail: `Already cut: ${listCodes(locked)}.` });
+    if (locked.length) refuse(ROLL_LOCKED, { detail: `Already cut: ${listCodes(locked, chosen)}.` });
     const roll = rollId ? await findOpenRoll(tx, rollId) : null;
     await tx.db.update(panels).set({ rollId, updatedAt: tx.now }).where(among(panels.id, panelIds));
+    if (roll)
+      await offerToReopen(
+        tx,
+        chosen.filter((panel) => panel.status === 'Marked'),
+      );
     tx.offerUndo(`${namePanels(chosen)} ${roll ? `assigned to ${roll.label}` : 'left without a roll'}`);
   };
 
@@ -115,7 +152,7 @@ export const deletePanels =
       [
         cutCount > 0
           ? `${already} already cut. Deleting restores no cloth to the roll.`
-          : 'No cloth has been cut yet.',
+          : `Any cloth reserved for ${chosen.length === 1 ? 'it' : 'them'} is released. No roll's length changes.`,
       ],
       'Delete',
       'danger',

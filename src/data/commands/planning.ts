@@ -1,11 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { TOO_WIDE } from '../../domain/calculators';
-import { formatNeed, formatStock, shortfall, type Span, type UnitSystem } from '../../domain/lengths';
-import { frame } from '../../domain/plans/job';
+import { excess, formatNeed, formatStock, mm, totalOf, type Length } from '../../domain/lengths';
+import { lengthTaken, problemOf, rowsLayoutOf } from '../../domain/plans/cutOrder';
 import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
 import {
   layingKey,
@@ -19,10 +18,12 @@ import { countOf, nameSome } from '../../domain/text';
 import { checkLayout, type Layout } from '../../planner';
 import { among, insertAll, updateAll } from '../bulk';
 import { withRoom, type PanelToPlan } from '../queries/plans';
-import { panels, planPieces, plans, projects, type Roll } from '../schema';
+import { panels, planPieces, plans, type Roll } from '../schema';
 import { PLANNED_AS } from '../settle';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findOpenRoll, findPanels, listCodes } from './find';
+import { confirmDespite, type Caution } from './ledger';
+import { offerToReopen } from './reopening';
 
 // This brings the planner with it, so it stays out of the index that start-up loads.
 
@@ -36,12 +37,11 @@ interface PartDraft {
 export interface PlanDraft {
   parts: readonly PartDraft[];
   options: PlanOptions;
-  system: UnitSystem;
   /** Panels whose `freeToTurn` the person switched for this plan. The parts hold the new value. */
   switched: readonly string[];
 }
 
-const SEEN = ['widthMm', 'lengthMm', 'seamAllowanceMm', 'shape', 'freeToTurn', 'rollId'] as const;
+const SEEN = ['width', 'length', 'seamAllowance', 'shape', 'freeToTurn', 'rollId'] as const;
 
 const changedSince = (what: string) =>
   refuse(`${what} changed during the search`, {
@@ -59,44 +59,40 @@ async function checkPanels(tx: Transaction, { parts, switched }: PlanDraft) {
     const before = { ...pick(panel, SEEN), freeToTurn: panel.freeToTurn !== turning.has(panel.id) };
     return !now || !isEqual(pick(now, SEEN), before);
   });
-  if (changed.length) changedSince(listCodes(changed));
+  if (changed.length) changedSince(listCodes(changed, seen));
   return ids;
 }
 
-async function checkPart(tx: Transaction, part: PartDraft, { options, system }: PlanDraft) {
+async function checkPart(tx: Transaction, part: PartDraft, options: PlanOptions) {
   const roll = await findOpenRoll(tx, part.roll.id);
   if (layingKey(roll) !== layingKey(part.roll)) changedSince(roll.label);
-  if (tooWideFor(part.panels, roll, options, system).length) refuse(TOO_WIDE);
-  const { measure, rows, job, lengthOf } = frame({ panels: part.panels, cloth: roll, options, system });
-  // Rows were fitted one by one as they are on paper, which no single set of coordinates has to show.
-  const valid =
-    isEqual(part.layout, rows) ||
-    (checkLayout(job(), part.layout) && part.layout.length <= (rows?.length ?? Infinity));
-  if (!valid) refuse('This layout cannot be cut', { detail: 'Nothing was saved. Plan it again.' });
-  return { ...part, roll, measure, length: lengthOf(part.layout.length) };
+  if (tooWideFor(part.panels, roll, options).length) refuse(TOO_WIDE);
+  const order = { panels: part.panels, cloth: roll, options };
+  const rows = rowsLayoutOf(order);
+  if (!checkLayout(problemOf(order), part.layout) || part.layout.length > (rows?.length ?? Infinity))
+    refuse('This layout cannot be cut', { detail: 'Nothing was saved. Plan it again.' });
+  return { ...part, roll, length: lengthTaken(part.layout, rows) };
 }
 
-async function confirmDoubts(tx: Transaction, parts: { roll: Roll; length: Span }[], panelIds: string[]) {
+async function confirmShortfalls(
+  tx: Transaction,
+  parts: { roll: Roll; length: Length }[],
+  panelIds: string[],
+) {
   const { db, settings, system } = tx;
-  const doubts: { title: string; text: string }[] = [];
+  const cautions: Caution[] = [];
   for (const { roll: stored, length } of parts)
     for (const { room, label, otherJobs } of await withRoom(db, [stored], panelIds, settings)) {
-      const shortMm = shortfall(length, room, system);
-      if (!shortMm) continue;
+      const short = excess(length, room);
+      if (!short) continue;
       const promised = otherJobs.length ? ` Cloth on it is reserved for ${nameSome(otherJobs)}.` : '';
-      doubts.push({
+      cautions.push({
         title: 'Not enough free cloth',
-        text: `${label} has ${formatStock(room.mm, system)} for this plan, ${formatNeed(shortMm, system)} too little.${promised}`,
+        text: `${label} has ${formatStock(room, system)} for this plan, ${formatNeed(short, system)} too little.${promised}`,
       });
     }
-  for (const text of lotsMixedBy(parts)) doubts.push({ title: MIXED_LOTS, text });
-  if (doubts[0])
-    tx.confirm(
-      doubts[0].title,
-      doubts.map(({ text }) => text),
-      'Reserve anyway',
-      'danger',
-    );
+  for (const text of lotsMixedBy(parts)) cautions.push({ title: MIXED_LOTS, text });
+  confirmDespite(tx, cautions, 'Reserve anyway');
 }
 
 /** An earlier plan that keeps other Marked panels is left for them, and goes stale. */
@@ -120,12 +116,10 @@ async function store(tx: Transaction, part: Awaited<ReturnType<typeof checkPart>
   await tx.db.insert(plans).values({
     id: planId,
     rollId: roll.id,
-    rollWidthMm: roll.widthMm,
+    rollWidth: roll.width,
     oneWay: roll.oneWay,
-    lengthMm: length.mm,
-    sixteenths: length.sixteenths,
-    unitSystem: part.measure,
-    ...pick(options, ['gapMm', 'marginMm', 'straightCuts']),
+    length,
+    ...pick(options, ['gap', 'margin', 'straightCuts']),
     pieceCount: part.panels.length,
     stale: false,
     createdAt: tx.now,
@@ -141,11 +135,10 @@ async function store(tx: Transaction, part: Awaited<ReturnType<typeof checkPart>
     return {
       id: panel.id,
       planId,
-      alongUm: Math.round(place.x * 1000),
-      acrossUm: Math.round(place.y * 1000),
+      along: mm(place.x),
+      across: mm(place.y),
       rotation: place.rotation,
-      shareMm: share.mm,
-      shareSixteenths: share.sixteenths,
+      share,
       plannedAs: '',
     };
   });
@@ -159,30 +152,26 @@ async function store(tx: Transaction, part: Awaited<ReturnType<typeof checkPart>
 export const savePlans =
   (draft: PlanDraft): Command<string[]> =>
   async (tx) => {
-    const { options, system } = draft;
-    if (system !== tx.system) changedSince('The units');
+    const [{ options }, { system }] = [draft, tx];
     refuseProblems({
-      gapMm: spacingProblem(options.gapMm, system),
-      marginMm: spacingProblem(options.marginMm, system),
+      gap: spacingProblem(options.gap, system),
+      margin: spacingProblem(options.margin, system),
     });
     const panelIds = await checkPanels(tx, draft);
     const parts = [];
-    for (const part of draft.parts) parts.push(await checkPart(tx, part, draft));
-    await confirmDoubts(tx, parts, panelIds);
+    for (const part of draft.parts) parts.push(await checkPart(tx, part, options));
+    await confirmShortfalls(tx, parts, panelIds);
 
     await leaveEarlierPlans(tx, panelIds);
     const ids: string[] = [];
     for (const part of parts) ids.push(await store(tx, part, options));
 
-    const closed = await tx.db
-      .select({ name: projects.name })
-      .from(projects)
-      .where(
-        sql`status = 'Sewn' and id in (select project_id from panels where ${among(sql`id`, panelIds)})`,
-      );
-    for (const { name } of closed) tx.warnings.push(`${name} is Sewn, so its panels reserve nothing`);
-    const lengthMm = sumBy(parts, ({ length }) => length.mm);
+    await offerToReopen(
+      tx,
+      parts.flatMap((part) => part.panels),
+    );
+    const length = totalOf(parts, (part) => part.length);
     const where = nameSome(parts.map(({ roll }) => roll.label));
-    tx.offerUndo(`Plan saved: ${formatNeed(lengthMm, system)} on ${where}`);
+    tx.offerUndo(`Plan saved: ${formatNeed(length, system)} on ${where}`);
     return ids;
   };

@@ -1,18 +1,19 @@
 import { eq, getTableColumns, max, sql } from 'drizzle-orm';
+import { formatNeed } from '../../domain/lengths';
 import type { ProjectDraft, ProjectStatus } from '../../domain/records';
-import { countOf, searchKey, tidied, withSuffix } from '../../domain/text';
+import { countOf, nameSome, searchKey, tidied, withSuffix } from '../../domain/text';
 import { LIMITS, projectProblems } from '../../domain/validation';
-import { panelCounts } from '../queries/projects';
-import { panels, projects } from '../schema';
+import { claimsOf, panelCounts } from '../queries/projects';
+import { cuts, panels, projects } from '../schema';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findProject } from './find';
 import { addPanels } from './panels';
 
 function checked(
   tx: Transaction,
-  { name, type, clientLabel, luffMm, footMm, leechMm, dueDate, notes }: ProjectDraft,
+  { name, type, clientLabel, luff, foot, leech, dueDate, notes }: ProjectDraft,
 ) {
-  const draft = tidied({ name, type, clientLabel, luffMm, footMm, leechMm, dueDate, notes }, 'name');
+  const draft = tidied({ name, type, clientLabel, luff, foot, leech, dueDate, notes }, 'name');
   refuseProblems(projectProblems(draft, tx.system));
   return { ...draft, searchKey: searchKey(draft.name), updatedAt: tx.now };
 }
@@ -35,11 +36,22 @@ export const updateProject =
     await tx.db.update(projects).set(checked(tx, draft)).where(eq(projects.id, id));
   };
 
+/** `5 m held on Dacron 1 and 2 m reserved on Navy`, or nothing if the job has no claim. */
+const describeClaims = async ({ db, system }: Transaction, projectId: string) =>
+  nameSome(
+    (await claimsOf(db, projectId)).map(
+      ({ reserved, holdLeft, rollLabel }) =>
+        `${formatNeed(reserved, system)} ${holdLeft === reserved ? 'held' : 'reserved'} on ${rollLabel}`,
+    ),
+    6,
+  );
+
 export const setProjectStatus =
   (id: string, status: ProjectStatus): Command =>
   async (tx) => {
     const project = await findProject(tx, id);
     if (project.status === status) return;
+    const released = status === 'Sewn' && (await describeClaims(tx, id));
     if (status === 'Sewn') {
       const { Marked, Cut } = await panelCounts(tx.db, id);
       if (Marked + Cut)
@@ -47,12 +59,13 @@ export const setProjectStatus =
           'Mark the project as Sewn?',
           [
             `${countOf(Marked + Cut, 'panel is', 'panels are')} not sewn yet.`,
-            Marked > 0 && 'Any cloth it has reserved is released.',
+            !!released && `This releases ${released}.`,
           ],
           'Mark as Sewn',
         );
     }
     await tx.db.update(projects).set({ status, updatedAt: tx.now }).where(eq(projects.id, id));
+    if (released) tx.warnings.push(`Released ${released}`);
     tx.offerUndo(`${project.name} moved to ${status}`);
   };
 
@@ -71,7 +84,7 @@ export const duplicateProject =
       .from(panels)
       .where(eq(panels.projectId, id));
     await addPanels(copyId, drafts)(tx);
-    tx.report(`Copied with ${countOf(drafts.length, 'panel')}`);
+    tx.offerUndo(`Copied with ${countOf(drafts.length, 'panel')}`);
     return copyId;
   };
 
@@ -81,11 +94,14 @@ export const deleteProject =
     const { name } = await findProject(tx, id);
     const { Marked, Cut, Sewn } = await panelCounts(tx.db, id);
     const total = Marked + Cut + Sewn;
+    const released = await describeClaims(tx, id);
+    const hasCut = Cut + Sewn > 0 || (await tx.db.$count(cuts, eq(cuts.projectId, id))) > 0;
     tx.confirm(
       `Delete ${name}?`,
       [
         total ? `Its ${countOf(total, 'panel is', 'panels are')} deleted with it.` : 'It has no panels.',
-        Cut + Sewn > 0 && 'Cloth that was already cut is not restored.',
+        hasCut && 'Cloth that was already cut is not restored.',
+        !!released && `This releases ${released}.`,
       ],
       'Delete',
       'danger',

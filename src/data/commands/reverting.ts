@@ -1,15 +1,13 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { formatStock, span } from '../../domain/lengths';
 import type { Choice } from '../../domain/outcome';
-import { apportion } from '../../domain/shares';
-import { countOf, nameSome } from '../../domain/text';
+import { countOf } from '../../domain/text';
 import { among } from '../bulk';
-import { cuts, panels, rolls, type Cut, type Roll } from '../schema';
+import { cuts, panels, projects } from '../schema';
 import type { Command, Transaction } from '../transaction';
 import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './find';
-import { post, type Posting } from './ledger';
+import { putBack } from './puttingBack';
+import { offerToReopen } from './reopening';
 
 async function returnToMarked(tx: Transaction, ids: readonly string[]): Promise<void> {
   tx.keepsPlaces = true;
@@ -17,7 +15,7 @@ async function returnToMarked(tx: Transaction, ids: readonly string[]): Promise<
     .update(panels)
     .set({
       status: 'Marked',
-      cutLengthMm: null,
+      cutLength: null,
       cutAt: null,
       sewnAt: null,
       updatedAt: tx.now,
@@ -38,6 +36,7 @@ export const recutPanels =
     const spoiled = (await findPanels(tx, panelIds)).filter((panel) => panel.status !== 'Marked');
     if (!spoiled.length) await findPanels(tx, panelIds, 'Cut');
     await spoil(tx, panelIds);
+    await offerToReopen(tx, spoiled);
     tx.offerUndo(`${namePanels(spoiled)} marked for recutting. No cloth was put back`);
   };
 
@@ -45,9 +44,17 @@ export const recutPanels =
 async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
   const chosenIds = new Set(chosen.map(({ id }) => id));
   const members = await tx.db
-    .select({ cut: cuts, id: panels.id, code: panels.code, status: panels.status })
+    .select({
+      cut: cuts,
+      id: panels.id,
+      code: panels.code,
+      status: panels.status,
+      projectId: projects.id,
+      projectName: projects.name,
+    })
     .from(cuts)
     .innerJoin(panels, eq(panels.id, cuts.panelId))
+    .innerJoin(projects, eq(projects.id, panels.projectId))
     .where(
       and(
         isNotNull(cuts.rollId),
@@ -65,13 +72,13 @@ async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
   const sewn = partial.filter(({ status }) => status === 'Sewn');
   const obstacle = batches.some(isShort)
     ? ' The whole batch cannot go back either, since some of it was recut or deleted.'
-    : sewn.length > 0 && ` To revert the whole batch, first move ${listCodes(sewn)} back to Cut.`;
+    : sewn.length > 0 && ` To revert the whole batch, first move ${listCodes(sewn, partial)} back to Cut.`;
   const choices: Choice<'batch' | 'recut'>[] = [
     { label: `Revert the whole batch (${countOf(partial.length, 'panel')})`, value: 'batch' },
     { label: picked.length > 1 ? 'Recut these panels' : 'Recut this one', value: 'recut' },
   ];
   const answer = tx.ask({
-    title: `${listCodes(picked)} ${picked.length > 1 ? 'were' : 'was'} cut together with other panels`,
+    title: `${listCodes(picked, partial)} ${picked.length > 1 ? 'were' : 'was'} cut together with other panels`,
     message:
       'One share of a batch cannot go back on the roll. Recutting returns the panel to Marked and puts no cloth back.' +
       (obstacle || ''),
@@ -80,92 +87,6 @@ async function splitByBatch(tx: Transaction, chosen: FoundPanel[]) {
   if (answer === 'batch') return { members, recut: [] };
   const left = new Set(partial);
   return { members: members.filter((member) => !left.has(member)), recut: picked };
-}
-
-/** The length that stays off the roll because it lives on as offcuts. */
-async function keptAsOffcuts(tx: Transaction, parent: Roll, batchIds: string[]): Promise<number> {
-  const offcuts = await tx.db
-    .select({
-      id: rolls.id,
-      label: rolls.label,
-      lengthMm: rolls.originalLengthMm,
-      touched: sql<number>`${rolls.remainingLengthMm} < ${rolls.originalLengthMm}
-        or exists (select 1 from reservations where reservations.roll_id = rolls.id and reserved_mm > 0)`,
-    })
-    .from(cuts)
-    .innerJoin(rolls, eq(rolls.fromCutId, cuts.id))
-    .where(among(cuts.batchId, batchIds));
-  if (!offcuts.length) return 0;
-
-  const ids = offcuts.map(({ id }) => id);
-  const lengthMm = sumBy(offcuts, (offcut) => offcut.lengthMm);
-  const used = offcuts.some(({ touched }) => touched);
-  const choices: Choice<'remove' | 'keep'>[] = [
-    { label: 'Delete the offcut and put it all back', value: 'remove' },
-    { label: `Keep the offcut, put back ${formatStock(lengthMm, tx.system, 'nearest')} less`, value: 'keep' },
-  ];
-  const answer = tx.ask({
-    title: 'An offcut was kept from this cut',
-    message: `${nameSome(offcuts.map(({ label }) => label))} cannot be both an offcut and back on the roll.${used ? ' Some of it is used, or reserved for a job.' : ''}`,
-    choices: used ? choices.slice(1) : choices,
-  });
-  if (answer === 'remove') {
-    await tx.db.delete(rolls).where(among(rolls.id, ids));
-    return 0;
-  }
-  // No job has paid for it any more.
-  const { priceCents, priceUnit } = parent;
-  await tx.db.update(rolls).set({ fromCutId: null, priceCents, priceUnit }).where(among(rolls.id, ids));
-  return lengthMm;
-}
-
-const countIncluded = (tx: Transaction, roll: Roll, lengthMm: number) =>
-  tx.ask({
-    title: `${roll.label} was recounted after this cut`,
-    message: `Did that count already include these ${formatStock(lengthMm, tx.system, 'nearest')}?`,
-    choices: [
-      { label: 'Yes, leave the length as it is', value: 'included' },
-      { label: 'No, put the cloth back', value: 'missing' },
-    ],
-  }) === 'included';
-
-/** Puts cloth back on one roll, and says how much. */
-async function restore(
-  tx: Transaction,
-  roll: Roll,
-  taken: { cut: Cut; panel: FoundPanel }[],
-): Promise<string> {
-  const totalOf = (some: typeof taken) => sumBy(some, ({ cut }) => cut.lengthMm);
-  const beforeCount = taken.filter(({ cut }) => cut.entryNo < roll.countedAtEntry);
-  const counted = new Set(
-    totalOf(beforeCount) && countIncluded(tx, roll, totalOf(beforeCount)) ? beforeCount : [],
-  );
-  const offcutMm = await keptAsOffcuts(tx, roll, uniq(taken.map(({ cut }) => cut.batchId)));
-
-  const due = taken.map((one) => (counted.has(one) ? 0 : one.cut.lengthMm));
-  const dueMm = Math.max(0, totalOf(taken) - totalOf([...counted]) - offcutMm);
-  const restoredMm = Math.min(dueMm, roll.originalLengthMm - roll.remainingLengthMm);
-  const shares = restoredMm ? apportion(restoredMm, due) : [];
-  const whyLess = restoredMm < dueMm ? 'Up to the original length' : 'Less the offcut that was kept';
-
-  const postings = taken.map((one, index): Posting => {
-    const { cut, panel } = one;
-    const mm = shares[index] ?? 0;
-    if (mm === cut.lengthMm) return { reason: 'Revert', panel, change: { mm, sixteenths: cut.sixteenths } };
-    return {
-      reason: 'Revert',
-      panel,
-      change: span(mm),
-      note: counted.has(one) ? 'Already in the recount' : whyLess,
-    };
-  });
-  await post(tx, roll, postings);
-  if (restoredMm && roll.archivedAt !== null) {
-    await tx.db.update(rolls).set({ archivedAt: null }).where(eq(rolls.id, roll.id));
-    tx.warnings.push(`${roll.label} is no longer archived`);
-  }
-  const amount = restoredMm ? formatStock(restoredMm, tx.system, 'nearest') : 'Nothing';
-  return `${amount} put back on ${roll.label}${restoredMm < dueMm ? ', which is now at its original length' : ''}`;
 }
 
 /** Cut → Marked, restoring what the cut took. */
@@ -182,16 +103,17 @@ export const revertCuts =
     const said: string[] = [];
     for (const [rollId, onRoll] of Object.entries(groupBy(members, ({ cut }) => cut.rollId ?? ''))) {
       const taken = onRoll.map(({ cut, id }) => ({ cut, panel: panelById.get(id) as FoundPanel }));
-      said.push(await restore(tx, await findRoll(tx, rollId), taken));
+      said.push(await putBack(tx, await findRoll(tx, rollId), taken));
     }
     if (recut.length) {
       await spoil(tx, [...recutIds]);
-      said.push(`No cloth was put back for ${listCodes(recut)}`);
+      said.push(`No cloth was put back for ${listCodes(recut, all)}`);
     }
-    if (all.some((panel) => panel.cutLengthMm !== null && !panel.rollId))
+    if (all.some((panel) => panel.cutLength !== null && !panel.rollId))
       said.push('Nothing was put back on the deleted roll');
 
     await tx.db.delete(cuts).where(among(cuts.panelId, ids));
     await returnToMarked(tx, ids);
+    await offerToReopen(tx, all);
     tx.offerUndo([`${namePanels(all)} back to marked`, ...said].join('. '));
   };

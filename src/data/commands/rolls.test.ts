@@ -1,27 +1,31 @@
 import { omit } from 'es-toolkit';
+import { mm } from '../../domain/lengths';
 import { EVERYTHING, openLoft, rollDraft } from '../../../test/loft';
+import { yards } from '../../../test/lengths';
 
-const edit = (changes) => ({ ...omit(rollDraft(), ['originalLengthMm', 'remainingLengthMm']), ...changes });
+const edit = (changes) => ({ ...omit(rollDraft(), ['originalLength', 'remainingLength']), ...changes });
 
 describe('the ledger', () => {
   test('opens a part-used roll with an entry', async () => {
     const loft = await openLoft();
-    const id = await loft.addRoll({ remainingLengthMm: 6000 });
-    expect(await loft.statement(id)).toMatchObject([{ reason: 'Manual', deltaMm: -4000, balanceMm: 6000 }]);
+    const id = await loft.addRoll({ remainingLength: mm(6000) });
+    expect(await loft.statement(id)).toMatchObject([
+      { reason: 'Manual', delta: mm(-4000), balance: mm(6000) },
+    ]);
   });
 
   test('moves the remaining length with the original length, unless that is edited too', async () => {
     const loft = await openLoft();
-    const id = await loft.addRoll({ remainingLengthMm: 6000 });
-    await loft.must('updateRoll', id, edit({ originalLengthMm: 11_000 }));
-    expect((await loft.roll(id)).remainingLengthMm).toBe(7000);
-    await loft.must('updateRoll', id, edit({ originalLengthMm: 12_000, remainingLengthMm: 7000 }));
+    const id = await loft.addRoll({ remainingLength: mm(6000) });
+    await loft.must('updateRoll', id, edit({ originalLength: mm(11_000) }));
+    expect((await loft.roll(id)).remainingLength).toBe(mm(7000));
+    await loft.must('updateRoll', id, edit({ originalLength: mm(12_000), remainingLength: mm(7000) }));
     expect((await loft.statement(id)).slice(1)).toMatchObject([
-      { deltaMm: 0, originalDeltaMm: 1000, balanceMm: 7000 },
-      { deltaMm: -1000, originalDeltaMm: 1000, balanceMm: 7000 },
+      { delta: 0, originalDelta: mm(1000), balance: mm(7000) },
+      { delta: mm(-1000), originalDelta: mm(1000), balance: mm(7000) },
     ]);
-    expect(await loft.run('updateRoll', id, edit({ originalLengthMm: 4000 }))).toMatchObject({
-      field: 'originalLengthMm',
+    expect(await loft.run('updateRoll', id, edit({ originalLength: mm(4000) }))).toMatchObject({
+      field: 'originalLength',
       message: '5.00 m of this roll is used already',
     });
   });
@@ -29,42 +33,48 @@ describe('the ledger', () => {
   test('is untouched by a form that was open during a cut', async () => {
     const loft = await openLoft();
     const id = await loft.addRoll();
-    await loft.must('recordUse', id, 1372, 'Repair');
+    await loft.must('recordUse', id, mm(1372), 'Repair');
     await loft.must('updateRoll', id, edit({ label: 'Renamed' }));
-    expect(await loft.roll(id)).toMatchObject({ label: 'Renamed', remainingLengthMm: 8628 });
-    expect(await loft.statement(id)).toMatchObject([{ note: 'Repair', deltaMm: -1372 }]);
+    expect(await loft.roll(id)).toMatchObject({ label: 'Renamed', remainingLength: mm(8628) });
+    expect(await loft.statement(id)).toMatchObject([{ note: 'Repair', delta: mm(-1372) }]);
   });
 
   test('records 51.5 yd on a "50 yd" roll only by raising its original length', async () => {
     const loft = await openLoft({ unitSystem: 'imperial' });
-    const id = await loft.addRoll({ lengthMm: 45_720 });
-    expect((await loft.run('adjustYardage', id, 47_092, 'Measured')).message).toBe(
+    const id = await loft.addRoll({ length: yards(50) });
+    expect((await loft.run('adjustYardage', id, yards(51.5), 'Measured')).message).toBe(
       'Must be between 0 and the original length, 50 yd',
     );
-    expect((await loft.run('adjustYardage', id, -1, 'Measured')).kind).toBe('refused');
-    await loft.must('adjustYardage', id, 47_092, 'Measured', true);
-    expect(await loft.roll(id)).toMatchObject({ originalLengthMm: 47_092, remainingLengthMm: 47_092 });
+    expect((await loft.run('adjustYardage', id, mm(-1), 'Measured')).kind).toBe('refused');
+    await loft.must('adjustYardage', id, yards(51.5), 'Measured', true);
+    expect(await loft.roll(id)).toMatchObject({ originalLength: yards(51.5), remainingLength: yards(51.5) });
   });
 
   test('takes a 100 m roll once Longest roll is raised, up to 500 m', async () => {
     const loft = await openLoft();
-    const long = [rollDraft({ lengthMm: 100_000 })];
+    const long = [rollDraft({ length: mm(100_000) })];
     expect((await loft.run('addRolls', long)).message).toBe('Cannot be more than 60,000 mm');
-    expect((await loft.run('changeSettings', { longestRollMm: 500_001 })).kind).toBe('refused');
-    await loft.must('changeSettings', { longestRollMm: 100_000 });
+    expect((await loft.run('changeSettings', { longestRoll: mm(500_001) })).kind).toBe('refused');
+    await loft.must('changeSettings', { longestRoll: mm(100_000) });
     const [id] = (await loft.must('addRolls', long)).value;
-    await loft.must('changeSettings', { longestRollMm: 60_000 });
+    await loft.must('changeSettings', { longestRoll: mm(60_000) });
     expect((await loft.run('updateRoll', id, edit({ label: 'Still editable' }))).kind).toBe('done');
   });
 });
 
 describe('an offcut', () => {
-  const offcut = (batchId, size = {}) => ({ label: 'Strip', widthMm: 700, lengthMm: 1500, batchId, ...size });
+  const offcut = (batchId, size = {}) => ({
+    label: 'Strip',
+    width: mm(700),
+    length: mm(1500),
+    batchId,
+    ...size,
+  });
 
   async function keptFromWaste() {
     const loft = await openLoft();
     const rollId = await loft.addRoll();
-    const panelId = await loft.addPanel(await loft.addProject(), { rollId, widthMm: 700 });
+    const panelId = await loft.addPanel(await loft.addProject(), { rollId, width: mm(700) });
     const cut = await loft.must('cutPanels', [panelId]);
     const { batchId } = await loft.panel(panelId);
     const offcutId = (await loft.must('keepOffcut', rollId, offcut(batchId))).value;
@@ -75,28 +85,28 @@ describe('an offcut', () => {
     const loft = await openLoft();
     const rollId = await loft.addRoll();
     const id = (await loft.must('keepOffcut', rollId, offcut(null))).value;
-    expect((await loft.roll(rollId)).remainingLengthMm).toBe(8500);
+    expect((await loft.roll(rollId)).remainingLength).toBe(mm(8500));
     expect(await loft.roll(id)).toMatchObject({
       parentRollId: rollId,
-      remainingLengthMm: 1500,
+      remainingLength: mm(1500),
       low: false,
       littleFree: false,
     });
     expect((await loft.read('dashboard', '2027-01-06')).lowestRolls.map((roll) => roll.id)).toEqual([rollId]);
-    expect(await loft.read('offcutsNear', 700, 1500)).toMatchObject([{ id }]);
-    expect(await loft.read('offcutsNear', 800, 1500)).toEqual([]);
+    expect(await loft.read('offcutsHolding', mm(700), mm(1500))).toMatchObject([{ id }]);
+    expect(await loft.read('offcutsHolding', mm(701), mm(1500))).toEqual([]);
   });
 
   test('from waste is not deducted again, and cannot be more than the waste', async () => {
     const loft = await keptFromWaste();
-    expect((await loft.roll(loft.rollId)).remainingLengthMm).toBe(8000);
+    expect((await loft.roll(loft.rollId)).remainingLength).toBe(mm(8000));
     expect((await loft.run('keepOffcut', loft.rollId, offcut(loft.batchId))).message).toBe(
       'That cut left only 0.55 m² of waste',
     );
     expect(
-      (await loft.run('keepOffcut', loft.rollId, offcut(loft.batchId, { widthMm: 50, lengthMm: 2001 })))
+      (await loft.run('keepOffcut', loft.rollId, offcut(loft.batchId, { width: mm(50), length: mm(2001) })))
         .field,
-    ).toBe('lengthMm');
+    ).toBe('length');
   });
 
   test.each([
@@ -106,14 +116,14 @@ describe('an offcut', () => {
     const loft = await keptFromWaste();
     expect((await loft.run('revertCuts', [loft.panelId])).question.message).toContain('Strip');
     await loft.answering([answer], 'revertCuts', [loft.panelId]);
-    expect((await loft.roll(loft.rollId)).remainingLengthMm).toBe(remainingMm);
+    expect((await loft.roll(loft.rollId)).remainingLength).toBe(mm(remainingMm));
     expect((await loft.roll(loft.offcutId)) !== null).toBe(kept);
   });
 
   test('that another job has reserved is kept when its cut is reverted, and regains its price', async () => {
     const loft = await keptFromWaste();
     await loft.must('updateRoll', loft.rollId, edit({ priceCents: 900 }));
-    await loft.must('setHold', loft.offcutId, await loft.addProject({ name: 'B' }), 500);
+    await loft.must('setHold', loft.offcutId, await loft.addProject({ name: 'B' }), mm(500));
     expect((await loft.run('revertCuts', [loft.panelId])).question.choices).toMatchObject([
       { value: 'keep' },
     ]);
@@ -136,7 +146,7 @@ test('an archived roll keeps its history, out of the lists and the dashboard', a
   expect(await loft.read('rollPage', {}, EVERYTHING)).toEqual([]);
   expect((await loft.read('dashboard', '2027-01-06')).lowestRolls).toEqual([]);
   expect(await loft.read('rollPage', { archived: true }, EVERYTHING)).toMatchObject([
-    { id: rollId, reservedMm: 0 },
+    { id: rollId, reserved: 0 },
   ]);
   expect(await loft.read('panelPage', { cutFromRollId: rollId }, EVERYTHING)).toMatchObject([{ id: cut }]);
   expect((await loft.panel(marked)).rollId).toBeNull();

@@ -1,14 +1,15 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
-import { formatStock, NOTHING, span, toSixteenths } from '../../domain/lengths';
+import { formatStock, longer, minus, NOTHING, plus, type Length } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
+import { usedOf } from '../../domain/stock';
 import { countOf, searchKey, sortKey, tidied } from '../../domain/text';
 import { rollProblems, usedProblem } from '../../domain/validation';
 import { insertAll } from '../bulk';
-import { entries, panels, plans, reservations, rolls, type Roll } from '../schema';
+import { entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } from '../schema';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
-import { post, type Posting } from './ledger';
+import { confirmSlivers, post } from './ledger';
 
 const DRAFT_FIELDS = [
   'label',
@@ -16,9 +17,9 @@ const DRAFT_FIELDS = [
   'color',
   'weightOz',
   'weightUnit',
-  'widthMm',
-  'originalLengthMm',
-  'remainingLengthMm',
+  'width',
+  'originalLength',
+  'remainingLength',
   'dyeLot',
   'shelf',
   'priceCents',
@@ -26,11 +27,11 @@ const DRAFT_FIELDS = [
   'oneWay',
 ] as const satisfies (keyof RollDraft)[];
 
-/** `storedLengthMm` is always allowed, so that lowering "Longest roll" never locks a longer roll. */
-export function checkedRoll(tx: Transaction, given: RollDraft, storedLengthMm = 0, detail?: string) {
+/** `storedLength` is always allowed, so that lowering "Longest roll" never locks a longer roll. */
+export function checkedRoll(tx: Transaction, given: RollDraft, storedLength = NOTHING, detail?: string) {
   const draft = tidied(pick(given, DRAFT_FIELDS), 'label');
-  const longestRollMm = Math.max(tx.settings.longestRollMm, storedLengthMm);
-  refuseProblems(rollProblems(draft, { ...tx.settings, longestRollMm }), detail);
+  const longestRoll = longer(tx.settings.longestRoll, storedLength);
+  refuseProblems(rollProblems(draft, { ...tx.settings, longestRoll }), detail);
   const findBy = [draft.label, draft.material, draft.color, draft.dyeLot, draft.shelf].filter(Boolean);
   return { ...draft, searchKey: searchKey(findBy.join(' ')), sortKey: sortKey(draft.label) };
 }
@@ -38,7 +39,6 @@ export function checkedRoll(tx: Transaction, given: RollDraft, storedLengthMm = 
 export const newRoll = (tx: Transaction, roll: ReturnType<typeof checkedRoll>) => ({
   ...roll,
   id: tx.newId(),
-  remainingSixteenths: toSixteenths(roll.remainingLengthMm),
   countedAtEntry: 0,
   isOffcut: false,
   createdAt: tx.now,
@@ -49,27 +49,28 @@ export const addRolls =
   (drafts: readonly RollDraft[]): Command<string[]> =>
   async (tx) => {
     const added = drafts.map((draft) =>
-      newRoll(tx, checkedRoll(tx, draft, 0, drafts.length > 1 ? `Roll ${draft.label}` : undefined)),
+      newRoll(tx, checkedRoll(tx, draft, NOTHING, drafts.length > 1 ? `Roll ${draft.label}` : undefined)),
     );
+    confirmSlivers(tx, ...added.flatMap((roll) => [roll.originalLength, roll.remainingLength]));
     await insertAll(tx.db, rolls, added);
     await insertAll(
       tx.db,
       entries,
       added
-        .filter((roll) => roll.remainingLengthMm < roll.originalLengthMm)
+        .filter((roll) => roll.remainingLength < roll.originalLength)
         .map((roll) => ({
           id: tx.newId(),
           rollId: roll.id,
           entryNo: 1,
-          deltaMm: roll.remainingLengthMm - roll.originalLengthMm,
-          originalDeltaMm: 0,
-          balanceMm: roll.remainingLengthMm,
+          delta: minus(roll.remainingLength, roll.originalLength),
+          originalDelta: NOTHING,
+          balance: roll.remainingLength,
           reason: 'Manual' as const,
           note: 'Already part-used',
           createdAt: tx.now,
         })),
     );
-    if (added.length > 1) tx.report(`${countOf(added.length, 'roll')} added`);
+    tx.offerUndo(`${added.length === 1 ? added[0]?.label : countOf(added.length, 'roll')} added`);
     return added.map(({ id }) => id);
   };
 
@@ -77,57 +78,49 @@ export const addRolls =
 export async function changeLengths(
   tx: Transaction,
   roll: Roll,
-  originalLengthMm: number,
-  counted?: { lengthMm: number; note: string },
+  originalLength: Length,
+  counted?: { length: Length; note: string },
 ): Promise<Roll> {
-  const originalChangeMm = originalLengthMm - roll.originalLengthMm;
-  const changeMm = counted ? counted.lengthMm - roll.remainingLengthMm - originalChangeMm : 0;
+  const originalChange = minus(originalLength, roll.originalLength);
+  confirmSlivers(tx, originalChange && originalLength, counted?.length);
+  const change = counted ? minus(counted.length, plus(roll.remainingLength, originalChange)) : NOTHING;
   const note = counted?.note ?? 'Original length changed';
-  const posting: Posting = {
-    reason: 'Manual',
-    change: counted ? span(changeMm) : NOTHING,
-    originalChangeMm,
-    note,
-  };
-  const posted = await post(tx, roll, [posting]);
+  const posted = await post(tx, roll, [{ reason: 'Manual', change, originalChange, note }]);
   if (counted)
-    await tx.db
-      .update(rolls)
-      .set({ countedAtEntry: posted.firstEntryNo, remainingSixteenths: toSixteenths(counted.lengthMm) })
-      .where(eq(rolls.id, roll.id));
+    await tx.db.update(rolls).set({ countedAtEntry: posted.firstEntryNo }).where(eq(rolls.id, roll.id));
   return posted.roll;
 }
 
 /** A length that the person did not touch is left out, so that a stale form cannot write it back. */
-export type RollEdit = Omit<RollDraft, 'originalLengthMm' | 'remainingLengthMm'> & Partial<RollDraft>;
+export type RollEdit = Omit<RollDraft, 'originalLength' | 'remainingLength'> & Partial<RollDraft>;
 
 export const updateRoll =
   (id: string, edit: RollEdit): Command =>
   async (tx) => {
     const stored = await findRoll(tx, id);
-    const newOriginalMm = edit.originalLengthMm ?? stored.originalLengthMm;
-    const usedMm = stored.originalLengthMm - stored.remainingLengthMm;
-    if (edit.remainingLengthMm === undefined)
-      refuseProblems({ originalLengthMm: usedProblem(newOriginalMm, usedMm, tx.system) });
+    const newOriginal = edit.originalLength ?? stored.originalLength;
+    const used = usedOf(stored);
+    if (edit.remainingLength === undefined)
+      refuseProblems({ originalLength: usedProblem(newOriginal, used, tx.system) });
 
     const lengths = {
-      originalLengthMm: newOriginalMm,
-      remainingLengthMm: edit.remainingLengthMm ?? newOriginalMm - usedMm,
+      originalLength: newOriginal,
+      remainingLength: edit.remainingLength ?? minus(newOriginal, used),
     };
-    const { originalLengthMm, remainingLengthMm, ...fields } = checkedRoll(
+    const { originalLength, remainingLength, ...fields } = checkedRoll(
       tx,
       { ...edit, ...lengths },
-      stored.originalLengthMm,
+      stored.originalLength,
     );
     await tx.db.update(rolls).set(fields).where(eq(rolls.id, id));
 
-    const recounted = remainingLengthMm !== originalLengthMm - usedMm;
-    if (!recounted && originalLengthMm === stored.originalLengthMm) return;
+    const recounted = remainingLength !== originalLength - used;
+    if (!recounted && originalLength === stored.originalLength) return;
     const counted = recounted
-      ? { lengthMm: remainingLengthMm, note: 'Length edited on the roll form' }
+      ? { length: remainingLength, note: 'Length edited on the roll form' }
       : undefined;
-    await changeLengths(tx, stored, originalLengthMm, counted);
-    tx.offerUndo(`${fields.label} now has ${formatStock(remainingLengthMm, tx.system)}`);
+    await changeLengths(tx, stored, originalLength, counted);
+    tx.offerUndo(`${fields.label} now has ${formatStock(remainingLength, tx.system)}`);
   };
 
 async function panelsOn({ db }: Transaction, rollId: string) {
@@ -144,7 +137,8 @@ const needAnotherRoll = (marked: number) =>
 export const deleteRoll =
   (id: string): Command =>
   async (tx) => {
-    const { label } = await findRoll(tx, id);
+    const roll = await findRoll(tx, id);
+    const { label, fromCutId, width, originalLength: length } = roll;
     const { cut, marked } = await panelsOn(tx, id);
     tx.confirm(
       `Delete ${label}?`,
@@ -156,6 +150,8 @@ export const deleteRoll =
       'Delete',
       'danger',
     );
+    if (fromCutId && usedOf(roll))
+      await tx.db.insert(spentOffcuts).values({ id, fromCutId, label, width, length });
     await tx.db.delete(rolls).where(eq(rolls.id, id));
     tx.offerUndo(`${label} deleted`);
   };
@@ -164,15 +160,15 @@ export const deleteRoll =
 export const setArchived =
   (id: string, archived: boolean): Command =>
   async (tx) => {
-    const { label, remainingLengthMm } = await findRoll(tx, id);
+    const { label, remainingLength } = await findRoll(tx, id);
     if (archived) {
       const { marked } = await panelsOn(tx, id);
       const held = await tx.db.delete(reservations).where(eq(reservations.rollId, id)).returning();
-      if (marked || held.some(({ holdLeftMm }) => holdLeftMm))
+      if (marked || held.some(({ holdLeft }) => holdLeft))
         tx.confirm(
           `Archive ${label}?`,
           [
-            `It still has ${formatStock(remainingLengthMm, tx.system)}, and its reservations are released.`,
+            `It still has ${formatStock(remainingLength, tx.system)}, and its reservations are released.`,
             needAnotherRoll(marked),
           ],
           'Archive',

@@ -8,6 +8,6 @@ export const changeSettings =
   async (tx) => {
     const chosen = { ...tx.settings, ...changes };
     refuseProblems(settingsProblems(chosen));
-    await tx.db.update(settings).set(chosen);
+    await tx.db.update(settings).set(changes);
     tx.settings = chosen;
   };

@@ -3,12 +3,13 @@ import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
 import { Database } from '../database';
 import { addPanels, addRolls, revertCuts, undo } from '.';
+import { mm, toMm } from '../../domain/lengths';
 
 async function afterCut() {
   const loft = await openLoft();
   const rollId = await loft.addRoll();
   const projectId = await loft.addProject();
-  const ids = await loft.addPanels(projectId, 2, { rollId, widthMm: 700 });
+  const ids = await loft.addPanels(projectId, 2, { rollId, width: mm(700) });
   return { ...loft, rollId, projectId, ids, cut: await loft.must('cutPanels', ids) };
 }
 
@@ -16,7 +17,11 @@ test('corrects the ledger with new entries, once', async () => {
   const loft = await afterCut();
   await loft.must('undo', loft.cut.undoToken);
   expect(
-    (await loft.statement(loft.rollId)).map((entry) => [entry.reason, entry.deltaMm, entry.balanceMm]),
+    (await loft.statement(loft.rollId)).map((entry) => [
+      entry.reason,
+      toMm(entry.delta),
+      toMm(entry.balance),
+    ]),
   ).toEqual([
     ['Cut', -1000, 9000],
     ['Cut', -1000, 8000],
@@ -29,7 +34,7 @@ test('corrects the ledger with new entries, once', async () => {
 test('an app that starts again on the same connection saves, and undoes only its own work', async () => {
   const { sqlite, database, ids, rollId, read } = await afterCut();
   const again = await Database.open(sqlite, database.environment);
-  const remaining = async () => (await read('rollDetail', rollId)).remainingLengthMm;
+  const remaining = async () => toMm((await read('rollDetail', rollId)).remainingLength);
 
   const { undoToken } = await again.run(revertCuts(ids));
   expect(await remaining()).toBe(10_000);
@@ -45,7 +50,7 @@ test.each([
   const loft = await afterCut();
   const before = loft.dump();
   await loft.must('undo', (await loft.must(command, target(loft))).undoToken);
-  expect(loft.dump()).toEqual(before);
+  expect(omit(loft.dump(), ['backup_state'])).toEqual(omit(before, ['backup_state']));
 });
 
 test('still works after an unrelated change', async () => {
@@ -78,7 +83,7 @@ describe('refuses, and changes nothing,', () => {
 
   test('when the roll was recounted', async () => {
     const loft = await afterCut();
-    await loft.must('adjustYardage', loft.rollId, 8000, 'Recount');
+    await loft.must('adjustYardage', loft.rollId, mm(8000), 'Recount');
     await expectRefusal(loft, loft.cut);
   });
 
@@ -111,7 +116,7 @@ describe('of an import', () => {
     const [projectId, olderRollId] = [await loft.addProject(), await loft.addRoll()];
     const olderPanelId = await loft.addPanel(projectId, { code: 'Older' });
     const before = loft.dump();
-    const partUsed = rollDraft({ remainingLengthMm: 5000 });
+    const partUsed = rollDraft({ remainingLength: mm(5000) });
     const rolls = await undoable(loft, addRolls([partUsed, rollDraft()]));
     const drafts = ['A', 'B'].map((code) => panelDraft({ code, rollId: olderRollId }));
     const panels = await undoable(loft, addPanels(projectId, drafts));

@@ -4,6 +4,7 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_loft.sql';
 import m0001 from './0001_tally_and_ledger_guard.sql';
 import m0002 from './0002_backup_state.sql';
+import m0003 from './0003_exact_lengths.sql';
 
 export default {
   journal,
@@ -11,5 +12,6 @@ export default {
     m0000,
     m0001,
     m0002,
+    m0003,
   },
 };

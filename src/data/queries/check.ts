@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
-import { NOTHING, type UnitSystem } from '../../domain/lengths';
-import type { Settings } from '../../domain/records';
+import { NOTHING } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import type { Progress } from '../../files/progress';
 import type { Db } from '../connection';
@@ -11,43 +10,48 @@ import type { Query } from '../transaction';
 const MOST_OF_A_KIND = 5;
 const JOBS_AT_ONCE = 25;
 
-/** Each selects the name of every record that breaks a rule. */
-const RULES = [
+/** Each selects the name of every record that breaks a rule. `unit` ends the names of the length columns. */
+export const rulesIn = (unit: 'mm' | 'nm') => [
   {
     breach: 'Its statement does not add up to its remaining length',
-    find: sql`select label from rolls where remaining_length_mm <>
-      original_length_mm + (select total(delta_mm) from yardage_adjustments where roll_id = rolls.id)`,
+    find: `select label from rolls where remaining_length_${unit} <>
+      original_length_${unit} + (select total(delta_${unit}) from yardage_adjustments where roll_id = rolls.id)`,
   },
   {
     breach: 'A running balance in its statement is wrong, or an entry is missing',
-    find: sql`select distinct label from yardage_adjustments as entry join rolls on rolls.id = entry.roll_id
+    find: `select distinct label from yardage_adjustments as entry join rolls on rolls.id = entry.roll_id
       left join yardage_adjustments as next on next.roll_id = entry.roll_id and next.entry_no = entry.entry_no + 1
-      where entry.balance_mm <> coalesce(next.balance_mm - next.delta_mm - next.original_delta_mm, remaining_length_mm)`,
+      where entry.balance_${unit} <> coalesce(next.balance_${unit} - next.delta_${unit} - next.original_delta_${unit}, remaining_length_${unit})`,
   },
   {
     breach: "Its cut length differs from the job's record of that cut",
-    find: sql`select code from panels left join cuts on cuts.panel_id = panels.id
-      where cut_length_mm is not cuts.length_mm
+    find: `select code from panels left join cuts on cuts.panel_id = panels.id
+      where cut_length_${unit} is not cuts.length_${unit}
         or (cuts.id is not null and (cuts.roll_id is not panels.roll_id or cuts.project_id <> panels.project_id))`,
   },
   {
     breach: "The dashboard's count of these panels is wrong",
-    find: sql`select status from panel_tally left join
+    find: `select status from panel_tally left join
       (select status, count(*) as actual from panels group by status) using (status) where count <> coalesce(actual, 0)`,
   },
 ];
 
-async function wrongReservations(db: Db, system: UnitSystem): Promise<number> {
+/** Their ids, a few at a time. */
+export async function jobsThatMayReserve(db: Db): Promise<string[][]> {
   const ids = await db.all<[string]>(
     sql`select id from projects where status <> 'Sewn' union select project_id from reservations`,
   );
+  return chunk(ids.flat(), JOBS_AT_ONCE);
+}
+
+export async function wrongReservations(db: Db): Promise<number> {
   let wrong = 0;
-  for (const projectIds of chunk(ids.flat(), JOBS_AT_ONCE)) {
-    const needs = new Map((await needsOf(db, projectIds, system)).map(({ id, need }) => [id, need]));
-    for (const { stored, open, usedMm } of await storedReservations(db, projectIds)) {
-      const { reservedMm } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.holdMm, usedMm);
+  for (const projectIds of await jobsThatMayReserve(db)) {
+    const needs = new Map((await needsOf(db, projectIds)).map(({ id, need }) => [id, need]));
+    for (const { stored, open, used } of await storedReservations(db, projectIds)) {
+      const { reserved } = reservedFor(needs.get(stored.id) ?? NOTHING, stored.hold, used);
       needs.delete(stored.id);
-      if (!open || reservedMm !== stored.reservedMm) wrong++;
+      if (!open || reserved !== stored.reserved) wrong++;
     }
     wrong += needs.size;
   }
@@ -73,26 +77,27 @@ export async function damageIn(db: Db, progress?: Progress): Promise<string[]> {
 }
 
 /** The rules that the records break, in words. */
-export async function breachesIn(db: Db, { unitSystem }: Settings, progress?: Progress): Promise<string[]> {
+export async function breachesIn(db: Db, progress?: Progress): Promise<string[]> {
   const problems: string[] = [];
   await progress?.(0);
   const orphans = await db.all(sql`pragma foreign_key_check`);
   if (orphans.length)
     problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-  for (const [index, { breach, find }] of RULES.entries()) {
-    await progress?.((index + 1) / (RULES.length + 1));
-    for (const [name] of await db.all<[string]>(sql`${find} limit ${MOST_OF_A_KIND}`))
+  const rules = rulesIn('nm');
+  for (const [index, { breach, find }] of rules.entries()) {
+    await progress?.((index + 1) / (rules.length + 1));
+    for (const [name] of await db.all<[string]>(sql.raw(`${find} limit ${MOST_OF_A_KIND}`)))
       problems.push(`${name}: ${breach}`);
   }
   await progress?.(1);
-  const wrong = await wrongReservations(db, unitSystem);
+  const wrong = await wrongReservations(db);
   if (wrong)
     problems.push(`${countOf(wrong, 'reservation does', 'reservations do')} not match the panels and holds`);
   return problems;
 }
 
 /** What is wrong with the records, in words. Empty when they are sound. */
-export const checkRecords = (): Query<string[]> => async (db, settings) => {
+export const checkRecords = (): Query<string[]> => async (db) => {
   const damage = await damageIn(db);
-  return damage.length ? damage : breachesIn(db, settings);
+  return damage.length ? damage : breachesIn(db);
 };

@@ -1,3 +1,4 @@
+import { mm } from '../../domain/lengths';
 import { openLoft } from '../../../test/loft';
 import { seedLoft, USUAL } from '../../../test/seededLoft';
 
@@ -66,7 +67,7 @@ test.each([
 test('a command takes as many statements for twelve panels as for one, and scans no large table', async () => {
   const counts = [];
   for (const count of [1, 12]) {
-    const rollId = await loft.addRoll({ lengthMm: 60_000 });
+    const rollId = await loft.addRoll({ length: mm(60_000) });
     const ids = await loft.addPanels(await loft.addProject(), count, { rollId });
     const steps = [];
     for (const command of ['cutPanels', 'revertCuts', 'deletePanels']) {

@@ -2,6 +2,7 @@ import { and, count, eq, isNull, lte, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { addDays, startOf, weekOf } from '../../domain/days';
+import { nm } from '../../domain/lengths';
 import type { Day, Settings } from '../../domain/records';
 import type { Db } from '../connection';
 import { panelTally, projects, rolls } from '../schema';
@@ -18,8 +19,8 @@ export const loftTotals = () => async (db: Db) => {
       .select({
         status: projects.status,
         count: count(),
-        luffCount: count(projects.luffMm),
-        luffTotalMm: sql<number>`total(${projects.luffMm})`,
+        luffCount: count(projects.luff),
+        luffTotal: sql<number>`total(${projects.luff})`,
       })
       .from(projects)
       .groupBy(projects.status),
@@ -32,7 +33,7 @@ export const loftTotals = () => async (db: Db) => {
     panels: { Marked: 0, Cut: 0, Sewn: 0, ...byStatus(tally) },
     totalProjects: sumBy(jobs, (row) => row.count),
     projects: { Lofted: 0, Measured: 0, Sewn: 0, ...byStatus(jobs) },
-    averageLuffMm: luffCount ? Math.round(sumBy(jobs, (row) => row.luffTotalMm) / luffCount) : null,
+    averageLuff: luffCount ? nm(sumBy(jobs, (row) => row.luffTotal) / luffCount) : null,
   };
 };
 
@@ -51,12 +52,12 @@ const overbookedLines = linesWhere(
   () => sql`${rolls.id} in (select roll_id from reservations) and ${overbooked}`,
 );
 
-async function jobsShortOfCloth(db: Db, { unitSystem }: Settings) {
-  const short = (await overbookedLines(db, unitSystem)).filter((claim) => claim.shortMm);
+async function jobsShortOfCloth(db: Db) {
+  const short = (await overbookedLines(db)).filter((claim) => claim.short);
   return Object.entries(groupBy(short, (claim) => claim.projectId)).map(([id, claims]) => ({
     id,
     name: claims[0]?.projectName ?? '',
-    orders: claims.map(({ rollLabel, shortMm }) => ({ rollLabel, shortMm })),
+    shortfalls: claims.map(({ rollLabel, short, isOffcut }) => ({ rollLabel, short, isOffcut })),
   }));
 }
 
@@ -65,7 +66,7 @@ async function leastCloth(db: Db, settings: Settings) {
     .select()
     .from(rolls)
     .where(and(isNull(rolls.archivedAt), eq(rolls.isOffcut, false)))
-    .orderBy(rolls.remainingLengthMm)
+    .orderBy(rolls.remainingLength)
     .limit(3);
   return withAvailability(db, lowest, settings);
 }
@@ -90,7 +91,7 @@ export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
     loftTotals()(db),
     workByDay(db, today),
     jobsDue(db, today),
-    jobsShortOfCloth(db, settings),
+    jobsShortOfCloth(db),
   ]);
   return { today, ...totals, lowestRolls, week, due, short };
 };

@@ -1,6 +1,7 @@
 export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
 export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, widestPanel } from './panels';
+export { freeLabel, recentWaste } from './offcuts';
 export { panelsToPlan, planDetail, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
-export { offcutsNear, recentWaste, rollDetail, rollPage, statementPage } from './rolls';
+export { offcutsHolding, rollDetail, rollPage, statementPage } from './rolls';

@@ -1,14 +1,14 @@
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import type { UnitSystem } from '../../domain/lengths';
-import { remainingOn, serve } from '../../domain/stock';
+import { NOTHING } from '../../domain/lengths';
+import { serve } from '../../domain/stock';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { prepared, type Param, type Params } from '../prepared';
 import { projects, reservations, rolls } from '../schema';
 
 /** True of a roll on which more is reserved than remains. */
-export const overbooked = sql`${rolls.remainingLengthMm} < (select total(reserved_mm) from reservations where roll_id = rolls.id)`;
+export const overbooked = sql`${rolls.remainingLength} < (select total(reserved_nm) from reservations where roll_id = rolls.id)`;
 
 /** Makes a query for the jobs waiting on each of the chosen rolls, in their order, with what each is short of. */
 export function linesWhere<Values extends unknown[]>(whichRolls: (...params: Params<Values>) => SQL) {
@@ -18,22 +18,22 @@ export function linesWhere<Values extends unknown[]>(whichRolls: (...params: Par
         id: reservations.id,
         rollId: rolls.id,
         rollLabel: rolls.label,
-        remainingLengthMm: rolls.remainingLengthMm,
-        remainingSixteenths: rolls.remainingSixteenths,
+        remainingLength: rolls.remainingLength,
+        isOffcut: rolls.isOffcut,
         projectId: projects.id,
         projectName: projects.name,
-        holdLeftMm: reservations.holdLeftMm,
-        reserved: { mm: reservations.reservedMm, sixteenths: reservations.reservedSixteenths },
+        holdLeft: reservations.holdLeft,
+        reserved: reservations.reserved,
       })
       .from(rolls)
       .innerJoin(reservations, eq(reservations.rollId, rolls.id))
       .innerJoin(projects, eq(projects.id, reservations.projectId))
-      .where(and(whichRolls(...params), gt(reservations.reservedMm, 0)))
+      .where(and(whichRolls(...params), gt(reservations.reserved, NOTHING)))
       .orderBy(reservations.place, reservations.id),
   );
-  return async (db: Db, system: UnitSystem, ...values: Values) =>
+  return async (db: Db, ...values: Values) =>
     Object.values(groupBy(await claimsOn(db, ...values), (claim) => claim.rollId)).flatMap((line) =>
-      line[0] ? serve(line, remainingOn(line[0]), system) : [],
+      line[0] ? serve(line, line[0].remainingLength) : [],
     );
 }
 

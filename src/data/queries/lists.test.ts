@@ -1,3 +1,4 @@
+import { mm } from '../../domain/lengths';
 import { EVERYTHING, openLoft, panelDraft } from '../../../test/loft';
 
 test('search folds case and accents on both sides, and gives % and _ no meaning', async () => {
@@ -53,17 +54,17 @@ test('a copied project has Marked panels with no cut length', async () => {
   expect(await loft.panel(id)).toMatchObject({
     projectName: 'Sloop main (copy)',
     status: 'Marked',
-    cutLengthMm: null,
+    cutLength: null,
     rollId,
   });
 });
 
 test('the dashboard counts, averages, and shows the week', async () => {
   const loft = await openLoft();
-  expect(await loft.read('dashboard', '2027-01-06')).toMatchObject({ totalPanels: 0, averageLuffMm: null });
+  expect(await loft.read('dashboard', '2027-01-06')).toMatchObject({ totalPanels: 0, averageLuff: null });
 
-  const due = await loft.addProject({ luffMm: 9000, dueDate: '2027-01-13' });
-  const overdue = await loft.addProject({ luffMm: 6000, dueDate: '2027-01-05' });
+  const due = await loft.addProject({ luff: mm(9000), dueDate: '2027-01-13' });
+  const overdue = await loft.addProject({ luff: mm(6000), dueDate: '2027-01-05' });
   await loft.addProject({ dueDate: '2027-01-14' });
   await loft.must('setProjectStatus', await loft.addProject({ dueDate: '2027-01-01' }), 'Sewn');
   const ids = await loft.addPanels(due, 4);
@@ -76,7 +77,7 @@ test('the dashboard counts, averages, and shows the week', async () => {
     totalPanels: 4,
     panels: { Marked: 2, Cut: 1, Sewn: 1 },
     projects: { Lofted: 3, Measured: 0, Sewn: 1 },
-    averageLuffMm: 7500,
+    averageLuff: mm(7500),
     due: [{ id: overdue }, { id: due }],
   });
   expect(shown.week.filter(({ cut, sewn }) => cut + sewn)).toEqual([

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, gte, isNotNull, lt, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { addDays, startOf } from '../../domain/days';
-import type { Day, PanelStatus, Settings } from '../../domain/records';
+import type { Day, PanelStatus } from '../../domain/records';
 import { layRows } from '../../domain/rows';
 import { codeKey, countUp, nextCode } from '../../domain/text';
 import { among } from '../bulk';
@@ -25,15 +25,15 @@ const ROW = {
   id: panels.id,
   code: panels.code,
   status: panels.status,
-  widthMm: panels.widthMm,
-  lengthMm: panels.lengthMm,
-  seamAllowanceMm: panels.seamAllowanceMm,
+  width: panels.width,
+  length: panels.length,
+  seamAllowance: panels.seamAllowance,
   shape: panels.shape,
   projectId: panels.projectId,
   projectName: projects.name,
   rollId: panels.rollId,
   rollLabel: rolls.label,
-  rollWidthMm: rolls.widthMm,
+  rollWidth: rolls.width,
 };
 
 function matching({ status, projectId, cutFromRollId, worked }: PanelFilter) {
@@ -80,8 +80,8 @@ const panelWithLinks = prepared((db, id: Param<string>) =>
       ...getTableColumns(panels),
       projectName: projects.name,
       rollLabel: rolls.label,
-      rollWidthMm: rolls.widthMm,
-      cutSixteenths: cuts.sixteenths,
+      rollWidth: rolls.width,
+      rollArchivedAt: rolls.archivedAt,
       batchId: cuts.batchId,
       batchSize: cuts.batchSize,
       planId: plans.id,
@@ -133,37 +133,35 @@ export const nextPanel =
   };
 
 /** The simple rows that these panels would be cut in, roll by roll. */
-export const rowsToCut =
-  (panelIds: readonly string[]) =>
-  async (db: Db, { unitSystem }: Settings) => {
-    const chosen = await db
-      .select(ROW)
-      .from(panels)
-      .innerJoin(projects, eq(projects.id, panels.projectId))
-      .leftJoin(rolls, eq(rolls.id, panels.rollId))
-      .where(and(among(panels.id, panelIds), eq(sql`+${panels.status}`, 'Marked')))
-      .orderBy(projects.createdAt, panels.sortKey);
-    const byRoll = groupBy(chosen, (panel) => panel.rollId ?? '');
-    const used = await db
-      .select()
-      .from(rolls)
-      .where(among(rolls.id, Object.keys(byRoll)))
-      .orderBy(rolls.sortKey);
-    return {
-      plans: await plansHolding(db, panelIds),
-      withoutRoll: byRoll['']?.length ?? 0,
-      batches: used.map((roll) => ({ roll, rows: layRows(byRoll[roll.id] ?? [], roll.widthMm, unitSystem) })),
-    };
+export const rowsToCut = (panelIds: readonly string[]) => async (db: Db) => {
+  const chosen = await db
+    .select(ROW)
+    .from(panels)
+    .innerJoin(projects, eq(projects.id, panels.projectId))
+    .leftJoin(rolls, eq(rolls.id, panels.rollId))
+    .where(and(among(panels.id, panelIds), eq(sql`+${panels.status}`, 'Marked')))
+    .orderBy(projects.createdAt, panels.sortKey);
+  const byRoll = groupBy(chosen, (panel) => panel.rollId ?? '');
+  const used = await db
+    .select()
+    .from(rolls)
+    .where(among(rolls.id, Object.keys(byRoll)))
+    .orderBy(rolls.sortKey);
+  return {
+    plans: await plansHolding(db, panelIds),
+    withoutRoll: byRoll['']?.length ?? 0,
+    batches: used.map((roll) => ({ roll, rows: layRows(byRoll[roll.id] ?? [], roll.width) })),
   };
+};
 
 export type RowsToCut = Awaited<ReturnType<ReturnType<typeof rowsToCut>>>;
 
 export const widestPanel = (panelIds: readonly string[]) => async (db: Db) => {
   const [widest] = await db
-    .select({ widthMm: panels.widthMm, lengthMm: panels.lengthMm, seamAllowanceMm: panels.seamAllowanceMm })
+    .select({ width: panels.width, length: panels.length, seamAllowance: panels.seamAllowance })
     .from(panels)
     .where(among(panels.id, panelIds))
-    .orderBy(sql`width_mm + 2 * seam_allowance_mm desc`)
+    .orderBy(sql`width_nm + 2 * seam_allowance_nm desc`)
     .limit(1);
   return widest;
 };

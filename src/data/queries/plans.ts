@@ -1,10 +1,9 @@
 import { and, desc, eq, getTableColumns, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { longer, minus, NOTHING, plus, span, type Span } from '../../domain/lengths';
+import { excess, longer, minus, NOTHING, toMm, totalOf, type Length } from '../../domain/lengths';
 import { MOST_PLANNED } from '../../domain/plans/options';
 import type { Settings } from '../../domain/records';
 import type { Shape } from '../../domain/shape';
-import { remainingOn } from '../../domain/stock';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { panels, planPieces, plans, projects, rolls, type Roll } from '../schema';
@@ -26,7 +25,7 @@ export const projectPlans = (projectId: string) => (db: Db) =>
 /** The plans, still good, that any of these panels are in. */
 export const plansHolding = (db: Db, panelIds: readonly string[]) =>
   db
-    .select({ id: plans.id, lengthMm: plans.lengthMm, pieceCount: plans.pieceCount })
+    .select({ id: plans.id, length: plans.length, pieceCount: plans.pieceCount })
     .from(plans)
     .where(
       sql`not stale and id in (select plan_id from plan_pieces where ${among(sql`plan_pieces.id`, panelIds)})`,
@@ -45,9 +44,9 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
     .select({
       id: panels.id,
       code: panels.code,
-      widthMm: panels.widthMm,
-      lengthMm: panels.lengthMm,
-      seamAllowanceMm: panels.seamAllowanceMm,
+      width: panels.width,
+      length: panels.length,
+      seamAllowance: panels.seamAllowance,
       shape: panels.shape,
       freeToTurn: panels.freeToTurn,
       rollId: panels.rollId,
@@ -76,8 +75,6 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
 export type ToPlan = Awaited<ReturnType<ReturnType<typeof panelsToPlan>>>;
 export type PanelToPlan = ToPlan['panels'][number];
 
-const total = (lengths: Span[]) => lengths.reduce(plus, NOTHING);
-
 /**
  * Adds to each roll what these panels could take from it: what no other job has reserved, or else what their
  * own jobs have, less what those jobs still need from it for other panels.
@@ -88,16 +85,19 @@ export async function withRoom(db: Db, found: Roll[], panelIds: string[], settin
     .from(panels)
     .where(among(panels.id, panelIds));
   const own = jobs.map(({ id }) => id);
-  const needs = groupBy(await needsOf(db, own, settings.unitSystem, panelIds), (need) => need.rollId);
+  const needs = groupBy(await needsOf(db, own, panelIds), (need) => need.rollId);
   return (await withAvailability(db, found, settings)).map((roll) => {
     const ours = roll.line.filter((claim) => own.includes(claim.projectId));
     const others = roll.line.filter((claim) => !own.includes(claim.projectId));
-    const unclaimed = minus(remainingOn(roll), total(others.map((claim) => claim.reserved)));
-    const served = total(ours.map((claim) => minus(claim.reserved, span(claim.shortMm))));
-    const forOtherPanels = total((needs[roll.id] ?? []).map(({ need }) => need));
+    const unclaimed = minus(
+      roll.remainingLength,
+      totalOf(others, (claim) => claim.reserved),
+    );
+    const served = totalOf(ours, (claim) => minus(claim.reserved, claim.short));
+    const forOtherPanels = totalOf(needs[roll.id] ?? [], ({ need }) => need);
     return {
       ...roll,
-      room: longer(NOTHING, minus(longer(unclaimed, served), forOtherPanels)),
+      room: excess(longer(unclaimed, served), forOtherPanels),
       otherJobs: others.map((claim) => claim.projectName),
     };
   });
@@ -111,56 +111,57 @@ export const rollsToPlan = (panelIds: string[]) => async (db: Db, settings: Sett
   const found = await db
     .select()
     .from(rolls)
-    .where(and(isNull(rolls.archivedAt), or(gt(rolls.remainingLengthMm, 0), waitedOn)))
+    .where(and(isNull(rolls.archivedAt), or(gt(rolls.remainingLength, NOTHING), waitedOn)))
     .orderBy(rolls.sortKey);
   return withRoom(db, found, panelIds, settings);
 };
 
 /** Reads `PLANNED_AS`. */
 function asPlanned(text: string) {
-  type Stored = [number, number, number, string, string, number, string | null];
-  const [widthMm, lengthMm, seamAllowanceMm, , , freeToTurn, shape] = JSON.parse(text) as Stored;
+  type Stored = [Length, Length, Length, string, string, number, string | null];
+  const [width, length, seamAllowance, , , freeToTurn, shape] = JSON.parse(text) as Stored;
   return {
-    widthMm,
-    lengthMm,
-    seamAllowanceMm,
+    width,
+    length,
+    seamAllowance,
     freeToTurn: freeToTurn === 1,
     shape: shape === null ? null : (JSON.parse(shape) as Shape),
   };
 }
 
-/** A saved plan, with its panels as they were when it was made. */
-export const planDetail = (id: string) => async (db: Db, settings: Settings) => {
-  const [plan] = await db.select().from(plans).where(eq(plans.id, id));
-  if (!plan) return null;
+/** A plan's panels as they were when it was made, each with its place. */
+export async function piecesOfPlan(db: Db, planId: string) {
   const pieces = await db
     .select({
       piece: planPieces,
       code: panels.code,
       status: panels.status,
+      projectId: panels.projectId,
       projectName: projects.name,
       changed: sql<number>`${planPieces.plannedAs} <> ${PLANNED_AS}`,
     })
     .from(planPieces)
     .innerJoin(panels, eq(panels.id, planPieces.id))
     .innerJoin(projects, eq(projects.id, panels.projectId))
-    .where(eq(planPieces.planId, id))
+    .where(eq(planPieces.planId, planId))
     .orderBy(projects.createdAt, panels.sortKey);
+  return pieces.map(({ piece, changed, ...panel }) => ({
+    ...panel,
+    ...asPlanned(piece.plannedAs),
+    id: piece.id,
+    changed: changed === 1,
+    placement: { rotation: piece.rotation, x: toMm(piece.along), y: toMm(piece.across) },
+  }));
+}
+
+export const planDetail = (id: string) => async (db: Db, settings: Settings) => {
+  const [plan] = await db.select().from(plans).where(eq(plans.id, id));
+  if (!plan) return null;
+  const pieces = await piecesOfPlan(db, id);
   const stored = await db.select().from(rolls).where(eq(rolls.id, plan.rollId));
-  const panelIds = pieces.map(({ piece }) => piece.id);
+  const panelIds = pieces.map((piece) => piece.id);
   const [roll] = await withRoom(db, stored, panelIds, settings);
-  if (!roll) return null;
-  return {
-    ...plan,
-    roll,
-    pieces: pieces.map(({ piece, changed, ...panel }) => ({
-      ...panel,
-      ...asPlanned(piece.plannedAs),
-      id: piece.id,
-      changed: changed === 1,
-      placement: { rotation: piece.rotation, x: piece.alongUm / 1000, y: piece.acrossUm / 1000 },
-    })),
-  };
+  return roll ? { ...plan, roll, pieces } : null;
 };
 
 export type PlanDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof planDetail>>>>;

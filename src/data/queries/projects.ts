@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { clothKey, mixedLots } from '../../domain/cloth';
-import type { PanelStatus, ProjectType, Settings } from '../../domain/records';
+import type { Length } from '../../domain/lengths';
+import type { PanelStatus, ProjectType } from '../../domain/records';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
@@ -36,7 +37,7 @@ export const projectPage =
         status: projects.status,
         clientLabel: projects.clientLabel,
         dueDate: projects.dueDate,
-        luffMm: projects.luffMm,
+        luff: projects.luff,
         panelCount: panelsWhere('true'),
         sewnCount: PANEL_COUNTS.Sewn,
       })
@@ -81,7 +82,7 @@ const lotsWaiting = prepared((db, projectId: Param<string>) =>
     .select({ roll: rolls })
     .from(reservations)
     .innerJoin(rolls, eq(rolls.id, reservations.rollId))
-    .where(and(eq(reservations.projectId, projectId), isNotNull(rolls.dyeLot), sql`reserved_mm > 0`)),
+    .where(and(eq(reservations.projectId, projectId), isNotNull(rolls.dyeLot), sql`reserved_nm > 0`)),
 );
 
 /** The lots that the job has cut from, or is going to. */
@@ -90,11 +91,19 @@ export const lotsOf = (projectId: string) => async (db: Db) => {
   return [...cut, ...waiting.map(({ roll }) => ({ clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' }))];
 };
 
+/** Cloth from the waste of a job's own cut was counted with that cut. */
+const NOT_COUNTED_YET = sql`(cuts.within_batches is null or not exists (
+  select 1 from json_each(cuts.within_batches) cross join cuts as earlier on earlier.batch_id = value
+  where earlier.project_id = cuts.project_id))`;
+
+const usedWhere = (condition: string) =>
+  sql<Length>`total(${cuts.length}) filter (where ${NOT_COUNTED_YET} and ${sql.raw(condition)})`;
+
 /** What a job has used and paid, summed over its cuts. */
 export const CLOTH_USED = {
-  usedMm: sql<number>`total(${cuts.lengthMm})`,
-  spoiledMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.spoiled})`,
-  unpricedMm: sql<number>`total(${cuts.lengthMm}) filter (where ${cuts.costMillicents} is null)`,
+  used: usedWhere('true'),
+  spoiled: usedWhere('cuts.spoiled'),
+  unpriced: usedWhere('cuts.cost_millicents is null'),
   costCents: sql<number | null>`sum(${cuts.costMillicents}) / 1000.0`,
 };
 
@@ -117,21 +126,22 @@ const linesJoinedBy = linesWhere(
     sql`${rolls.id} in (select roll_id from reservations where project_id = ${projectId})`,
 );
 
-export const projectDetail =
-  (id: string) =>
-  async (db: Db, { unitSystem }: Settings) => {
-    // Sent together, since each statement is a trip to the database's thread and back.
-    const [[found], lines, lots, plans] = await Promise.all([
-      projectWithTotals(db, id),
-      linesJoinedBy(db, unitSystem, id),
-      lotsOf(id)(db),
-      projectPlans(id)(db),
-    ]);
-    if (!found) return null;
+/** What the job has reserved on each roll. */
+export const claimsOf = async (db: Db, projectId: string) =>
+  (await linesJoinedBy(db, projectId)).filter((claim) => claim.projectId === projectId);
 
-    const { project, counts, used, withoutRoll } = found;
-    const claims = lines.filter((claim) => claim.projectId === id);
-    return { ...project, counts, plans, cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) } };
-  };
+export const projectDetail = (id: string) => async (db: Db) => {
+  // Sent together, since each statement is a trip to the database's thread and back.
+  const [[found], claims, lots, plans] = await Promise.all([
+    projectWithTotals(db, id),
+    claimsOf(db, id),
+    lotsOf(id)(db),
+    projectPlans(id)(db),
+  ]);
+  if (!found) return null;
+
+  const { project, counts, used, withoutRoll } = found;
+  return { ...project, counts, plans, cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) } };
+};
 
 export type ProjectDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof projectDetail>>>>;

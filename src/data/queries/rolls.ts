@@ -1,26 +1,29 @@
 import { and, desc, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
+import type { Length } from '../../domain/lengths';
 import type { Material, Settings } from '../../domain/records';
-import { availability, isLow, remainingOn } from '../../domain/stock';
+import { availability, isLow } from '../../domain/stock';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { cuts, entries, rolls, type Roll } from '../schema';
+import { entries, rolls, type Roll } from '../schema';
 import { linesOnRolls } from './lines';
 import type { Page } from './page';
 
+const MOST_OFFCUTS = 3;
+
 /** Adds to each roll who is waiting on it, and what that leaves free. */
-export async function withAvailability(db: Db, found: Roll[], { unitSystem, lowThresholdMm }: Settings) {
+export async function withAvailability(db: Db, found: Roll[], { lowThreshold }: Settings) {
   const ids = found.map(({ id }) => id);
-  const claims = ids.length ? await linesOnRolls(db, unitSystem, ids) : [];
+  const claims = ids.length ? await linesOnRolls(db, ids) : [];
   const lines = groupBy(claims, (claim) => claim.rollId);
   return found.map((roll) => {
     const line = lines[roll.id] ?? [];
-    const available = availability(line, remainingOn(roll), unitSystem);
+    const available = availability(line, roll.remainingLength);
     const inUse = roll.archivedAt === null;
-    const low = inUse && isLow(roll, lowThresholdMm);
+    const low = inUse && isLow(roll, lowThreshold);
     const littleFree =
-      !low && !available.shortMm && isLow({ ...roll, remainingLengthMm: available.freeMm }, lowThresholdMm);
+      !low && !available.short && isLow({ ...roll, remainingLength: available.free }, lowThreshold);
     return { ...roll, ...available, line, low, littleFree: inUse && littleFree };
   });
 }
@@ -52,9 +55,8 @@ export const rollPage =
     return withAvailability(db, found, settings);
   };
 
-/** Offcuts that are about big enough, smallest first. The caller decides the exact fit. */
-export const offcutsNear = (widthMm: number, lengthMm: number) => async (db: Db, settings: Settings) => {
-  const roundingMm = 3;
+/** Offcuts with that much cloth free, smallest first. */
+export const offcutsHolding = (width: Length, length: Length) => async (db: Db, settings: Settings) => {
   const found = await db
     .select()
     .from(rolls)
@@ -62,12 +64,12 @@ export const offcutsNear = (widthMm: number, lengthMm: number) => async (db: Db,
       and(
         isNull(rolls.archivedAt),
         eq(rolls.isOffcut, true),
-        gte(rolls.widthMm, widthMm - roundingMm),
-        gte(rolls.remainingLengthMm, lengthMm - roundingMm),
+        gte(rolls.width, width),
+        sql`remaining_length_nm - (select total(reserved_nm) from reservations where roll_id = rolls.id) >= ${length}`,
       ),
     )
-    .orderBy(sql`${rolls.widthMm} * ${rolls.remainingLengthMm}`)
-    .limit(20);
+    .orderBy(sql`1.0 * width_nm * remaining_length_nm`)
+    .limit(MOST_OFFCUTS);
   return withAvailability(db, found, settings);
 };
 
@@ -91,30 +93,3 @@ const entriesOn = prepared((db, rollId: Param<string>, limit: Param<number>, off
 /** The newest entry first. */
 export const statementPage = (rollId: string, page: Page) => (db: Db) =>
   entriesOn(db, rollId, page.limit, page.offset);
-
-/** The waste that is left from one cut off this roll, or from each of its latest cuts. */
-export function wasteOf(db: Db, rollId: string, batchId?: string) {
-  const batchIds = batchId
-    ? sql`${batchId}`
-    : sql`select distinct batch_id from cuts where roll_id = ${rollId} order by entry_no desc limit 6`;
-  const offcutMm2 = sql`(select total(width_mm * original_length_mm) from rolls where from_cut_id = cuts.id)`;
-  // A spoiled panel is waste too.
-  const wasteMm2 = sql`iif(spoiled, length_mm * (select width_mm from rolls where id = cuts.roll_id), waste_mm2)`;
-  return db
-    .select({
-      batchId: cuts.batchId,
-      cutId: sql<string>`min(${cuts.id})`,
-      panelCount: cuts.batchSize,
-      panelCode: sql<string>`min(${entries.panelCode})`,
-      projectName: sql<string>`min(${entries.projectName})`,
-      length: { mm: sql<number>`sum(${cuts.lengthMm})`, sixteenths: sql<number>`sum(${cuts.sixteenths})` },
-      leftMm2: sql<number>`total(${wasteMm2} - ${offcutMm2})`,
-    })
-    .from(cuts)
-    .innerJoin(entries, and(eq(entries.rollId, cuts.rollId), eq(entries.entryNo, cuts.entryNo)))
-    .where(and(eq(sql`+${cuts.rollId}`, rollId), sql`${cuts.batchId} in (${batchIds})`))
-    .groupBy(cuts.batchId)
-    .orderBy(sql`max(${cuts.entryNo}) desc`);
-}
-
-export const recentWaste = (rollId: string, batchId?: string) => (db: Db) => wasteOf(db, rollId, batchId);

@@ -1,14 +1,23 @@
-import { MM_PER, toSixteenths, toWholeMm, type LengthKind, type UnitSystem } from './units';
+import { areaOfRectangle, lengthOf, nm, NM_PER, type Area, type Length } from './length';
+import type { LengthKind, UnitSystem } from './units';
 
 /** Cloth in hand rounds down and cloth wanted rounds up, so that neither flatters. */
 export type Rounding = 'down' | 'up' | 'nearest';
 
+const ROUND = { down: Math.floor, up: Math.ceil, nearest: Math.round };
+
+/** How many whole steps of so many nanometres the length is. */
+const countIn = (length: Length, step: number, rounding: Rounding) => ROUND[rounding](length / step);
+
 export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
-export const formatExact = (mm: number) => `${formatCount(mm)} mm`;
+export const formatMillimetres = (length: Length, rounding: Rounding = 'nearest') =>
+  `${formatCount(countIn(length, NM_PER.mm, rounding))} mm`;
+
+const SIXTEENTH = NM_PER.in / 16;
 
 /** `54 1/2`, with the fraction reduced. */
-export function inchesText(sixteenths: number): string {
+function fractionText(sixteenths: number): string {
   const whole = Math.floor(sixteenths / 16);
   const part = sixteenths % 16;
   if (part === 0) return String(whole);
@@ -16,51 +25,67 @@ export function inchesText(sixteenths: number): string {
   return `${whole ? `${whole} ` : ''}${part / common}/${16 / common}`;
 }
 
-export function feetText(mm: number): string {
-  const sixteenths = toSixteenths(mm);
+export const inchesText = (length: Length, rounding: Rounding = 'nearest') =>
+  fractionText(countIn(length, SIXTEENTH, rounding));
+
+export function feetText(length: Length): string {
+  const sixteenths = countIn(length, SIXTEENTH, 'nearest');
   const feet = Math.floor(sixteenths / 192);
   const rest = sixteenths % 192;
-  if (feet === 0) return `${inchesText(rest)} in`;
-  return rest ? `${feet} ft ${inchesText(rest)} in` : `${feet} ft`;
+  if (feet === 0) return `${fractionText(rest)} in`;
+  return rest ? `${feet} ft ${fractionText(rest)} in` : `${feet} ft`;
 }
 
-/** A figure that was typed comes back as typed, although its millimetres were rounded for storing. */
-export function hundredths(mm: number, unit: 'm' | 'yd', rounding: Rounding): number {
-  const nearest = Math.round((100 * mm) / MM_PER[unit]);
-  const stored = toWholeMm(nearest / 100, unit);
-  if (rounding === 'down' && stored > mm) return nearest - 1;
-  if (rounding === 'up' && stored < mm) return nearest + 1;
-  return nearest;
+export const yardsText = (length: Length, rounding: Rounding = 'down') =>
+  String(countIn(length, NM_PER.yd / 100, rounding) / 100);
+
+/** To a tenth of a millimetre, so that half an inch shows as 12.7 mm. */
+export const tenthsOf = (length: Length) => countIn(length, NM_PER.mm / 10, 'nearest');
+
+const metres = (length: Length, rounding: Rounding) =>
+  `${(countIn(length, NM_PER.cm, rounding) / 100).toFixed(2)} m`;
+
+export const formatStock = (length: Length, system: UnitSystem, rounding: Rounding = 'down') =>
+  system === 'metric' ? metres(length, rounding) : `${yardsText(length, rounding)} yd`;
+
+/** For a roll's details, its ledger and a calculator's result, which give metric lengths to the millimetre. */
+export const formatStockInFull = (length: Length, system: UnitSystem, rounding: Rounding = 'down') =>
+  system === 'metric' ? formatMillimetres(length, rounding) : formatStock(length, system, rounding);
+
+export const formatNeed = (length: Length, system: UnitSystem) => formatStock(length, system, 'up');
+
+/** A ledger's `−1.5 yd`. A change too small for its figure is never shown as 0. */
+export function formatChange(change: Length, system: UnitSystem): string {
+  const size = nm(Math.abs(change));
+  const figure = formatStockInFull(size, system, 'nearest');
+  if (!change) return figure;
+  const sign = change < 0 ? '−' : '+';
+  return figure.startsWith('0 ') ? `${sign}<${formatStockInFull(size, system, 'up')}` : sign + figure;
 }
 
-const metres = (mm: number, rounding: Rounding) => `${(hundredths(mm, 'm', rounding) / 100).toFixed(2)} m`;
+const sizeText = (length: Length, system: UnitSystem, rounding: Rounding) =>
+  system === 'metric' ? String(countIn(length, NM_PER.mm, rounding) / 10) : inchesText(length, rounding);
 
-export function formatStock(mm: number, system: UnitSystem, rounding: Rounding = 'down'): string {
-  return system === 'metric' ? metres(mm, rounding) : `${hundredths(mm, 'yd', rounding) / 100} yd`;
-}
+export const formatSize = (length: Length, system: UnitSystem, rounding: Rounding = 'nearest') =>
+  `${sizeText(length, system, rounding)} ${system === 'metric' ? 'cm' : 'in'}`;
 
-export const formatNeed = (mm: number, system: UnitSystem) => formatStock(mm, system, 'up');
+export const formatSizes = (width: Length, length: Length, system: UnitSystem) =>
+  `${sizeText(width, system, 'nearest')} × ${formatSize(length, system)}`;
 
-const sizeText = (mm: number, system: UnitSystem) =>
-  system === 'metric' ? String(mm / 10) : inchesText(toSixteenths(mm));
+export const formatEdge = (length: Length, system: UnitSystem) =>
+  system === 'metric' ? metres(length, 'nearest') : feetText(length);
 
-export const formatSize = (mm: number, system: UnitSystem) =>
-  `${sizeText(mm, system)} ${system === 'metric' ? 'cm' : 'in'}`;
-
-export const formatSizes = (widthMm: number, lengthMm: number, system: UnitSystem) =>
-  `${sizeText(widthMm, system)} × ${formatSize(lengthMm, system)}`;
-
-export const formatEdge = (mm: number, system: UnitSystem) =>
-  system === 'metric' ? metres(mm, 'nearest') : feetText(mm);
-
-export const formatAllowance = (mm: number, system: UnitSystem) =>
-  system === 'metric' ? formatExact(mm) : formatSize(mm, system);
+export const formatAllowance = (length: Length, system: UnitSystem) =>
+  system === 'metric' ? `${tenthsOf(length) / 10} mm` : formatSize(length, system);
 
 const FORMATS = { size: formatSize, allowance: formatAllowance, edge: formatEdge, stock: formatStock };
 
-export const formatLength = (mm: number, kind: LengthKind, system: UnitSystem) => FORMATS[kind](mm, system);
+export const formatLength = (length: Length, kind: LengthKind, system: UnitSystem) =>
+  FORMATS[kind](length, system);
 
-export function formatArea(mm2: number, system: UnitSystem): string {
-  const [side, label] = system === 'metric' ? [MM_PER.m, 'm²'] : [MM_PER.ft, 'ft²'];
-  return `${(Math.round((100 * mm2) / side ** 2 + 1e-7) / 100).toFixed(2)} ${label}`;
+export function formatArea(area: Area, system: UnitSystem): string {
+  const unit = system === 'metric' ? 'm' : 'ft';
+  const square = areaOfRectangle(lengthOf(1, unit), lengthOf(1, unit));
+  const hundredths = (100n * area + square / 2n) / square;
+  return `${(Number(hundredths) / 100).toFixed(2)} ${unit}²`;
 }

@@ -1,5 +1,5 @@
 export * from './entry';
-export * from './fit';
 export * from './format';
+export * from './length';
 export * from './parse';
 export * from './units';

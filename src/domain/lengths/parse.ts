@@ -1,8 +1,11 @@
-import { isMetric, MM_PER, toWholeMm, type Unit } from './units';
+import { lengthOf, NM_PER, totalOf, type Length, type Unit } from './length';
+import { isMetric } from './units';
 
 export type DecimalMark = '.' | ',';
 
-export type LengthReading = { ok: true; mm: number; unit: Unit } | { ok: false; error: string };
+/** `meanings` are the texts that settle a number which could be read in two ways. */
+export type LengthReading =
+  { ok: true; length: Length; unit: Unit } | { ok: false; error: string; meanings?: string[] };
 
 const LONGEST_TEXT = 40;
 
@@ -39,6 +42,7 @@ export function unitNamed(word: string): Unit | undefined {
 }
 
 function groupsThousands(mark: string, unit: Unit, decimalMark: DecimalMark): boolean {
+  if (mark === ' ') return true;
   if (unit === 'in') return mark !== decimalMark;
   return unit === 'mm' || unit === 'cm';
 }
@@ -85,7 +89,7 @@ function readTerms(text: string, assumed: Unit): { amount: string; unit: Unit }[
       word === undefined ? (before === 'ft' ? 'in' : before ? undefined : assumed) : unitNamed(word);
     if (!unit) throw new Unreadable(word ? `“${word}” is not a unit of length` : `“${amount}” needs a unit`);
     if (!amount) throw new Unreadable(`Put a number before ${unit}`);
-    if (before && (isMetric(before) !== isMetric(unit) || MM_PER[unit] >= MM_PER[before]))
+    if (before && (isMetric(before) !== isMetric(unit) || NM_PER[unit] >= NM_PER[before]))
       throw new Unreadable(`${unit} cannot follow ${before}`);
     terms.push({ amount, unit });
   }
@@ -101,13 +105,14 @@ export function parseLength(text: string, assumed: Unit, decimalMark: DecimalMar
     const terms = readTerms(tidied, assumed);
     const last = terms.at(-1);
     if (!last) throw new Unreadable('Enter a length');
-    const mm = terms.reduce(
-      (sum, { amount, unit }) => sum + readAmount(amount, unit, decimalMark) * MM_PER[unit],
-      0,
+    const length = totalOf(terms, ({ amount, unit }) =>
+      lengthOf(readAmount(amount, unit, decimalMark), unit),
     );
-    return { ok: true, mm: toWholeMm(mm, 'mm'), unit: last.unit };
+    return { ok: true, length, unit: last.unit };
   } catch (error) {
     if (error instanceof Unreadable) return { ok: false, error: error.message };
     throw error;
   }
 }
+
+export const namesUnit = (text: string) => /[a-z'"’”′″]/i.test(text);

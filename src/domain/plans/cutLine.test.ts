@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { mm } from '../lengths';
 import { areaOf, boundsOf } from '../../planner/geometry';
 import { outlineOf } from '../shape';
 import { cutLineOf } from './cutLine';
@@ -18,21 +19,23 @@ test('a cut line keeps the allowance all round, within (w + 2a) × (l + 2a)', ()
   const panels = fc.tuple(size, size, fc.nat(100), fc.nat(100), fc.boolean());
   const holds = ([widthMm, lengthMm, a, percent, square]) => {
     const endWidthMm = Math.floor((widthMm * percent) / 100);
-    const shape = endWidthMm ? { kind: 'taper', endWidthMm, square } : { kind: 'triangle', square };
-    const panel = { widthMm, lengthMm, seamAllowanceMm: a, shape };
-    const line = cutLineOf(panel, 'metric');
+    const shape = endWidthMm
+      ? { kind: 'taper', endWidth: mm(endWidthMm), square }
+      : { kind: 'triangle', square };
+    const panel = { width: mm(widthMm), length: mm(lengthMm), seamAllowance: mm(a), shape };
+    const line = cutLineOf(panel);
     expect(boundsOf(line)).toEqual({ minX: 0, minY: 0, maxX: lengthMm + 2 * a, maxY: widthMm + 2 * a });
     for (const [x, y] of outlineOf(panel)) expect(distanceTo(line, [x + a, y + a])).toBeGreaterThan(a - 0.01);
   };
-  fc.assert(fc.property(panels, holds), { seed: 1, numRuns: 300 });
+  return fc.assert(fc.property(panels, holds), { seed: 1, numRuns: 300 });
 });
 
 test('a triangle keeps its shape, rather than filling its bounds', () => {
   const panel = {
-    widthMm: 1000,
-    lengthMm: 1000,
-    seamAllowanceMm: 10,
+    width: mm(1000),
+    length: mm(1000),
+    seamAllowance: mm(10),
     shape: { kind: 'triangle', square: true },
   };
-  expect(areaOf(cutLineOf(panel, 'metric'))).toBeCloseTo(534_528, -2);
+  expect(areaOf(cutLineOf(panel))).toBeCloseTo(534_528, -2);
 });

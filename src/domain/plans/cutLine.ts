@@ -2,7 +2,7 @@ import { area, EndType, FillRule, inflatePaths, intersect, JoinType } from 'clip
 import { maxBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { cutLength, cutWidth } from '../calculators';
-import { shownMm, span, type UnitSystem } from '../lengths';
+import { toMm } from '../lengths';
 import { rectangle, type Outline, type Point } from '../lengths/outlines';
 import type { PanelSize } from '../records';
 import { outlineOf, type Shape } from '../shape';
@@ -35,25 +35,22 @@ function grow(outline: Outline, allowance: number, length: number, width: number
 
 const remembered = new WeakMap<Shape, { key: string; line: Outline }>();
 
-/**
- * The line that the shears follow: the outline grown by its allowance, within (w + 2a) × (l + 2a) from the
- * origin. Its sizes are those that `system` shows, so that what fits on paper fits on the cloth.
- */
-export function cutLineOf(panel: ShapedPanel, system: UnitSystem): Outline {
-  const { shape, lengthMm, widthMm, seamAllowanceMm } = panel;
-  const [length, width] = [shownMm(cutLength(panel), system), shownMm(cutWidth(panel), system)];
+/** The line that the shears follow: the outline grown by its allowance, within (w + 2a) × (l + 2a) from the origin. */
+export function cutLineOf(panel: ShapedPanel): Outline {
+  const { shape } = panel;
+  const [length, width, allowance] = [
+    toMm(cutLength(panel)),
+    toMm(cutWidth(panel)),
+    toMm(panel.seamAllowance),
+  ];
   if (!shape) return rectangle(length, width);
-  const key = [system, lengthMm, widthMm, seamAllowanceMm].join();
+  if (!allowance) return outlineOf(panel);
+  const key = [length, width, allowance].join();
   const known = remembered.get(shape);
   if (known?.key === key) return known.line;
 
-  const allowance = shownMm(span(seamAllowanceMm), system);
-  // An imported outline is exact already, and only gives up what rounding its bounds took.
-  const most = shape.kind === 'imported' ? 1 : Infinity;
-  const along = Math.min(most, (length - 2 * allowance) / lengthMm);
-  const across = Math.min(most, (width - 2 * allowance) / widthMm);
-  const outline = outlineOf(panel).map(([x, y]): Point => [allowance + x * along, allowance + y * across]);
-  const line = allowance ? grow(outline, allowance, length, width) : outline;
+  const outline = outlineOf(panel).map(([x, y]): Point => [allowance + x, allowance + y]);
+  const line = grow(outline, allowance, length, width);
   remembered.set(shape, { key, line });
   return line;
 }

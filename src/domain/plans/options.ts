@@ -1,53 +1,47 @@
 import { cutLength, cutWidth } from '../calculators';
-import { fits, formatAllowance, minus, span, times, type UnitSystem } from '../lengths';
+import { formatAllowance, mm, NOTHING, type Length, type UnitSystem } from '../lengths';
 import type { PanelDraft, RollDraft } from '../records';
+import { isWithin } from '../validation';
 
 export const MOST_PLANNED = 2000;
-const MOST_SPACING_MM = 200;
+const MOST_SPACING = mm(200);
 
 export interface PlanOptions {
   /** The least distance between two pieces. */
-  gapMm: number;
+  gap: Length;
   /** Left clear along each edge of the cloth. */
-  marginMm: number;
+  margin: Length;
   straightCuts: boolean;
 }
 
-export const PLAIN: PlanOptions = { gapMm: 0, marginMm: 0, straightCuts: false };
+export const PLAIN: PlanOptions = { gap: NOTHING, margin: NOTHING, straightCuts: false };
 
 export type PlanPanel = Omit<PanelDraft, 'notes'>;
-export type PlanCloth = Pick<RollDraft, 'widthMm' | 'oneWay'>;
+export type PlanCloth = Pick<RollDraft, 'width' | 'oneWay'>;
 
 /** A layout that suits one cloth suits any other with the same key. */
-export const layingKey = ({ widthMm, oneWay }: PlanCloth) => `${widthMm}/${oneWay}`;
+export const layingKey = ({ width, oneWay }: PlanCloth) => `${width}/${oneWay}`;
 
-export const spacingProblem = (mm: number, system: UnitSystem) =>
-  Number.isInteger(mm) && mm >= 0 && mm <= MOST_SPACING_MM
+export const spacingProblem = (spacing: Length, system: UnitSystem) =>
+  isWithin(spacing, MOST_SPACING)
     ? undefined
-    : `Must be between 0 and ${formatAllowance(MOST_SPACING_MM, system)}`;
-
-export const withinMargins = (cloth: PlanCloth, { marginMm }: PlanOptions) =>
-  minus(span(cloth.widthMm), times(span(marginMm), 2));
+    : `Must be between 0 and ${formatAllowance(MOST_SPACING, system)}`;
 
 /** The panels that lie across this cloth in no way that they may turn. */
 export function tooWideFor<Panel extends PlanPanel>(
   panels: readonly Panel[],
   cloth: PlanCloth,
   options: PlanOptions,
-  system: UnitSystem,
 ): Panel[] {
-  const room = withinMargins(cloth, options);
-  return panels.filter(
-    (panel) =>
-      !fits(cutWidth(panel), room, system) && !(panel.freeToTurn && fits(cutLength(panel), room, system)),
-  );
+  const room = cloth.width - 2 * options.margin;
+  return panels.filter((panel) => cutWidth(panel) > room && !(panel.freeToTurn && cutLength(panel) <= room));
 }
 
 /** `Gap 5 mm`, `Straight cuts`: whatever is not as it usually is. */
 export const describeOptions = (options: PlanOptions, oneWay: boolean, system: UnitSystem) =>
   [
-    options.gapMm > 0 && `Gap ${formatAllowance(options.gapMm, system)}`,
-    options.marginMm > 0 && `Edge margin ${formatAllowance(options.marginMm, system)}`,
+    options.gap > 0 && `Gap ${formatAllowance(options.gap, system)}`,
+    options.margin > 0 && `Edge margin ${formatAllowance(options.margin, system)}`,
     options.straightCuts && 'Straight cuts',
     oneWay && 'One-way cloth',
   ].filter((words) => words !== false);

@@ -1,3 +1,4 @@
+import { mm } from '../../domain/lengths';
 import { rollDraft } from '../../../test/loft';
 import { PLAIN } from '../../domain/plans/options';
 import { placeOutline, rectangle } from '../../planner/geometry';
@@ -36,7 +37,14 @@ test('a round patch has a few points and no corner', () => {
 });
 
 function sheetOf(system, text = 'P1') {
-  const panel = { widthMm: 305, lengthMm: 610, seamAllowanceMm: 0, projectName: text };
+  const panel = {
+    width: mm(305),
+    length: mm(610),
+    seamAllowance: 0,
+    code: text,
+    projectId: 'job',
+    projectName: text,
+  };
   const outline = placeOutline(rectangle(609.6, 304.8), { rotation: 0, x: 3670.3, y: 25.4 });
   return cutSheet({
     cut: { rollWidthMm: 1500, lengthMm: 4280, pieces: [{ label: text, outline, panel }] },

@@ -1,15 +1,15 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { describeRoll } from '../../domain/cloth';
+import { codesOf, type JobPanel } from '../../domain/codes';
 import { formatMoment } from '../../domain/days';
 import {
   feetText,
   formatAllowance,
   formatCount,
-  formatExact,
-  formatNeed,
   formatSizes,
+  formatStockInFull,
   inchesText,
-  toSixteenths,
+  mm,
   type UnitSystem,
 } from '../../domain/lengths';
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
@@ -21,7 +21,7 @@ import { escapeHtml, printedPage } from '../printedPage';
 import { marksOf } from './corners';
 import { printedDiagram } from './printedDiagram';
 
-type Piece = LaidPiece & { panel: PanelSize & { projectName: string } };
+type Piece = LaidPiece & { panel: PanelSize & JobPanel };
 
 interface CutSheet {
   cut: Cut & { pieces: readonly Piece[] };
@@ -52,16 +52,20 @@ h2 + p { break-after: avoid }
 const TURNED = { 0: '', 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turned 90°' };
 
 function placeText(point: Point, system: UnitSystem): string {
-  const [along = 0, across = 0] = point.map((mm) => Math.max(0, mm));
+  const [along = 0, across = 0] = point.map((distance) => Math.max(0, distance));
   return system === 'metric'
     ? `${formatCount(Math.round(along))} × ${formatCount(Math.round(across))}`
-    : `${feetText(along)} × ${inchesText(toSixteenths(across))} in`;
+    : `${feetText(mm(along))} × ${inchesText(mm(across))} in`;
 }
 
-function rowOf({ label, shortLabel, panel, outline, rotation = 0 }: Piece, system: UnitSystem): string {
-  const { widthMm, lengthMm, seamAllowanceMm } = panel;
-  const allowance = seamAllowanceMm ? ` + ${formatAllowance(seamAllowanceMm, system)}` : '';
-  const about = [formatSizes(widthMm, lengthMm, system) + allowance, TURNED[rotation]].filter(Boolean);
+function rowOf(
+  { shortLabel, panel, outline, rotation = 0 }: Piece,
+  label: string,
+  system: UnitSystem,
+): string {
+  const { width, length, seamAllowance } = panel;
+  const allowance = seamAllowance ? ` + ${formatAllowance(seamAllowance, system)}` : '';
+  const about = [formatSizes(width, length, system) + allowance, TURNED[rotation]].filter(Boolean);
   const marks = marksOf(outline).map(({ point, onCurve }) =>
     onCurve ? `<i>(${placeText(point, system)})</i>` : `<span>${placeText(point, system)}</span>`,
   );
@@ -79,7 +83,7 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
     (piece) => extentOf(piece).minY,
   ]).map((piece, index) => ({ ...piece, shortLabel: `#${index + 1}` }));
   const name = `Cut sheet: ${nameSome(uniq(pieces.map(({ panel }) => panel.projectName)))}`;
-  const exact = system === 'metric' ? formatExact(cut.lengthMm) : feetText(cut.lengthMm);
+  const codeOf = codesOf(cut.pieces.map(({ panel }: Piece) => panel));
   const facts = [
     countOf(pieces.length, 'piece'),
     ...describeOptions(options, roll.oneWay, system),
@@ -88,7 +92,7 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
   const line = (parts: (string | null)[]) => escapeHtml(joined(parts));
 
   const body = `<h1>${escapeHtml(name)}</h1>
-<p class="length"><b>${formatNeed(cut.lengthMm, system)}</b> (${exact}) from <b>${escapeHtml(roll.label)}</b></p>
+<p class="length"><b>${formatStockInFull(mm(cut.lengthMm), system, 'up')}</b> from <b>${escapeHtml(roll.label)}</b></p>
 <p>${line([describeRoll(roll, system), roll.shelf])}<br>${line(facts)}</p>
 ${printedDiagram({ ...cut, pieces }, system)}
 <p>Length actually used: ______________      Cut by: ______________      Date: ______________</p>
@@ -97,7 +101,7 @@ ${printedDiagram({ ...cut, pieces }, system)}
 <table>
 <thead><tr><th>Cut</th><th>No.</th><th>Panel</th><th>From the end × from the edge${system === 'metric' ? ', in mm' : ''}</th></tr></thead>
 <tbody>
-${pieces.map((piece) => rowOf(piece, system)).join('\n')}
+${pieces.map((piece) => rowOf(piece, codeOf(piece.panel), system)).join('\n')}
 </tbody>
 </table>`;
   return { name, html: printedPage(name, body, STYLE) };

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { MM_PER, type Unit } from '../../domain/lengths';
+import { mmPer, type Unit } from '../../domain/lengths';
 import { distance } from '../../domain/lengths/outlines';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
@@ -109,7 +109,7 @@ const onLayers = (layers: readonly string[]) =>
 
 /** Each outermost closed line is a panel. Whatever else could have been one is refused or pointed out. */
 export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; notices: string[] } {
-  const figures = figuresOf(drawing.strokes, MM_PER[unit]);
+  const figures = figuresOf(drawing.strokes, mmPer(unit));
   const extent = ({ minX, minY, maxX, maxY }: Figure) => (maxX - minX) * (maxY - minY);
   const panels: Figure[] = [];
   const inner: Figure[] = [];
@@ -138,7 +138,7 @@ export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; n
   if (panels.length === 0)
     throw new Refusal(`This drawing shows no closed outlines. Turn their layers on, ${joinThem}.`);
 
-  const codes = codesOf(panels, drawing.labels, MM_PER[unit]);
+  const codes = codesOf(panels, drawing.labels, mmPer(unit));
   return {
     cutouts: panels.map(({ outline }, index) => ({ code: codes?.[index] ?? numbered(index), outline })),
     notices,

@@ -1,3 +1,4 @@
+import { mm, toMm } from '../../domain/lengths';
 import {
   block,
   box,
@@ -14,11 +15,12 @@ import { panelProblems } from '../../domain/validation';
 import { areaOf } from '../../planner/geometry';
 import { checkSize } from '../input';
 import { designPanels, isDesign, openDesign } from '.';
+import { inches } from '../../../test/lengths';
 
 const file = (text, name = 'sail.dxf') => ({ name, bytes: Buffer.from(text) });
 const read = (text, { name, unit } = {}) => designPanels([openDesign(file(text, name))], unit, 'metric');
 const sizes = (text, options) =>
-  read(text, options).drafts.map((p) => `${p.code} ${p.widthMm}×${p.lengthMm}`);
+  read(text, options).drafts.map((p) => `${p.code} ${toMm(p.width)}×${toMm(p.length)}`);
 const pointsOf = (text) => read(text).drafts[0].shape.points;
 
 const SQUARE = lwpolyline(box(0, 0, 1000, 500));
@@ -56,23 +58,24 @@ describe('Sailcut', () => {
   test('a .panel3d gives the same draft as the DXF, without its collinear points', () => {
     const { drafts } = read(panel3d([CROSS_CUT]), { name: 'main.panel3d' });
     expect(drafts).toEqual(read(sailcutDxf([CROSS_CUT])).drafts);
-    expect(drafts[0]).toMatchObject({ seamAllowanceMm: 0, shape: { kind: 'imported', points: CROSS_CUT } });
+    expect(drafts[0]).toMatchObject({ seamAllowance: 0, shape: { kind: 'imported', points: CROSS_CUT } });
   });
 });
 
 describe('CAD', () => {
   test.each([
-    [1, 'P1 914×1829', box(5, 5, 72, 36)],
-    [2, 'P1 914×1829', box(5, 5, 6, 3)],
+    [1, 'P1 914.4×1828.8', box(5, 5, 72, 36)],
+    [2, 'P1 914.4×1828.8', box(5, 5, 6, 3)],
     [5, 'P1 900×2000', box(-5, 5, 200, 90)],
     [6, 'P1 900×2000', box(5, -5, 2, 0.9)],
   ])('$INSUNITS %i', (units, size, points) => {
     expect(sizes(dxf([lwpolyline(points)], { units }))).toEqual([size]);
   });
 
-  test('a 36 in outline lies within the 914 mm of a 36 in roll', () => {
-    const [panel] = read(dxf([lwpolyline(box(0, 0, 72, 36))], { units: 1 })).drafts;
-    expect(Math.max(...panel.shape.points.map(([, across]) => across))).toBe(914);
+  test('an outline drawn in inches keeps its size exactly', () => {
+    const [panel] = read(dxf([lwpolyline(box(0, 0, 72, 36.0625))], { units: 1 })).drafts;
+    expect(panel).toMatchObject({ width: inches(36.0625), length: inches(72) });
+    expect(Math.max(...panel.shape.points.map(([, across]) => across))).toBe(915.9875);
     expect(panelProblems(panel, 'metric')).toEqual({});
   });
 
@@ -172,7 +175,7 @@ describe('CAD', () => {
         { layers: [record('LAYER', 2, 'Old', 62, -7)] },
       ),
     );
-    expect(drafts).toMatchObject([{ widthMm: 500, lengthMm: 1000 }]);
+    expect(drafts).toMatchObject([{ width: mm(500), length: mm(1000) }]);
     expect(notices).toEqual([
       expect.stringContaining('1 outline inside'),
       expect.stringContaining('1 open line outside the panels, on layer “Gore”'),

@@ -1,5 +1,4 @@
-import { round } from 'es-toolkit/math';
-import { toWholeMm, type UnitSystem } from '../../domain/lengths';
+import { mm, NOTHING, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { sizeProblems } from '../../domain/validation';
 import { areaOf, boundsOf } from '../../planner/geometry';
@@ -28,30 +27,21 @@ function withoutStrayLoops({ code, outline }: Cutout): Outline {
   throw new Refusal(`The outline of ${code} crosses itself. Redraw it as one simple loop and export again.`);
 }
 
-/**
- * The bounds round as a roll's width does, so a 36 in panel fits 36 in cloth. Where they round down, the
- * outline gives up that fraction of a millimetre too, and the planner agrees with every other fit.
- */
+/** Points are kept to 1/80 mm, in which tenths of a millimetre and sixteenths of an inch are both whole. */
+const onGrid = (distance: number) => Math.round(distance * 80) / 80;
+
+/** The panel's width and length are its outline's bounds. */
 export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
   const outline = withoutStrayLoops(cutout);
   const { minX, minY, maxX, maxY } = boundsOf(outline);
-  const size = {
-    widthMm: toWholeMm(maxY - minY, 'mm'),
-    lengthMm: toWholeMm(maxX - minX, 'mm'),
-    seamAllowanceMm: 0,
-  };
-  const { widthMm, lengthMm } = sizeProblems(size, system);
-  if (widthMm || lengthMm) {
-    const problem = widthMm ? `width ${widthMm.toLowerCase()}` : `length ${lengthMm?.toLowerCase()}`;
+  const size = { width: mm(onGrid(maxY - minY)), length: mm(onGrid(maxX - minX)), seamAllowance: NOTHING };
+  const { width, length } = sizeProblems(size, system);
+  if (width || length) {
+    const problem = width ? `width ${width.toLowerCase()}` : `length ${length?.toLowerCase()}`;
     throw new Refusal(`${cutout.code}: the ${problem}. Check the unit, and that X runs along the roll.`);
   }
 
-  const along = Math.min(1, size.lengthMm / (maxX - minX));
-  const across = Math.min(1, size.widthMm / (maxY - minY));
-  const points = outline.map(([x, y]): Point => [
-    round((x - minX) * along, 2),
-    round((y - minY) * across, 2),
-  ]);
+  const points = outline.map(([x, y]): Point => [onGrid(x - minX), onGrid(y - minY)]);
   if (!(areaOf(points) >= 1))
     throw new Refusal(
       `The outline of ${cutout.code} encloses no cloth. Delete or redraw it and export again.`,

@@ -1,5 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
-import { MM_PER } from '../../domain/lengths';
+import { mmPer } from '../../domain/lengths';
 import { numbered } from '../codes';
 import { Refusal } from '../input';
 import { checkCount, cutShort, damaged, type Design, notFlat } from './design';
@@ -77,7 +77,7 @@ export function readPanel3d(text: string): Design {
       notices: [],
       cutouts: cutLines.map((vertices, index) => ({
         code: numbered(index),
-        outline: flatten(vertices, true, scaling(MM_PER[unit])),
+        outline: flatten(vertices, true, scaling(mmPer(unit))),
       })),
     }),
   };

@@ -1,4 +1,4 @@
-import { MM_PER } from '../../domain/lengths';
+import { mmPer } from '../../domain/lengths';
 import { numbered } from '../codes';
 import { checkCount, damaged, type Design } from './design';
 import type { Stroke } from './drawing';
@@ -49,7 +49,7 @@ export function sailcutDesign(fileName: string, strokes: readonly Stroke[]): Des
         const tilt = tiltOf(finishedEdges.get(layer)?.vertices ?? []);
         return {
           code: numbered(first + index),
-          outline: flatten(vertices, true, compose(scaling(MM_PER[unit]), turning(-tilt))),
+          outline: flatten(vertices, true, compose(scaling(mmPer(unit)), turning(-tilt))),
         };
       }),
     }),

@@ -1,4 +1,4 @@
-import { MM_PER, type UnitSystem } from '../../domain/lengths';
+import { mmPer, type UnitSystem } from '../../domain/lengths';
 import type { Outline, Point } from '../../planner/types';
 import { between, extentOf, heartOf, type Cut, type LaidPiece } from './cut';
 
@@ -164,15 +164,15 @@ class Pen {
     const { system, size } = this.lettering;
     const unit = system === 'metric' ? 'm' : 'yd';
     const line = size / scale;
-    const step = TAPE_STEPS.find((each) => each * MM_PER[unit] > 5 * line) ?? Infinity;
+    const step = TAPE_STEPS.find((each) => each * mmPer(unit) > 5 * line) ?? Infinity;
     const words = { size, turned: upright, ink: 'quiet' } as const;
     const clear = from + (namesGrain ? 7 * line : 0);
     if (namesGrain) {
       this.write([from, -line], { ...words, text: 'Grain', anchor: 'start' });
       this.arrow([from + 4 * line, -line], HEADINGS[0], 2 * line);
     }
-    for (let count = Math.floor(from / MM_PER[unit] / step) + 1; ; count++) {
-      const along = count * step * MM_PER[unit];
+    for (let count = Math.floor(from / mmPer(unit) / step) + 1; ; count++) {
+      const along = count * step * mmPer(unit);
       if (!(along <= to)) return;
       this.line('marks', [
         [along, 0],

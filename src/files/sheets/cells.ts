@@ -2,8 +2,11 @@ import { parseAmount } from '../../domain/cloth';
 import {
   type DecimalMark,
   formatCount,
+  type Length,
   type LengthKind,
   type LengthReading,
+  namesUnit,
+  NOTHING,
   parseLength,
   type Unit,
 } from '../../domain/lengths';
@@ -143,15 +146,15 @@ export class Cells<Field extends string> {
     return this.options.units[kind];
   }
 
-  /** In millimetres. Null for an empty cell, and for a bare number until its unit is known. */
-  length(field: Field): number | null {
+  /** Null for an empty cell, and for a bare number until its unit is known. */
+  length(field: Field): Length | null {
     let text = this.raw(field);
     if (!text) return null;
-    if (/^0+([.,]0*)?$/.test(text)) return 0;
+    if (/^0+([.,]0*)?$/.test(text)) return NOTHING;
     if (/^\d([.,]\d+)?e[+-]\d\d?$/i.test(text)) text = Number(text.replace(',', '.')).toFixed(4);
     if (!/\p{N}/u.test(text) || text.startsWith('#'))
       this.fail(field, `“${text.slice(0, 20)}” is not a length`);
-    const unit = /[a-z'"’”′″]/i.test(text) ? 'mm' : this.unitOf(field);
+    const unit = namesUnit(text) ? 'mm' : this.unitOf(field);
     if (!unit) {
       // The row's other cells are still read, so that every open question is found at once.
       this.lacksUnit = true;
@@ -168,7 +171,7 @@ export class Cells<Field extends string> {
       reading = parseLength(plain, unit, this.mark ?? this.table.decimalMark ?? this.options.decimalMark);
       this.lengths.set(key, reading);
     }
-    return reading.ok ? reading.mm : this.fail(field, reading.error);
+    return reading.ok ? reading.length : this.fail(field, reading.error);
   }
 }
 

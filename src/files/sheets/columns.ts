@@ -30,7 +30,7 @@ const wordsOf = (text: string) =>
 /** The unit in `mm`, `(in)`, `in inches` or `per yd`. */
 export const unitIn = (text: string) => unitNamed(wordsOf(text.slice(0, LONGEST_HEADING)).at(-1) ?? '');
 
-/** Splits `Width (mm)`, `width_mm`, `widthMm` or `Width in inches` into its name and its unit. */
+/** Splits `Width (mm)`, `width_mm`, `width` or `Width in inches` into its name and its unit. */
 function readHeading(cell: string): { name: string; unit: Unit | undefined } {
   const text = cell.slice(0, LONGEST_HEADING).normalize('NFKC');
   const words = wordsOf(text.replace(BRACKETS, ' '));

@@ -1,3 +1,4 @@
+import { longer, mm, NOTHING, type Length } from '../../domain/lengths';
 import type { PanelDraft, Settings } from '../../domain/records';
 import type { Shape } from '../../domain/shape';
 import { countOf, nameSome, searchKey } from '../../domain/text';
@@ -91,14 +92,21 @@ export function byProject(list: CutList): Map<string, CutList> {
 function shapeOf(cells: Cells<Field>): Shape | null | undefined {
   const name = cells.raw('shape') && searchKey(cells.raw('shape'));
   const square = /^(square|right)/.test(name);
-  const endWidthMm = cells.length('narrowEnd');
+  const endWidth = cells.length('narrowEnd');
   if (cells.raw('outline')) {
     const points = outlineIn(cells.raw('outline'));
     return points ? { kind: 'imported', points } : cells.fail('outline', 'Not a list of points');
   }
   if (name.endsWith('triangle')) return { kind: 'triangle', square };
-  if (endWidthMm !== null) return { kind: 'taper', endWidthMm, square };
+  if (endWidth !== null) return { kind: 'taper', endWidth, square };
   return /^(|rect|rectangle|square)$/.test(name) ? null : undefined;
+}
+
+/** A list may round a size to just under its outline's. Within a millimetre, the size grows to hold the outline. */
+function holdingOutline(size: Length, shape: Shape | null | undefined, axis: 0 | 1): Length {
+  if (shape?.kind !== 'imported') return size;
+  const reach = shape.points.reduce((most, point) => longer(most, mm(point[axis])), NOTHING);
+  return reach - size < mm(1) ? longer(size, reach) : size;
 }
 
 export interface CutListReading extends ListReading<PanelDraft> {
@@ -108,7 +116,7 @@ export interface CutListReading extends ListReading<PanelDraft> {
 
 export function readCutList(
   list: CutList,
-  options: SheetOptions & Pick<Settings, 'unitSystem' | 'defaultSeamAllowanceMm'>,
+  options: SheetOptions & Pick<Settings, 'unitSystem' | 'defaultSeamAllowance'>,
 ): CutListReading {
   const squaredOff: string[] = [];
   let usesDefaultAllowance = false;
@@ -116,29 +124,31 @@ export function readCutList(
   const reading = readRows<Field, PanelDraft>(list, options, (cells, index) => {
     // A cut size already includes its allowance.
     const finished = cells.heading('width') && cells.heading('length');
-    const [width, length] = finished ? (['width', 'length'] as const) : (['cutWidth', 'cutLength'] as const);
-    const [widthMm, lengthMm] = [cells.length(width), cells.length(length)];
-    const allowanceMm = finished ? cells.length('allowance') : 0;
+    const [widthField, lengthField] = finished
+      ? (['width', 'length'] as const)
+      : (['cutWidth', 'cutLength'] as const);
+    const [width, length] = [cells.length(widthField), cells.length(lengthField)];
+    const allowance = finished ? cells.length('allowance') : NOTHING;
     const shape = shapeOf(cells);
     const draft: PanelDraft = {
       code: cells.heading('code') ? (cells.line('code') ?? '') : numbered(index),
-      widthMm: widthMm ?? cells.fail(width, 'Enter a width'),
-      lengthMm: lengthMm ?? cells.fail(length, 'Enter a length'),
-      seamAllowanceMm: allowanceMm ?? options.defaultSeamAllowanceMm,
+      width: holdingOutline(width ?? cells.fail(widthField, 'Enter a width'), shape, 1),
+      length: holdingOutline(length ?? cells.fail(lengthField, 'Enter a length'), shape, 0),
+      seamAllowance: allowance ?? options.defaultSeamAllowance,
       shape: shape ?? null,
       freeToTurn: cells.flag('freeToTurn'),
       notes: cells.notes('notes'),
     };
     cells.check(panelProblems(draft, options.unitSystem), {
       code: 'code',
-      widthMm: width,
-      lengthMm: length,
-      seamAllowanceMm: 'allowance',
+      width: widthField,
+      length: lengthField,
+      seamAllowance: 'allowance',
       notes: 'notes',
     });
     const codes = cells.copies(draft.code, LIMITS.code);
     if (shape === undefined) squaredOff.push(draft.code);
-    usesDefaultAllowance ||= !cells.raw('allowance') && allowanceMm === null;
+    usesDefaultAllowance ||= !cells.raw('allowance') && allowance === null;
     return codes.map((code) => ({ ...draft, code }));
   });
 

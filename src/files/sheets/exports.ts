@@ -7,9 +7,8 @@ import { dayOf } from '../../domain/days';
 import {
   IMPERIAL_UNIT,
   type LengthKind,
-  MM_PER,
-  toSixteenths,
-  toWholeMm,
+  lengthOf,
+  NM_PER,
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
@@ -38,7 +37,7 @@ interface SheetRows {
 
 export type Sheet = keyof SheetRows;
 
-/** A column with a `kind` gives millimetres, which are written in the loft's units. */
+/** A column with a `kind` gives a length, which is written in the loft's units. */
 type Output<Row> = readonly [column: Column, value: (row: Row) => string | number | null];
 
 const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
@@ -52,9 +51,9 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [{ title: 'Type' }, (project) => project.type],
     [{ title: 'Status' }, (project) => project.status],
     [{ title: 'Client' }, (project) => project.clientLabel],
-    [{ title: 'Luff', kind: 'edge' }, (project) => project.luffMm],
-    [{ title: 'Foot', kind: 'edge' }, (project) => project.footMm],
-    [{ title: 'Leech', kind: 'edge' }, (project) => project.leechMm],
+    [{ title: 'Luff', kind: 'edge' }, (project) => project.luff],
+    [{ title: 'Foot', kind: 'edge' }, (project) => project.foot],
+    [{ title: 'Leech', kind: 'edge' }, (project) => project.leech],
     [{ title: 'Due' }, (project) => project.dueDate],
     [{ title: 'Notes' }, (project) => project.notes],
   ],
@@ -64,9 +63,9 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [ROLL_COLUMNS.color, (roll) => roll.color],
     [ROLL_COLUMNS.weight, (roll) => roll.weightOz && weightIn(roll.weightOz, roll.weightUnit)],
     [ROLL_COLUMNS.weightUnit, (roll) => roll.weightUnit],
-    [ROLL_COLUMNS.width, (roll) => roll.widthMm],
-    [ROLL_COLUMNS.original, (roll) => roll.originalLengthMm],
-    [ROLL_COLUMNS.remaining, (roll) => roll.remainingLengthMm],
+    [ROLL_COLUMNS.width, (roll) => roll.width],
+    [ROLL_COLUMNS.original, (roll) => roll.originalLength],
+    [ROLL_COLUMNS.remaining, (roll) => roll.remainingLength],
     [ROLL_COLUMNS.dyeLot, (roll) => roll.dyeLot],
     [ROLL_COLUMNS.shelf, (roll) => roll.shelf],
     [ROLL_COLUMNS.price, (roll) => roll.priceCents && roll.priceCents / 100],
@@ -77,25 +76,25 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
   panels: [
     [PANEL_COLUMNS.project, (panel) => panel.projectName],
     [PANEL_COLUMNS.code, (panel) => panel.code],
-    [PANEL_COLUMNS.width, (panel) => panel.widthMm],
-    [PANEL_COLUMNS.length, (panel) => panel.lengthMm],
-    [PANEL_COLUMNS.allowance, (panel) => panel.seamAllowanceMm],
+    [PANEL_COLUMNS.width, (panel) => panel.width],
+    [PANEL_COLUMNS.length, (panel) => panel.length],
+    [PANEL_COLUMNS.allowance, (panel) => panel.seamAllowance],
     [{ title: 'Status' }, (panel) => panel.status],
     [{ title: 'Roll' }, (panel) => panel.rollLabel],
-    [{ title: 'Cloth used', kind: 'stock' }, (panel) => panel.cutLengthMm],
+    [{ title: 'Cloth used', kind: 'stock' }, (panel) => panel.cutLength],
     [PANEL_COLUMNS.notes, (panel) => panel.notes],
     [PANEL_COLUMNS.freeToTurn, (panel) => yesOrNo(panel.freeToTurn)],
     [PANEL_COLUMNS.shape, (panel) => shapeName(panel.shape)],
-    [PANEL_COLUMNS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidthMm : null)],
+    [PANEL_COLUMNS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidth : null)],
     [PANEL_COLUMNS.outline, ({ shape }) => (shape?.kind === 'imported' ? outlineCell(shape.points) : null)],
   ],
   ledger: [
     [{ title: 'When' }, (entry) => timestamp(entry.createdAt)],
     [{ title: 'Roll' }, (entry) => entry.rollLabel],
     [{ title: 'Reason' }, (entry) => entry.reason],
-    [{ title: 'Change', kind: 'stock' }, (entry) => entry.deltaMm],
-    [{ title: 'Change to original', kind: 'stock' }, (entry) => entry.originalDeltaMm || null],
-    [{ title: 'Balance', kind: 'stock' }, (entry) => entry.balanceMm],
+    [{ title: 'Change', kind: 'stock' }, (entry) => entry.delta],
+    [{ title: 'Change to original', kind: 'stock' }, (entry) => entry.originalDelta || null],
+    [{ title: 'Balance', kind: 'stock' }, (entry) => entry.balance],
     [{ title: 'Project' }, (entry) => entry.projectName],
     [{ title: 'Panel' }, (entry) => entry.panelCode],
     [{ title: 'Note' }, (entry) => entry.note],
@@ -105,13 +104,13 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
 const unitFor = (kind: LengthKind, system: UnitSystem): Unit =>
   system === 'metric' ? 'mm' : IMPERIAL_UNIT[kind];
 
-/** The plainest figure that reads back as the same millimetres: 36 in for 914, not 35.984. */
-function figureIn(mm: number, unit: Unit): number {
-  if (unit === 'mm') return mm;
-  if (unit === 'in' && toWholeMm(toSixteenths(mm) / 16, unit) === mm) return toSixteenths(mm) / 16;
-  for (let scale = 1; ; scale *= 10) {
-    const figure = Math.round((scale * mm) / MM_PER[unit]) / scale;
-    if (toWholeMm(figure, unit) === Math.round(mm)) return figure;
+/** The plainest figure that reads back as the very same length. */
+function figureIn(length: number, unit: Unit): number | string {
+  for (let places = 0; ; places++) {
+    const figure = (length / NM_PER[unit]).toFixed(places);
+    if (lengthOf(Number(figure), unit) !== length) continue;
+    // 3.175 mm would be imported as 3,175. Only the ledger has negative lengths, and it is never imported.
+    return unit === 'mm' && places === 3 && length > 0 ? `${figure}0` : Number(figure);
   }
 }
 

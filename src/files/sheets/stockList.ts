@@ -1,5 +1,5 @@
 import { toSailmakerOz } from '../../domain/cloth';
-import { unitNamed } from '../../domain/lengths';
+import { longer, NOTHING, unitNamed, type Length } from '../../domain/lengths';
 import type { Material, RollDraft, Settings, WeightUnit } from '../../domain/records';
 import { nameSome, searchKey } from '../../domain/text';
 import { LIMITS, rollProblems } from '../../domain/validation';
@@ -121,26 +121,26 @@ function priceOf(cells: Cells<Field>) {
 
 export interface StockListReading extends ListReading<RollDraft> {
   /** The longest roll that only the Longest roll setting keeps out, or 0. */
-  overlongMm: number;
+  overlong: Length;
 }
 
 export function readStockList(
   list: StockList,
-  options: SheetOptions & Pick<Settings, 'unitSystem' | 'longestRollMm'>,
+  options: SheetOptions & Pick<Settings, 'unitSystem' | 'longestRoll'>,
 ): StockListReading {
   const usualPriceUnit = options.unitSystem === 'metric' ? 'm' : 'yd';
   const unknownMaterials = new Set<string>();
   let pricesAssumed = false;
-  let overlongMm = 0;
+  let overlong = NOTHING;
 
   const reading = readRows<Field, RollDraft>(list, options, (cells) => {
-    const [widthMm, originalMm, remainingMm] = [
+    const [width, original, remaining] = [
       cells.length('width'),
       cells.length('original'),
       cells.length('remaining'),
     ];
-    const lengthField = originalMm === null && cells.heading('remaining') ? 'remaining' : 'original';
-    const originalLengthMm = originalMm ?? remainingMm ?? cells.fail(lengthField, 'Enter a length');
+    const lengthField = original === null && cells.heading('remaining') ? 'remaining' : 'original';
+    const originalLength = original ?? remaining ?? cells.fail(lengthField, 'Enter a length');
     const label = cells.line('label') ?? '';
     const materialName = cells.line('material');
     const material = materialIn(materialName ?? label);
@@ -150,24 +150,24 @@ export function readStockList(
       material: material ?? 'Other',
       color: cells.line('color'),
       ...weightOf(cells, material ?? 'Other'),
-      widthMm: widthMm ?? cells.fail('width', 'Enter a width'),
-      originalLengthMm,
-      remainingLengthMm: remainingMm ?? originalLengthMm,
+      width: width ?? cells.fail('width', 'Enter a width'),
+      originalLength,
+      remainingLength: remaining ?? originalLength,
       dyeLot: cells.line('dyeLot'),
       shelf: cells.line('shelf'),
       priceCents,
       priceUnit: priceUnit ?? usualPriceUnit,
       oneWay: cells.flag('oneWay'),
     };
-    if (originalLengthMm > options.longestRollMm && originalLengthMm <= LIMITS.longestRollMm)
-      overlongMm = Math.max(overlongMm, originalLengthMm);
+    if (originalLength > options.longestRoll && originalLength <= LIMITS.longestRoll)
+      overlong = longer(overlong, originalLength);
     cells.check(rollProblems(draft, options), {
       label: 'label',
       color: 'color',
       weightOz: 'weight',
-      widthMm: 'width',
-      originalLengthMm: lengthField,
-      remainingLengthMm: 'remaining',
+      width: 'width',
+      originalLength: lengthField,
+      remainingLength: 'remaining',
       dyeLot: 'dyeLot',
       shelf: 'shelf',
       priceCents: 'price',
@@ -182,5 +182,5 @@ export function readStockList(
     reading.notices.push(`Filed under the material Other: ${nameSome([...unknownMaterials])}.`);
   if (pricesAssumed)
     reading.notices.push(`The list does not say what a price buys, so prices are per ${usualPriceUnit}.`);
-  return { ...reading, overlongMm };
+  return { ...reading, overlong };
 }

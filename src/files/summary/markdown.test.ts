@@ -48,7 +48,7 @@ it.each([
 it('prints any text as typed', () => {
   const unit = fc.oneof(fc.constantFrom(...'\\|#*_`<>&;[]()!-=~:. \n\t39'), fc.string({ unit: 'grapheme' }));
   const texts = fc.string({ unit }).map(tidyNotes).filter(Boolean);
-  fc.assert(fc.property(texts, expectAsTyped), { seed: 1, numRuns: 1000 });
+  return fc.assert(fc.property(texts, expectAsTyped), { seed: 1, numRuns: 1000 });
 });
 
 it('leaves out what is not set', () => {

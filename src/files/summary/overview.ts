@@ -18,17 +18,17 @@ export function overview({ totals, settings, rolls }: SummarySource, now: number
       'Projects lofted': formatCount(totals.projects.Lofted),
       'Projects measured': formatCount(totals.projects.Measured),
       'Projects sewn': formatCount(totals.projects.Sewn),
-      'Average luff': totals.averageLuffMm === null ? '—' : formatEdge(totals.averageLuffMm, system),
+      'Average luff': totals.averageLuff === null ? '—' : formatEdge(totals.averageLuff, system),
       'Rolls in use': formatCount(rolls.filter((roll) => roll.archivedAt === null).length),
       'Rolls low': formatCount(rolls.filter((roll) => roll.low).length),
-      'Rolls short': formatCount(rolls.filter((roll) => roll.shortMm > 0).length),
+      'Rolls short': formatCount(rolls.filter((roll) => roll.short > 0).length),
     }),
     heading(2, 'Settings'),
     facts({
       'Unit system': system === 'metric' ? 'Metric' : 'Imperial',
-      'Low-yardage threshold': formatStock(settings.lowThresholdMm, system, 'nearest'),
-      'Default seam allowance': formatAllowance(settings.defaultSeamAllowanceMm, system),
-      'Longest roll': formatStock(settings.longestRollMm, system),
+      'Low-yardage threshold': formatStock(settings.lowThreshold, system, 'nearest'),
+      'Default seam allowance': formatAllowance(settings.defaultSeamAllowance, system),
+      'Longest roll': formatStock(settings.longestRoll, system),
     }),
   ];
 }

@@ -1,5 +1,5 @@
 import { formatDay } from '../../domain/days';
-import { formatAllowance, formatSize, formatSizes, formatStock } from '../../domain/lengths';
+import { formatAllowance, formatSize, formatSizes } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { shapeName } from '../sheets/shapeCells';
 import { facts, heading, remark, table } from './markdown';
@@ -10,9 +10,9 @@ function clothFacts({ cloth }: SummaryProject, { stock, money }: Wording) {
   if (!cloth) return null;
   const cost = money(cloth.costCents);
   return {
-    'Cloth used': stock(cloth.usedMm, 'nearest'),
-    'Of which spoiled': stock(cloth.spoiledMm || null, 'nearest'),
-    'Cloth cost': cost && (cloth.unpricedMm ? `${cost}, and some with no price` : cost),
+    'Cloth used': stock(cloth.used, 'nearest'),
+    'Of which spoiled': stock(cloth.spoiled || null, 'nearest'),
+    'Cloth cost': cost && (cloth.unpriced ? `${cost}, and some with no price` : cost),
   };
 }
 
@@ -23,9 +23,9 @@ export const projectHead = (project: SummaryProject, wording: Wording) => [
     Status: project.status,
     Client: project.clientLabel,
     Due: project.dueDate && formatDay(project.dueDate),
-    Luff: wording.edge(project.luffMm),
-    Foot: wording.edge(project.footMm),
-    Leech: wording.edge(project.leechMm),
+    Luff: wording.edge(project.luff),
+    Foot: wording.edge(project.foot),
+    Leech: wording.edge(project.leech),
     ...clothFacts(project, wording),
     Added: wording.day(project.createdAt),
     Changed: wording.day(project.updatedAt),
@@ -33,15 +33,15 @@ export const projectHead = (project: SummaryProject, wording: Wording) => [
   remark('Notes', project.notes),
 ];
 
-export const panelTable = (panels: SummaryPanel[], { system, day }: Wording) =>
+export const panelTable = (panels: SummaryPanel[], { system, stock, day }: Wording) =>
   table<SummaryPanel>(
     [
       ['Panel', 'text', (panel) => panel.code],
-      ['Width × length', 'word', (panel) => formatSizes(panel.widthMm, panel.lengthMm, system)],
-      ['Allowance', 'figure', (panel) => formatAllowance(panel.seamAllowanceMm, system)],
+      ['Width × length', 'word', (panel) => formatSizes(panel.width, panel.length, system)],
+      ['Allowance', 'figure', (panel) => formatAllowance(panel.seamAllowance, system)],
       ['Status', 'word', (panel) => panel.status],
       ['Roll', 'text', (panel) => panel.rollLabel],
-      ['Used', 'figure', ({ cutLengthMm: mm }) => mm !== null && formatStock(mm, system, 'nearest')],
+      ['Used', 'figure', (panel) => stock(panel.cutLength, 'nearest')],
       ['Cut', 'word', (panel) => day(panel.cutAt)],
       ['Sewn', 'word', (panel) => day(panel.sewnAt)],
       [
@@ -50,8 +50,7 @@ export const panelTable = (panels: SummaryPanel[], { system, day }: Wording) =>
         ({ shape, freeToTurn, notes }) =>
           joined([
             shape &&
-              shapeName(shape) +
-                (shape.kind === 'taper' ? ` to ${formatSize(shape.endWidthMm, system)}` : ''),
+              shapeName(shape) + (shape.kind === 'taper' ? ` to ${formatSize(shape.endWidth, system)}` : ''),
             freeToTurn && 'Free to turn',
             notes,
           ]),

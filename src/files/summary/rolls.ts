@@ -1,5 +1,5 @@
 import { formatWeight } from '../../domain/cloth';
-import { formatCount, formatSize } from '../../domain/lengths';
+import { formatChange, formatCount, formatSize, plus, type Length } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { facts, heading, table } from './markdown';
 import type { SummaryClaim, SummaryEntry, SummaryPlan, SummaryRoll } from './source';
@@ -10,15 +10,15 @@ const rollFacts = (roll: SummaryRoll, { system, stock, money, day }: Wording) =>
     Material: roll.material,
     Color: roll.color,
     Weight: roll.weightOz !== null && formatWeight(roll.weightOz, roll.weightUnit),
-    Width: formatSize(roll.widthMm, system),
-    'Original length': stock(roll.originalLengthMm, 'down'),
-    Remaining: joined([stock(roll.remainingLengthMm, 'down'), roll.low && 'Low']),
-    Reserved: stock(roll.reservedMm || null, 'up'),
+    Width: formatSize(roll.width, system),
+    'Original length': stock(roll.originalLength, 'down'),
+    Remaining: joined([stock(roll.remainingLength, 'down'), roll.low && 'Low']),
+    Reserved: stock(roll.reserved || null, 'up'),
     Free:
-      roll.reservedMm > 0 &&
-      !roll.shortMm &&
-      joined([stock(roll.freeMm, 'down'), roll.littleFree && 'Little free']),
-    Short: stock(roll.shortMm || null, 'up'),
+      roll.reserved > 0 &&
+      !roll.short &&
+      joined([stock(roll.free, 'down'), roll.littleFree && 'Little free']),
+    Short: stock(roll.short || null, 'up'),
     'Dye lot': roll.dyeLot,
     Shelf: roll.shelf,
     Price: roll.priceCents !== null && `${money(roll.priceCents)} per ${roll.priceUnit}`,
@@ -34,9 +34,9 @@ export const rollHead = (roll: SummaryRoll, wording: Wording) => [
   table<SummaryClaim>(
     [
       ['Reserved for', 'text', (claim) => claim.projectName],
-      ['Length', 'figure', (claim) => wording.stock(claim.reservedMm, 'up')],
-      ['Of which held', 'figure', (claim) => wording.stock(claim.holdLeftMm || null, 'up')],
-      ['Short', 'figure', (claim) => wording.stock(claim.shortMm || null, 'up')],
+      ['Length', 'figure', (claim) => wording.stock(claim.reserved, 'up')],
+      ['Of which held', 'figure', (claim) => wording.stock(claim.holdLeft || null, 'up')],
+      ['Short', 'figure', (claim) => wording.stock(claim.short || null, 'up')],
     ],
     roll.line,
   ),
@@ -44,24 +44,24 @@ export const rollHead = (roll: SummaryRoll, wording: Wording) => [
     [
       ['Cutting plan', 'word', (plan) => joined([wording.day(plan.createdAt), plan.stale && 'Out of date'])],
       ['Panels', 'figure', (plan) => formatCount(plan.pieceCount)],
-      ['Length', 'figure', (plan) => wording.stock(plan.lengthMm, 'up')],
+      ['Length', 'figure', (plan) => wording.stock(plan.length, 'up')],
     ],
     roll.plans,
   ),
 ];
 
-export function ledgerTable(entries: SummaryEntry[], { stock, day }: Wording) {
-  const signed = (mm: number) => `${mm < 0 ? '−' : mm > 0 ? '+' : ''}${stock(Math.abs(mm), 'nearest')}`;
-  const original = (mm: number) => mm !== 0 && `Original length ${signed(mm)}`;
+export function ledgerTable(entries: SummaryEntry[], { system, stock, day }: Wording) {
+  const signed = (change: Length) => formatChange(change, system);
+  const original = (change: Length) => change !== 0 && `Original length ${signed(change)}`;
   return table<SummaryEntry>(
     [
       ['Ledger', 'word', (entry) => day(entry.createdAt)],
       ['Reason', 'word', (entry) => entry.reason],
       ['Project', 'text', (entry) => entry.projectName],
       ['Panel', 'text', (entry) => entry.panelCode],
-      ['Note', 'text', (entry) => joined([entry.note, original(entry.originalDeltaMm)])],
-      ['Change', 'figure', (entry) => signed(entry.deltaMm + entry.originalDeltaMm)],
-      ['Balance', 'figure', (entry) => stock(entry.balanceMm, 'down')],
+      ['Note', 'text', (entry) => joined([entry.note, original(entry.originalDelta)])],
+      ['Change', 'figure', (entry) => signed(plus(entry.delta, entry.originalDelta))],
+      ['Balance', 'figure', (entry) => stock(entry.balance, 'down')],
     ],
     entries,
   );

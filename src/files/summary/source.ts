@@ -1,3 +1,4 @@
+import type { Length } from '../../domain/lengths';
 import type {
   EntryReason,
   PanelDraft,
@@ -14,7 +15,7 @@ export interface Totals {
   panels: Record<PanelStatus, number>;
   totalProjects: number;
   projects: Record<ProjectStatus, number>;
-  averageLuffMm: number | null;
+  averageLuff: Length | null;
 }
 
 export interface SummaryProject extends ProjectDraft {
@@ -23,28 +24,28 @@ export interface SummaryProject extends ProjectDraft {
   createdAt: number;
   updatedAt: number;
   /** Null until cloth is cut for it. */
-  cloth: { usedMm: number; spoiledMm: number; unpricedMm: number; costCents: number | null } | null;
+  cloth: { used: Length; spoiled: Length; unpriced: Length; costCents: number | null } | null;
 }
 
 export interface SummaryPanel extends PanelDraft {
   status: PanelStatus;
   rollLabel: string | null;
-  cutLengthMm: number | null;
+  cutLength: Length | null;
   cutAt: number | null;
   sewnAt: number | null;
 }
 
 export interface SummaryClaim {
   projectName: string;
-  reservedMm: number;
-  holdLeftMm: number;
-  shortMm: number;
+  reserved: Length;
+  holdLeft: Length;
+  short: Length;
 }
 
 export interface SummaryPlan {
   createdAt: number;
   pieceCount: number;
-  lengthMm: number;
+  length: Length;
   stale: boolean;
 }
 
@@ -63,9 +64,9 @@ export interface SummaryRoll extends RollDraft, Availability {
 export interface SummaryEntry {
   createdAt: number;
   reason: EntryReason;
-  deltaMm: number;
-  originalDeltaMm: number;
-  balanceMm: number;
+  delta: Length;
+  originalDelta: Length;
+  balance: Length;
   panelCode: string | null;
   projectName: string | null;
   note: string | null;

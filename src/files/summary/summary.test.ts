@@ -1,3 +1,4 @@
+import { mm } from '../../domain/lengths';
 import { openLoft, panelDraft } from '../../../test/loft';
 import { withSummarySource } from '../../data/queries/summary';
 import { buildSummary } from '.';
@@ -21,9 +22,9 @@ async function workedLoft() {
   const loft = await openLoft();
   const main = await loft.addProject({
     clientLabel: 'Søren',
-    luffMm: 9004,
-    footMm: 3200,
-    leechMm: 9400,
+    luff: mm(9004),
+    foot: mm(3200),
+    leech: mm(9400),
     dueDate: '2027-03-14',
     notes: 'Two reefs',
   });
@@ -36,13 +37,13 @@ async function workedLoft() {
     priceCents: 2000,
     oneWay: true,
   });
-  const cut = await loft.addPanel(main, { rollId, seamAllowanceMm: 10, notes: 'Foot panel' });
+  const cut = await loft.addPanel(main, { rollId, seamAllowance: mm(10), notes: 'Foot panel' });
   await loft.must('cutPanels', [cut]);
   await loft.must('setSewn', [cut], true);
-  const shape = { kind: 'taper', endWidthMm: 600, square: true };
+  const shape = { kind: 'taper', endWidth: mm(600), square: true };
   await loft.addPanel(main, { rollId, shape, freeToTurn: true });
-  await loft.must('setHold', rollId, awning, 7000);
-  await loft.must('adjustYardage', rollId, 7900, 'Stocktake');
+  await loft.must('setHold', rollId, awning, mm(7000));
+  await loft.must('adjustYardage', rollId, mm(7900), 'Stocktake');
   await loft.must('setArchived', await loft.addRoll({ label: 'Old mesh', material: 'Mesh' }), true);
   return loft;
 }
@@ -63,17 +64,17 @@ it('holds the figures, the settings, and every project and roll in full', async 
     'Total panels 2 Panels marked 1 Panels cut 0 Panels sewn 1 Total projects 2 Projects lofted 2',
     'Average luff 9.00 m',
     'Unit system Metric Low-yardage threshold 4.57 m Default seam allowance 13 mm Longest roll 60.00 m',
-    'Sloop main Type Mainsail Status Lofted Client Søren Due 14 Mar 2027 Luff 9.00 m (9,004 mm)',
-    'Foot 3.20 m (3,200 mm) Leech 9.40 m (9,400 mm) Cloth used 2.02 m (2,020 mm) Cloth cost €40.40',
+    'Sloop main Type Mainsail Status Lofted Client Søren Due 14 Mar 2027 Luff 9,004 mm',
+    'Foot 3,200 mm Leech 9,400 mm Cloth used 2,020 mm Cloth cost €40.40',
     'Notes Two reefs',
-    'P1 140 × 200 cm 10 mm Sewn Dacron 1 2.02 m 6 Jan 2027 6 Jan 2027 Foot panel',
+    'P1 140 × 200 cm 10 mm Sewn Dacron 1 2,020 mm 6 Jan 2027 6 Jan 2027 Foot panel',
     'P2 140 × 200 cm 0 mm Marked Dacron 1 Square taper to 60 cm · Free to turn',
-    'Dacron 1 Material Dacron Color White Weight 6.5 sm oz Width 150 cm Original length 10.00 m (10,000 mm)',
-    'Remaining 7.90 m (7,900 mm) Reserved 9.00 m (9,000 mm) Short 1.10 m (1,100 mm)',
+    'Dacron 1 Material Dacron Color White Weight 6.5 sm oz Width 150 cm Original length 10,000 mm',
+    'Remaining 7,900 mm Reserved 9,000 mm Short 1,100 mm',
     'Dye lot L7 Shelf B2 Price €20.00 per m Direction One way',
-    'Sloop main 2.00 m (2,000 mm) Patio awning 7.00 m (7,000 mm) 7.00 m (7,000 mm) 1.10 m (1,100 mm)',
-    '6 Jan 2027 Cut Sloop main P1 −2.02 m (2,020 mm) 7.98 m (7,980 mm)',
-    'Manual Stocktake −0.08 m (80 mm) 7.90 m (7,900 mm)',
+    'Sloop main 2,000 mm Patio awning 7,000 mm 7,000 mm 1,100 mm',
+    '6 Jan 2027 Cut Sloop main P1 −2,020 mm 7,980 mm',
+    'Manual Stocktake −80 mm 7,900 mm',
     'Old mesh Material Mesh',
     'Archived 6 Jan 2027',
   ])
@@ -86,16 +87,16 @@ it('writes an imperial loft in inches, feet and yards', async () => {
   const text = await textOf(loft);
   expect(text).toContain('Luff 29 ft 6 1/2 in');
   expect(text).toContain('P1 55 1/8 × 78 3/4 in 3/8 in');
-  expect(text).toContain('Remaining 8.64 yd');
+  expect(text).toContain('Remaining 8.63 yd');
   expect(text).not.toMatch(/\d [cm]?m\b/);
 });
 
 describe('a long job', () => {
   async function largeLoft(count) {
     const loft = await openLoft();
-    const rollId = await loft.addRoll({ lengthMm: 60_000 });
+    const rollId = await loft.addRoll({ length: mm(60_000) });
     const drafts = Array.from({ length: count }, (_, index) =>
-      panelDraft({ code: `P${index + 1}`, widthMm: 100, lengthMm: 100, rollId }),
+      panelDraft({ code: `P${index + 1}`, width: mm(100), length: mm(100), rollId }),
     );
     await loft.must('cutPanels', (await loft.must('addPanels', await loft.addProject(), drafts)).value);
     return loft;

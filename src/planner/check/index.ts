@@ -22,7 +22,10 @@ export class Checker {
   private readonly edges = new Map<number, Edge[]>();
   private work = 0;
 
-  constructor(private readonly problem: Problem) {}
+  constructor(
+    private readonly problem: Problem,
+    private readonly tolerance = TOLERANCE,
+  ) {}
 
   /** What is wrong with the layout, or null when nothing is. */
   *faultOf(layout: Layout): Coroutine<string | null> {
@@ -37,17 +40,18 @@ export class Checker {
       if (!rotations.includes(placement.rotation)) return `piece ${index} may not turn that way`;
       if (!Number.isFinite(placement.x + placement.y)) return `piece ${index} has no position`;
       const { minX, minY, maxX, maxY } = placeBounds((this.bounds[index] ??= boundsOf(outline)), placement);
-      const onCloth = minX >= -TOLERANCE && minY >= margin - TOLERANCE && maxY <= width - margin + TOLERANCE;
+      const onCloth =
+        minX >= -this.tolerance && minY >= margin - this.tolerance && maxY <= width - margin + this.tolerance;
       if (!onCloth) return `piece ${index} is off the cloth`;
       if (maxX > length) length = maxX;
       laid.push({ index, placement, minX, minY, maxX, maxY });
       if (index % 32 === 31) yield 100;
     }
-    if (!(Math.abs(length - layout.length) <= TOLERANCE)) return 'the length is not that of the pieces';
+    if (!(Math.abs(length - layout.length) <= this.tolerance)) return 'the length is not that of the pieces';
 
     laid.sort((a, b) => a.minX - b.minX);
     yield laid.length;
-    const reach = gap - TOLERANCE;
+    const reach = gap - this.tolerance;
     for (let i = 0; i < laid.length; i++) {
       const a = laid[i]!;
       const end = a.maxX + reach;
@@ -69,14 +73,14 @@ export class Checker {
   }
 
   private clash(a: PlacedPiece, b: PlacedPiece): string | null {
-    const gap = Math.max(0, (this.problem.gap ?? 0) - TOLERANCE);
+    const gap = Math.max(0, (this.problem.gap ?? 0) - this.tolerance);
     const dx = b.placement.x - a.placement.x;
     const dy = b.placement.y - a.placement.y;
     const { shared, near, compared } = contactOf(this.edgesOf(a), this.edgesOf(b), dx, dy, gap);
     this.work += 10 + compared * (gap > 0 ? 2 : 1);
     const along = Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX);
     const across = Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY);
-    if (shared > TOLERANCE * (Math.abs(along) + Math.abs(across))) return 'overlap';
+    if (shared > this.tolerance * (Math.abs(along) + Math.abs(across))) return 'overlap';
     return near ? 'are nearer than the gap' : null;
   }
 
@@ -97,11 +101,11 @@ export class Checker {
 }
 
 /** What is wrong with the layout, or null when nothing is. */
-export function layoutFault(problem: Problem, layout: Layout): string | null {
-  return complete(new Checker(problem).faultOf(layout));
+export function layoutFault(problem: Problem, layout: Layout, tolerance?: number): string | null {
+  return complete(new Checker(problem, tolerance).faultOf(layout));
 }
 
 /** True when each piece lies on the cloth, turned as allowed, within the margins and a gap from the rest. */
-export function checkLayout(problem: Problem, layout: Layout): boolean {
-  return layoutFault(problem, layout) === null;
+export function checkLayout(problem: Problem, layout: Layout, tolerance?: number): boolean {
+  return layoutFault(problem, layout, tolerance) === null;
 }

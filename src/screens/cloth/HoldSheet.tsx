@@ -1,45 +1,50 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { lengthEntry } from '../../domain/lengths';
-import { lengthProblem, LIMITS } from '../../domain/validation';
-import { LengthField, PickerField, Text, useUnits } from '../../ui';
+import { formatStock } from '../../domain/lengths';
+import { takeProblem } from '../../domain/validation';
+import { Banner, LengthField, PickerField, Text, useUnits } from '../../ui';
 import { RollField } from '../panels/RollField';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
-import { useLoft } from '../common/loft';
+import { useLive, useLoft } from '../common/loft';
 import { ProjectPicker } from '../common/ProjectPicker';
 
 interface HoldSheetProps {
   /** Whichever of the two is not given is asked for. */
   project?: { id: string; name: string };
   rollId?: string;
-  heldMm?: number;
   onClose: () => void;
 }
 
-export const HoldSheet = observer(function HoldSheet({ project, rollId, heldMm, onClose }: HoldSheetProps) {
+export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose }: HoldSheetProps) {
   const loft = useLoft();
-  const { system, unitFor } = useUnits();
+  const { system, entryFor } = useUnits();
   const [picking, setPicking] = useState(false);
   const [projectName, setProjectName] = useState(project?.name ?? null);
+  const [chosen, setChosen] = useState({ projectId: project?.id ?? '', rollId: rollId ?? null });
+  const line = useLive('rollDetail', chosen.rollId ?? '').value?.line;
+  const held = line?.find((claim) => claim.projectId === chosen.projectId)?.holdLeft;
   const form = useForm({
-    labels: { projectId: 'Project', rollId: 'Roll', lengthMm: 'Length to hold' },
-    initial: {
-      projectId: project?.id ?? '',
-      rollId: rollId ?? null,
-      lengthMm: lengthEntry(heldMm || null, unitFor('stock')),
-    },
+    labels: { projectId: 'Project', rollId: 'Roll', length: 'Length to hold' },
+    initial: { ...chosen, length: entryFor('stock') },
+    suggestions: held ? { length: entryFor('stock', held) } : {},
     read(reader, values) {
-      const lengthMm = reader.length('lengthMm');
+      const length = reader.length('length');
       reader.check({
         projectId: values.projectId ? undefined : 'Choose a project',
         rollId: values.rollId ? undefined : 'Choose a roll',
-        lengthMm: lengthProblem(lengthMm, LIMITS.longestRollMm, 'stock', system),
+        length: takeProblem(length, system),
       });
-      return lengthMm;
+      return length;
     },
-    save: (lengthMm, values) => loft.attempt('setHold', values.rollId ?? '', values.projectId, lengthMm),
+    save: (length, values) => loft.attempt('setHold', values.rollId ?? '', values.projectId, length),
   });
+
+  function choose(field: keyof typeof chosen, id: string | null) {
+    setChosen({ ...chosen, [field]: id });
+    form.set(field, id);
+  }
+
   return (
     <FormSheet title="Hold cloth" form={form} onClose={onClose}>
       <Text variant="detail">
@@ -54,15 +59,27 @@ export const HoldSheet = observer(function HoldSheet({ project, rollId, heldMm, 
           onPress={() => setPicking(true)}
         />
       )}
-      {!rollId && <RollField {...form.field('rollId')} projectId={form.values.projectId} />}
-      <LengthField {...form.field('lengthMm')} kind="stock" />
+      {!rollId && (
+        <RollField
+          {...form.field('rollId')}
+          projectId={chosen.projectId}
+          onChange={(id) => choose('rollId', id)}
+        />
+      )}
+      {held ? (
+        <Banner
+          message={`${formatStock(held, system, 'nearest')} is held already`}
+          detail="The length below takes its place."
+        />
+      ) : null}
+      <LengthField {...form.field('length')} kind="stock" />
       {picking && (
         <ProjectPicker
           selectedId={form.values.projectId}
           onClose={() => setPicking(false)}
           onPick={({ id, name }) => {
             setProjectName(name);
-            form.set('projectId', id);
+            choose('projectId', id);
           }}
         />
       )}

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { lengthEntry } from '../../domain/lengths';
 import { countOf, withSuffix } from '../../domain/text';
 import { LIMITS, offcutProblems } from '../../domain/validation';
 import { ChoiceChips, Columns, LengthField, TextField, useUnits } from '../../ui';
@@ -18,7 +17,7 @@ const OFF_THE_ROLL = 'roll';
 
 export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClose }: OffcutSheetProps) {
   const loft = useLoft();
-  const { system, unitFor } = useUnits();
+  const { system, entryFor } = useUnits();
   const cuts = useLive('recentWaste', roll.id, batchId ?? undefined).value ?? [];
   const sources = [
     { label: 'Off the roll', value: OFF_THE_ROLL },
@@ -27,20 +26,22 @@ export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClos
       value: cut.batchId,
     })),
   ];
+  const label = useLive('freeLabel', withSuffix(roll.label, ' offcut', LIMITS.label)).value;
 
   const form = useForm({
-    labels: { label: 'Label', batchId: 'Where it comes from', widthMm: 'Width', lengthMm: 'Length' },
+    labels: { label: 'Label', batchId: 'Where it comes from', width: 'Width', length: 'Length' },
     initial: {
-      label: withSuffix(roll.label, ' offcut', LIMITS.label),
+      label: '',
       batchId: batchId ?? '',
-      widthMm: lengthEntry(null, unitFor('size')),
-      lengthMm: lengthEntry(null, unitFor('size')),
+      width: entryFor('size'),
+      length: entryFor('size'),
     },
+    suggestions: { label },
     read(reader, values) {
       const draft = {
         label: values.label,
-        widthMm: reader.length('widthMm'),
-        lengthMm: reader.length('lengthMm'),
+        width: reader.length('width'),
+        length: reader.length('length'),
       };
       reader.check({ ...offcutProblems(draft, system), batchId: values.batchId ? undefined : 'Choose one' });
       return { ...draft, batchId: values.batchId === OFF_THE_ROLL ? null : values.batchId };
@@ -51,8 +52,8 @@ export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClos
   return (
     <FormSheet title="Keep an offcut" form={form} onClose={onClose}>
       <Columns>
-        <LengthField {...form.field('widthMm')} kind="size" />
-        <LengthField {...form.field('lengthMm')} kind="size" />
+        <LengthField {...form.field('width')} kind="size" />
+        <LengthField {...form.field('length')} kind="size" />
       </Columns>
       <ChoiceChips
         {...form.field('batchId')}

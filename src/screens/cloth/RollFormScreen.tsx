@@ -1,8 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import type { Roll } from '../../data/schema';
-import { toSailmakerOz, weightIn } from '../../domain/cloth';
-import { formatStock, isUntouched, lengthEntry, type LengthEntry } from '../../domain/lengths';
-import { MATERIALS, PRICE_UNITS, WEIGHT_UNITS, type RollDraft } from '../../domain/records';
+import { priceIn, toSailmakerOz, weightText } from '../../domain/cloth';
+import { excess, formatStock, isUntouched, longer, NOTHING, type LengthEntry } from '../../domain/lengths';
+import {
+  MATERIALS,
+  PRICE_UNITS,
+  WEIGHT_UNITS,
+  type PriceUnit,
+  type RollDraft,
+  type WeightUnit,
+} from '../../domain/records';
+import { usedOf } from '../../domain/stock';
 import { rollProblems, usedProblem } from '../../domain/validation';
 import type { Attempt } from '../../stores/loft';
 import {
@@ -31,9 +39,9 @@ const LABELS = {
   color: 'Color',
   weightOz: 'Weight',
   weightUnit: 'Weight unit',
-  widthMm: 'Width',
-  originalLengthMm: 'Original length',
-  remainingLengthMm: 'Remaining length',
+  width: 'Width',
+  originalLength: 'Original length',
+  remainingLength: 'Remaining length',
   dyeLot: 'Dye lot',
   shelf: 'Shelf',
   priceCents: 'Price',
@@ -48,10 +56,11 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
   const loft = useLoft();
   const go = useGo();
   const { run } = useRunner();
-  const { system, unitFor, currencySymbol } = useUnits();
-  const stock = (mm: number | null = null) => lengthEntry(mm, unitFor('stock'));
-  const usedMm = roll ? roll.originalLengthMm - roll.remainingLengthMm : 0;
-  const weightText = roll?.weightOz ? String(weightIn(roll.weightOz, roll.weightUnit)) : '';
+  const { system, entryFor, currencySymbol } = useUnits();
+  const used = roll ? usedOf(roll) : NOTHING;
+  const storedWeight = (unit: WeightUnit) => (roll?.weightOz ? weightText(roll.weightOz, unit) : '');
+  const storedPrice = (unit: PriceUnit) =>
+    roll?.priceCents == null ? '' : (priceIn(roll.priceCents, roll.priceUnit, unit) / 100).toFixed(2);
   /** Until it is typed in, the remaining length follows the original length. */
   const follows = (remaining: LengthEntry) => isUntouched(remaining) || !remaining.text.trim();
 
@@ -61,69 +70,81 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       label: roll?.label ?? '',
       material: roll?.material ?? 'Dacron',
       color: roll?.color ?? '',
-      weightOz: weightText,
+      weightOz: roll ? storedWeight(roll.weightUnit) : '',
       weightUnit: roll?.weightUnit ?? (system === 'metric' ? 'g/m²' : 'sm oz'),
-      widthMm: lengthEntry(roll?.widthMm ?? null, unitFor('size')),
-      originalLengthMm: stock(roll?.originalLengthMm),
-      remainingLengthMm: stock(roll?.remainingLengthMm),
+      width: entryFor('size', roll?.width),
+      originalLength: entryFor('stock', roll?.originalLength),
+      remainingLength: entryFor('stock', roll?.remainingLength),
       dyeLot: roll?.dyeLot ?? '',
       shelf: roll?.shelf ?? '',
-      priceCents: roll?.priceCents == null ? '' : (roll.priceCents / 100).toFixed(2),
+      priceCents: roll ? storedPrice(roll.priceUnit) : '',
       priceUnit: roll?.priceUnit ?? (system === 'metric' ? 'm' : 'yd'),
       oneWay: roll?.oneWay ?? false,
     },
     read(reader, values) {
       const weight = reader.optionalAmount('weightOz');
       const price = reader.optionalAmount('priceCents');
-      const sameWeight = values.weightOz === weightText && values.weightUnit === roll?.weightUnit;
-      const originalLengthMm = reader.length('originalLengthMm');
-      const following = follows(values.remainingLengthMm);
+      const sameWeight = roll && values.weightOz === storedWeight(values.weightUnit);
+      const originalLength = reader.length('originalLength');
+      const following = follows(values.remainingLength);
       const draft: RollDraft = {
         ...values,
         weightOz: sameWeight ? roll.weightOz : weight && toSailmakerOz(weight, values.weightUnit),
         priceCents: price === null ? null : Math.round(100 * price),
-        widthMm: reader.length('widthMm'),
-        originalLengthMm,
-        remainingLengthMm: following
-          ? Math.max(0, originalLengthMm - usedMm)
-          : reader.length('remainingLengthMm'),
+        width: reader.length('width'),
+        originalLength,
+        remainingLength: following ? excess(originalLength, used) : reader.length('remainingLength'),
       };
       if (Number.isNaN(weight)) draft.weightOz = null;
-      const longestRollMm = Math.max(loft.settings.longestRollMm, roll?.originalLengthMm ?? 0);
-      reader.check(rollProblems(draft, { unitSystem: system, longestRollMm }));
-      if (following) reader.check({ originalLengthMm: usedProblem(originalLengthMm, usedMm, system) });
+      const longestRoll = longer(loft.settings.longestRoll, roll?.originalLength ?? NOTHING);
+      reader.check(rollProblems(draft, { unitSystem: system, longestRoll }));
+      if (following) reader.check({ originalLength: usedProblem(originalLength, used, system) });
       return draft;
     },
-    save({ originalLengthMm, remainingLengthMm, ...rest }, values): Attempt<unknown> {
-      if (!roll) return loft.attempt('addRolls', [{ ...rest, originalLengthMm, remainingLengthMm }]);
+    save({ originalLength, remainingLength, ...rest }, values): Attempt<unknown> {
+      if (!roll) return loft.attempt('addRolls', [{ ...rest, originalLength, remainingLength }]);
       return loft.attempt('updateRoll', roll.id, {
         ...rest,
-        ...(!isUntouched(values.originalLengthMm) && { originalLengthMm }),
-        ...(!follows(values.remainingLengthMm) && { remainingLengthMm }),
+        ...(!isUntouched(values.originalLength) && { originalLength }),
+        ...(!follows(values.remainingLength) && { remainingLength }),
       });
     },
   });
   const { values, draft, problems } = form;
-  const raiseLongestRoll = useRaiseLongestRoll(draft.originalLengthMm);
+  const raiseLongestRoll = useRaiseLongestRoll(draft.originalLength);
 
   function setOriginal(entry: LengthEntry) {
-    form.set('originalLengthMm', entry);
-    if (!roll || !follows(values.remainingLengthMm)) return;
-    const { draft: next, problems: wrong } = form.read({ ...values, originalLengthMm: entry });
-    if (!wrong.originalLengthMm) form.set('remainingLengthMm', stock(next.remainingLengthMm));
+    form.set('originalLength', entry);
+    if (!roll || !follows(values.remainingLength)) return;
+    const { draft: next, problems: wrong } = form.read({ ...values, originalLength: entry });
+    if (!wrong.originalLength) form.set('remainingLength', entryFor('stock', next.remainingLength));
   }
 
-  const raiseOriginal = draft.remainingLengthMm > draft.originalLengthMm && {
-    label: `Raise original length to ${formatStock(draft.remainingLengthMm, system)}`,
-    onPress: () => form.set('originalLengthMm', values.remainingLengthMm),
+  // As with a length, a stored figure is converted to the new unit, and a typed one stays as typed.
+  function setWeightUnit(unit: WeightUnit) {
+    if (values.weightOz === storedWeight(values.weightUnit)) form.set('weightOz', storedWeight(unit));
+    form.set('weightUnit', unit);
+  }
+
+  function setPriceUnit(unit: PriceUnit) {
+    if (values.priceCents === storedPrice(values.priceUnit)) form.set('priceCents', storedPrice(unit));
+    form.set('priceUnit', unit);
+  }
+
+  const raiseOriginal = draft.remainingLength > draft.originalLength && {
+    label: `Raise original length to ${formatStock(draft.remainingLength, system)}`,
+    onPress: () => form.set('originalLength', values.remainingLength),
   };
-  const whole = !roll && !problems.originalLengthMm ? formatStock(draft.originalLengthMm, system) : undefined;
+  const whole = !roll && !problems.originalLength ? formatStock(draft.originalLength, system) : undefined;
 
   return (
     <FormScreen
       title={roll ? 'Edit roll' : 'New roll'}
       form={form}
-      onSaved={() => go.goBack()}
+      onSaved={() => {
+        if (!roll) loft.rolls.clearFilter();
+        go.goBack();
+      }}
       remove={
         roll && {
           label: 'Delete roll',
@@ -133,15 +154,15 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
     >
       <TextField {...form.field('label')} autoFocus={!roll} placeholder="Dacron 54 white" />
       <ChoiceChips {...form.field('material')} options={MATERIALS} />
-      <LengthField {...form.field('widthMm')} kind="size" />
+      <LengthField {...form.field('width')} kind="size" />
       <LengthField
-        {...form.field('originalLengthMm')}
+        {...form.field('originalLength')}
         kind="stock"
         onChange={setOriginal}
         fix={raiseLongestRoll}
       />
       <LengthField
-        {...form.field('remainingLengthMm')}
+        {...form.field('remainingLength')}
         kind="stock"
         placeholder={whole && `All ${whole}`}
         hint={roll ? undefined : 'Only if it is part-used'}
@@ -156,6 +177,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
           {...form.field('weightUnit')}
           hideLabel
           options={WEIGHT_UNITS}
+          onChange={setWeightUnit}
           hint={values.weightUnit === 'sm oz' ? "Sailmaker's ounces, per 28½ × 36 in" : undefined}
         />
         <More hint="Dye lot, shelf, price, one-way cloth" forceOpen={FOLDED.some(form.errorOf)}>
@@ -164,7 +186,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
             <TextField {...form.field('shelf')} autoCorrect={false} />
           </Columns>
           <NumberField {...form.field('priceCents')} unit={`${currencySymbol.trim()}/${values.priceUnit}`} />
-          <Segmented {...form.field('priceUnit')} hideLabel options={PER} />
+          <Segmented {...form.field('priceUnit')} hideLabel options={PER} onChange={setPriceUnit} />
           <Toggle
             {...form.field('oneWay')}
             hint="A print or nap: the planner never turns a panel end for end"

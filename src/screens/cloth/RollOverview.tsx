@@ -1,7 +1,7 @@
 import type { ServedClaim } from '../../data/queries/lines';
 import type { RollRow } from '../../data/queries/rolls';
 import { formatMoney } from '../../domain/cloth';
-import { formatExact, formatNeed, formatSize, formatStock } from '../../domain/lengths';
+import { formatSize, formatStockInFull, type Length } from '../../domain/lengths';
 import {
   Button,
   Card,
@@ -20,33 +20,28 @@ import { useGo } from '../routes';
 
 function Balance({ roll }: { roll: RollRow }) {
   const { system, currencySymbol } = useUnits();
-  const exact = (mm: number) => (system === 'metric' ? formatExact(mm) : undefined);
-  const stock = (label: string, mm: number) => (
-    <Fact label={label} value={formatStock(mm, system)} detail={exact(mm)} />
-  );
-  const { remainingLengthMm, originalLengthMm, reservedMm, priceCents, dyeLot, shelf } = roll;
+  const stock = (length: Length) => formatStockInFull(length, system);
+  const { remainingLength, originalLength, reserved, priceCents, dyeLot, shelf } = roll;
   return (
     <Card style={{ gap: 6 }}>
       <Inline spread>
-        <Text variant="figure">{formatStock(remainingLengthMm, system)}</Text>
+        <Text variant="figure">{stock(remainingLength)}</Text>
         <Inline>
           <RollTags roll={roll} />
         </Inline>
       </Inline>
-      <Text variant="detail">{[exact(remainingLengthMm), 'remaining'].filter(Boolean).join(' ')}</Text>
+      <Text variant="detail">remaining</Text>
       <RollBar
-        originalMm={originalLengthMm}
-        remainingMm={remainingLengthMm}
-        reservedMm={reservedMm}
+        original={originalLength}
+        remaining={remainingLength}
+        reserved={reserved}
         tone={toneOf(roll)}
-        legend={reservedMm > 0}
+        legend={reserved > 0}
       />
-      {reservedMm > 0 && stock('Free', roll.freeMm)}
-      {reservedMm > 0 && (
-        <Fact label="Reserved" value={formatNeed(reservedMm, system)} detail={exact(reservedMm)} />
-      )}
-      {stock('Original length', originalLengthMm)}
-      <Fact label="Width" value={formatSize(roll.widthMm, system)} detail={exact(roll.widthMm)} />
+      {reserved > 0 && <Fact label="Free" value={stock(roll.free)} />}
+      {reserved > 0 && <Fact label="Reserved" value={formatStockInFull(reserved, system, 'up')} />}
+      <Fact label="Original length" value={stock(originalLength)} />
+      <Fact label="Width" value={formatSize(roll.width, system)} />
       {dyeLot && <Fact label="Dye lot" value={dyeLot} />}
       {shelf && <Fact label="Shelf" value={shelf} />}
       {priceCents ? (
@@ -65,6 +60,7 @@ interface RollOverviewProps {
 export const RollOverview = memoControl(function RollOverview({ roll, onHold }: RollOverviewProps) {
   const { system } = useUnits();
   const go = useGo();
+  const need = (length: Length) => formatStockInFull(length, system, 'up');
   const { parentLabel, parentRollId, line } = roll;
   return (
     <>
@@ -82,12 +78,16 @@ export const RollOverview = memoControl(function RollOverview({ roll, onHold }: 
             <Row
               key={claim.projectId}
               title={claim.projectName}
-              badge={<Text variant="strong">{formatNeed(claim.reservedMm, system)}</Text>}
+              badge={<Text variant="strong">{need(claim.reserved)}</Text>}
               subtitle={
-                claim.holdLeftMm ? `${formatStock(claim.holdLeftMm, system, 'nearest')} held` : undefined
+                claim.holdLeft === claim.reserved
+                  ? 'Held'
+                  : claim.holdLeft
+                    ? `${need(claim.holdLeft)} of it held`
+                    : undefined
               }
               trailing={
-                claim.holdLeftMm > 0 && (
+                claim.holdLeft > 0 && (
                   <Button
                     variant="secondary"
                     compact
@@ -99,9 +99,7 @@ export const RollOverview = memoControl(function RollOverview({ roll, onHold }: 
               }
               onPress={() => go.push('Project', { id: claim.projectId })}
             >
-              {claim.shortMm > 0 && (
-                <Tag tone="danger" label={`Short ${formatNeed(claim.shortMm, system)}`} />
-              )}
+              {claim.short > 0 && <Tag tone="danger" label={`Short ${need(claim.short)}`} />}
             </Row>
           ))}
         </Section>

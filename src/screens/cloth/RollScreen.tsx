@@ -11,6 +11,7 @@ import { NotLoaded, PagedList } from '../common/Loaded';
 import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
+import { minus, NOTHING, plus } from '../../domain/lengths';
 import { useGo, type ScreenProps } from '../routes';
 import { HoldSheet } from './HoldSheet';
 import { OffcutSheet } from './OffcutSheet';
@@ -20,7 +21,7 @@ import { AdjustSheet, UseSheet } from './YardageSheets';
 
 const VIEWS = ['Statement', 'Panels cut'] as const;
 
-type Task = { kind: 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
+type OpenSheet = { kind: 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
 
 const renderEntry = (entry: Entry) => <EntryLine entry={entry} />;
 
@@ -31,7 +32,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
   const showMenu = useMenu();
   const { run } = useRunner();
   const [view, setView] = useState<(typeof VIEWS)[number]>('Statement');
-  const [task, setTask] = useState<Task | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const entries = useMemo(() => loft.listEntries(id), [loft, id]);
   const panels = useMemo(() => loft.listPanels({ cutFromRollId: id }), [loft, id]);
   // The statement is read first, so that the screen arrives whole.
@@ -41,11 +42,11 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
   if (!roll) return <NotLoaded live={live} what="Roll" />;
 
   const archived = roll.archivedAt !== null;
-  const close = () => setTask(null);
+  const close = () => setSheet(null);
   const openMenu = () =>
     showMenu(roll.label, [
-      !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setTask({ kind: 'hold' }) },
-      { label: 'Keep an offcut', icon: 'cut', onPress: () => setTask({ kind: 'offcut' }) },
+      !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setSheet({ kind: 'hold' }) },
+      { label: 'Keep an offcut', icon: 'cut', onPress: () => setSheet({ kind: 'offcut' }) },
       !archived && { label: 'Archive roll', icon: Archive, onPress: () => run('setArchived', id, true) },
       {
         label: 'Delete roll',
@@ -56,8 +57,8 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
     ]);
   const openHold = (claim: ServedClaim) =>
     showMenu(`Hold for ${claim.projectName}`, [
-      { label: 'Change the hold', onPress: () => setTask({ kind: 'hold', claim }) },
-      { label: 'Release the hold', onPress: () => run('setHold', id, claim.projectId, 0) },
+      { label: 'Change the hold', onPress: () => setSheet({ kind: 'hold', claim }) },
+      { label: 'Release the hold', onPress: () => run('setHold', id, claim.projectId, NOTHING) },
     ]);
 
   const header = (
@@ -68,10 +69,10 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
   );
   const opening = () => {
     const first = statement.value?.rows.at(-1);
-    const balanceMm = first ? first.balanceMm - first.deltaMm - first.originalDeltaMm : roll.originalLengthMm;
-    return (
-      <StatementLine title="Opening length" notes={[formatMoment(roll.createdAt)]} balanceMm={balanceMm} />
-    );
+    const balance = first
+      ? minus(first.balance, plus(first.delta, first.originalDelta))
+      : roll.originalLength;
+    return <StatementLine title="Opening length" notes={[formatMoment(roll.createdAt)]} balance={balance} />;
   };
 
   return (
@@ -93,8 +94,8 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
           />
         ) : (
           <Columns least={110}>
-            <Button variant="secondary" compact label="Use cloth" onPress={() => setTask({ kind: 'use' })} />
-            <Button compact label="Adjust yardage" onPress={() => setTask({ kind: 'adjust' })} />
+            <Button variant="secondary" compact label="Use cloth" onPress={() => setSheet({ kind: 'use' })} />
+            <Button compact label="Adjust yardage" onPress={() => setSheet({ kind: 'adjust' })} />
           </Columns>
         )
       }
@@ -114,14 +115,13 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
           empty={() => <Text color="secondary">No panels have been cut from this roll.</Text>}
         />
       )}
-      {task?.kind === 'adjust' && <AdjustSheet roll={roll} onClose={close} />}
-      {task?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
-      {task?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}
-      {task?.kind === 'hold' && (
+      {sheet?.kind === 'adjust' && <AdjustSheet roll={roll} onClose={close} />}
+      {sheet?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
+      {sheet?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}
+      {sheet?.kind === 'hold' && (
         <HoldSheet
           rollId={id}
-          project={task.claim && { id: task.claim.projectId, name: task.claim.projectName }}
-          heldMm={task.claim?.holdLeftMm}
+          project={sheet.claim && { id: sheet.claim.projectId, name: sheet.claim.projectName }}
           onClose={close}
         />
       )}

@@ -2,24 +2,19 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Entry } from '../../data/schema';
 import { formatMoment } from '../../domain/days';
-import { formatExact, formatStock } from '../../domain/lengths';
+import { formatChange, formatStockInFull, plus, type Length } from '../../domain/lengths';
 import { makeStyles, SPACE, Text, useUnits } from '../../ui';
-
-const signed = (mm: number, format: (mm: number) => string) =>
-  `${mm < 0 ? '−' : mm > 0 ? '+' : ''}${format(Math.abs(mm))}`;
 
 interface LineProps {
   title: string;
   notes: (string | null | false)[];
-  changeMm?: number;
-  balanceMm: number;
+  change?: Length;
+  balance: Length;
 }
 
-export function StatementLine({ title, notes, changeMm, balanceMm }: LineProps) {
+export function StatementLine({ title, notes, change, balance }: LineProps) {
   const styles = useStyles();
   const { system } = useUnits();
-  const metric = system === 'metric';
-  const amount = (mm: number) => (metric ? formatExact(mm) : formatStock(mm, system, 'nearest'));
   return (
     <View accessible style={styles.line}>
       <View style={styles.words}>
@@ -27,13 +22,13 @@ export function StatementLine({ title, notes, changeMm, balanceMm }: LineProps) 
         <Text variant="detail">{notes.filter(Boolean).join('\n')}</Text>
       </View>
       <View style={styles.figures}>
-        {changeMm !== undefined && (
-          <Text variant="strong" color={changeMm > 0 ? 'success' : 'text'} style={styles.figure}>
-            {signed(changeMm, amount)}
+        {change !== undefined && (
+          <Text variant="strong" color={change > 0 ? 'success' : 'text'} style={styles.figure}>
+            {formatChange(change, system)}
           </Text>
         )}
         <Text variant="detail" style={styles.figure}>
-          {metric ? formatExact(balanceMm) : formatStock(balanceMm, system)} left
+          {formatStockInFull(balance, system)} left
         </Text>
       </View>
     </View>
@@ -42,19 +37,18 @@ export function StatementLine({ title, notes, changeMm, balanceMm }: LineProps) 
 
 export const EntryLine = memo(function EntryLine({ entry }: { entry: Entry }) {
   const { system } = useUnits();
-  const { reason, note, panelCode, projectName, deltaMm, originalDeltaMm, balanceMm, createdAt } = entry;
-  const original = signed(originalDeltaMm, (mm) => formatStock(mm, system, 'nearest'));
+  const { reason, note, panelCode, projectName, delta, originalDelta, balance, createdAt } = entry;
   return (
     <StatementLine
       title={panelCode ? `${reason} ${panelCode}` : (note ?? reason)}
       notes={[
         panelCode ? projectName : reason,
         panelCode && note,
-        originalDeltaMm !== 0 && `Original length ${original}`,
+        originalDelta !== 0 && `Original length ${formatChange(originalDelta, system)}`,
         formatMoment(createdAt),
       ]}
-      changeMm={deltaMm + originalDeltaMm}
-      balanceMm={balanceMm}
+      change={plus(delta, originalDelta)}
+      balance={balance}
     />
   );
 });

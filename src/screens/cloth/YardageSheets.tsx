@@ -1,13 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { RollRow } from '../../data/queries/rolls';
-import { formatStock, lengthEntry } from '../../domain/lengths';
-import {
-  lengthProblem,
-  LIMITS,
-  reasonProblem,
-  remainingProblem,
-  stockProblem,
-} from '../../domain/validation';
+import { formatStock, formatStockInFull, minus, NOTHING, times } from '../../domain/lengths';
+import { reasonProblem, remainingProblem, stockProblem, takeProblem } from '../../domain/validation';
 import { Button, Fact, Inline, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
@@ -41,43 +35,48 @@ function Reason({ usual, ...field }: Parameters<typeof TextField>[0] & { usual: 
 
 export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: SheetProps) {
   const loft = useLoft();
-  const { system, unitFor } = useUnits();
+  const { system, entryFor } = useUnits();
   const form = useForm({
-    labels: { lengthMm: 'New remaining length', reason: 'Reason', raise: 'Original length' },
-    initial: { lengthMm: lengthEntry(null, unitFor('stock')), reason: '', raise: false },
+    labels: { length: 'New remaining length', reason: 'Reason', raise: 'Original length' },
+    // A roll may measure more than its label, though hardly twice as much.
+    initial: {
+      length: entryFor('stock', null, [NOTHING, times(roll.originalLength, 2)]),
+      reason: '',
+      raise: false,
+    },
     read(reader, { reason, raise }) {
-      const lengthMm = reader.length('lengthMm');
-      const raised = raise && lengthMm > roll.originalLengthMm;
+      const length = reader.length('length');
+      const raised = raise && length > roll.originalLength;
       reader.check({
-        lengthMm: raised
-          ? stockProblem(lengthMm, loft.settings)
-          : remainingProblem(lengthMm, roll.originalLengthMm, system),
+        length: raised
+          ? stockProblem(length, loft.settings)
+          : remainingProblem(length, roll.originalLength, system),
         reason: reasonProblem(reason),
       });
-      return { lengthMm, reason, raised };
+      return { length, reason, raised };
     },
-    save: ({ lengthMm, reason, raised }) => loft.attempt('adjustYardage', roll.id, lengthMm, reason, raised),
+    save: ({ length, reason, raised }) => loft.attempt('adjustYardage', roll.id, length, reason, raised),
   });
-  const { lengthMm, raised } = form.draft;
-  const raiseLongestRoll = useRaiseLongestRoll(lengthMm);
+  const { length, raised } = form.draft;
+  const raiseLongestRoll = useRaiseLongestRoll(length);
   const raiseOriginal =
-    lengthMm > roll.originalLengthMm
+    length > roll.originalLength
       ? {
-          label: `Raise original length to ${formatStock(lengthMm, system)}`,
+          label: `Raise original length to ${formatStock(length, system)}`,
           onPress: () => form.set('raise', true),
         }
       : undefined;
   return (
     <FormSheet title="Adjust yardage" form={form} onClose={onClose}>
-      <Fact label="On record" value={formatStock(roll.remainingLengthMm, system)} />
+      <Fact label="On record" value={formatStockInFull(roll.remainingLength, system)} />
       <LengthField
-        {...form.field('lengthMm')}
+        {...form.field('length')}
         kind="stock"
         autoFocus
         hint={raised ? 'Also the new original length' : undefined}
         fix={raised ? raiseLongestRoll : raiseOriginal}
         onChange={(entry) => {
-          form.set('lengthMm', entry);
+          form.set('length', entry);
           form.set('raise', false);
         }}
       />
@@ -88,28 +87,28 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
 
 export function UseSheet({ roll, onClose }: SheetProps) {
   const loft = useLoft();
-  const { system, unitFor } = useUnits();
+  const { system, entryFor } = useUnits();
   const form = useForm({
-    labels: { lengthMm: 'Length used', reason: 'Reason' },
-    initial: { lengthMm: lengthEntry(null, unitFor('stock')), reason: 'Repair' },
+    labels: { length: 'Length used', reason: 'Reason' },
+    initial: { length: entryFor('stock', null, [NOTHING, roll.remainingLength]), reason: 'Repair' },
     read(reader, { reason }) {
-      const lengthMm = reader.length('lengthMm');
+      const length = reader.length('length');
       reader.check({
-        lengthMm: lengthProblem(lengthMm, LIMITS.longestRollMm, 'stock', system),
+        length: takeProblem(length, system),
         reason: reasonProblem(reason),
       });
-      return { lengthMm, reason };
+      return { length, reason };
     },
-    save: ({ lengthMm, reason }) => loft.attempt('recordUse', roll.id, lengthMm, reason),
+    save: ({ length, reason }) => loft.attempt('recordUse', roll.id, length, reason),
   });
-  const leftMm = roll.remainingLengthMm - form.draft.lengthMm;
+  const left = minus(roll.remainingLength, form.draft.length);
   return (
     <FormSheet title="Use cloth" form={form} onClose={onClose}>
       <LengthField
-        {...form.field('lengthMm')}
+        {...form.field('length')}
         kind="stock"
         autoFocus
-        hint={leftMm >= 0 ? `leaves ${formatStock(leftMm, system)}` : undefined}
+        hint={left >= 0 ? `leaves ${formatStock(left, system)}` : undefined}
       />
       <Reason {...form.field('reason')} usual={['Repair', 'Sample', 'Sold']} />
     </FormSheet>

@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit/function';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { IMPERIAL_UNIT } from '../../domain/lengths';
+import { IMPERIAL_UNIT, lengthEntry, NOTHING, type LengthKind } from '../../domain/lengths';
 import type { Settings } from '../../domain/records';
+import { LIMITS } from '../../domain/validation';
 import { deviceRegion } from '../../platform/region';
 import type { Loft } from '../../stores/loft';
 import { UnitsProvider, type Units } from '../../ui';
@@ -27,30 +28,33 @@ export const LoftProvider = observer(function LoftProvider({
   const system = loft?.settings.unitSystem;
   const [tapped, setTapped] = useState<Settings['metricUnits'] | null>(null);
   const metricUnits = tapped ?? loft?.settings.metricUnits;
-  const units = useMemo(
-    (): Units | null =>
-      !loft || !system || !metricUnits
-        ? null
-        : {
-            system,
-            get decimalMark() {
-              return region().decimalMark;
-            },
-            get currencySymbol() {
-              return region().currencySymbol;
-            },
-            unitFor: (kind) => (system === 'metric' ? metricUnits[kind] : IMPERIAL_UNIT[kind]),
-            rememberUnit(kind, unit) {
-              const chosen = { ...metricUnits, [kind]: unit };
-              setTapped(chosen);
-              // Not worth a message if it fails: the field shows its unit either way.
-              loft
-                .attempt('changeSettings', { metricUnits: chosen })()
-                .catch(() => undefined);
-            },
-          },
-    [loft, system, metricUnits, region],
-  );
+  const units = useMemo((): Units | null => {
+    if (!loft || !system || !metricUnits) return null;
+    const unitFor = (kind: LengthKind) => (system === 'metric' ? metricUnits[kind] : IMPERIAL_UNIT[kind]);
+    return {
+      system,
+      get decimalMark() {
+        return region().decimalMark;
+      },
+      get currencySymbol() {
+        return region().currencySymbol;
+      },
+      unitFor,
+      entryFor: (
+        kind,
+        length = null,
+        plausible = [NOTHING, kind === 'stock' ? LIMITS.longestRoll : LIMITS.length],
+      ) => lengthEntry(length, unitFor(kind), plausible),
+      rememberUnit(kind, unit) {
+        const chosen = { ...metricUnits, [kind]: unit };
+        setTapped(chosen);
+        // Not worth a message if it fails: the field shows its unit either way.
+        loft
+          .attempt('changeSettings', { metricUnits: chosen })()
+          .catch(() => undefined);
+      },
+    };
+  }, [loft, system, metricUnits, region]);
   return (
     <LoftContext value={loft}>
       <UnitsProvider value={units}>{children}</UnitsProvider>

@@ -5,13 +5,13 @@ import { formatNeed, formatStock } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { Inline, RollBar, Row, Tag, Text, useUnits } from '../../ui';
 
-export const toneOf = (roll: RollRow) => (roll.shortMm ? 'danger' : roll.low ? 'warning' : 'info');
+export const toneOf = (roll: RollRow) => (roll.short ? 'danger' : roll.low ? 'warning' : 'info');
 
 export function RollTags({ roll }: { roll: RollRow }) {
   const { system } = useUnits();
   return (
     <>
-      {roll.shortMm > 0 && <Tag tone="danger" label={`Short ${formatNeed(roll.shortMm, system)}`} />}
+      {roll.short > 0 && <Tag tone="danger" label={`Short ${formatNeed(roll.short, system)}`} />}
       {roll.low && <Tag tone="warning" label="Low" />}
       {roll.littleFree && <Tag tone="warning" label="Little free" />}
       {roll.isOffcut && <Tag label="Offcut" />}
@@ -30,27 +30,26 @@ interface RollItemProps {
 
 export const RollItem = memo(function RollItem({ roll, onPress, selected, children }: RollItemProps) {
   const { system } = useUnits();
-  const free = roll.shortMm ? 'None' : formatStock(roll.freeMm, system);
-  const flagged =
-    roll.shortMm > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
+  const free = roll.short ? 'None' : formatStock(roll.free, system);
+  const flagged = roll.short > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
   return (
     <Row
       recordId={roll.id}
       title={roll.label}
       subtitle={joined([describeRoll(roll, system), roll.shelf && `Shelf\u00a0${roll.shelf}`])}
-      badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}
+      badge={<Text variant="heading">{formatStock(roll.remainingLength, system)}</Text>}
       selected={selected}
       onPress={() => onPress(roll)}
     >
       <RollBar
-        originalMm={roll.originalLengthMm}
-        remainingMm={roll.remainingLengthMm}
-        reservedMm={roll.reservedMm}
+        original={roll.originalLength}
+        remaining={roll.remainingLength}
+        reserved={roll.reserved}
         tone={toneOf(roll)}
       />
-      {(flagged || roll.reservedMm > 0 || children) && (
+      {(flagged || roll.reserved > 0 || children) && (
         <Inline>
-          {(roll.reservedMm > 0 || children) && <Text variant="label">{free} free</Text>}
+          {(roll.reserved > 0 || children) && <Text variant="label">{free} free</Text>}
           <RollTags roll={roll} />
           {children}
         </Inline>

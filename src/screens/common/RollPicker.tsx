@@ -3,10 +3,8 @@ import { useState } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
 import { cutLength, cutWidth, fitsAcross } from '../../domain/calculators';
 import { clothKey, mixedLots } from '../../domain/cloth';
-import { fits, minus, span } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
-import { remainingOn } from '../../domain/stock';
-import { Button, EmptyState, SearchField, Section, Sheet, Tag, useUnits } from '../../ui';
+import { Button, EmptyState, SearchField, Section, Sheet, Tag } from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLive, useLoft } from './loft';
@@ -27,7 +25,11 @@ interface RollPickerProps {
   projectId?: string | null;
 }
 
-const MOST_OFFCUTS = 3;
+function Fit({ panel, roll }: { panel: PanelSize; roll: RollRow }) {
+  if (!fitsAcross(panel, roll.width)) return <Tag tone="danger" label="Too narrow" />;
+  if (cutLength(panel) > roll.remainingLength) return <Tag tone="danger" label="Too short" />;
+  return <Tag tone="success" label="Wide enough" />;
+}
 
 const Offcuts = observer(function Offcuts({
   panel,
@@ -36,18 +38,12 @@ const Offcuts = observer(function Offcuts({
   panel: PanelSize;
   pick: (roll: RollRow) => void;
 }) {
-  const { system } = useUnits();
-  const near = useLive('offcutsNear', cutWidth(panel).mm, cutLength(panel).mm).value ?? [];
-  const fitting = near.filter(
-    (offcut) =>
-      fitsAcross(panel, offcut.widthMm, system) &&
-      fits(cutLength(panel), minus(remainingOn(offcut), span(offcut.reservedMm)), system),
-  );
+  const fitting = useLive('offcutsHolding', cutWidth(panel), cutLength(panel)).value ?? [];
   if (!fitting.length) return null;
   return (
     <>
       <Section title="Offcuts that fit">
-        {fitting.slice(0, MOST_OFFCUTS).map((offcut) => (
+        {fitting.map((offcut) => (
           <RollItem key={offcut.id} roll={offcut} onPress={pick} />
         ))}
       </Section>
@@ -59,7 +55,6 @@ const Offcuts = observer(function Offcuts({
 export const RollPicker = observer(function RollPicker(props: RollPickerProps) {
   const { selectedId, onPick, onNone, onClose, panel, several, projectId } = props;
   const loft = useLoft();
-  const { system } = useUnits();
   const [listing] = useState(() => loft.listRolls());
   const lots = useLive('lotsOf', projectId ?? '').value ?? [];
 
@@ -72,12 +67,9 @@ export const RollPicker = observer(function RollPicker(props: RollPickerProps) {
     const own = { clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' };
     const sameCloth = lots.filter((lot) => lot.clothKey === own.clothKey);
     const otherLot = own.dyeLot !== '' && mixedLots([...sameCloth, own]).length > 0;
-    const wideEnough = panel && fitsAcross(panel, roll.widthMm, system);
     return (
       <RollItem roll={roll} selected={roll.id === selectedId} onPress={pick}>
-        {panel && (
-          <Tag tone={wideEnough ? 'success' : 'danger'} label={wideEnough ? 'Wide enough' : 'Too narrow'} />
-        )}
+        {panel && <Fit panel={panel} roll={roll} />}
         {otherLot && <Tag tone="warning" label="Other dye lot" />}
       </RollItem>
     );

@@ -1,5 +1,5 @@
 import { parseAmount } from '../../domain/cloth';
-import { readEntry, type DecimalMark, type LengthEntry } from '../../domain/lengths';
+import { nm, readEntry, type DecimalMark, type Length, type LengthEntry } from '../../domain/lengths';
 
 export type FieldOf<Values, Kind> = {
   [Field in keyof Values]: Values[Field] extends Kind ? Field : never;
@@ -16,13 +16,15 @@ export class FieldReader<Values> {
     private readonly labels: Record<string, string>,
   ) {}
 
-  optionalLength(field: FieldOf<Values, LengthEntry>): number | null {
+  optionalLength(field: FieldOf<Values, LengthEntry>): Length | null {
     const reading = readEntry(this.values[field] as LengthEntry, this.decimalMark);
-    return !reading ? null : reading.ok ? reading.mm : this.fail(field, reading.error);
+    return !reading ? null : reading.ok ? reading.length : nm(this.fail(field, reading.error));
   }
 
-  length(field: FieldOf<Values, LengthEntry>): number {
-    return this.optionalLength(field) ?? this.fail(field, `Enter the ${this.labels[field]?.toLowerCase()}`);
+  length(field: FieldOf<Values, LengthEntry>): Length {
+    return (
+      this.optionalLength(field) ?? nm(this.fail(field, `Enter the ${this.labels[field]?.toLowerCase()}`))
+    );
   }
 
   optionalAmount(field: FieldOf<Values, string>): number | null {

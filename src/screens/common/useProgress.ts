@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { logError } from '../../platform/log';
 
 /** `progress` takes a share from 0 to 1, and throws once the job is cancelled. */
 export type Work = (progress: (share: number) => void, signal: AbortSignal) => Promise<void>;
@@ -24,8 +25,10 @@ export function useProgress() {
         if (signal.aborted) throw new Error('Cancelled');
         setPercent(Math.floor(100 * share));
       }, signal);
-    } catch {
-      if (!signal.aborted) onFailure();
+    } catch (error) {
+      if (signal.aborted) return;
+      logError('Doing long work', error);
+      onFailure();
     }
     if (!signal.aborted) cancel();
   }

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import { cutWidth, fitsAcross } from '../../domain/calculators';
-import { formatAllowance, formatSizes } from '../../domain/lengths';
+import { formatAllowance, formatSizes, type Length } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { codeKey, countOf } from '../../domain/text';
 import { withDistinctCodes } from '../../files/codes';
@@ -59,15 +59,15 @@ interface Arrival {
   given: string;
 }
 
-function PanelItem({ panel, given, rollWidthMm }: Arrival & { rollWidthMm: number | undefined }) {
+function PanelItem({ panel, given, rollWidth }: Arrival & { rollWidth: Length | undefined }) {
   const { system } = useUnits();
-  const tooWide = rollWidthMm !== undefined && !fitsAcross(panel, rollWidthMm, system);
-  const seam = `+ ${formatAllowance(panel.seamAllowanceMm, system)} seam`.replaceAll(' ', '\u00a0');
-  const allowance = panel.seamAllowanceMm > 0 ? ` ${seam}` : '';
+  const tooWide = rollWidth !== undefined && !fitsAcross(panel, rollWidth);
+  const seam = `+ ${formatAllowance(panel.seamAllowance, system)} seam`.replaceAll(' ', '\u00a0');
+  const allowance = panel.seamAllowance > 0 ? ` ${seam}` : '';
   return (
     <Row
       title={panel.code}
-      subtitle={formatSizes(panel.widthMm, panel.lengthMm, system) + allowance}
+      subtitle={formatSizes(panel.width, panel.length, system) + allowance}
       leading={<OutlineThumb panel={panel} width={72} height={52} />}
     >
       {(tooWide || given !== panel.code) && (
@@ -89,7 +89,7 @@ function arrivalsOf(drafts: readonly PanelDraft[], taken: ReadonlySet<string>, s
       given: wanted[index]?.code ?? '',
     })),
     clashes: drafts.length - fresh.length,
-    widest: maxBy(wanted, (panel) => cutWidth(panel).mm),
+    widest: maxBy(wanted, cutWidth),
   };
 }
 
@@ -102,7 +102,7 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   const project = useLive('projectById', projectId);
   const codes = useWatched(useMemo(() => liveCodes(loft, projectId), [loft, projectId]));
   const [rollId, setRollId] = useState<string | null>(null);
-  const rollWidthMm = useLive('rollDetail', rollId ?? '').value?.widthMm;
+  const rollWidth = useLive('rollDetail', rollId ?? '').value?.width;
   const [skipTaken, setSkipTaken] = useState(false);
 
   const intake = useIntake(openPanels);
@@ -130,7 +130,7 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
       guide={<Guide />}
       items={arrivals}
       count={arrivals.length}
-      renderItem={(arrival) => <PanelItem {...arrival} rollWidthMm={rollWidthMm} />}
+      renderItem={(arrival) => <PanelItem {...arrival} rollWidth={rollWidth} />}
       add={() =>
         loft.attempt(
           'addPanels',

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { describeRoll, formatMoney } from '../../domain/cloth';
-import { formatStock } from '../../domain/lengths';
+import { formatStock, NOTHING } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
 import { codeKey, countOf, joined } from '../../domain/text';
 import { isDesign } from '../../files/designs';
@@ -74,8 +74,7 @@ function RollPreview({ roll, taken, addTaken }: Arrival & { addTaken: boolean })
   const { system, currencySymbol } = useUnits();
   const facts = [
     describeRoll(roll, system),
-    roll.remainingLengthMm < roll.originalLengthMm &&
-      `${formatStock(roll.originalLengthMm, system)} when new`,
+    roll.remainingLength < roll.originalLength && `${formatStock(roll.originalLength, system)} when new`,
     roll.priceCents !== null && `${formatMoney(roll.priceCents, currencySymbol)} per ${roll.priceUnit}`,
     roll.shelf,
   ];
@@ -83,7 +82,7 @@ function RollPreview({ roll, taken, addTaken }: Arrival & { addTaken: boolean })
     <Row
       title={roll.label}
       subtitle={joined(facts)}
-      badge={<Text variant="heading">{formatStock(roll.remainingLengthMm, system)}</Text>}
+      badge={<Text variant="heading">{formatStock(roll.remainingLength, system)}</Text>}
     >
       {taken && (
         <Inline>
@@ -98,7 +97,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
   navigation,
 }: ScreenProps<'ImportRolls'>) {
   const loft = useLoft();
-  const { unitSystem, longestRollMm } = loft.settings;
+  const { unitSystem, longestRoll } = loft.settings;
   const { decimalMark } = useUnits();
   const labels = useWatched(useMemo(() => liveLabels(loft), [loft]));
 
@@ -107,16 +106,16 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
   const [{ units, addTaken }, choose] = useChoices(list, FIRST_CHOICES);
   const reading = useWork(
     useMemo(
-      () => (list ? () => readStockList(list, { units, decimalMark, unitSystem, longestRollMm }) : null),
-      [list, units, decimalMark, unitSystem, longestRollMm],
+      () => (list ? () => readStockList(list, { units, decimalMark, unitSystem, longestRoll }) : null),
+      [list, units, decimalMark, unitSystem, longestRoll],
     ),
   );
-  const { drafts, bareNumbers, overlongMm = 0 } = reading.value ?? {};
+  const { drafts, bareNumbers, overlong = NOTHING } = reading.value ?? {};
   const taken = labels.value;
   const arrivals = useMemo(() => (drafts && taken ? arrivalsOf(drafts, taken) : []), [drafts, taken]);
   const fresh = arrivals.filter((arrival) => !arrival.taken);
   const wanted = addTaken ? arrivals : fresh;
-  const raise = useRaiseLongestRoll(overlongMm);
+  const raise = useRaiseLongestRoll(overlong);
 
   return (
     <ImportFrame
@@ -146,7 +145,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
       {raise && (
         <Banner
           tone="warning"
-          message={`The list has a roll of ${formatStock(overlongMm, unitSystem)}`}
+          message={`The list has a roll of ${formatStock(overlong, unitSystem)}`}
           action={raise}
         />
       )}

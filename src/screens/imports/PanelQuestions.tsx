@@ -76,7 +76,7 @@ export const ListQuestions = observer(function ListQuestions(
   props: QuestionProps & { projects: Map<string, CutList>; reading: CutListReading | undefined },
 ) {
   const { projects, reading, choices, choose } = props;
-  const { defaultSeamAllowanceMm, unitSystem } = useLoft().settings;
+  const { defaultSeamAllowance, unitSystem } = useLoft().settings;
   return (
     <>
       {projects.size > 1 && <ProjectField {...{ projects, choices, choose }} />}
@@ -86,9 +86,9 @@ export const ListQuestions = observer(function ListQuestions(
         units={choices.units}
         onChange={(units) => choose({ units })}
       />
-      {reading?.usesDefaultAllowance && defaultSeamAllowanceMm > 0 && (
+      {reading?.usesDefaultAllowance && defaultSeamAllowance > 0 && (
         <Toggle
-          label={`Add ${formatAllowance(defaultSeamAllowanceMm, unitSystem)} seam allowance`}
+          label={`Add ${formatAllowance(defaultSeamAllowance, unitSystem)} seam allowance`}
           hint="Where the list gives none. Turn it off for cut sizes."
           value={choices.addAllowance}
           onChange={(addAllowance) => choose({ addAllowance })}

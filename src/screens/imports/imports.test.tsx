@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { mm } from '../../domain/lengths';
 import { CROSS_CUT, sailcutDxf } from '../../../test/dxf';
 import { EVERYTHING, openLoft } from '../../../test/loft';
 import { pickFile, shareFile } from '../../platform/files';
@@ -88,7 +89,7 @@ test('a file past 10 MB is never read', async () => {
 });
 
 test('exported rolls import again, and a label that exists is skipped', async () => {
-  const records = await open('ImportRolls', ({ addRoll }) => addRoll({ remainingLengthMm: 4321 }));
+  const records = await open('ImportRolls', ({ addRoll }) => addRoll({ remainingLength: mm(4321) }));
   await exportSheet(new Loft(records.database), 'rolls', {
     signal: new AbortController().signal,
     onProgress() {},
@@ -102,7 +103,7 @@ test('exported rolls import again, and a label that exists is skipped', async ()
   await press('Add 1 roll');
   await waitFor(async () => expect(await records.read('rollPage', {}, EVERYTHING)).toHaveLength(2), PATIENCE);
   for (const roll of await records.read('rollPage', {}, EVERYTHING))
-    expect(roll).toMatchObject({ label: 'Dacron 1', originalLengthMm: 10_000, remainingLengthMm: 4321 });
+    expect(roll).toMatchObject({ label: 'Dacron 1', originalLength: mm(10_000), remainingLength: mm(4321) });
 });
 
 test('a cancelled export shares nothing', async () => {

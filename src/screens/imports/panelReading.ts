@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Unit } from '../../domain/lengths';
+import { NOTHING, type Unit } from '../../domain/lengths';
 import { type Design, designPanels, isDesign, openDesign } from '../../files/designs';
 import { Refusal } from '../../files/input';
 import type { Units } from '../../files/sheets/cells';
@@ -48,7 +48,7 @@ export const lacksUnit = (designs: readonly Design[], { unit }: PanelChoices) =>
   !unit && designs.some((design) => !design.unit);
 
 export function usePanelReading(opened: OpenedPanels | undefined, choices: PanelChoices) {
-  const { unitSystem, defaultSeamAllowanceMm } = useLoft().settings;
+  const { unitSystem, defaultSeamAllowance } = useLoft().settings;
   const { decimalMark } = useUnits();
   return useWork(
     useMemo(() => {
@@ -67,9 +67,9 @@ export function usePanelReading(opened: OpenedPanels | undefined, choices: Panel
           units,
           decimalMark,
           unitSystem,
-          defaultSeamAllowanceMm: addAllowance ? defaultSeamAllowanceMm : 0,
+          defaultSeamAllowance: addAllowance ? defaultSeamAllowance : NOTHING,
         });
       };
-    }, [opened, choices, unitSystem, defaultSeamAllowanceMm, decimalMark]),
+    }, [opened, choices, unitSystem, defaultSeamAllowance, decimalMark]),
   );
 }

@@ -52,7 +52,7 @@ function Tile({ label, figure, status }: { label: string; figure: string; status
   );
 }
 
-function Tiles({ totalPanels, panels, averageLuffMm }: Dashboard) {
+function Tiles({ totalPanels, panels, averageLuff }: Dashboard) {
   const { system } = useUnits();
   return (
     <>
@@ -62,10 +62,7 @@ function Tiles({ totalPanels, panels, averageLuffMm }: Dashboard) {
       </Columns>
       <Columns least={120}>
         <Tile label="Sewn" status="Sewn" figure={formatCount(panels.Sewn)} />
-        <Tile
-          label="Average luff"
-          figure={averageLuffMm === null ? '—' : formatEdge(averageLuffMm, system)}
-        />
+        <Tile label="Average luff" figure={averageLuff === null ? '—' : formatEdge(averageLuff, system)} />
       </Columns>
     </>
   );

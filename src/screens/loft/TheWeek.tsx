@@ -97,11 +97,13 @@ export function TheWeek(loft: Dashboard) {
   return (
     <>
       <Few title="Short of cloth" items={short}>
-        {({ id, name, orders }) => (
+        {({ id, name, shortfalls }) => (
           <Row key={id} title={name} chevron onPress={() => go.navigate('Project', { id })}>
-            {orders.map(({ rollLabel, shortMm }, index) => (
+            {shortfalls.map(({ rollLabel, short, isOffcut }, index) => (
               <Text key={index} variant="label" color="danger">
-                Order {formatNeed(shortMm, system)} like {rollLabel}
+                {isOffcut
+                  ? `${rollLabel} is ${formatNeed(short, system)} too short. Use another roll`
+                  : `Order ${formatNeed(short, system)} like ${rollLabel}`}
               </Text>
             ))}
           </Row>

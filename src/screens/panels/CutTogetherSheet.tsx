@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment, useMemo, useState } from 'react';
 import type { RowsToCut } from '../../data/queries/panels';
-import { cutLength, cutWidth } from '../../domain/calculators';
-import { formatNeed, lengthEntry, type LengthEntry } from '../../domain/lengths';
-import { lengthOfRows } from '../../domain/rows';
+import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { codesOf, shortCodesOf } from '../../domain/codes';
+import { formatNeed, NOTHING, toMm, type Length } from '../../domain/lengths';
+import { rectangle, type Point } from '../../domain/lengths/outlines';
+import { lengthOfRows, placesInRows } from '../../domain/rows';
 import { countOf } from '../../domain/text';
-import { lengthProblem, LIMITS } from '../../domain/validation';
+import { takeProblem } from '../../domain/validation';
 import { feelCut } from '../../platform/haptics';
 import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
@@ -17,34 +19,41 @@ import { useGo } from '../routes';
 
 type Batch = RowsToCut['batches'][number];
 
-function piecesOf({ rows }: Batch) {
-  let along = 0;
-  return rows.flatMap((row) => {
-    const start = along;
-    let across = 0;
-    along += row.length.mm;
-    return row.panels.map((panel) => {
-      const [end, from, to] = [start + cutLength(panel).mm, across, (across += cutWidth(panel).mm)];
-      const outline: [number, number][] = [
-        [start, from],
-        [end, from],
-        [end, to],
-        [start, to],
-      ];
-      return { label: panel.code, outline };
-    });
+/** A panel that is too wide is listed in a warning, and its row is left bare, since no way of drawing it is true. */
+function piecesOf({ roll, rows }: Batch) {
+  const places = [...placesInRows(rows)];
+  const labelOf = shortCodesOf(places.map(([panel]) => panel));
+  return places.flatMap(([panel, { along, across }]) => {
+    if (!fitsAcross(panel, roll.width)) return [];
+    const corners = rectangle(toMm(cutLength(panel)), toMm(cutWidth(panel)));
+    return {
+      label: labelOf(panel),
+      outline: corners.map(([x, y]): Point => [x + toMm(along), y + toMm(across)]),
+    };
   });
 }
 
-function Rows({ batch, usedMm }: { batch: Batch; usedMm?: number }) {
+function Rows({ batch, used }: { batch: Batch; used?: Length }) {
+  const { system } = useUnits();
   const { roll, rows } = batch;
   const pieces = useMemo(() => piecesOf(batch), [batch]);
+  const panels = rows.flatMap((row) => row.panels);
+  const tooWide = panels.filter((panel) => !fitsAcross(panel, roll.width));
   const laid = lengthOfRows(rows);
   return (
     <>
-      <Text variant="strong">{`${countOf(pieces.length, 'panel')} in ${countOf(rows.length, 'row')} from ${roll.label}`}</Text>
-      <CutDiagram rollWidthMm={roll.widthMm} lengthMm={laid.mm} pieces={pieces} maxHeight={220} />
-      <Taking roll={roll} laid={laid} usedMm={usedMm} panelCount={pieces.length} />
+      <Text variant="strong">{`${countOf(panels.length, 'panel')} in ${countOf(rows.length, 'row')} from ${roll.label}`}</Text>
+      {tooWide.length > 0 && (
+        <Banner
+          tone="danger"
+          message={TOO_WIDE}
+          detail={describeTooWide(tooWide, codesOf(panels), roll, system)}
+        />
+      )}
+      {pieces.length > 0 && (
+        <CutDiagram rollWidthMm={toMm(roll.width)} lengthMm={toMm(laid)} pieces={pieces} maxHeight={220} />
+      )}
+      <Taking roll={roll} length={used || laid} />
     </>
   );
 }
@@ -58,7 +67,7 @@ interface CutTogetherProps {
 function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps & { layout: RowsToCut }) {
   const loft = useLoft();
   const go = useGo();
-  const { system, unitFor } = useUnits();
+  const { system, entryFor } = useUnits();
   const { batches, plans, withoutRoll } = layout;
   const forEachRoll = <Value,>(value: (batch: Batch) => Value) =>
     Object.fromEntries(batches.map((batch) => [batch.roll.id, value(batch)]));
@@ -67,17 +76,17 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
     labels: forEachRoll(
       ({ roll }) => `Length actually used${batches.length > 1 ? ` from ${roll.label}` : ''}`,
     ),
-    initial: forEachRoll((): LengthEntry => lengthEntry(null, unitFor('stock'))),
+    initial: forEachRoll(({ roll }) => entryFor('stock', null, [NOTHING, roll.remainingLength])),
     read(reader) {
-      const usedMm: Record<string, number> = {};
+      const used: Record<string, Length> = {};
       for (const { roll } of batches) {
-        const mm = reader.optionalLength(roll.id);
-        reader.check({ [roll.id]: lengthProblem(mm, LIMITS.longestRollMm, 'stock', system) });
-        if (mm !== null) usedMm[roll.id] = mm;
+        const length = reader.optionalLength(roll.id);
+        reader.check({ [roll.id]: takeProblem(length, system) });
+        if (length !== null) used[roll.id] = length;
       }
-      return usedMm;
+      return used;
     },
-    save: (usedMm) => loft.attempt('cutPanels', panelIds, usedMm),
+    save: (used) => loft.attempt('cutPanels', panelIds, used),
   });
 
   return (
@@ -91,11 +100,11 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
         onCut();
       }}
     >
-      {plans.map(({ id, lengthMm, pieceCount }) => (
+      {plans.map(({ id, length, pieceCount }) => (
         <Banner
           key={id}
           tone="warning"
-          message={`A cut plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(lengthMm, system)}`}
+          message={`A cut plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(length, system)}`}
           detail="If you cut by the plan, book it there. This books the rows below."
           action={{
             label: 'Open the plan',
@@ -108,7 +117,7 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       ))}
       {batches.map((batch) => (
         <Fragment key={batch.roll.id}>
-          <Rows batch={batch} usedMm={form.draft[batch.roll.id]} />
+          <Rows batch={batch} used={form.draft[batch.roll.id]} />
           <LengthField {...form.field(batch.roll.id)} kind="stock" hint="Only if it differs" />
         </Fragment>
       ))}

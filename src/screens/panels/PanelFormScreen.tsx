@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { PanelDetail } from '../../data/queries/panels';
 import { areaWithAllowance } from '../../domain/calculators';
 import { formatArea } from '../../domain/lengths';
@@ -55,14 +55,16 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   const [picking, setPicking] = useState(false);
   const [lastCode, setLastCode] = useState(from?.code);
   const project = useLive('nextPanel', projectId, lastCode).value;
-  const [blank] = useState(() => startingValues(undefined, loft.settings.defaultSeamAllowanceMm, units));
+  const [blank] = useState(() => startingValues(undefined, loft.settings.defaultSeamAllowance, units));
 
   const form = useForm({
     labels: LABELS,
     initial: {
-      ...startingValues(from, loft.settings.defaultSeamAllowanceMm, units),
+      ...startingValues(from, loft.settings.defaultSeamAllowance, units),
       projectId,
       code: edited?.code ?? '',
+      // A copy is a new panel, which an archived roll cannot take.
+      ...(!edited && from?.rollArchivedAt && { rollId: null }),
     },
     suggestions: edited ? {} : { code: project?.code },
     read: (reader, values) =>
@@ -79,22 +81,41 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   });
   const { values, problems } = form;
   const { panel, quantity } = form.draft;
-  const sized = !problems.widthMm && !problems.lengthMm && !problems.seamAllowanceMm;
-  const shaped = sized && !problems.endWidthMm && panel.shape;
+  const sized = !problems.width && !problems.length && !problems.seamAllowance;
+  const shaped = sized && !problems.endWidth && panel.shape;
   const codes = !problems.code && !problems.quantity && countUp(panel.code, quantity, project?.taken);
+
+  function chooseProject(id: string) {
+    setProjectId(id);
+    setLastCode(undefined);
+    form.set('projectId', id);
+  }
+
+  // A project that was added from this form comes back as the route's parameter.
+  const chooseGiven = useEffectEvent((id?: string) => id && id !== projectId && chooseProject(id));
+  useEffect(() => void chooseGiven(given.projectId), [given.projectId]);
+
+  function revealSaved() {
+    const { status = 'Marked', projectId: shown = projectId, worked } = loft.panels.filter;
+    if (!edited && (status !== 'Marked' || shown !== projectId || worked)) loft.panels.clearFilter();
+  }
 
   async function saveAndAddAnother() {
     if (!(await form.submit())) return;
+    revealSaved();
     setLastCode(panel.code);
-    const { rollId, seamAllowanceMm } = values;
-    form.restart({ ...blank, projectId, rollId, seamAllowanceMm });
+    const { rollId, seamAllowance } = values;
+    form.restart({ ...blank, projectId, rollId, seamAllowance });
   }
 
   return (
     <FormScreen
       title={edited ? 'Edit panel' : 'New panel'}
       form={form}
-      onSaved={() => go.goBack()}
+      onSaved={() => {
+        revealSaved();
+        go.goBack();
+      }}
       alternative={edited ? undefined : { label: 'Save and add another', onPress: saveAndAddAnother }}
       remove={
         edited && {
@@ -126,14 +147,11 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         )}
       </Columns>
       <Columns>
-        <LengthField {...form.field('widthMm')} kind="size" />
-        <LengthField {...form.field('lengthMm')} kind="size" />
+        <LengthField {...form.field('width')} kind="size" />
+        <LengthField {...form.field('length')} kind="size" />
       </Columns>
-      <LengthField {...form.field('seamAllowanceMm')} kind="allowance" />
-      <Fact
-        label="Area with allowance"
-        value={sized ? formatArea(areaWithAllowance(panel, system), system) : '—'}
-      />
+      <LengthField {...form.field('seamAllowance')} kind="allowance" />
+      <Fact label="Area with allowance" value={sized ? formatArea(areaWithAllowance(panel), system) : '—'} />
       <RollField
         {...form.field('rollId')}
         panel={sized ? panel : undefined}
@@ -145,13 +163,13 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
       <More
         hint="Shape and grain"
         startOpen={!!from?.shape || from?.freeToTurn}
-        forceOpen={!!form.errorOf('endWidthMm')}
+        forceOpen={!!form.errorOf('endWidth')}
       >
         <ChoiceChips
           {...form.field('outline')}
           options={from?.shape?.kind === 'imported' ? OUTLINES : OUTLINES.slice(0, -1)}
         />
-        {values.outline === 'taper' && <LengthField {...form.field('endWidthMm')} kind="size" />}
+        {values.outline === 'taper' && <LengthField {...form.field('endWidth')} kind="size" />}
         {(values.outline === 'taper' || values.outline === 'triangle') && (
           <Toggle {...form.field('square')} hint="One side runs straight along the roll" />
         )}
@@ -163,11 +181,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         <ProjectPicker
           selectedId={projectId}
           onClose={() => setPicking(false)}
-          onPick={({ id }) => {
-            setProjectId(id);
-            setLastCode(undefined);
-            form.set('projectId', id);
-          }}
+          onPick={({ id }) => chooseProject(id)}
           add={{
             label: 'Add project',
             onPress: () => {

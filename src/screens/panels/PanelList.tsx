@@ -45,13 +45,13 @@ const PanelItem = observer(function PanelItem({
   const styles = useStyles();
   const { system } = useUnits();
   const sideBySide = useTextScale() > 1.3;
-  const { id, code, status, rollWidthMm } = panel;
+  const { id, code, status, rollWidth } = panel;
   const selecting = selection?.active;
 
   const action = (move?: Move) =>
     move && !selecting ? { label: move.label, onPress: () => onMove([id], move) } : undefined;
   const [advance, revert] = [action(ADVANCE[status]), action(REVERT[status])];
-  const tooWide = status === 'Marked' && rollWidthMm !== null && !fitsAcross(panel, rollWidthMm, system);
+  const tooWide = status === 'Marked' && rollWidth !== null && !fitsAcross(panel, rollWidth);
 
   const buttons = (
     <View style={sideBySide ? styles.beneath : styles.beside}>
@@ -92,7 +92,7 @@ const PanelItem = observer(function PanelItem({
       >
         <View style={styles.size}>
           <OutlineThumb panel={panel} width={30} height={24} />
-          <Text>{formatSizes(panel.widthMm, panel.lengthMm, system)}</Text>
+          <Text>{formatSizes(panel.width, panel.length, system)}</Text>
         </View>
         {tooWide && <Tag tone="danger" label={TOO_WIDE} />}
       </Row>

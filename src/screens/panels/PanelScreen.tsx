@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { PanelDetail } from '../../data/queries/panels';
-import { areaWithAllowance, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { areaWithAllowance, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatMoment } from '../../domain/days';
-import { formatAllowance, formatArea, formatSize, formatSizes, shownMm } from '../../domain/lengths';
+import { formatAllowance, formatArea, formatSize, formatSizes } from '../../domain/lengths';
 import { ADVANCE, REVERT } from '../../domain/moves';
 import { trueArea } from '../../domain/shares';
 import {
@@ -31,30 +31,23 @@ import { useMovePanels } from './moves';
 
 function Facts({ panel }: { panel: PanelDetail }) {
   const { system } = useUnits();
-  const { cutLengthMm, batchSize, cutAt, sewnAt, notes } = panel;
+  const { cutLength, batchSize, cutAt, sewnAt, notes } = panel;
   const together = batchSize && batchSize > 1 ? `its share of ${batchSize} cut together` : undefined;
   return (
     <Card style={{ gap: 6 }}>
       <Inline spread>
-        <Text variant="heading">{formatSizes(panel.widthMm, panel.lengthMm, system)}</Text>
+        <Text variant="heading">{formatSizes(panel.width, panel.length, system)}</Text>
         <StatusChip status={panel.status} />
       </Inline>
       <View style={{ alignItems: 'center' }}>
         <OutlineThumb panel={panel} width={240} height={110} />
       </View>
-      <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowanceMm, system)} />
-      <Fact label="Area with allowance" value={formatArea(areaWithAllowance(panel, system), system)} />
+      <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowance, system)} />
+      <Fact label="Area with allowance" value={formatArea(areaWithAllowance(panel), system)} />
       {panel.shape && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
       {panel.freeToTurn && <Fact label="Grain" value="Free to turn 90°" />}
-      {cutLengthMm !== null && (
-        <Fact
-          label="Cloth used"
-          value={formatSize(
-            shownMm({ mm: cutLengthMm, sixteenths: panel.cutSixteenths ?? 0 }, system),
-            system,
-          )}
-          detail={together}
-        />
+      {cutLength !== null && (
+        <Fact label="Cloth used" value={formatSize(cutLength, system)} detail={together} />
       )}
       {cutAt && <Fact label="Cut on" value={formatMoment(cutAt)} />}
       {sewnAt && <Fact label="Sewn on" value={formatMoment(sewnAt)} />}
@@ -75,7 +68,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
   const panel = live.value;
   if (!panel) return <NotLoaded live={live} what="Panel" />;
 
-  const { status, projectId, rollId, rollLabel, rollWidthMm, batchId, planId } = panel;
+  const { status, projectId, rollId, rollLabel, rollWidth, batchId, planId } = panel;
   const [advance, revert] = [ADVANCE[status], REVERT[status]];
   const openMenu = () =>
     showMenu(panel.code, [
@@ -112,13 +105,21 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
         </Columns>
       }
     >
-      {status === 'Marked' && rollWidthMm !== null && !fitsAcross(panel, rollWidthMm, system) && (
-        <Banner
-          tone="warning"
-          message={TOO_WIDE}
-          detail={`${rollLabel} is ${formatSize(rollWidthMm, system)} wide.`}
-        />
-      )}
+      {rollLabel &&
+        rollWidth !== null &&
+        !(status !== 'Marked' && panel.freeToTurn) &&
+        !fitsAcross(panel, rollWidth) && (
+          <Banner
+            tone="warning"
+            message={TOO_WIDE}
+            detail={describeTooWide(
+              [panel],
+              ({ code }) => code,
+              { label: rollLabel, width: rollWidth },
+              system,
+            )}
+          />
+        )}
       <Facts panel={panel} />
       <Row
         title={panel.projectName}
@@ -131,7 +132,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       ) : (
         <Row
           title="No roll"
-          subtitle={panel.cutLengthMm === null ? 'Cutting it deducts no cloth' : 'Its roll was deleted'}
+          subtitle={panel.cutLength === null ? 'Cutting it deducts no cloth' : 'Its roll was deleted'}
         />
       )}
       {planId && (

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatSize, formatStock } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
 import type { PanelSize } from '../../domain/records';
@@ -26,7 +26,7 @@ export const RollField = observer(function RollField(props: RollFieldProps) {
   const [picking, setPicking] = useState(false);
   const roll = useLive('rollDetail', value ?? '').value;
   const about = roll
-    ? `${formatSize(roll.widthMm, system)} wide · ${formatStock(roll.freeMm, system)} free`
+    ? `${formatSize(roll.width, system)} wide · ${formatStock(roll.free, system)} free`
     : undefined;
   return (
     <>
@@ -40,8 +40,12 @@ export const RollField = observer(function RollField(props: RollFieldProps) {
         onPress={() => setPicking(true)}
         onClear={() => onChange(null)}
       />
-      {roll && panel && !locked && !fitsAcross(panel, roll.widthMm, system) && (
-        <Banner tone="warning" message={TOO_WIDE} />
+      {roll && panel && !fitsAcross(panel, roll.width) && (
+        <Banner
+          tone="warning"
+          message={TOO_WIDE}
+          detail={describeTooWide([panel], () => 'This panel', roll, system)}
+        />
       )}
       {picking && (
         <RollPicker

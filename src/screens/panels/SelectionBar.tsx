@@ -17,7 +17,7 @@ import { useGo } from '../routes';
 import { CutTogetherSheet } from './CutTogetherSheet';
 import { useMovePanels } from './moves';
 
-type Task = { kind: 'cut' } | { kind: 'assign'; widest?: PanelSize };
+type OpenSheet = { kind: 'cut' } | { kind: 'assign'; widest?: PanelSize };
 
 /** What can be done with the ticked panels. Each move applies to those that can make it. */
 export const SelectionBar = observer(function SelectionBar(props: {
@@ -31,7 +31,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
   const showMenu = useMenu();
   const movePanels = useMovePanels();
   const { run } = useRunner();
-  const [task, setTask] = useState<Task | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const { ids } = selection;
   const marked = selection.withStatus('Marked');
 
@@ -54,7 +54,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
     const together = move.from === 'Marked' && movable.length > 1;
     return {
       label: `${move.label} (${formatCount(movable.length)})`,
-      onPress: async () => (together ? setTask({ kind: 'cut' }) : finish(await movePanels(movable, move))),
+      onPress: async () => (together ? setSheet({ kind: 'cut' }) : finish(await movePanels(movable, move))),
     };
   }
 
@@ -66,7 +66,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
       marked.length > 0 && {
         label: `Assign a roll (${formatCount(marked.length)})`,
         icon: 'cloth',
-        onPress: async () => setTask({ kind: 'assign', widest: await loft.read('widestPanel', marked) }),
+        onPress: async () => setSheet({ kind: 'assign', widest: await loft.read('widestPanel', marked) }),
       },
       marked.length > 0 && {
         label: 'Plan the cut',
@@ -101,17 +101,17 @@ export const SelectionBar = observer(function SelectionBar(props: {
           <Button {...main} style={{ flexGrow: 1 }} />
         </Inline>
       )}
-      {task?.kind === 'cut' && (
-        <CutTogetherSheet panelIds={marked} onCut={selection.stop} onClose={() => setTask(null)} />
+      {sheet?.kind === 'cut' && (
+        <CutTogetherSheet panelIds={marked} onCut={selection.stop} onClose={() => setSheet(null)} />
       )}
-      {task?.kind === 'assign' && (
+      {sheet?.kind === 'assign' && (
         <RollPicker
-          panel={task.widest}
+          panel={sheet.widest}
           several={marked.length > 1}
           projectId={filter.projectId}
           onPick={({ id }) => assign(id)}
           onNone={() => assign(null)}
-          onClose={() => setTask(null)}
+          onClose={() => setSheet(null)}
         />
       )}
     </>

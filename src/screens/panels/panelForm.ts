@@ -1,6 +1,6 @@
 import type { PanelOnRoll } from '../../data/commands/panels';
 import type { PanelDetail } from '../../data/queries/panels';
-import { isUntouched, lengthEntry, type UnitSystem } from '../../domain/lengths';
+import { isUntouched, type Length, type UnitSystem } from '../../domain/lengths';
 import type { Shape } from '../../domain/shape';
 import { codeKey } from '../../domain/text';
 import { DUPLICATE_CODE, panelProblems, quantityProblem } from '../../domain/validation';
@@ -11,32 +11,31 @@ export const LABELS = {
   projectId: 'Project',
   code: 'Code',
   quantity: 'Quantity',
-  widthMm: 'Width',
-  lengthMm: 'Length',
-  seamAllowanceMm: 'Seam allowance',
+  width: 'Width',
+  length: 'Length',
+  seamAllowance: 'Seam allowance',
   rollId: 'Roll',
   notes: 'Notes',
   outline: 'Shape',
-  endWidthMm: 'Narrow end',
+  endWidth: 'Narrow end',
   square: 'One straight side',
   freeToTurn: 'Free to turn 90°',
 };
 
 /** `from` is the panel being edited or copied. */
-export function startingValues(from: PanelDetail | undefined, allowanceMm: number, { unitFor }: Units) {
-  const size = (mm: number | null = null) => lengthEntry(mm, unitFor('size'));
+export function startingValues(from: PanelDetail | undefined, allowance: Length, { entryFor }: Units) {
   const shape = from?.shape;
   return {
     projectId: from?.projectId ?? '',
     code: from?.code ?? '',
     quantity: '1',
-    widthMm: size(from?.widthMm),
-    lengthMm: size(from?.lengthMm),
-    seamAllowanceMm: lengthEntry(from?.seamAllowanceMm ?? allowanceMm, unitFor('allowance')),
+    width: entryFor('size', from?.width),
+    length: entryFor('size', from?.length),
+    seamAllowance: entryFor('allowance', from?.seamAllowance ?? allowance),
     rollId: from?.rollId ?? null,
     notes: from?.notes ?? '',
     outline: shape?.kind ?? ('rectangle' as const),
-    endWidthMm: size(shape?.kind === 'taper' ? shape.endWidthMm : null),
+    endWidth: entryFor('size', shape?.kind === 'taper' ? shape.endWidth : null),
     square: !!shape && 'square' in shape && shape.square,
     freeToTurn: from?.freeToTurn ?? false,
   };
@@ -61,13 +60,13 @@ export function readPanel(
     rectangle: () => null,
     imported: () => from?.shape ?? null,
     triangle: (): Shape => ({ kind: 'triangle', square }),
-    taper: (): Shape => ({ kind: 'taper', square, endWidthMm: reader.length('endWidthMm') }),
+    taper: (): Shape => ({ kind: 'taper', square, endWidth: reader.length('endWidth') }),
   };
   const draft: PanelOnRoll = {
     code: values.code,
-    widthMm: reader.length('widthMm'),
-    lengthMm: reader.length('lengthMm'),
-    seamAllowanceMm: reader.length('seamAllowanceMm'),
+    width: reader.length('width'),
+    length: reader.length('length'),
+    seamAllowance: reader.length('seamAllowance'),
     shape: shapes[outline](),
     freeToTurn: values.freeToTurn,
     notes: values.notes,
@@ -81,10 +80,10 @@ export function readPanel(
   });
   reader.check(problems);
   reader.check({ code: isTaken(codeKey(draft.code)) ? DUPLICATE_CODE : undefined });
-  if (outline === 'taper' && !problems.widthMm) reader.check({ endWidthMm: shapeProblem });
+  if (outline === 'taper' && !problems.width) reader.check({ endWidth: shapeProblem });
   // An imported outline sets its own bounds.
   if (outline === 'imported')
-    for (const side of ['widthMm', 'lengthMm'] as const)
+    for (const side of ['width', 'length'] as const)
       if (!isUntouched(values[side]))
         reader.check({ [side]: 'Set by the imported shape. Change the shape first' });
   return { panel: draft, quantity };

@@ -1,7 +1,7 @@
 import type { PlanDetail } from '../../data/queries/plans';
-import { lengthEntry } from '../../domain/lengths';
+import { NOTHING } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import { lengthProblem, LIMITS } from '../../domain/validation';
+import { takeProblem } from '../../domain/validation';
 import { feelCut } from '../../platform/haptics';
 import { LengthField, Text, useUnits } from '../../ui';
 import { useForm } from '../common/form';
@@ -17,17 +17,17 @@ interface CutPlanProps {
 
 export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
   const loft = useLoft();
-  const { system, unitFor } = useUnits();
-  const { roll, pieceCount, lengthMm, sixteenths } = plan;
+  const { system, entryFor } = useUnits();
+  const { roll, pieceCount, length } = plan;
   const form = useForm({
-    labels: { usedMm: 'Length actually used' },
-    initial: { usedMm: lengthEntry(null, unitFor('stock')) },
+    labels: { [roll.id]: 'Length actually used' },
+    initial: { [roll.id]: entryFor('stock', null, [NOTHING, roll.remainingLength]) },
     read(reader) {
-      const usedMm = reader.optionalLength('usedMm');
-      reader.check({ usedMm: lengthProblem(usedMm, LIMITS.longestRollMm, 'stock', system) });
-      return usedMm ?? undefined;
+      const used = reader.optionalLength(roll.id);
+      reader.check({ [roll.id]: takeProblem(used, system) });
+      return used ?? undefined;
     },
-    save: (usedMm) => loft.attempt('cutPlan', plan.id, usedMm),
+    save: (used) => loft.attempt('cutPlan', plan.id, used),
   });
 
   return (
@@ -42,8 +42,8 @@ export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
       }}
     >
       <Text variant="strong">{`From ${roll.label}`}</Text>
-      <Taking roll={roll} laid={{ mm: lengthMm, sixteenths }} usedMm={form.draft} panelCount={pieceCount} />
-      <LengthField {...form.field('usedMm')} kind="stock" hint="Only if it differs" />
+      <Taking roll={roll} length={form.draft || length} />
+      <LengthField {...form.field(roll.id)} kind="stock" hint="Only if it differs" />
     </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { Fragment } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { RollToPlan } from '../../data/queries/plans';
-import { formatNeed, formatStock, shortfall } from '../../domain/lengths';
+import { formatNeed, formatStock, excess } from '../../domain/lengths';
 import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
 import { countOf } from '../../domain/text';
 import type { Planning } from '../../stores/plans/planning';
@@ -28,24 +28,28 @@ const Fit = observer(function Fit({ planning, spare, split, onSplit }: LayoutsPr
   const { parts, searching, ready } = planning;
   const last = parts.at(-1);
   if (!last || !ready) return null;
-  const shortMm = shortfall(last.length, last.roll.room, system);
+  const short = excess(last.length, last.roll.room);
   const lots = lotsMixedBy(parts);
   const oneRoll = split ? { label: 'Use one roll', onPress: () => onSplit(false) } : undefined;
   const offer = spare.length ? { label: 'Split over rolls', onPress: () => onSplit(true) } : undefined;
+  const isOffcut = parts.every(({ roll }) => roll.isOffcut);
   const why = split
     ? 'The other rolls of this cloth cannot take the rest.'
-    : `${last.roll.label} has ${formatStock(last.roll.room.mm, system)} free, ${formatNeed(shortMm, system)} too little. The order holds whole panels.`;
+    : `${last.roll.label} has ${formatStock(last.roll.room, system)} free, ${formatNeed(short, system)} too little. ${isOffcut ? 'Choose another roll.' : 'The order holds whole panels.'}`;
+  const order = isOffcut
+    ? ' on this offcut'
+    : `: order ${formatNeed(lengthToOrder(last.diagram, last.roll.room), system)} more`;
   return (
     <>
-      {shortMm > 0 && (
+      {short > 0 && (
         <Banner
           tone="warning"
-          message={`Does not fit${searching ? ' yet' : ''}: order ${formatNeed(lengthToOrder(last.picture, last.roll.room), system)} more`}
+          message={`Does not fit${searching ? ' yet' : ''}${order}`}
           detail={why}
           action={oneRoll ?? offer}
         />
       )}
-      {!shortMm && split && <Banner message={`Fits on ${countOf(parts.length, 'roll')}`} action={oneRoll} />}
+      {!short && split && <Banner message={`Fits on ${countOf(parts.length, 'roll')}`} action={oneRoll} />}
       {lots.map((sentence) => (
         <Banner key={sentence} tone="warning" message={MIXED_LOTS} detail={sentence} />
       ))}
@@ -76,18 +80,18 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
 
   return (
     <View aria-busy={!ready} style={{ gap: 8, opacity: ready ? 1 : 0.4 }}>
-      <PlanFigures pictures={parts.map((part) => part.picture)} />
+      <PlanFigures diagrams={parts.map((part) => part.diagram)} />
       <Fit {...props} />
-      {parts.map(({ roll, panels, length, picture }) => (
+      {parts.map(({ roll, panels, length, diagram }) => (
         <Fragment key={roll.id}>
           {parts.length > 1 && (
             <Fact
               label={`${countOf(panels.length, 'panel')} on ${roll.label}`}
-              value={formatNeed(length.mm, system)}
-              detail={`${formatStock(roll.room.mm, system)} free`}
+              value={formatNeed(length, system)}
+              detail={`${formatStock(roll.room, system)} free`}
             />
           )}
-          <CutViewer cut={picture} height={parts.length > 1 ? Math.max(180, height * 0.6) : height} />
+          <CutViewer cut={diagram} height={parts.length > 1 ? Math.max(180, height * 0.6) : height} />
         </Fragment>
       ))}
     </View>

@@ -1,10 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 import { useWindowDimensions, View } from 'react-native';
-import { formatExact, formatNeed, formatStock } from '../../domain/lengths';
-import type { Picture } from '../../stores/plans/picture';
-import { Inline, Text, useTextScale, useUnits } from '../../ui';
+import { excess, formatStock, formatStockInFull, mm, NOTHING, totalOf } from '../../domain/lengths';
+import type { PlanDiagram } from '../../stores/plans/diagram';
+import { Inline, Text, useUnits } from '../../ui';
 
 const WIDE_WINDOW = 900;
+/** Anything less would show as 0. */
+const LEAST_SAVING = mm(10);
 
 /** The diagram leaves room for the figures above it and the buttons below, which `taken` adds to. */
 export function useDiagramHeight(taken = 0): number {
@@ -13,20 +15,21 @@ export function useDiagramHeight(taken = 0): number {
 }
 
 /** The length, the share of it that is used, and the saving. */
-export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
+export function PlanFigures({ diagrams }: { diagrams: readonly PlanDiagram[] }) {
   const { system } = useUnits();
-  // Large text would otherwise break the line between the millimetres and their unit.
-  const gap = useTextScale() > 1.3 ? '\n' : '  ';
-  const lengthMm = sumBy(pictures, (picture) => picture.lengthMm);
-  const clothMm2 = sumBy(pictures, (picture) => picture.lengthMm * picture.rollWidthMm);
-  const used = Math.min(100, Math.round((100 * sumBy(pictures, ({ coveredMm2 }) => coveredMm2)) / clothMm2));
+  const length = totalOf(diagrams, (diagram) => diagram.length);
+  const clothMm2 = sumBy(diagrams, (diagram) => diagram.lengthMm * diagram.rollWidthMm);
+  const used = Math.round((100 * sumBy(diagrams, ({ coveredMm2 }) => coveredMm2)) / clothMm2);
 
-  // A difference that is only the rounding of each row is no saving.
-  const savedOn = (way: 'inRowsMm' | 'oneByOneMm') => {
-    const savedMm = sumBy(pictures, ({ unplanned }) => unplanned?.[way] ?? NaN) - lengthMm;
-    return savedMm > Math.max(10, lengthMm / 300) && formatStock(savedMm, system);
+  const savedOn = (way: 'inRows' | 'oneByOne') => {
+    if (diagrams.some(({ unplanned }) => !unplanned)) return false;
+    const saved = excess(
+      totalOf(diagrams, ({ unplanned }) => unplanned?.[way] ?? NOTHING),
+      length,
+    );
+    return saved >= LEAST_SAVING && formatStock(saved, system);
   };
-  const [onRows, onSingles] = [savedOn('inRowsMm'), savedOn('oneByOneMm')];
+  const [onRows, onSingles] = [savedOn('inRows'), savedOn('oneByOne')];
   const savings = [
     onRows && `${onRows} against simple rows`,
     onSingles && onSingles !== onRows && `${onSingles} against one-by-one cuts`,
@@ -35,10 +38,7 @@ export function PlanFigures({ pictures }: { pictures: readonly Picture[] }) {
   return (
     <View accessible>
       <Inline spread style={{ alignItems: 'baseline' }}>
-        <Text variant="figure">
-          {formatNeed(lengthMm, system)}
-          {system === 'metric' && <Text variant="detail">{gap + formatExact(lengthMm)}</Text>}
-        </Text>
+        <Text variant="figure">{formatStockInFull(length, system, 'up')}</Text>
         <Text variant="strong">{`${used}% used`}</Text>
       </Inline>
       <Text

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { formatSizes, lengthEntry } from '../../domain/lengths';
+import { codesOf } from '../../domain/codes';
+import { formatSizes, NOTHING } from '../../domain/lengths';
 import { describeOptions, spacingProblem, type PlanOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
 import {
@@ -19,27 +20,27 @@ import {
 import { FieldReader } from '../common/fieldReader';
 import { useGo } from '../routes';
 
-const SPACINGS = { gapMm: 'Gap between pieces', marginMm: 'Edge margin' } as const;
+const SPACINGS = { gap: 'Gap between pieces', margin: 'Edge margin' } as const;
 
 /** The options as they are typed. A field that cannot be read counts as 0, and stands in the way of Save. */
 export function usePlanOptions(initial: PlanOptions) {
-  const { system, decimalMark, unitFor } = useUnits();
+  const { system, decimalMark, entryFor } = useUnits();
   const [values, setValues] = useState(() => ({
-    gapMm: lengthEntry(initial.gapMm || null, unitFor('allowance')),
-    marginMm: lengthEntry(initial.marginMm || null, unitFor('allowance')),
+    gap: entryFor('allowance', initial.gap || null),
+    margin: entryFor('allowance', initial.margin || null),
     straightCuts: initial.straightCuts,
   }));
   const reader = new FieldReader(values, decimalMark, SPACINGS);
   function read(field: keyof typeof SPACINGS) {
-    const mm = reader.optionalLength(field) ?? 0;
-    reader.check({ [field]: spacingProblem(mm, system) });
-    return reader.problems[field] ? 0 : mm;
+    const spacing = reader.optionalLength(field) ?? NOTHING;
+    reader.check({ [field]: spacingProblem(spacing, system) });
+    return reader.problems[field] ? NOTHING : spacing;
   }
-  const [gapMm, marginMm, { straightCuts }] = [read('gapMm'), read('marginMm'), values];
+  const [gap, margin, { straightCuts }] = [read('gap'), read('margin'), values];
   return {
     values,
     problems: reader.problems,
-    options: useMemo(() => ({ gapMm, marginMm, straightCuts }), [gapMm, marginMm, straightCuts]),
+    options: useMemo(() => ({ gap, margin, straightCuts }), [gap, margin, straightCuts]),
     set: (changes: Partial<typeof values>) => setValues({ ...values, ...changes }),
   };
 }
@@ -53,6 +54,7 @@ const idOf = (panel: PanelToPlan) => panel.id;
 
 function TurningSheet({ panels, onSwitch, onClose }: TurningProps & { onClose: () => void }) {
   const { system } = useUnits();
+  const codeOf = codesOf(panels);
   const all = panels.every((panel) => panel.freeToTurn);
   const footer = (
     <Columns least={60}>
@@ -70,12 +72,12 @@ function TurningSheet({ panels, onSwitch, onClose }: TurningProps & { onClose: (
         items={panels}
         keyOf={idOf}
         header={<Text variant="detail">Tick only panels whose grain does not matter.</Text>}
-        renderItem={({ id, code, widthMm, lengthMm, freeToTurn }) => (
+        renderItem={(panel) => (
           <Row
-            title={code}
-            subtitle={formatSizes(widthMm, lengthMm, system)}
-            checked={freeToTurn}
-            onPress={() => onSwitch([id])}
+            title={codeOf(panel)}
+            subtitle={formatSizes(panel.width, panel.length, system)}
+            checked={panel.freeToTurn}
+            onPress={() => onSwitch([panel.id])}
           />
         )}
       />
@@ -94,7 +96,7 @@ export function PlanOptionsFields({ form, roll, forceOpen, ...turning }: FieldsP
   const go = useGo();
   const { system } = useUnits();
   const [choosing, setChoosing] = useState(false);
-  const free = turning.panels.flatMap((panel) => (panel.freeToTurn ? panel.code : []));
+  const free = turning.panels.filter((panel) => panel.freeToTurn).map(codesOf(turning.panels));
   const inUse = describeOptions(options, roll.oneWay, system);
   if (free.length) inUse.push(`${countOf(free.length, 'panel')} free to turn`);
 
@@ -110,8 +112,8 @@ export function PlanOptionsFields({ form, roll, forceOpen, ...turning }: FieldsP
   return (
     <More hint={inUse.join(' · ') || 'Gap, edge margin, straight cuts, turning'} forceOpen={forceOpen}>
       <Columns least={150}>
-        {spacing('gapMm')}
-        {spacing('marginMm')}
+        {spacing('gap')}
+        {spacing('margin')}
       </Columns>
       <Toggle
         label="Straight cuts"

@@ -3,9 +3,10 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { PlanDetail } from '../../data/queries/plans';
-import { describeCloth } from '../../domain/cloth';
+import { describeRoll } from '../../domain/cloth';
+import { codesOf } from '../../domain/codes';
 import { formatMoment } from '../../domain/days';
-import { formatNeed, formatSize, formatStock, shortfall, type UnitSystem } from '../../domain/lengths';
+import { formatNeed, formatSize, formatStock, excess, NOTHING, type UnitSystem } from '../../domain/lengths';
 import { describeOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
 import { SavedPlan } from '../../stores/plans/savedPlan';
@@ -35,11 +36,15 @@ import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
 const SHARE = { flex: 1 };
 
-function whyStale({ roll, rollWidthMm, oneWay, pieces, pieceCount }: PlanDetail, system: UnitSystem): string {
-  const changed = pieces.flatMap((piece) => (piece.changed ? piece.code : []));
+function whyStale(
+  { roll, rollWidth, oneWay, pieces, pieceCount, staleNote }: PlanDetail,
+  system: UnitSystem,
+): string {
+  const changed = pieces.filter((piece) => piece.changed).map(codesOf(pieces));
   const gone = pieceCount - pieces.length;
   const causes = [
-    roll.widthMm !== rollWidthMm && `${roll.label} is now ${formatSize(roll.widthMm, system)} wide.`,
+    staleNote,
+    roll.width !== rollWidth && `${roll.label} is now ${formatSize(roll.width, system)} wide.`,
     roll.oneWay !== oneWay && `${roll.label} is ${roll.oneWay ? 'now' : 'no longer'} one-way.`,
     changed.length > 0 && `${nameSome(changed)} changed.`,
     gone > 0 && `${countOf(gone, 'panel has', 'panels have')} left the plan.`,
@@ -52,15 +57,13 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const [go, toast, showMenu, { run }] = [useGo(), useToast(), useMenu(), useRunner()];
   const { system } = useUnits();
   const { colors } = useTheme();
-  const shortMm = stale
-    ? 0
-    : shortfall({ mm: plan.lengthMm, sixteenths: plan.sixteenths }, roll.room, system);
-  const height = useDiagramHeight(stale ? 40 : shortMm ? 90 : 0);
+  const short = stale ? NOTHING : excess(plan.length, roll.room);
+  const height = useDiagramHeight(stale ? 40 : short ? 90 : 0);
   const [cutting, setCutting] = useState(false);
   const [printing, setPrinting] = useState(false);
   const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
   useEffect(() => saved.draw(), [saved]);
-  const { picture } = saved;
+  const { diagram } = saved;
 
   async function print() {
     setPrinting(true);
@@ -91,9 +94,9 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   ) : (
     <Inline style={{ gap: SPACE.md }}>
       {largeText ? (
-        <IconButton outlined {...printer} disabled={!picture || printing} />
+        <IconButton outlined {...printer} disabled={!diagram || printing} />
       ) : (
-        <Button variant="secondary" {...printer} busy={printing} disabled={!picture} style={SHARE} />
+        <Button variant="secondary" {...printer} busy={printing} disabled={!diagram} style={SHARE} />
       )}
       <Button label="Cut these" onPress={() => setCutting(true)} style={SHARE} />
     </Inline>
@@ -113,23 +116,23 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       footer={footer}
     >
       {stale && <Banner tone="warning" message="This plan is out of date" detail={whyStale(plan, system)} />}
-      {shortMm > 0 && (
+      {short > 0 && (
         <Banner
           tone="danger"
-          message={`Short ${formatNeed(shortMm, system)}`}
-          detail={`${roll.label} has ${formatStock(roll.room.mm, system)} free for these panels.`}
+          message={`Short ${formatNeed(short, system)}`}
+          detail={`${roll.label} has ${formatStock(roll.room, system)} free for these panels.`}
         />
       )}
       {saved.failed && <Banner tone="danger" message="Couldn't draw this plan" action={again} />}
-      {!picture && !saved.failed && (
+      {!diagram && !saved.failed && (
         <ActivityIndicator aria-label="Drawing" size="large" color={colors.accent} style={{ height }} />
       )}
-      {picture && !stale && <PlanFigures pictures={[picture]} />}
-      {picture && <CutViewer cut={picture} height={height} faded={stale} />}
+      {diagram && !stale && <PlanFigures diagrams={[diagram]} />}
+      {diagram && <CutViewer cut={diagram} height={height} faded={stale} />}
       <Row
         title={roll.label}
-        subtitle={`${describeCloth(roll)} · ${formatSize(roll.widthMm, system)} wide`}
-        badge={<Text variant="strong">{`${formatStock(roll.remainingLengthMm, system)} left`}</Text>}
+        subtitle={describeRoll(roll, system)}
+        badge={<Text variant="strong">{`${formatStock(roll.remainingLength, system)} left`}</Text>}
         chevron
         onPress={() => go.navigate('Roll', { id: roll.id })}
       />

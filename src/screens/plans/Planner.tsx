@@ -3,10 +3,11 @@ import { xor } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { TOO_WIDE } from '../../domain/calculators';
-import { formatSize, formatStock } from '../../domain/lengths';
+import { describeTooWide, TOO_WIDE } from '../../domain/calculators';
+import { codesOf } from '../../domain/codes';
+import { formatAllowance, formatStock } from '../../domain/lengths';
 import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
-import { countOf, nameSome } from '../../domain/text';
+import { countOf } from '../../domain/text';
 import { likelyRoll } from '../../stores/plans/choices';
 import { Planning } from '../../stores/plans/planning';
 import { sameCloth } from '../../stores/plans/split';
@@ -70,7 +71,7 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
   const form = usePlanOptions(initialOptions);
   const { options } = form;
   const [switched, setSwitched] = useState<string[]>([]);
-  const [rollId, setRollId] = useState(() => likelyRoll(stored, rolls, options, system)?.id);
+  const [rollId, setRollId] = useState(() => likelyRoll(stored, rolls, options)?.id);
   const [split, setSplit] = useState(false);
   const [comparing, setComparing] = useState(false);
   const [saving, setSaving] = useState(false);
@@ -83,17 +84,14 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
   }, [stored, switched]);
   const roll = rolls.find(({ id }) => id === rollId);
   const spare = useMemo(() => (roll ? sameCloth(roll, rolls) : []), [roll, rolls]);
-  const tooWide = useMemo(
-    () => (roll ? tooWideFor(panels, roll, options, system) : []),
-    [panels, roll, options, system],
-  );
+  const tooWide = useMemo(() => (roll ? tooWideFor(panels, roll, options) : []), [panels, roll, options]);
 
   useFocusEffect(
     useCallback(() => {
       if (!roll || tooWide.length) return;
-      void planning.plan({ panels, roll, spare: split ? spare : [], options, system });
+      void planning.plan({ panels, roll, spare: split ? spare : [], options });
       return planning.stop;
-    }, [planning, panels, roll, spare, split, options, system, tooWide]),
+    }, [planning, panels, roll, spare, split, options, tooWide]),
   );
 
   function pick({ id }: RollToPlan) {
@@ -129,7 +127,9 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
       </Screen>
     );
 
-  const width = formatSize(roll.widthMm, system);
+  const margins = options.margin
+    ? ` Each edge also has a margin of ${formatAllowance(options.margin, system)}.`
+    : '';
   const note = consequences(panels, roll);
   return (
     <Screen
@@ -143,14 +143,14 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
       <PickerField
         label="Roll"
         hideLabel
-        value={`${roll.label} · ${formatStock(roll.room.mm, system)} free`}
+        value={`${roll.label} · ${formatStock(roll.room, system)} free`}
         onPress={() => setComparing(true)}
       />
       {tooWide.length ? (
         <Banner
           tone="danger"
           message={TOO_WIDE}
-          detail={`${nameSome(tooWide.map(({ code }) => code))} will not fit across ${width}${options.marginMm ? ' less the margins' : ''}.`}
+          detail={describeTooWide(tooWide, codesOf(panels), roll, system) + margins}
           action={{ label: 'Choose another roll', onPress: () => setComparing(true) }}
         />
       ) : (

@@ -19,10 +19,10 @@ export function ProjectPlans({ project: { id: projectId, counts, plans } }: { pr
   if (!plans.length) return button;
   return (
     <Section title="Cut plans">
-      {plans.map(({ id, lengthMm, rollLabel, pieceCount, stale }) => (
+      {plans.map(({ id, length, rollLabel, pieceCount, stale }) => (
         <Row
           key={id}
-          title={`${formatNeed(lengthMm, system)} of ${rollLabel}`}
+          title={`${formatNeed(length, system)} of ${rollLabel}`}
           subtitle={countOf(pieceCount, 'panel')}
           badge={stale && <Tag tone="warning" label="Out of date" />}
           chevron

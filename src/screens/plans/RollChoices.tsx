@@ -1,12 +1,11 @@
 import { sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import { clothKey, describeRoll } from '../../domain/cloth';
-import { formatNeed, formatStock, shortfall, type Span } from '../../domain/lengths';
+import { areaOfRectangle, formatNeed, formatStock, excess, type Length } from '../../domain/lengths';
 import { layingKey, type PlanOptions } from '../../domain/plans/options';
-import { clothArea } from '../../domain/shares';
+import { clothAreaOfAll } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
 import { wideEnough } from '../../stores/plans/choices';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
@@ -14,28 +13,26 @@ import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from 
 import { Filters, NoMatches } from '../common/Filters';
 
 const SEARCH_FROM = 8;
-/** Sizes rounded to millimetres can cover a little more than a roll that they fill on paper. */
-const ROUNDING = 0.99;
 
 interface RollChoicesProps {
   panels: readonly PanelToPlan[];
   rolls: readonly RollToPlan[];
   options: PlanOptions;
   /** The roll in use, and what its longer search has reached. */
-  current?: { roll: RollToPlan; length?: Span };
+  current?: { roll: RollToPlan; length?: Length };
   onPick: (roll: RollToPlan) => void;
 }
 
 function Verdict({ roll, estimate }: { roll: RollToPlan; estimate?: Estimate }) {
   const { system } = useUnits();
   if (!estimate) return <Tag label="Trying it" />;
-  const shortMm = shortfall(estimate.length, roll.room, system);
+  const short = excess(estimate.length, roll.room);
   return (
     <>
-      <Text variant="label">{`Takes about ${formatNeed(estimate.length.mm, system)}`}</Text>
-      {!shortMm ? (
+      <Text variant="label">{`Takes about ${formatNeed(estimate.length, system)}`}</Text>
+      {!short ? (
         <Tag tone="success" label="Fits" />
-      ) : estimate.leastMm <= roll.room.mm ? (
+      ) : estimate.least <= roll.room ? (
         <Tag tone="warning" label="Tight" />
       ) : (
         <Tag tone="danger" label="Too short" />
@@ -51,9 +48,9 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
   const { panels, rolls, options, current, onPick } = props;
   const { system } = useUnits();
   const [search, setSearch] = useState('');
-  const wide = useMemo(() => wideEnough(panels, rolls, options, system), [panels, rolls, options, system]);
-  const estimates = useMemo(() => new Estimates({ panels, options, system }), [panels, options, system]);
-  const areaMm2 = useMemo(() => ROUNDING * sumBy(panels, clothArea), [panels]);
+  const wide = useMemo(() => wideEnough(panels, rolls, options), [panels, rolls, options]);
+  const estimates = useMemo(() => new Estimates({ panels, options }), [panels, options]);
+  const area = useMemo(() => clothAreaOfAll(panels), [panels]);
   useEffect(() => estimates.compare(wide), [estimates, wide]);
 
   const [sought, currentCloth] = [searchKey(search), current && clothKey(current.roll)];
@@ -67,11 +64,11 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
       return { ...roll, estimate, otherCloth: !!current && clothKey(roll) !== currentCloth };
     });
   // By area rather than by the estimates, so that no row moves under a thumb as they arrive.
-  const enough = (roll: RollToPlan) => roll.room.mm * roll.widthMm >= areaMm2;
+  const enough = (roll: RollToPlan) => areaOfRectangle(roll.width, roll.room) >= area;
   const ordered = sortBy(rows, [
     (roll) => Number(roll.otherCloth),
     (roll) => Number(!enough(roll)),
-    (roll) => (enough(roll) ? roll.room.mm : -roll.room.mm),
+    (roll) => (enough(roll) ? roll.room : -roll.room),
   ]);
   const narrow = rolls.length - wide.length;
 
@@ -89,7 +86,7 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
           <Row
             title={roll.label}
             subtitle={describeRoll(roll, system)}
-            badge={<Text variant="strong">{`${formatStock(roll.room.mm, system)} free`}</Text>}
+            badge={<Text variant="strong">{`${formatStock(roll.room, system)} free`}</Text>}
             selected={roll.id === current?.roll.id}
             onPress={() => onPick(roll)}
           >

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { mm } from '../../domain/lengths';
 import { openLoft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
 import { press as pressTab, showApp } from '../../../test/screens';
@@ -27,29 +28,29 @@ const press = async (name) =>
 test('a plan with a gap is saved, and cut at the length actually used', async () => {
   const { records, rollIds } = await open([{}]);
   await press('Plan the cut');
-  await see(/^6\.00 m/);
+  await see('6,000 mm');
   await press(/^More/);
   await fireEvent.changeText(screen.getByLabelText('Gap between pieces'), '999');
   await see('Must be between 0 and 200 mm');
   await fireEvent.changeText(screen.getByLabelText('Gap between pieces'), '50');
-  await see(/^6\.10 m/);
+  await see('6,100 mm');
   await press('Save plan');
   await see(/^Gap 50 mm · Planned/);
-  expect((await records.roll(rollIds[0])).reservedMm).toBe(6100);
+  expect((await records.roll(rollIds[0])).reserved).toBe(mm(6100));
 
   await press('Cut these');
   await fireEvent.changeText(screen.getByLabelText('Length actually used'), '6150');
   await see(/^3\.85 m/);
   await press('Cut 3 panels');
   await see(/3 panels cut/);
-  expect((await records.roll(rollIds[0])).remainingLengthMm).toBe(3850);
+  expect((await records.roll(rollIds[0])).remainingLength).toBe(mm(3850));
 });
 
 test('a job that does not fit says how much to order, and splits', async () => {
   const { records, rollIds } = await open([
-    { label: 'End', lengthMm: 5000 },
-    { label: 'Stub', lengthMm: 2500 },
-    { label: 'Tape', widthMm: 100 },
+    { label: 'End', length: mm(5000) },
+    { label: 'Stub', length: mm(2500) },
+    { label: 'Tape', width: mm(100) },
   ]);
   await press('Plan the cut');
   await see('1 roll is too narrow');
@@ -59,7 +60,7 @@ test('a job that does not fit says how much to order, and splits', async () => {
   await see('Fits on 2 rolls');
   await press('Save plan');
   await see('4.00 m of End');
-  expect((await records.roll(rollIds[1])).reservedMm).toBe(2000);
+  expect((await records.roll(rollIds[1])).reserved).toBe(mm(2000));
 });
 
 test('a plan that goes stale says why, and cannot be cut or printed', async () => {
@@ -74,5 +75,5 @@ test('a plan that goes stale says why, and cannot be cut or printed', async () =
   await see(/^P1 changed\. It cannot be cut/);
   expect(screen.queryByText(/^(Cut these|Print)$/)).toBeNull();
   await press('Plan again');
-  await see(/^4\.00 m/);
+  await see('4,000 mm');
 });

@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit/math';
 import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
-import { formatNeed, formatStock } from '../../domain/lengths';
+import { formatNeed, formatStock, totalOf, type Length } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
 import { Banner, Card, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
 import { useGo } from '../routes';
@@ -12,19 +11,19 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
   const styles = useStyles();
   const { system, currencySymbol } = useUnits();
   const go = useGo();
-  const { claims, usedMm, spoiledMm, unpricedMm, costCents, mixedLots } = cloth;
+  const { claims, used, spoiled, unpriced, costCents, mixedLots } = cloth;
   const withoutRoll = status === 'Sewn' ? 0 : cloth.withoutRoll;
-  if (!claims.length && !usedMm)
+  if (!claims.length && !used)
     return withoutRoll ? (
       <Text variant="detail">{`No cloth is reserved: ${countOf(withoutRoll, 'Marked panel has', 'Marked panels have')} no roll.`}</Text>
     ) : null;
 
-  const used = (mm: number) => formatStock(mm, system, 'nearest');
-  const shortMm = sumBy(claims, (claim) => claim.shortMm);
-  const neededMm = sumBy(claims, (claim) => claim.reservedMm);
+  const stock = (length: Length) => formatStock(length, system, 'nearest');
+  const short = totalOf(claims, (claim) => claim.short);
+  const needed = totalOf(claims, (claim) => claim.reserved);
   const caveats = [
-    spoiledMm > 0 && `${used(spoiledMm)} of the cloth used was spoiled.`,
-    costCents !== null && unpricedMm > 0 && `The cost leaves out ${used(unpricedMm)} that had no price.`,
+    spoiled > 0 && `${stock(spoiled)} of the cloth used was spoiled.`,
+    costCents !== null && unpriced > 0 && `The cost leaves out ${stock(unpriced)} that had no price.`,
     withoutRoll > 0 && `Not counted: ${countOf(withoutRoll, 'Marked panel')} with no roll.`,
   ].filter(Boolean);
   return (
@@ -33,9 +32,9 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
         <View style={styles.totals}>
           <Figures
             facts={[
-              status !== 'Sewn' && { label: 'Cloth needed', value: formatNeed(neededMm, system) },
-              { label: 'Used', value: used(usedMm) },
-              shortMm > 0 && { label: 'Short of', value: formatNeed(shortMm, system), color: 'danger' },
+              status !== 'Sewn' && { label: 'Cloth needed', value: formatNeed(needed, system) },
+              { label: 'Used', value: stock(used) },
+              short > 0 && { label: 'Short of', value: formatNeed(short, system), color: 'danger' },
               costCents !== null && { label: 'Cloth cost', value: formatMoney(costCents, currencySymbol) },
             ]}
           />
@@ -46,10 +45,10 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
             <Text variant="label" style={styles.words}>
               {claim.rollLabel}
               <Text variant="detail">
-                {` · ${formatNeed(claim.reservedMm, system)} ${claim.holdLeftMm === claim.reservedMm ? 'held' : 'reserved'}`}
+                {` · ${formatNeed(claim.reserved, system)} ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'}`}
               </Text>
-              {claim.shortMm > 0 && (
-                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.shortMm, system)}`}</Text>
+              {claim.short > 0 && (
+                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
               )}
             </Text>
             <Icon icon="forward" color="secondary" />

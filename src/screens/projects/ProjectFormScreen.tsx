@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { Project } from '../../data/schema';
-import { lengthEntry } from '../../domain/lengths';
 import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
 import { projectProblems } from '../../domain/validation';
 import type { Attempt } from '../../stores/loft';
@@ -16,9 +15,9 @@ const LABELS = {
   name: 'Name',
   type: 'Type',
   clientLabel: 'Client label',
-  luffMm: 'Luff',
-  footMm: 'Foot',
-  leechMm: 'Leech',
+  luff: 'Luff',
+  foot: 'Foot',
+  leech: 'Leech',
   dueDate: 'Due date',
   notes: 'Notes',
 };
@@ -27,8 +26,7 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
   const loft = useLoft();
   const go = useGo();
   const { run } = useRunner();
-  const { system, unitFor } = useUnits();
-  const edge = (mm: number | null = null) => lengthEntry(mm, unitFor('edge'));
+  const { system, entryFor } = useUnits();
 
   const form = useForm({
     labels: LABELS,
@@ -36,18 +34,18 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       name: project?.name ?? '',
       type: project?.type ?? 'Mainsail',
       clientLabel: project?.clientLabel ?? '',
-      luffMm: edge(project?.luffMm),
-      footMm: edge(project?.footMm),
-      leechMm: edge(project?.leechMm),
+      luff: entryFor('edge', project?.luff),
+      foot: entryFor('edge', project?.foot),
+      leech: entryFor('edge', project?.leech),
       dueDate: project?.dueDate ?? null,
       notes: project?.notes ?? '',
     },
     read(reader, values) {
       const draft: ProjectDraft = {
         ...values,
-        luffMm: reader.optionalLength('luffMm'),
-        footMm: reader.optionalLength('footMm'),
-        leechMm: reader.optionalLength('leechMm'),
+        luff: reader.optionalLength('luff'),
+        foot: reader.optionalLength('foot'),
+        leech: reader.optionalLength('leech'),
       };
       reader.check(projectProblems(draft, system));
       return draft;
@@ -57,7 +55,8 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
   });
 
   function showSaved(newId: string | void) {
-    if (thenBack) go.goBack();
+    if (newId) loft.projects.clearFilter();
+    if (newId && thenBack) go.popTo('NewPanel', { projectId: newId });
     else if (newId) go.replace('Project', { id: newId });
     else if (project) go.popTo('Project', { id: project.id });
   }
@@ -77,9 +76,9 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       <TextField {...form.field('name')} autoFocus={!project} placeholder="Sloop main" />
       <ChoiceChips {...form.field('type')} options={PROJECT_TYPES} />
       <TextField {...form.field('clientLabel')} autoCapitalize="words" />
-      <LengthField {...form.field('luffMm')} kind="edge" />
-      <LengthField {...form.field('footMm')} kind="edge" />
-      <LengthField {...form.field('leechMm')} kind="edge" />
+      <LengthField {...form.field('luff')} kind="edge" />
+      <LengthField {...form.field('foot')} kind="edge" />
+      <LengthField {...form.field('leech')} kind="edge" />
       <BelowTheFold>
         <DateField {...form.field('dueDate')} />
         <TextField {...form.field('notes')} multiline />

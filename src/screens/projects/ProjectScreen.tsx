@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatDay, formatDue } from '../../domain/days';
-import { formatCount, formatEdge } from '../../domain/lengths';
+import { formatCount, formatEdge, type Length } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { Selection } from '../../stores/selection';
 import {
@@ -33,13 +33,14 @@ import { ProjectCloth } from './ProjectCloth';
 function Facts({ project }: { project: ProjectDetail }) {
   const { system } = useUnits();
   const today = useToday();
-  const { luffMm, footMm, leechMm, dueDate, notes, status } = project;
-  if (![luffMm, footMm, leechMm, dueDate, notes].some(Boolean)) return null;
-  const edge = (label: string, mm: number | null) => mm !== null && { label, value: formatEdge(mm, system) };
+  const { luff, foot, leech, dueDate, notes, status } = project;
+  if (![luff, foot, leech, dueDate, notes].some(Boolean)) return null;
+  const edge = (label: string, length: Length | null) =>
+    length !== null && { label, value: formatEdge(length, system) };
   const overdue = dueDate && dueDate < today && status !== 'Sewn' ? formatDue(dueDate, today) : undefined;
   return (
     <Card style={{ gap: SPACE.sm, padding: SPACE.md }}>
-      <Figures facts={[edge('Luff', luffMm), edge('Foot', footMm), edge('Leech', leechMm)]} />
+      <Figures facts={[edge('Luff', luff), edge('Foot', foot), edge('Leech', leech)]} />
       {dueDate && (
         <Fact
           label="Due"

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { formatLength, lengthEntry } from '../../domain/lengths';
-import { settingsProblems } from '../../domain/validation';
+import { formatLength } from '../../domain/lengths';
+import { LIMITS, settingsProblems } from '../../domain/validation';
 import { BelowTheFold, LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
 import { ShareLogButton } from '../errors/ShareLogButton';
@@ -19,19 +19,19 @@ const SYSTEMS = [
 
 const LENGTHS = [
   {
-    field: 'lowThresholdMm',
+    field: 'lowThreshold',
     kind: 'stock',
     label: 'Low-yardage threshold',
     about: 'A roll with less is marked Low',
   },
   {
-    field: 'defaultSeamAllowanceMm',
+    field: 'defaultSeamAllowance',
     kind: 'allowance',
     label: 'Default seam allowance',
     about: 'Filled in for each new panel',
   },
   {
-    field: 'longestRollMm',
+    field: 'longestRoll',
     kind: 'stock',
     label: 'Longest roll',
     about: 'Catches a slip when a length is typed',
@@ -43,11 +43,17 @@ type LengthSetting = (typeof LENGTHS)[number];
 function LengthSheet({ setting, onClose }: { setting: LengthSetting; onClose: () => void }) {
   const { field, kind, label, about } = setting;
   const loft = useLoft();
-  const { unitFor } = useUnits();
+  const { entryFor } = useUnits();
   const [settings] = useState(() => loft.settings);
   const form = useForm({
     labels: { length: label },
-    initial: { length: lengthEntry(settings[field], unitFor(kind)) },
+    initial: {
+      length: entryFor(
+        kind,
+        settings[field],
+        field === 'longestRoll' ? [LIMITS.length, LIMITS.longestRoll] : undefined,
+      ),
+    },
     read(reader) {
       const change = { [field]: reader.length('length') };
       reader.check({ length: settingsProblems({ ...settings, ...change })[field] });
@@ -92,7 +98,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
         <BackupSection />
         <ShareLogButton />
         <Text variant="detail" center>
-          Your records stay on this device. Sail Loft has no accounts, and sends nothing anywhere.
+          Sail Loft has no accounts, and sends nothing anywhere.
         </Text>
       </BelowTheFold>
       {changing && <LengthSheet setting={changing} onClose={() => setChanging(null)} />}

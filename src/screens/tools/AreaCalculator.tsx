@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { Columns, LengthField, useUnits } from '../../ui';
+import { Columns, LengthField } from '../../ui';
 import { useLoft } from '../common/loft';
 import { areaAnswer } from './answers';
 import { Calculator } from './Calculator';
@@ -7,12 +7,12 @@ import { AllowanceDrawing } from './drawings';
 import { usePanelSize } from './inputs';
 
 export const AreaCalculator = observer(function AreaCalculator() {
-  const { system } = useUnits();
-  const { size, typedInMetric, ...fields } = usePanelSize(useLoft().settings.defaultSeamAllowanceMm);
+  const { settings } = useLoft();
+  const { size, answerIn, ...fields } = usePanelSize(settings.defaultSeamAllowance);
   return (
     <Calculator
       title="Panel area"
-      answer={size && areaAnswer(size, { system, typedInMetric })}
+      answer={size && areaAnswer(size, settings.unitSystem, answerIn)}
       prompt="Enter a width and a length."
       drawing={<AllowanceDrawing panel={size} />}
     >

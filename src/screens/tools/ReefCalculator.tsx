@@ -29,7 +29,7 @@ export const ReefCalculator = observer(function ReefCalculator() {
   const [picking, setPicking] = useState(false);
   const [percentText, setPercentText] = useState(String(USUAL_PERCENT));
   const project = useLive('projectById', projectId).value;
-  const luff = useLength('edge', edgeProblem, project?.luffMm);
+  const luff = useLength('edge', edgeProblem, project?.luff);
   const { percent, error } = readPercent(percentText);
   // Once the luff is typed over, it is no longer that project's.
   const source = luff.isEdited ? null : project;
@@ -42,11 +42,7 @@ export const ReefCalculator = observer(function ReefCalculator() {
   return (
     <Calculator
       title="Reef height"
-      answer={
-        luff.mm && percent
-          ? reefAnswer(luff.mm, percent, { system, typedInMetric: luff.typedInMetric })
-          : null
-      }
+      answer={luff.length && percent ? reefAnswer(luff.length, percent, system, luff.answerIn) : null}
       prompt="Enter a luff and a percentage."
       drawing={<ReefDrawing percent={percent ?? USUAL_PERCENT} />}
     >
@@ -54,7 +50,7 @@ export const ReefCalculator = observer(function ReefCalculator() {
         label="Project"
         placeholder="Choose one for its luff"
         value={source?.name ?? null}
-        hint={source?.luffMm === null ? 'This project has no luff. Type one below.' : undefined}
+        hint={source?.luff === null ? 'This project has no luff. Type one below.' : undefined}
         onPress={() => setPicking(true)}
         onClear={() => takeLuffFrom('')}
       />
@@ -70,7 +66,7 @@ export const ReefCalculator = observer(function ReefCalculator() {
       {picking && (
         <ProjectPicker
           selectedId={source?.id}
-          describe={({ luffMm }) => (luffMm ? `Luff ${formatEdge(luffMm, system)}` : 'No luff recorded')}
+          describe={(row) => (row.luff ? `Luff ${formatEdge(row.luff, system)}` : 'No luff recorded')}
           onPick={({ id }) => takeLuffFrom(id)}
           onClose={() => setPicking(false)}
         />

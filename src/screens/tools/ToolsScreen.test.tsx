@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { mm } from '../../domain/lengths';
 import { openLoft } from '../../../test/loft';
 import { questionKey } from '../../domain/outcome';
 import { Loft } from '../../stores/loft';
@@ -67,6 +68,16 @@ describe('panel area', () => {
     await sees('22.18 ft²', '2.06 m²');
   });
 
+  test('is typed over in the new unit once the loft changes its units', async () => {
+    const { loft } = await open('imperial');
+    await type('Panel area', { Width: '36', Length: '72', 'Seam allowance': '0' });
+    await act(() => loft.attempt('changeSettings', { unitSystem: 'metric' })());
+    expect(screen.getByDisplayValue('914.4')).toBeOnTheScreen();
+    await sees('1.67 m²');
+    await type('Panel area', { Width: '1000', Length: '2000' });
+    await sees('2.00 m²');
+  });
+
   test('gives no answer from a size that is out of range', async () => {
     await open('metric');
     await type('Panel area', { Width: '10001', Length: '2000', 'Seam allowance': '101' });
@@ -91,7 +102,7 @@ describe('panel area', () => {
 
 describe('reef height', () => {
   test("takes a project's luff, and follows the presets", async () => {
-    await open('metric', (records) => records.addProject({ luffMm: 9000 }));
+    await open('metric', (records) => records.addProject({ luff: mm(9000) }));
     await press(/^Project/);
     await press(/^Sloop main/);
     await sees('1,350 mm');
@@ -119,13 +130,13 @@ describe('roll yield', () => {
   test('a panel wider than the roll yields none and leaves it all', async () => {
     await open('metric');
     await type('Roll yield', { 'Roll width': '1000', 'Remaining length': '10 m', ...panel('1001', '500') });
-    await sees('0 panels', 'Panel wider than roll', 'Leftover 10.00 m (10,000 mm)');
+    await sees('0 panels', 'Panel wider than roll', 'Leftover 10,000 mm');
   });
 
   test('says what other jobs have reserved, and follows the roll until it is deleted', async () => {
     const { loft, filled } = await open('metric', async (records) => {
       const rollId = await records.addRoll();
-      await records.addPanel(await records.addProject(), { rollId, lengthMm: 7000 });
+      await records.addPanel(await records.addProject(), { rollId, length: mm(7000) });
       return rollId;
     });
     await press(/^Roll,/);

@@ -2,17 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
 import { cutWidth, rollYield } from '../../domain/calculators';
-import {
-  formatNeed,
-  formatSize,
-  formatStock,
-  minus,
-  span,
-  type Span,
-  type UnitSystem,
-} from '../../domain/lengths';
+import { formatNeed, formatSize, formatStock, type Length } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
-import { remainingOn } from '../../domain/stock';
 import { countOf, nameSome } from '../../domain/text';
 import { stockProblem, widthProblem } from '../../domain/validation';
 import { Banner, Columns, LengthField, PickerField, useUnits } from '../../ui';
@@ -23,28 +14,25 @@ import { Calculator } from './Calculator';
 import { YieldDrawing } from './drawings';
 import { useLength, usePanelSize } from './inputs';
 
-function work(panel: PanelSize, widthMm: number, remaining: Span, system: UnitSystem) {
-  const result = rollYield(panel, widthMm, remaining, system);
+function yieldWithShares(panel: PanelSize, width: Length, remaining: Length) {
+  const result = rollYield(panel, width, remaining);
   return {
     ...result,
-    widthShare: (result.across * cutWidth(panel).mm) / widthMm,
-    lengthShare: remaining.mm && 1 - result.leftoverMm / remaining.mm,
+    widthShare: (result.across * cutWidth(panel)) / width,
+    lengthShare: remaining && 1 - result.leftover / remaining,
   };
 }
 
 function Reserved({ roll, panel }: { roll: RollRow; panel: PanelSize | null }) {
   const { system } = useUnits();
   const jobs = nameSome(roll.line.map((claim) => claim.projectName));
-  const free = roll.line.reduce((left, claim) => minus(left, claim.reserved), remainingOn(roll));
-  const count = panel && rollYield(panel, roll.widthMm, free, system).count;
+  const count = panel && rollYield(panel, roll.width, roll.free).count;
   const gives = count === null ? '' : `, which gives ${countOf(count, 'panel')}`;
   return (
     <Banner
       tone="warning"
-      message={`${formatNeed(roll.reservedMm, system)} is reserved for ${jobs}`}
-      detail={
-        roll.freeMm ? `${formatStock(roll.freeMm, system)} is free${gives}.` : 'None of this roll is free.'
-      }
+      message={`${formatNeed(roll.reserved, system)} is reserved for ${jobs}`}
+      detail={roll.free ? `${formatStock(roll.free, system)} is free${gives}.` : 'None of this roll is free.'}
     />
   );
 }
@@ -58,24 +46,21 @@ export const YieldCalculator = observer(function YieldCalculator() {
   // The picker's copy stands in only until the roll has been read.
   const roll = stored === undefined && !failed ? picked : stored;
   const rollWidth = useLength('size', widthProblem);
-  const remaining = useLength('stock', (mm) => stockProblem(mm, settings));
-  const { size, typedInMetric, ...fields } = usePanelSize(settings.defaultSeamAllowanceMm);
+  const remaining = useLength('stock', (length) => stockProblem(length, settings));
+  const { size, answerIn, ...fields } = usePanelSize(settings.defaultSeamAllowance);
 
-  const widthMm = roll ? roll.widthMm : rollWidth.mm;
-  const length = roll ? remainingOn(roll) : remaining.mm && span(remaining.mm);
-  const result = size && widthMm && length ? work(size, widthMm, length, system) : null;
-  const rollInMetric = !roll && (rollWidth.typedInMetric || remaining.typedInMetric);
+  const width = roll ? roll.width : rollWidth.length;
+  const length = roll ? roll.remainingLength : remaining.length;
+  const result = size && width && length !== null ? yieldWithShares(size, width, length) : null;
 
   return (
     <Calculator
       title="Roll yield"
-      answer={
-        size && result && yieldAnswer(size, result, { system, typedInMetric: typedInMetric || rollInMetric })
-      }
+      answer={size && result && yieldAnswer(size, result, answerIn)}
       prompt={roll ? 'Enter the size of a panel.' : 'Enter a roll and a panel.'}
       drawing={<YieldDrawing picture={result} />}
       wideDrawing
-      notice={roll && roll.reservedMm > 0 && <Reserved roll={roll} panel={size} />}
+      notice={roll && roll.reserved > 0 && <Reserved roll={roll} panel={size} />}
     >
       <PickerField
         label="Roll"
@@ -83,7 +68,7 @@ export const YieldCalculator = observer(function YieldCalculator() {
         value={roll?.label ?? null}
         hint={
           roll
-            ? `${formatSize(roll.widthMm, system)} wide, ${formatStock(roll.remainingLengthMm, system)} left`
+            ? `${formatSize(roll.width, system)} wide, ${formatStock(roll.remainingLength, system)} left`
             : undefined
         }
         onPress={() => setPicking(true)}

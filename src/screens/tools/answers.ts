@@ -10,10 +10,11 @@ import {
   formatArea,
   formatCount,
   formatEdge,
-  formatExact,
+  formatMillimetres,
   formatSizes,
-  formatStock,
-  shownMm,
+  formatStockInFull,
+  minus,
+  type Length,
   type UnitSystem,
 } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
@@ -21,56 +22,53 @@ import { NOT_ENOUGH } from '../../domain/stock';
 import { countOf } from '../../domain/text';
 import type { Answer } from './Calculator';
 
-/** Results are also given in exact millimetres in a metric loft, and wherever a size was typed in metric. */
-interface Reading {
-  system: UnitSystem;
-  typedInMetric: boolean;
-}
+// A result in metric is exact to the millimetre.
 
-const wantsExact = ({ system, typedInMetric }: Reading) => system === 'metric' || typedInMetric;
-
-function cutSize(panel: PanelSize, reading: Reading): string {
+function cutSize(panel: PanelSize, system: UnitSystem): string {
   const [width, length] = [cutWidth(panel), cutLength(panel)];
-  return wantsExact(reading)
-    ? `${formatCount(width.mm)} × ${formatExact(length.mm)}`
-    : formatSizes(shownMm(width, 'imperial'), shownMm(length, 'imperial'), 'imperial');
+  return system === 'metric'
+    ? `${formatMillimetres(width).replace(' mm', '')} × ${formatMillimetres(length)}`
+    : formatSizes(width, length, system);
 }
 
-export function areaAnswer(panel: PanelSize, reading: Reading): Answer {
-  const mm2 = areaWithAllowance(panel, wantsExact(reading) ? 'metric' : 'imperial');
-  const alsoMetric = reading.system === 'imperial' && reading.typedInMetric;
+/** Sizes typed in metric in an imperial loft are answered in both, since its tapes are in inches. */
+export function areaAnswer(panel: PanelSize, system: UnitSystem, typedIn: UnitSystem): Answer {
+  const area = areaWithAllowance(panel);
   return {
-    figure: formatArea(mm2, reading.system),
-    details: [alsoMetric ? formatArea(mm2, 'metric') : 'With allowance', `Cut to ${cutSize(panel, reading)}`],
+    figure: formatArea(area, system),
+    details: [
+      typedIn === system ? 'With allowance' : formatArea(area, typedIn),
+      `Cut to ${cutSize(panel, typedIn)}`,
+    ],
   };
 }
 
-export function reefAnswer(luffMm: number, percent: number, reading: Reading): Answer {
-  const { system, typedInMetric } = reading;
-  const mm = reefHeight(luffMm, percent);
+export function reefAnswer(luff: Length, percent: number, system: UnitSystem, typedIn: UnitSystem): Answer {
+  const height = reefHeight(luff, percent);
+  const edge = (length: Length) =>
+    system === 'metric' ? formatMillimetres(length) : formatEdge(length, system);
   const areaLeft = Math.round(100 * (1 - percent / 100) ** 2);
   return {
-    figure: system === 'metric' ? formatExact(mm) : formatEdge(mm, system),
+    figure: edge(height),
     details: [
-      system === 'imperial' && typedInMetric ? `${formatExact(mm)} above the tack` : 'Above the tack',
-      `Leaves ${formatEdge(luffMm - mm, system)} of luff and about ${areaLeft}% of the area`,
+      typedIn === system ? 'Above the tack' : `${formatMillimetres(height)} above the tack`,
+      `Leaves ${edge(minus(luff, height))} of luff and about ${areaLeft}% of the area`,
     ],
   };
 }
 
 export function yieldAnswer(
   panel: PanelSize,
-  { across, along, count, leftoverMm }: Yield,
-  reading: Reading,
+  { across, along, count, leftover }: Yield,
+  system: UnitSystem,
 ): Answer {
-  const exact = wantsExact(reading) ? ` (${formatExact(leftoverMm)})` : '';
   const grid = `${formatCount(across)} across × ${formatCount(along)} along`;
   return {
     figure: countOf(count, 'panel'),
     details: [
       across === 0 ? TOO_WIDE : along === 0 ? NOT_ENOUGH : grid,
-      `Leftover ${formatStock(leftoverMm, reading.system)}${exact}`,
-      `Each cut to ${cutSize(panel, reading)}`,
+      `Leftover ${formatStockInFull(leftover, system)}`,
+      `Each cut to ${cutSize(panel, system)}`,
     ],
     refused: count === 0,
   };

@@ -6,18 +6,18 @@ import { useTheme } from '../../ui';
 
 const SIDE = 104;
 
-const SAMPLE_PANEL = { widthMm: 3, lengthMm: 4, seamAllowanceMm: 1 };
+const SAMPLE_PANEL = { width: 3, length: 4, seamAllowance: 1 };
 
 /** The cut edge around the stitch line. The allowance is exaggerated, or it could not be seen. */
 export function AllowanceDrawing({ panel }: { panel: PanelSize | null }) {
   const { colors } = useTheme();
-  const { widthMm, lengthMm, seamAllowanceMm } = panel ?? SAMPLE_PANEL;
-  const longest = Math.max(widthMm, lengthMm);
-  const band = seamAllowanceMm && clamp((400 * seamAllowanceMm) / longest, 6, 12);
+  const size = panel ?? SAMPLE_PANEL;
+  const longest = Math.max(size.width, size.length);
+  const band = size.seamAllowance && clamp((400 * size.seamAllowance) / longest, 6, 12);
   const room = SIDE - 2 * band - 4;
   const centred = (margin: number) => {
-    const width = Math.max(10, (room * widthMm) / longest) + 2 * margin;
-    const height = Math.max(10, (room * lengthMm) / longest) + 2 * margin;
+    const width = Math.max(10, (room * size.width) / longest) + 2 * margin;
+    const height = Math.max(10, (room * size.length) / longest) + 2 * margin;
     return { width, height, x: (SIDE - width) / 2, y: (SIDE - height) / 2 };
   };
   const edge = { stroke: colors.accent, strokeWidth: 2 };

@@ -1,35 +1,29 @@
 import { useMemo, useState } from 'react';
-import {
-  isMetric,
-  lengthEntry,
-  readEntry,
-  type LengthEntry,
-  type LengthKind,
-  type UnitSystem,
-} from '../../domain/lengths';
+import { inSystemOf, isMetric, NOTHING, readEntry } from '../../domain/lengths';
+import type { Length, LengthEntry, LengthKind, UnitSystem } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
-import { allowanceProblem, lengthProblem, LIMITS, widthProblem } from '../../domain/validation';
+import { allowanceProblem, panelLengthProblem, widthProblem } from '../../domain/validation';
 import { useUnits } from '../../ui';
 
-type Check = (mm: number, system: UnitSystem) => string | undefined;
+type Check = (length: Length, system: UnitSystem) => string | undefined;
 
-/** One length in a calculator. Until it is edited it follows `givenMm` and the loft's units. */
-export function useLength(kind: LengthKind, check: Check, givenMm: number | null = null) {
-  const { system, decimalMark, unitFor } = useUnits();
+/** One length in a calculator. Until it is edited it follows `given`, and it always follows the loft's units. */
+export function useLength(kind: LengthKind, check: Check, given: Length | null = null) {
+  const { system, decimalMark, unitFor, entryFor } = useUnits();
   const [edited, setEdited] = useState<LengthEntry | null>(null);
   const [typing, setTyping] = useState(false);
-  const unit = unitFor(kind);
-  const given = useMemo(() => lengthEntry(givenMm, unit), [givenMm, unit]);
-  const value = edited ?? given;
-  const reading = readEntry(value, decimalMark);
-  const problem = reading?.ok ? check(reading.mm, system) : undefined;
+  const unedited = useMemo(() => entryFor(kind, given), [entryFor, kind, given]);
+  const value = edited ?? unedited;
+  const reading = readEntry(inSystemOf(value, unitFor(kind), decimalMark), decimalMark);
+  const problem = reading?.ok ? check(reading.length, system) : undefined;
   // A 0 may be the start of 0.5.
-  const unfinished = typing && reading?.ok && reading.mm === 0;
+  const unfinished = typing && reading?.ok && reading.length === 0;
   return {
-    mm: reading?.ok && !problem ? reading.mm : null,
+    length: reading?.ok && !problem ? reading.length : null,
     isEmpty: !reading,
     isEdited: edited !== null,
-    typedInMetric: !!reading?.ok && isMetric(reading.unit),
+    /** A calculator answers in metric if it was asked in metric. */
+    answerIn: reading?.ok && isMetric(reading.unit) ? 'metric' : system,
     reset: () => setEdited(null),
     field: {
       kind,
@@ -43,15 +37,15 @@ export function useLength(kind: LengthKind, check: Check, givenMm: number | null
 }
 
 /** A panel's three sizes. An empty allowance is none. */
-export function usePanelSize(defaultAllowanceMm: number) {
+export function usePanelSize(defaultAllowance: Length) {
   const width = useLength('size', widthProblem);
-  const length = useLength('size', (mm, system) => lengthProblem(mm, LIMITS.lengthMm, 'size', system));
-  const allowance = useLength('allowance', allowanceProblem, defaultAllowanceMm);
-  const seamAllowanceMm = allowance.isEmpty ? 0 : allowance.mm;
+  const length = useLength('size', panelLengthProblem);
+  const allowance = useLength('allowance', allowanceProblem, defaultAllowance);
+  const seamAllowance = allowance.isEmpty ? NOTHING : allowance.length;
   const size: PanelSize | null =
-    width.mm !== null && length.mm !== null && seamAllowanceMm !== null
-      ? { widthMm: width.mm, lengthMm: length.mm, seamAllowanceMm }
+    width.length !== null && length.length !== null && seamAllowance !== null
+      ? { width: width.length, length: length.length, seamAllowance }
       : null;
-  const typedInMetric = [width, length, allowance].some((input) => input.typedInMetric);
-  return { size, typedInMetric, width: width.field, length: length.field, allowance: allowance.field };
+  const answerIn: UnitSystem = width.answerIn === 'metric' ? length.answerIn : width.answerIn;
+  return { size, answerIn, width: width.field, length: length.field, allowance: allowance.field };
 }

@@ -1,7 +1,7 @@
 import { countBy, groupBy, maxBy, sortBy, uniq } from 'es-toolkit/array';
 import type { PanelToPlan, RollToPlan, ToPlan } from '../../data/queries/plans';
 import { clothKey, describeCloth } from '../../domain/cloth';
-import { formatCount, type UnitSystem } from '../../domain/lengths';
+import { formatCount } from '../../domain/lengths';
 import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
 
 export interface Group {
@@ -48,7 +48,6 @@ export function likelyRoll(
   panels: readonly PanelToPlan[],
   rolls: readonly RollToPlan[],
   options: PlanOptions,
-  system: UnitSystem,
 ): RollToPlan | undefined {
   const counts = countBy(panels, (panel) => panel.rollId ?? '');
   const assigned = maxBy(
@@ -56,7 +55,7 @@ export function likelyRoll(
     ({ id }) => counts[id] ?? 0,
   );
   if (assigned) return assigned;
-  const wide = wideEnough(panels, rolls, options, system);
+  const wide = wideEnough(panels, rolls, options);
   return wide.length === 1 ? wide[0] : undefined;
 }
 
@@ -64,11 +63,8 @@ export function wideEnough(
   panels: readonly PanelToPlan[],
   rolls: readonly RollToPlan[],
   options: PlanOptions,
-  system: UnitSystem,
 ): RollToPlan[] {
   // A loft has many rolls but few widths.
-  const widths = Object.values(groupBy(rolls, (roll) => roll.widthMm));
-  return widths.flatMap((same) =>
-    same[0] && !tooWideFor(panels, same[0], options, system).length ? same : [],
-  );
+  const widths = Object.values(groupBy(rolls, (roll) => roll.width));
+  return widths.flatMap((same) => (same[0] && !tooWideFor(panels, same[0], options).length ? same : []));
 }

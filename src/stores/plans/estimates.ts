@@ -1,28 +1,28 @@
 import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { observable, runInAction } from 'mobx';
-import type { Span } from '../../domain/lengths';
-import type { Brief } from '../../domain/plans/job';
+import { mm, type Length } from '../../domain/lengths';
+import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey, type PlanCloth } from '../../domain/plans/options';
 import { areaOf } from '../../planner/geometry';
 import { inSlices, type Work } from './slices';
-import { Trial } from './trial';
+import { RollSearch } from './rollSearch';
 
 /** Every width gets a figure at once, and then a longer search to bring it near the truth. */
 const PASSES_MS = [200, 2500];
 
 export interface Estimate {
   /** A layout of this length exists. */
-  length: Span;
+  length: Length;
   /** A longer search will not get below this. */
-  leastMm: number;
+  least: Length;
 }
 
 /** What the same panels take from each width of cloth, by a short search of each. */
 export class Estimates {
   private readonly found = observable.map<string, Estimate>({}, { deep: false });
 
-  constructor(private readonly brief: Omit<Brief, 'cloth'>) {}
+  constructor(private readonly order: Omit<CutOrder, 'cloth'>) {}
 
   of(cloth: PlanCloth): Estimate | undefined {
     return this.found.get(layingKey(cloth));
@@ -40,16 +40,16 @@ export class Estimates {
     for (const searchMs of PASSES_MS)
       for (const cloth of uniqBy(cloths, layingKey)) {
         const known = this.of(cloth);
-        if (known && known.leastMm >= known.length.mm) continue;
-        const trial = yield* Trial.start({ ...this.brief, cloth });
+        if (known && known.least >= known.length) continue;
+        const search = yield* RollSearch.start({ ...this.order, cloth });
         const until = performance.now() + searchMs;
-        while (!trial.finished && performance.now() < until) yield trial.step();
-        const { length, job, finished } = trial;
-        const leastMm = finished
-          ? length.mm
-          : sumBy(job.pieces, ({ outline }) => areaOf(outline)) / job.width;
-        if (!known || length.mm <= known.length.mm)
-          runInAction(() => this.found.set(layingKey(cloth), { length, leastMm }));
+        while (!search.finished && performance.now() < until) yield search.step();
+        const { length, problem, finished } = search;
+        const least = finished
+          ? length
+          : mm(sumBy(problem.pieces, ({ outline }) => areaOf(outline)) / problem.width);
+        if (!known || length <= known.length)
+          runInAction(() => this.found.set(layingKey(cloth), { length, least }));
       }
   }
 }

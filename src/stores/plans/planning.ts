@@ -1,21 +1,21 @@
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { savePlans } from '../../data/commands/planning';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { fits, type Span } from '../../domain/lengths';
-import type { Brief } from '../../domain/plans/job';
+import type { Length } from '../../domain/lengths';
+import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey } from '../../domain/plans/options';
 import type { Layout } from '../../planner';
 import type { Loft } from '../loft';
-import { pictureOf, type Picture } from './picture';
+import { diagramOf, type PlanDiagram } from './diagram';
 import { inSlices, PAUSE, type Work } from './slices';
 import { nextRoll, takeWhatFits } from './split';
-import { Trial } from './trial';
+import { RollSearch } from './rollSearch';
 
 /** How long one round of search lasts on each roll. Rectangles settle much sooner than shapes. */
 const ROUND_MS = { rectangles: 3000, shapes: 10_000 };
 const REDRAW_MS = 300;
 
-export interface Request extends Omit<Brief<PanelToPlan>, 'cloth'> {
+export interface Request extends Omit<CutOrder<PanelToPlan>, 'cloth'> {
   roll: RollToPlan;
   /** Rolls that may take what does not fit on the first. */
   spare: readonly RollToPlan[];
@@ -26,15 +26,15 @@ export interface Part {
   roll: RollToPlan;
   panels: readonly PanelToPlan[];
   layout: Layout;
-  length: Span;
-  picture: Picture;
+  length: Length;
+  diagram: PlanDiagram;
 }
 
-type Search = Trial<PanelToPlan>;
+type Search = RollSearch<PanelToPlan>;
 
-function* partOf(roll: RollToPlan, { brief, best: layout, laid, length }: Search): Work<Part> {
-  const picture = yield* pictureOf(laid, { rollWidthMm: roll.widthMm, lengthMm: length.mm }, brief.system);
-  return { roll, panels: brief.panels, layout, length, picture };
+function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search): Work<Part> {
+  const diagram = yield* diagramOf(laid, { rollWidth: roll.width, length: length });
+  return { roll, panels: order.panels, layout, length, diagram };
 }
 
 /** A search that is being watched: its best layout on each roll, and how far along it is. */
@@ -51,7 +51,7 @@ export class Planning {
   private request: Request | null = null;
   /** All the panels on the first roll. It outlives a change to the spare rolls alone. */
   private whole: Search | null = null;
-  private spreadOver: { roll: RollToPlan; trial: Search }[] | null = null;
+  private spreadOver: { roll: RollToPlan; search: Search }[] | null = null;
   private running = new AbortController();
 
   constructor(private readonly roundMs = ROUND_MS) {
@@ -67,12 +67,9 @@ export class Planning {
 
   /** Resolves when the round is over. */
   plan(request: Request): Promise<void> {
-    const [before, { panels, roll, options, system }] = [this.whole?.brief, request];
+    const [before, { panels, roll, options }] = [this.whole?.order, request];
     const same =
-      before?.panels === panels &&
-      before.options === options &&
-      before.system === system &&
-      layingKey(before.cloth) === layingKey(roll);
+      before?.panels === panels && before.options === options && layingKey(before.cloth) === layingKey(roll);
     if (!same) this.whole = null;
     this.request = request;
     this.show({ ready: false });
@@ -104,8 +101,8 @@ export class Planning {
   saving(loft: Loft, switched: readonly string[]) {
     if (!this.request || !this.ready) return null;
     this.stop();
-    const { options, system } = this.request;
-    return loft.attemptCommand(savePlans({ parts: this.parts, options, system, switched }));
+    const { options } = this.request;
+    return loft.attemptCommand(savePlans({ parts: this.parts, options, switched }));
   }
 
   private show(
@@ -115,39 +112,39 @@ export class Planning {
   }
 
   /** Fills each roll in turn from the best layout of the panels that are left. The last may be overfilled. */
-  private *spread({ roll: first, spare, options, system }: Request, whole: Search) {
-    const parts: { roll: RollToPlan; trial: Search }[] = [];
-    let [roll, trial, unused] = [first, whole, spare];
-    while (unused.length && !fits(trial.length, roll.room, system)) {
-      const { taken, left, layout } = takeWhatFits(trial, roll.room);
-      const next = left.length ? nextRoll(first, unused, { panels: left, options, system }) : undefined;
+  private *spread({ roll: first, spare, options }: Request, whole: Search) {
+    const parts: { roll: RollToPlan; search: Search }[] = [];
+    let [roll, search, unused] = [first, whole, spare];
+    while (unused.length && search.length > roll.room) {
+      const { taken, left, layout } = takeWhatFits(search, roll.room);
+      const next = left.length ? nextRoll(first, unused, { panels: left, options }) : undefined;
       if (!next) break;
       if (taken.length) {
-        const brief = { panels: taken, cloth: roll, options, system };
-        parts.push({ roll, trial: yield* Trial.start(brief, layout) });
+        const order = { panels: taken, cloth: roll, options };
+        parts.push({ roll, search: yield* RollSearch.start(order, layout) });
       }
-      trial = yield* Trial.start({ panels: left, cloth: next, options, system });
+      search = yield* RollSearch.start({ panels: left, cloth: next, options });
       [roll, unused] = [next, unused.filter((other) => other !== next)];
     }
-    return [...parts, { roll, trial }];
+    return [...parts, { roll, search }];
   }
 
   private *round(request: Request): Work {
-    const { panels, roll, options, system } = request;
-    const whole = (this.whole ??= yield* Trial.start({ panels, cloth: roll, options, system }));
+    const { panels, roll, options } = request;
+    const whole = (this.whole ??= yield* RollSearch.start({ panels, cloth: roll, options }));
     const kept = this.ready ? this.spreadOver : null;
-    const trials = (this.spreadOver = kept ?? (yield* this.spread(request, whole)));
+    const searches = (this.spreadOver = kept ?? (yield* this.spread(request, whole)));
     const shaped = !options.straightCuts && panels.some(({ shape }) => shape);
     const roundMs = this.roundMs[shaped ? 'shapes' : 'rectangles'];
 
     const started = performance.now();
     for (;;) {
       const parts: Part[] = [];
-      for (const [index, { roll: on, trial }] of trials.entries()) {
+      for (const [index, { roll: on, search }] of searches.entries()) {
         const shown = this.ready ? this.parts[index] : undefined;
-        parts.push(shown?.layout === trial.best ? shown : yield* partOf(on, trial));
+        parts.push(shown?.layout === search.best ? shown : yield* partOf(on, search));
       }
-      const open = trials.map(({ trial }) => trial).filter((trial) => !trial.finished);
+      const open = searches.map(({ search }) => search).filter((search) => !search.finished);
       const progress = (performance.now() - started) / roundMs;
       const changed = !this.ready || parts.some((part, index) => part !== this.parts[index]);
       this.show({ ready: true, finished: !open.length, progress, ...(changed && { parts }) });
@@ -155,8 +152,8 @@ export class Planning {
       yield PAUSE;
 
       const until = Math.min(started + roundMs, performance.now() + REDRAW_MS + panels.length);
-      while (performance.now() < until && open.some((trial) => !trial.finished))
-        for (const trial of open) yield trial.step();
+      while (performance.now() < until && open.some((search) => !search.finished))
+        for (const search of open) yield search.step();
     }
   }
 }

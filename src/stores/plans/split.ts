@@ -1,20 +1,23 @@
 import { minBy, partition, sortBy } from 'es-toolkit/array';
 import type { RollToPlan } from '../../data/queries/plans';
 import { clothKey } from '../../domain/cloth';
-import { fits, shownMm, type Span } from '../../domain/lengths';
-import type { Brief } from '../../domain/plans/job';
+import { mm, toMm, type Length } from '../../domain/lengths';
+import type { CutOrder } from '../../domain/plans/cutOrder';
 import { tooWideFor, type PlanPanel } from '../../domain/plans/options';
 import { layRows, lengthOfRows } from '../../domain/rows';
 import { codeKey } from '../../domain/text';
 import { extentOf, type Cut } from '../../files/diagram/cut';
 import type { Placement } from '../../planner';
 import { boundsOf, placeBounds, SLACK } from '../../planner/geometry';
-import type { Trial } from './trial';
+import type { RollSearch } from './rollSearch';
 
 /** The pieces of a layout that end within `room`, with as many more as rows after them will hold. */
-export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, laid }: Trial<Panel>, room: Span) {
-  const { width, gap = 0, margin = 0 } = job;
-  const end = shownMm(room, frame.measure) + SLACK;
+export function takeWhatFits<Panel extends PlanPanel>(
+  { order, problem, laid }: RollSearch<Panel>,
+  room: Length,
+) {
+  const { width, gap = 0, margin = 0 } = problem;
+  const end = toMm(room) + SLACK;
   const boxes = laid.map((each) => ({ ...each, ...placeBounds(boundsOf(each.outline), each.placement) }));
   const [within, beyond] = partition(boxes, ({ maxX }) => maxX <= end);
   const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
@@ -32,30 +35,28 @@ export function takeWhatFits<Panel extends PlanPanel>({ brief, frame, job, laid 
     length = Math.max(length, x + maxX - minX);
   }
 
-  const [taken, left] = partition(brief.panels, (panel) => places.has(panel));
+  const [taken, left] = partition(order.panels, (panel) => places.has(panel));
   return { taken, left, layout: { placements: taken.flatMap((panel) => places.get(panel) ?? []), length } };
 }
 
 /** The length that holds the pieces which run past `room`. It exceeds the shortfall, as no panel spans two rolls. */
-export function lengthToOrder({ pieces, lengthMm }: Cut, room: Span): number {
-  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > room.mm + SLACK);
-  return Math.ceil(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), room.mm));
+export function lengthToOrder({ pieces, lengthMm }: Cut, room: Length): Length {
+  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > toMm(room) + SLACK);
+  return mm(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), toMm(room)));
 }
 
 /** The other rolls of this cloth that have something free. */
 export function sameCloth(roll: RollToPlan, rolls: readonly RollToPlan[]) {
   const key = clothKey(roll);
-  return rolls.filter((other) => other.id !== roll.id && other.room.mm > 0 && clothKey(other) === key);
+  return rolls.filter((other) => other.id !== roll.id && other.room > 0 && clothKey(other) === key);
 }
 
 /** Keeps to the dye lot if it can, and then takes the shortest roll that will surely do, or else the longest. */
-export function nextRoll(first: RollToPlan, spare: readonly RollToPlan[], rest: Omit<Brief, 'cloth'>) {
-  const { panels, options, system } = rest;
-  const wide = spare.filter((roll) => !tooWideFor(panels, roll, options, system).length);
+export function nextRoll(first: RollToPlan, spare: readonly RollToPlan[], rest: Omit<CutOrder, 'cloth'>) {
+  const { panels, options } = rest;
+  const wide = spare.filter((roll) => !tooWideFor(panels, roll, options).length);
   const sameLot = wide.filter((roll) => codeKey(roll.dyeLot ?? '') === codeKey(first.dyeLot ?? ''));
   const choices = sameLot.length ? sameLot : wide;
-  const enough = choices.filter((roll) =>
-    fits(lengthOfRows(layRows(panels, roll.widthMm, system)), roll.room, system),
-  );
-  return minBy(enough, (roll) => roll.room.mm) ?? minBy(choices, (roll) => -roll.room.mm);
+  const enough = choices.filter((roll) => lengthOfRows(layRows(panels, roll.width)) <= roll.room);
+  return minBy(enough, (roll) => roll.room) ?? minBy(choices, (roll) => -roll.room);
 }

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { formatSize, formatStock } from '../../domain/lengths';
+import { formatSize, formatStock, mm } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
 import type { Cut } from '../../files/diagram/cut';
 import { LAYERS, type Drawing, type Ink, type Layer, type Lettering } from '../../files/diagram/drawing';
@@ -40,7 +40,7 @@ export function useLettering(width: number): Lettering {
 
 export function useCutName({ pieces, lengthMm, rollWidthMm }: Cut) {
   const { system } = useUnits();
-  const cloth = `${formatStock(lengthMm, system, 'nearest')} of cloth ${formatSize(rollWidthMm, system)} wide`;
+  const cloth = `${formatStock(mm(lengthMm), system, 'up')} of cloth ${formatSize(mm(rollWidthMm), system)} wide`;
   return `Cutting diagram: ${countOf(pieces.length, 'piece')} on ${cloth}`;
 }
 

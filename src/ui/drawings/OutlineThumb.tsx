@@ -1,4 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
+import { toMm } from '../../domain/lengths';
 import { outlineOf } from '../../domain/shape';
 import { useTheme } from '../theme';
 
@@ -13,9 +14,10 @@ interface OutlineThumbProps {
 /** The panel to scale, with its length running from left to right and its width upwards, as on the diagram. */
 export function OutlineThumb({ panel, width = 44, height = width }: OutlineThumbProps) {
   const { colors } = useTheme();
-  const scale = Math.min((width - 2 * MARGIN) / panel.lengthMm, (height - 2 * MARGIN) / panel.widthMm);
-  const left = (width - panel.lengthMm * scale) / 2;
-  const top = (height - panel.widthMm * scale) / 2;
+  const [lengthMm, widthMm] = [toMm(panel.length), toMm(panel.width)];
+  const scale = Math.min((width - 2 * MARGIN) / lengthMm, (height - 2 * MARGIN) / widthMm);
+  const left = (width - lengthMm * scale) / 2;
+  const top = (height - widthMm * scale) / 2;
   const corners = outlineOf(panel).map(
     ([along, across]) => `${(left + along * scale).toFixed(1)} ${(height - top - across * scale).toFixed(1)}`,
   );

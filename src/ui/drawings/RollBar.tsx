@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Length } from '../../domain/lengths';
 import { Text } from '../Text';
 import { makeStyles, SIZE, SPACE, TONES, useTheme } from '../theme';
 
@@ -10,9 +11,9 @@ const PITCH = 7;
 const STRIPES = `M${-HEIGHT} ${HEIGHT}${`l${HEIGHT} ${-HEIGHT}m${PITCH - HEIGHT} ${HEIGHT}`.repeat(SIZE.wide / PITCH)}`;
 
 interface RollBarProps {
-  originalMm: number;
-  remainingMm: number;
-  reservedMm?: number;
+  original: Length;
+  remaining: Length;
+  reserved?: Length;
   tone?: 'info' | 'warning' | 'danger';
   /** Names the three parts beneath the bar. */
   legend?: boolean;
@@ -26,15 +27,15 @@ const Stripes = ({ color }: { color: string }) => (
 
 /** Free cloth is solid, reserved cloth striped and used cloth empty. The figures beside it speak for it. */
 export const RollBar = memo(function RollBar(props: RollBarProps) {
-  const { originalMm, remainingMm, reservedMm = 0, tone = 'info', legend } = props;
+  const { original, remaining, tone = 'info', legend } = props;
   const styles = useStyles();
   const ink = useTheme().colors[TONES[tone].ink];
-  const reserved = clamp(reservedMm, 0, remainingMm);
-  const share = (mm: number) => `${(100 * mm) / Math.max(originalMm, remainingMm, 1)}%` as const;
+  const reserved = clamp(props.reserved ?? 0, 0, remaining);
+  const share = (part: number) => `${(100 * part) / Math.max(original, remaining, 1)}%` as const;
   return (
     <View aria-hidden style={styles.block}>
       <View style={styles.bar}>
-        <View style={{ width: share(remainingMm - reserved), backgroundColor: ink }} />
+        <View style={{ width: share(remaining - reserved), backgroundColor: ink }} />
         {reserved > 0 && (
           <View style={[styles.reserved, { width: share(reserved), borderColor: ink }]}>
             <Stripes color={ink} />

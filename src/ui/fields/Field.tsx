@@ -10,8 +10,8 @@ export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  /** A way out of the error, shown with it. */
-  fix?: Action;
+  /** Ways out of the error, shown with it. */
+  fix?: Action | Action[];
 }
 
 interface FrameProps extends FieldProps {
@@ -46,7 +46,13 @@ export function Field({ label, error, hint, fix, hideLabel, messageId, keepLine,
           {hint || '\u00a0'}
         </Text>
       ) : null}
-      {error && fix ? <Button variant="secondary" compact style={styles.fix} {...fix} /> : null}
+      {error && fix ? (
+        <View style={styles.fixes}>
+          {[fix].flat().map((action) => (
+            <Button key={action.label} variant="secondary" compact style={styles.fix} {...action} />
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -69,7 +75,8 @@ export function Box({ focused, invalid, locked, children }: BoxProps) {
 
 const useStyles = makeStyles((colors) => ({
   field: { gap: SPACE.xs },
-  fix: { alignSelf: 'flex-start' },
+  fixes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  fix: { flexShrink: 1 },
   box: {
     minHeight: SIZE.control,
     flexDirection: 'row',

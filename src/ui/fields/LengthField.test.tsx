@@ -1,15 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { IMPERIAL_UNIT, lengthEntry, readEntry } from '../../domain/lengths';
+import { IMPERIAL_UNIT, lengthEntry, mm, readEntry } from '../../domain/lengths';
 import { LengthField, Screen, UiProvider, UnitsProvider } from '..';
 
-async function open({ system = 'imperial', kind = 'size', mm = null } = {}) {
+async function open({ system = 'imperial', kind = 'size', length = null } = {}) {
   const onChange = jest.fn();
 
   function Form() {
     const [remembered, remember] = useState('mm');
     const unitFor = () => (system === 'metric' ? remembered : IMPERIAL_UNIT[kind]);
-    const [first, setFirst] = useState(lengthEntry(mm, unitFor()));
+    const [first, setFirst] = useState(lengthEntry(length, unitFor()));
     const [second, setSecond] = useState(lengthEntry(null, unitFor()));
     const change = (entry) => {
       setFirst(entry);
@@ -42,7 +42,7 @@ test('feet, inches and a fraction are typed without leaving the number pad', asy
   await type(`${field().props.value}6`);
   await press('5/16');
   expect(screen.getByText('= 29 ft 6 5/16 in')).toBeOnTheScreen();
-  expect(reading().mm).toBe(9000);
+  expect(reading().length).toBe(mm(8999.5375));
 });
 
 test.each([
@@ -86,17 +86,26 @@ test('a typed number takes the chosen unit, and an empty field follows it', asyn
   const reading = await open({ system: 'metric' });
   await type('137,2');
   await press('mm, change unit');
-  expect(reading().mm).toBe(1372);
+  expect(reading().length).toBe(mm(1372));
   expect(screen.getByText('= 1,372 mm')).toBeOnTheScreen();
   await type('5', 'Second');
   expect(screen.getByText('= 50 mm')).toBeOnTheScreen();
 });
 
 test('a stored length keeps its value as the unit cycles', async () => {
-  const reading = await open({ system: 'metric', mm: 1372 });
+  const reading = await open({ system: 'metric', length: mm(1372) });
   for (const [unit, text] of Object.entries({ mm: '137.2', cm: '1.372', m: '1372' })) {
     await press(`${unit}, change unit`);
     expect(field()).toHaveDisplayValue(text);
-    expect(reading().mm).toBe(1372);
+    expect(reading().length).toBe(mm(1372));
   }
+});
+
+test('a number that could be metres or millimetres is asked about, and settled with one tap', async () => {
+  const reading = await open({ system: 'metric', kind: 'stock' });
+  await press('m');
+  await type('300');
+  expect(screen.getByText('300 mm or 300 m?')).toBeOnTheScreen();
+  await press('300 mm');
+  expect(reading().length).toBe(mm(300));
 });

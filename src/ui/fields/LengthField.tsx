@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import {
-  formatExact,
   formatLength,
+  formatMillimetres,
+  inSystemOf,
   METRIC_UNITS,
+  namesUnit,
   readEntry,
   switchUnit,
+  type Length,
   type LengthEntry,
   type LengthKind,
   type MetricUnit,
@@ -17,7 +20,7 @@ import { makeStyles, RADIUS, SIZE } from '../theme';
 import { Touch } from '../Touch';
 import { useUnits } from '../units';
 import type { Key } from './KeyStrip';
-import { IMPERIAL_KEYS, isFraction, namesUnit, pressKey } from './lengthKeys';
+import { IMPERIAL_KEYS, isFraction, pressKey } from './lengthKeys';
 import { Affix, Input, type TextFieldProps } from './TextField';
 import { memoControl } from '../memoControl';
 
@@ -30,17 +33,18 @@ interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | '
 const nextUnit = (unit: Unit): MetricUnit => (unit === 'mm' ? 'cm' : unit === 'cm' ? 'm' : 'mm');
 
 /** The length as the app shows it, or in exact millimetres where that would only repeat or round the text. */
-function echo(mm: number, typedIn: Unit, kind: LengthKind, system: UnitSystem): string {
-  const exact = system === 'metric' && (typedIn !== 'mm' || kind === 'allowance');
-  return `= ${exact ? formatExact(mm) : formatLength(mm, kind, system)}`;
+function echo(length: Length, typedIn: Unit, kind: LengthKind, system: UnitSystem): string {
+  const exact = system === 'metric' && typedIn !== 'mm' && kind !== 'allowance';
+  return `= ${exact ? formatMillimetres(length) : formatLength(length, kind, system)}`;
 }
 
 export const LengthField = memoControl(function LengthField({
   kind,
-  value,
+  value: given,
   onChange,
   error,
   hint,
+  fix,
   onFocus,
   onBlur,
   ...props
@@ -48,11 +52,15 @@ export const LengthField = memoControl(function LengthField({
   const styles = useStyles();
   const { system, decimalMark, unitFor, rememberUnit } = useUnits();
   const [typing, setTyping] = useState(false);
+  const value = inSystemOf(given, unitFor(kind), decimalMark);
   const unit = value.text ? value.unit : unitFor(kind);
   const reading = readEntry(value, decimalMark);
 
   // A stored value stands for its text only in the unit that it was shown in.
-  const type = (text: string) => onChange(unit === value.unit ? { ...value, text } : { text, unit });
+  const type = (text: string) =>
+    onChange(unit === given.unit ? { ...value, text } : { text, unit, plausible: value.plausible });
+  const unread = reading?.ok === false ? reading : null;
+  const meanings = unread?.meanings?.map((label) => ({ label, onPress: () => type(label) }));
 
   function chooseUnit(next: MetricUnit) {
     rememberUnit(kind, next);
@@ -89,13 +97,18 @@ export const LengthField = memoControl(function LengthField({
       autoCapitalize="none"
       autoCorrect={false}
       keepLine
-      keys={keys}
+      keys={meanings?.map((meaning) => ({ ...meaning, tinted: true })) ?? keys}
       after={unitChip}
       value={value.text}
       onChange={type}
       // Half-typed text, such as `54 1/`, is not yet a mistake.
-      error={error ?? (reading && !reading.ok && !typing ? reading.error : undefined)}
-      hint={joined([reading?.ok && echo(reading.mm, reading.unit, kind, system), hint])}
+      error={error ?? (typing ? undefined : unread?.error)}
+      fix={meanings ?? fix}
+      hint={
+        meanings
+          ? unread?.error
+          : joined([reading?.ok && echo(reading.length, reading.unit, kind, system), hint])
+      }
       onFocus={() => {
         setTyping(true);
         onFocus?.();

@@ -18,8 +18,6 @@ const LAST_FRACTION = /[\s-]*(\d+\/\d*|[¼-¾⅐-⅞])$/;
 
 export const isFraction = (key: string) => key.includes('/');
 
-export const namesUnit = (text: string) => /[a-z'"’”′″]/i.test(text);
-
 function withFraction(text: string, fraction: string): string {
   // After feet a fraction starts the inches; after inches or yards it belongs to them.
   const [tail = '', yards] = /\s*(?:in|["”″]|(yd))\s*$/i.exec(text) ?? [];

@@ -1,39 +1,50 @@
+import { mm } from '../../domain/lengths';
 import { openLoft, panelDraft } from '../../../test/loft';
 
 const TOO_WIDE = 'That cut left no waste this wide at this length';
 
 /** Cuts the panels together from a roll 1,500 mm wide. `keep` gives 'done', or why not. */
-async function afterCutting(drafts, { unitSystem = 'metric', roll = {}, usedMm = undefined } = {}) {
+async function afterCutting(drafts, { unitSystem = 'metric', roll = {}, used = undefined } = {}) {
   const loft = await openLoft({ unitSystem });
   const rollId = await loft.addRoll(roll);
   const projectId = await loft.addProject();
   const panels = drafts.map((draft, index) => panelDraft({ code: `P${index}`, rollId, ...draft }));
   const ids = (await loft.must('addPanels', projectId, panels)).value;
-  await loft.must('cutPanels', ids, usedMm ? { [rollId]: usedMm } : {});
+  await loft.must('cutPanels', ids, used ? { [rollId]: used } : {});
   const { batchId } = await loft.panel(ids[0]);
   async function keep(widthMm, lengthMm) {
-    const outcome = await loft.run('keepOffcut', rollId, { label: 'Strip', widthMm, lengthMm, batchId });
+    const outcome = await loft.run('keepOffcut', rollId, {
+      label: 'Strip',
+      width: mm(widthMm),
+      length: mm(lengthMm),
+      batchId,
+    });
     return outcome.kind === 'done' ? 'done' : outcome.message;
   }
   return { ...loft, keep, ids, panels, projectId };
 }
 
-const like = (count, widthMm, lengthMm) => Array(count).fill({ widthMm, lengthMm });
-const triangle = (square) => [{ widthMm: 1500, lengthMm: 2000, shape: { kind: 'triangle', square } }];
+const like = (count, widthMm, lengthMm) => Array(count).fill({ width: mm(widthMm), length: mm(lengthMm) });
+const triangle = (square) => [{ width: mm(1500), length: mm(2000), shape: { kind: 'triangle', square } }];
 const NOTCHED = [0, 0, 2000, 0, 2000, 1500, 1500, 1500, 1500, 500, 500, 500, 500, 1500, 0, 1500];
 const points = NOTCHED.flatMap((x, index) => (index % 2 ? [] : [[x, NOTCHED[index + 1]]]));
 
 test.each([
   ['a panel', like(1, 700, 2000), [800, 2000], [900, 100]],
-  ['a panel with its allowance', [{ widthMm: 700, seamAllowanceMm: 20 }], [760, 2040], [800, 100]],
+  ['a panel with its allowance', [{ width: mm(700), seamAllowance: mm(20) }], [760, 2040], [800, 100]],
   ['rows of two', like(10, 700, 2000), [100, 10_000], [200, 1000]],
   ['a last row with a gap', like(3, 700, 2000), [800, 2000], [800, 2100]],
   ['unlike pairs', [...like(5, 900, 2000), ...like(5, 500, 2000)], [100, 10_000], [200, 1000]],
   ['a long and a short panel', [...like(1, 700, 2000), ...like(1, 700, 1000)], [800, 1000], [700, 1200]],
   ['a square triangle', triangle(true), [750, 1000], [800, 1000]],
   ['an even triangle', triangle(false), [375, 1000], [450, 1000]],
-  ['a notched panel', [{ widthMm: 1500, shape: { kind: 'imported', points } }], [1000, 1000], [500, 1100]],
-  ['a panel that may turn', [{ widthMm: 700, lengthMm: 1400, freeToTurn: true }], [1500, 700], [900, 800]],
+  ['a notched panel', [{ width: mm(1500), shape: { kind: 'imported', points } }], [1000, 1000], [500, 1100]],
+  [
+    'a panel that may turn',
+    [{ width: mm(700), length: mm(1400), freeToTurn: true }],
+    [1500, 700],
+    [900, 800],
+  ],
   ['one that may not', like(1, 700, 1400), [800, 1400], [1500, 700]],
 ])('the waste of %s gives an offcut of its own shape only', async (_, panels, possible, impossible) => {
   const loft = await afterCutting(panels);
@@ -44,7 +55,7 @@ test.each([
 });
 
 test('more length used leaves waste right across the roll', async () => {
-  const { keep } = await afterCutting(like(1, 700, 2000), { usedMm: 2300 });
+  const { keep } = await afterCutting(like(1, 700, 2000), { used: mm(2300) });
   expect([await keep(1500, 400), await keep(1500, 300)]).toEqual([TOO_WIDE, 'done']);
 });
 
@@ -63,7 +74,7 @@ test.each([
   [
     'resized',
     ({ must, ids, panels, projectId }) =>
-      must('updatePanel', ids[0], projectId, { ...panels[0], widthMm: 1400 }),
+      must('updatePanel', ids[0], projectId, { ...panels[0], width: mm(1400) }),
   ],
 ])('a panel that has been %s is not held against an offcut', async (_, change) => {
   const loft = await afterCutting(like(1, 700, 2000));
@@ -72,12 +83,12 @@ test.each([
 });
 
 test('nor are panels that cannot have fitted the length used', async () => {
-  const { keep } = await afterCutting(like(2, 800, 1000), { usedMm: 1900 });
+  const { keep } = await afterCutting(like(2, 800, 1000), { used: mm(1900) });
   expect(await keep(700, 1000)).toBe('done');
 });
 
 test('the one square that 149 leave on paper can be kept', async () => {
-  const roll = { widthMm: 1524, lengthMm: 9144 };
-  const { keep } = await afterCutting(like(149, 305, 305), { unitSystem: 'imperial', roll });
-  expect(await keep(305, 305)).toBe('done');
+  const roll = { width: mm(1524), length: mm(9144) };
+  const { keep } = await afterCutting(like(149, 304.8, 304.8), { unitSystem: 'imperial', roll });
+  expect(await keep(304.8, 304.8)).toBe('done');
 });

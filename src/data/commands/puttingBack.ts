@@ -1,0 +1,130 @@
+import { eq, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { costInCents } from '../../domain/cloth';
+import { formatStock, minus, nm, NOTHING, shorter, totalOf, type Length } from '../../domain/lengths';
+import type { Choice } from '../../domain/outcome';
+import { apportion } from '../../domain/shares';
+import { spanOfOffcuts, usedOf } from '../../domain/stock';
+import { nameSome } from '../../domain/text';
+import { among } from '../bulk';
+import { offcutsFrom } from '../queries/offcuts';
+import { cuts, rolls, type Cut, type Roll } from '../schema';
+import type { Transaction } from '../transaction';
+import type { FoundPanel } from './find';
+import { post, type Posting } from './ledger';
+
+interface Share {
+  cut: Cut;
+  panel: FoundPanel;
+}
+
+/** The shares that one cut took off the roll. */
+interface Batch {
+  id: string;
+  shares: Share[];
+  length: Length;
+}
+
+/** The cloth from these batches' waste was free because their jobs had paid for it. Now it costs what the roll does. */
+async function chargeForWaste({ db }: Transaction, { priceCents, priceUnit }: Roll, batchIds: string[]) {
+  const fromWaste = sql`within_batches is not null and ${among(sql`within_batches ->> '$[#-1]'`, batchIds)}`;
+  const withinBatches = sql`nullif(json_remove(within_batches, '$[#-1]'), '[]')`;
+  const millicentsPerNm = priceCents === null ? null : 1000 * costInCents(nm(1), priceCents, priceUnit);
+  await db
+    .update(cuts)
+    .set({ withinBatches, costMillicents: sql`round(length_nm * ${millicentsPerNm})` })
+    .where(fromWaste);
+  await db.update(rolls).set({ withinBatches, priceCents, priceUnit }).where(fromWaste);
+}
+
+/** For each batch, the length that stays off the roll because it lives on in offcuts. */
+async function keptAsOffcuts(tx: Transaction, roll: Roll, batches: Batch[]): Promise<Map<Batch, Length>> {
+  const batchIds = batches.map(({ id }) => id);
+  const offcuts = await offcutsFrom(tx.db, batchIds);
+  if (!offcuts.length) return new Map();
+
+  const byBatch = groupBy(offcuts, (offcut) => offcut.batchId);
+  const spanIn = ({ id, length }: Batch) => spanOfOffcuts(byBatch[id] ?? [], { width: roll.width, length });
+  const less = `${formatStock(totalOf(batches, spanIn), tx.system, 'nearest')} less`;
+  const [unused, gone] = (['unused', 'deleted'] as const).map((state) =>
+    offcuts.every((offcut) => offcut.state === state),
+  );
+  const [offcut, is] = offcuts.length > 1 ? ['offcuts', 'are'] : ['offcut', 'is'];
+  const choices: Choice<'remove' | 'keep'>[] = [
+    { label: `Delete the ${offcut} and put it all back`, value: 'remove' },
+    { label: gone ? `Put back ${less}` : `Keep the ${offcut}, put back ${less}`, value: 'keep' },
+  ];
+  const names = nameSome(offcuts.map(({ label }) => label));
+  const answer = tx.ask({
+    title: `${offcuts.length > 1 ? 'Offcuts were' : 'An offcut was'} kept from this cut`,
+    message: gone
+      ? `${names} ${is} used and deleted, so that cloth cannot go back on the roll.`
+      : `${names} cannot be both kept and back on the roll.${unused ? '' : ' Some of that cloth is used, or reserved for a job.'}`,
+    choices: unused ? choices : choices.slice(1),
+  });
+  if (answer === 'remove') {
+    await tx.db.delete(rolls).where(
+      among(
+        rolls.id,
+        offcuts.map(({ id }) => id),
+      ),
+    );
+    return new Map();
+  }
+  await chargeForWaste(tx, roll, batchIds);
+  return new Map(batches.map((batch) => [batch, spanIn(batch)]));
+}
+
+/** The batches whose cloth is in the roll's length already, because it was counted after they were cut. */
+function inRecount(tx: Transaction, roll: Roll, batches: Batch[]): Batch[] {
+  const earlier = batches.filter(({ shares }) => shares.some(({ cut }) => cut.entryNo < roll.countedAtEntry));
+  const length = totalOf(earlier, (batch) => batch.length);
+  if (!length) return [];
+  const answer = tx.ask({
+    title: `${roll.label} was recounted after this cut`,
+    message: `Did that count already include these ${formatStock(length, tx.system, 'nearest')}?`,
+    choices: [
+      { label: 'Yes, leave the length as it is', value: 'included' },
+      { label: 'No, put the cloth back', value: 'missing' },
+    ],
+  });
+  return answer === 'included' ? earlier : [];
+}
+
+/** Puts whole batches back on their roll, and says how much cloth that was. */
+export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Promise<string> {
+  const batches = Object.entries(groupBy(taken, ({ cut }) => cut.batchId)).map(([id, shares]): Batch => ({
+    id,
+    shares,
+    length: totalOf(shares, ({ cut }) => cut.length),
+  }));
+  const counted = new Set(inRecount(tx, roll, batches));
+  const kept = await keptAsOffcuts(tx, roll, batches);
+
+  let [room, isFull] = [usedOf(roll), false];
+  const postings = batches.flatMap((batch) => {
+    const due = counted.has(batch) ? NOTHING : minus(batch.length, kept.get(batch) ?? NOTHING);
+    const restored = shorter(due, room);
+    room = minus(room, restored);
+    isFull ||= restored < due;
+    const lengths = batch.shares.map(({ cut }) => cut.length);
+    const changes = restored === batch.length ? lengths : apportion(restored, lengths);
+    const whyLess = restored < due ? 'Up to the original length' : 'Less the offcut that was kept';
+    const note = restored === batch.length ? null : counted.has(batch) ? 'Already in the recount' : whyLess;
+    return batch.shares.map(({ panel }, index): Posting => ({
+      reason: 'Revert',
+      panel,
+      note,
+      change: changes[index] ?? NOTHING,
+    }));
+  });
+  await post(tx, roll, postings);
+
+  const restored = totalOf(postings, ({ change }) => change);
+  if (restored && roll.archivedAt !== null) {
+    await tx.db.update(rolls).set({ archivedAt: null }).where(eq(rolls.id, roll.id));
+    tx.warnings.push(`${roll.label} is no longer archived`);
+  }
+  const amount = restored ? formatStock(restored, tx.system, 'nearest') : 'Nothing';
+  return `${amount} put back on ${roll.label}${isFull ? ', which is now at its original length' : ''}`;
+}

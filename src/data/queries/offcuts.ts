@@ -1,0 +1,70 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Length } from '../../domain/lengths';
+import { codeKey, withSuffix } from '../../domain/text';
+import { LIMITS } from '../../domain/validation';
+import { among } from '../bulk';
+import type { Db } from '../connection';
+import { cuts, entries, rolls, spentOffcuts } from '../schema';
+import { takenLabels } from './sheets';
+
+const RECENT_CUTS = 6;
+
+/** The waste that is left from one cut off this roll, or from each of its latest cuts. */
+export const recentWaste = (rollId: string, batchId?: string) => (db: Db) => {
+  const batchIds = batchId
+    ? sql`${batchId}`
+    : sql`select distinct batch_id from cuts where roll_id = ${rollId} order by entry_no desc limit ${RECENT_CUTS}`;
+  // A spoiled panel is waste too.
+  const wasteMm2 = sql`iif(spoiled, length_nm / 1e12 * (select width_nm from rolls where id = cuts.roll_id), waste_mm2)`;
+  return db
+    .select({
+      batchId: cuts.batchId,
+      // With a lone min(), SQLite takes the plain columns from that same row.
+      entryNo: sql<number>`min(${cuts.entryNo})`,
+      cutId: cuts.id,
+      panelCount: cuts.batchSize,
+      panelCode: entries.panelCode,
+      projectName: entries.projectName,
+      length: sql<Length>`sum(${cuts.length})`,
+      wasteMm2: sql<number>`total(${wasteMm2})`,
+    })
+    .from(cuts)
+    .innerJoin(entries, and(eq(entries.rollId, cuts.rollId), eq(entries.entryNo, cuts.entryNo)))
+    .where(and(eq(sql`+${cuts.rollId}`, rollId), sql`${cuts.batchId} in (${batchIds})`))
+    .groupBy(cuts.batchId)
+    .orderBy(sql`2 desc`);
+};
+
+/** The offcuts that were kept from the waste of these batches, with those that were used and then deleted. */
+export async function offcutsFrom(db: Db, batchIds: readonly string[]) {
+  const kept = await db
+    .select({
+      batchId: cuts.batchId,
+      id: rolls.id,
+      label: rolls.label,
+      width: rolls.width,
+      length: rolls.originalLength,
+      state: sql<'unused' | 'used'>`iif(${rolls.remainingLength} < ${rolls.originalLength}
+        or exists (select 1 from reservations where reservations.roll_id = rolls.id and reserved_nm > 0), 'used', 'unused')`,
+    })
+    .from(cuts)
+    .innerJoin(rolls, eq(rolls.fromCutId, cuts.id))
+    .where(among(cuts.batchId, batchIds));
+  const spent = await db
+    .select({ batchId: cuts.batchId, offcut: spentOffcuts })
+    .from(cuts)
+    .innerJoin(spentOffcuts, eq(spentOffcuts.fromCutId, cuts.id))
+    .where(among(cuts.batchId, batchIds));
+  return [
+    ...kept,
+    ...spent.map(({ batchId, offcut }) => ({ ...offcut, batchId, state: 'deleted' as const })),
+  ];
+}
+
+/** The label itself if no roll has it, or else the first free one of `label 2`, `label 3` and so on. */
+export const freeLabel = (label: string) => async (db: Db) => {
+  const taken = await takenLabels()(db);
+  let free = label;
+  for (let count = 2; taken.has(codeKey(free)); count++) free = withSuffix(label, ` ${count}`, LIMITS.label);
+  return free;
+};
