@@ -87,6 +87,12 @@ test("a toast floats above a screen's main action, and the add button stays with
   expect(add.x + add.width).toBeLessThan(frame.x + frame.width);
 });
 
+/** Runs in the page. A lifted finger's click comes late, and so does whatever it would wrongly save. */
+const nextClick = () =>
+  new Promise((resolve) =>
+    addEventListener('click', () => setTimeout(resolve, 500), { capture: true, once: true }),
+  );
+
 test('a long press by touch ticks its own row, and presses nothing that moves in beneath', async ({
   page,
 }) => {
@@ -99,9 +105,11 @@ test('a long press by touch ticks its own row, and presses nothing that moves in
   // The filters leave from above the first place, and "Mark as cut" arrives at the second.
   for (const y of [400, 745]) {
     await expect(app.row('P6')).toBeVisible();
+    const clicked = page.evaluate(nextClick);
     await touch('touchStart', [{ x: 220, y }]);
     await expect(app.text('1 selected')).toBeVisible();
     await touch('touchEnd', []);
+    await clicked;
     await expect(app.top().getByRole('checkbox', { checked: true })).toHaveCount(1);
     await app.press('Done');
   }
