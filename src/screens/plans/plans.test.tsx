@@ -40,7 +40,7 @@ test('a plan with a gap is saved, and cut at the length actually used', async ()
 
   await press('Cut these');
   await fireEvent.changeText(screen.getByLabelText('Length actually used'), '6150');
-  await see(/^3\.85 m/);
+  await see('3,850 mm');
   await press('Cut 3 panels');
   await see(/3 panels cut/);
   expect((await records.roll(rollIds[0])).remainingLength).toBe(mm(3850));
