@@ -8,15 +8,28 @@ const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
 /** What each folder of src may import from the others. Screens may also name the types of `data`. */
 const LAYERS = {
-  domain: [],
-  planner: ['domain/lengths'],
-  files: ['domain', 'planner/geometry.ts', 'planner/types.ts'],
+  geometry: [],
+  domain: ['geometry'],
+  planner: ['geometry'],
+  patterns: ['geometry', 'domain'],
+  files: ['geometry', 'domain', 'patterns'],
   notes: ['domain'],
   platform: ['domain', 'files'],
-  data: ['domain', 'planner', 'files', 'platform'],
-  stores: ['domain', 'planner', 'files', 'notes', 'platform', 'data'],
-  ui: ['domain', 'planner/geometry.ts', 'files', 'platform'],
-  screens: ['domain', 'planner', 'files', 'notes', 'platform', 'data', 'stores', 'ui'],
+  data: ['geometry', 'domain', 'planner', 'patterns', 'files', 'platform'],
+  stores: ['geometry', 'domain', 'planner', 'patterns', 'files', 'notes', 'platform', 'data'],
+  ui: ['geometry', 'domain', 'patterns', 'files', 'platform'],
+  screens: [
+    'geometry',
+    'domain',
+    'planner',
+    'patterns',
+    'files',
+    'notes',
+    'platform',
+    'data',
+    'stores',
+    'ui',
+  ],
   navigation: ['domain', 'platform', 'stores', 'ui', 'screens'],
 };
 
@@ -89,8 +102,11 @@ export default defineConfig(
       '@typescript-eslint/unbound-method': 'off',
     },
   },
-  // Its numeric loops index arrays whose bounds they have just set.
-  { files: ['src/planner/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  // Their numeric loops index arrays whose bounds they have just set.
+  {
+    files: ['src/planner/**', 'src/geometry/bounds.ts'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
 
   {
     files: ['src/**'],
@@ -125,7 +141,7 @@ export default defineConfig(
     },
   },
   ban('src/**', RAW_TEXT, DATABASE),
-  ban('src/{domain,planner,files}/**', REACT, EXPO, DATABASE),
+  ban('src/{geometry,domain,planner,patterns,files}/**', REACT, EXPO, DATABASE),
   ban('src/data/**', REACT),
   ban('src/platform/**', RAW_TEXT),
   ban('src/ui/**', RAW_TEXT, DATABASE),

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { sumBy } from 'es-toolkit/math';
 
+import { areaOf, rectangle, type Outline, type Rotation } from '../src/geometry';
 import { tooWide } from '../src/planner';
-import { areaOf, rectangle } from '../src/planner/geometry';
-import type { Outline, Piece, Problem, Rotation } from '../src/planner/types';
+import type { Piece, Problem } from '../src/planner/types';
 
 export interface NamedProblem {
   name: string;

@@ -1,8 +1,8 @@
 import { eq, not, sql } from 'drizzle-orm';
 import { toMm } from '../domain/lengths';
 import { problemOf } from '../domain/plans/cutOrder';
+import { boundsOf, placeBounds } from '../geometry';
 import { checkLayout } from '../planner/check';
-import { boundsOf, placeBounds } from '../planner/geometry';
 import type { Db } from './connection';
 import { exactLengths } from './migrations/exactLengths';
 import { damageIn, jobsThatMayReserve, rulesIn, wrongReservations } from './queries/check';

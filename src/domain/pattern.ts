@@ -1,4 +1,4 @@
-import type { Point } from './lengths/outlines';
+import type { Point } from '../geometry';
 
 // A panel as it is marked out. Points are `[along, across]` the roll, in millimetres.
 

@@ -1,5 +1,5 @@
+import type { Outline, Point } from '../geometry';
 import { toMm, type Length } from './lengths';
-import type { Outline, Point } from './lengths/outlines';
 
 /** `square` keeps one side straight along the roll; otherwise the shape narrows evenly from both sides. */
 export type Shape =

@@ -1,8 +1,8 @@
 import { sum } from 'es-toolkit/math';
+import { areaOf } from '../geometry';
 import { areaWithAllowance } from './calculators';
 import { areaOfRectangle, minus, mm, plus, squareMm, toMm, toSquareMm } from './lengths';
 import type { Area, Length } from './lengths';
-import { areaOf } from './lengths/outlines';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
 

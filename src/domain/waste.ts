@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
+import type { Outline, Point } from '../geometry';
 import { cutLength, cutWidth } from './calculators';
 import { toMm, type Length } from './lengths';
-import type { Outline, Point } from './lengths/outlines';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
 

@@ -1,6 +1,6 @@
 import type { Length, UnitSystem } from '../domain/lengths';
-import type { Point } from '../domain/lengths/outlines';
 import type { Pattern } from '../domain/pattern';
+import type { Point } from '../geometry';
 
 // What every maker gives. An assembly is one thing that is sewn from panels: a sail, an awning, a set of cushions.
 

@@ -1,4 +1,4 @@
-import { Checker } from './check';
+import { LayoutChecker } from './check';
 import { SCHEDULE } from './config';
 import type { Layout, Problem, Search } from './types';
 import { runOneStep, type Coroutine } from './work';
@@ -11,14 +11,14 @@ export class CheckedSearch implements Search {
   private stepsOwed = 0;
 
   private constructor(
-    private readonly checker: Checker,
+    private readonly checker: LayoutChecker,
     private readonly search: Search,
   ) {
     this.best = this.candidate = search.best;
   }
 
   static *of(problem: Problem, search: Search): Coroutine<Search> {
-    const checker = new Checker(problem);
+    const checker = new LayoutChecker(problem);
     const fault = yield* checker.faultOf(search.best);
     if (fault) throw new Error(`The first layout is invalid: ${fault}.`);
     return new CheckedSearch(checker, search);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { rectangle } from './geometry';
+import { rectangle } from '../geometry';
 import { checkLayout, startSearch, tooWide } from './index';
 
 /** The float nearest to the true length, which is what the app passes in. */

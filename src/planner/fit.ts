@@ -1,5 +1,5 @@
-import { boundsOf, SLACK } from './geometry';
-import type { Piece, Problem, Rotation } from './types';
+import { boundsOf, TOLERANCE_MM, type Rotation } from '../geometry';
+import type { Piece, Problem } from './types';
 
 /** The width between the margins. */
 export function usableWidth(problem: Problem): number {
@@ -9,7 +9,7 @@ export function usableWidth(problem: Problem): number {
 /** The allowed rotations in which the piece lies within the margins. */
 export function fittingRotations(problem: Problem, piece: Piece): Rotation[] {
   const { minX, minY, maxX, maxY } = boundsOf(piece.outline);
-  const room = usableWidth(problem) + SLACK;
+  const room = usableWidth(problem) + TOLERANCE_MM;
   return piece.rotations.filter((rotation) => (rotation % 180 === 0 ? maxY - minY : maxX - minX) <= room);
 }
 

@@ -1,12 +1,12 @@
+import { isRectangle } from '../geometry';
 import { CheckedSearch } from './checked';
 import { tooWide } from './fit';
-import { isRectangle } from './geometry';
 import { searchRectangles } from './rectangles';
 import { searchShapes } from './shapes';
 import type { Problem, Search } from './types';
-import { complete, type Coroutine } from './work';
+import { runToEnd, type Coroutine } from './work';
 
-export { Checker, checkLayout } from './check';
+export { LayoutChecker, checkLayout } from './check';
 export { tooWide } from './fit';
 export type * from './types';
 
@@ -20,4 +20,4 @@ export function* prepareSearch(problem: Problem, seed: number): Coroutine<Search
 }
 
 /** Does what `prepareSearch` does without pausing, for callers that have no screen to keep moving. */
-export const startSearch = (problem: Problem, seed: number): Search => complete(prepareSearch(problem, seed));
+export const startSearch = (problem: Problem, seed: number): Search => runToEnd(prepareSearch(problem, seed));

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
+import { areaOf, boundsOf, placeOutline, rectangle } from '../geometry';
 import { layoutFault } from './check';
 import { SCHEDULE } from './config';
-import { areaOf, boundsOf, placeOutline, rectangle } from './geometry';
 import { prepareSearch, startSearch, tooWide } from './index';
 import { searchRectangles } from './rectangles';
 import { searchShapes } from './shapes';
-import { complete } from './work';
+import { runToEnd } from './work';
 
 const HALF_TURNS = [0, 180];
 const points = (...flat) => flat.flatMap((x, k) => (k % 2 ? [] : [[x, flat[k + 1]]]));
@@ -80,7 +80,7 @@ describe('any problem', () => {
   // The search is run bare, since `startSearch` would hide an invalid layout.
   it('gets only valid layouts', async () => {
     const valid = fc.property(anyProblem, fc.nat(), (problem, seed) => {
-      run(complete(searchShapes(problem, seed)), 200, (layout) =>
+      run(runToEnd(searchShapes(problem, seed)), 200, (layout) =>
         expect(layoutFault(problem, layout)).toBeNull(),
       );
     });
@@ -162,7 +162,7 @@ describe('startSearch', () => {
     ];
     const problem = { width: 914.4, pieces };
     expect(planned(problem, 1500).length).toBeLessThanOrEqual(
-      run(complete(searchRectangles(problem, 1)), 50).length,
+      run(runToEnd(searchRectangles(problem, 1)), 50).length,
     );
   });
 

@@ -1,9 +1,4 @@
-import type { Outline, Point } from '../domain/lengths/outlines';
-
-export type { Outline, Point };
-
-/** Degrees anticlockwise about the outline's own origin. Pieces are never mirrored. */
-export type Rotation = 0 | 90 | 180 | 270;
+import type { Outline, Placement, Rotation } from '../geometry';
 
 export interface Piece {
   /** The cut line, allowances included. */
@@ -24,13 +19,6 @@ export interface Problem {
    * Asks for guillotine cuts, which each run right across what is left. Pieces are laid as bounding boxes.
    */
   straightCuts?: boolean;
-}
-
-/** The piece's outline is turned by `rotation`, then moved `x` along and `y` across. */
-export interface Placement {
-  rotation: Rotation;
-  x: number;
-  y: number;
 }
 
 export interface Layout {

@@ -10,7 +10,7 @@ const { stepWork } = SCHEDULE;
 export type Coroutine<Result = void> = Generator<number, Result, void>;
 
 /** Runs a coroutine to its end without pausing. */
-export function complete<Result>(coroutine: Coroutine<Result>): Result {
+export function runToEnd<Result>(coroutine: Coroutine<Result>): Result {
   for (;;) {
     const next = coroutine.next();
     if (next.done) return next.value;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
+import { areaOf, boundsOf } from '../../geometry';
 import { mm } from '../lengths';
-import { areaOf, boundsOf } from '../../planner/geometry';
 import { outlineOf } from '../shape';
 import { cutLineOf } from './cutLine';
 

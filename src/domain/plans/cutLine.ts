@@ -1,36 +1,20 @@
-import { area, EndType, FillRule, inflatePaths, intersect, JoinType } from 'clipper2-ts';
 import { maxBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
+import { areaOf, rectangle, type Outline, type Point } from '../../geometry';
+import { partsInside } from '../../geometry/clip';
+import { offsetOutline } from '../../geometry/offset';
 import { cutLength, cutWidth } from '../calculators';
 import { toMm } from '../lengths';
-import { rectangle, type Outline, type Point } from '../lengths/outlines';
 import type { PanelSize } from '../records';
 import { outlineOf, type Shape } from '../shape';
 
 export type ShapedPanel = PanelSize & { shape: Shape | null };
 
-/** Clipper works in whole numbers. */
-const STEPS_PER_MM = 10_000;
-/** A point that would stand out more than this many allowances is squared off. */
-const MITRE_LIMIT = 4;
-
-const toPath = (outline: Outline) =>
-  outline.map(([x, y]) => ({ x: Math.round(x * STEPS_PER_MM), y: Math.round(y * STEPS_PER_MM) }));
-
 function grow(outline: Outline, allowance: number, length: number, width: number): Outline {
-  const grown = inflatePaths(
-    [toPath(outline)],
-    allowance * STEPS_PER_MM,
-    JoinType.Miter,
-    EndType.Polygon,
-    MITRE_LIMIT,
-  );
-  const kept = intersect(grown, [toPath(rectangle(length, width))], FillRule.NonZero);
-  const outer = maxBy(kept, (path) => Math.abs(area(path)));
-  return (
-    outer?.map(({ x, y }) => [clamp(x / STEPS_PER_MM, 0, length), clamp(y / STEPS_PER_MM, 0, width)]) ??
-    rectangle(length, width)
-  );
+  const box = rectangle(length, width);
+  const grown = maxBy(partsInside(offsetOutline(outline, allowance), box), areaOf) ?? box;
+  // Clipper rounds its points, which can leave one just outside the box.
+  return grown.map(([x, y]) => [clamp(x, 0, length), clamp(y, 0, width)]);
 }
 
 const remembered = new WeakMap<Shape, { key: string; line: Outline }>();

@@ -1,5 +1,5 @@
 import { maxBy, minBy } from 'es-toolkit/array';
-import { distance, type Outline, type Point } from '../../domain/lengths/outlines';
+import { distance, type Outline, type Point } from '../../geometry';
 
 /** A bend this sharp is a corner whatever lies either side of it. */
 const CORNER_DEGREES = 20;

@@ -1,7 +1,7 @@
 import { mm } from '../../domain/lengths';
 import { rollDraft } from '../../../test/loft';
 import { PLAIN } from '../../domain/plans/options';
-import { placeOutline, rectangle } from '../../planner/geometry';
+import { placeOutline, rectangle } from '../../geometry';
 import { cutSheet } from '.';
 import { marksOf } from './corners';
 

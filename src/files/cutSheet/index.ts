@@ -15,7 +15,7 @@ import {
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
 import type { PanelSize, RollDraft } from '../../domain/records';
 import { countOf, joined, nameSome } from '../../domain/text';
-import type { Point } from '../../planner/types';
+import type { Point } from '../../geometry';
 import { extentOf, type Cut, type LaidPiece } from '../diagram/cut';
 import { escapeHtml, printedPage } from '../printedPage';
 import { marksOf } from './corners';

@@ -1,15 +1,14 @@
 import { uniq } from 'es-toolkit/array';
 import { mmPer, type Unit } from '../../domain/lengths';
-import { distance } from '../../domain/lengths/outlines';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
-import { type Bounds, boundsOf } from '../../planner/geometry';
-import type { Outline } from '../../planner/types';
+import { boundsOf, distance, type Bounds, type Outline } from '../../geometry';
+import { flatten } from '../../geometry/arcs';
+import { compose, scaling } from '../../geometry/matrix';
 import { numbered } from '../codes';
 import { isGarbled, Refusal } from '../input';
 import { checkCount, type Cutout, damaged, tooDetailed } from './design';
 import type { Drawing, Stroke } from './drawing';
-import { compose, flatten, scaling } from './paths';
 import { covers, pointAt } from './polygons';
 
 /** Points this near, in millimetres, are in the same place. */

@@ -1,5 +1,5 @@
 import { formatCount, type Unit } from '../../domain/lengths';
-import type { Outline } from '../../planner/types';
+import type { Outline } from '../../geometry';
 import { Refusal } from '../input';
 
 const MOST_PANELS = 2000;

@@ -12,7 +12,7 @@ import {
   turned,
 } from '../../../test/dxf';
 import { panelProblems } from '../../domain/validation';
-import { areaOf } from '../../planner/geometry';
+import { areaOf } from '../../geometry';
 import { checkSize } from '../input';
 import { designPanels, isDesign, openDesign } from '.';
 import { inches } from '../../../test/lengths';

@@ -1,8 +1,7 @@
 import { mm, NOTHING, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { sizeProblems } from '../../domain/validation';
-import { areaOf, boundsOf } from '../../planner/geometry';
-import type { Outline, Point } from '../../planner/types';
+import { areaOf, boundsOf, type Outline, type Point } from '../../geometry';
 import { Refusal } from '../input';
 import { type Cutout, tooDetailed } from './design';
 import { loopsAtCrossing, simplify } from './polygons';

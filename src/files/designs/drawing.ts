@@ -12,10 +12,11 @@ import type {
   ISplineEntity,
   ITextEntity,
 } from 'dxf-parser';
-import type { Point } from '../../planner/types';
+import type { Point } from '../../geometry';
+import { unitArc, type Vertex } from '../../geometry/arcs';
+import { apply, compose, scaling, shift, turning, type Matrix } from '../../geometry/matrix';
 import { Refusal } from '../input';
 import { damaged, notFlat, tooDetailed } from './design';
-import { apply, compose, type Matrix, scaling, shift, turning, unitArc, type Vertex } from './paths';
 
 const MOST_ENTITIES = 200_000;
 const DEEPEST_BLOCK = 16;

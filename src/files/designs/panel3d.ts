@@ -1,9 +1,10 @@
 import { XMLParser } from 'fast-xml-parser';
 import { mmPer } from '../../domain/lengths';
+import { flatten, type Vertex } from '../../geometry/arcs';
+import { scaling } from '../../geometry/matrix';
 import { numbered } from '../codes';
 import { Refusal } from '../input';
 import { checkCount, cutShort, damaged, type Design, notFlat } from './design';
-import { flatten, scaling, type Vertex } from './paths';
 
 /** An element as the parser gives it: attributes are text, and children are lists by tag. */
 type Element = Record<string, unknown>;

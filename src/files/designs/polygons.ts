@@ -1,4 +1,4 @@
-import type { Outline, Point } from '../../planner/types';
+import type { Outline, Point } from '../../geometry';
 
 const ORIGIN: Point = [0, 0];
 

@@ -1,8 +1,9 @@
 import { mmPer } from '../../domain/lengths';
+import { flatten, type Vertex } from '../../geometry/arcs';
+import { compose, scaling, turning } from '../../geometry/matrix';
 import { numbered } from '../codes';
 import { checkCount, damaged, type Design } from './design';
 import type { Stroke } from './drawing';
-import { compose, flatten, scaling, turning, type Vertex } from './paths';
 
 const CUT_LINE = 1;
 const FINISHED_EDGE = 5;

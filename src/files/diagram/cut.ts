@@ -1,5 +1,4 @@
-import { boundsOf, type Bounds } from '../../planner/geometry';
-import type { Outline, Point, Rotation } from '../../planner/types';
+import { boundsOf, type Bounds, type Outline, type Point, type Rotation } from '../../geometry';
 
 export interface LaidPiece {
   label: string;

@@ -1,5 +1,5 @@
 import { meanBy, minBy } from 'es-toolkit';
-import { placeOutline, rectangle, signedAreaOf } from '../../planner/geometry';
+import { placeOutline, rectangle, signedAreaOf } from '../../geometry';
 import { drawWhole } from './views';
 import { Lens } from './zoom';
 

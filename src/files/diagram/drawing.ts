@@ -1,5 +1,5 @@
 import { mmPer, type UnitSystem } from '../../domain/lengths';
-import type { Outline, Point } from '../../planner/types';
+import type { Outline, Point } from '../../geometry';
 import { between, extentOf, heartOf, type Cut, type LaidPiece } from './cut';
 
 export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';

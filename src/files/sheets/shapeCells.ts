@@ -1,5 +1,5 @@
-import type { Outline, Point } from '../../domain/lengths/outlines';
 import type { Shape } from '../../domain/shape';
+import type { Outline, Point } from '../../geometry';
 
 /** Excel's limit for one cell. */
 const LONGEST_CELL = 32_767;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { boundsOf, placeOutline, rectangle } from '../geometry';
+import { boundsOf, placeOutline, rectangle } from '../../geometry';
 import { checkLayout, layoutFault } from './index';
 
 const points = (...flat) => flat.flatMap((x, k) => (k % 2 ? [] : [[x, flat[k + 1]]]));

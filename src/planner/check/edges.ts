@@ -1,5 +1,4 @@
-import { signedAreaOf } from '../geometry';
-import type { Outline } from '../types';
+import { signedAreaOf, type Outline } from '../../geometry';
 
 /** An edge of an outline, directed along the roll so that `x0` is never beyond `x1`. */
 export interface Edge {

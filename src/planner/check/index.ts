@@ -1,13 +1,20 @@
+import {
+  boundsOf,
+  placeBounds,
+  placeOutline,
+  TOLERANCE_MM,
+  type Bounds,
+  type Placement,
+} from '../../geometry';
 import { SCHEDULE } from '../config';
-import { type Bounds, boundsOf, placeBounds, placeOutline, SLACK } from '../geometry';
-import type { Layout, Placement, Problem } from '../types';
-import { complete, type Coroutine } from '../work';
+import type { Layout, Problem } from '../types';
+import { runToEnd, type Coroutine } from '../work';
 import { contactOf, type Edge, edgesOf } from './edges';
 
 const { maxPiecesCached } = SCHEDULE;
 
-/** A search may use up `SLACK` at each of a few roundings, so the check allows ten times as much. */
-const TOLERANCE = 10 * SLACK;
+/** A search may use up `TOLERANCE_MM` at each of a few roundings, so the check allows ten times as much. */
+const TOLERANCE = 10 * TOLERANCE_MM;
 
 interface PlacedPiece extends Bounds {
   index: number;
@@ -17,7 +24,7 @@ interface PlacedPiece extends Bounds {
 const keyOf = ({ index, placement }: PlacedPiece) => index * 360 + placement.rotation;
 
 /** Checks layouts against the true outlines. It shares no overlap test with the searches that it judges. */
-export class Checker {
+export class LayoutChecker {
   private readonly bounds: Bounds[] = [];
   private readonly edges = new Map<number, Edge[]>();
   private work = 0;
@@ -102,7 +109,7 @@ export class Checker {
 
 /** What is wrong with the layout, or null when nothing is. */
 export function layoutFault(problem: Problem, layout: Layout, tolerance?: number): string | null {
-  return complete(new Checker(problem, tolerance).faultOf(layout));
+  return runToEnd(new LayoutChecker(problem, tolerance).faultOf(layout));
 }
 
 /** True when each piece lies on the cloth, turned as allowed, within the margins and a gap from the rest. */

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
+import { boundsOf, placeOutline, rectangle } from '../../geometry';
 import { layoutFault } from '../check';
-import { boundsOf, placeOutline, rectangle } from '../geometry';
-import { complete } from '../work';
+import { runToEnd } from '../work';
 import { searchRectangles } from '.';
 
-const started = (problem, seed) => complete(searchRectangles(problem, seed));
+const started = (problem, seed) => runToEnd(searchRectangles(problem, seed));
 
 const panels = (count, across, along, rotations = [0, 180]) =>
   Array.from({ length: count }, () => ({ outline: rectangle(along, across), rotations }));

@@ -1,13 +1,20 @@
+import {
+  boundsOf,
+  placeBounds,
+  TOLERANCE_MM,
+  type Bounds,
+  type Placement,
+  type Rotation,
+} from '../../geometry';
 import { usableWidth } from '../fit';
-import { boundsOf, placeBounds, SLACK, type Bounds } from '../geometry';
-import type { Layout, Placement, Problem, Rotation } from '../types';
+import type { Layout, Problem } from '../types';
 import type { PlacedBox, Strip } from './strip';
 
 /** A tick is a hundredth of the tolerance. It divides 1/64 in, and 90 km is still counted exactly. */
 const TICKS_PER_MM = 1e8;
 
 /** Sizes such as thirds can all round up to the next tick, so the strip gains half of the tolerance. */
-const WIDTH_TOLERANCE_TICKS = Math.round((SLACK / 2) * TICKS_PER_MM);
+const WIDTH_TOLERANCE_TICKS = Math.round((TOLERANCE_MM / 2) * TICKS_PER_MM);
 
 /** A piece's bounds in one rotation. */
 interface TurnedBounds {

@@ -1,7 +1,14 @@
+import {
+  placeBounds,
+  placeOutline,
+  TOLERANCE_MM,
+  type Bounds,
+  type Placement,
+  type Point,
+} from '../../geometry';
 import { NO_FIT } from '../config';
 import { usableWidth } from '../fit';
-import { type Bounds, placeBounds, placeOutline, SLACK } from '../geometry';
-import type { Layout, Placement, Point, Problem } from '../types';
+import type { Layout, Problem } from '../types';
 import type { Coroutine } from '../work';
 import type { Kind } from './kinds';
 import { chainOf, type Face, type NoFit, noFitOf, type TableSpace } from './noFit';
@@ -75,9 +82,9 @@ const quartersOf = (kind: Kind) =>
  */
 function cellAcross(wanted: number, room: number, widths: number[]): number {
   const basedOn = (unit: number) => unit * 2 ** Math.ceil(Math.log2(wanted / unit));
-  const dividingRoom = (cell: number) => room / Math.ceil((room - SLACK) / cell);
+  const dividingRoom = (cell: number) => room / Math.ceil((room - TOLERANCE_MM) / cell);
   const widthsDividedBy = (cell: number) =>
-    widths.filter((width) => Math.abs(width - cell * Math.round(width / cell)) < SLACK).length;
+    widths.filter((width) => Math.abs(width - cell * Math.round(width / cell)) < TOLERANCE_MM).length;
   const metric = dividingRoom(wanted < snapCellBelow ? Math.min(1, basedOn(1)) : wanted);
   const imperial = dividingRoom(basedOn(MM_PER_INCH));
   return widthsDividedBy(imperial) > widthsDividedBy(metric) ? imperial : metric;
@@ -104,8 +111,8 @@ function cellSizes(problem: Problem, kinds: Kind[], budget: number): Point {
 
 function halfTurns(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Point): Pose[] {
   const { minX, minY, maxX, maxY } = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
-  const columns = Math.max(1, Math.ceil((maxX - minX + gap - 2 * SLACK) / cellX));
-  const rows = Math.max(1, Math.ceil((maxY - minY + gap - 2 * SLACK) / cellY));
+  const columns = Math.max(1, Math.ceil((maxX - minX + gap - 2 * TOLERANCE_MM) / cellX));
+  const rows = Math.max(1, Math.ceil((maxY - minY + gap - 2 * TOLERANCE_MM) / cellY));
   const box = { minX: -(columns >> 1), minY: -(rows >> 1), maxX: (columns + 1) >> 1, maxY: (rows + 1) >> 1 };
   const x = box.minX * cellX + gap / 2 - minX;
   const y = box.minY * cellY + gap / 2 - minY;
@@ -146,7 +153,7 @@ function* axisOf(
     yield 10 + 4 * placed.length;
   }
   return {
-    ...(yield* noFitOf(faces, used, (2 * SLACK) / otherCell, (2 * SLACK) / cell, space)),
+    ...(yield* noFitOf(faces, used, (2 * TOLERANCE_MM) / otherCell, (2 * TOLERANCE_MM) / cell, space)),
     cell,
     poseLow: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.minY : box.minX)),
     poseHigh: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.maxY : box.maxX)),
@@ -213,7 +220,7 @@ export function arrangementOf({ problem, poses, choices, along, across }: Grid, 
   const offset = (piece: number) => poses[pose[piece]!]!.placement;
   return {
     pose,
-    length: Math.ceil((layout.length + gap - 2 * SLACK) / along.cell),
+    length: Math.ceil((layout.length + gap - 2 * TOLERANCE_MM) / along.cell),
     x: Int32Array.from(layout.placements, ({ x }, i) => Math.round((x - offset(i).x + gap / 2) / along.cell)),
     y: Int32Array.from(layout.placements, ({ y }, i) =>
       Math.round((y - offset(i).y + gap / 2 - margin) / across.cell),

@@ -1,6 +1,6 @@
+import { areaOf, boundsOf, TOLERANCE_MM, type Bounds, type Outline, type Rotation } from '../../geometry';
 import { fittingRotations, usableWidth } from '../fit';
-import { areaOf, type Bounds, boundsOf, SLACK } from '../geometry';
-import type { Outline, Problem, Rotation } from '../types';
+import type { Problem } from '../types';
 import type { Coroutine } from '../work';
 
 /** Pieces with the same outline and rotations, which share their no-fit tables. */
@@ -47,5 +47,5 @@ export function leastLength(problem: Problem, kinds: Kind[], areaTaken: (kind: K
     area += areaTaken(kind);
     if (kind.length > longest) longest = kind.length;
   }
-  return Math.max(longest, area / usableWidth(problem)) + SLACK;
+  return Math.max(longest, area / usableWidth(problem)) + TOLERANCE_MM;
 }

@@ -1,6 +1,7 @@
+import type { Placement } from '../../geometry';
 import { NO_FIT, SCHEDULE, SECTIONS } from '../config';
 import { searchRectangles } from '../rectangles';
-import type { Layout, Placement, Problem, Search } from '../types';
+import type { Layout, Problem, Search } from '../types';
 import type { Coroutine } from '../work';
 import type { Kind } from './kinds';
 import { nest, type NestingContext } from './nest';

@@ -1,5 +1,5 @@
+import type { Outline, Point } from '../../geometry';
 import { NO_FIT } from '../config';
-import type { Outline, Point } from '../types';
 
 /** The upper hull of a convex shape. Its points are in order of x, and its slope keeps falling. */
 export type Arch = readonly Point[];

@@ -6,8 +6,7 @@ import { cutLineOf } from '../../domain/plans/cutLine';
 import type { PlanPanel } from '../../domain/plans/options';
 import { layRows, lengthOfRows } from '../../domain/rows';
 import { extentOf, type Cut, type LaidPiece } from '../../files/diagram/cut';
-import type { Outline, Placement } from '../../planner';
-import { areaOf, placeOutline } from '../../planner/geometry';
+import { areaOf, placeOutline, type Outline, type Placement } from '../../geometry';
 import { PAUSE, type Work } from './slices';
 
 type Named = PlanPanel & JobPanel;

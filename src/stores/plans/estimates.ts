@@ -4,7 +4,7 @@ import { observable, runInAction } from 'mobx';
 import { mm, type Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey, type PlanCloth } from '../../domain/plans/options';
-import { areaOf } from '../../planner/geometry';
+import { areaOf } from '../../geometry';
 import { inSlices, type Work } from './slices';
 import { RollSearch } from './rollSearch';
 

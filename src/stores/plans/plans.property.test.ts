@@ -4,7 +4,7 @@ import { layOut } from '../../../test/plans';
 import { checkRecords } from '../../data/queries/check';
 import { mm } from '../../domain/lengths';
 import { layRows, lengthOfRows } from '../../domain/rows';
-import { complete } from '../../planner/work';
+import { runToEnd } from '../../planner/work';
 import { diagramOfSaved } from './diagram';
 import { inches } from '../../../test/lengths';
 
@@ -66,7 +66,7 @@ test('any plan saves, reserves what it showed, is no longer than rows, and cuts 
       if (!options.gap && !options.margin) expect(length).toBeLessThanOrEqual(rows);
       if (length !== rows) expect(length % mm(1)).toBe(0);
       const stored = await loft.read('planDetail', saved.value[index]);
-      const drawn = complete(diagramOfSaved(stored));
+      const drawn = runToEnd(diagramOfSaved(stored));
       const corners = ({ pieces }) =>
         Object.fromEntries(pieces.map(({ label, outline }) => [label, outline.flat()]));
       for (const [label, points] of Object.entries(corners(diagram)))

@@ -2,7 +2,7 @@ import type { Length } from '../../domain/lengths';
 import { cutLineOf } from '../../domain/plans/cutLine';
 import { lengthTaken, problemOf, rowsLayoutOf, type CutOrder } from '../../domain/plans/cutOrder';
 import type { PlanPanel } from '../../domain/plans/options';
-import { Checker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
+import { LayoutChecker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
 import { PAUSE, type Work } from './slices';
 
 /** Fixed, so that the same panels go through the same layouts every time. */
@@ -27,7 +27,7 @@ export class RollSearch<Panel extends PlanPanel> {
     const problem = problemOf(order);
     yield PAUSE;
     const search = yield* prepareSearch(problem, SEED);
-    const known = given && !(yield* new Checker(problem).faultOf(given)) ? given : null;
+    const known = given && !(yield* new LayoutChecker(problem).faultOf(given)) ? given : null;
     const toBeat = known && (!rows || known.length < rows.length) ? known : rows;
     return new RollSearch(order, problem, search, rows, toBeat);
   }

@@ -7,8 +7,7 @@ import { tooWideFor, type PlanPanel } from '../../domain/plans/options';
 import { layRows, lengthOfRows } from '../../domain/rows';
 import { codeKey } from '../../domain/text';
 import { extentOf, type Cut } from '../../files/diagram/cut';
-import type { Placement } from '../../planner';
-import { boundsOf, placeBounds, SLACK } from '../../planner/geometry';
+import { boundsOf, placeBounds, TOLERANCE_MM, type Placement } from '../../geometry';
 import type { RollSearch } from './rollSearch';
 
 /** The pieces of a layout that end within `room`, with as many more as rows after them will hold. */
@@ -17,7 +16,7 @@ export function takeWhatFits<Panel extends PlanPanel>(
   room: Length,
 ) {
   const { width, gap = 0, margin = 0 } = problem;
-  const end = toMm(room) + SLACK;
+  const end = toMm(room) + TOLERANCE_MM;
   const boxes = laid.map((each) => ({ ...each, ...placeBounds(boundsOf(each.outline), each.placement) }));
   const [within, beyond] = partition(boxes, ({ maxX }) => maxX <= end);
   const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
@@ -27,7 +26,7 @@ export function takeWhatFits<Panel extends PlanPanel>(
   for (const { panel, placement, minX, maxX, minY, maxY } of sortBy(beyond, [
     (each) => each.minX - each.maxX,
   ])) {
-    const besideLast = row.y + maxY - minY <= width - margin + SLACK;
+    const besideLast = row.y + maxY - minY <= width - margin + TOLERANCE_MM;
     const { x, y } = besideLast ? row : { x: length && length + gap, y: margin };
     if (x + maxX - minX > end) continue;
     places.set(panel, { ...placement, x: placement.x + x - minX, y: placement.y + y - minY });
@@ -41,7 +40,7 @@ export function takeWhatFits<Panel extends PlanPanel>(
 
 /** The length that holds the pieces which run past `room`. It exceeds the shortfall, as no panel spans two rolls. */
 export function lengthToOrder({ pieces, lengthMm }: Cut, room: Length): Length {
-  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > toMm(room) + SLACK);
+  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > toMm(room) + TOLERANCE_MM);
   return mm(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), toMm(room)));
 }
 

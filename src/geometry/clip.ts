@@ -1,0 +1,7 @@
+import { FillRule, intersect } from 'clipper2-ts';
+import { fromClipperPath, toClipperPath } from './clipperPaths';
+import type { Outline } from './outline';
+
+/** The parts of `outline` that lie inside `frame`. A hollow outline may leave several. */
+export const partsInside = (outline: Outline, frame: Outline): Outline[] =>
+  intersect([toClipperPath(outline)], [toClipperPath(frame)], FillRule.NonZero).map(fromClipperPath);
