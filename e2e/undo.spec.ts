@@ -1,3 +1,5 @@
+import { driveRecords, seededBackup } from './records';
+
 import { readFile } from 'node:fs/promises';
 
 import AxeBuilder from '@axe-core/playwright';
@@ -36,6 +38,24 @@ test('a deleted project comes back after later work', async ({ page }) => {
   await app.press('Undo: Heron deleted');
   await expect(app.toast()).toContainText('Undone');
   await app.open('Projects', 'Heron');
+});
+
+test('an Undo does not outlast the records that offered it', async ({ page }) => {
+  const app = driveRecords(page);
+  const backup = await seededBackup();
+  await app.start();
+  await app.addProject('Heron');
+  // The offer must not simply run out.
+  await page.evaluate(() => {
+    const start = window.setTimeout;
+    window.setTimeout = (task, ms, ...rest) => (ms === 12_000 ? 0 : start(task, ms, ...rest));
+  });
+  await app.menu('Delete project');
+  await app.answer('Delete');
+  await expect(app.toast()).toContainText('Heron deleted');
+  await app.home('Loft');
+  await app.restore(backup);
+  await expect(app.toast()).toBeEmpty();
 });
 
 test('uncaught errors reach a log that outlasts a reload, and names no record', async ({ page, faults }) => {
