@@ -1,6 +1,5 @@
 import { PLAIN } from '../src/domain/plans/options';
 import { questionKey } from '../src/domain/outcome';
-import { Loft } from '../src/stores/loft';
 import { Planning } from '../src/stores/plans/planning';
 import { sameCloth } from '../src/stores/plans/split';
 
@@ -25,10 +24,10 @@ export async function layOut(records, scope, rollId, { split = false, turn = [],
   expect(planning.failed).toBe(false);
 
   async function save({ confirm = false } = {}) {
-    const attempt = planning.saving(new Loft(records.database), turn);
-    const outcome = await attempt();
+    const command = planning.saving(turn);
+    const outcome = await records.database.run(command);
     return confirm && outcome.kind === 'question'
-      ? attempt({ [questionKey(outcome.question)]: 'yes' })
+      ? records.database.run(command, { [questionKey(outcome.question)]: 'yes' })
       : outcome;
   }
   return { planning, parts: planning.parts, room: roll.room, save };

@@ -108,7 +108,7 @@ export class Backups {
       const changedAt = database.commandsDone === made.commandsDone ? null : made.at;
       // On a full disk the date cannot be noted, but the backup has been made.
       await loft
-        .attemptCommand(noteBackup({ backedUpAt: made.at, changedAt }))()
+        .run(noteBackup({ backedUpAt: made.at, changedAt }))
         .catch((error) => logError('Noting a backup', error));
     }
     return { saved, flaw: made.flaw };

@@ -1,5 +1,6 @@
 import { autorun, when } from 'mobx';
 import { openLoft } from '../../test/loft';
+import { commands } from './commands';
 import { Loft } from './loft';
 
 async function withPanels(count) {
@@ -28,7 +29,7 @@ test('a list is read in pages, to its end', async () => {
 test('a change replaces only the rows that it changed', async () => {
   const { loft, ids, rows, settled } = await withPanels(3);
   const before = rows();
-  await loft.attempt('cutPanels', [ids[1]])();
+  await loft.run(commands.cutPanels([ids[1]]));
   await settled();
   expect(rows().map((row, index) => row === before[index])).toEqual([true, false, true]);
 });
@@ -44,7 +45,7 @@ test('a covered list follows a change unasked, however far it has been scrolled'
   stop();
   [loft.panels, far].forEach(({ pages }) => pages.keep());
 
-  await loft.attempt('cutPanels', [ids[0]])();
+  await loft.run(commands.cutPanels([ids[0]]));
   await settled();
   expect([rows()[0].status, far.pages.value.rows[0].status]).toEqual(['Cut', 'Cut']);
   expect(far.pages.value.rows).toHaveLength(100);
@@ -58,7 +59,7 @@ test('answers that are asked for together are shown together', async () => {
   const seen = [];
   autorun(() => seen.push([rows()[0].status, detail.value.status]));
 
-  await loft.attempt('cutPanels', ids)();
+  await loft.run(commands.cutPanels(ids));
   await when(() => detail.value.status === 'Cut');
   expect(seen).toEqual([
     ['Marked', 'Marked'],
@@ -69,7 +70,7 @@ test('answers that are asked for together are shown together', async () => {
 test('a list that no screen has drawn reads nothing until it is back', async () => {
   const { loft, ids, rows, stop, settled } = await withPanels(1);
   stop();
-  await loft.attempt('cutPanels', ids)();
+  await loft.run(commands.cutPanels(ids));
   await settled();
   expect(rows()[0].status).toBe('Marked');
   loft.panels.pages.watch();

@@ -13,8 +13,6 @@ const TODAY = '2027-01-06';
 /** Nothing here waits on a timer, so every read has been shown by the next turn of the event loop. */
 const settled = () => new Promise(setImmediate);
 
-const runner = (loft) => ({ run: (command, answers) => loft.attemptCommand(command)(answers) });
-
 async function statementsOf({ sqlite }, work) {
   const statements = [];
   sqlite.onStatement = (source) => statements.push(source);
@@ -75,8 +73,8 @@ test.each([1, 2])(
       for (let step = 0; step < 30; step++) {
         const command = step % 10 === 9 ? ['noteBackup'] : randomCommand(records.sqlite, random, undoTokens);
         const { undoToken } = await (command[0] === 'noteBackup'
-          ? runner(loft).run(noteBackup({ backedUpAt: step, changedAt: null }))
-          : runAnswering(runner(loft), command, random));
+          ? loft.run(noteBackup({ backedUpAt: step, changedAt: null }))
+          : runAnswering(loft, command, random));
         if (undoToken) undoTokens.push(undoToken);
         await settled();
         for (const [index, [name, args]] of asked.entries())
@@ -99,7 +97,7 @@ test('a command reruns only the queries that read a table it changed, and a refu
   const [project, statement] = [loft.live('projectById', projectId), loft.listEntries(rollId).pages];
   await statementsOf(records, () => [project, statement].forEach((live) => live.watch()));
   const readsAfter = async (command) => {
-    const statements = await statementsOf(records, () => runner(loft).run(command));
+    const statements = await statementsOf(records, () => loft.run(command));
     return statements.slice(statements.findIndex((source) => /commit$|^rollback/.test(source)) + 1);
   };
 
@@ -116,7 +114,7 @@ test('an answer that is asked for just before a command ends up fresh', async ()
   const loft = new Loft(records.database);
   const project = loft.live('projectById', projectId);
   project.watch();
-  await runner(loft).run(commands.setProjectStatus(projectId, 'Measured'));
+  await loft.run(commands.setProjectStatus(projectId, 'Measured'));
   await settled();
   expect(project.value.status).toBe('Measured');
 });
@@ -138,7 +136,7 @@ test('the screen on show is drawn before a covered one is read, and a covered fa
         if (++failures < 5) throw new Error('disk I/O error');
       }),
   );
-  await runner(loft).run(commands.setProjectStatus(projectId, 'Measured'));
+  await loft.run(commands.setProjectStatus(projectId, 'Measured'));
   await settled();
   expect([failures, covered.failed]).toEqual([1, true]);
 });

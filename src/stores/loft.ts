@@ -1,6 +1,5 @@
 import { memoize } from 'es-toolkit/function';
 import { makeObservable, observableRef, runInAction } from 'mobx';
-import * as commands from '../data/commands';
 import { isStorageFailure } from '../data/connection';
 import type { Database } from '../data/database';
 import * as queries from '../data/queries';
@@ -15,19 +14,11 @@ import { Listing } from './listing';
 import { Live, LiveQueries } from './live';
 import type { Selection } from './selection';
 
-type Commands = typeof commands;
 type Queries = typeof queries;
-
-/** A command with its arguments, which can be tried again as its questions are answered. */
-export type Attempt<Value> = (answers?: Answers) => Promise<Outcome<Value>>;
 
 export type QueryName = keyof Queries;
 export type QueryArguments<Name extends QueryName> = Parameters<Queries[Name]>;
 export type Answer<Name extends QueryName> = Awaited<ReturnType<ReturnType<Queries[Name]>>>;
-
-export type CommandName = keyof Commands;
-export type CommandArguments<Name extends CommandName> = Parameters<Commands[Name]>;
-export type Result<Name extends CommandName> = Awaited<ReturnType<ReturnType<Commands[Name]>>>;
 
 const queryNamed = <Name extends QueryName>(name: Name, args: QueryArguments<Name>) =>
   (queries[name] as (...given: unknown[]) => Query<Answer<Name>>)(...args);
@@ -62,22 +53,15 @@ export class Loft {
     makeObservable(this, { settings: observableRef });
   }
 
-  attempt<Name extends CommandName>(name: Name, ...args: CommandArguments<Name>): Attempt<Result<Name>> {
-    const make = commands[name] as (...given: unknown[]) => Command<Result<Name>>;
-    return this.attemptCommand(make(...args));
-  }
-
-  /** For a command that is loaded only when it is wanted. */
-  attemptCommand<Value>(command: Command<Value>): Attempt<Value> {
-    return async (answers) => {
-      const outcome = await this.database.run(command, answers).catch((error: unknown) => {
-        logError('Running a command', error);
-        throw error;
-      });
-      if (outcome.kind === 'done') runInAction(() => (this.settings = this.database.settings));
-      this.liveQueries.refresh();
-      return outcome;
-    };
+  /** If it ends in a question, run it again with the answer. */
+  async run<Value>(command: Command<Value>, answers?: Answers): Promise<Outcome<Value>> {
+    const outcome = await this.database.run(command, answers).catch((error: unknown) => {
+      logError('Running a command', error);
+      throw error;
+    });
+    if (outcome.kind === 'done') runInAction(() => (this.settings = this.database.settings));
+    this.liveQueries.refresh();
+    return outcome;
   }
 
   read<Name extends QueryName>(name: Name, ...args: QueryArguments<Name>): Promise<Answer<Name>> {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { when } from 'mobx';
 import { FILE_NAME } from '../../src/data/open';
 import { saveFile, shareFile } from '../../src/platform/files';
+import { commands } from '../../src/stores/commands';
 import { Launcher } from '../../src/stores/launcher';
 import { device } from '../expoSqlite';
 import { projectDraft } from '../loft';
@@ -72,7 +73,7 @@ class Phone {
   /** To SQLite, a missing file is the same as an empty one. */
   bytes = () => new Uint8Array(fs.existsSync(this.path) ? fs.readFileSync(this.path) : []);
   records = () => recordsIn(this.path);
-  run = (name, ...args) => this.loft.attempt(name, ...args)();
+  run = (name, ...args) => this.loft.run(commands[name](...args));
   addProject = (name) => this.run('addProject', projectDraft({ name }));
   preview = (source, progress) => this.backups.preview(source, this.launcher.database, progress);
   kinds = async () => (await this.backups.snapshots()).map(({ kind }) => kind);

@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from '../../src/data/migrate';
 import { seededRandom } from '../../src/planner/random';
+import { commands } from '../../src/stores/commands';
 import { rollDraft } from '../loft';
 import { work } from './busyLoft';
 import { backupOf, edited, imageIn, olderImage, withTornTable } from './files';
@@ -68,7 +69,7 @@ describe('a backup', () => {
     await phone.restore(file);
 
     expect(phone.loft.settings.unitSystem).toBe('metric');
-    await expect(old.attempt('undo', undoToken)()).rejects.toThrow();
+    await expect(old.run(commands.undo(undoToken))).rejects.toThrow();
     expect(await phone.run('undo', undoToken)).toMatchObject({ kind: 'refused' });
     expect(phone.records()).toEqual(backedUp);
   });

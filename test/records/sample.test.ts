@@ -1,5 +1,6 @@
 import { checkRecords } from '../../src/data/queries/check';
 import { dayOf } from '../../src/domain/days';
+import { commands } from '../../src/stores/commands';
 import { projectDraft } from '../loft';
 import { usePhone } from './phone';
 
@@ -24,7 +25,7 @@ test.each([
   expect(short.map(({ name }) => name)).toEqual(['Harbour office awning']);
   expect(await sample.database.read(checkRecords())).toEqual([]);
 
-  await sample.attempt('addProject', projectDraft())();
+  await sample.run(commands.addProject(projectDraft()));
   phone.launcher.leaveSample();
   expect(phone.launcher.launch.sample).toBeUndefined();
   await expect(sample.read('lastBackup')).rejects.toThrow();

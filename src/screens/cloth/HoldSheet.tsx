@@ -2,11 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { formatStock } from '../../domain/lengths';
 import { takeProblem } from '../../domain/validation';
+import { commands } from '../../stores/commands';
 import { Banner, LengthField, PickerField, Text, useUnits } from '../../ui';
 import { RollField } from '../panels/RollField';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
-import { useLive, useLoft } from '../common/loft';
+import { useLive } from '../common/loft';
 import { ProjectPicker } from '../common/ProjectPicker';
 
 interface HoldSheetProps {
@@ -17,7 +18,6 @@ interface HoldSheetProps {
 }
 
 export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose }: HoldSheetProps) {
-  const loft = useLoft();
   const { system, entryFor } = useUnits();
   const [picking, setPicking] = useState(false);
   const [projectName, setProjectName] = useState(project?.name ?? null);
@@ -37,7 +37,7 @@ export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose 
       });
       return length;
     },
-    save: (length, values) => loft.attempt('setHold', values.rollId ?? '', values.projectId, length),
+    save: (length, values) => commands.setHold(values.rollId ?? '', values.projectId, length),
   });
 
   function choose(field: keyof typeof chosen, id: string | null) {

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { countOf, withSuffix } from '../../domain/text';
 import { LIMITS, offcutProblems } from '../../domain/validation';
+import { commands } from '../../stores/commands';
 import { ChoiceChips, Columns, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
-import { useLive, useLoft } from '../common/loft';
+import { useLive } from '../common/loft';
 
 interface OffcutSheetProps {
   roll: { id: string; label: string };
@@ -16,7 +17,6 @@ interface OffcutSheetProps {
 const OFF_THE_ROLL = 'roll';
 
 export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClose }: OffcutSheetProps) {
-  const loft = useLoft();
   const { system, entryFor } = useUnits();
   const cuts = useLive('recentWaste', roll.id, batchId ?? undefined).value ?? [];
   const sources = [
@@ -46,7 +46,7 @@ export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClos
       reader.check({ ...offcutProblems(draft, system), batchId: values.batchId ? undefined : 'Choose one' });
       return { ...draft, batchId: values.batchId === OFF_THE_ROLL ? null : values.batchId };
     },
-    save: (draft) => loft.attempt('keepOffcut', roll.id, draft),
+    save: (draft) => commands.keepOffcut(roll.id, draft),
   });
   const source = form.values.batchId;
   return (

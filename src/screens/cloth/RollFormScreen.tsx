@@ -12,7 +12,7 @@ import {
 } from '../../domain/records';
 import { usedOf } from '../../domain/stock';
 import { rollProblems, usedProblem } from '../../domain/validation';
-import type { Attempt } from '../../stores/loft';
+import { commands, type Command } from '../../stores/commands';
 import {
   BelowTheFold,
   ChoiceChips,
@@ -101,9 +101,9 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       if (following) reader.check({ originalLength: usedProblem(originalLength, used, system) });
       return draft;
     },
-    save({ originalLength, remainingLength, ...rest }, values): Attempt<unknown> {
-      if (!roll) return loft.attempt('addRolls', [{ ...rest, originalLength, remainingLength }]);
-      return loft.attempt('updateRoll', roll.id, {
+    save({ originalLength, remainingLength, ...rest }, values): Command<unknown> {
+      if (!roll) return commands.addRolls([{ ...rest, originalLength, remainingLength }]);
+      return commands.updateRoll(roll.id, {
         ...rest,
         ...(!isUntouched(values.originalLength) && { originalLength }),
         ...(!follows(values.remainingLength) && { remainingLength }),
@@ -148,7 +148,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       remove={
         roll && {
           label: 'Delete roll',
-          run: async () => (await run('deleteRoll', roll.id)) && (() => go.popToTop()),
+          run: async () => (await run(commands.deleteRoll(roll.id))) && (() => go.popToTop()),
         }
       }
     >

@@ -5,6 +5,7 @@ import type { ServedClaim } from '../../data/queries/lines';
 import type { Entry } from '../../data/schema';
 import { describeCloth } from '../../domain/cloth';
 import { formatMoment } from '../../domain/days';
+import { commands } from '../../stores/commands';
 import { Button, Columns, Screen, Segmented, Text } from '../../ui';
 import { PanelList } from '../panels/PanelList';
 import { NotLoaded, PagedList } from '../common/Loaded';
@@ -47,18 +48,22 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
     showMenu(roll.label, [
       !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setSheet({ kind: 'hold' }) },
       { label: 'Keep an offcut', icon: 'cut', onPress: () => setSheet({ kind: 'offcut' }) },
-      !archived && { label: 'Archive roll', icon: Archive, onPress: () => run('setArchived', id, true) },
+      !archived && {
+        label: 'Archive roll',
+        icon: Archive,
+        onPress: () => run(commands.setArchived(id, true)),
+      },
       {
         label: 'Delete roll',
         icon: 'delete',
         tone: 'danger',
-        onPress: async () => (await run('deleteRoll', id)) && go.goBack(),
+        onPress: async () => (await run(commands.deleteRoll(id))) && go.goBack(),
       },
     ]);
   const openHold = (claim: ServedClaim) =>
     showMenu(`Hold for ${claim.projectName}`, [
       { label: 'Change the hold', onPress: () => setSheet({ kind: 'hold', claim }) },
-      { label: 'Release the hold', onPress: () => run('setHold', id, claim.projectId, NOTHING) },
+      { label: 'Release the hold', onPress: () => run(commands.setHold(id, claim.projectId, NOTHING)) },
     ]);
 
   const header = (
@@ -90,7 +95,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
           <Button
             variant="secondary"
             label="Bring back to the list"
-            onPress={() => run('setArchived', id, false)}
+            onPress={() => run(commands.setArchived(id, false))}
           />
         ) : (
           <Columns least={110}>

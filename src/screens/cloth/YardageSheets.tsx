@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { RollRow } from '../../data/queries/rolls';
 import { formatStock, formatStockInFull, minus, NOTHING, times } from '../../domain/lengths';
 import { reasonProblem, remainingProblem, stockProblem, takeProblem } from '../../domain/validation';
+import { commands } from '../../stores/commands';
 import { Button, Fact, Inline, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
@@ -55,7 +56,7 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
       });
       return { length, reason, raised };
     },
-    save: ({ length, reason, raised }) => loft.attempt('adjustYardage', roll.id, length, reason, raised),
+    save: ({ length, reason, raised }) => commands.adjustYardage(roll.id, length, reason, raised),
   });
   const { length, raised } = form.draft;
   const raiseLongestRoll = useRaiseLongestRoll(length);
@@ -86,7 +87,6 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
 });
 
 export function UseSheet({ roll, onClose }: SheetProps) {
-  const loft = useLoft();
   const { system, entryFor } = useUnits();
   const form = useForm({
     labels: { length: 'Length used', reason: 'Reason' },
@@ -99,7 +99,7 @@ export function UseSheet({ roll, onClose }: SheetProps) {
       });
       return { length, reason };
     },
-    save: ({ length, reason }) => loft.attempt('recordUse', roll.id, length, reason),
+    save: ({ length, reason }) => commands.recordUse(roll.id, length, reason),
   });
   const left = minus(roll.remainingLength, form.draft.length);
   return (

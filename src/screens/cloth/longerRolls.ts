@@ -1,5 +1,6 @@
 import { formatStock, lengthOf, times, type Length } from '../../domain/lengths';
 import { LIMITS } from '../../domain/validation';
+import { commands } from '../../stores/commands';
 import type { Action } from '../../ui';
 import { useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
@@ -14,6 +15,6 @@ export function useRaiseLongestRoll(length: Length): Action | undefined {
   const raised = times(STEP, Math.ceil(length / STEP));
   return {
     label: `Raise Longest roll to ${formatStock(raised, unitSystem)}`,
-    onPress: () => void run('changeSettings', { longestRoll: raised }),
+    onPress: () => void run(commands.changeSettings({ longestRoll: raised })),
   };
 }

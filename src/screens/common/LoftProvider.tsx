@@ -5,6 +5,7 @@ import { IMPERIAL_UNIT, lengthEntry, NOTHING, type LengthKind } from '../../doma
 import type { Settings } from '../../domain/records';
 import { LIMITS } from '../../domain/validation';
 import { deviceRegion } from '../../platform/region';
+import { commands } from '../../stores/commands';
 import type { Loft } from '../../stores/loft';
 import { UnitsProvider, type Units } from '../../ui';
 import { LoftContext } from './loft';
@@ -49,9 +50,7 @@ export const LoftProvider = observer(function LoftProvider({
         const chosen = { ...metricUnits, [kind]: unit };
         setTapped(chosen);
         // Not worth a message if it fails: the field shows its unit either way.
-        loft
-          .attempt('changeSettings', { metricUnits: chosen })()
-          .catch(() => undefined);
+        loft.run(commands.changeSettings({ metricUnits: chosen })).catch(() => undefined);
       },
     };
   }, [loft, system, metricUnits, region]);

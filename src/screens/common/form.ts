@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import type { LengthEntry } from '../../domain/lengths';
 import type { Done, Refused } from '../../domain/outcome';
-import type { Attempt } from '../../stores/loft';
+import type { Command } from '../../stores/commands';
 import { useUnits } from '../../ui';
 import { FieldReader } from './fieldReader';
 import { useRunner } from './run';
@@ -13,7 +13,7 @@ interface FormOptions<Values, Draft, Saved> {
   labels: Record<keyof Values & string, string>;
   /** Makes the draft, and has the domain's rules check it. */
   read: (reader: FieldReader<Values>, values: Values) => Draft;
-  save: (draft: Draft, values: Values) => Attempt<Saved>;
+  save: (draft: Draft, values: Values) => Command<Saved>;
   /** Stands in a field until the person changes that field. */
   suggestions?: Partial<Values>;
 }
@@ -33,7 +33,7 @@ const textOf = (value: unknown) =>
 export function useForm<Values extends object, Draft, Saved>(options: FormOptions<Values, Draft, Saved>) {
   const { labels } = options;
   const { decimalMark } = useUnits();
-  const { perform } = useRunner();
+  const { run } = useRunner();
   const [initialValues] = useState(options.initial);
   const [refusal, setRefusal] = useState<Refused | null>(null);
   const saving = useRef(false);
@@ -84,7 +84,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     saving.current = true;
     setRefusal(null);
     try {
-      if (!Object.keys(problems).length) return await perform(options.save(draft, formik.values), setRefusal);
+      if (!Object.keys(problems).length) return await run(options.save(draft, formik.values), setRefusal);
       // Formik's submit draws the form twice, so it is kept for showing what is wrong.
       await formik.submitForm();
       return null;

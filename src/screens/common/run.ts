@@ -1,13 +1,8 @@
 import { useMemo } from 'react';
 import { questionKey, type Done, type Refused } from '../../domain/outcome';
 import { feelRefusal } from '../../platform/haptics';
-import {
-  explainFailure,
-  type Attempt,
-  type CommandArguments,
-  type CommandName,
-  type Loft,
-} from '../../stores/loft';
+import { commands, type Command } from '../../stores/commands';
+import { explainFailure, type Loft } from '../../stores/loft';
 import { useAsk, useTapGuard, useToast, type Ask } from '../../ui';
 import { useLoft } from './loft';
 
@@ -30,16 +25,16 @@ function createRunner(
       tone: warnings.length ? 'warning' : 'neutral',
     } as const;
     if (!undoToken) return toast.show(words);
-    const undo = async () => (await carryOut(loft.attempt('undo', undoToken), showProblem)) !== 'failed';
+    const undo = async () => (await carryOut(commands.undo(undoToken), showProblem)) !== 'failed';
     toast.offerUndo({ ...words, undo });
   }
 
   /** Puts the command's questions to the person, and tells them how it ended. */
-  async function carryOut<Value>(attempt: Attempt<Value>, onProblem: typeof showProblem) {
+  async function carryOut<Value>(command: Command<Value>, onProblem: typeof showProblem) {
     const answers: Record<string, string> = {};
     for (;;) {
       let failed = false;
-      const outcome = await guardTaps(attempt(answers)).catch((error: unknown) => {
+      const outcome = await guardTaps(loft.run(command, answers)).catch((error: unknown) => {
         failed = true;
         return explainFailure(error);
       });
@@ -58,29 +53,17 @@ function createRunner(
     }
   }
 
-  /** Resolves to null unless the change was made. */
-  async function perform<Value>(
-    attempt: Attempt<Value>,
-    onProblem = showProblem,
-  ): Promise<Done<Value> | null> {
-    const ending = await carryOut(attempt, onProblem);
+  let running = false;
+
+  /** Resolves to null unless the change was made. A second press does nothing while the first is at work. */
+  async function run<Value>(command: Command<Value>, onProblem = showProblem): Promise<Done<Value> | null> {
+    if (running) return null;
+    running = true;
+    const ending = await carryOut(command, onProblem).finally(() => (running = false));
     return typeof ending === 'string' ? null : ending;
   }
 
-  let running = false;
-
-  /** For a button: a second press does nothing while the first is at work. */
-  async function run<Name extends CommandName>(name: Name, ...args: CommandArguments<Name>) {
-    if (running) return null;
-    running = true;
-    try {
-      return await perform(loft.attempt(name, ...args));
-    } finally {
-      running = false;
-    }
-  }
-
-  return { run, perform };
+  return { run };
 }
 
 /** Runs commands for a screen, and tells the person how they went. */

@@ -7,7 +7,7 @@ import { countOf } from '../../domain/text';
 import { type Refusal, UnknownEncoding } from '../../files/input';
 import type { BadRow } from '../../files/sheets/cells';
 import { ENCODINGS } from '../../files/sheets/encodings';
-import type { Attempt } from '../../stores/loft';
+import type { Command } from '../../stores/commands';
 import {
   Banner,
   Button,
@@ -43,7 +43,7 @@ interface ImportFrameProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** How many of the items will be added. */
   count: number;
-  add: () => Attempt<unknown>;
+  add: () => Command<unknown>;
   onAdded: () => void;
 }
 
@@ -88,7 +88,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const { colors } = useTheme();
   const beside = useRoomBeside();
   const navigation = useNavigation();
-  const { perform } = useRunner();
+  const { run } = useRunner();
   const [cells, setCells] = useState('');
   const [pasting, setPasting] = useState(false);
   const [saving, setSaving] = useState(false);
@@ -103,7 +103,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
     accepted.current = true;
     setSaving(true);
     setProblem(null);
-    const done = await perform(props.add(), setProblem);
+    const done = await run(props.add(), setProblem);
     // A long write may end after the person has gone elsewhere.
     if (done && navigation.isFocused()) return leave(props.onAdded);
     accepted.current = false;

@@ -6,6 +6,7 @@ import { formatAllowance, formatSizes, type Length } from '../../domain/lengths'
 import type { PanelDraft } from '../../domain/records';
 import { codeKey, countOf } from '../../domain/text';
 import { withDistinctCodes } from '../../files/codes';
+import { commands } from '../../stores/commands';
 import { liveCodes } from '../../stores/imports';
 import { Card, Inline, OutlineThumb, Row, Tag, Text, Toggle, useUnits } from '../../ui';
 import { RollField } from '../panels/RollField';
@@ -132,8 +133,7 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
       count={arrivals.length}
       renderItem={(arrival) => <PanelItem {...arrival} rollWidth={rollWidth} />}
       add={() =>
-        loft.attempt(
-          'addPanels',
+        commands.addPanels(
           projectId,
           arrivals.map(({ panel }) => ({ ...panel, rollId })),
         )

@@ -8,6 +8,7 @@ import { isDesign } from '../../files/designs';
 import { Refusal } from '../../files/input';
 import type { Units } from '../../files/sheets/cells';
 import { openStockList, readStockList } from '../../files/sheets/stockList';
+import { commands } from '../../stores/commands';
 import { liveLabels } from '../../stores/imports';
 import { Banner, Card, Inline, Row, Tag, Text, Toggle, useUnits } from '../../ui';
 import { useRaiseLongestRoll } from '../cloth/longerRolls';
@@ -127,12 +128,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
       items={arrivals}
       count={wanted.length}
       renderItem={(arrival) => <RollPreview {...arrival} addTaken={addTaken} />}
-      add={() =>
-        loft.attempt(
-          'addRolls',
-          wanted.map(({ roll }) => roll),
-        )
-      }
+      add={() => commands.addRolls(wanted.map(({ roll }) => roll))}
       onAdded={() => navigation.popTo('Cloth')}
     >
       {labels.failed && <ReadFailure live={labels} />}

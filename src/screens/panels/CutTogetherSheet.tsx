@@ -9,11 +9,12 @@ import { countOf } from '../../domain/text';
 import { takeProblem } from '../../domain/validation';
 import { rectangle, type Point } from '../../geometry';
 import { feelCut } from '../../platform/haptics';
+import { commands } from '../../stores/commands';
 import { Banner, LengthField, Text, useUnits } from '../../ui';
 import { CutDiagram } from '../../ui/drawings/CutDiagram';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
-import { useLive, useLoft } from '../common/loft';
+import { useLive } from '../common/loft';
 import { Taking } from '../common/Taking';
 import { useGo } from '../routes';
 
@@ -65,7 +66,6 @@ interface CutTogetherProps {
 }
 
 function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps & { layout: RowsToCut }) {
-  const loft = useLoft();
   const go = useGo();
   const { system, entryFor } = useUnits();
   const { batches, plans, withoutRoll } = layout;
@@ -86,7 +86,7 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       }
       return used;
     },
-    save: (used) => loft.attempt('cutPanels', panelIds, used),
+    save: (used) => commands.cutPanels(panelIds, used),
   });
 
   return (

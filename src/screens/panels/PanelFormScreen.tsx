@@ -6,7 +6,7 @@ import { formatArea } from '../../domain/lengths';
 import { trueArea } from '../../domain/shares';
 import { codeKey, countUp } from '../../domain/text';
 import { DUPLICATE_CODE } from '../../domain/validation';
-import type { Attempt } from '../../stores/loft';
+import { commands, type Command } from '../../stores/commands';
 import {
   ChoiceChips,
   Columns,
@@ -74,10 +74,10 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         isTaken: (key) =>
           !!project?.taken.has(key) && !(edited?.projectId === projectId && key === codeKey(edited.code)),
       }),
-    save: ({ panel, quantity }): Attempt<unknown> =>
+    save: ({ panel, quantity }): Command<unknown> =>
       edited
-        ? loft.attempt('updatePanel', edited.id, projectId, panel)
-        : loft.attempt('addLikePanels', projectId, panel, quantity),
+        ? commands.updatePanel(edited.id, projectId, panel)
+        : commands.addLikePanels(projectId, panel, quantity),
   });
   const { values, problems } = form;
   const { panel, quantity } = form.draft;
@@ -120,7 +120,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
       remove={
         edited && {
           label: 'Delete panel',
-          run: async () => (await run('deletePanels', [edited.id])) && (() => go.pop(2)),
+          run: async () => (await run(commands.deletePanels([edited.id]))) && (() => go.pop(2)),
         }
       }
     >

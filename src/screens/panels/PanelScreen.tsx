@@ -7,6 +7,7 @@ import { formatMoment } from '../../domain/days';
 import { formatAllowance, formatArea, formatSize, formatSizes } from '../../domain/lengths';
 import { ADVANCE, REVERT } from '../../domain/moves';
 import { trueArea } from '../../domain/shares';
+import { commands } from '../../stores/commands';
 import {
   Banner,
   Button,
@@ -76,7 +77,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       status !== 'Marked' && {
         label: 'Recut a spoiled panel',
         icon: 'undo',
-        onPress: () => run('recutPanels', [id]),
+        onPress: () => run(commands.recutPanels([id])),
       },
       !!rollId &&
         !!batchId && { label: 'Keep an offcut', icon: 'cloth', onPress: () => setKeepingOffcut(true) },
@@ -84,7 +85,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
         label: 'Delete panel',
         icon: 'delete',
         tone: 'danger',
-        onPress: async () => (await run('deletePanels', [id])) && go.goBack(),
+        onPress: async () => (await run(commands.deletePanels([id]))) && go.goBack(),
       },
     ]);
 

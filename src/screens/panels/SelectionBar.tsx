@@ -7,6 +7,7 @@ import { formatCount } from '../../domain/lengths';
 import { MOVES, type Move } from '../../domain/moves';
 import type { PanelSize } from '../../domain/records';
 import { countOf } from '../../domain/text';
+import { commands } from '../../stores/commands';
 import type { Selection } from '../../stores/selection';
 import { Button, Inline, Text } from '../../ui';
 import { useLoft } from '../common/loft';
@@ -58,7 +59,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
     };
   }
 
-  const assign = async (rollId: string | null) => finish(await run('assignRoll', marked, rollId));
+  const assign = async (rollId: string | null) => finish(await run(commands.assignRoll(marked, rollId)));
   const [main, ...otherMoves] = MOVES.map(moveAction).filter((action) => action !== false);
   const openMenu = () =>
     showMenu(countOf(ids.length, 'panel'), [
@@ -77,7 +78,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
         label: 'Delete',
         icon: 'delete',
         tone: 'danger',
-        onPress: async () => finish(await run('deletePanels', ids)),
+        onPress: async () => finish(await run(commands.deletePanels(ids))),
       },
     ]);
 

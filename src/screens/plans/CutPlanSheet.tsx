@@ -3,10 +3,10 @@ import { NOTHING } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import { takeProblem } from '../../domain/validation';
 import { feelCut } from '../../platform/haptics';
+import { commands } from '../../stores/commands';
 import { LengthField, Text, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
-import { useLoft } from '../common/loft';
 import { Taking } from '../common/Taking';
 
 interface CutPlanProps {
@@ -16,7 +16,6 @@ interface CutPlanProps {
 }
 
 export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
-  const loft = useLoft();
   const { system, entryFor } = useUnits();
   const { roll, pieceCount, length } = plan;
   const form = useForm({
@@ -27,7 +26,7 @@ export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
       reader.check({ [roll.id]: takeProblem(used, system) });
       return used ?? undefined;
     },
-    save: (used) => loft.attempt('cutPlan', plan.id, used),
+    save: (used) => commands.cutPlan(plan.id, used),
   });
 
   return (

@@ -9,6 +9,7 @@ import { formatMoment } from '../../domain/days';
 import { formatNeed, formatSize, formatStock, excess, NOTHING, type UnitSystem } from '../../domain/lengths';
 import { describeOptions } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
+import { commands } from '../../stores/commands';
 import { SavedPlan } from '../../stores/plans/savedPlan';
 import {
   Banner,
@@ -75,7 +76,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const again = { label: 'Plan again', onPress: () => go.replace('NewPlan', { planId: id }) };
   const remove = {
     label: 'Delete plan',
-    onPress: () => void run('deletePlan', id).then((done) => done && go.goBack()),
+    onPress: () => void run(commands.deletePlan(id)).then((done) => done && go.goBack()),
   };
   const openMenu = () =>
     void showMenu('Cut plan', [

@@ -13,7 +13,6 @@ import { Planning } from '../../stores/plans/planning';
 import { sameCloth } from '../../stores/plans/split';
 import { Banner, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
 import { Filters } from '../common/Filters';
-import { useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
 import { useGo } from '../routes';
 import { Layouts } from './Layouts';
@@ -60,13 +59,7 @@ const RollSheet = observer(function RollSheet(
 });
 
 export function Planner({ subtitle, panels: stored, rolls, initialOptions, children }: PlannerProps) {
-  const [loft, go, toast, { perform }, { system }] = [
-    useLoft(),
-    useGo(),
-    useToast(),
-    useRunner(),
-    useUnits(),
-  ];
+  const [go, toast, { run }, { system }] = [useGo(), useToast(), useRunner(), useUnits()];
   const [planning] = useState(() => new Planning());
   const form = usePlanOptions(initialOptions);
   const { options } = form;
@@ -104,10 +97,10 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
 
   async function save() {
     if (unreadable) return toast.show({ message: 'Not saved yet. Check the gap and margin', tone: 'danger' });
-    const attempt = planning.saving(loft, switched);
-    if (!attempt) return;
+    const command = planning.saving(switched);
+    if (!command) return;
     setSaving(true);
-    const [id, ...more] = (await perform(attempt))?.value ?? [];
+    const [id, ...more] = (await run(command))?.value ?? [];
     setSaving(!!id);
     if (more.length) go.goBack();
     else if (id) go.replace('Plan', { id });

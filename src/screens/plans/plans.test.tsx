@@ -4,6 +4,7 @@ import { openLoft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
 import { press as pressTab, showApp } from '../../../test/screens';
 import { questionKey } from '../../domain/outcome';
+import { commands } from '../../stores/commands';
 
 const PATIENT = { timeout: 15_000 };
 
@@ -71,7 +72,7 @@ test('a plan that goes stale says why, and cannot be cut or printed', async () =
   await see('Cut these');
   const { question } = await records.run('cutPanels', [panelIds[0]]);
   expect(question.message).toContain('A plan lays 3 panels in 6.00 m');
-  await act(() => loft.attempt('cutPanels', [panelIds[0]])({ [questionKey(question)]: 'yes' }));
+  await act(() => loft.run(commands.cutPanels([panelIds[0]]), { [questionKey(question)]: 'yes' }));
   await see(/^P1 changed\. It cannot be cut/);
   expect(screen.queryByText(/^(Cut these|Print)$/)).toBeNull();
   await press('Plan again');

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { Project } from '../../data/schema';
 import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
 import { projectProblems } from '../../domain/validation';
-import type { Attempt } from '../../stores/loft';
+import { commands, type Command } from '../../stores/commands';
 import { BelowTheFold, ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormScreen } from '../common/FormFrames';
@@ -50,8 +50,8 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       reader.check(projectProblems(draft, system));
       return draft;
     },
-    save: (draft): Attempt<string | void> =>
-      project ? loft.attempt('updateProject', project.id, draft) : loft.attempt('addProject', draft),
+    save: (draft): Command<string | void> =>
+      project ? commands.updateProject(project.id, draft) : commands.addProject(draft),
   });
 
   function showSaved(newId: string | void) {
@@ -69,7 +69,7 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       remove={
         project && {
           label: 'Delete project',
-          run: async () => (await run('deleteProject', project.id)) && (() => go.popToTop()),
+          run: async () => (await run(commands.deleteProject(project.id))) && (() => go.popToTop()),
         }
       }
     >

@@ -4,6 +4,7 @@ import type { ProjectDetail } from '../../data/queries/projects';
 import { formatDay, formatDue } from '../../domain/days';
 import { formatCount, formatEdge, type Length } from '../../domain/lengths';
 import { joined } from '../../domain/text';
+import { commands } from '../../stores/commands';
 import { Selection } from '../../stores/selection';
 import {
   Button,
@@ -70,7 +71,7 @@ const Overview = observer(function Overview({
   const total = counts.Marked + counts.Cut + counts.Sewn;
   return (
     <>
-      <Stepper value={project.status} onChange={(status) => run('setProjectStatus', id, status)} />
+      <Stepper value={project.status} onChange={(status) => run(commands.setProjectStatus(id, status))} />
       <Facts project={project} />
       <ProjectCloth project={project} />
       <ProjectPlans project={project} />
@@ -109,7 +110,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
         label: 'Duplicate project',
         icon: 'copy',
         onPress: async () => {
-          const done = await run('duplicateProject', id);
+          const done = await run(commands.duplicateProject(id));
           if (done) go.replace('Project', { id: done.value });
         },
       },
@@ -117,7 +118,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
         label: 'Delete project',
         icon: 'delete',
         tone: 'danger',
-        onPress: async () => (await run('deleteProject', id)) && go.popToTop(),
+        onPress: async () => (await run(commands.deleteProject(id))) && go.popToTop(),
       },
     ]);
 

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { formatLength } from '../../domain/lengths';
 import { LIMITS, settingsProblems } from '../../domain/validation';
+import { commands } from '../../stores/commands';
 import { BelowTheFold, LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
 import { ShareLogButton } from '../errors/ShareLogButton';
@@ -59,7 +60,7 @@ function LengthSheet({ setting, onClose }: { setting: LengthSetting; onClose: ()
       reader.check({ length: settingsProblems({ ...settings, ...change })[field] });
       return change;
     },
-    save: (change) => loft.attempt('changeSettings', change),
+    save: (change) => commands.changeSettings(change),
   });
   return (
     <FormSheet title="Change a setting" form={form} onClose={onClose}>
@@ -79,7 +80,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
         label="Unit system"
         options={SYSTEMS}
         value={settings.unitSystem}
-        onChange={(unitSystem) => run('changeSettings', { unitSystem })}
+        onChange={(unitSystem) => run(commands.changeSettings({ unitSystem }))}
       />
       {LENGTHS.map((setting) => (
         <Row

@@ -5,6 +5,7 @@ import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { mm } from '../../domain/lengths';
 import { openLoft } from '../../../test/loft';
 import { questionKey } from '../../domain/outcome';
+import { commands } from '../../stores/commands';
 import { Loft } from '../../stores/loft';
 import { UiProvider } from '../../ui';
 import { LoftProvider } from '../common/LoftProvider';
@@ -71,7 +72,7 @@ describe('panel area', () => {
   test('is typed over in the new unit once the loft changes its units', async () => {
     const { loft } = await open('imperial');
     await type('Panel area', { Width: '36', Length: '72', 'Seam allowance': '0' });
-    await act(() => loft.attempt('changeSettings', { unitSystem: 'metric' })());
+    await act(() => loft.run(commands.changeSettings({ unitSystem: 'metric' })));
     expect(screen.getByDisplayValue('914.4')).toBeOnTheScreen();
     await sees('1.67 m²');
     await type('Panel area', { Width: '1000', Length: '2000' });
@@ -144,8 +145,8 @@ describe('roll yield', () => {
     await type('Roll yield', panel('700', '2000'));
     await sees('10 panels', '7.00 m is reserved for Sloop main', '3.00 m is free, which gives 2 panels.');
     await act(async () => {
-      const { question } = await loft.attempt('deleteRoll', filled)();
-      await loft.attempt('deleteRoll', filled)({ [questionKey(question)]: 'yes' });
+      const { question } = await loft.run(commands.deleteRoll(filled));
+      await loft.run(commands.deleteRoll(filled), { [questionKey(question)]: 'yes' });
     });
     await sees('Choose, or type below');
   });

@@ -5,7 +5,6 @@ import type { Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey } from '../../domain/plans/options';
 import type { Layout } from '../../planner';
-import type { Loft } from '../loft';
 import { diagramOf, type PlanDiagram } from './diagram';
 import { inSlices, PAUSE, type Work } from './slices';
 import { nextRoll, takeWhatFits } from './split';
@@ -98,11 +97,11 @@ export class Planning {
   };
 
   /** Null until there is a layout. `switched` names the panels whose `freeToTurn` is not as stored. */
-  saving(loft: Loft, switched: readonly string[]) {
+  saving(switched: readonly string[]) {
     if (!this.request || !this.ready) return null;
     this.stop();
     const { options } = this.request;
-    return loft.attemptCommand(savePlans({ parts: this.parts, options, switched }));
+    return savePlans({ parts: this.parts, options, switched });
   }
 
   private show(
