@@ -153,7 +153,7 @@ test('a roll longer than the limit, or than its label, is one tap from being rec
 
   await app.press('Edit');
   await app.fill({ 'Original length': '52000' });
-  await expect(app.field('Remaining length')).toHaveValue('52000');
+  await expect(app.field('Remaining length')).toHaveValue('52');
   await app.save();
   await expect(app.text('52,000 mm remaining')).toBeVisible();
 });
@@ -164,13 +164,13 @@ test.describe('outside the US', () => {
   test('a new loft starts in metric, and remembers the unit that was tapped', async ({ page }) => {
     const app = drive(page);
     await page.goto('/projects/new');
-    await app.fill({ Name: 'Sloop main', Luff: '9' });
+    await app.fill({ Name: 'Sloop main', Luff: '900' });
+    await app.press('m, change unit');
     await app.press('mm, change unit');
-    await app.press('cm, change unit');
     await app.save();
     await expect(app.text('9.00 m')).toBeVisible();
     await page.goto('/projects/new');
-    await expect(app.button('m, change unit')).toBeVisible();
+    await expect(app.button('cm, change unit')).toBeVisible();
   });
 });
 

@@ -25,12 +25,14 @@ function Balance({ roll }: { roll: RollRow }) {
   return (
     <Card style={{ gap: 6 }}>
       <Inline spread>
-        <Text variant="figure">{stock(remainingLength)}</Text>
+        <Text variant="figure">
+          {stock(remainingLength)}
+          <Text variant="detail"> remaining</Text>
+        </Text>
         <Inline>
           <RollTags roll={roll} />
         </Inline>
       </Inline>
-      <Text variant="detail">remaining</Text>
       <RollBar
         original={originalLength}
         remaining={remainingLength}
