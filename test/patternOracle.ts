@@ -1,0 +1,56 @@
+// Measures patterns with arithmetic of its own, so that it shares no mistake with src/geometry.
+
+// Jest looks up a global slowly, and these run millions of times.
+const { abs, hypot, max, min } = Math;
+
+export const gap = (a, b) => hypot(a[0] - b[0], a[1] - b[1]);
+
+export const lengthOfLine = (points) => points.slice(1).reduce((sum, p, i) => sum + gap(points[i], p), 0);
+
+export const areaInside = (ring) =>
+  abs(ring.reduce((sum, p, i) => sum + (ring.at(i - 1)[0] - p[0]) * (ring.at(i - 1)[1] + p[1]), 0)) / 2;
+
+export const finishedLine = (pattern) => pattern.edges.flatMap((edge) => edge.points.slice(1));
+
+/** What the pattern takes from the roll: `[along, across]`. */
+export const cutSize = (pattern) => [0, 1].map((axis) => max(...pattern.cutLine.map((p) => p[axis])));
+
+export function gapToLine(line, [x, y]) {
+  const gaps = line.slice(1).map(([bx, by], i) => {
+    const [ax, ay] = line[i];
+    const share = ((x - ax) * (bx - ax) + (y - ay) * (by - ay)) / ((bx - ax) ** 2 + (by - ay) ** 2 || 1);
+    const held = max(0, min(1, share));
+    return hypot(ax + held * (bx - ax) - x, ay + held * (by - ay) - y);
+  });
+  return min(...gaps);
+}
+
+export const gapToRing = (ring, point) => gapToLine([...ring, ring[0]], point);
+
+export const isInside = (ring, [x, y]) =>
+  ring.filter(([ax, ay], i) => {
+    const [bx, by] = ring.at(i - 1);
+    return ay > y !== by > y && x < ax + ((y - ay) * (bx - ax)) / (by - ay);
+  }).length %
+    2 ===
+  1;
+
+export function crossesItself(ring) {
+  const side = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+  const sides = ring.map((p, i) => [ring.at(i - 1), p]);
+  return sides.some(([a, b], i) =>
+    sides
+      .slice(i + 2)
+      .some(([c, d]) => side(a, b, c) * side(a, b, d) < -1e-6 && side(c, d, a) * side(c, d, b) < -1e-6),
+  );
+}
+
+/** The point half way along a line. */
+export function middleOf(points) {
+  let left = lengthOfLine(points) / 2;
+  for (let i = 1; ; i++) {
+    const [a, b] = [points[i - 1], points[i]];
+    if (left <= gap(a, b)) return [0, 1].map((axis) => a[axis] + ((b[axis] - a[axis]) * left) / gap(a, b));
+    left -= gap(a, b);
+  }
+}
