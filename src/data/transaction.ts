@@ -56,6 +56,7 @@ export class Transaction {
 
   report(message: string): void {
     this.message = message;
+    this.undoable = false;
   }
 
   offerUndo(message: string): void {

@@ -65,10 +65,13 @@ export const addLikePanels =
       refuse(`Use a shorter code: ${codes.at(-1)} would be over ${LIMITS.code} characters`, {
         field: 'code',
       });
-    return addPanels(
+    const ids = await addPanels(
       projectId,
       codes.map((code) => ({ ...draft, code })),
     )(tx);
+    // Only an import offers Undo, which would otherwise follow the person from every form.
+    tx.report(tx.message ?? '');
+    return ids;
   };
 
 /** Editing a cut panel moves no cloth, so a size that its cut could not have had is queried. */

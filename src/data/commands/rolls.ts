@@ -44,9 +44,9 @@ export const newRoll = (tx: Transaction, roll: ReturnType<typeof checkedRoll>) =
   createdAt: tx.now,
 });
 
-/** All arrive or none. Returns their ids. */
+/** All arrive or none, and an import can be undone. Returns their ids. */
 export const addRolls =
-  (drafts: readonly RollDraft[]): Command<string[]> =>
+  (drafts: readonly RollDraft[], from: 'import' | 'form' = 'import'): Command<string[]> =>
   async (tx) => {
     const added = drafts.map((draft) =>
       newRoll(tx, checkedRoll(tx, draft, NOTHING, drafts.length > 1 ? `Roll ${draft.label}` : undefined)),
@@ -70,7 +70,9 @@ export const addRolls =
           createdAt: tx.now,
         })),
     );
-    tx.offerUndo(`${added.length === 1 ? added[0]?.label : countOf(added.length, 'roll')} added`);
+    const message = `${added.length === 1 ? added[0]?.label : countOf(added.length, 'roll')} added`;
+    if (from === 'import') tx.offerUndo(message);
+    else tx.report(message);
     return added.map(({ id }) => id);
   };
 

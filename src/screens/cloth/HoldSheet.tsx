@@ -27,7 +27,7 @@ export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose 
   const form = useForm({
     labels: { projectId: 'Project', rollId: 'Roll', length: 'Length to hold' },
     initial: { ...chosen, length: entryFor('stock') },
-    suggestions: held ? { length: entryFor('stock', held) } : {},
+    suggestions: { length: held ? entryFor('stock', held) : undefined },
     read(reader, values) {
       const length = reader.length('length');
       reader.check({

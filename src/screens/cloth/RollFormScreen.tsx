@@ -102,7 +102,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       return draft;
     },
     save({ originalLength, remainingLength, ...rest }, values): Command<unknown> {
-      if (!roll) return commands.addRolls([{ ...rest, originalLength, remainingLength }]);
+      if (!roll) return commands.addRolls([{ ...rest, originalLength, remainingLength }], 'form');
       return commands.updateRoll(roll.id, {
         ...rest,
         ...(!isUntouched(values.originalLength) && { originalLength }),

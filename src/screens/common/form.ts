@@ -1,6 +1,6 @@
-import { noop } from 'es-toolkit/function';
+import { omit, pickBy } from 'es-toolkit/object';
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { LengthEntry } from '../../domain/lengths';
 import type { Done, Refused } from '../../domain/outcome';
 import type { Command } from '../../stores/commands';
@@ -14,7 +14,7 @@ interface FormOptions<Values, Draft, Saved> {
   /** Makes the draft, and has the domain's rules check it. */
   read: (reader: FieldReader<Values>, values: Values) => Draft;
   save: (draft: Draft, values: Values) => Command<Saved>;
-  /** Stands in a field until the person changes that field. */
+  /** Each stands in its field, once it is known, until the person changes that field. The keys never change. */
   suggestions?: Partial<Values>;
 }
 
@@ -29,68 +29,62 @@ interface Control<Value> {
 const textOf = (value: unknown) =>
   typeof value === 'object' && value !== null && 'text' in value ? (value as LengthEntry).text : value;
 
-/** A Formik form whose fields keep what was typed until a save has gone through. */
+/** A Formik form that saves by running a command. Its fields keep what was typed until that has gone through. */
 export function useForm<Values extends object, Draft, Saved>(options: FormOptions<Values, Draft, Saved>) {
-  const { labels } = options;
+  type Field = keyof Values & string;
+  const { labels, suggestions = {} } = options;
   const { decimalMark } = useUnits();
   const { run } = useRunner();
-  const [initialValues] = useState(options.initial);
-  const [refusal, setRefusal] = useState<Refused | null>(null);
-  const saving = useRef(false);
+  const [initial] = useState(options.initial);
 
-  const [typedIn, setTypedIn] = useState<string[]>([]);
-
-  function suggested(values: Values): Values {
-    const offers = Object.entries(options.suggestions ?? {});
-    return {
-      ...values,
-      ...Object.fromEntries(offers.filter(([field, offer]) => offer && !typedIn.includes(field))),
-    };
-  }
+  // Formik holds nothing for a field that is showing its suggestion.
+  const withoutSuggested = (values: Values) =>
+    omit(values, Object.keys(suggestions) as Field[]) as Partial<Values>;
+  const withSuggested = (held: Partial<Values>): Values => ({
+    ...initial,
+    ...pickBy(suggestions, Boolean),
+    ...held,
+  });
 
   function read(values: Values) {
     const reader = new FieldReader(values, decimalMark, labels);
     return { draft: options.read(reader, values), problems: reader.problems };
   }
 
-  const formik = useFormik<Values>({
-    initialValues,
-    // The problems are read afresh for each drawing, so Formik need check only on a Save that has some.
+  const formik = useFormik<Partial<Values>>({
+    initialValues: withoutSuggested(initial),
+    validate: (held) => read(withSuggested(held)).problems,
     validateOnChange: false,
     validateOnBlur: false,
-    validate: (values) => read(suggested(values)).problems,
-    onSubmit: noop,
+    onSubmit(held, { setStatus }) {
+      const values = withSuggested(held);
+      setStatus(undefined);
+      return run(options.save(read(values).draft, values), setStatus);
+    },
   });
-  const { submitCount } = formik;
-  const values = suggested(formik.values);
-  const { draft, problems } = read(values);
-  const touched = formik.touched as Record<string, boolean>;
-  const fields = Object.keys(labels) as (keyof Values & string)[];
+  const { validateForm, submitCount } = formik;
+  const refusal = formik.status as Refused | undefined;
+  const errors = formik.errors as Record<string, string | undefined>;
+  const touched = formik.touched as Record<string, unknown>;
 
-  function set<Field extends keyof Values & string>(field: Field, value: Values[Field]) {
-    setRefusal(null);
-    if (!typedIn.includes(field)) setTypedIn([...typedIn, field]);
+  // Screens preview the draft as it is typed. Formik checks again when that shows the verdict to have changed,
+  // which spares most keystrokes its two extra renders, and follows facts from outside the form too.
+  const values = withSuggested(formik.values);
+  const { draft, problems } = read(values);
+  const verdict = submitCount || Object.keys(touched).length ? JSON.stringify(problems) : null;
+  useEffect(() => {
+    if (verdict) void validateForm();
+  }, [verdict, validateForm]);
+
+  function set<Name extends Field>(field: Name, value: Values[Name]) {
+    if (refusal) formik.setStatus(undefined);
     void formik.setFieldValue(field, value);
   }
 
-  /** An empty field is not scolded for being passed over, only once Save has been tried. */
-  function errorOf(field: keyof Values & string) {
+  /** An empty field shows no error for being passed over, only once Save has been tried. */
+  function errorOf(field: Field) {
     if (refusal?.field === field) return refusal.message;
-    return submitCount || (touched[field] && textOf(values[field])) ? problems[field] : undefined;
-  }
-
-  async function submit(): Promise<Done<Saved> | null> {
-    if (saving.current) return null;
-    saving.current = true;
-    setRefusal(null);
-    try {
-      if (!Object.keys(problems).length) return await run(options.save(draft, formik.values), setRefusal);
-      // Formik's submit draws the form twice, so it is kept for showing what is wrong.
-      await formik.submitForm();
-      return null;
-    } finally {
-      saving.current = false;
-    }
+    return submitCount || (touched[field] && textOf(values[field])) ? errors[field] : undefined;
   }
 
   return {
@@ -98,22 +92,20 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     draft,
     problems,
     /** Why the last Save did not go through, unless a field says so. */
-    notice: fields.some((field) => field === refusal?.field) ? null : refusal,
-    changed: fields.some((field) => textOf(formik.values[field]) !== textOf(formik.initialValues[field])),
+    notice: refusal && !(refusal.field && refusal.field in labels) ? refusal : null,
+    changed: formik.dirty,
     set,
     errorOf,
-    submit,
     read,
-    restart(next: Values) {
-      setTypedIn([]);
-      formik.resetForm({ values: next });
-    },
+    submit: async () =>
+      formik.isSubmitting ? null : (((await formik.submitForm()) ?? null) as Done<Saved> | null),
+    restart: (next: Values) => formik.resetForm({ values: withoutSuggested(next) }),
     /** The props of the control for one field. */
-    field: <Field extends keyof Values & string>(field: Field): Control<Values[Field]> => ({
+    field: <Name extends Field>(field: Name): Control<Values[Name]> => ({
       label: labels[field],
       value: values[field],
       error: errorOf(field),
-      onChange: (value: Values[Field]) => set(field, value),
+      onChange: (value: Values[Name]) => set(field, value),
       onBlur: () => void formik.setFieldTouched(field),
     }),
   };

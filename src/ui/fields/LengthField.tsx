@@ -64,7 +64,8 @@ export const LengthField = memoControl(function LengthField({
 
   function chooseUnit(next: MetricUnit) {
     rememberUnit(kind, next);
-    onChange(switchUnit(value, next));
+    // An empty field follows the remembered unit, and its form has not changed.
+    if (value.text) onChange(switchUnit(value, next));
   }
 
   const keys: Key[] =
