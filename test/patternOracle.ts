@@ -54,3 +54,9 @@ export function middleOf(points) {
     left -= gap(a, b);
   }
 }
+
+/** A maker's setting, with every part on cloth of one width. */
+export const onCloth = (width, system = 'metric') => ({
+  clothWidths: { body: width, patches: width, pockets: width, tapes: width },
+  system,
+});
