@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
 import { plan } from '../../../test/plans';
 import { Database } from '../database';
-import { addPanels, addRolls, revertCuts, undo } from '.';
+import { revertCuts, undo } from '.';
 import { mm, toMm } from '../../domain/lengths';
 
 async function afterCut() {
@@ -103,23 +103,15 @@ describe('refuses, and changes nothing,', () => {
 });
 
 describe('of an import', () => {
-  /** Runs a command with an Undo on offer, whether or not it would offer one itself. */
-  const undoable = ({ database }, command) =>
-    database.run(async (tx) => {
-      const ids = await command(tx);
-      tx.offerUndo('Imported');
-      return ids;
-    });
-
   async function afterImports() {
     const loft = await openLoft();
     const [projectId, olderRollId] = [await loft.addProject(), await loft.addRoll()];
     const olderPanelId = await loft.addPanel(projectId, { code: 'Older' });
     const before = loft.dump();
     const partUsed = rollDraft({ remainingLength: mm(5000) });
-    const rolls = await undoable(loft, addRolls([partUsed, rollDraft()]));
+    const rolls = await loft.must('addRolls', [partUsed, rollDraft()]);
     const drafts = ['A', 'B'].map((code) => panelDraft({ code, rollId: olderRollId }));
-    const panels = await undoable(loft, addPanels(projectId, drafts));
+    const panels = await loft.must('addPanels', projectId, drafts);
     return { ...loft, projectId, olderRollId, olderPanelId, before, rolls, panels };
   }
 
