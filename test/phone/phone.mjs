@@ -94,6 +94,10 @@ export class Phone {
     this.engine.loop.post(() => this.callable.RCTDeviceEventEmitter().emit(name, payload));
   }
 
+  openLink(path) {
+    this.emit('url', { url: `sailloft://${path}` });
+  }
+
   /** Android's Back, or iOS's swipe from the edge. */
   back() {
     const { front } = this.fabric;

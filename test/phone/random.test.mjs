@@ -25,6 +25,7 @@ const TYPED = [
   "O'Neill; --",
   'W'.repeat(300),
 ];
+const LINKS = ['cloth', 'cloth/gone', 'projects/new', 'panels', 'settings', 'tools/notes', 'nowhere'];
 /** Some are short enough for a double tap, or to land in the middle of a change. */
 const PAUSES_MS = [0, 40, 200, 600, 600, 2000];
 
@@ -42,6 +43,7 @@ const ACTS = {
   swipe: [15, ({ phone, point, oneOf }) => drag(phone, point, oneOf([-15, 15]), 0)],
   hold: [8, ({ phone, point }) => touch(phone, [[point]], 700)],
   back: [12, ({ phone }) => phone.back()],
+  link: [3, ({ phone, oneOf }) => phone.openLink(oneOf(LINKS))],
   restart: [1, ({ phone }) => phone.launch()],
 };
 const BY_SHARE = Object.entries(ACTS).flatMap(([name, [share]]) => Array(share).fill(name));
