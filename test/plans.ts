@@ -1,7 +1,7 @@
 import { PLAIN } from '../src/domain/plans/options';
+import { sameCloth } from '../src/domain/plans/split';
 import { questionKey } from '../src/domain/outcome';
 import { Planning } from '../src/stores/plans/planning';
-import { sameCloth } from '../src/stores/plans/split';
 
 /** Lays out panels as the screen does, with a short search. `records` comes from `openLoft`. */
 export async function layOut(records, scope, rollId, { split = false, turn = [], ms = 0, ...options } = {}) {

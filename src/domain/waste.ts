@@ -5,7 +5,8 @@ import { toMm, type Length } from './lengths';
 import type { PanelDraft } from './records';
 import { outlineOf } from './shape';
 
-// No record says where each piece lay on the cloth. So an offcut is ruled out only if it fits in no layout at all.
+// These rules judge whether an offcut could have come from a cut's waste. The records do not say where each
+// piece lay on the cloth, so an offcut is refused only if no layout at all would leave room for it.
 
 export type CutPiece = Omit<PanelDraft, 'code' | 'notes'>;
 
@@ -13,7 +14,7 @@ export type CutPiece = Omit<PanelDraft, 'code' | 'notes'>;
 export interface CutCloth {
   width: Length;
   length: Length;
-  /** What is known to have come out of it. */
+  /** The pieces that are known to have been cut from it. */
   pieces: readonly CutPiece[];
 }
 
@@ -23,17 +24,17 @@ interface Size {
   along: number;
 }
 
-/** A piece lying one way. A shaped one has its outline, which lies within its size. */
+/** A piece in one of the ways that it may be turned. Only a shaped piece has an outline. */
 interface Pose extends Size {
   outline: Outline | null;
 }
 
 /** An offcut is measured with a tape, which may read this much over. */
 const MEASURING_MM = 2;
-/** Covers the floating-point error of the geometry below. */
-const HAIR_MM = 0.01;
+/** Sizes are compared this loosely, so that rounding never causes a true offcut to be refused. */
+const ROUNDING_MM = 0.01;
 const MOST_LANES = 32;
-/** How many places along a shaped piece an offcut is tried in. */
+/** An offcut is tried at this many places along a shaped piece. */
 const PLACES = 128;
 
 const sizeOfCloth = (cut: CutCloth): Size => ({ across: toMm(cut.width), along: toMm(cut.length) });
@@ -51,7 +52,7 @@ const sizeOfOffcut = ({ width, length }: Offcut): Size => ({
 
 const areaOf = ({ across, along }: Size) => across * along;
 const turned = ({ across, along }: Size): Size => ({ across: along, along: across });
-const within = (size: number, room: number) => size <= room + HAIR_MM;
+const within = (size: number, room: number) => size <= room + ROUNDING_MM;
 
 /** The ways that a piece may lie on this cloth. */
 function posesOf(piece: CutPiece, cloth: Size): Pose[] {
@@ -89,7 +90,8 @@ function widestClear(outline: Outline, from: number, to: number, low: number, hi
 function holdsBoth(cloth: Size, offcut: Size, { across, along, outline }: Pose): boolean {
   if (within(across + offcut.across, cloth.across) || within(along + offcut.along, cloth.along)) return true;
   if (!outline) return false;
-  // The piece stays put, and the cloth slides round it. Each place also stands for those up to the next.
+  // The piece is held still while the offcut is tried at each place along it. The offcut is shortened by one
+  // step, so that a fit between two of the places is not missed.
   const first = along - cloth.along;
   const step = (cloth.along - offcut.along - first) / PLACES;
   for (let place = 0; place < PLACES; place++) {
@@ -101,30 +103,31 @@ function holdsBoth(cloth: Size, offcut: Size, { across, along, outline }: Pose):
 }
 
 /**
- * Thinks of the cloth as ruled into lanes of some width. A rectangle takes as many as it spans whole, for its own
- * length, and beside the offcut there are fewer to be had.
+ * A test that every real layout passes. Divide the cloth lengthwise into lanes of equal width. Each rectangle
+ * uses its own length of every whole lane that its width spans, and the offcut leaves fewer lanes beside it. If
+ * the rectangles need more lane than there is, for any width of lane, they cannot all fit.
  */
 function hasLanesFor(cloth: Size, offcut: Size, rectangles: readonly Size[][]): boolean {
   const beside = Math.max(0, cloth.across - offcut.across);
   for (let count = 1; count <= MOST_LANES; count++)
     for (const room of [cloth.across, beside]) {
-      const lane = (room + 2 * HAIR_MM) / count;
+      const lane = (room + 2 * ROUNDING_MM) / count;
       const lanesIn = (width: number) => Math.floor(width / lane);
       const needed = sumBy(rectangles, (poses) =>
         Math.min(...poses.map(({ across, along }) => lanesIn(across) * along)),
       );
       const available =
-        lanesIn(beside + HAIR_MM) * offcut.along +
-        lanesIn(cloth.across + HAIR_MM) * (cloth.along - offcut.along);
+        lanesIn(beside + ROUNDING_MM) * offcut.along +
+        lanesIn(cloth.across + ROUNDING_MM) * (cloth.along - offcut.along);
       if (!within(needed, available)) return false;
     }
   return true;
 }
 
-/** False only if the offcut and the pieces cannot all have come out of that cloth. */
+/** Returns false only if the offcut and the pieces cannot all have come out of that cloth. */
 export function mayLieBeside(offcut: Offcut, cut: CutCloth): boolean {
   const [cloth, size] = [sizeOfCloth(cut), sizeOfOffcut(offcut)];
-  // A piece that was cut although it did not fit tells nothing.
+  // A piece that was recorded as cut although it is larger than the cloth is ignored.
   const pieces = cut.pieces.map((piece) => posesOf(piece, cloth)).filter((poses) => poses.length);
   if (!pieces.every((poses) => poses.some((pose) => holdsBoth(cloth, size, pose)))) return false;
 
@@ -132,6 +135,7 @@ export function mayLieBeside(offcut: Offcut, cut: CutCloth): boolean {
   const sideways = rectangles.map((poses) => poses.map(turned));
   const hasRoomFor = (extra: Size) =>
     hasLanesFor(cloth, extra, rectangles) && hasLanesFor(turned(cloth), turned(extra), sideways);
+  // If the pieces do not fit even without the offcut, the records are wrong and cannot rule it out.
   return hasRoomFor(size) || !hasRoomFor({ across: 0, along: 0 });
 }
 

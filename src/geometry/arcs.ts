@@ -1,8 +1,8 @@
 import { apply, type Matrix } from './matrix';
 import type { Point } from './outline';
 
-/** How far, in millimetres, a chord may stray from its arc. */
-const SAG = 0.1;
+/** How far a chord may stray from its arc. */
+const SAG_MM = 0.1;
 const MOST_CHORDS = 512;
 
 /** `bulge` is the tangent of a quarter of the arc to the next vertex, positive anticlockwise. */
@@ -20,7 +20,7 @@ export const unitArc = (start: number, sweep: number): Vertex[] =>
     bulge: share < 1 ? Math.tan(sweep / 8) : 0,
   }));
 
-/** The path with its arcs as chords. `toMm` takes it to millimetres, where the chords' error is judged. */
+/** Replaces a path's arcs with short straight chords. `toMm` converts the path's own units to millimetres. */
 export function flatten(vertices: readonly Vertex[], closed: boolean, toMm: Matrix): Point[] {
   const scale = Math.max(Math.hypot(toMm[0], toMm[1]), Math.hypot(toMm[2], toMm[3]));
   const points: Point[] = [];
@@ -31,14 +31,14 @@ export function flatten(vertices: readonly Vertex[], closed: boolean, toMm: Matr
 
     const [dx, dy] = [next.x - x, next.y - y];
     const sagMm = (Math.abs(bulge) * Math.hypot(dx, dy) * scale) / 2;
-    if (!(sagMm > SAG)) return;
+    if (!(sagMm > SAG_MM)) return;
     const sweep = 4 * Math.atan(bulge);
     const offset = (1 / bulge - bulge) / 4;
     const [centreX, centreY] = [x + dx / 2 - dy * offset, y + dy / 2 + dx * offset];
     const radius = Math.hypot(x - centreX, y - centreY);
     const start = Math.atan2(y - centreY, x - centreX);
     // An even count puts a point on the crown, which is often the panel's widest.
-    const pairs = Math.ceil(Math.abs(sweep) * Math.sqrt((radius * scale) / (32 * SAG)));
+    const pairs = Math.ceil(Math.abs(sweep) * Math.sqrt((radius * scale) / (32 * SAG_MM)));
     const chords = Math.min(2 * pairs, MOST_CHORDS);
     for (let chord = 1; chord < chords; chord++) {
       const angle = start + (sweep * chord) / chords;

@@ -31,3 +31,8 @@ export function rectangle(along: number, across: number): Outline {
     [0, across],
   ];
 }
+
+const ORIGIN: Point = [0, 0];
+
+/** The point at an index, which may run past the last point and on round the outline. */
+export const pointAt = (outline: Outline, index: number) => outline[index % outline.length] ?? ORIGIN;

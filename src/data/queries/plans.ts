@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { excess, longer, minus, NOTHING, toMm, totalOf, type Length } from '../../domain/lengths';
+import { NOTHING, toMm, totalOf, type Length } from '../../domain/lengths';
 import { MOST_PLANNED } from '../../domain/plans/options';
+import { roomForPlan } from '../../domain/plans/room';
 import type { Settings } from '../../domain/records';
 import type { Shape } from '../../domain/shape';
 import { among } from '../bulk';
@@ -22,7 +23,7 @@ export const projectPlans = (projectId: string) => (db: Db) =>
     )
     .orderBy(desc(plans.createdAt), rolls.sortKey);
 
-/** The plans, still good, that any of these panels are in. */
+/** The plans that hold any of these panels and are not out of date. */
 export const plansHolding = (db: Db, panelIds: readonly string[]) =>
   db
     .select({ id: plans.id, length: plans.length, pieceCount: plans.pieceCount })
@@ -38,7 +39,10 @@ function inScope(scope: PlanScope): SQL {
   return 'planId' in scope ? eq(planPieces.planId, scope.planId) : among(panels.id, scope.panelIds);
 }
 
-/** The Marked panels in scope, up to one more than can be planned, and the plan that is being redone. */
+/**
+ * The Marked panels in scope, with the plans and rolls that they are on now. It reads one more panel than can
+ * be planned, so that the caller can tell when there are too many.
+ */
 export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
   const found = await db
     .select({
@@ -75,10 +79,7 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
 export type ToPlan = Awaited<ReturnType<ReturnType<typeof panelsToPlan>>>;
 export type PanelToPlan = ToPlan['panels'][number];
 
-/**
- * Adds to each roll what these panels could take from it: what no other job has reserved, or else what their
- * own jobs have, less what those jobs still need from it for other panels.
- */
+/** Adds to each roll the length that a plan of these panels may take from it. */
 export async function withRoom(db: Db, found: Roll[], panelIds: string[], settings: Settings) {
   const jobs = await db
     .selectDistinct({ id: panels.projectId })
@@ -87,19 +88,8 @@ export async function withRoom(db: Db, found: Roll[], panelIds: string[], settin
   const own = jobs.map(({ id }) => id);
   const needs = groupBy(await needsOf(db, own, panelIds), (need) => need.rollId);
   return (await withAvailability(db, found, settings)).map((roll) => {
-    const ours = roll.line.filter((claim) => own.includes(claim.projectId));
-    const others = roll.line.filter((claim) => !own.includes(claim.projectId));
-    const unclaimed = minus(
-      roll.remainingLength,
-      totalOf(others, (claim) => claim.reserved),
-    );
-    const served = totalOf(ours, (claim) => minus(claim.reserved, claim.short));
     const forOtherPanels = totalOf(needs[roll.id] ?? [], ({ need }) => need);
-    return {
-      ...roll,
-      room: excess(longer(unclaimed, served), forOtherPanels),
-      otherJobs: others.map((claim) => claim.projectName),
-    };
+    return { ...roll, ...roomForPlan(roll, own, forOtherPanels) };
   });
 }
 
@@ -116,7 +106,7 @@ export const rollsToPlan = (panelIds: string[]) => async (db: Db, settings: Sett
   return withRoom(db, found, panelIds, settings);
 };
 
-/** Reads `PLANNED_AS`. */
+/** Parses the record of a panel's size and shape that `PLANNED_AS` wrote when the plan was saved. */
 function asPlanned(text: string) {
   type Stored = [Length, Length, Length, string, string, number, string | null];
   const [width, length, seamAllowance, , , freeToTurn, shape] = JSON.parse(text) as Stored;

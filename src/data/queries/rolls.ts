@@ -2,7 +2,8 @@ import { and, desc, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import type { Length } from '../../domain/lengths';
 import type { Material, Settings } from '../../domain/records';
-import { availability, isLow } from '../../domain/stock';
+import { availability } from '../../domain/stock';
+import { stockWarnings } from '../../domain/stockWarnings';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
@@ -20,11 +21,7 @@ export async function withAvailability(db: Db, found: Roll[], { lowThreshold }: 
   return found.map((roll) => {
     const line = lines[roll.id] ?? [];
     const available = availability(line, roll.remainingLength);
-    const inUse = roll.archivedAt === null;
-    const low = inUse && isLow(roll, lowThreshold);
-    const littleFree =
-      !low && !available.short && isLow({ ...roll, remainingLength: available.free }, lowThreshold);
-    return { ...roll, ...available, line, low, littleFree: inUse && littleFree };
+    return { ...roll, ...available, line, ...stockWarnings(roll, available, lowThreshold) };
   });
 }
 

@@ -19,7 +19,10 @@ function grow(outline: Outline, allowance: number, length: number, width: number
 
 const remembered = new WeakMap<Shape, { key: string; line: Outline }>();
 
-/** The line that the shears follow: the outline grown by its allowance, within (w + 2a) × (l + 2a) from the origin. */
+/**
+ * The line that the shears follow, which is the panel's outline grown by its allowance. It is trimmed to the
+ * panel's cut length and cut width, so a sharp point never takes more cloth than the panel's figures say.
+ */
 export function cutLineOf(panel: ShapedPanel): Outline {
   const { shape } = panel;
   const [length, width, allowance] = [

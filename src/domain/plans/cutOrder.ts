@@ -1,10 +1,11 @@
+import { LAYOUT_TOLERANCE_MM } from '../../geometry';
 import { fitsAcross } from '../calculators';
 import { mm, shorter, toMm, type Length } from '../lengths';
 import { layRows, lengthOfRows, placesInRows } from '../rows';
 import { cutLineOf } from './cutLine';
 import type { PlanCloth, PlanOptions, PlanPanel } from './options';
 
-/** Panels to lay on one cloth. None of them is `tooWideFor` it. */
+/** Panels to lay on one cloth. The caller has checked with `tooWideFor` that each one fits across it. */
 export interface CutOrder<Panel extends PlanPanel = PlanPanel> {
   panels: readonly Panel[];
   cloth: PlanCloth;
@@ -31,7 +32,10 @@ export function problemOf({ panels, cloth, options }: CutOrder) {
   };
 }
 
-/** Simple rows as a layout, which a plan never has to be longer than. Null where the order forbids them. */
+/**
+ * The panels laid in simple rows, which is the longest that a plan ever needs to be. It is null if the order asks
+ * for a gap or a margin, or if a panel fits only when turned.
+ */
 export function rowsLayoutOf({ panels, cloth, options }: CutOrder) {
   if (options.gap || options.margin || !panels.every((panel) => fitsAcross(panel, cloth.width))) return null;
   const rows = layRows(panels, cloth.width);
@@ -43,11 +47,8 @@ export function rowsLayoutOf({ panels, cloth, options }: CutOrder) {
   return { placements, length: toMm(lengthOfRows(rows)) };
 }
 
-/** The planner adds fractional millimetres, so its lengths can be this far out. */
-const FLOATING_POINT_MM = 1e-5;
-
-/** What a layout takes from the roll. A nested one rounds up to a whole millimetre; rows stay exact. */
+/** What a layout takes from the roll. A nested layout rounds up to a whole millimetre, and rows stay exact. */
 export function lengthTaken(layout: { length: number }, rows: { length: number } | null): Length {
-  const nested = mm(Math.max(1, Math.ceil(layout.length - FLOATING_POINT_MM)));
+  const nested = mm(Math.max(1, Math.ceil(layout.length - LAYOUT_TOLERANCE_MM)));
   return rows ? shorter(nested, mm(rows.length)) : nested;
 }

@@ -27,7 +27,7 @@ export const spacingProblem = (spacing: Length, system: UnitSystem) =>
     ? undefined
     : `Must be between 0 and ${formatAllowance(MOST_SPACING, system)}`;
 
-/** The panels that lie across this cloth in no way that they may turn. */
+/** The panels that are too wide for this cloth, whichever way they are allowed to turn. */
 export function tooWideFor<Panel extends PlanPanel>(
   panels: readonly Panel[],
   cloth: PlanCloth,
@@ -37,7 +37,7 @@ export function tooWideFor<Panel extends PlanPanel>(
   return panels.filter((panel) => cutWidth(panel) > room && !(panel.freeToTurn && cutLength(panel) <= room));
 }
 
-/** `Gap 5 mm`, `Straight cuts`: whatever is not as it usually is. */
+/** Names each option that differs from the default, such as `Gap 5 mm` or `Straight cuts`. */
 export const describeOptions = (options: PlanOptions, oneWay: boolean, system: UnitSystem) =>
   [
     options.gap > 0 && `Gap ${formatAllowance(options.gap, system)}`,

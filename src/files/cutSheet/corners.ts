@@ -1,11 +1,11 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 import { distance, type Outline, type Point } from '../../geometry';
 
-/** A bend this sharp is a corner whatever lies either side of it. */
+/** A bend of at least this angle is always a corner. */
 const CORNER_DEGREES = 20;
-/** Points this near each other are one mark, and an edge that bows no more than this is straight. */
+/** Points this close together get one mark, and an edge that bows by no more than this counts as straight. */
 const PENCIL_MM = 2;
-/** A curve that strays further from the lines between its marks gets more of them. */
+/** A curve gets another mark where it strays further than this from the straight line between two marks. */
 const BATTEN_MM = 25;
 const MOST_HALVINGS = 3;
 
@@ -47,7 +47,7 @@ function marksWithin(edge: Outline, halvings = 0): Mark[] {
   ];
 }
 
-/** What to mark with a tape, in order round the piece from its corner nearest the roll's end. */
+/** The points to measure and mark on the cloth. They run round the piece from the corner nearest the roll's end. */
 export function marksOf(outline: Outline): Mark[] {
   const points = outline.filter((point, index) => distance(point, outline.at(index - 1) ?? point) > 0.01);
   const corners = new Set(

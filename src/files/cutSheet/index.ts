@@ -12,11 +12,11 @@ import {
   mm,
   type UnitSystem,
 } from '../../domain/lengths';
+import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
 import type { PanelSize, RollDraft } from '../../domain/records';
 import { countOf, joined, nameSome } from '../../domain/text';
 import type { Point } from '../../geometry';
-import { extentOf, type Cut, type LaidPiece } from '../diagram/cut';
 import { escapeHtml, printedPage } from '../printedPage';
 import { marksOf } from './corners';
 import { printedDiagram } from './printedDiagram';

@@ -1,13 +1,13 @@
 import { clamp } from 'es-toolkit/math';
 import type { UnitSystem } from '../../domain/lengths';
-import { extentOf, type Cut } from '../diagram/cut';
+import { extentOf, type Cut } from '../../domain/plans/cut';
 import { drawRuns, LAYERS, tapeRoom, type Drawing, type Ink, type Layer } from '../diagram/drawing';
 import { INSET } from '../diagram/views';
 import { escapeHtml } from '../printedPage';
 
-/** In points: A4 between its margins, which is the narrower paper. */
+/** The width of A4 between its margins, in points. A4 is narrower than Letter, so this fits both. */
 const WIDTH = 515;
-/** How tall the cloth is drawn, in points. Small pieces ask for more. */
+/** How tall the cloth is drawn, in points. It is drawn taller when the pieces are small. */
 const CLOTH = { least: 100, most: 300 };
 /** The least room for a label. */
 const LABEL = { long: 20, tall: 8 };
@@ -35,7 +35,7 @@ function svgOf({ width, height, paths, words }: Drawing): string {
   return `<svg viewBox="0 0 ${width} ${height}">${lines.join('')}${texts.join('')}</svg>`;
 }
 
-/** The cut in runs across the page. Each is a picture of its own, so that a page can end between them. */
+/** Draws the cut in runs across the page. Each run is a separate SVG, so that a page can break between them. */
 export function printedDiagram(cut: Cut, system: UnitSystem): string {
   const { rollWidthMm, lengthMm } = cut;
   const lettering = { system, size: 9, smallest: 5 };

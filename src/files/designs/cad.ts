@@ -2,20 +2,23 @@ import { uniq } from 'es-toolkit/array';
 import { mmPer, type Unit } from '../../domain/lengths';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
-import { boundsOf, distance, type Bounds, type Outline } from '../../geometry';
+import { boundsOf, distance, pointAt, type Bounds, type Outline } from '../../geometry';
 import { flatten } from '../../geometry/arcs';
+import { containsAll } from '../../geometry/containment';
 import { compose, scaling } from '../../geometry/matrix';
 import { numbered } from '../codes';
 import { isGarbled, Refusal } from '../input';
 import { checkCount, type Cutout, damaged, tooDetailed } from './design';
 import type { Drawing, Stroke } from './drawing';
-import { covers, pointAt } from './polygons';
 
-/** Points this near, in millimetres, are in the same place. */
-const TOUCHING = 0.5;
-/** A line whose ends are this near, as a share of its size, was meant to be closed. */
+/** Points that are within this many millimetres of each other count as the same point. */
+const TOUCHING_MM = 0.5;
+/** If the gap between a line's ends is less than this share of its size, it was meant to be closed. */
 const NEARLY_CLOSED = 0.05;
 const MOST_POINTS = 1_000_000;
+/** Arithmetic on coordinates much larger than this would overflow. */
+const FURTHEST_MM = 1e30;
+/** One line counts as inside another when this many of its points are. */
 const POINTS_TRIED = 16;
 
 interface Placed extends Bounds {
@@ -38,13 +41,14 @@ function figuresOf(strokes: readonly Stroke[], mmPerUnit: number): Figure[] {
     if (budget < 0) throw tooDetailed();
     if (outline.length === 0 && stroke.spline) throw notAPolyline(stroke);
     if (outline.length === 0) return [];
-    if (!outline.every((point) => Number.isFinite(point[0] + point[1])))
-      throw damaged('a point is incomplete');
+    if (!outline.every((point) => Math.abs(point[0]) + Math.abs(point[1]) < FURTHEST_MM))
+      throw damaged('a point is incomplete or out of range');
 
     const bounds = boundsOf(outline);
     const size = Math.hypot(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
     const gap = distance(pointAt(outline, 0), pointAt(outline, outline.length - 1));
-    const closed = outline.length > 2 && (stroke.closed || (gap <= TOUCHING && gap < NEARLY_CLOSED * size));
+    const closed =
+      outline.length > 2 && (stroke.closed || (gap <= TOUCHING_MM && gap < NEARLY_CLOSED * size));
     return { ...bounds, stroke, order, outline, closed, gap: gap / size };
   });
 }
@@ -55,15 +59,19 @@ const notAPolyline = ({ layer }: Stroke) =>
   );
 
 const holds = (panel: Figure, figure: Placed) => {
-  if (figure.minX < panel.minX - TOUCHING || figure.maxX > panel.maxX + TOUCHING) return false;
-  if (figure.minY < panel.minY - TOUCHING || figure.maxY > panel.maxY + TOUCHING) return false;
+  if (figure.minX < panel.minX - TOUCHING_MM || figure.maxX > panel.maxX + TOUCHING_MM) return false;
+  if (figure.minY < panel.minY - TOUCHING_MM || figure.maxY > panel.maxY + TOUCHING_MM) return false;
   const { outline } = figure;
   const stride = Math.ceil(outline.length / POINTS_TRIED);
-  return outline.every((point, i) => i % stride !== 0 || covers(panel.outline, point, TOUCHING));
+  const tried = outline.filter((_, index) => index % stride === 0);
+  return containsAll(panel.outline, tried, TOUCHING_MM);
 };
 
-/** Finds the panel that holds a figure. Marks come panel by panel, so the search starts from the last. */
-function hostFinder(panels: readonly Figure[]) {
+/**
+ * Makes a function that finds the panel around a figure. Drawings list their marks panel by panel, so each
+ * search starts at the panel that was found last.
+ */
+function panelFinder(panels: readonly Figure[]) {
   let last = 0;
   return (figure: Placed): Figure | undefined => {
     for (let step = 0; step < panels.length; step++) {
@@ -77,20 +85,23 @@ function hostFinder(panels: readonly Figure[]) {
   };
 }
 
-/** The text inside each panel, else its block, else its layer: the first of them to tell all apart. */
+/**
+ * Names the panels by the text inside them, by their blocks or by their layers. It uses the first of these that
+ * gives every panel a different name.
+ */
 function codesOf(
   panels: readonly Figure[],
   labels: Drawing['labels'],
   mmPerUnit: number,
 ): string[] | undefined {
-  const hostOf = hostFinder(panels);
+  const panelAround = panelFinder(panels);
   const texts = new Map<Figure, string>();
   for (const { text, at } of labels) {
     const outline: Outline = [[at[0] * mmPerUnit, at[1] * mmPerUnit]];
-    const host = hostOf({ ...boundsOf(outline), outline });
-    if (host && !texts.has(host)) texts.set(host, text);
+    const panel = panelAround({ ...boundsOf(outline), outline });
+    if (panel && !texts.has(panel)) texts.set(panel, text);
   }
-  // A backslash starts MTEXT formatting and a star an unnamed block; 0 is every drawing's default layer.
+  // These are not names: 0 is the default layer, a star starts an unnamed block, and a backslash or %% is formatting.
   const isName = (name: string) =>
     !/^0?$|^\*|\\|%%/.test(name) && !isGarbled(name) && !textProblem(name, LIMITS.code);
   const namings = [
@@ -106,21 +117,21 @@ const layersOf = (figures: readonly Figure[]) => uniq(figures.map(({ stroke }) =
 const onLayers = (layers: readonly string[]) =>
   `on ${layers.length === 1 ? 'layer' : 'layers'} ${nameSome(layers.map((layer) => `“${layer}”`))}`;
 
-/** Each outermost closed line is a panel. Whatever else could have been one is refused or pointed out. */
+/** Each outermost closed line is a panel. Any other line that might be a panel causes a refusal or a notice. */
 export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; notices: string[] } {
   const figures = figuresOf(drawing.strokes, mmPer(unit));
   const extent = ({ minX, minY, maxX, maxY }: Figure) => (maxX - minX) * (maxY - minY);
   const panels: Figure[] = [];
   const inner: Figure[] = [];
-  const hostOf = hostFinder(panels);
+  const panelAround = panelFinder(panels);
   for (const figure of figures.filter(({ closed }) => closed).sort((a, b) => extent(b) - extent(a))) {
-    if (hostOf(figure)) inner.push(figure);
+    if (panelAround(figure)) inner.push(figure);
     else if (figure.stroke.spline) throw notAPolyline(figure.stroke);
     else checkCount(panels.push(figure));
   }
   panels.sort((a, b) => a.order - b.order);
 
-  const loose = figures.filter((figure) => !figure.closed && !hostOf(figure));
+  const loose = figures.filter((figure) => !figure.closed && !panelAround(figure));
   const unclosed = loose.filter(({ gap }) => gap < NEARLY_CLOSED);
   if (unclosed.length > 0)
     throw new Refusal(`An outline ${onLayers(layersOf(unclosed))} is not closed. Close it and export again.`);

@@ -10,7 +10,7 @@ export interface Cutout {
   outline: Outline;
 }
 
-/** A parsed design file. Its outlines wait for the unit, which a person may correct. */
+/** A parsed design file. Its outlines are worked out later, because the person may correct the unit. */
 export interface Design {
   /** The unit that the file declares or that its program always uses. */
   unit: Unit | undefined;

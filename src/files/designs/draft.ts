@@ -2,34 +2,35 @@ import { mm, NOTHING, type UnitSystem } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { sizeProblems } from '../../domain/validation';
 import { areaOf, boundsOf, type Outline, type Point } from '../../geometry';
+import { loopsAtCrossing } from '../../geometry/crossings';
+import { simplify } from '../../geometry/simplify';
 import { Refusal } from '../input';
 import { type Cutout, tooDetailed } from './design';
-import { loopsAtCrossing, simplify } from './polygons';
 
-/** A point this near, in millimetres, to the line between its neighbours adds nothing. */
-const COLLINEAR = 0.02;
+/** A point is dropped if that changes the outline by no more than this. */
+const COLLINEAR_MM = 0.02;
 const MOST_POINTS = 4000;
-/** Where two hems meet, a cut line may overshoot in a loop. One under this share of the panel is dropped. */
+/** A cut line may overshoot in a small loop where two hems meet. Loops under this share of the area are dropped. */
 const STRAY_LOOP = 0.002;
 const MOST_STRAY_LOOPS = 16;
 
 function withoutStrayLoops({ code, outline }: Cutout): Outline {
-  let rest: Outline = simplify(outline, COLLINEAR);
+  let rest = simplify(outline, COLLINEAR_MM);
   if (rest.length > MOST_POINTS) throw tooDetailed();
   for (let dropped = 0; dropped <= MOST_STRAY_LOOPS; dropped++) {
     const loops = loopsAtCrossing(rest);
     if (!loops) return rest;
     const [stray, main] = loops.sort((a, b) => areaOf(a) - areaOf(b));
     if (areaOf(stray) > STRAY_LOOP * areaOf(main)) break;
-    rest = simplify(main, COLLINEAR);
+    rest = simplify(main, COLLINEAR_MM);
   }
   throw new Refusal(`The outline of ${code} crosses itself. Redraw it as one simple loop and export again.`);
 }
 
-/** Points are kept to 1/80 mm, in which tenths of a millimetre and sixteenths of an inch are both whole. */
+/** Rounds to 1/80 mm, which keeps both tenths of a millimetre and sixteenths of an inch exact. */
 const onGrid = (distance: number) => Math.round(distance * 80) / 80;
 
-/** The panel's width and length are its outline's bounds. */
+/** Makes a panel from an outline. The outline's bounds give the panel's width and length. */
 export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
   const outline = withoutStrayLoops(cutout);
   const { minX, minY, maxX, maxY } = boundsOf(outline);

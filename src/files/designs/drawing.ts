@@ -27,9 +27,9 @@ const AS_DRAWN = scaling(1);
 export interface Stroke {
   vertices: readonly Vertex[];
   closed: boolean;
-  /** Only its control points are known, which show where it is and not its shape. */
+  /** For a spline, the vertices are only control points. They show where it is, but not its shape. */
   spline: boolean;
-  /** From its own coordinates to the drawing's. */
+  /** Converts its own coordinates to the drawing's. */
   matrix: Matrix;
   layer: string;
   colour: number | undefined;

@@ -4,7 +4,7 @@ import { Refusal } from '../input';
 import { cadCutouts } from './cad';
 import { damaged, type Design } from './design';
 import { drawingOf } from './drawing';
-import { soundGroups } from './dxfGroups';
+import { checkedGroups } from './dxfGroups';
 import { sailcutDesign } from './sailcut';
 
 /** The values of `$INSUNITS` that cloth is measured in. */
@@ -26,7 +26,7 @@ function parse(groups: string): IDxf {
 }
 
 export function readDxf(fileName: string, text: string): Design {
-  const dxf = parse(soundGroups(text));
+  const dxf = parse(checkedGroups(text));
   const drawing = drawingOf(dxf);
   if (drawing.strokes.length === 0 && drawing.hiddenLayers.size === 0)
     throw new Refusal('This drawing has no outlines. Export it again with the panels in model space.');

@@ -1,7 +1,7 @@
 import { Refusal } from '../input';
 import { cutShort, damaged } from './design';
 
-/** Records after which dxf-parser loops for ever unless one of these follows. */
+/** dxf-parser loops for ever if a record on the left is not followed by one of those on the right. */
 const MAY_FOLLOW = new Map([
   ['POLYLINE', ['VERTEX', 'SEQEND']],
   ['VERTEX', ['VERTEX', 'SEQEND']],
@@ -11,26 +11,26 @@ const MAY_FOLLOW = new Map([
 
 /** Records that dxf-parser is given under another name. */
 const RENAMED = new Map([
-  // It drops a circle's extrusion, and so its mirroring, but keeps an arc's.
+  // dxf-parser loses the mirroring of a circle, but keeps that of an arc.
   ['CIRCLE', 'ARC'],
-  // It skips these without a word. As faces they are refused as 3D, wherever they are placed.
+  // dxf-parser skips solids silently. Renamed as faces, they reach our reader, which refuses them as 3D.
   ['3DSOLID', '3DFACE'],
   ['MESH', '3DFACE'],
   ['SURFACE', '3DFACE'],
-  // Likewise, and as an empty spline a region is reported as an outline that cannot be read.
+  // It skips regions too. Renamed as splines, they are reported as outlines that cannot be read.
   ['REGION', 'SPLINE'],
 ]);
 
 const isCoordinate = (code: number) => (code >= 10 && code < 60) || (code >= 210 && code < 240);
 
-/** Names, geometry and flags. The rest is of no use here, and some of it upsets dxf-parser. */
+/** Only names, geometry and flags are needed. Some of the other groups make dxf-parser fail. */
 const isWanted = (code: number) => code <= 90 || isCoordinate(code);
 
 /**
- * The groups that dxf-parser reads correctly. Left to itself it hangs on a missing SEQEND, reads `12,5` as
+ * Checks a DXF and rewrites it so that dxf-parser reads it correctly. Otherwise it hangs on a missing SEQEND, reads `12,5` as
  * 12, trusts any vertex count, and loses the vertices of a polyline that numbers them.
  */
-export function soundGroups(text: string): string {
+export function checkedGroups(text: string): string {
   const lines = text.trim().split(/\r\n?|\n/);
   const kept: string[] = [];
   let record = '';
@@ -62,7 +62,7 @@ export function soundGroups(text: string): string {
       throw damaged(`“${value.slice(0, 20)}” on line ${at + 2} is not a number`);
     if (record === 'LWPOLYLINE' && code === 90) verticesDue += Number(value);
     if (record === 'LWPOLYLINE' && code === 10) verticesDue--;
-    // Any other group among the vertices sends dxf-parser back over them, so they go last.
+    // dxf-parser misreads vertices that have other groups among them, so the vertices are moved to the end.
     const isVertex = record === 'LWPOLYLINE' && (code === 10 || code === 20 || code === 42);
     (isVertex ? vertices : kept).push(String(code), value);
   }

@@ -12,7 +12,7 @@ const DXF_START = /^\s*(999\s*[\r\n]|0\s+(SECTION|EOF)\b)/;
 const SAILCUT_XML = /<(!DOCTYPE Sailcut|CSailDoc)/;
 const BINARY_CAD = /^(AutoCAD Binary DXF|AC1\d{3}\0)/;
 
-/** By its name or its first bytes, since a file that is sent on often loses its extension. */
+/** Recognises a design by its name or its first bytes, since a forwarded file often loses its extension. */
 export function isDesign({ name, bytes }: InputFile): boolean {
   const start = decode(bytes.subarray(0, 512));
   return (
@@ -34,7 +34,7 @@ export function openDesign({ name, bytes }: InputFile): Design {
   );
 }
 
-/** Every panel of the designs, or a refusal. `unit` overrules what they declare. */
+/** Returns every panel of the designs, or throws a `Refusal`. `unit` overrules the unit that they declare. */
 export function designPanels(
   designs: readonly Design[],
   unit: Unit | undefined,

@@ -5,6 +5,7 @@ import { numbered } from '../codes';
 import { checkCount, damaged, type Design } from './design';
 import type { Stroke } from './drawing';
 
+/** The DXF colours that Sailcut gives to a panel's two outlines. */
 const CUT_LINE = 1;
 const FINISHED_EDGE = 5;
 /** Sailcut draws a long edge in 20 steps and an end in 6, or in none where the end is a point. */
@@ -13,8 +14,9 @@ const END_STEPS = 6;
 const STEEPEST_TILT = (5 * Math.PI) / 180;
 
 /**
- * The combined DXF turns each cross-cut panel to meet the one below; on the cloth, its bottom seam runs
- * along the roll. Radial panels and a sail's first panel lie by their top seam instead, and are left so.
+ * The angle by which Sailcut has tilted a panel. A DXF of the whole sail tilts each cross-cut panel to meet the
+ * one below, but on the cloth its bottom seam should run along the roll. Radial panels and a sail's first
+ * panel are drawn with their top seam level, and need no correction.
  */
 function tiltOf(finished: readonly Vertex[]): number {
   const topIsLevel = [0, END_STEPS].some((start) => {
@@ -28,7 +30,7 @@ function tiltOf(finished: readonly Vertex[]): number {
   return Math.abs(tilt) <= STEEPEST_TILT ? tilt : 0;
 }
 
-/** Every split file calls its panel 1. The true number, counted from 0, ends the file's name. */
+/** When Sailcut writes a file for each panel, each is called panel 1. The file's name ends in the true index. */
 const splitIndex = (fileName: string) => Number(/\D(\d{1,3})(?: ?\(\d+\))?\.dxf$/i.exec(fileName)?.[1] ?? 0);
 
 /** Sailcut gives each panel a layer, with its cut line and its finished edge in their own colours. */

@@ -1,6 +1,8 @@
 import { mmPer, type UnitSystem } from '../../domain/lengths';
+import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
 import type { Outline, Point } from '../../geometry';
-import { between, extentOf, heartOf, type Cut, type LaidPiece } from './cut';
+import { labelPlaceIn } from '../../geometry/labelPlace';
+import { between } from '../../geometry/stretch';
 
 export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
 
@@ -8,7 +10,7 @@ export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
 export const LAYERS = [
   { name: 'cloth', fill: 'cloth', stroke: 'quiet', width: 0.75 },
   { name: 'pieces', fill: 'piece', stroke: 'line', width: 1 },
-  // Where the drawing breaks off there is no cut, so the line there is painted out and dotted.
+  // The edge where a run ends is not a cut, so its solid line is painted out and replaced with a dotted one.
   { name: 'breaks', stroke: 'cloth', width: 2 },
   { name: 'breaks', stroke: 'quiet', width: 1, dashes: '1 3' },
   { name: 'marks', stroke: 'quiet', width: 1 },
@@ -29,7 +31,7 @@ export interface Words {
   y: number;
   size: number;
   anchor: 'start' | 'middle' | 'end';
-  /** Reads downwards. */
+  /** True when the text is turned to read downwards. */
   turned: boolean;
   ink: Ink;
 }
@@ -51,8 +53,8 @@ export interface Lettering {
 }
 
 /**
- * One stretch of the roll and its place in a drawing. It runs to the right with the measuring edge at the
- * bottom or, `upright`, downwards with that edge on the left. Neither mirrors a piece.
+ * One stretch of the roll and its place in a drawing. It runs to the right, with the edge that is measured from
+ * at the bottom. If it is `upright`, it runs downwards with that edge on the left. Neither way mirrors a piece.
  */
 export interface Run {
   from: number;
@@ -92,7 +94,7 @@ class Pen {
     return tenths(run.y + (run.upright ? point[0] - run.from : -point[1]) * run.scale);
   }
 
-  /** Leaves out points that the eye could not tell from the last. */
+  /** Draws a line, leaving out any point that is too near the one before to be seen. */
   line(layer: Layer['name'], points: Outline, end = '') {
     let path = '';
     let lastX = Infinity;
@@ -133,19 +135,19 @@ class Pen {
     ]);
   }
 
-  /** False if there is no room. */
+  /** Labels a piece, and returns false if there is no room to. */
   label({ label, shortLabel, rotation = 0 }: LaidPiece, outline: Outline): boolean {
     const { scale, upright } = this.run;
     const { smallest } = this.lettering;
-    const { along, across, roomAlong, roomAcross } = heartOf(outline);
+    const { along, across, roomAlong, roomAcross } = labelPlaceIn(outline);
     const letters = label.length * CHARACTER_WIDTH + 0.3;
-    // Only the smallest type may crowd the lines, since the other choice is no label.
+    // The smallest type may come close to the piece's edges, since the piece would otherwise have no label.
     const sizeAcross = (room: number) => Math.max(room * 0.95, Math.min(smallest, room / LINE_HEIGHT));
     const sizeIn = (long: number, tall: number) =>
       Math.min(this.lettering.size, (long * scale) / letters, sizeAcross(tall * scale));
     const [wide, tall] = upright ? [roomAcross, roomAlong] : [roomAlong, roomAcross];
     const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * (sizeIn(wide, tall) < smallest ? 1 : 1.15);
-    // Each size of type costs the renderer a font of its own.
+    // Sizes are whole numbers, because the renderer builds a font for each size.
     const size = Math.floor(turned ? sizeIn(tall, wide) : sizeIn(wide, tall));
     if (size < smallest) return !!shortLabel && this.label({ label: shortLabel, outline, rotation }, outline);
     this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });
@@ -158,7 +160,7 @@ class Pen {
     return true;
   }
 
-  /** Distances from the roll's end along the measuring edge, and the way the grain runs. */
+  /** Draws a tape measure beside the cloth, from the roll's end. It can also show which way the grain runs. */
   tape(namesGrain: boolean) {
     const { from, to, scale, upright } = this.run;
     const { system, size } = this.lettering;
@@ -212,7 +214,7 @@ export function drawRuns(
       const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
       pen.line('pieces', outline, 'z');
       const roomy = Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest * LINE_HEIGHT;
-      // A piece that runs over a fold needs its label on one side only.
+      // A piece that continues in the next run needs a label in only one of them.
       labelled.set(piece, (roomy && pen.label(piece, outline)) || !!labelled.get(piece));
     }
   }

@@ -1,4 +1,4 @@
-import type { Cut } from './cut';
+import type { Cut } from '../../domain/plans/cut';
 import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
 
 export interface Frame {
@@ -8,14 +8,14 @@ export interface Frame {
 
 type Cloth = Pick<Cut, 'rollWidthMm' | 'lengthMm'>;
 
-/** Keeps the outermost lines whole. */
+/** The space around a drawing, which stops its outermost lines from being clipped. */
 export const INSET = 1;
 const MOST_RUNS = 12;
 
-/** Each break has to earn its place by this much more scale. */
+/** The roll is folded into one more run only if that makes the drawing this many times larger. */
 const BREAK_COST = 1.12;
 
-/** Folds a long roll into runs, as a line of text wraps, whichever way shows it largest. */
+/** Folds a long roll into runs, as text wraps into lines. They go across or down, whichever is drawn larger. */
 export function foldInto({ rollWidthMm, lengthMm }: Cloth, frame: Frame, lettering: Lettering) {
   const tape = tapeRoom(lettering);
   const ways = [false, true].flatMap((upright) =>
@@ -43,7 +43,7 @@ export function foldInto({ rollWidthMm, lengthMm }: Cloth, frame: Frame, letteri
   return { runs, scale, height: Math.ceil(upright ? long : wide) };
 }
 
-/** All of the cut, no taller than it needs to be. */
+/** Draws the whole cut, using no more of the frame's height than it needs. */
 export function drawWhole(cut: Cut, frame: Frame, lettering: Lettering): Drawing {
   const { runs, height } = foldInto(cut, frame, lettering);
   return drawRuns(cut, runs, { width: frame.width, height }, lettering);

@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import { covers, extentOf, type Cut } from './cut';
+import { extentOf, type Cut } from '../../domain/plans/cut';
+import { containsAll } from '../../geometry/containment';
 import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
 import { foldInto, INSET, type Frame } from './views';
 
@@ -23,10 +24,10 @@ export interface Move {
 /** At the closest, the narrowest piece is this many lines of text wide, which is room for any label. */
 const CLOSEST_LINES = 14;
 
-/** How much closer a button or a tap goes. */
+/** The factor by which a button or a tap zooms in. */
 export const STEP = 2;
 
-/** Looks at one cut through a frame. A null zoom is the whole cut, folded to fit. */
+/** Zooms and pans one cut within a frame. A null zoom shows the whole cut, folded to fit. */
 export class Lens {
   readonly upright: boolean;
   private readonly folded: Run[];
@@ -53,13 +54,14 @@ export class Lens {
     return this.upright ? [dy / scale, dx / scale] : [dx / scale, -dy / scale];
   }
 
-  /** From the centre to the frame's edge, along and across. */
+  /** How much cloth lies between the frame's centre and its edge, along and across the roll. */
   private reach(scale: number): [number, number] {
     const [along, across] = this.onCloth(this.frame.width / 2, this.frame.height / 2, scale);
     return [along, Math.abs(across)];
   }
 
-  private kept({ scale, along, across }: Zoom): Zoom {
+  /** Moves a zoom back so that the frame stays on the cloth. */
+  private clamped({ scale, along, across }: Zoom): Zoom {
     const [ahead, aside] = this.reach(scale);
     const within = (at: number, from: number, to: number, half: number) =>
       to - from <= 2 * half ? (from + to) / 2 : clamp(at, from + half, to - half);
@@ -81,7 +83,7 @@ export class Lens {
 
   private runOf(zoom: Zoom): Run {
     const { upright, frame, cut } = this;
-    const { scale, along, across } = this.kept(zoom);
+    const { scale, along, across } = this.clamped(zoom);
     const [ahead] = this.reach(scale);
     const [from, to] = [Math.max(0, along - ahead), Math.min(cut.lengthMm, along + ahead)];
     const [start, edge] = [(from - along) * scale, across * scale];
@@ -89,42 +91,45 @@ export class Lens {
     return { from, to, upright, scale, x: frame.width / 2 + x, y: frame.height / 2 + y };
   }
 
-  /** The cloth under the fingers stays under them. */
+  /** Applies a pinch or a drag, so that the cloth under the fingers stays under them. */
   moved(zoom: Zoom | null, { x, y, dx, dy, factor }: Move): Zoom | null {
     const scale = Math.min(this.most, (zoom?.scale ?? this.least) * factor);
     if (scale <= this.least * 1.001) return null;
     const [along, across] = this.clothAt(x, y, zoom);
     const [ahead, aside] = this.onCloth(x + dx - this.frame.width / 2, y + dy - this.frame.height / 2, scale);
-    return this.kept({ scale, along: along - ahead, across: across - aside });
+    return this.clamped({ scale, along: along - ahead, across: across - aside });
   }
 
-  /** Centres on a tap and goes a step closer, or as many as the piece there needs for its label. */
+  /** Centres on a tap and zooms in by one step, or by as many as it takes to show the tapped piece's label. */
   tapped(zoom: Zoom | null, x: number, y: number): Zoom {
     const [along, across] = this.clothAt(x, y, zoom);
-    const piece = this.cut.pieces.find((each) => covers(each, [along, across]));
+    const piece = this.cut.pieces.find((each) => {
+      const { minX, maxX } = extentOf(each);
+      return minX <= along && along <= maxX && containsAll(each.outline, [[along, across]]);
+    });
     for (let scale = (zoom?.scale ?? this.least) * STEP; ; scale *= STEP) {
-      const closer = this.kept({ scale: Math.min(scale, this.most), along, across });
+      const closer = this.clamped({ scale: Math.min(scale, this.most), along, across });
       if (scale >= this.most || !piece || !this.draw(closer).unlabelled.includes(piece)) return closer;
     }
   }
 
-  /** From the whole, it starts at the roll's end, where the cutting does. */
+  /** Zooms by a button. Zooming in from the whole cut goes to the roll's end, where cutting starts. */
   scaled(zoom: Zoom | null, factor: number): Zoom | null {
     const from = zoom ?? { scale: this.least, along: 0, across: this.cut.rollWidthMm / 2 };
     const scale = Math.min(this.most, from.scale * factor);
     if (scale <= this.least * 1.001) return null;
-    return this.kept({ ...from, scale, along: this.canPage(zoom, -1) ? from.along : 0 });
+    return this.clamped({ ...from, scale, along: this.canPage(zoom, -1) ? from.along : 0 });
   }
 
   canZoomIn = (zoom: Zoom | null) => !zoom || zoom.scale < this.most;
 
-  /** Most of a frame further along the roll, or back. */
+  /** Moves forwards or back along the roll by most of a frame. */
   paged(zoom: Zoom, way: 1 | -1): Zoom {
-    return this.kept({ ...zoom, along: this.kept(zoom).along + way * 1.5 * this.reach(zoom.scale)[0] });
+    return this.clamped({ ...zoom, along: this.clamped(zoom).along + way * 1.5 * this.reach(zoom.scale)[0] });
   }
 
   canPage(zoom: Zoom | null, way: 1 | -1): boolean {
-    return !!zoom && Math.abs(this.paged(zoom, way).along - this.kept(zoom).along) * zoom.scale > 1;
+    return !!zoom && Math.abs(this.paged(zoom, way).along - this.clamped(zoom).along) * zoom.scale > 1;
   }
 
   draw(zoom: Zoom | null): Drawing {

@@ -2,7 +2,7 @@ import {
   boundsOf,
   placeBounds,
   placeOutline,
-  TOLERANCE_MM,
+  LAYOUT_TOLERANCE_MM,
   type Bounds,
   type Placement,
 } from '../../geometry';
@@ -12,9 +12,6 @@ import { runToEnd, type Coroutine } from '../work';
 import { contactOf, type Edge, edgesOf } from './edges';
 
 const { maxPiecesCached } = SCHEDULE;
-
-/** A search may use up `TOLERANCE_MM` at each of a few roundings, so the check allows ten times as much. */
-const TOLERANCE = 10 * TOLERANCE_MM;
 
 interface PlacedPiece extends Bounds {
   index: number;
@@ -31,7 +28,7 @@ export class LayoutChecker {
 
   constructor(
     private readonly problem: Problem,
-    private readonly tolerance = TOLERANCE,
+    private readonly tolerance = LAYOUT_TOLERANCE_MM,
   ) {}
 
   /** What is wrong with the layout, or null when nothing is. */

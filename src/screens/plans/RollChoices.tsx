@@ -1,13 +1,12 @@
-import { sortBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { clothKey, describeRoll } from '../../domain/cloth';
-import { areaOfRectangle, formatNeed, formatStock, excess, type Length } from '../../domain/lengths';
+import { describeRoll } from '../../domain/cloth';
+import { formatNeed, formatStock, excess, type Length } from '../../domain/lengths';
+import { inOrderOfChoice, wideEnough } from '../../domain/plans/choices';
 import { layingKey, type PlanOptions } from '../../domain/plans/options';
 import { clothAreaOfAll } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
-import { wideEnough } from '../../stores/plans/choices';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
 import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
 import { Filters, NoMatches } from '../common/Filters';
@@ -43,7 +42,7 @@ function Verdict({ roll, estimate }: { roll: RollToPlan; estimate?: Estimate }) 
 
 const idOf = (roll: RollToPlan) => roll.id;
 
-/** The rolls and offcuts that are wide enough. The shortest that may do comes first, to use up ends. */
+/** The rolls and offcuts that are wide enough. Each shows what the panels would take from it. */
 export const RollChoices = observer(function RollChoices(props: RollChoicesProps) {
   const { panels, rolls, options, current, onPick } = props;
   const { system } = useUnits();
@@ -53,23 +52,17 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
   const area = useMemo(() => clothAreaOfAll(panels), [panels]);
   useEffect(() => estimates.compare(wide), [estimates, wide]);
 
-  const [sought, currentCloth] = [searchKey(search), current && clothKey(current.roll)];
+  const sought = searchKey(search);
   const rows = wide
     .filter((roll) => roll.searchKey.includes(sought))
     .map((roll) => {
       const likeCurrent = current && layingKey(roll) === layingKey(current.roll);
-      const glance = estimates.of(roll);
+      const quick = estimates.of(roll);
       const length = likeCurrent ? current.length : undefined;
-      const estimate = glance && length ? { ...glance, length } : glance;
-      return { ...roll, estimate, otherCloth: !!current && clothKey(roll) !== currentCloth };
+      const estimate = quick && length ? { ...quick, length } : quick;
+      return { ...roll, estimate };
     });
-  // By area rather than by the estimates, so that no row moves under a thumb as they arrive.
-  const enough = (roll: RollToPlan) => areaOfRectangle(roll.width, roll.room) >= area;
-  const ordered = sortBy(rows, [
-    (roll) => Number(roll.otherCloth),
-    (roll) => Number(!enough(roll)),
-    (roll) => (enough(roll) ? roll.room : -roll.room),
-  ]);
+  const ordered = inOrderOfChoice(rows, area, current?.roll);
   const narrow = rolls.length - wide.length;
 
   return (

@@ -1,12 +1,11 @@
 import type { PlanDetail } from '../../data/queries/plans';
-import { cutLength, fitsAcross } from '../../domain/calculators';
 import { shortCodesOf, type JobPanel } from '../../domain/codes';
-import { toMm, totalOf, type Length } from '../../domain/lengths';
+import { toMm, type Length } from '../../domain/lengths';
+import { extentOf, type Cut, type LaidPiece, type PlacedPanel } from '../../domain/plans/cut';
 import { cutLineOf } from '../../domain/plans/cutLine';
+import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
-import { layRows, lengthOfRows } from '../../domain/rows';
-import { extentOf, type Cut, type LaidPiece } from '../../files/diagram/cut';
-import { areaOf, placeOutline, type Outline, type Placement } from '../../geometry';
+import { areaOf, placeOutline } from '../../geometry';
 import { PAUSE, type Work } from './slices';
 
 type Named = PlanPanel & JobPanel;
@@ -16,12 +15,11 @@ export interface PlanDiagram extends Cut {
   pieces: (LaidPiece & { panel: Named })[];
   length: Length;
   coveredMm2: number;
-  /** What the same panels would take without a plan. Null if one only fits when it is turned. */
-  unplanned: { inRows: Length; oneByOne: Length } | null;
+  unplanned: Unplanned | null;
 }
 
 export function* diagramOf(
-  laid: readonly { panel: Named; outline: Outline; placement: Placement }[],
+  laid: readonly PlacedPanel<Named>[],
   { rollWidth, length }: { rollWidth: Length; length: Length },
 ): Work<PlanDiagram> {
   const panels = laid.map(({ panel }) => panel);
@@ -33,13 +31,11 @@ export function* diagramOf(
     const piece = { panel, label, outline: placeOutline(outline, placement), rotation: placement.rotation };
     pieces.push(piece);
     coveredMm2 += areaOf(outline);
-    // Measured here, between frames, so that the drawing finds it done.
+    // The bounds are worked out here, between frames, and are remembered for the drawing.
     yield extentOf(piece);
   }
   yield PAUSE;
-  const unplanned = panels.every((panel) => fitsAcross(panel, rollWidth))
-    ? { inRows: lengthOfRows(layRows(panels, rollWidth)), oneByOne: totalOf(panels, cutLength) }
-    : null;
+  const unplanned = unplannedLengths(panels, rollWidth);
   // Showing the diagram is a long stretch too.
   yield PAUSE;
   return { rollWidthMm: toMm(rollWidth), lengthMm: toMm(length), length, pieces, coveredMm2, unplanned };

@@ -4,10 +4,10 @@ import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import type { Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey } from '../../domain/plans/options';
+import { nextRoll, takeWhatFits } from '../../domain/plans/split';
 import type { Layout } from '../../planner';
 import { diagramOf, type PlanDiagram } from './diagram';
 import { inSlices, PAUSE, type Work } from './slices';
-import { nextRoll, takeWhatFits } from './split';
 import { RollSearch } from './rollSearch';
 
 /** How long one round of search lasts on each roll. Rectangles settle much sooner than shapes. */
@@ -38,7 +38,7 @@ function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search
 
 /** A search that is being watched: its best layout on each roll, and how far along it is. */
 export class Planning {
-  /** Those of the request before, until `ready`. */
+  /** Until `ready` is true, these are still the parts of the previous request. */
   parts: Part[] = [];
   ready = false;
   searching = false;
@@ -48,7 +48,7 @@ export class Planning {
   progress = 0;
 
   private request: Request | null = null;
-  /** All the panels on the first roll. It outlives a change to the spare rolls alone. */
+  /** The search that lays all the panels on the first roll. It is kept when only the spare rolls change. */
   private whole: Search | null = null;
   private spreadOver: { roll: RollToPlan; search: Search }[] | null = null;
   private running = new AbortController();
@@ -90,7 +90,7 @@ export class Planning {
     if (!signal.aborted) this.show({ searching: false });
   };
 
-  /** What is on show stays, so that Save saves what was seen. */
+  /** Stops and keeps the layout that is on show, so that Save stores what the person saw. */
   stop = (): void => {
     this.running.abort();
     this.show({ searching: false });

@@ -2,8 +2,8 @@ import { mm, toMm } from '../../domain/lengths';
 import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
 import { layOut, plan } from '../../../test/plans';
 import { checkRecords } from '../../data/queries/check';
-import { groupsOf } from './choices';
 import { inches } from '../../../test/lengths';
+import { groupsOf } from '../../domain/plans/choices';
 
 const TALL = { width: mm(700), length: mm(4000) };
 const SHORT = { width: mm(700), length: mm(2000) };

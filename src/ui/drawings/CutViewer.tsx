@@ -5,7 +5,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo, useMemo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { formatCount } from '../../domain/lengths';
-import type { Cut } from '../../files/diagram/cut';
+import type { Cut } from '../../domain/plans/cut';
 import { Lens, STEP, type Zoom } from '../../files/diagram/zoom';
 import { IconButton } from '../Button';
 import { Text } from '../Text';

@@ -1,21 +1,23 @@
 import { minBy, partition, sortBy } from 'es-toolkit/array';
-import type { RollToPlan } from '../../data/queries/plans';
-import { clothKey } from '../../domain/cloth';
-import { mm, toMm, type Length } from '../../domain/lengths';
-import type { CutOrder } from '../../domain/plans/cutOrder';
-import { tooWideFor, type PlanPanel } from '../../domain/plans/options';
-import { layRows, lengthOfRows } from '../../domain/rows';
-import { codeKey } from '../../domain/text';
-import { extentOf, type Cut } from '../../files/diagram/cut';
 import { boundsOf, placeBounds, TOLERANCE_MM, type Placement } from '../../geometry';
-import type { RollSearch } from './rollSearch';
+import { clothKey } from '../cloth';
+import { mm, toMm, type Length } from '../lengths';
+import { layRows, lengthOfRows } from '../rows';
+import { codeKey } from '../text';
+import { extentOf, type Cut, type PlacedPanel } from './cut';
+import type { CutOrder } from './cutOrder';
+import { tooWideFor, type PlanPanel } from './options';
+import type { PlanRoll } from './room';
 
-/** The pieces of a layout that end within `room`, with as many more as rows after them will hold. */
+/**
+ * Divides a layout that is too long for its roll. It takes the pieces that end within `room`, and then as many
+ * more as will fit in simple rows after them.
+ */
 export function takeWhatFits<Panel extends PlanPanel>(
-  { order, problem, laid }: RollSearch<Panel>,
+  { order, laid }: { order: CutOrder<Panel>; laid: readonly PlacedPanel<Panel>[] },
   room: Length,
 ) {
-  const { width, gap = 0, margin = 0 } = problem;
+  const [width, gap, margin] = [toMm(order.cloth.width), toMm(order.options.gap), toMm(order.options.margin)];
   const end = toMm(room) + TOLERANCE_MM;
   const boxes = laid.map((each) => ({ ...each, ...placeBounds(boundsOf(each.outline), each.placement) }));
   const [within, beyond] = partition(boxes, ({ maxX }) => maxX <= end);
@@ -38,20 +40,30 @@ export function takeWhatFits<Panel extends PlanPanel>(
   return { taken, left, layout: { placements: taken.flatMap((panel) => places.get(panel) ?? []), length } };
 }
 
-/** The length that holds the pieces which run past `room`. It exceeds the shortfall, as no panel spans two rolls. */
+/**
+ * The length of new cloth that would hold the pieces which run past `room`. It can be more than the shortfall,
+ * because a panel cannot be cut from two rolls.
+ */
 export function lengthToOrder({ pieces, lengthMm }: Cut, room: Length): Length {
   const over = pieces.map(extentOf).filter(({ maxX }) => maxX > toMm(room) + TOLERANCE_MM);
   return mm(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), toMm(room)));
 }
 
 /** The other rolls of this cloth that have something free. */
-export function sameCloth(roll: RollToPlan, rolls: readonly RollToPlan[]) {
+export function sameCloth<Roll extends PlanRoll>(roll: PlanRoll, rolls: readonly Roll[]) {
   const key = clothKey(roll);
   return rolls.filter((other) => other.id !== roll.id && other.room > 0 && clothKey(other) === key);
 }
 
-/** Keeps to the dye lot if it can, and then takes the shortest roll that will surely do, or else the longest. */
-export function nextRoll(first: RollToPlan, spare: readonly RollToPlan[], rest: Omit<CutOrder, 'cloth'>) {
+/**
+ * Chooses the roll for the panels that are left over. It keeps to the first roll's dye lot if it can. It takes
+ * the shortest roll that holds them in simple rows, or the longest roll if none does.
+ */
+export function nextRoll<Roll extends PlanRoll>(
+  first: PlanRoll,
+  spare: readonly Roll[],
+  rest: Omit<CutOrder, 'cloth'>,
+) {
   const { panels, options } = rest;
   const wide = spare.filter((roll) => !tooWideFor(panels, roll, options).length);
   const sameLot = wide.filter((roll) => codeKey(roll.dyeLot ?? '') === codeKey(first.dyeLot ?? ''));
