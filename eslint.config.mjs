@@ -6,31 +6,31 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
-/** What each folder of src may import from the others. Screens may also name the types of `data`. */
+/**
+ * What each folder of src may import from the others, from the bottom layer up. A file or subfolder is named
+ * where a layer needs only that part of another.
+ */
 const LAYERS = {
   geometry: [],
+  notes: [],
   domain: ['geometry'],
   planner: ['geometry'],
   patterns: ['geometry', 'domain'],
   files: ['geometry', 'domain', 'patterns'],
-  notes: ['domain'],
-  platform: ['domain', 'files'],
-  data: ['geometry', 'domain', 'planner', 'patterns', 'files', 'platform'],
-  stores: ['geometry', 'domain', 'planner', 'patterns', 'files', 'notes', 'platform', 'data'],
-  ui: ['geometry', 'domain', 'patterns', 'files', 'platform'],
-  screens: [
-    'geometry',
-    'domain',
-    'planner',
-    'patterns',
-    'files',
-    'notes',
-    'platform',
-    'data',
-    'stores',
-    'ui',
+  // Picking, printing and pinching need the largest backup, the page's margin and the type of a pinch.
+  platform: ['domain', 'files/backup.ts', 'files/printedPage.ts', 'files/diagram/zoom.ts'],
+  data: [
+    ...['geometry', 'domain', 'patterns', 'platform'],
+    // A layout is checked before it is stored, but no search runs here.
+    ...['planner/check', 'planner/types.ts'],
+    // Backups and the summary are read from the database a part at a time.
+    ...['files/backup.ts', 'files/progress.ts', 'files/summary/source.ts'],
   ],
-  navigation: ['domain', 'platform', 'stores', 'ui', 'screens'],
+  stores: ['geometry', 'domain', 'planner', 'patterns', 'files', 'platform', 'data'],
+  ui: ['geometry', 'domain', 'patterns', 'files/diagram', 'platform'],
+  // Screens may name the types of `data`, but the DATA rule below stops them from calling it.
+  screens: ['geometry', 'notes', 'domain', 'patterns', 'files', 'platform', 'data', 'stores', 'ui'],
+  navigation: ['platform', 'ui', 'screens'],
 };
 
 const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
@@ -44,6 +44,7 @@ const NODE = { regex: `^(node:.*|${builtinModules.join('|')})$`, message: 'A pho
 const REACT = { regex: '^(@react|react|mobx-react|formik)', message: 'This layer knows no React.' };
 const EXPO = { regex: '^(@?expo|mobx)', message: 'This layer is plain TypeScript.' };
 const DATABASE = { regex: '^(drizzle-orm|expo-sqlite)', message: 'Only src/data touches the database.' };
+const CLIPPER = { regex: '^clipper2-ts', message: 'Only src/geometry calls clipper2.' };
 const DATA = { regex: '^(\\.\\./)+data(/|$)', allowTypeImports: true, message: 'Go through a store.' };
 const RAW_TEXT = {
   regex: '^react-native(-gesture-handler)?$',
@@ -56,7 +57,7 @@ const ALERT = { regex: '^react-native$', importNames: ['Alert'], message: 'It do
 const ban = (files, ...patterns) => ({
   files: [files],
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [NODE, ALERT, ...patterns] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [NODE, ALERT, CLIPPER, ...patterns] }] },
 });
 
 const named = (message, ...names) => names.map((name) => ({ name, message }));
@@ -141,7 +142,12 @@ export default defineConfig(
     },
   },
   ban('src/**', RAW_TEXT, DATABASE),
-  ban('src/{geometry,domain,planner,patterns,files}/**', REACT, EXPO, DATABASE),
+  ban('src/{domain,planner,patterns,files}/**', REACT, EXPO, DATABASE),
+  {
+    files: ['src/geometry/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NODE, REACT, EXPO, DATABASE] }] },
+  },
   ban('src/data/**', REACT),
   ban('src/platform/**', RAW_TEXT),
   ban('src/ui/**', RAW_TEXT, DATABASE),

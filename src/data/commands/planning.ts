@@ -15,7 +15,8 @@ import {
 } from '../../domain/plans/options';
 import { shareByArea } from '../../domain/shares';
 import { countOf, nameSome } from '../../domain/text';
-import { checkLayout, type Layout } from '../../planner';
+import { checkLayout } from '../../planner/check';
+import type { Layout } from '../../planner/types';
 import { among, insertAll, updateAll } from '../bulk';
 import { withRoom, type PanelToPlan } from '../queries/plans';
 import { panels, planPieces, plans, type Roll } from '../schema';
