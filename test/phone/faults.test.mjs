@@ -29,6 +29,6 @@ testOn(['ios'], 'a control that is covered, or off the screen, cannot be pressed
 
 testOn(['android'], 'a roll that does not match its ledger fails the check of the records', (app, phone) => {
   addRoll(app, 'Mesh 150', '150 cm', '20 m');
-  rowsOf(phone, 'update rolls set remaining_length_mm = remaining_length_mm / 2');
+  rowsOf(phone, 'update rolls set remaining_length_nm = remaining_length_nm / 2');
   assert.throws(() => assertRecordsAreSound(app), /Mesh 150/);
 });

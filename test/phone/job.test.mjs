@@ -32,7 +32,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
   assert.equal(app.all('button', 'Show it all').length, 0);
   app.press('Print');
   const sheet = app.until('the share sheet', () => phone.shared[0]);
-  assert.match(fs.readFileSync(sheet, 'utf8'), /Cut sheet: Café shade.*6\.06\sm/s);
+  assert.match(fs.readFileSync(sheet, 'utf8'), /Cut sheet: Café shade.*6,060\smm/s);
 
   app.press('Cut these');
   app.press('Cut 5 panels');

@@ -48,8 +48,8 @@ export function rowsOf(phone, source) {
 
 /** By SQLite's checks, by adding up each roll's ledger, and by the app's own check. */
 export function assertRecordsAreSound(app) {
-  const unbalanced = `select label from rolls where remaining_length_mm <>
-    original_length_mm + (select total(delta_mm) from yardage_adjustments where roll_id = rolls.id)`;
+  const unbalanced = `select label from rolls where remaining_length_nm <>
+    original_length_nm + (select coalesce(sum(delta_nm), 0) from yardage_adjustments where roll_id = rolls.id)`;
   assert.deepEqual(rowsOf(app.phone, 'pragma integrity_check'), [['ok']]);
   assert.deepEqual(rowsOf(app.phone, 'pragma foreign_key_check'), []);
   assert.deepEqual(rowsOf(app.phone, unbalanced), []);
