@@ -90,13 +90,15 @@ test.each([
   expect(readLog()).toMatch(/Running a command\n[^]*(TypeError|CHECK constraint failed: code_length)/);
 });
 
-test('a slow command shows that it is at work, until it ends', async () => {
+test('a slow command shows that it is at work, and no earlier Undo can be pressed until it ends', async () => {
   const loft = await afterDelete();
   let release;
   void loft.database.read(() => new Promise((resolve) => (release = resolve)));
   await fireEvent.press(await find('button', 'Mark as cut, P1'));
   await find('progressbar', 'Working');
+  expect(await find('button', 'Undo')).toBeDisabled();
   await act(() => release());
   await find('button', 'Mark as sewn, P1');
+  expect(await find('button', 'Undo')).toBeEnabled();
   expect(screen.queryByRole('progressbar', { name: 'Working' })).toBeNull();
 });

@@ -59,7 +59,7 @@ function createRunner(
   async function run<Value>(command: Command<Value>, onProblem = showProblem): Promise<Done<Value> | null> {
     if (running) return null;
     running = true;
-    const ending = await carryOut(command, onProblem).finally(() => (running = false));
+    const ending = await toast.pauseUndo(carryOut(command, onProblem)).finally(() => (running = false));
     return typeof ending === 'string' ? null : ending;
   }
 

@@ -22,7 +22,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
 const useToaster = () => useRequired(ToastContext, 'UiProvider');
 
-export const useToast: () => Pick<Toaster, 'show' | 'offerUndo' | 'withdrawOffers' | 'dismiss'> = useToaster;
+export const useToast: () => Pick<
+  Toaster,
+  'show' | 'offerUndo' | 'pauseUndo' | 'withdrawOffers' | 'dismiss'
+> = useToaster;
 
 function Card({ tone = 'neutral', children }: { tone?: Tone; children: ReactNode }) {
   const styles = useStyles();
@@ -31,7 +34,7 @@ function Card({ tone = 'neutral', children }: { tone?: Tone; children: ReactNode
 }
 
 interface LineProps extends Pick<Toast, 'message' | 'detail'> {
-  action?: Action & { name?: string };
+  action?: Action & { name?: string; disabled?: boolean };
   onDismiss?: () => void;
 }
 
@@ -51,7 +54,13 @@ function Line({ message, detail, action, onDismiss }: LineProps) {
           ) : null}
         </View>
         {action && (
-          <Touch filled aria-label={action.name} onPress={action.onPress} style={styles.action}>
+          <Touch
+            filled
+            aria-label={action.name}
+            disabled={action.disabled}
+            onPress={action.onPress}
+            style={styles.action}
+          >
             <Text variant="label" color="onFill">
               {action.label}
             </Text>
@@ -83,7 +92,7 @@ function Message({ toast }: { toast: Toast }) {
   );
 }
 
-function EarlierOffers({ offers }: { offers: readonly UndoOffer[] }) {
+function EarlierOffers({ offers, disabled }: { offers: readonly UndoOffer[]; disabled: boolean }) {
   const styles = useStyles();
   const { accept, prolongOffers } = useToaster();
   const [listed, setListed] = useState(false);
@@ -100,7 +109,7 @@ function EarlierOffers({ offers }: { offers: readonly UndoOffer[] }) {
         <Line
           key={index}
           message={offer.message}
-          action={{ label: 'Undo', name: `Undo: ${offer.message}`, onPress: () => accept(offer) }}
+          action={{ label: 'Undo', name: `Undo: ${offer.message}`, disabled, onPress: () => accept(offer) }}
         />
       ));
   return (
@@ -118,16 +127,17 @@ export function Toasts() {
   const styles = useStyles();
   const toaster = useToaster();
   const [toast, offers] = [useExternalState(toaster.toast), useExternalState(toaster.offers)];
+  const disabled = useExternalState(toaster.pauses) > 0;
   const newest = offers.at(-1);
   return (
     <View role="status" aria-live="polite" style={styles.region}>
       {toast && <Message toast={toast} />}
       {newest && (
         <Card tone={newest.tone}>
-          {offers.length > 1 && <EarlierOffers offers={offers.slice(0, -1)} />}
+          {offers.length > 1 && <EarlierOffers offers={offers.slice(0, -1)} disabled={disabled} />}
           <Line
             {...newest}
-            action={{ label: 'Undo', onPress: () => toaster.accept(newest) }}
+            action={{ label: 'Undo', disabled, onPress: () => toaster.accept(newest) }}
             // With one cross on show, a tap meant for the message cannot throw an Undo away.
             onDismiss={toast ? undefined : toaster.withdrawOffers}
           />

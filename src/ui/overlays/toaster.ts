@@ -29,6 +29,7 @@ export function createToaster() {
   const toast = createExternalState<Toast | null>(null);
   /** Oldest first. */
   const offers = createExternalState<readonly UndoOffer[]>([]);
+  const pauses = createExternalState(0);
   let toastTimer: ReturnType<typeof setTimeout> | undefined;
   /** An offer has no timer while its undo is running. */
   const offerTimers = new Map<UndoOffer, ReturnType<typeof setTimeout>>();
@@ -79,6 +80,12 @@ export function createToaster() {
     else startTimer(offer);
   }
 
+  /** Until a command has ended, a tap on Undo would be meant for it, and would undo the one before. */
+  function pauseUndo<Value>(work: Promise<Value>): Promise<Value> {
+    pauses.set(pauses.get() + 1);
+    return work.finally(() => pauses.set(pauses.get() - 1));
+  }
+
   /** Gives the person the whole time again, to read the list. */
   const prolongOffers = () => offers.get().filter(stopTimer).forEach(startTimer);
 
@@ -89,7 +96,19 @@ export function createToaster() {
     withdrawOffers();
   }
 
-  return { toast, offers, show, dismissToast, offerUndo, accept, prolongOffers, withdrawOffers, dismiss };
+  return {
+    toast,
+    offers,
+    pauses,
+    pauseUndo,
+    show,
+    dismissToast,
+    offerUndo,
+    accept,
+    prolongOffers,
+    withdrawOffers,
+    dismiss,
+  };
 }
 
 export type Toaster = ReturnType<typeof createToaster>;
