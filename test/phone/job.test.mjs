@@ -50,7 +50,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
   app.open('Projects', 'Café shade');
   app.sees('5 / 5 sewn', 'Used | 6.06 m', 'Due | 19 Mar 2027');
   app.open('Cloth', 'Mesh 150');
-  app.sees('13.94 m');
+  app.sees('13,940 mm remaining');
   assertRecordsAreSound(app);
 });
 
