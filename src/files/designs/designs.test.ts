@@ -240,6 +240,7 @@ describe('refusals', () => {
     ['a missing SEQEND', dxf([polyline(WEDGE).slice(0, 2), SQUARE]), 'not finished'],
     ['a wrong vertex count', dxf([SQUARE]).replace('90\n4', '90\n999999999'), 'miscounts'],
     ['a decimal comma', dxf([SQUARE]).replace('1000', '1000,5'), 'not a number'],
+    ['a point too far away to work with', dxf([lwpolyline(box(0, 0, 1e306, 500)), SQUARE]), 'out of range'],
     ['a wrong unit', dxf([SQUARE], { units: 6 }), 'Check the unit'],
     ['2,001 panels', dxf(many), 'more than 2,000 panels'],
   ])('%s', (_, text, message) => expect(() => read(text)).toThrow(message));
