@@ -22,6 +22,14 @@ describe('simplifying', () => {
     expect(simplify(points(outline), 0.02)).toEqual(rectangle(90, 50));
   });
 
+  test('keeps every tooth of a very long saw, without running out of stack', () => {
+    const saw = Array.from({ length: 16_000 }, (_, step) => [
+      step / 5,
+      (step % 2 ? 1 : -1) * (1 + step / 50),
+    ]);
+    expect(simplify([...saw, [4000, 0], [4000, 900], [0, 900]], 0.02)).toHaveLength(16_003);
+  });
+
   test('keeps a finely drawn curve within the tolerance', () => {
     const at = (angle) => [1000 * Math.cos(angle), 1000 * Math.sin(angle)];
     const circle = simplify(

@@ -1,13 +1,26 @@
 import { ramerDouglasPeuckerD } from 'clipper2-ts';
 import { maxBy } from 'es-toolkit/array';
-import { distance, type Outline, type Point } from './outline';
+import { distance, pointAt, type Outline, type Point } from './outline';
 
-/** Simplifies an open line, and leaves off its last point. */
+/** Clipper may recurse once for each point, so longer lines are halved to keep it from overflowing the stack. */
+const MOST_POINTS_AT_ONCE = 2000;
+
+/** Simplifies a line, and leaves off its last point. */
 function simplifyLine(line: Outline, tolerance: number): Point[] {
-  const path = line.map((point) => ({ x: point[0], y: point[1] }));
-  // Clipper returns a line of under five points as it is. Copies of the first point make up the number.
-  const padded = [...path.slice(0, 1), ...path.slice(0, 1), ...path.slice(0, 1), ...path];
-  return ramerDouglasPeuckerD(padded, tolerance)
+  const first = pointAt(line, 0);
+  const splitAt = (index: number) =>
+    [line.slice(0, index + 1), line.slice(index)].flatMap((part) => simplifyLine(part, tolerance));
+
+  // Clipper needs a line with two different ends, so a loop is split at its furthest point.
+  if (distance(first, pointAt(line, line.length - 1)) === 0) {
+    const furthest = line.indexOf(maxBy(line, (point) => distance(first, point)) ?? first);
+    return furthest > 0 ? splitAt(furthest) : [];
+  }
+  if (line.length > MOST_POINTS_AT_ONCE) return splitAt(line.length >> 1);
+
+  // Clipper returns a line of under five points unchanged, so copies of the first point make up the number.
+  const path = [first, first, first, ...line].map((point) => ({ x: point[0], y: point[1] }));
+  return ramerDouglasPeuckerD(path, tolerance)
     .slice(0, -1)
     .map(({ x, y }) => [x, y]);
 }
@@ -17,13 +30,10 @@ function simplifyLine(line: Outline, tolerance: number): Point[] {
  * moves, so the outline never grows wider or longer.
  */
 export function simplify(outline: Outline, tolerance: number): Outline {
-  if (outline.length === 0) return outline;
-  // The method keeps both ends of a line, so the outline is opened at two points that are sure to be corners.
-  const first = outline.reduce((best, point) =>
-    (point[0] - best[0] || point[1] - best[1]) < 0 ? point : best,
-  );
-  const start = outline.indexOf(first);
-  const ring = [...outline.slice(start), ...outline.slice(0, start), first];
-  const furthest = ring.indexOf(maxBy(ring, (point) => distance(first, point)) ?? first);
-  return [ring.slice(0, furthest + 1), ring.slice(furthest)].flatMap((half) => simplifyLine(half, tolerance));
+  // The first point is always kept, so the loop starts from the lowest leftmost one, which must be a corner.
+  const start = outline.reduce((best, point, index) => {
+    const corner = pointAt(outline, best);
+    return (point[0] - corner[0] || point[1] - corner[1]) < 0 ? index : best;
+  }, 0);
+  return simplifyLine([...outline.slice(start), ...outline.slice(0, start + 1)], tolerance);
 }

@@ -241,6 +241,7 @@ describe('refusals', () => {
     ['a wrong vertex count', dxf([SQUARE]).replace('90\n4', '90\n999999999'), 'miscounts'],
     ['a decimal comma', dxf([SQUARE]).replace('1000', '1000,5'), 'not a number'],
     ['a point too far away to work with', dxf([lwpolyline(box(0, 0, 1e306, 500)), SQUARE]), 'out of range'],
+    ['an outline that is one point', dxf([lwpolyline(box(5, 5, 0, 0))]), 'Check the unit'],
     ['a wrong unit', dxf([SQUARE], { units: 6 }), 'Check the unit'],
     ['2,001 panels', dxf(many), 'more than 2,000 panels'],
   ])('%s', (_, text, message) => expect(() => read(text)).toThrow(message));
