@@ -32,7 +32,12 @@ export const pressProps: typeof Phone.pressProps = (onPress) => ({
 export const ignoreRelease: typeof Phone.ignoreRelease = () => {
   const over = new AbortController();
   const options = { capture: true, signal: over.signal };
-  addEventListener('click', (event) => (event.stopPropagation(), over.abort()), options);
+  function ignore(click: UIEvent) {
+    // A click that a screen reader makes has no `detail`, and is meant.
+    if (click.detail > 0) click.stopPropagation();
+    over.abort();
+  }
+  addEventListener('click', ignore, options);
   for (const next of ['pointerdown', 'keydown']) addEventListener(next, () => over.abort(), options);
 };
 
