@@ -60,3 +60,47 @@ export const onCloth = (width, system = 'metric') => ({
   clothWidths: { body: width, patches: width, pockets: width, tapes: width },
   system,
 });
+
+/** Every way in which an assembly's cloths fail to fit the roll or each other. */
+export function faultsOfCloths(cloths, clothWidthMm) {
+  const seams = Map.groupBy(
+    cloths.flatMap(({ pattern }) => pattern.edges.filter(({ name }) => name.startsWith('Seam '))),
+    ({ name }) => name,
+  );
+  const unmatched = [...seams].filter(
+    ([, sides]) =>
+      sides.length !== 2 || abs(lengthOfLine(sides[0].points) - lengthOfLine(sides[1].points)) > 1,
+  );
+  const where = (fault, fails) =>
+    cloths.filter(({ pattern }) => fails(pattern)).map(({ code }) => `${code} ${fault}`);
+  const misses = (pattern) => (edge) =>
+    // Near a corner, the nearest cut line may be the next edge's.
+    lengthOfLine(edge.points) > 600 &&
+    gapToRing(pattern.cutLine, middleOf(edge.points)) > edge.allowanceMm + 0.2;
+  return [
+    ...unmatched.map(([name]) => `${name} does not match`),
+    ...where('is too wide', (pattern) => cutSize(pattern)[1] > clothWidthMm + 5e-7),
+    ...where('has a loop', (pattern) => crossesItself(pattern.cutLine)),
+    ...where('has too much allowance', (pattern) => pattern.edges.some(misses(pattern))),
+    ...where('has too little allowance', ({ edges, cutLine }) => {
+      const least = min(...edges.map((edge) => edge.allowanceMm));
+      return edges.some(({ points }) => points.some((point) => gapToRing(cutLine, point) < least - 0.2));
+    }),
+  ];
+}
+
+export const finishedArea = (pieces) =>
+  pieces.reduce((sum, piece) => sum + areaInside(finishedLine(piece.pattern)), 0);
+
+export function heron(a, b, c) {
+  const s = (a + b + c) / 2;
+  return Math.sqrt(s * (s - a) * (s - b) * (s - c));
+}
+
+/** The area between a chord and an arc of that depth: negative for a hollow. */
+export function segmentArea(chord, depth) {
+  if (!depth) return 0;
+  const radius = (chord ** 2 / 4 + depth ** 2) / (2 * abs(depth));
+  const angle = 2 * Math.asin(chord / (2 * radius));
+  return (Math.sign(depth) * radius ** 2 * (angle - Math.sin(angle))) / 2;
+}

@@ -1,5 +1,6 @@
 import { FillRule, union } from 'clipper2-ts';
 import { maxBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import { boundsOf } from './bounds';
 import { partsInside } from './clip';
 import { fromClipperPath, STEPS_PER_MM, toClipperPath } from './clipperPaths';
@@ -14,6 +15,9 @@ export interface Side {
   to: Point;
   by: number;
 }
+
+/** Less than a pencil line. */
+const UNSEEN_MM = 0.1;
 
 /** Clipper rounds its points, so a coordinate that lands beside an exact one is put back on it. */
 const snapped = (value: number, exact: readonly number[]) =>
@@ -54,6 +58,11 @@ function cornerBetween(before: Side, after: Side): Point[] {
     const fits = -past < distance(before.from, corner) / 2 && -short < distance(corner, after.to) / 2;
     // Otherwise the line loops back through the corner, and the union removes the loop.
     return isNear && fits ? [mitre] : [end, corner, start];
+  }
+  // Along a curve, the crown must stand out by exactly the allowance, or a piece that just fits would not.
+  if (before.by === after.by && distance(corner, mitre) - after.by < UNSEEN_MM) {
+    const held = (axis: 0 | 1) => clamp(mitre[axis], corner[axis] - after.by, corner[axis] + after.by);
+    return [[held(0), held(1)]];
   }
   if (isNear) return [mitre];
   // Sides that are nearly in line would meet a long way off, so the grown line steps from one to the other.
@@ -101,8 +110,12 @@ function growUnevenly(sides: readonly Side[]): Outline {
   const line = corners.flat();
   const path = toClipperPath(line);
   const exact = new Map(path.map(({ x, y }, index) => [`${x} ${y}`, line[index]]));
+  const { minX, minY, maxX, maxY } = boundsOf(line);
+  const restored = ([x, y]: Point): Point => [snapped(x, [minX, maxX]), snapped(y, [minY, maxY])];
   const loops = union([path], FillRule.Positive).map((loop) =>
-    fromClipperPath(loop).map((point, index) => exact.get(`${loop[index]?.x} ${loop[index]?.y}`) ?? point),
+    fromClipperPath(loop).map(
+      (point, index) => exact.get(`${loop[index]?.x} ${loop[index]?.y}`) ?? restored(point),
+    ),
   );
   return maxBy(loops, areaOf) ?? line;
 }

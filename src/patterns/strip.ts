@@ -1,5 +1,13 @@
 import { range } from 'es-toolkit/math';
-import { formatAllowance, formatSize, mm, times, toMm, type Length } from '../domain/lengths';
+import {
+  formatAllowance,
+  formatSize,
+  mm,
+  times,
+  toMm,
+  type Length,
+  type UnitSystem,
+} from '../domain/lengths';
 import type { Pattern } from '../domain/pattern';
 import {
   allowanceProblem,
@@ -8,7 +16,7 @@ import {
   panelLengthProblem,
   widthProblem,
 } from '../domain/validation';
-import type { Maker, Piece } from './assembly';
+import type { Impossible, Maker, Piece } from './assembly';
 import { firstProblem, impossible, sizeProblem } from './measurements';
 import { rawEdge, rectangleAt, rectanglePattern, seamEdge } from './rectangles';
 
@@ -28,10 +36,13 @@ const MOST_PIECES = 100;
 const countPieces = ({ length, longestPiece, seam }: StripInputs) =>
   longestPiece === null || length <= longestPiece ? 1 : Math.ceil((length - seam) / (longestPiece - seam));
 
+const cutLengthOf = (strip: StripInputs) =>
+  toMm(strip.seam) + (toMm(strip.length) - toMm(strip.seam)) / countPieces(strip);
+
 /** The fewest pieces that make the strip, all cut to one length so that they lie side by side on the roll. */
 export function stripPatterns(strip: StripInputs): Pattern[] {
   const count = countPieces(strip);
-  const cut = toMm(strip.length) / count + (toMm(strip.seam) * (count - 1)) / count;
+  const cut = cutLengthOf(strip);
   const endAt = (join: number) =>
     join === 0 || join === count
       ? rawEdge(join ? 'End' : 'Start')
@@ -48,36 +59,39 @@ export function stripPatterns(strip: StripInputs): Pattern[] {
   });
 }
 
-export const makeStrip: Maker<StripInputs> = (strip, setting) => {
-  const { width, length, longestPiece, seam } = strip;
-  const { system } = setting;
-  const problem = firstProblem([
-    ['width', 'Width', widthProblem(width, system)],
-    ['length', 'Total length', lengthProblem(length, LIMITS.longestRoll, 'size', system)],
-    [
-      'longestPiece',
-      'Longest piece',
-      longestPiece === null ? undefined : panelLengthProblem(longestPiece, system),
-    ],
-    ['seam', 'Overlap', allowanceProblem(seam, system)],
-  ]);
-  if (problem) return problem;
-  if (longestPiece !== null && longestPiece < length && longestPiece <= 2 * seam)
+export function joinProblem(strip: StripInputs, system: UnitSystem): Impossible | undefined {
+  const { length, longestPiece, seam } = strip;
+  if (longestPiece === null) return undefined;
+  const wrong = firstProblem([['longestPiece', 'Longest piece', panelLengthProblem(longestPiece, system)]]);
+  if (wrong || length <= longestPiece) return wrong;
+  if (longestPiece <= 2 * seam)
     return impossible(
       'The longest piece must be more than twice the overlap of a join.',
       'longestPiece',
       'seam',
     );
-  const count = countPieces(strip);
-  if (count > MOST_PIECES)
-    return impossible(
-      `That is more than ${MOST_PIECES} pieces. Make the longest piece longer.`,
-      'longestPiece',
-      'length',
-    );
+  return countPieces(strip) > MOST_PIECES
+    ? impossible(
+        `That is more than ${MOST_PIECES} pieces. Make the longest piece longer.`,
+        'longestPiece',
+        'length',
+      )
+    : undefined;
+}
+
+export const makeStrip: Maker<StripInputs> = (strip, setting) => {
+  const { width, length, seam } = strip;
+  const { system } = setting;
+  const problem =
+    firstProblem([
+      ['width', 'Width', widthProblem(width, system)],
+      ['length', 'Total length', lengthProblem(length, LIMITS.longestRoll, 'size', system)],
+      ['seam', 'Overlap', allowanceProblem(seam, system)],
+    ]) ?? joinProblem(strip, system);
+  if (problem) return problem;
 
   // Joined end to end it would be drawn as a hair, so the pieces are drawn one under another.
-  const cut = (toMm(length) + (count - 1) * toMm(seam)) / count;
+  const [count, cut] = [countPieces(strip), cutLengthOf(strip)];
   const [across, pitch] = [toMm(width), 1.5 * toMm(width)];
   const pieces = stripPatterns(strip).map((pattern, index): Piece => ({
     code: `Strip ${index + 1}`,
