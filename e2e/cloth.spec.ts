@@ -35,8 +35,8 @@ test("a job hears when it would take another job's cloth, and can undo the cut",
   await expect(app.row('P1')).toContainText('Marked');
   await app.open('Cloth', 'Canvas');
   await expect(app.text('10,000 mm remaining')).toBeVisible();
-  await expect(app.row('Job A')).toContainText('7.00 m');
-  await expect(app.row('Job B')).toContainText('Short 1.00 m');
+  await expect(app.row('Job A')).toContainText('7,000 mm');
+  await expect(app.row('Job B')).toContainText('Short 1,000 mm');
 });
 
 test('the ten panels that the yield tool promises are cut together, and come back only together', async ({

@@ -29,10 +29,10 @@ async function importSail(page, app) {
 
 /** Resolves to the millimetres that the saved plan takes. */
 async function savePlan(app) {
-  await expect(app.text(/^3\.\d\d\sm/)).toBeVisible();
+  await expect(app.text(/^3,\d{3}\smm/)).toBeVisible();
   await app.press('Save plan');
   await expect(app.heading('Cut plan')).toBeVisible();
-  const [, exact] = /([\d,]+)\smm/.exec(await app.text(/^3\.\d\d\sm.*\smm/).innerText());
+  const [, exact] = /([\d,]+)\smm/.exec(await app.text(/^3,\d{3}\smm/).innerText());
   return Number(exact.replace(',', ''));
 }
 

@@ -1,15 +1,5 @@
-import { desc, eq, max, sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
-import {
-  formatAllowance,
-  formatNeed,
-  formatStock,
-  minus,
-  NOTHING,
-  plus,
-  times,
-  type Length,
-} from '../../domain/lengths';
+import { eq, max, sql, type SQL } from 'drizzle-orm';
+import { formatAllowance, formatNeed, formatStock, NOTHING, plus, type Length } from '../../domain/lengths';
 import type { EntryReason } from '../../domain/records';
 import { isLow, isSliver, jobsLeftShort, NOT_ENOUGH, type Take } from '../../domain/stock';
 import { insertAll } from '../bulk';
@@ -66,30 +56,18 @@ export async function post(tx: Transaction, roll: Roll, postings: readonly Posti
 }
 
 /** Entries are never taken back. For an undo, each one that `entryIds` selects gets its opposite, last first. */
-export async function reverseEntries(tx: Transaction, entryIds: SQL): Promise<void> {
-  const written = await tx.db
-    .select()
-    .from(entries)
-    .where(sql`${entries.id} in (${entryIds})`)
-    .orderBy(desc(entries.entryNo));
-  for (const [rollId, onRoll] of Object.entries(groupBy(written, (entry) => entry.rollId))) {
-    const last = await lastEntryNo(tx, rollId);
-    await insertAll(
-      tx.db,
-      entries,
-      onRoll.map((entry, index) => ({
-        ...entry,
-        id: tx.newId(),
-        entryNo: last + 1 + index,
-        delta: times(entry.delta, -1),
-        originalDelta: times(entry.originalDelta, -1),
-        balance: minus(entry.balance, plus(entry.delta, entry.originalDelta)),
-        reason: ({ Cut: 'Revert', Revert: 'Cut', Manual: 'Manual' } as const)[entry.reason],
-        note: entry.reason === 'Manual' && entry.note ? `Undo: ${entry.note}` : 'Undo',
-        createdAt: tx.now,
-      })),
-    );
-  }
+export async function reverseEntries({ db, now }: Transaction, entryIds: SQL): Promise<void> {
+  await db.run(sql`
+    insert into yardage_adjustments (id, roll_id, entry_no, delta_nm, original_delta_nm, balance_nm, reason, note,
+      panel_id, panel_code, project_name, created_at)
+    select id || '/undo', roll_id,
+      (select max(entry_no) from yardage_adjustments where roll_id = entry.roll_id)
+        + row_number() over (partition by roll_id order by entry_no desc),
+      -delta_nm, -original_delta_nm, balance_nm - delta_nm - original_delta_nm,
+      case reason when 'Cut' then 'Revert' when 'Revert' then 'Cut' else reason end,
+      iif(reason = 'Manual' and note is not null, 'Undo: ' || note, 'Undo'),
+      panel_id, panel_code, project_name, ${now}
+    from yardage_adjustments as entry where id in (${entryIds})`);
 }
 
 export function refuseOvercut({ system }: Transaction, roll: Roll, length: Length, field?: string): void {

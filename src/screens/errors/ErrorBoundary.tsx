@@ -1,12 +1,14 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ComponentProps, type ReactNode } from 'react';
 import { forgetAddress } from '../../platform/address';
 import { describeError, logError } from '../../platform/log';
 import { Button, EmptyState, More, Screen, Text } from '../../ui';
 import { ShareLogButton } from './ShareLogButton';
 
-function ErrorScreen({ details, onBack }: { details: string; onBack: () => void }) {
+type Actions = Pick<ComponentProps<typeof Screen>, 'actions'>;
+
+function ErrorScreen({ details, onBack, actions }: Actions & { details: string; onBack: () => void }) {
   return (
-    <Screen title="Sail Loft" footer={<Button label="Back to the loft" onPress={onBack} />}>
+    <Screen title="Sail Loft" actions={actions} footer={<Button label="Back to the loft" onPress={onBack} />}>
       <EmptyState
         icon="warning"
         title="This screen couldn't be shown"
@@ -22,7 +24,7 @@ function ErrorScreen({ details, onBack }: { details: string; onBack: () => void 
 }
 
 /** Stands in for the screens when one of them throws while it is drawn. The records stay open. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { details: string | null }> {
+export class ErrorBoundary extends Component<Actions & { children: ReactNode }, { details: string | null }> {
   override state: { details: string | null } = { details: null };
 
   static getDerivedStateFromError = (error: unknown) => ({ details: describeError(error) });
@@ -39,6 +41,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { details:
 
   override render() {
     const { details } = this.state;
-    return details === null ? this.props.children : <ErrorScreen details={details} onBack={this.goBack} />;
+    return details === null ? (
+      this.props.children
+    ) : (
+      <ErrorScreen details={details} onBack={this.goBack} actions={this.props.actions} />
+    );
   }
 }

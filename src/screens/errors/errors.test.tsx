@@ -6,6 +6,7 @@ import * as files from '../../platform/files';
 import { readLog } from '../../platform/log';
 import { writeLogText } from '../../platform/logStorage';
 import { logUncaughtErrors } from '../../platform/uncaught';
+import * as today from '../common/useToday';
 import * as status from '../../ui/status';
 
 beforeEach(() => {
@@ -40,6 +41,17 @@ test('a screen that throws gives its details, the log to share, and a way back t
   await press('Back to the loft');
   await press('Projects', 'tab');
   await find('button', /^Heron/);
+});
+
+test('a backup can still be made when the dashboard itself throws', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(today, 'useToday').mockImplementation(() => {
+    throw new RangeError('No day');
+  });
+  await render(<App />);
+  await sees("This screen couldn't be shown");
+  await press('Settings');
+  await find('button', 'Back up');
 });
 
 test("an uncaught error is logged before React Native's own handler ends the app", () => {

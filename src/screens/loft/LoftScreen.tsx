@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
+import type { ComponentProps } from 'react';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
@@ -26,6 +27,7 @@ import { useLoft, useWatched } from '../common/loft';
 import { RollItem } from '../common/RollItem';
 import { useToday } from '../common/useToday';
 import { TheWeek } from './TheWeek';
+import { ErrorBoundary } from '../errors/ErrorBoundary';
 
 /** Two stand side by side on a tablet. */
 const COLUMN_WIDTH = 360;
@@ -111,16 +113,12 @@ function ProjectCounts({ projects }: Dashboard) {
   );
 }
 
-export const LoftScreen = observer(function LoftScreen() {
+const Overview = observer(function Overview({ actions }: Pick<ComponentProps<typeof Screen>, 'actions'>) {
   const go = useGo();
   const live = useWatched(useLoft().dashboard(useToday()));
   const loft = live.value;
   return (
-    <Screen
-      title="Loft"
-      wide={!!loft?.totalPanels}
-      actions={[{ label: 'Settings', icon: 'settings', onPress: () => go.navigate('Settings') }]}
-    >
+    <Screen title="Loft" wide={!!loft?.totalPanels} actions={actions}>
       {live.failed && <ReadFailure live={live} />}
       {loft && (
         <Columns least={COLUMN_WIDTH}>
@@ -147,3 +145,14 @@ export const LoftScreen = observer(function LoftScreen() {
     </Screen>
   );
 });
+
+/** It has a boundary of its own, so that Settings and its backups can be reached even if the dashboard is faulty. */
+export function LoftScreen() {
+  const go = useGo();
+  const actions = [{ label: 'Settings', icon: 'settings' as const, onPress: () => go.navigate('Settings') }];
+  return (
+    <ErrorBoundary actions={actions}>
+      <Overview actions={actions} />
+    </ErrorBoundary>
+  );
+}
