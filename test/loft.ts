@@ -3,6 +3,8 @@ import * as commands from '../src/data/commands';
 import { Database } from '../src/data/database';
 import * as queries from '../src/data/queries';
 import { questionKey } from '../src/domain/outcome';
+import { boundsOf, rectangle } from '../src/geometry';
+import { withAllowances } from '../src/patterns/allowances';
 import { SQLiteDatabase } from './expoSqlite';
 
 export const projectDraft = (changes = {}) => ({
@@ -45,6 +47,50 @@ export const panelDraft = (changes = {}) => ({
   rollId: null,
   ...changes,
 });
+
+/** An edge's allowances run near side, far end, far side, near end. */
+export function rectangularPattern(along, across, allowances = [10, 40, 10, 10], marks = []) {
+  const corners = rectangle(along, across);
+  const edges = ['Near', 'Head', 'Far', 'Foot'].map((name, index) => ({
+    name,
+    finish: allowances[index] > 20 ? 'hem' : 'seam',
+    allowanceMm: allowances[index],
+    points: [corners[index], corners[(index + 1) % 4]],
+  }));
+  return withAllowances(edges, marks);
+}
+
+/** An assembly whose `pieces` give each code a pattern, or the length of one that is 1,000 mm wide and hemmed. */
+export function assemblyDraft({
+  pieces = { C1: 2000, C2: 2000 },
+  rollId = null,
+  tapes = rollId,
+  ...changes
+}) {
+  const cloth = (id) => ({ rollId: id, width: mm(1500) });
+  const made = Object.entries(pieces).map(([code, pattern], index) => ({
+    code,
+    part: code.startsWith('Tape') ? 'tapes' : 'body',
+    pattern: pattern.edges ? pattern : rectangularPattern(pattern, 1000),
+    place: rectangle(2000, 1000).map(([x, y]) => [x, y + 1000 * index]),
+  }));
+  return {
+    kind: 'test',
+    title: 'Awning',
+    inputs: {
+      lengths: Object.fromEntries(made.map(({ code, pattern }) => [code, boundsOf(pattern.cutLine).maxX])),
+    },
+    cloths: { body: cloth(rollId), patches: cloth(rollId), pockets: cloth(rollId), tapes: cloth(tapes) },
+    made: {
+      ok: true,
+      pieces: made,
+      drawing: { guides: [], labels: [], dimensions: [] },
+      facts: [],
+      notices: [],
+    },
+    ...changes,
+  };
+}
 
 export const EVERYTHING = { offset: 0, limit: 100_000 };
 
@@ -109,6 +155,12 @@ export async function openLoft({
     addRoll: async (changes) => (await must('addRolls', [rollDraft(changes)])).value[0],
     addPanels,
     addPanel: async (projectId, changes) => (await addPanels(projectId, 1, changes))[0],
+    addAssembly: async (projectId, changes) =>
+      (await must('saveAssembly', assemblyDraft({ projectId, ...changes }))).value,
+    async panelsOf(assemblyId) {
+      const { panels } = await read('makerStart', { assemblyId });
+      return Promise.all(panels.map(({ id }) => read('panelDetail', id)));
+    },
     roll: (id) => read('rollDetail', id),
     panel: (id) => read('panelDetail', id),
     project: (id) => read('projectDetail', id),

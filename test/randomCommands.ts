@@ -2,7 +2,7 @@ import { mm, toMm } from '../src/domain/lengths';
 import { PROJECT_STATUSES } from '../src/domain/records';
 import { questionKey } from '../src/domain/outcome';
 import * as commands from '../src/data/commands';
-import { panelDraft, projectDraft, rollDraft } from './loft';
+import { assemblyDraft, panelDraft, projectDraft, rectangularPattern, rollDraft } from './loft';
 import { inches } from './lengths';
 
 /** Chooses `[name, ...arguments]` for a command of any kind. Some are refused, as a stale screen's would be. */
@@ -44,7 +44,22 @@ export function randomCommand({ native }, random, undoTokens = []) {
   const { originalLength: _, remainingLength: __, ...rollFields } = rollDraft({ label: roll.label });
   const batchId = () => oneOf(ids(`select batch_id as id from cuts where roll_id = '${roll.id}' order by 1`));
 
+  const assembly = oneOf(rows('select id, project_id as projectId from assemblies order by id'));
+  const pieces = () =>
+    Object.fromEntries(
+      ['C1', 'C2', 'P3', 'Tape']
+        .filter(() => random() < 0.8)
+        .map((code) => [code, oneOf([900, 900, 1200, rectangularPattern(500, 400, [13, 13, 13, 13])])]),
+    );
+  const saving = (changes) => [
+    'saveAssembly',
+    assemblyDraft({ projectId, pieces: pieces(), rollId: oneOf([roll.id, roll.id, null]), ...changes }),
+  ];
+
   const weighted = [
+    [3, () => saving({ replaces: oneOf([undefined, some('Marked')[0]]) })],
+    [assembly ? 6 : 0, () => saving(assembly)],
+    [assembly ? 1 : 0, () => ['deleteAssembly', assembly.id]],
     [10, () => ['addLikePanels', projectId, panel(), oneOf([1, 1, 2, 5])]],
     [1, () => ['addPanels', projectId, [panel(), panel()]]],
     [3, () => ['updatePanel', some()[0] ?? '', projectId, panel()]],

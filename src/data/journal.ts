@@ -1,6 +1,7 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import {
+  assemblies,
   cuts,
   entries,
   panels,
@@ -44,6 +45,7 @@ export function journalled(table: SQLiteTable) {
 /** In the order that deleted rows can be put back. */
 export const JOURNALLED = [
   projects,
+  assemblies,
   panels,
   cuts,
   rolls,

@@ -58,6 +58,14 @@ async function expectReservedToBeItsParts(loft, { panels, projects, reservations
   }
 }
 
+/** Every Marked panel of an assembly, however it came to be Marked, is a piece as it was last saved. */
+function expectPiecesAsSaved({ assemblies, panels }) {
+  for (const panel of panels.filter(({ assembly_id: id, status }) => id && status === 'Marked')) {
+    const { lengths } = JSON.parse(assemblies.find(({ id }) => id === panel.assembly_id).inputs);
+    expect((panel.length_nm + 2 * panel.seam_allowance_nm) / 1e6).toBe(lengths[panel.piece]);
+  }
+}
+
 const succeeded = new Set();
 
 test.each(SEEDS)('random commands keep the rules, from seed %i', async (seed) => {
@@ -83,6 +91,7 @@ test.each(SEEDS)('random commands keep the rules, from seed %i', async (seed) =>
     } else if (outcome.undoToken) tokens.push(outcome.undoToken);
 
     expectLedgerToBalance(after, before);
+    expectPiecesAsSaved(after);
     await expectReservedToBeItsParts(loft, after);
     expect([command, await loft.database.read(checkRecords())]).toEqual([command, []]);
     before = after;

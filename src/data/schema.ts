@@ -9,6 +9,7 @@ import {
   uniqueIndex,
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
+import type { PartCloth, Remake } from '../domain/assemblies';
 import { toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
 import {
   ENTRY_REASONS,
@@ -22,6 +23,8 @@ import {
 } from '../domain/records';
 import type { Shape } from '../domain/shape';
 import { LIMITS } from '../domain/validation';
+import type { Point } from '../geometry';
+import type { AssemblyDrawing, Part } from '../patterns/assembly';
 
 const rule = (name: string, condition: string) => check(name, sql.raw(condition));
 const between = (column: string, least: number, most: number | string) =>
@@ -135,6 +138,28 @@ export const rolls = sqliteTable(
   ],
 );
 
+/** Something that a maker turned into panels, with all that is needed to draw it and to make it again. */
+export const assemblies = sqliteTable(
+  'assemblies',
+  {
+    id: id(),
+    projectId: belongsTo('project_id', () => projects.id),
+    /** Names its maker. */
+    kind: text('kind').notNull(),
+    name: text('name').notNull(),
+    /** Comes before each piece's code, so that two assemblies of one kind can share a project. */
+    codePrefix: text('code_prefix').notNull(),
+    inputs: text('inputs', { mode: 'json' }).notNull(),
+    cloths: text('cloths', { mode: 'json' }).notNull().$type<Record<Part, PartCloth>>(),
+    drawing: text('drawing', { mode: 'json' })
+      .notNull()
+      .$type<AssemblyDrawing & { places: { piece: string; outline: Point[] }[] }>(),
+    createdAt: whole('created_at'),
+    updatedAt: whole('updated_at'),
+  },
+  (t) => [index('assemblies_by_project').on(t.projectId), index('assemblies_latest').on(t.kind, t.updatedAt)],
+);
+
 export const panels = sqliteTable(
   'panels',
   {
@@ -159,11 +184,16 @@ export const panels = sqliteTable(
     lengthMm: nearestMm('length'),
     seamAllowanceMm: nearestMm('seam_allowance'),
     cutLengthMm: nearestMm('cut_length'),
+    assemblyId: pointsAt('assembly_id', () => assemblies.id),
+    /** Its code in its assembly, which stays the same if the panel is renamed. */
+    piece: text('piece'),
+    remake: text('remake', { mode: 'json' }).$type<Remake>(),
   },
   (t) => [
     uniqueIndex('panels_by_code').on(t.projectId, t.sortKey),
     index('panels_by_status').on(t.projectId, t.status, t.sortKey),
     index('panels_by_roll').on(t.rollId, t.cutAt).where(known('roll_id')),
+    uniqueIndex('panels_by_piece').on(t.assemblyId, t.piece).where(known('assembly_id')),
     index('panels_by_cut_day').on(t.cutAt).where(known('cut_at')),
     index('panels_by_sewn_day').on(t.sewnAt).where(known('sewn_at')),
     filled('code', LIMITS.code),
@@ -353,6 +383,7 @@ export const backupState = sqliteTable(
 
 export type Project = typeof projects.$inferSelect;
 export type Roll = typeof rolls.$inferSelect;
+export type StoredAssembly = typeof assemblies.$inferSelect;
 export type Panel = typeof panels.$inferSelect;
 export type Entry = typeof entries.$inferSelect;
 export type Cut = typeof cuts.$inferSelect;

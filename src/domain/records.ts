@@ -11,6 +11,8 @@ export const PROJECT_TYPES = [
   'Cover',
   'Other',
 ] as const;
+/** The types that are asked for a luff, a foot and a leech. */
+export const SAIL_TYPES: readonly ProjectType[] = ['Mainsail', 'Jib', 'Genoa', 'Spinnaker'];
 export const PROJECT_STATUSES = ['Lofted', 'Measured', 'Sewn'] as const;
 export const PANEL_STATUSES = ['Marked', 'Cut', 'Sewn'] as const;
 export const MATERIALS = ['Dacron', 'Sunbrella', 'Laminate', 'Nylon', 'Mesh', 'Other'] as const;

@@ -4,7 +4,7 @@ import { areaWithAllowance } from './calculators';
 import { areaOfRectangle, minus, mm, plus, squareMm, toMm, toSquareMm } from './lengths';
 import type { Area, Length } from './lengths';
 import type { PanelDraft } from './records';
-import { outlineOf } from './shape';
+import { finishedLineOf, outlineOf } from './shape';
 
 /**
  * Shares in proportion to the weights, in whole millimetres that add up exactly. The largest remainders
@@ -31,12 +31,14 @@ export function apportion(total: Length, weights: readonly number[]): Length[] {
 type Sized = Pick<PanelDraft, 'width' | 'length' | 'seamAllowance' | 'shape'>;
 
 /** The area inside the panel's own outline, without its allowance. */
-export const trueArea = (panel: Omit<Sized, 'seamAllowance'>) => squareMm(areaOf(outlineOf(panel)));
+export const trueArea = (panel: Omit<Sized, 'seamAllowance'>) =>
+  squareMm(areaOf(panel.shape?.kind === 'pattern' ? finishedLineOf(panel.shape.pattern) : outlineOf(panel)));
 
-/** What the panel covers with its allowance. For a shape it is an estimate, which errs on the small side. */
+/** What the panel covers with its allowance. For a shape with one allowance it is an estimate, which errs on the small side. */
 export function clothArea(panel: Sized): Area {
   const bounds = areaWithAllowance(panel);
-  return panel.shape ? (bounds * trueArea(panel)) / areaOfRectangle(panel.width, panel.length) : bounds;
+  if (!panel.shape) return bounds;
+  return (bounds * squareMm(areaOf(outlineOf(panel)))) / areaOfRectangle(panel.width, panel.length);
 }
 
 export const clothAreaOfAll = (panels: readonly Sized[]): Area =>

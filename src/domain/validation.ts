@@ -2,6 +2,7 @@ import { isDay } from './days';
 import { formatLength, formatMillimetres, formatStock, mm, toMm } from './lengths';
 import type { Length, LengthKind, UnitSystem } from './lengths';
 import type { PanelDraft, PanelSize, ProjectDraft, RollDraft, Settings } from './records';
+import { outlineOf } from './shape';
 
 /** Forms, file imports, commands and the schema all take their limits from here. */
 export const LIMITS = {
@@ -131,14 +132,17 @@ export const sizeProblems = (size: PanelSize, system: UnitSystem) =>
     seamAllowance: allowanceProblem(size.seamAllowance, system),
   });
 
-function shapeProblem({ shape, width, length }: PanelDraft): string | undefined {
+function shapeProblem({ shape, width, length, seamAllowance }: PanelDraft): string | undefined {
   if (shape?.kind === 'taper')
     return shape.endWidth > 0 && shape.endWidth < width
       ? undefined
       : 'The narrow end must be greater than 0 and less than the width';
-  if (shape?.kind !== 'imported') return undefined;
-  const inside = shape.points.every(([x, y]) => x >= 0 && mm(x) <= length && y >= 0 && mm(y) <= width);
-  return inside && shape.points.length >= 3 ? undefined : 'The outline does not match the width and length';
+  if (!shape || shape.kind === 'triangle') return undefined;
+  if (shape.kind === 'pattern' && seamAllowance)
+    return 'A pattern has its own allowances, and takes no other';
+  const points = outlineOf({ shape, width, length });
+  const inside = points.every(([x, y]) => x >= 0 && mm(x) <= length && y >= 0 && mm(y) <= width);
+  return inside && points.length >= 3 ? undefined : 'The outline does not match the width and length';
 }
 
 export const panelProblems = (draft: PanelDraft, system: UnitSystem) =>

@@ -17,6 +17,8 @@ function pathsOf(tab: Tab) {
 const RECORDS: Partial<Record<string, { name: keyof Routes; param: string }>> = {
   EditProject: { name: 'Project', param: 'id' },
   ImportPanels: { name: 'Project', param: 'projectId' },
+  MakePanels: { name: 'Project', param: 'projectId' },
+  NewAssembly: { name: 'Project', param: 'projectId' },
   EditRoll: { name: 'Roll', param: 'id' },
   EditPanel: { name: 'Panel', param: 'id' },
 };

@@ -35,6 +35,22 @@ const ImportRollsScreen = loadOnDemand(
   () => import('../screens/imports/ImportRollsScreen'),
   'screen',
 );
+const makers = () => import('../screens/makers');
+const MakePanelsScreen = loadOnDemand<'MakePanelsScreen', ScreenProps<'MakePanels'>>(
+  'MakePanelsScreen',
+  makers,
+  'screen',
+);
+const NewAssemblyScreen = loadOnDemand<'NewAssemblyScreen', ScreenProps<'NewAssembly'>>(
+  'NewAssemblyScreen',
+  makers,
+  'screen',
+);
+const EditAssemblyScreen = loadOnDemand<'EditAssemblyScreen', ScreenProps<'EditAssembly'>>(
+  'EditAssemblyScreen',
+  makers,
+  'screen',
+);
 const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
 const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
 const NotesScreen = loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen');
@@ -56,6 +72,24 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   ImportPanels: {
     getComponent: () => ImportPanelsScreen,
     path: 'projects/:projectId/import',
+    home: 'Projects',
+    task: true,
+  },
+  MakePanels: {
+    getComponent: () => MakePanelsScreen,
+    path: 'projects/:projectId/make',
+    home: 'Projects',
+    task: true,
+  },
+  NewAssembly: {
+    getComponent: () => NewAssemblyScreen,
+    path: 'projects/:projectId/make/:kind',
+    home: 'Projects',
+    task: true,
+  },
+  EditAssembly: {
+    getComponent: () => EditAssemblyScreen,
+    path: 'assemblies/:id',
     home: 'Projects',
     task: true,
   },

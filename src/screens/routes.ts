@@ -11,6 +11,10 @@ export type Routes = {
   Project: { id: string };
   EditProject: { id: string };
   ImportPanels: { projectId: string };
+  MakePanels: { projectId: string };
+  /** `kind` names a maker. */
+  NewAssembly: { projectId: string; kind: string };
+  EditAssembly: { id: string };
   /** A project's Marked panels, those of an earlier plan, or a selection with commas between its ids. */
   NewPlan: { projectId?: string; planId?: string; panelIds?: string } | undefined;
   Plan: { id: string };

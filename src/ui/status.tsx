@@ -30,14 +30,14 @@ export function StatusMark({ status, color }: { status: Status; color?: ColorNam
   );
 }
 
-export function StatusChip({ status }: { status: Status }) {
+export function StatusChip({ status, count }: { status: Status; count?: string }) {
   const styles = useStyles();
   const { ink, tint } = TONES[STATUS_TONES[status]];
   return (
     <View style={[styles.chip, useFills()[tint]]}>
       <StatusMark status={status} />
       <Text variant="caption" color={ink}>
-        {status}
+        {count ? `${count} ${status}` : status}
       </Text>
     </View>
   );

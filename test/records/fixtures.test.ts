@@ -36,6 +36,12 @@ async function writeFixtures() {
   const rollId = await loft.addRoll({ weightOz: 7.3, color: 'Tanbark', shelf: 'A1', priceCents: 2150 });
   await loft.addPanels(projectId, 3, { rollId, shape: { kind: 'taper', endWidth: mm(600), square: true } });
   await plan(loft, { projectId }, rollId);
+  const awning = await loft.addAssembly(projectId, { rollId, pieces: { C1: 2000, C2: 2000, C3: 2000 } });
+  await loft.must(
+    'cutPanels',
+    (await loft.panelsOf(awning)).slice(1).map(({ id }) => id),
+  );
+  await loft.addAssembly(projectId, { id: awning, rollId, pieces: { C1: 2100, C2: 2100 } });
   const panelId = await loft.addPanel(projectId, { rollId: await loft.addRoll(), width: mm(700) });
   await loft.must('cutPanels', [panelId]);
   const { batchId, rollId: parentId } = await loft.panel(panelId);

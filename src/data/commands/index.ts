@@ -1,3 +1,4 @@
+export { deleteAssembly, saveAssembly } from './assemblies';
 export { cutPanels, cutPlan } from './cutting';
 export { keepOffcut } from './offcuts';
 export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { isSameCut } from '../../domain/assemblies';
 import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { formatSize } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
@@ -94,6 +95,8 @@ export const updatePanel =
   async (tx) => {
     const stored = await findPanel(tx, id);
     const panel = checked(tx, draft);
+    if (stored.assemblyId && !isSameCut(panel, stored))
+      refuse(`${stored.code} takes its size from its assembly`, { detail: 'Change the measurements there.' });
     if (panel.rollId !== stored.rollId) {
       if (stored.status !== 'Marked') refuse(ROLL_LOCKED, { field: 'rollId' });
       if (panel.rollId) await findOpenRoll(tx, panel.rollId);
@@ -107,6 +110,10 @@ export const updatePanel =
     if (projectId !== stored.projectId) {
       await findProject(tx, projectId);
       await tx.db.update(cuts).set({ projectId }).where(eq(cuts.panelId, id));
+      await tx.db
+        .update(panels)
+        .set({ assemblyId: null, piece: null, remake: null })
+        .where(eq(panels.id, id));
     }
     await tx.db
       .update(panels)

@@ -1,13 +1,13 @@
-import { eq, getTableColumns, max, sql } from 'drizzle-orm';
+import { eq, isNull, max } from 'drizzle-orm';
 import { formatNeed } from '../../domain/lengths';
 import type { ProjectDraft, ProjectStatus } from '../../domain/records';
 import { countOf, nameSome, searchKey, tidied, withSuffix } from '../../domain/text';
 import { LIMITS, projectProblems } from '../../domain/validation';
+import { insertAll } from '../bulk';
 import { claimsOf, panelCounts } from '../queries/projects';
-import { cuts, panels, projects } from '../schema';
+import { assemblies, cuts, panels, projects, rolls, type StoredAssembly } from '../schema';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findProject } from './find';
-import { addPanels } from './panels';
 
 function checked(
   tx: Transaction,
@@ -69,6 +69,39 @@ export const setProjectStatus =
     tx.offerUndo(`${project.name} moved to ${status}`);
   };
 
+/** Each copy is Marked, and is as its assembly now has it. Returns how many there are. */
+async function copyPanels({ db, now, newId }: Transaction, fromId: string, projectId: string) {
+  const fresh = () => ({ id: newId(), projectId, createdAt: now });
+  const originals = await db
+    .select()
+    .from(assemblies)
+    .where(eq(assemblies.projectId, fromId))
+    .orderBy(assemblies.createdAt);
+  const copyOf = new Map<string | null, StoredAssembly>(
+    originals.map((each) => [each.id, { ...each, ...fresh() }]),
+  );
+  await insertAll(db, assemblies, [...copyOf.values()]);
+
+  const inUse = await db.select({ id: rolls.id }).from(rolls).where(isNull(rolls.archivedAt));
+  const openRolls = new Set<string | null>(inUse.map(({ id }) => id));
+  const stored = await db.select().from(panels).where(eq(panels.projectId, fromId));
+  const copies = stored.flatMap(({ remake, cutLength, cutAt, sewnAt, ...panel }) => {
+    if (remake && !remake.as) return [];
+    const { rollId } = remake ?? panel;
+    return {
+      ...panel,
+      ...remake?.as,
+      ...fresh(),
+      assemblyId: copyOf.get(panel.assemblyId)?.id,
+      rollId: openRolls.has(rollId) ? rollId : null,
+      status: 'Marked' as const,
+      updatedAt: now,
+    };
+  });
+  await insertAll(db, panels, copies);
+  return copies.length;
+}
+
 /** The copy is Lofted and has no due date; its panels are Marked. Returns its id. */
 export const duplicateProject =
   (id: string): Command<string> =>
@@ -76,15 +109,7 @@ export const duplicateProject =
     const project = await findProject(tx, id);
     const name = withSuffix(project.name, ' (copy)', LIMITS.name);
     const copyId = await addProject({ ...project, name, dueDate: null })(tx);
-    const drafts = await tx.db
-      .select({
-        ...getTableColumns(panels),
-        rollId: sql<string | null>`(select id from rolls where rolls.id = roll_id and archived_at is null)`,
-      })
-      .from(panels)
-      .where(eq(panels.projectId, id));
-    await addPanels(copyId, drafts)(tx);
-    tx.offerUndo(`Copied with ${countOf(drafts.length, 'panel')}`);
+    tx.offerUndo(`Copied with ${countOf(await copyPanels(tx, id, copyId), 'panel')}`);
     return copyId;
   };
 

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy, partition, uniq } from 'es-toolkit/array';
 import type { Choice } from '../../domain/outcome';
-import { countOf } from '../../domain/text';
+import { countOf, nameSome } from '../../domain/text';
 import { among } from '../bulk';
 import { cuts, panels, projects } from '../schema';
 import type { Command, Transaction } from '../transaction';
@@ -9,8 +9,35 @@ import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './
 import { putBack } from './puttingBack';
 import { offerToReopen } from './reopening';
 
+/** A panel whose assembly changed after it was cut comes back as the assembly now has it, or not at all. */
+async function takeNewPatterns({ db, warnings }: Transaction, ids: readonly string[]): Promise<void> {
+  const outdated = await db
+    .select({ id: panels.id, code: panels.code, remake: panels.remake })
+    .from(panels)
+    .where(and(among(panels.id, ids), isNotNull(panels.remake)));
+  const [needed, spare] = partition(outdated, ({ remake }) => !!remake?.as);
+  const codesOf = (some: typeof outdated) => nameSome(some.map(({ code }) => code));
+  for (const { id, remake } of needed) {
+    const rollId = sql`(select id from rolls where id = ${remake?.rollId})`;
+    await db
+      .update(panels)
+      .set({ ...remake?.as, rollId, remake: null })
+      .where(eq(panels.id, id));
+  }
+  if (needed.length) warnings.push(`New pattern for ${codesOf(needed)}`);
+  if (!spare.length) return;
+  await db.delete(panels).where(
+    among(
+      panels.id,
+      spare.map(({ id }) => id),
+    ),
+  );
+  warnings.push(`Removed ${codesOf(spare)}, no longer needed`);
+}
+
 async function returnToMarked(tx: Transaction, ids: readonly string[]): Promise<void> {
   tx.keepsPlaces = true;
+  await takeNewPatterns(tx, ids);
   await tx.db
     .update(panels)
     .set({

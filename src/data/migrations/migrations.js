@@ -5,6 +5,7 @@ import m0000 from './0000_loft.sql';
 import m0001 from './0001_tally_and_ledger_guard.sql';
 import m0002 from './0002_backup_state.sql';
 import m0003 from './0003_exact_lengths.sql';
+import m0004 from './0004_assemblies.sql';
 
 export default {
   journal,
@@ -13,5 +14,6 @@ export default {
     m0001,
     m0002,
     m0003,
+    m0004,
   },
 };

@@ -36,6 +36,13 @@ export const rulesIn = (unit: 'mm' | 'nm') => [
   },
 ];
 
+const ASSEMBLY_RULE = {
+  breach: 'It does not agree with its assembly',
+  find: `select code from panels left join assemblies on assemblies.id = assembly_id
+    where assemblies.project_id <> panels.project_id or (assembly_id is null) <> (piece is null)
+      or (remake is not null and (assembly_id is null or status = 'Marked'))`,
+};
+
 /** Their ids, a few at a time. */
 export async function jobsThatMayReserve(db: Db): Promise<string[][]> {
   const ids = await db.all<[string]>(
@@ -83,7 +90,7 @@ export async function breachesIn(db: Db, progress?: Progress): Promise<string[]>
   const orphans = await db.all(sql`pragma foreign_key_check`);
   if (orphans.length)
     problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-  const rules = rulesIn('nm');
+  const rules = [...rulesIn('nm'), ASSEMBLY_RULE];
   for (const [index, { breach, find }] of rules.entries()) {
     await progress?.((index + 1) / (rules.length + 1));
     for (const [name] of await db.all<[string]>(sql.raw(`${find} limit ${MOST_OF_A_KIND}`)))

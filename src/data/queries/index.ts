@@ -1,3 +1,4 @@
+export { assembliesOf, makerStart, rollsToMakeFrom } from './assemblies';
 export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
 export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, widestPanel } from './panels';

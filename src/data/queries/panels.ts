@@ -1,13 +1,14 @@
-import { and, desc, eq, getTableColumns, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { addDays, startOf } from '../../domain/days';
 import type { Day, PanelStatus } from '../../domain/records';
 import { layRows } from '../../domain/rows';
+import type { Shape } from '../../domain/shape';
 import { codeKey, countUp, nextCode } from '../../domain/text';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { cuts, panels, planPieces, plans, projects, rolls } from '../schema';
+import { assemblies, cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
 import type { Page } from './page';
 import { plansHolding } from './plans';
@@ -28,7 +29,10 @@ const ROW = {
   width: panels.width,
   length: panels.length,
   seamAllowance: panels.seamAllowance,
-  shape: panels.shape,
+  // A row draws only the outline, so the rest of a pattern stays in the database.
+  shape: sql<Shape | null>`json_replace(${panels.shape}, '$.marks', json('[]'), '$.pattern.marks', json('[]'),
+    '$.pattern.edges', json('[]'))`.mapWith(panels.shape) as SQL<Shape | null>,
+  assemblyId: panels.assemblyId,
   projectId: panels.projectId,
   projectName: projects.name,
   rollId: panels.rollId,
@@ -86,10 +90,12 @@ const panelWithLinks = prepared((db, id: Param<string>) =>
       batchSize: cuts.batchSize,
       planId: plans.id,
       planStale: plans.stale,
+      assemblyName: assemblies.name,
     })
     .from(panels)
     .innerJoin(projects, eq(projects.id, panels.projectId))
     .leftJoin(rolls, eq(rolls.id, panels.rollId))
+    .leftJoin(assemblies, eq(assemblies.id, panels.assemblyId))
     .leftJoin(cuts, eq(cuts.panelId, panels.id))
     .leftJoin(planPieces, eq(planPieces.id, panels.id))
     .leftJoin(plans, eq(plans.id, planPieces.planId))

@@ -79,13 +79,22 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
 export type ToPlan = Awaited<ReturnType<ReturnType<typeof panelsToPlan>>>;
 export type PanelToPlan = ToPlan['panels'][number];
 
-/** Adds to each roll the length that a plan of these panels may take from it. */
-export async function withRoom(db: Db, found: Roll[], panelIds: string[], settings: Settings) {
+/**
+ * Adds to each roll the length that a plan of these panels may take from it. `newIn` names jobs whose panels
+ * are yet to be made.
+ */
+export async function withRoom(
+  db: Db,
+  found: Roll[],
+  panelIds: string[],
+  settings: Settings,
+  newIn: string[] = [],
+) {
   const jobs = await db
     .selectDistinct({ id: panels.projectId })
     .from(panels)
     .where(among(panels.id, panelIds));
-  const own = jobs.map(({ id }) => id);
+  const own = uniq([...jobs.map(({ id }) => id), ...newIn]);
   const needs = groupBy(await needsOf(db, own, panelIds), (need) => need.rollId);
   return (await withAvailability(db, found, settings)).map((roll) => {
     const forOtherPanels = totalOf(needs[roll.id] ?? [], ({ need }) => need);

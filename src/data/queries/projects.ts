@@ -114,6 +114,7 @@ const projectWithTotals = prepared((db, id: Param<string>) =>
       counts: PANEL_COUNTS,
       used: CLOTH_USED,
       withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
+      assemblyCount: sql<number>`(select count(*) from assemblies where assemblies.project_id = projects.id)`,
     })
     .from(projects)
     .leftJoin(cuts, eq(cuts.projectId, projects.id))
@@ -140,8 +141,14 @@ export const projectDetail = (id: string) => async (db: Db) => {
   ]);
   if (!found) return null;
 
-  const { project, counts, used, withoutRoll } = found;
-  return { ...project, counts, plans, cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) } };
+  const { project, counts, used, withoutRoll, assemblyCount } = found;
+  return {
+    ...project,
+    counts,
+    assemblyCount,
+    plans,
+    cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) },
+  };
 };
 
 export type ProjectDetail = NonNullable<Awaited<ReturnType<ReturnType<typeof projectDetail>>>>;

@@ -7,6 +7,7 @@ const LONGEST_CELL = 32_767;
 export function shapeName(shape: Shape | null): string {
   if (!shape) return 'Rectangle';
   if (shape.kind === 'imported') return 'Outline';
+  if (shape.kind === 'pattern') return 'Pattern';
   if (shape.kind === 'taper') return shape.square ? 'Square taper' : 'Taper';
   return shape.square ? 'Square triangle' : 'Triangle';
 }

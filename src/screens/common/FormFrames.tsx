@@ -16,6 +16,8 @@ const Notice = ({ notice }: Pick<Savable<unknown>, 'notice'>) =>
   notice && <Banner tone="danger" message={notice.message} detail={notice.detail} />;
 
 interface FormScreenProps<Saved> extends FrameProps<Saved> {
+  /** Stays in view above the fields. */
+  pinned?: ReactNode;
   /** A second way to save, beside Save. */
   alternative?: Action;
   /** Deletes the record. Resolves to the way off the screen, or to null if it was kept. */
@@ -26,6 +28,7 @@ export function FormScreen<Saved>({
   title,
   form,
   onSaved,
+  pinned,
   alternative,
   remove,
   children,
@@ -52,7 +55,7 @@ export function FormScreen<Saved>({
     </>
   );
   return (
-    <Screen title={title} back footer={footer}>
+    <Screen title={title} back pinned={pinned} footer={footer}>
       {children}
       {remove && <Button variant="danger" icon="delete" label={remove.label} onPress={removeAndLeave} />}
     </Screen>

@@ -14,7 +14,7 @@ export const ReadFailure = ({ live }: { live: Pick<Live<unknown>, 'load'> }) => 
 /** Stands in for a record's screen when the record is gone or unreadable. The moment of loading is left blank. */
 export const NotLoaded = observer(function NotLoaded(props: {
   live: Pick<Live<unknown>, 'load' | 'failed' | 'value'>;
-  what: 'Project' | 'Roll' | 'Panel' | 'Plan';
+  what: 'Project' | 'Roll' | 'Panel' | 'Plan' | 'Assembly';
 }) {
   const { live, what } = props;
   if (live.value === undefined && !live.failed) return null;

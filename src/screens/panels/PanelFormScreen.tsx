@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { PanelDetail } from '../../data/queries/panels';
 import { areaWithAllowance } from '../../domain/calculators';
-import { formatArea } from '../../domain/lengths';
+import { formatArea, formatSizes } from '../../domain/lengths';
 import { trueArea } from '../../domain/shares';
 import { codeKey, countUp } from '../../domain/text';
 import { DUPLICATE_CODE } from '../../domain/validation';
@@ -83,6 +83,8 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   const { panel, quantity } = form.draft;
   const sized = !problems.width && !problems.length && !problems.seamAllowance;
   const shaped = sized && !problems.endWidth && panel.shape;
+  // A pattern sets its own sizes and allowances, and so does an assembly.
+  const isSet = from?.shape?.kind === 'pattern' ? values.outline === 'pattern' : !!edited?.assemblyId;
   const codes = !problems.code && !problems.quantity && countUp(panel.code, quantity, project?.taken);
 
   function chooseProject(id: string) {
@@ -104,7 +106,8 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
     if (!(await form.submit())) return;
     revealSaved();
     setLastCode(panel.code);
-    const { rollId, seamAllowance } = values;
+    const { rollId } = values;
+    const { seamAllowance } = isSet ? blank : values;
     form.restart({ ...blank, projectId, rollId, seamAllowance });
   }
 
@@ -146,12 +149,25 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
           />
         )}
       </Columns>
-      <Columns>
-        <LengthField {...form.field('width')} kind="size" />
-        <LengthField {...form.field('length')} kind="size" />
-      </Columns>
-      <LengthField {...form.field('seamAllowance')} kind="allowance" />
-      <Fact label="Area with allowance" value={sized ? formatArea(areaWithAllowance(panel), system) : '—'} />
+      {isSet ? (
+        <Fact
+          label={panel.shape ? 'Cut size' : 'Size'}
+          value={formatSizes(panel.width, panel.length, system)}
+          detail={`set by ${edited?.assemblyName ?? 'its pattern'}`}
+        />
+      ) : (
+        <>
+          <Columns>
+            <LengthField {...form.field('width')} kind="size" />
+            <LengthField {...form.field('length')} kind="size" />
+          </Columns>
+          <LengthField {...form.field('seamAllowance')} kind="allowance" />
+          <Fact
+            label="Area with allowance"
+            value={sized ? formatArea(areaWithAllowance(panel), system) : '—'}
+          />
+        </>
+      )}
       <RollField
         {...form.field('rollId')}
         panel={sized ? panel : undefined}
@@ -165,10 +181,12 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         startOpen={!!from?.shape || from?.freeToTurn}
         forceOpen={!!form.errorOf('endWidth')}
       >
-        <ChoiceChips
-          {...form.field('outline')}
-          options={from?.shape?.kind === 'imported' ? OUTLINES : OUTLINES.slice(0, -1)}
-        />
+        {!isSet && (
+          <ChoiceChips
+            {...form.field('outline')}
+            options={from?.shape?.kind === 'imported' ? OUTLINES : OUTLINES.slice(0, -1)}
+          />
+        )}
         {values.outline === 'taper' && <LengthField {...form.field('endWidth')} kind="size" />}
         {(values.outline === 'taper' || values.outline === 'triangle') && (
           <Toggle {...form.field('square')} hint="One side runs straight along the roll" />
@@ -197,11 +215,10 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
 
 const FromPanel = observer(function FromPanel({ id, editing }: { id: string; editing?: boolean }) {
   const live = useLive('panelDetail', id);
-  return live.value ? (
-    <PanelForm from={live.value} editing={editing} />
-  ) : (
-    <NotLoaded live={live} what="Panel" />
-  );
+  const panel = live.value;
+  if (!panel) return <NotLoaded live={live} what="Panel" />;
+  // A copy is yet to be cut, so it takes the pattern that the assembly has now.
+  return <PanelForm from={editing ? panel : { ...panel, ...panel.remake?.as }} editing={editing} />;
 });
 
 export const NewPanelScreen = ({ route: { params } }: ScreenProps<'NewPanel'>) =>

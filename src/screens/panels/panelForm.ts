@@ -59,6 +59,7 @@ export function readPanel(
   const shapes = {
     rectangle: () => null,
     imported: () => from?.shape ?? null,
+    pattern: () => from?.shape ?? null,
     triangle: (): Shape => ({ kind: 'triangle', square }),
     taper: (): Shape => ({ kind: 'taper', square, endWidth: reader.length('endWidth') }),
   };

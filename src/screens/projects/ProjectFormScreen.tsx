@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { Project } from '../../data/schema';
-import { PROJECT_TYPES, type ProjectDraft } from '../../domain/records';
+import { PROJECT_TYPES, SAIL_TYPES, type ProjectDraft } from '../../domain/records';
 import { projectProblems } from '../../domain/validation';
 import { commands, type Command } from '../../stores/commands';
-import { BelowTheFold, ChoiceChips, DateField, LengthField, TextField, useUnits } from '../../ui';
+import { BelowTheFold, ChoiceChips, DateField, LengthField, More, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormScreen } from '../common/FormFrames';
 import { NotLoaded } from '../common/Loaded';
@@ -21,6 +21,8 @@ const LABELS = {
   dueDate: 'Due date',
   notes: 'Notes',
 };
+
+const EDGES = ['luff', 'foot', 'leech'] as const;
 
 function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: boolean }) {
   const loft = useLoft();
@@ -54,6 +56,9 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       project ? commands.updateProject(project.id, draft) : commands.addProject(draft),
   });
 
+  const asksForEdges = SAIL_TYPES.includes(form.values.type) || EDGES.some((edge) => project?.[edge]);
+  const edges = EDGES.map((edge) => <LengthField key={edge} {...form.field(edge)} kind="edge" />);
+
   function showSaved(newId: string | void) {
     if (newId) loft.projects.clearFilter();
     if (newId && thenBack) go.popTo('NewPanel', { projectId: newId });
@@ -76,12 +81,15 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       <TextField {...form.field('name')} autoFocus={!project} placeholder="Sloop main" />
       <ChoiceChips {...form.field('type')} options={PROJECT_TYPES} />
       <TextField {...form.field('clientLabel')} autoCapitalize="words" />
-      <LengthField {...form.field('luff')} kind="edge" />
-      <LengthField {...form.field('foot')} kind="edge" />
-      <LengthField {...form.field('leech')} kind="edge" />
+      {asksForEdges && edges}
       <BelowTheFold>
         <DateField {...form.field('dueDate')} />
         <TextField {...form.field('notes')} multiline />
+        {!asksForEdges && (
+          <More hint="Luff, foot and leech" forceOpen={EDGES.some((edge) => form.values[edge].text)}>
+            {edges}
+          </More>
+        )}
       </BelowTheFold>
     </FormScreen>
   );

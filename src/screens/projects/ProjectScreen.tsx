@@ -24,12 +24,15 @@ import { PanelList } from '../panels/PanelList';
 import { SelectionBar } from '../panels/SelectionBar';
 import { ProjectPlans } from '../plans/ProjectPlans';
 import { NotLoaded } from '../common/Loaded';
+import { loadOnDemand } from '../common/loadOnDemand';
 import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { useToday } from '../common/useToday';
 import { useGo, type ScreenProps } from '../routes';
 import { ProjectCloth } from './ProjectCloth';
+
+const ProjectAssemblies = loadOnDemand('ProjectAssemblies', () => import('../makers/ProjectAssemblies'));
 
 function Facts({ project }: { project: ProjectDetail }) {
   const { system } = useUnits();
@@ -73,6 +76,7 @@ const Overview = observer(function Overview({
     <>
       <Stepper value={project.status} onChange={(status) => run(commands.setProjectStatus(id, status))} />
       <Facts project={project} />
+      {project.assemblyCount > 0 && <ProjectAssemblies project={project} />}
       <ProjectCloth project={project} />
       <ProjectPlans project={project} />
       {total > 0 && (
@@ -102,8 +106,10 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   if (!project) return <NotLoaded live={live} what="Project" />;
 
   const importPanels = () => go.navigate('ImportPanels', { projectId: id });
+  const makePanels = () => go.navigate('MakePanels', { projectId: id });
   const openMenu = () =>
     showMenu(project.name, [
+      { label: 'Make panels', icon: 'tools', onPress: makePanels },
       { label: 'Import panels', icon: 'file', onPress: importPanels },
       project.status !== 'Sewn' && { label: 'Hold cloth', icon: 'cloth', onPress: () => setHolding(true) },
       {
@@ -147,8 +153,9 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
         empty={() => (
           <EmptyState
             title="No panels yet"
-            message="Tap + to add them, or bring in a sail design or a cut list."
+            message="Tap + to add them, make them from measurements, or bring in a sail design or a cut list."
           >
+            <Button variant="secondary" icon="tools" label="Make panels" onPress={makePanels} />
             <Button variant="secondary" icon="file" label="Import panels" onPress={importPanels} />
           </EmptyState>
         )}

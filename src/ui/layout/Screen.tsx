@@ -28,6 +28,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Uses more of a wide window than one column. */
   wide?: boolean;
+  /** Stays under the header while the rest scrolls. */
+  pinned?: ReactNode;
   footer?: ReactNode;
   add?: Action;
   children?: ReactNode;
@@ -50,7 +52,7 @@ function useIsOnTop() {
 const WhileOnTop = ({ children }: { children: ReactNode }) => (useIsOnTop() ? children : null);
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, back, actions, scroll = true, wide, footer, add, children } = props;
+  const { title, subtitle, back, actions, scroll = true, wide, pinned, footer, add, children } = props;
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const notice = useContext(NoticeContext);
@@ -113,6 +115,7 @@ export function Screen(props: ScreenProps) {
             <IconButton key={action.label} {...action} />
           ))}
         </View>
+        {pinned}
         <Body fill scroll={scroll} endRoom={endRoom} floating={floating} footer={footer}>
           {children}
         </Body>

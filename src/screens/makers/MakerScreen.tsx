@@ -1,0 +1,191 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState } from 'react';
+import type { MakerSource, MakerSourceRecords } from '../../data/queries/assemblies';
+import { formatNeed, totalOf } from '../../domain/lengths';
+import { countOf } from '../../domain/text';
+import type { Impossible } from '../../patterns/assembly';
+import { clothNeedsOf } from '../../patterns/clothNeeds';
+import { printHtml } from '../../platform/print';
+import { commands, type Command } from '../../stores/commands';
+import { Banner, Button, Card, EmptyState, Fact, Screen, Section, useToast, useUnits } from '../../ui';
+import type { FieldReader } from '../common/fieldReader';
+import { useForm } from '../common/form';
+import { FormScreen } from '../common/FormFrames';
+import { NotLoaded } from '../common/Loaded';
+import { useLive, useLoft } from '../common/loft';
+import { useRunner } from '../common/run';
+import { useGo, type ScreenProps } from '../routes';
+import { ClothFields } from './ClothFields';
+import { CLOTH_LABELS, clothValuesOf, forEachPart, readCloths, type ClothValues } from './cloths';
+import { LiveDrawing } from './LiveDrawing';
+import type { AnyMaker, FieldsProps, MakerStart } from './maker';
+import { MAKERS } from './makers';
+import { useMaking } from './useMaking';
+
+type Values = Record<string, unknown>;
+
+function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecords }) {
+  const { project, stored, latest, panel, panels } = records;
+  const [go, units, toast, { run }, { settings }] = [useGo(), useUnits(), useToast(), useRunner(), useLoft()];
+  const { system } = units;
+  const [edge, chooseEdge] = useState<string | null>(null);
+  const start: MakerStart<unknown> = {
+    ...{ project, settings, units },
+    stored: stored?.inputs,
+    latest: latest?.inputs,
+    panel: panel ?? undefined,
+  };
+  const labels: Record<string, string> = { ...maker.labels, ...CLOTH_LABELS };
+  const [initial] = useState((): Values => ({ ...maker.valuesOf(start), ...clothValuesOf(records, units) }));
+
+  const fieldsOf = ({ fields }: Impossible, values: Values) =>
+    fields.map((input) => maker.fieldOf?.(input, values) ?? input).filter((field) => field in labels);
+
+  const form = useForm({
+    labels,
+    initial,
+    read: (reader, values) => ({
+      inputs: maker.read(reader, values, start),
+      cloths: readCloths(reader as unknown as FieldReader<ClothValues>, values as ClothValues, system),
+    }),
+    save(draft, values): Command<string> {
+      const made = makeNow();
+      return commands.saveAssembly({
+        ...draft,
+        id: stored?.id,
+        projectId: project.id,
+        kind: maker.kind,
+        title: maker.title,
+        replaces: panel?.id,
+        made: made.ok ? made : { ...made, fields: fieldsOf(made, values) },
+      });
+    },
+  });
+  const { cloths } = form.draft;
+  const [unread] = Object.keys(form.problems);
+  const inputs = unread ? null : form.draft.inputs;
+  const setting = { system, clothWidths: forEachPart((part) => cloths[part].width) };
+  const { made, making, makeNow } = useMaking(maker, inputs, setting);
+
+  const impossible = made?.ok === false ? made : null;
+  const [atFault] = impossible ? fieldsOf(impossible, form.values) : [];
+  const errorOf = (field: string) => (field === atFault ? impossible?.message : form.errorOf(field));
+  const fields = {
+    ...form,
+    errorOf,
+    field: (name: string) => ({ ...form.field(name), error: errorOf(name) }),
+  };
+
+  const assembly = made?.ok ? made : null;
+  const clothsKey = JSON.stringify(cloths);
+  const needs = useMemo(() => {
+    const cut = new Set(panels.flatMap(({ piece, status }) => (status === 'Marked' ? [] : piece)));
+    return clothNeedsOf(assembly?.pieces.filter(({ code }) => !cut.has(code)) ?? [], cloths);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the cloths
+  }, [assembly, panels, clothsKey]);
+
+  function caption() {
+    if (impossible) return atFault ? `Check ${labels[atFault]}` : 'These measurements make no panels';
+    if (unread) return `Waiting for ${labels[unread]}`;
+    if (!assembly) return ' ';
+    const length = totalOf(needs, (need) => need.length);
+    const isPartCut = panels.some(({ status }) => status !== 'Marked');
+    return `${countOf(assembly.pieces.length, 'panel')} · ${formatNeed(length, system)} ${isPartCut ? 'still to cut' : 'of cloth'}`;
+  }
+
+  async function print() {
+    const codeOf = (piece: string) => panels.find((each) => each.piece === piece)?.code ?? piece;
+    const now = makeNow();
+    const page = now.ok && maker.page?.({ inputs, setting, assembly: now }, { project, codeOf });
+    if (page)
+      await printHtml(page.html, page.name).catch(() =>
+        toast.show({ message: "Couldn't print, try again", tone: 'danger' }),
+      );
+  }
+
+  function showProject() {
+    // The screens beneath may be those of the panel that has just been replaced.
+    if (panel) go.popToTop();
+    if (panel) go.navigate('Project', { id: project.id });
+    else go.popTo('Project', { id: project.id });
+  }
+
+  return (
+    <FormScreen
+      title={stored?.name ?? (panel ? `Split ${panel.code} into cloths` : maker.title)}
+      form={form}
+      onSaved={showProject}
+      remove={
+        stored && {
+          label: 'Delete assembly',
+          run: async () => (await run(commands.deleteAssembly(stored.id))) && showProject,
+        }
+      }
+      pinned={
+        <LiveDrawing
+          {...{ maker, making, edge }}
+          sketch={making ? undefined : maker.sketch?.(form.values)}
+          current={!!assembly}
+          caption={caption()}
+          wrong={!!impossible}
+          onEdge={chooseEdge}
+        />
+      }
+    >
+      {impossible && !atFault && !form.notice && <Banner tone="danger" message={impossible.message} />}
+      <maker.Fields
+        form={fields as FieldsProps<unknown, Values>['form']}
+        {...{ start, inputs, made, edge, chooseEdge }}
+      />
+      <Section title="Cloth" />
+      <ClothFields
+        form={fields as unknown as FieldsProps<unknown, ClothValues>['form']}
+        assembly={making?.assembly}
+        {...{ records, needs }}
+      />
+      {assembly?.notices.map((notice) => (
+        <Banner key={notice} message={notice} />
+      ))}
+      {assembly?.facts.length ? (
+        <Card>
+          {assembly.facts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
+        </Card>
+      ) : null}
+      {assembly && maker.page && (
+        <Button variant="secondary" icon="print" label="Print the workshop drawing" onPress={print} />
+      )}
+    </FormScreen>
+  );
+}
+
+const MakerScreen = observer(function MakerScreen({ source }: { source: MakerSource }) {
+  const live = useLive('makerStart', source);
+  // Saving or deleting changes the records, and the form must outlast that in order to leave.
+  const [records, setRecords] = useState(live.value);
+  if (!records && live.value) setRecords(live.value);
+  if (!records)
+    return (
+      <NotLoaded
+        live={live}
+        what={'assemblyId' in source ? 'Assembly' : 'panelId' in source ? 'Panel' : 'Project'}
+      />
+    );
+  const maker = MAKERS.find(({ kind }) => kind === records.kind);
+  return maker ? (
+    <Maker maker={maker} records={records} />
+  ) : (
+    <Screen title="Make panels" back>
+      <EmptyState icon="search" title="The app cannot make that" message="Check the link." />
+    </Screen>
+  );
+});
+
+export const NewAssemblyScreen = ({ route: { params } }: ScreenProps<'NewAssembly'>) => (
+  <MakerScreen key={params.kind} source={{ kind: params.kind, projectId: params.projectId }} />
+);
+
+export const EditAssemblyScreen = ({ route: { params } }: ScreenProps<'EditAssembly'>) => (
+  <MakerScreen key={params.id} source={{ assemblyId: params.id }} />
+);

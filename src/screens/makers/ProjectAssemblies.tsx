@@ -1,0 +1,105 @@
+import { groupBy, keyBy, minBy } from 'es-toolkit/array';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import type { DrawnAssembly } from '../../data/queries/assemblies';
+import type { ProjectDetail } from '../../data/queries/projects';
+import { formatCount } from '../../domain/lengths';
+import { PANEL_STATUSES } from '../../domain/records';
+import { nameSome } from '../../domain/text';
+import { areaOf, type Point } from '../../geometry';
+import { distanceToLine, isInside } from '../../geometry/nearness';
+import { Banner, Button, Card, Inline, SPACE, StatusChip, Text } from '../../ui';
+import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
+import { useLive } from '../common/loft';
+import { useGo } from '../routes';
+
+const MOST_HEIGHT = 260;
+
+function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; markedInProject: number }) {
+  const go = useGo();
+  const { id, name, drawing, panels } = assembly;
+  const pieces = useMemo(() => {
+    const panelOf = keyBy(panels, (panel) => panel.piece ?? '');
+    return drawing.places.flatMap(({ piece, outline }) => {
+      const panel = panelOf[piece];
+      return panel ? { id: panel.id, label: panel.code, status: panel.status, outline } : [];
+    });
+  }, [drawing, panels]);
+  const counts = PANEL_STATUSES.map((status) => ({
+    status,
+    count: panels.filter((panel) => panel.status === status).length,
+  })).filter(({ count }) => count);
+  const outdated = panels.filter((panel) => panel.outdated).map(({ code }) => code);
+  const marked = panels.filter(({ status }) => status === 'Marked');
+  // A plan is for one roll. The project's own button serves when all of its Marked panels are in one group.
+  const toPlan = Object.values(groupBy(marked, ({ rollId }) => rollId ?? '')).filter(
+    (group) => group.length < markedInProject && group.some(({ planned }) => !planned),
+  );
+
+  /** A patch lies on a cloth, so the smallest piece under the finger is the one that is meant. */
+  function open(point: Point, reachMm: number) {
+    const under = pieces.filter(({ outline }) => isInside(point, outline));
+    const near = pieces.filter(({ outline }) => distanceToLine(point, outline) <= reachMm);
+    const piece =
+      minBy(under, ({ outline }) => areaOf(outline)) ??
+      minBy(near, ({ outline }) => distanceToLine(point, outline));
+    if (piece) go.push('Panel', { id: piece.id });
+  }
+
+  return (
+    <Card style={{ gap: SPACE.sm, padding: SPACE.md }}>
+      <Inline spread>
+        <Text variant="heading" level={2}>
+          {name}
+        </Text>
+        <Button
+          variant="quiet"
+          compact
+          icon="edit"
+          label="Change"
+          name={`Change ${name}`}
+          onPress={() => go.navigate('EditAssembly', { id })}
+        />
+      </Inline>
+      <AssemblyPicture
+        name={`${name}, assembled: ${counts.map(({ count, status }) => `${count} ${status}`).join(', ')}. Its panels are listed below.`}
+        {...{ drawing, pieces }}
+        height={MOST_HEIGHT}
+        shrinks
+        onTap={open}
+      />
+      <Inline>
+        {counts.map(({ status, count }) => (
+          <StatusChip key={status} status={status} count={formatCount(count)} />
+        ))}
+      </Inline>
+      {outdated.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`${nameSome(outdated)} no longer ${outdated.length > 1 ? 'match' : 'matches'}`}
+          detail={`${outdated.length > 1 ? 'They were' : 'It was'} cut before the measurements changed.`}
+        />
+      )}
+      {toPlan.map((group) => (
+        <Button
+          key={group[0]?.rollId ?? ''}
+          variant="secondary"
+          compact
+          icon="cut"
+          label={group[0]?.rollLabel ? `Plan on ${group[0].rollLabel}` : 'Plan those with no roll'}
+          onPress={() => go.navigate('NewPlan', { panelIds: group.map((panel) => panel.id).join() })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export const ProjectAssemblies = observer(function ProjectAssemblies({
+  project,
+}: {
+  project: ProjectDetail;
+}) {
+  return useLive('assembliesOf', project.id).value?.map((assembly) => (
+    <AssemblyCard key={assembly.id} assembly={assembly} markedInProject={project.counts.Marked} />
+  ));
+});

@@ -1,0 +1,64 @@
+import type { MakerSourceRecords } from '../../data/queries/assemblies';
+import type { PartCloth } from '../../domain/assemblies';
+import { lengthOf, mm, type Length, type LengthEntry, type UnitSystem } from '../../domain/lengths';
+import { widthProblem } from '../../domain/validation';
+import type { Part } from '../../patterns/assembly';
+import type { Units } from '../../ui';
+import type { FieldReader } from '../common/fieldReader';
+
+// The fields that every maker has: a roll for each part, or else the width of its cloth.
+
+export const PARTS = ['body', 'patches', 'pockets', 'tapes'] as const satisfies Part[];
+
+export const forEachPart = <Value>(valueOf: (part: Part) => Value) =>
+  Object.fromEntries(PARTS.map((part) => [part, valueOf(part)])) as Record<Part, Value>;
+
+/** `body` follows whatever the body is cut from. */
+export type RollChoice = { id: string; width: Length } | null | 'body';
+
+export type ClothValues = Record<`clothRoll_${Part}`, RollChoice> & Record<`clothWidth_${Part}`, LengthEntry>;
+
+const fieldsOf = <Roll, Width>(valuesOf: (part: Part) => [Roll, Width]) =>
+  Object.fromEntries(
+    PARTS.flatMap((part): [string, Roll | Width][] => {
+      const [roll, width] = valuesOf(part);
+      return [
+        [`clothRoll_${part}`, roll],
+        [`clothWidth_${part}`, width],
+      ];
+    }),
+  ) as Record<`clothRoll_${Part}`, Roll> & Record<`clothWidth_${Part}`, Width>;
+
+export const CLOTH_LABELS = fieldsOf((part) =>
+  part === 'body' ? ['Roll', 'Cloth width'] : [`Roll for ${part}`, `Cloth width for ${part}`],
+);
+
+const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
+
+export function clothValuesOf(
+  { stored, latest, panel, rolls }: MakerSourceRecords,
+  units: Units,
+): ClothValues {
+  const body = stored?.cloths.body ?? {
+    rollId: panel?.rollId,
+    width: latest?.cloths.body.width ?? USUAL_WIDTH[units.system],
+  };
+  return fieldsOf((part): [RollChoice, LengthEntry] => {
+    const { rollId, width } = stored?.cloths[part] ?? body;
+    const follows = part !== 'body' && rollId === body.rollId && width === body.width;
+    const roll = rolls.find(({ id }) => id === rollId) ?? null;
+    return [follows ? 'body' : roll, units.entryFor('size', width)];
+  });
+}
+
+export function readCloths(reader: FieldReader<ClothValues>, values: ClothValues, system: UnitSystem) {
+  function clothOf(part: Part): PartCloth {
+    const roll = values[`clothRoll_${part}`];
+    if (roll === 'body') return clothOf('body');
+    if (roll) return { rollId: roll.id, width: roll.width };
+    const width = reader.length(`clothWidth_${part}`);
+    reader.check({ [`clothWidth_${part}`]: widthProblem(width, system) });
+    return { rollId: null, width };
+  }
+  return forEachPart(clothOf);
+}

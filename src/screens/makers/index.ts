@@ -1,0 +1,2 @@
+export { MakePanelsScreen } from './MakePanelsScreen';
+export { EditAssemblyScreen, NewAssemblyScreen } from './MakerScreen';
