@@ -1,6 +1,5 @@
 import { buf as crc32 } from 'crc-32';
-import { delay } from 'es-toolkit/promise';
-import type { Progress } from './progress';
+import { checkpoint, type Progress } from '../longWork';
 
 // A backup is a header and then the SQLite database, whole. Numbers are big-endian.
 
@@ -50,8 +49,7 @@ async function inPieces(
   progress?: Progress,
 ) {
   for (let at = 0; at < bytes.length; at += MEGABYTE) {
-    await progress?.(at / bytes.length);
-    if (at) await delay(0);
+    await checkpoint(progress, at / bytes.length);
     take(bytes.subarray(at, at + MEGABYTE), at);
   }
 }
@@ -83,7 +81,7 @@ export async function writeBackup({ madeAt, image, checksum }: Backup): Promise<
   return file;
 }
 
-/** Every byte is checked. Throws `BadBackup`. */
+/** Checks every byte of the file, and throws `BadBackup` if anything is wrong. */
 export async function readBackup(file: Uint8Array, progress?: Progress): Promise<Backup> {
   if (file.subarray(0, SIGNATURE.length).some((byte, at) => byte !== SIGNATURE[at]))
     throw new BadBackup('foreign');

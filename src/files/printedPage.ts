@@ -3,14 +3,15 @@ import { escape as escapeHtml } from 'es-toolkit/string';
 /** Everything that a person typed goes through this on its way into a page. */
 export { escapeHtml };
 
-/** 14 mm, which every printer reaches on both A4 and Letter. */
+/** This is 14 mm, which every printer can reach on both A4 and Letter. */
 export const PAGE_MARGIN_PT = 40;
+export const PAGE_MARGIN_RULE = `@page { margin: ${PAGE_MARGIN_PT}pt }`;
 
-// No paper size is set, so the page flows to whichever the printer holds. Rules rather than fills keep it
-// legible where backgrounds are not printed.
+// No paper size is set, so the page fits whichever paper the printer holds. It uses lines and no fills,
+// because printers often leave backgrounds out.
 const STYLE = `
+${PAGE_MARGIN_RULE}
 @page {
-  margin: ${PAGE_MARGIN_PT}pt;
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #3a4a5a }
 }
 html { -webkit-text-size-adjust: none }

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { printedPage } from '../files/printedPage';
 import { safeFileName } from './fileName';
 import { clearCachedCopies, pickFile, saveFile, shareFile } from './files';
 import { printHtml } from './print';
@@ -140,11 +141,32 @@ it.each([
   expect(await lastShared().text()).toBe('<p>Hello</p>');
 });
 
-it('opens no sheet once the job is cancelled', async () => {
-  const job = new AbortController();
-  const printing = printHtml('<p>Hello</p>', 'Summary', job.signal);
-  job.abort();
-  await printing;
+it('sets the page margins once: by an option on iOS, and by CSS on Android', async () => {
+  await printHtml(printedPage('Summary', '<p>Hello</p>'), 'Summary');
+  const [{ html, margins }] = printToFileAsync.mock.lastCall;
+  expect(margins).toEqual({ top: 40, right: 40, bottom: 40, left: 40 });
+  expect(/@page\s*{\s*margin: (\w+)/.exec(html)?.[1]).toBe(Platform.OS === 'ios' ? undefined : '40pt');
+});
+
+it('fails after two minutes if the phone never answers, and shares nothing later', async () => {
+  jest.useFakeTimers();
+  let answer;
+  printToFileAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  const failed = jest.fn();
+  printHtml('<p>Hello</p>', 'Summary').catch(failed);
+  await jest.advanceTimersByTimeAsync(119_000);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.useRealTimers();
+  expect(failed).toHaveBeenCalled();
+  answer(await cached('late.pdf', 'Late'));
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+it('opens no sheet once the export is cancelled', async () => {
+  const cancelling = () => Promise.reject(new Error('Cancelled'));
+  await expect(printHtml('<p>Hello</p>', 'Summary', cancelling)).rejects.toThrow('Cancelled');
   expect(shareAsync).not.toHaveBeenCalled();
   expect(new File(Paths.cache, 'made.pdf').exists).toBe(false);
 });

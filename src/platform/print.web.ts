@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { checkpoint } from '../longWork';
 import type * as Phone from './print';
 
 const FRAME_ID = 'printed-page';
@@ -11,23 +11,27 @@ const CHARACTERS_AT_ONCE = 40_000;
 const removeFrame = () => document.getElementById(FRAME_ID)?.remove();
 
 /** In the browser expo-print ignores the HTML and prints the app, so the page gets a frame of its own. */
-export const printHtml: typeof Phone.printHtml = async (html, name, signal) => {
+export const printHtml: typeof Phone.printHtml = async (html, name, progress) => {
   removeFrame();
   const frame = document.createElement('iframe');
   frame.id = FRAME_ID;
   frame.title = name;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   document.body.append(frame);
-  // Written in pieces, since handing over ten years of records at once freezes the app for seconds.
+  // The page is written in pieces, because parsing a long one all at once would freeze the app.
   const page = frame.contentDocument?.open();
   const headEnd = html.indexOf('</head>');
   page?.write(html.slice(0, headEnd) + PAPER_ONLY);
-  for (let at = headEnd; at < html.length && !signal?.aborted; at += CHARACTERS_AT_ONCE) {
-    await delay(0);
-    page?.write(html.slice(at, at + CHARACTERS_AT_ONCE));
+  try {
+    for (let at = headEnd; at < html.length; at += CHARACTERS_AT_ONCE) {
+      await checkpoint(progress, at / html.length);
+      page?.write(html.slice(at, at + CHARACTERS_AT_ONCE));
+    }
+  } catch (error) {
+    removeFrame();
+    throw error;
   }
   page?.close();
-  if (signal?.aborted) return removeFrame();
 
   // Browsers name the PDF after the outer page.
   const { title } = document;

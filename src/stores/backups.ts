@@ -29,7 +29,7 @@ import { checkRecords } from '../data/queries/check';
 import { dayOf, formatMoment } from '../domain/days';
 import type { Refused } from '../domain/outcome';
 import { BadBackup, checksumOf, isTooLarge, readBackup, writeBackup } from '../files/backup';
-import { between, type Progress } from '../files/progress';
+import { between, type Progress } from '../longWork';
 import { clearCachedCopies, saveFile, shareFile, type Delivery, type PickedFile } from '../platform/files';
 import { logError } from '../platform/log';
 import { readSnapshotFile } from '../platform/snapshotFiles';
@@ -80,7 +80,7 @@ export class Backups {
 
   constructor(private readonly environment: Environment) {}
 
-  /** A file that could not be restored is still saved, as the best there is, but the reminder stays. */
+  /** A file that could not be restored is still saved, but it does not clear the reminder to back up. */
   async backUp(
     loft: Loft,
     to: Destination,
@@ -123,7 +123,7 @@ export class Backups {
     });
   }
 
-  /** Changes nothing. Close the preview's database when it is no longer wanted. */
+  /** Checks a backup without changing the live records. The caller closes the preview's database. */
   async preview(
     source: PickedFile | Snapshot,
     live: Database | null,
@@ -138,7 +138,10 @@ export class Backups {
       const copy = await openCopy(image, this.environment, between(progress, 0.4, 1));
       try {
         if (isFile) await copy.database.run(noteBackup({ backedUpAt: madeAt, changedAt: null }));
-        return { kind: 'ready', ...copy, madeAt, ours, theirs: await copy.database.read(contents) };
+        const theirs = await copy.database.read(contents);
+        // This throws if the person has left, and the copy is then closed here.
+        await progress?.(1);
+        return { kind: 'ready', ...copy, madeAt, ours, theirs };
       } catch (error) {
         await copy.database.close();
         throw error;
@@ -169,7 +172,7 @@ export class Backups {
     return this.inTurn(() => deleteSnapshot(snapshot));
   }
 
-  /** Empty records get no snapshot, which would push out the last ones of a loft that has been wiped. */
+  /** An empty loft gets no snapshot, because that would push out the ones from before it was emptied. */
   async takeDaily({ connection, settings }: Database): Promise<'kept' | 'empty' | 'unsound'> {
     if (await connection.inTurn(() => isEmpty(connection.db, settings))) return 'empty';
     const madeAt = this.environment.now();

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { BadBackup, copyOf } from '../../files/backup';
-import { between, type Progress } from '../../files/progress';
+import { between, type Progress } from '../../longWork';
 import { logError } from '../../platform/log';
 import { Connection } from '../connection';
 import { Database, type Environment } from '../database';
@@ -108,7 +108,7 @@ async function problemsOf(database: Database, progress: Progress): Promise<strin
   return database.read((db) => breachesIn(db, between(progress, 0.8, 1)));
 }
 
-/** The image, migrated and checked; the caller closes it. Throws `BadBackup` if it cannot be used. */
+/** Opens, migrates and checks the image. The caller closes it. Throws `BadBackup` if it cannot be used. */
 export async function openCopy(
   image: Uint8Array,
   environment: Environment,

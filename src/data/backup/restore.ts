@@ -1,6 +1,6 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { checksumOf, readBackup, writeBackup } from '../../files/backup';
-import { between, type Progress } from '../../files/progress';
+import { between, type Progress } from '../../longWork';
 import { logError } from '../../platform/log';
 import { deleteSnapshotFile, readSnapshotFile, writeSnapshotFile } from '../../platform/snapshotFiles';
 import type { Database } from '../database';
@@ -27,7 +27,7 @@ async function keepSafetyCopy({ connection, settings, environment }: Database, p
   return null;
 }
 
-/** Progress reaches 1 when it is too late to cancel. */
+/** Replaces the records of the open database. Once progress has reached 1, it can no longer be cancelled. */
 export const replaceOpen = (live: Database, copy: Copy, progress?: Progress): Promise<void> =>
   live.connection.inTurn(async () => {
     const safetyCopy = await keepSafetyCopy(live, between(progress, 0, 0.9));

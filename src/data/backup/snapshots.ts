@@ -45,7 +45,7 @@ export interface Snapshot {
 
 const NAME = new RegExp(`^(${Object.keys(KEPT).join('|')})-(\\d+)-(\\d+)\\.sailloft$`);
 
-/** Newest first. */
+/** Lists the snapshots, newest first. */
 export async function listSnapshots(only?: SnapshotKind): Promise<Snapshot[]> {
   const snapshots = (await listSnapshotFiles()).flatMap((name) => {
     const [, prefix, madeAt, checksum] = NAME.exec(name) ?? [];
@@ -67,7 +67,7 @@ export async function findIdentical(kind: SnapshotKind, checksum: number): Promi
   return isWhole ? match.name : null;
 }
 
-/** Keeps the bytes without judging them, and returns the snapshot's name. The same bytes are not kept twice. */
+/** Keeps the bytes without checking them, and returns the snapshot's name. The same bytes are not kept twice. */
 export async function keepSnapshot(kind: SnapshotKind, backup: Backup): Promise<string> {
   const identical = await findIdentical(kind, backup.checksum);
   if (identical) return identical;

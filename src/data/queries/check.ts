@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import { NOTHING } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import type { Progress } from '../../files/progress';
+import type { Progress } from '../../longWork';
 import type { Db } from '../connection';
 import { needsOf, reservedFor, storedReservations } from '../settle';
 import type { Query } from '../transaction';

@@ -58,7 +58,7 @@ function inSlices<Place, Row extends { ownerId: string; place: Place }>(
     if (held?.batch !== batch) held = { batch, rowsOf: groupBy(await read(batch), (row) => row.ownerId) };
     let rows = held.rowsOf[id] ?? [];
     while (rows.length) {
-      take(rows);
+      await take(rows);
       rows = rows.length === SLICE ? await read([id], rows.at(-1)?.place) : [];
     }
   };

@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { delay } from 'es-toolkit/promise';
 import Papa from 'papaparse';
 import { weightIn } from '../../domain/cloth';
 import { dayOf } from '../../domain/days';
@@ -12,7 +11,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
-import { countingTo, type ExportOptions } from '../progress';
+import { countingTo, type Progress } from '../../longWork';
 import {
   SLICE,
   type SummaryEntry,
@@ -148,7 +147,7 @@ function endToEnd(parts: readonly Uint8Array[]): Uint8Array {
 export async function buildSheet(
   sheet: Sheet,
   source: SummarySource,
-  options: ExportOptions,
+  progress?: Progress,
 ): Promise<Uint8Array> {
   const { projects, rolls, settings } = source;
   const total = {
@@ -159,18 +158,15 @@ export async function buildSheet(
   }[sheet];
   const utf8 = new TextEncoder();
   const parts = [utf8.encode(sheetHeader(sheet, settings.unitSystem))];
-  const count = countingTo(total, options);
+  const count = countingTo(total, progress);
 
   function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
     parts.push(utf8.encode(sheetLines(name, rows, settings.unitSystem)));
-    count(rows.length);
+    return count(rows.length);
   }
 
   async function addAll<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    for (const slice of chunk(rows, SLICE)) {
-      add(name, slice);
-      await delay(0);
-    }
+    for (const slice of chunk(rows, SLICE)) await add(name, slice);
   }
 
   if (sheet === 'projects') await addAll(sheet, projects);

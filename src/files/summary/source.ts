@@ -76,7 +76,7 @@ export interface SummaryEntry {
 export const SLICE = 250;
 
 /** Hands one record's rows to `take` in order, a slice at a time. */
-export type Slices<Row> = (id: string, take: (rows: Row[]) => void) => Promise<void>;
+export type Slices<Row> = (id: string, take: (rows: Row[]) => Promise<void>) => Promise<void>;
 
 /** The whole loft. Its panels and ledger are too many to hold at once. */
 export interface SummarySource {

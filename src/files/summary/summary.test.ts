@@ -5,9 +5,9 @@ import { buildSummary } from '.';
 
 const NOW = new Date(2027, 0, 8, 14, 5).getTime();
 
-const summarise = (loft, options = {}) =>
+const summarise = (loft, progress) =>
   loft.database.read(
-    withSummarySource((source) => buildSummary(source, { now: NOW, currencySymbol: '€', ...options })),
+    withSummarySource((source) => buildSummary(source, { now: NOW, currencySymbol: '€' }, progress)),
   );
 
 async function textOf(loft) {
@@ -125,7 +125,7 @@ describe('a long job', () => {
 
   it('reports progress in small steps, up to 1', async () => {
     const shares = [];
-    await summarise(await largeLoft(1001), { onProgress: (share) => shares.push(share) });
+    await summarise(await largeLoft(1001), (share) => shares.push(share));
     const steps = shares.slice(1).map((share, index) => share - shares[index]);
     expect(Math.min(...steps)).toBeGreaterThanOrEqual(0);
     expect(Math.max(...steps)).toBeLessThan(0.13);
@@ -134,9 +134,8 @@ describe('a long job', () => {
 
   it('stops at the next slice when cancelled, and frees the database', async () => {
     const loft = await largeLoft(1001);
-    const job = new AbortController();
-    const onProgress = jest.fn((share) => share > 0.1 && job.abort());
-    await expect(summarise(loft, { signal: job.signal, onProgress })).rejects.toThrow('cancelled');
+    const onProgress = jest.fn((share) => share > 0.1 && Promise.reject(new Error('cancelled')));
+    await expect(summarise(loft, onProgress)).rejects.toThrow('cancelled');
     expect(onProgress.mock.lastCall[0]).toBeLessThan(0.2);
     await loft.addProject({ name: 'Next job' });
   });
@@ -145,9 +144,7 @@ describe('a long job', () => {
     const loft = await largeLoft(251);
     const [{ id }] = await loft.read('projectPage', {}, { offset: 0, limit: 1 });
     let deleting;
-    const { html } = await summarise(loft, {
-      onProgress: () => (deleting ??= loft.must('deleteProject', id)),
-    });
+    const { html } = await summarise(loft, () => void (deleting ??= loft.must('deleteProject', id)));
     await deleting;
     expect(html.match(/>P251</g)).toHaveLength(2);
   });

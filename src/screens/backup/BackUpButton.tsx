@@ -4,7 +4,7 @@ import type { Launcher } from '../../stores/launcher';
 import { useToast } from '../../ui';
 import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
-import type { Work } from '../common/useProgress';
+import type { LongWork } from '../common/useProgress';
 import { useAskIfSaved } from './useAskIfSaved';
 
 const WARNINGS = {
@@ -27,7 +27,7 @@ interface BackUpButtonProps {
 export function BackUpButton({ launcher, to = 'folder', variant }: BackUpButtonProps) {
   const [loft, toast, askIfSaved] = [useLoft(), useToast(), useAskIfSaved()];
 
-  const backUp: Work = async (progress) => {
+  const backUp: LongWork = async (progress) => {
     const { saved, flaw } = await (await launcher.backups()).backUp(loft, to, askIfSaved, progress);
     if (!saved) return toast.show({ message: 'No backup was saved' });
     toast.show({

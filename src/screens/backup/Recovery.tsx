@@ -4,7 +4,7 @@ import { RestoreButton } from './RestoreButton';
 import { Snapshots } from './Snapshots';
 import { useProgress } from '../common/useProgress';
 
-/** The ways on when the records will not open. */
+/** What the person can do when the records will not open. */
 export function Recovery({ launcher }: { launcher: Launcher }) {
   const [ask, toast] = [useAsk(), useToast()];
   const { percent, start } = useProgress();

@@ -14,7 +14,7 @@ interface RestoreSheetProps {
   launcher: Launcher;
   source: PickedFile | Snapshot;
   onClose: () => void;
-  /** Given for a snapshot that the app never deletes by itself. */
+  /** This is given only for a snapshot that the app never deletes by itself. */
   onDelete?: () => void;
 }
 
@@ -32,11 +32,8 @@ export function RestoreSheet({ launcher, source, onClose, onDelete }: RestoreShe
 
   const read = useEffectEvent(() =>
     start(
-      async (progress, signal) => {
-        const result = await (await launcher.backups()).preview(source, launcher.database, progress);
-        if (!signal.aborted) setFound(result);
-        else if (result.kind === 'ready') release(result);
-      },
+      async (progress) =>
+        setFound(await (await launcher.backups()).preview(source, launcher.database, progress)),
       () => setFound(UNREAD),
     ),
   );

@@ -5,7 +5,7 @@ import { RestoreButton } from './RestoreButton';
 import { Snapshots } from './Snapshots';
 import { useAskIfSaved } from './useAskIfSaved';
 
-/** The ways on when whole records could not be upgraded. None of them starts the loft afresh. */
+/** What the person can do when sound records could not be upgraded. Starting afresh is not offered. */
 export function StoppedUpgrade({ launcher, trouble }: { launcher: Launcher; trouble: UpgradeTrouble }) {
   const [toast, askIfSaved] = [useToast(), useAskIfSaved()];
   const { percent, start } = useProgress();

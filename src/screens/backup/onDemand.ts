@@ -1,6 +1,6 @@
 import { loadOnDemand } from '../common/loadOnDemand';
 
-// Start-up loads none of these.
+// These load when they are first shown, so that they do not slow the start.
 
 export const BackUpButton = loadOnDemand('BackUpButton', () => import('./BackUpButton'));
 export const BackupControls = loadOnDemand('BackupControls', () => import('./BackupControls'));

@@ -1,23 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, ProgressBar, useToast, type IconSource } from '../../ui';
-import { useProgress, type Work } from './useProgress';
+import { useProgress, type LongWork } from './useProgress';
 
 interface ExportButtonProps {
   label: string;
   icon: IconSource;
   primary?: boolean;
-  /** What the job makes, such as `backup`. */
+  /** The kind of file that is made, such as `backup`. */
   makes: string;
-  /** Gives the work to do, or null if the person thinks better of it. */
-  prepare: () => Work | Promise<Work | null>;
+  /** Returns the work to do, or null if the person decides against it. */
+  prepare: () => LongWork | Promise<LongWork | null>;
 }
 
-/** Starts a long job that makes a file, and shows its progress with a way to cancel. */
+/** Starts the work of making a file, and shows its progress with a way to cancel. */
 export function ExportButton({ label, icon, primary, makes, prepare }: ExportButtonProps) {
   const toast = useToast();
   const { percent, start, cancel } = useProgress();
-  // Other screens would wait for the database until the job was done.
+  // Leaving the screen cancels the work, because other screens would have to wait for the database.
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   async function begin() {

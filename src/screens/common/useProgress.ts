@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Progress } from '../../longWork';
 import { logError } from '../../platform/log';
 
-/** `progress` takes a share from 0 to 1, and throws once the job is cancelled. */
-export type Work = (progress: (share: number) => void, signal: AbortSignal) => Promise<void>;
+export type LongWork = (progress: Progress) => Promise<void>;
 
-/** One long job at a time. Cancelling it, or leaving, stops it at its next report of progress. */
+/** Runs one piece of long work at a time. After a cancel or an unmount, its next report of progress throws. */
 export function useProgress() {
   const [percent, setPercent] = useState<number | null>(null);
   const current = useRef<AbortController | null>(null);
@@ -16,7 +16,7 @@ export function useProgress() {
   }, []);
   useEffect(() => cancel, [cancel]);
 
-  async function start(work: Work, onFailure: () => void) {
+  async function start(work: LongWork, onFailure: () => void) {
     if (current.current) return;
     const { signal } = (current.current = new AbortController());
     setPercent(0);
@@ -24,7 +24,7 @@ export function useProgress() {
       await work((share) => {
         if (signal.aborted) throw new Error('Cancelled');
         setPercent(Math.floor(100 * share));
-      }, signal);
+      });
     } catch (error) {
       if (signal.aborted) return;
       logError('Doing long work', error);

@@ -2,12 +2,12 @@ import Table from 'lucide-react-native/icons/table';
 import { useAsk } from '../../ui';
 import { ExportButton } from '../common/ExportButton';
 import { useLoft } from '../common/loft';
-import type { Work } from '../common/useProgress';
+import type { LongWork } from '../common/useProgress';
 
 export function ExportSheets() {
   const [loft, ask] = [useLoft(), useAsk()];
 
-  async function chooseSheet(): Promise<Work | null> {
+  async function chooseSheet(): Promise<LongWork | null> {
     const sheet = await ask({
       title: 'Export a spreadsheet',
       message: 'Rolls and panels can be imported again.',
@@ -19,9 +19,9 @@ export function ExportSheets() {
       ],
     });
     if (!sheet) return null;
-    return async (onProgress, signal) => {
+    return async (progress) => {
       const { exportSheet } = await import('../../stores/sheets');
-      await exportSheet(loft, sheet, { signal, onProgress });
+      await exportSheet(loft, sheet, progress);
     };
   }
 

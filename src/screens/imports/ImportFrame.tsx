@@ -26,7 +26,7 @@ import { useRunner } from '../common/run';
 import type { Intake } from './intake';
 import { Preview } from './Preview';
 import { PasteSheet, Source } from './Source';
-import type { Work } from './work';
+import type { Reading } from './useReading';
 
 interface ImportFrameProps<Item> {
   title: string;
@@ -35,7 +35,7 @@ interface ImportFrameProps<Item> {
   /** Shown until there is something to preview. */
   guide: ReactNode;
   intake: Intake;
-  reading: Work<{ badRows: BadRow[]; notices: string[] }>;
+  reading: Reading<{ badRows: BadRow[]; notices: string[] }>;
   /** The questions above the rows. */
   children: ReactNode;
   needsUnit: boolean;

@@ -19,7 +19,7 @@ import { Example } from './Example';
 import { ImportFrame } from './ImportFrame';
 import { type Input, listText, useChoices, useIntake } from './intake';
 import { hasOpenQuestion, UnitQuestions } from './UnitQuestions';
-import { useWork } from './work';
+import { useReading } from './useReading';
 
 const EXAMPLES = {
   metric: [
@@ -105,7 +105,7 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
   const intake = useIntake(openRolls);
   const list = intake.opened;
   const [{ units, addTaken }, choose] = useChoices(list, FIRST_CHOICES);
-  const reading = useWork(
+  const reading = useReading(
     useMemo(
       () => (list ? () => readStockList(list, { units, decimalMark, unitSystem, longestRoll }) : null),
       [list, units, decimalMark, unitSystem, longestRoll],

@@ -90,10 +90,7 @@ test('a file past 10 MB is never read', async () => {
 
 test('exported rolls import again, and a label that exists is skipped', async () => {
   const records = await open('ImportRolls', ({ addRoll }) => addRoll({ remainingLength: mm(4321) }));
-  await exportSheet(new Loft(records.database), 'rolls', {
-    signal: new AbortController().signal,
-    onProgress() {},
-  });
+  await exportSheet(new Loft(records.database), 'rolls');
   const [name, csv] = shareFile.mock.lastCall;
   await choose(name, Buffer.from(csv));
   await see('Skipped: label exists');
@@ -110,8 +107,7 @@ test('a cancelled export shares nothing', async () => {
   const { database, addPanels, addProject } = await openLoft();
   await addPanels(await addProject(), 300);
   shareFile.mockClear();
-  const job = new AbortController();
-  const options = { signal: job.signal, onProgress: () => job.abort() };
-  await expect(exportSheet(new Loft(database), 'panels', options)).rejects.toThrow('cancelled');
+  const cancelling = () => Promise.reject(new Error('cancelled'));
+  await expect(exportSheet(new Loft(database), 'panels', cancelling)).rejects.toThrow('cancelled');
   expect(shareFile).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { sortKey } from '../../domain/text';
 import { checkSize, type InputFile, type Refusal } from '../../files/input';
 import { sheetText } from '../../files/sheets/table';
 import { pickFile } from '../../platform/files';
-import { asRefusal, useWork } from './work';
+import { asRefusal, useReading } from './useReading';
 
 /** What the person has handed over: files, or else pasted cells. */
 export interface Input {
@@ -26,7 +26,7 @@ export function useIntake<Opened>(open: (input: Input) => Opened) {
   const [loading, setLoading] = useState(false);
   const [turnedAway, setTurnedAway] = useState<Refusal>();
   const given = input.files.length > 0 || input.pasted !== '';
-  const { value, refusal, busy } = useWork(
+  const { value, refusal, busy } = useReading(
     useMemo(() => (given ? () => open(input) : null), [given, open, input]),
   );
 

@@ -13,7 +13,7 @@ import {
 import { useUnits } from '../../ui';
 import { useLoft } from '../common/loft';
 import { type Input, listText } from './intake';
-import { asRefusal, useWork } from './work';
+import { asRefusal, useReading } from './useReading';
 
 export type OpenedPanels = { designs: Design[] } | { list: CutList; projects: Map<string, CutList> };
 
@@ -50,7 +50,7 @@ export const lacksUnit = (designs: readonly Design[], { unit }: PanelChoices) =>
 export function usePanelReading(opened: OpenedPanels | undefined, choices: PanelChoices) {
   const { unitSystem, defaultSeamAllowance } = useLoft().settings;
   const { decimalMark } = useUnits();
-  return useWork(
+  return useReading(
     useMemo(() => {
       if (!opened || ('designs' in opened && lacksUnit(opened.designs, choices))) return null;
       return (): CutListReading => {

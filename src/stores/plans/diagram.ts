@@ -6,7 +6,7 @@ import { cutLineOf } from '../../domain/plans/cutLine';
 import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
 import { areaOf, placeOutline } from '../../geometry';
-import { PAUSE, type Work } from './slices';
+import { PAUSE, type Steps } from '../../longWork';
 
 type Named = PlanPanel & JobPanel;
 
@@ -21,7 +21,7 @@ export interface PlanDiagram extends Cut {
 export function* diagramOf(
   laid: readonly PlacedPanel<Named>[],
   { rollWidth, length }: { rollWidth: Length; length: Length },
-): Work<PlanDiagram> {
+): Steps<PlanDiagram> {
   const panels = laid.map(({ panel }) => panel);
   const labelOf = shortCodesOf(panels);
   const pieces: PlanDiagram['pieces'] = [];
@@ -41,7 +41,7 @@ export function* diagramOf(
   return { rollWidthMm: toMm(rollWidth), lengthMm: toMm(length), length, pieces, coveredMm2, unplanned };
 }
 
-export function* diagramOfSaved(plan: PlanDetail): Work<PlanDiagram> {
+export function* diagramOfSaved(plan: PlanDetail): Steps<PlanDiagram> {
   const laid = [];
   for (const panel of plan.pieces)
     yield laid.push({ panel, outline: cutLineOf(panel), placement: panel.placement });

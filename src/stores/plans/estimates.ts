@@ -5,7 +5,7 @@ import { mm, type Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey, type PlanCloth } from '../../domain/plans/options';
 import { areaOf } from '../../geometry';
-import { inSlices, type Work } from './slices';
+import { inSlices, type Steps } from '../../longWork';
 import { RollSearch } from './rollSearch';
 
 /** Every width gets a figure at once, and then a longer search to bring it near the truth. */
@@ -36,7 +36,7 @@ export class Estimates {
     return () => running.abort();
   }
 
-  private *work(cloths: readonly PlanCloth[]): Work {
+  private *work(cloths: readonly PlanCloth[]): Steps {
     for (const searchMs of PASSES_MS)
       for (const cloth of uniqBy(cloths, layingKey)) {
         const known = this.of(cloth);

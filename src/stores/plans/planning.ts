@@ -7,7 +7,7 @@ import { layingKey } from '../../domain/plans/options';
 import { nextRoll, takeWhatFits } from '../../domain/plans/split';
 import type { Layout } from '../../planner';
 import { diagramOf, type PlanDiagram } from './diagram';
-import { inSlices, PAUSE, type Work } from './slices';
+import { inSlices, PAUSE, type Steps } from '../../longWork';
 import { RollSearch } from './rollSearch';
 
 /** How long one round of search lasts on each roll. Rectangles settle much sooner than shapes. */
@@ -31,7 +31,7 @@ export interface Part {
 
 type Search = RollSearch<PanelToPlan>;
 
-function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search): Work<Part> {
+function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search): Steps<Part> {
   const diagram = yield* diagramOf(laid, { rollWidth: roll.width, length: length });
   return { roll, panels: order.panels, layout, length, diagram };
 }
@@ -128,7 +128,7 @@ export class Planning {
     return [...parts, { roll, search }];
   }
 
-  private *round(request: Request): Work {
+  private *round(request: Request): Steps {
     const { panels, roll, options } = request;
     const whole = (this.whole ??= yield* RollSearch.start({ panels, cloth: roll, options }));
     const kept = this.ready ? this.spreadOver : null;

@@ -3,7 +3,7 @@ import { cutLineOf } from '../../domain/plans/cutLine';
 import { lengthTaken, problemOf, rowsLayoutOf, type CutOrder } from '../../domain/plans/cutOrder';
 import type { PlanPanel } from '../../domain/plans/options';
 import { LayoutChecker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
-import { PAUSE, type Work } from './slices';
+import { PAUSE, type Steps } from '../../longWork';
 
 /** Fixed, so that the same panels go through the same layouts every time. */
 const SEED = 1;
@@ -19,7 +19,7 @@ export class RollSearch<Panel extends PlanPanel> {
   ) {}
 
   /** `given` is a layout to beat, which counts only if it is valid. */
-  static *start<Panel extends PlanPanel>(order: CutOrder<Panel>, given?: Layout): Work<RollSearch<Panel>> {
+  static *start<Panel extends PlanPanel>(order: CutOrder<Panel>, given?: Layout): Steps<RollSearch<Panel>> {
     const rows = rowsLayoutOf(order);
     yield PAUSE;
     // Each cut line is remembered, so this spreads the slow part of `problemOf` over several frames.

@@ -4,7 +4,7 @@ import type { UnitSystem } from '../../domain/lengths';
 import { cutSheet } from '../../files/cutSheet';
 import { printHtml } from '../../platform/print';
 import { diagramOfSaved, type PlanDiagram } from './diagram';
-import { inSlices } from './slices';
+import { inSlices } from '../../longWork';
 
 /** The diagram of a saved plan, which is worked out between frames. */
 export class SavedPlan {
