@@ -34,7 +34,8 @@ async function firstVisit(persistent, path) {
 }
 
 async function expectSummary(page) {
-  const paper = await printedBy(page, () => button(page, 'Export PDF summary').tap());
+  await button(page, 'Export PDF summary').tap();
+  const paper = await printedBy(page, () => button(page, 'Everything').tap());
   await expect(paper.getByRole('heading', { name: 'Sloop main' })).toBeVisible();
 }
 

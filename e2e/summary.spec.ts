@@ -1,9 +1,15 @@
 import { expect, test } from './fixtures';
 import { printedBy } from './printed';
+import { driveRecords, seededBackup } from './records';
 
 const button = (page, name) => page.getByRole('button', { name });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const exportSummary = (page) => printedBy(page, () => button(page, 'Export PDF summary').tap());
+
+async function choose(page, scope = 'Open jobs') {
+  await button(page, 'Export PDF summary').click();
+  await button(page, scope).click();
+}
+const exportSummary = (page, scope?) => printedBy(page, () => choose(page, scope));
 
 const NAME = '<b>A|B*2*';
 const CLIENT = 'www.example.com &amp;  C:\\sails\\';
@@ -41,9 +47,9 @@ test('its code loads only on a tap, and Cancel prints nothing', async ({ page })
 
   const held = Promise.withResolvers();
   await page.route('**/summary-*.js', (route) => held.promise.then(() => route.continue()));
-  await button(page, 'Export PDF summary').tap();
+  await choose(page);
   await expect(page.getByRole('progressbar', { name: 'Making the summary' })).toBeVisible();
-  await button(page, 'Cancel').tap();
+  await button(page, 'Cancel the summary').click();
   await expect(page.getByRole('progressbar')).toBeHidden();
 
   const frames = [];
@@ -56,7 +62,25 @@ test('its code loads only on a tap, and Cancel prints nothing', async ({ page })
 test('a failure says so, and another try works', async ({ page }) => {
   await page.goto('/settings');
   await page.route('**/summary-*.js', (route) => route.abort(), { times: 1 });
-  await button(page, 'Export PDF summary').tap();
+  await choose(page);
   await expect(page.getByText("Couldn't make the summary, try again")).toBeVisible();
   await expect((await exportSummary(page)).getByText('Total panels')).toBeVisible();
+});
+
+test('a long summary is saved a part at a time, and can be stopped between parts', async ({ page }) => {
+  const app = driveRecords(page);
+  await app.start();
+  await app.restore(await seededBackup({ projects: 150, rolls: 40, panels: 3000, entries: 3500, years: 1 }));
+  await app.press('Settings');
+  await choose(page, 'Everything');
+
+  const first = await printedBy(page, () => app.answer('Save part 1'));
+  await expect(first.getByRole('heading', { level: 1 })).toHaveText('Sail Loft summary, part 1 of 2');
+  await expect(first.getByText('In this part: Projects 1 to 150 of 150')).toBeVisible();
+  await expect(app.button('Save part 2')).toBeVisible();
+  await app.answer('Stop');
+  await expect(page.getByRole('progressbar')).toBeHidden();
+
+  const open = await exportSummary(page);
+  await expect(open.getByRole('heading', { level: 1 })).toHaveText('Sail Loft summary');
 });

@@ -1,4 +1,4 @@
-import { withSummarySource } from '../data/queries/summary';
+import { rowReader, summarySource } from '../data/queries/summary';
 import { dayOf } from '../domain/days';
 import type { Progress } from '../longWork';
 import { buildSheet, type Sheet } from '../files/sheets/exports';
@@ -7,7 +7,10 @@ import type { Loft } from './loft';
 
 /** Import this only when it is wanted: it brings the CSV library with it. */
 export async function exportSheet({ database }: Loft, sheet: Sheet, progress?: Progress): Promise<void> {
-  const csv = await database.read(withSummarySource((source) => buildSheet(sheet, source, progress)));
+  // One query reads it all, so that no command can change the records part of the way through.
+  const csv = await database.read(async (db, settings) =>
+    buildSheet(sheet, await summarySource('everything')(db, settings), rowReader(db, 'everything'), progress),
+  );
   await progress?.(1);
   await shareFile(`Sail Loft ${sheet} ${dayOf(database.environment.now())}.csv`, csv, 'text/csv');
 }

@@ -1,21 +1,31 @@
-import { and, count, desc, getTableColumns, gt, sql, type GetColumnData } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  ne,
+  or,
+  sql,
+  type GetColumnData,
+  type SQL,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { groupBy, keyBy } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
+import { startOf } from '../../domain/days';
 import type { Settings } from '../../domain/records';
-import { SLICE, type Slices, type SummarySource } from '../../files/summary/source';
+import type { RowReader, Scope, SummarySource } from '../../files/summary/source';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { cuts, entries, panels, plans, projects, rolls, type Roll } from '../schema';
+import { cuts, entries, panels, plans, projects, rolls } from '../schema';
 import { loftTotals } from './dashboard';
 import { CLOTH_USED } from './projects';
 import { withAvailability } from './rolls';
 
-/** A project's or roll's own heading is about as much work as this many of its rows. */
-const HEAD_ROWS = 3;
-
-/** These columns as one JSON value, which leaves SQLite several times sooner than they do one by one. */
+/** Selects the columns as one JSON value, which crosses from SQLite several times faster than separate values. */
 function packed<Columns extends Record<string, SQLiteColumn>>(columns: Columns) {
   const fields = Object.entries(columns);
   return sql`json_array(${sql.join(Object.values(columns), sql`, `)})`.mapWith((json: string) => {
@@ -28,45 +38,9 @@ function packed<Columns extends Record<string, SQLiteColumn>>(columns: Columns) 
   });
 }
 
-/** For each owner, the neighbours whose rows fit in one slice with its own. */
-async function batchesOf(db: Db, owners: readonly { id: string }[], ownerId: SQLiteColumn) {
-  const counted = await db.select({ id: ownerId, rows: count() }).from(ownerId.table).groupBy(ownerId);
-  const counts = new Map(counted.map(({ id, rows }) => [id, rows]));
-  const batches = new Map<string, string[]>();
-  let [batch, room]: [string[], number] = [[], 0];
-  for (const { id } of owners) {
-    const rows = HEAD_ROWS + (counts.get(id) ?? 0);
-    if (rows > room) [batch, room] = [[], SLICE];
-    batch.push(id);
-    batches.set(id, batch);
-    room -= rows;
-  }
-  return batches;
-}
-
-/**
- * Small neighbours are read together. A large owner is read in several slices, each starting after the last row
- * of the one before: offsets would take quadratic time.
- */
-function inSlices<Place, Row extends { ownerId: string; place: Place }>(
-  batches: () => Promise<Map<string, string[]>>,
-  read: (ownerIds: string[], after?: Place) => Promise<Row[]>,
-): Slices<Row> {
-  let held: { batch: string[]; rowsOf: Record<string, Row[]> } | undefined;
-  return async (id, take) => {
-    const batch = (await batches()).get(id) ?? [id];
-    if (held?.batch !== batch) held = { batch, rowsOf: groupBy(await read(batch), (row) => row.ownerId) };
-    let rows = held.rowsOf[id] ?? [];
-    while (rows.length) {
-      await take(rows);
-      rows = rows.length === SLICE ? await read([id], rows.at(-1)?.place) : [];
-    }
-  };
-}
-
 const PANEL = packed({
   ownerId: panels.projectId,
-  place: panels.sortKey,
+  rollLabel: rolls.label,
   ...pick(getTableColumns(panels), [
     'code',
     'width',
@@ -75,7 +49,6 @@ const PANEL = packed({
     'shape',
     'freeToTurn',
     'status',
-    'rollId',
     'cutLength',
     'cutAt',
     'sewnAt',
@@ -83,25 +56,8 @@ const PANEL = packed({
   ]),
 });
 
-function panelSlices(db: Db, owners: readonly { id: string }[], onRolls: readonly Roll[]) {
-  const labels = new Map<string | null, string>(onRolls.map(({ id, label }) => [id, label]));
-  return inSlices(
-    once(() => batchesOf(db, owners, panels.projectId)),
-    async (ids, after: string = '') => {
-      const found = await db
-        .select({ row: PANEL })
-        .from(panels)
-        .where(and(among(panels.projectId, ids), gt(panels.sortKey, after)))
-        .orderBy(panels.projectId, panels.sortKey)
-        .limit(SLICE);
-      return found.map(({ row }) => Object.assign(row, { rollLabel: labels.get(row.rollId) ?? null }));
-    },
-  );
-}
-
 const ENTRY = packed({
   ownerId: entries.rollId,
-  place: entries.entryNo,
   ...pick(getTableColumns(entries), [
     'createdAt',
     'reason',
@@ -114,31 +70,76 @@ const ENTRY = packed({
   ]),
 });
 
-const entrySlices = (db: Db, owners: readonly Roll[]) =>
-  inSlices(
-    once(() => batchesOf(db, owners, entries.rollId)),
-    async (ids, after: number = 0) => {
-      const found = await db
-        .select({ row: ENTRY })
-        .from(entries)
-        .where(and(among(entries.rollId, ids), gt(entries.entryNo, after)))
-        .orderBy(entries.rollId, entries.entryNo)
-        .limit(SLICE);
-      return found.map(({ row }) => row);
-    },
-  );
+/** A project was worked on in a period if it, or any of its panels, last changed then. */
+function projectsIn(db: Db, scope: Scope) {
+  if (scope === 'everything') return undefined;
+  if (scope === 'open') return ne(projects.status, 'Sewn');
+  const since = +startOf(scope.since);
+  const withChangedPanels = db
+    .select({ id: panels.projectId })
+    .from(panels)
+    .where(gte(panels.updatedAt, since));
+  return or(gte(projects.updatedAt, since), inArray(projects.id, withChangedPanels));
+}
 
-async function everyProject(db: Db) {
-  const used = await db
-    .select({ projectId: cuts.projectId, ...CLOTH_USED })
-    .from(cuts)
-    .groupBy(cuts.projectId);
-  const clothOf = keyBy(used, (row) => row.projectId);
+function entriesIn(scope: Scope) {
+  if (scope === 'everything') return undefined;
+  return scope === 'open' ? sql`false` : gte(entries.createdAt, +startOf(scope.since));
+}
+
+export const rowReader = (db: Db, scope: Scope): RowReader => ({
+  async panels(projectIds, offset, limit) {
+    const found = await db
+      .select({ row: PANEL })
+      .from(panels)
+      .leftJoin(rolls, eq(rolls.id, panels.rollId))
+      .where(among(panels.projectId, projectIds))
+      .orderBy(panels.projectId, panels.sortKey)
+      .limit(limit)
+      .offset(offset);
+    return found.map(({ row }) => row);
+  },
+
+  async entries(rollIds, offset, limit) {
+    const found = await db
+      .select({ row: ENTRY })
+      .from(entries)
+      .where(and(among(entries.rollId, rollIds), entriesIn(scope)))
+      .orderBy(entries.rollId, entries.entryNo)
+      .limit(limit)
+      .offset(offset);
+    return found.map(({ row }) => row);
+  },
+});
+
+/** Returns a function that gives the number of an owner's rows, and the length of their notes. */
+async function rowSizes(db: Db, ownerId: SQLiteColumn, note: SQLiteColumn, where: SQL | undefined) {
+  const sizes = await db
+    .select({ id: ownerId, rowCount: count(), noteLength: sql<number>`total(length(${note}))` })
+    .from(ownerId.table)
+    .where(where)
+    .groupBy(ownerId);
+  const sizeOf = new Map(sizes.map(({ id, ...size }) => [id, size]));
+  return (id: string) => sizeOf.get(id) ?? { rowCount: 0, noteLength: 0 };
+}
+
+async function projectsOf(db: Db, scope: Scope) {
   const found = await db
     .select({ project: packed(getTableColumns(projects)) })
     .from(projects)
+    .where(projectsIn(db, scope))
     .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt));
-  return found.map(({ project }) => Object.assign(project, { cloth: clothOf[project.id] ?? null }));
+  const ids = found.map(({ project }) => project.id);
+  const used = await db
+    .select({ projectId: cuts.projectId, ...CLOTH_USED })
+    .from(cuts)
+    .where(among(cuts.projectId, ids))
+    .groupBy(cuts.projectId);
+  const clothOf = keyBy(used, (row) => row.projectId);
+  const sizeOf = await rowSizes(db, panels.projectId, panels.notes, among(panels.projectId, ids));
+  return found.map(({ project }) =>
+    Object.assign(project, sizeOf(project.id), { cloth: clothOf[project.id] ?? null }),
+  );
 }
 
 async function everyRoll(db: Db, settings: Settings) {
@@ -151,18 +152,35 @@ async function everyRoll(db: Db, settings: Settings) {
   return available.map((roll) => ({ ...roll, plans: plansOn[roll.id] ?? [] }));
 }
 
-/** `build` runs inside the query, so no command can change the loft between two of its slices. */
-export const withSummarySource =
-  <Value>(build: (source: SummarySource) => Promise<Value>) =>
-  async (db: Db, settings: Settings) => {
-    const [allProjects, allRolls] = [await everyProject(db), await everyRoll(db, settings)];
-    return build({
+/** Open jobs come with the rolls that they use or reserve, and a period with the rolls whose ledger grew in it. */
+async function rollsOf(db: Db, scope: Scope, all: Awaited<ReturnType<typeof everyRoll>>) {
+  const sizeOf = await rowSizes(db, entries.rollId, entries.note, entriesIn(scope));
+  const sized = all.map((roll) => ({ ...roll, ...sizeOf(roll.id) }));
+  if (scope === 'everything') return sized;
+  if (scope !== 'open') return sized.filter((roll) => roll.rowCount > 0);
+  const used = await db
+    .selectDistinct({ id: panels.rollId })
+    .from(panels)
+    .innerJoin(projects, eq(projects.id, panels.projectId))
+    .where(projectsIn(db, scope));
+  const usedIds = new Set(used.map(({ id }) => id));
+  return sized.filter((roll) => usedIds.has(roll.id) || roll.line.length > 0);
+}
+
+export const summarySource =
+  (scope: Scope) =>
+  async (db: Db, settings: Settings): Promise<SummarySource> => {
+    const allRolls = await everyRoll(db, settings);
+    const rollTotals = {
+      inUse: allRolls.filter((roll) => roll.archivedAt === null).length,
+      low: allRolls.filter((roll) => roll.low).length,
+      short: allRolls.filter((roll) => roll.short > 0).length,
+    };
+    return {
+      scope,
       settings,
-      totals: await loftTotals()(db),
-      projects: allProjects,
-      rolls: allRolls,
-      entryCount: await db.$count(entries),
-      panelsOf: panelSlices(db, allProjects, allRolls),
-      entriesOf: entrySlices(db, allRolls),
-    });
+      totals: { ...(await loftTotals()(db)), rolls: rollTotals },
+      projects: await projectsOf(db, scope),
+      rolls: await rollsOf(db, scope, allRolls),
+    };
   };

@@ -12,8 +12,9 @@ import {
   type UnitSystem,
 } from '../../domain/lengths';
 import { countingTo, type Progress } from '../../longWork';
+import { readSections, wholeOf } from '../summary/sections';
 import {
-  SLICE,
+  type RowReader,
   type SummaryEntry,
   type SummaryPanel,
   type SummaryProject,
@@ -143,10 +144,13 @@ function endToEnd(parts: readonly Uint8Array[]): Uint8Array {
   return whole;
 }
 
-/** The whole file. It is written and encoded a slice at a time, so the app stays responsive. */
+const ROWS_PER_STEP = 250;
+
+/** Builds the whole file in short steps, so that the app stays responsive. */
 export async function buildSheet(
   sheet: Sheet,
   source: SummarySource,
+  reader: RowReader,
   progress?: Progress,
 ): Promise<Uint8Array> {
   const { projects, rolls, settings } = source;
@@ -154,7 +158,7 @@ export async function buildSheet(
     projects: projects.length,
     rolls: rolls.length,
     panels: source.totals.totalPanels,
-    ledger: source.entryCount,
+    ledger: sumBy(rolls, (roll) => roll.rowCount),
   }[sheet];
   const utf8 = new TextEncoder();
   const parts = [utf8.encode(sheetHeader(sheet, settings.unitSystem))];
@@ -166,26 +170,24 @@ export async function buildSheet(
   }
 
   async function addAll<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    for (const slice of chunk(rows, SLICE)) await add(name, slice);
+    for (const some of chunk(rows, ROWS_PER_STEP)) await add(name, some);
   }
 
   if (sheet === 'projects') await addAll(sheet, projects);
   if (sheet === 'rolls') await addAll(sheet, rolls);
   if (sheet === 'panels')
-    for (const { id, name: projectName } of projects)
-      await source.panelsOf(id, (panels) =>
-        add(
-          sheet,
-          panels.map((panel) => ({ ...panel, projectName })),
-        ),
-      );
+    await readSections(projects.map(wholeOf), reader.panels, ({ owner }, panels) =>
+      add(
+        sheet,
+        panels.map((panel) => ({ ...panel, projectName: owner.name })),
+      ),
+    );
   if (sheet === 'ledger')
-    for (const { id, label: rollLabel } of rolls)
-      await source.entriesOf(id, (entries) =>
-        add(
-          sheet,
-          entries.map((entry) => ({ ...entry, rollLabel })),
-        ),
-      );
+    await readSections(rolls.map(wholeOf), reader.entries, ({ owner }, entries) =>
+      add(
+        sheet,
+        entries.map((entry) => ({ ...entry, rollLabel: owner.label })),
+      ),
+    );
   return endToEnd(parts);
 }

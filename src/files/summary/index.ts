@@ -1,50 +1,82 @@
-import { dayOf } from '../../domain/days';
-import { printedPage } from '../printedPage';
+import { sumBy } from 'es-toolkit/math';
+import { dayOf, formatDay, formatMoment } from '../../domain/days';
 import { countingTo, type Progress } from '../../longWork';
+import { printedPage } from '../printedPage';
 import { heading, MARKDOWN_STYLE, paragraph, render } from './markdown';
 import { overview } from './overview';
+import type { SummaryPart } from './parts';
 import { panelTable, projectHead } from './projects';
 import { ledgerTable, rollHead } from './rolls';
-import type { SummarySource } from './source';
-import { wordingFor } from './wording';
+import { readSections, type Section } from './sections';
+import type { Owner, ReadRows, RowReader, Scope, SummarySource } from './source';
+import { wordingFor, type Wording } from './wording';
 
-export interface SummaryOptions {
+interface SummaryOptions {
   now: number;
   currencySymbol: string;
+  progress?: Progress;
 }
 
-/** The whole loft as a page to print. Each slice is rendered as it is read, so the app stays responsive. */
-export async function buildSummary(source: SummarySource, options: SummaryOptions, progress?: Progress) {
-  const { now, currencySymbol } = options;
-  const { projects, rolls } = source;
+/** `inName` goes into the file's name, and `holds` opens every part. */
+function wordsFor(scope: Scope): { inName: string; holds: string } {
+  if (scope === 'everything') return { inName: '', holds: 'All records' };
+  if (scope === 'open')
+    return { inName: ' open jobs', holds: 'Open jobs and the rolls they use, without the ledger,' };
+  return {
+    inName: ` ${scope.since} to`,
+    holds: `Jobs worked on and ledger entries made since ${formatDay(scope.since)},`,
+  };
+}
+
+/** Builds one part of a summary as a page to print. The loft's totals and settings go in the first part. */
+export async function buildSummary(
+  source: SummarySource,
+  part: SummaryPart,
+  reader: RowReader,
+  { now, currencySymbol, progress }: SummaryOptions,
+) {
+  const { number, partCount, projects, rolls } = part;
   const wording = wordingFor(source.settings.unitSystem, currencySymbol);
-  const total = projects.length + source.totals.totalPanels + rolls.length + source.entryCount;
-  const count = countingTo(total, progress);
-  // Appended rather than joined, so that the whole page is copied only once, when it is printed.
+  const { inName, holds } = wordsFor(source.scope);
+  const place = partCount > 1 ? `, part ${number} of ${partCount}` : '';
+  const total = sumBy([...projects, ...rolls], ({ from, count }) => count + (from ? 0 : 1));
+  const countDone = countingTo(total, progress);
   let html = '';
 
   function add(blocks: string[], records = 0) {
     html += render(blocks);
-    return count(records);
+    return countDone(records);
   }
 
-  const addSection = (title: string, { length }: unknown[]) =>
-    add([heading(2, title), length ? '' : paragraph('None yet')]);
+  await add([
+    heading(1, `Sail Loft summary${place}`),
+    paragraph(`${holds} as of ${formatMoment(now)}`),
+    partCount > 1 ? paragraph(`In this part: ${part.covers}`) : '',
+    ...(number === 1 ? overview(source) : []),
+  ]);
 
-  await add(overview(source, now));
-
-  await addSection('Projects', projects);
-  for (const project of projects) {
-    await add(projectHead(project, wording), 1);
-    await source.panelsOf(project.id, (panels) => add([panelTable(panels, wording)], panels.length));
+  async function addChapter<Of extends Owner, Row>(
+    title: string,
+    sections: Section<Of>[],
+    read: ReadRows<Row>,
+    nameOf: (owner: Of) => string,
+    headOf: (owner: Of, wording: Wording) => string[],
+    tableOf: (rows: Row[], wording: Wording) => string,
+  ) {
+    const [first] = sections;
+    if (first || partCount === 1) await add([heading(2, title)]);
+    if (!first && partCount === 1)
+      await add([paragraph(source.scope === 'everything' ? 'None yet' : 'None')]);
+    if (first?.from) await add([heading(3, `${nameOf(first.owner)}, continued`)]);
+    await readSections(sections, read, async ({ owner, from }, rows) => {
+      if (from === 0) await add(headOf(owner, wording), 1);
+      await add([tableOf(rows, wording)], rows.length);
+    });
   }
 
-  await addSection('Cloth', rolls);
-  for (const roll of rolls) {
-    await add(rollHead(roll, wording), 1);
-    await source.entriesOf(roll.id, (entries) => add([ledgerTable(entries, wording)], entries.length));
-  }
+  await addChapter('Projects', projects, reader.panels, ({ name }) => name, projectHead, panelTable);
+  await addChapter('Cloth', rolls, reader.entries, ({ label }) => label, rollHead, ledgerTable);
 
-  const name = `Sail Loft summary ${dayOf(now)}`;
+  const name = `Sail Loft summary${inName} ${dayOf(now)}${place}`;
   return { name, html: printedPage(name, html, MARKDOWN_STYLE) };
 }

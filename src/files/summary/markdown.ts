@@ -3,7 +3,7 @@ import { escapeHtml } from '../printedPage';
 
 // Each builder takes plain text and escapes it, so nothing that a person typed is ever read as markup.
 
-/** Nearly every cell is made of these alone. */
+/** Nearly every cell has only these characters, which need no escaping. */
 const HARMLESS = /^[\w ,.()/+×−·-]*$/;
 
 /** Escapes for HTML, and then whatever could end a Markdown line, cell or heading. */
@@ -20,7 +20,7 @@ const marked = new Marked({
 
 export const render = (blocks: readonly string[]) => marked.parse(blocks.join('\n\n'), { async: false });
 
-/** Text, or nothing to show. */
+/** Null and false mean that there is nothing to show. */
 type Value = string | null | false;
 
 export const heading = (level: number, text: string) => `${'#'.repeat(level)} ${literal(text)}`;
@@ -37,7 +37,7 @@ export const facts = (values: Record<string, Value>) =>
     .flatMap(([label, value]) => (value ? `- ${labelled(label, value)}` : []))
     .join('\n');
 
-/** Only `text` wraps. */
+/** Only columns of the kind `text` wrap onto further lines. */
 const ALIGNMENT = { text: '-', word: ':-', figure: '-:' };
 
 export type Column<Row> = [title: string, kind: keyof typeof ALIGNMENT, value: (row: Row) => Value];

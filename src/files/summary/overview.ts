@@ -1,14 +1,11 @@
-import { formatMoment } from '../../domain/days';
 import { formatAllowance, formatCount, formatEdge, formatStock } from '../../domain/lengths';
-import { facts, heading, paragraph } from './markdown';
+import { facts, heading } from './markdown';
 import type { SummarySource } from './source';
 
-export function overview({ totals, settings, rolls }: SummarySource, now: number): string[] {
+export function overview({ totals, settings }: SummarySource): string[] {
   const system = settings.unitSystem;
   return [
-    heading(1, 'Sail Loft summary'),
-    paragraph(`All records as of ${formatMoment(now)}`),
-    heading(2, 'Loft'),
+    heading(2, 'The whole loft'),
     facts({
       'Total panels': formatCount(totals.totalPanels),
       'Panels marked': formatCount(totals.panels.Marked),
@@ -19,9 +16,9 @@ export function overview({ totals, settings, rolls }: SummarySource, now: number
       'Projects measured': formatCount(totals.projects.Measured),
       'Projects sewn': formatCount(totals.projects.Sewn),
       'Average luff': totals.averageLuff === null ? '—' : formatEdge(totals.averageLuff, system),
-      'Rolls in use': formatCount(rolls.filter((roll) => roll.archivedAt === null).length),
-      'Rolls low': formatCount(rolls.filter((roll) => roll.low).length),
-      'Rolls short': formatCount(rolls.filter((roll) => roll.short > 0).length),
+      'Rolls in use': formatCount(totals.rolls.inUse),
+      'Rolls low': formatCount(totals.rolls.low),
+      'Rolls short': formatCount(totals.rolls.short),
     }),
     heading(2, 'Settings'),
     facts({

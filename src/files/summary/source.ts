@@ -1,5 +1,6 @@
 import type { Length } from '../../domain/lengths';
 import type {
+  Day,
   EntryReason,
   PanelDraft,
   PanelStatus,
@@ -10,20 +11,33 @@ import type {
 } from '../../domain/records';
 import type { Availability } from '../../domain/stock';
 
+/** What a summary holds: the open jobs, the work done from a day onwards, or all the records. */
+export type Scope = 'open' | { since: Day } | 'everything';
+
+/** A project, whose rows are its panels, or a roll, whose rows are its ledger entries. */
+export interface Owner {
+  id: string;
+  notes?: string | null;
+  /** The number of its rows that are in the scope. */
+  rowCount: number;
+  /** The number of characters in the notes of those rows. */
+  noteLength: number;
+}
+
 export interface Totals {
   totalPanels: number;
   panels: Record<PanelStatus, number>;
   totalProjects: number;
   projects: Record<ProjectStatus, number>;
   averageLuff: Length | null;
+  rolls: { inUse: number; low: number; short: number };
 }
 
-export interface SummaryProject extends ProjectDraft {
-  id: string;
+export interface SummaryProject extends ProjectDraft, Omit<Owner, 'notes'> {
   status: ProjectStatus;
   createdAt: number;
   updatedAt: number;
-  /** Null until cloth is cut for it. */
+  /** This is null until cloth has been cut for the project. */
   cloth: { used: Length; spoiled: Length; unpriced: Length; costCents: number | null } | null;
 }
 
@@ -49,8 +63,7 @@ export interface SummaryPlan {
   stale: boolean;
 }
 
-export interface SummaryRoll extends RollDraft, Availability {
-  id: string;
+export interface SummaryRoll extends RollDraft, Availability, Owner {
   isOffcut: boolean;
   parentLabel: string | null;
   low: boolean;
@@ -72,19 +85,24 @@ export interface SummaryEntry {
   note: string | null;
 }
 
-/** The most rows that are read and written at a stretch. */
-export const SLICE = 250;
+/** Reads a range of the rows of these owners, in order. */
+export type ReadRows<Row> = (
+  ownerIds: string[],
+  offset: number,
+  limit: number,
+) => Promise<(Row & { ownerId: string })[]>;
 
-/** Hands one record's rows to `take` in order, a slice at a time. */
-export type Slices<Row> = (id: string, take: (rows: Row[]) => Promise<void>) => Promise<void>;
+export interface RowReader {
+  panels: ReadRows<SummaryPanel>;
+  entries: ReadRows<SummaryEntry>;
+}
 
-/** The whole loft. Its panels and ledger are too many to hold at once. */
+/** The projects and rolls of a scope. Their rows are too many to hold at once, so a `RowReader` fetches them. */
 export interface SummarySource {
+  scope: Scope;
   settings: Settings;
+  /** These count the whole loft, whatever the scope. */
   totals: Totals;
   projects: SummaryProject[];
   rolls: SummaryRoll[];
-  entryCount: number;
-  panelsOf: Slices<SummaryPanel>;
-  entriesOf: Slices<SummaryEntry>;
 }

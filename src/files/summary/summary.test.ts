@@ -1,14 +1,17 @@
 import { mm } from '../../domain/lengths';
 import { openLoft, panelDraft } from '../../../test/loft';
-import { withSummarySource } from '../../data/queries/summary';
+import { rowReader, summarySource } from '../../data/queries/summary';
 import { buildSummary } from '.';
+import { partsOf } from './parts';
 
 const NOW = new Date(2027, 0, 8, 14, 5).getTime();
 
 const summarise = (loft, progress) =>
-  loft.database.read(
-    withSummarySource((source) => buildSummary(source, { now: NOW, currencySymbol: '€' }, progress)),
-  );
+  loft.database.read(async (db, settings) => {
+    const source = await summarySource('everything')(db, settings);
+    const options = { now: NOW, currencySymbol: '€', progress };
+    return buildSummary(source, partsOf(source)[0], rowReader(db, 'everything'), options);
+  });
 
 async function textOf(loft) {
   const { html } = await summarise(loft);
@@ -91,7 +94,7 @@ it('writes an imperial loft in inches, feet and yards', async () => {
   expect(text).not.toMatch(/\d [cm]?m\b/);
 });
 
-describe('a long job', () => {
+describe('a long summary', () => {
   async function largeLoft(count) {
     const loft = await openLoft();
     const rollId = await loft.addRoll({ length: mm(60_000) });

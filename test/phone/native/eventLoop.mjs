@@ -43,13 +43,18 @@ export class EventLoop {
       if (timer?.at <= Math.min(this.now, end)) {
         this.#timers.delete(timer.id);
         this.run(timer.callback);
-      } else if (this.#tasks.size > 0) this.#runTask();
+      } else if (this.#hasTaskToRun(end)) this.#runTask();
       else if (timer?.at <= end) this.now = timer.at;
       else break;
       // Work that never lets up must not keep the finger from the screen.
       if (this.now > end + 1000) break;
     }
     this.now = Math.max(this.now, end);
+  }
+
+  /** Work at idle priority, such as the planner's, stops when the time is up and goes on in the next wait. */
+  #hasTaskToRun(end) {
+    return [...this.#tasks].some(({ priority }) => priority < PRIORITIES.Idle || this.now < end);
   }
 
   #runTask() {
