@@ -1,5 +1,14 @@
+import { crossCutMaker, finishingMaker } from './crossCut';
 import { cushionMaker } from './cushion';
+import { flatMaker } from './flat';
 import type { AnyMaker } from './maker';
+import { stripMaker } from './strip';
 
 /** In the order that they are offered. */
-export const MAKERS: readonly AnyMaker[] = [cushionMaker];
+export const MAKERS: readonly AnyMaker[] = [
+  crossCutMaker,
+  finishingMaker,
+  flatMaker,
+  cushionMaker,
+  stripMaker,
+];
