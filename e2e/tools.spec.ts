@@ -49,9 +49,9 @@ test.describe('in metric', () => {
   test('the unit last chosen is remembered', async ({ page }) => {
     await page.goto('/tools');
     const reef = card(page, 'Reef height');
+    await reef.getByRole('button', { name: 'm, change unit' }).tap();
     await reef.getByRole('button', { name: 'mm, change unit' }).tap();
-    await reef.getByRole('button', { name: 'cm, change unit' }).tap();
-    await field(reef, 'Luff').fill('9');
+    await field(reef, 'Luff').fill('900');
     await expect(reef.getByRole('status')).toContainText('1,350 mm');
     // The roll list is read after the unit is written, so an answer from it shows that the write is done.
     await card(page, 'Roll yield')
@@ -60,7 +60,7 @@ test.describe('in metric', () => {
     await expect(page.getByRole('dialog').getByText('No rolls yet')).toBeVisible();
 
     await page.reload();
-    await expect(reef.getByRole('button', { name: /^m, change unit/ })).toBeVisible();
+    await expect(reef.getByRole('button', { name: /^cm, change unit/ })).toBeVisible();
   });
 
   test('a huge yield is counted exactly and drawn with a few shapes', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { autorun } from 'mobx';
-import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { Navigation } from './navigation/Navigation';
 import { ErrorBoundary } from './screens/errors/ErrorBoundary';
 import { LauncherContext } from './screens/launch/launcher';
@@ -49,13 +49,10 @@ function Launched({ launcher }: { launcher: Launcher }) {
 export function App() {
   const [launcher] = useState(() => new Launcher());
   useEffect(() => launcher.stop, [launcher]);
-  // The tabs are drawn in slices while the database opens, instead of after it.
   return (
-    useDeferredValue(true, false) && (
-      <UiProvider>
-        <StatusBar />
-        <Launched launcher={launcher} />
-      </UiProvider>
-    )
+    <UiProvider>
+      <StatusBar />
+      <Launched launcher={launcher} />
+    </UiProvider>
   );
 }

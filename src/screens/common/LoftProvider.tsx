@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit/function';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { IMPERIAL_UNIT, lengthEntry, NOTHING, type LengthKind } from '../../domain/lengths';
 import type { Settings } from '../../domain/records';
 import { LIMITS } from '../../domain/validation';
@@ -9,8 +9,6 @@ import { commands } from '../../stores/commands';
 import type { Loft } from '../../stores/loft';
 import { UnitsProvider, type Units } from '../../ui';
 import { LoftContext } from './loft';
-
-const STARTED_MS = 1500;
 
 export const LoftProvider = observer(function LoftProvider({
   loft,
@@ -22,10 +20,6 @@ export const LoftProvider = observer(function LoftProvider({
 }) {
   // Asking the system for its region is slow, and the dashboard has no need of it.
   const [region] = useState(() => once(deviceRegion));
-  useEffect(() => {
-    const timer = setTimeout(region, STARTED_MS);
-    return () => clearTimeout(timer);
-  }, [region]);
   const system = loft?.settings.unitSystem;
   const [tapped, setTapped] = useState<Settings['metricUnits'] | null>(null);
   const metricUnits = tapped ?? loft?.settings.metricUnits;

@@ -10,7 +10,6 @@ import type { Planning } from '../../stores/plans/planning';
 import { Banner, Fact, useTheme, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
-import { useReveal } from './useReveal';
 
 /** The roll field and the progress bar, which a saved plan's screen does not have. */
 const SEARCH_CONTROLS = 110;
@@ -63,7 +62,6 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
   const { system } = useUnits();
   const { colors } = useTheme();
   const height = useDiagramHeight(SEARCH_CONTROLS);
-  const revealed = useReveal(parts.length > 0);
   if (failed)
     return (
       <Banner
@@ -73,7 +71,7 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
         action={{ label: 'Try again', onPress: () => void search() }}
       />
     );
-  if (!revealed)
+  if (!parts.length)
     return (
       <ActivityIndicator aria-label="Laying out" size="large" color={colors.accent} style={{ height }} />
     );

@@ -11,7 +11,6 @@ import { ReadFailure } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useGo, type Routes, type ScreenProps } from '../routes';
 import { Planner, PLAN_THE_CUT } from './Planner';
-import { useReveal } from './useReveal';
 
 /** A server refuses to reload an address much longer than this. */
 const LONGEST_LINK = 4000;
@@ -36,8 +35,7 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
     panels.map(({ id }) => id),
   );
   const rolls = live.value;
-  const revealed = useReveal(!!rolls);
-  if (!rolls || !revealed) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
+  if (!rolls) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
   if (!rolls.length)
     return (
       <Plain>
@@ -74,8 +72,7 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
 const InScope = observer(function InScope({ scope }: { scope: PlanScope }) {
   const live = useLive('panelsToPlan', scope);
   const found = live.value;
-  const revealed = useReveal(!!found);
-  if (!found || !revealed) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
+  if (!found) return <Plain>{live.failed && <ReadFailure live={live} />}</Plain>;
   if (found.panels.length > MOST_PLANNED)
     return (
       <Plain>
