@@ -4,6 +4,7 @@ import { driveRecords } from './records';
 
 import { drive } from './app';
 import { expect, test } from './fixtures';
+import { ASSEMBLIES } from './floor/assemblies';
 import { misfitsOn, violationsOn } from './floor/checks';
 import { EVERYDAY } from './floor/everyday';
 import { IMPORTS } from './floor/imports';
@@ -25,7 +26,7 @@ const PHONES = [390, 320].flatMap((width) =>
 const CONDITIONS = [...PHONES, '820-dark-100', '1280-light-100'];
 
 /** The rarer states are built from the everyday parts, so an ordinary run holds them to the tightest fit alone. */
-const RARER = { ...OCCASIONAL, ...PLANS, ...IMPORTS, ...RECORDS };
+const RARER = { ...OCCASIONAL, ...PLANS, ...ASSEMBLIES, ...IMPORTS, ...RECORDS };
 const USUAL = { [ROOMY]: EVERYDAY, [TIGHTEST]: { ...EVERYDAY, ...RARER } };
 
 for (const condition of SHOTS ? CONDITIONS : Object.keys(USUAL))

@@ -57,27 +57,29 @@ export const turned = (points, degrees) => {
   return points.map(([x, y]) => [x * cos - y * sin, x * sin + y * cos]);
 };
 
-export function sailcutDxf(panels) {
-  const entities = panels.map((corners, index) => {
+export function sailcutDxf(panels, { finished = panels } = {}) {
+  function ringOf(corners) {
     const { Left, Top, Right, Bottom } = sidesOf(corners);
-    const ring = [
-      ...Left,
-      ...Top.slice(1),
-      ...Right.reverse().slice(1),
-      ...Bottom.reverse().slice(1),
-      Left[0],
-    ];
-    return [5, 1].map((colour) => polyline(ring, 8, index + 1, 62, colour));
-  });
+    return [...Left, ...Top.slice(1), ...Right.reverse().slice(1), ...Bottom.reverse().slice(1), Left[0]];
+  }
+  const entities = panels.map((corners, index) => [
+    polyline(ringOf(finished[index]), 8, index + 1, 62, 5),
+    polyline(ringOf(corners), 8, index + 1, 62, 1),
+  ]);
   return dxf(entities, { units: 0, comment: 'DXF created by Sailcut CAD' });
 }
 
-export function panel3d(panels, { z = 0 } = {}) {
+export function panel3d(panels, { z = 0, finished = panels } = {}) {
   const point = ([x, y]) =>
     `<CPoint3d><real value="${x}" name="x"/><real name="y" value="${y}"/><real value="${z}" name="z"/></CPoint3d>`;
   const side = ([name, points]) =>
-    `<CSide name="cut${name}"><vector name="point">${points.map(point).join('\n')}</vector></CSide>`;
-  const panel = (corners) => `<CPanel>${Object.entries(sidesOf(corners)).map(side).join('\n')}</CPanel>`;
+    `<CSide name="${name}"><vector name="point">${points.map(point).join('\n')}</vector></CSide>`;
+  const sides = (corners, rename) =>
+    Object.entries(sidesOf(corners))
+      .map(([name, points]) => side([rename(name), points]))
+      .join('\n');
+  const panel = (corners, index) =>
+    `<CPanel>${sides(finished[index], (name) => name.toLowerCase())}${sides(corners, (name) => `cut${name}`)}</CPanel>`;
   return `<!DOCTYPE Sailcut>\n<CSailDoc><CPanelGroup><vector name="panel">${panels.map(panel).join('\n')}</vector></CPanelGroup></CSailDoc>\n`;
 }
 

@@ -1,6 +1,7 @@
 import {
   areaOfRectangle,
   formatSize,
+  formatSizes,
   longer,
   minus,
   NOTHING,
@@ -9,7 +10,7 @@ import {
   type Length,
   type UnitSystem,
 } from './lengths';
-import type { PanelSize } from './records';
+import type { PanelDraft, PanelSize } from './records';
 import { nameSome } from './text';
 
 export const TOO_WIDE = 'Panel wider than roll';
@@ -18,6 +19,12 @@ export const REEF_PRESETS = [12, 15, 25];
 export const cutWidth = (panel: PanelSize) => plus(panel.width, times(panel.seamAllowance, 2));
 
 export const cutLength = (panel: PanelSize) => plus(panel.length, times(panel.seamAllowance, 2));
+
+/** A pattern's sizes include its allowances, which no other panel's do, so they say so. */
+export const describeSize = (
+  { width, length, shape }: Pick<PanelDraft, 'width' | 'length' | 'shape'>,
+  system: UnitSystem,
+) => formatSizes(width, length, system) + (shape?.kind === 'pattern' ? ' overall' : '');
 
 export const fitsAcross = (panel: PanelSize, rollWidth: Length) => cutWidth(panel) <= rollWidth;
 

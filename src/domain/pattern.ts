@@ -2,7 +2,10 @@ import type { Point } from '../geometry';
 
 // A panel as it is marked out. Points are `[along, across]` the roll, in millimetres.
 
-export type Finish = 'seam' | 'hem' | 'raw';
+export const FINISHES = ['seam', 'hem', 'raw'] as const;
+export const MARK_KINDS = ['seam line', 'notch', 'hole', 'grain line', 'guide'] as const;
+
+export type Finish = (typeof FINISHES)[number];
 
 /** One stretch of the finished line. The two sides of a seam have the same name. */
 export interface Edge {
@@ -15,7 +18,7 @@ export interface Edge {
 
 /** Something to draw on the cloth. A notch is one point; the others are lines through their points. */
 export interface Mark {
-  kind: 'seam line' | 'notch' | 'hole' | 'grain line' | 'guide';
+  kind: (typeof MARK_KINDS)[number];
   points: Point[];
   label?: string;
 }

@@ -14,6 +14,10 @@ export type Shape =
    */
   | { kind: 'pattern'; pattern: Pattern };
 
+/** Whether the shape is given point by point, rather than following from the panel's sizes. */
+export const isDrawn = (shape?: Shape | null): shape is Extract<Shape, { kind: 'imported' | 'pattern' }> =>
+  shape?.kind === 'imported' || shape?.kind === 'pattern';
+
 interface Shaped {
   width: Length;
   length: Length;

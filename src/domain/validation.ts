@@ -2,7 +2,7 @@ import { isDay } from './days';
 import { formatLength, formatMillimetres, formatStock, mm, toMm } from './lengths';
 import type { Length, LengthKind, UnitSystem } from './lengths';
 import type { PanelDraft, PanelSize, ProjectDraft, RollDraft, Settings } from './records';
-import { outlineOf } from './shape';
+import { isDrawn, outlineOf } from './shape';
 
 /** Forms, file imports, commands and the schema all take their limits from here. */
 export const LIMITS = {
@@ -137,7 +137,7 @@ function shapeProblem({ shape, width, length, seamAllowance }: PanelDraft): stri
     return shape.endWidth > 0 && shape.endWidth < width
       ? undefined
       : 'The narrow end must be greater than 0 and less than the width';
-  if (!shape || shape.kind === 'triangle') return undefined;
+  if (!isDrawn(shape)) return undefined;
   if (shape.kind === 'pattern' && seamAllowance)
     return 'A pattern has its own allowances, and takes no other';
   const points = outlineOf({ shape, width, length });

@@ -18,3 +18,21 @@ function beyond(outline: Outline, along: number, side: 1 | -1): Outline {
  */
 export const between = (outline: Outline, from: number, to: number) =>
   beyond(beyond(outline, from, 1), to, -1);
+
+/** The parts of an open line that lie between two distances along the roll. */
+export function partsBetween(line: Outline, from: number, to: number): Outline[] {
+  const parts: Point[][] = [];
+  line.slice(1).forEach((end, index) => {
+    const start = line[index] ?? end;
+    if (Math.max(start[0], end[0]) < from || Math.min(start[0], end[0]) > to) return;
+    const within = (point: Point): Point => {
+      const along = Math.min(to, Math.max(from, point[0]));
+      if (along === point[0]) return point;
+      return [along, start[1] + ((end[1] - start[1]) * (along - start[0])) / (end[0] - start[0])];
+    };
+    const last = parts.at(-1);
+    if (last?.at(-1) === start) last.push(within(end));
+    else parts.push([within(start), within(end)]);
+  });
+  return parts;
+}

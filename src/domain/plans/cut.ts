@@ -15,6 +15,8 @@ export interface LaidPiece {
   outline: Outline;
   /** How far it is turned from the way it was drawn. */
   rotation?: Rotation;
+  /** Its finished line and marks, where they lie on the cloth. A line of one point is a notch. */
+  marking?: readonly Outline[];
 }
 
 /** A length of cloth and the pieces on it. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { areaOf, boundsOf } from '../../geometry';
 import { mm } from '../lengths';
 import { outlineOf } from '../shape';
-import { cutLineOf } from './cutLine';
+import { cutLineOf, patternOf } from './cutLine';
 
 function distanceTo(polygon, [x, y]) {
   const toEdge = ([ax, ay], index) => {
@@ -38,4 +38,14 @@ test('a triangle keeps its shape, rather than filling its bounds', () => {
     shape: { kind: 'triangle', square: true },
   };
   expect(areaOf(cutLineOf(panel))).toBeCloseTo(534_528, -2);
+});
+
+test('the plain panel is a pattern with one edge, an allowance inside its cut line', () => {
+  const panel = { width: mm(1000), length: mm(2000), seamAllowance: mm(10), shape: null };
+  const { edges, marks, cutLine } = patternOf(panel);
+  expect(cutLine.flat()).toEqual([0, 0, 2020, 0, 2020, 1020, 0, 1020]);
+  expect(edges.map(({ allowanceMm, points }) => [allowanceMm, points.flat()])).toEqual([
+    [10, [10, 10, 2010, 10, 2010, 1010, 10, 1010, 10, 10]],
+  ]);
+  expect(marks).toEqual([]);
 });

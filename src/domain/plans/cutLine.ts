@@ -1,21 +1,17 @@
-import { maxBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import { areaOf, rectangle, type Outline, type Point } from '../../geometry';
-import { partsInside } from '../../geometry/clip';
-import { offsetOutline } from '../../geometry/offset';
+import { rectangle, type Outline, type Point } from '../../geometry';
+import { growEvenly } from '../../geometry/grow';
 import { cutLength, cutWidth } from '../calculators';
 import { toMm } from '../lengths';
+import type { Pattern } from '../pattern';
 import type { PanelSize } from '../records';
 import { outlineOf, type Shape } from '../shape';
 
 export type ShapedPanel = PanelSize & { shape: Shape | null };
 
-function grow(outline: Outline, allowance: number, length: number, width: number): Outline {
-  const box = rectangle(length, width);
-  const grown = maxBy(partsInside(offsetOutline(outline, allowance), box), areaOf) ?? box;
-  // Clipper rounds its points, which can leave one just outside the box.
-  return grown.map(([x, y]) => [clamp(x, 0, length), clamp(y, 0, width)]);
-}
+/** Moves points of a panel's outline to where they lie within its cut line. */
+const inset = (points: Outline, allowance: number) =>
+  points.map(([x, y]): Point => [allowance + x, allowance + y]);
 
 const remembered = new WeakMap<Shape, { key: string; line: Outline }>();
 
@@ -36,8 +32,24 @@ export function cutLineOf(panel: ShapedPanel): Outline {
   const known = remembered.get(shape);
   if (known?.key === key) return known.line;
 
-  const outline = outlineOf(panel).map(([x, y]): Point => [allowance + x, allowance + y]);
-  const line = grow(outline, allowance, length, width);
+  const grown = growEvenly(inset(outlineOf(panel), allowance), allowance);
+  // Floating-point error can leave a point just outside the panel's figures.
+  const line = grown.map(([x, y]): Point => [clamp(x, 0, length), clamp(y, 0, width)]);
   remembered.set(shape, { key, line });
   return line;
+}
+
+/** Any panel as it is marked out. One that has a single allowance has one edge, which goes all the way round. */
+export function patternOf(panel: ShapedPanel): Pattern {
+  const { shape } = panel;
+  if (shape?.kind === 'pattern') return shape.pattern;
+  const allowanceMm = toMm(panel.seamAllowance);
+  const outline = inset(outlineOf(panel), allowanceMm);
+  const points = [...outline, ...outline.slice(0, 1)];
+  const marks = (shape?.kind === 'imported' && shape.marks) || [];
+  return {
+    edges: [{ name: 'All round', finish: allowanceMm ? 'seam' : 'raw', allowanceMm, points }],
+    marks: marks.map((mark) => ({ ...mark, points: inset(mark.points, allowanceMm) })),
+    cutLine: [...cutLineOf(panel)],
+  };
 }

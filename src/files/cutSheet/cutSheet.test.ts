@@ -1,5 +1,6 @@
 import { mm } from '../../domain/lengths';
-import { rollDraft } from '../../../test/loft';
+import { panelCutOf } from '../../domain/assemblies';
+import { rectangularPattern, rollDraft } from '../../../test/loft';
 import { PLAIN } from '../../domain/plans/options';
 import { placeOutline, rectangle } from '../../geometry';
 import { cutSheet } from '.';
@@ -66,4 +67,23 @@ test('nothing that a person typed becomes markup', () => {
   const html = sheetOf('metric', '<u>&');
   expect(html).not.toContain('<u>');
   expect(html).toContain('>&lt;u&gt;&amp;</text>');
+});
+
+test('a pattern is printed with its allowances, and its notches where they lie once it is turned', () => {
+  const pattern = rectangularPattern(2000, 1000, [10, 40, 10, 10], [{ kind: 'notch', points: [[500, 0]] }]);
+  const panel = { ...panelCutOf(pattern), code: 'C1', projectId: 'a', projectName: 'Awning' };
+  const placement = { rotation: 180, x: 2050, y: 1020 };
+  const piece = {
+    panel,
+    placement,
+    label: 'C1',
+    rotation: 180,
+    outline: placeOutline(pattern.cutLine, placement),
+  };
+  const cut = { rollWidthMm: 1500, lengthMm: 2050, pieces: [piece] };
+  const { html } = cutSheet({ cut, roll: rollDraft(), options: PLAIN, system: 'metric', plannedAt: 0 });
+  const text = html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+  expect(text).toContain('102 × 205 cm overall');
+  expect(text).toContain('Seam 10 mm Near, Far, Foot · Hem 40 mm Head Notches 1,540 × 1,010');
+  expect(/<path d="([^"]*)"[^>]*dasharray="2 1.5"/.exec(html)[1].match(/M/g)).toHaveLength(4);
 });

@@ -1,4 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit/array';
+import { describeSize } from '../../domain/calculators';
 import { describeRoll } from '../../domain/cloth';
 import { codesOf, type JobPanel } from '../../domain/codes';
 import { formatMoment } from '../../domain/days';
@@ -6,25 +7,27 @@ import {
   feetText,
   formatAllowance,
   formatCount,
-  formatSizes,
   formatStockInFull,
   inchesText,
   mm,
   type UnitSystem,
 } from '../../domain/lengths';
+import { finishesOf } from '../../domain/patternWords';
 import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
+import { patternOf, type ShapedPanel } from '../../domain/plans/cutLine';
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
-import type { PanelSize, RollDraft } from '../../domain/records';
+import type { RollDraft } from '../../domain/records';
+import { isDrawn } from '../../domain/shape';
 import { countOf, joined, nameSome } from '../../domain/text';
-import type { Point } from '../../geometry';
+import { placeOutline, type Outline, type Placement, type Point } from '../../geometry';
 import { escapeHtml, printedPage } from '../printedPage';
 import { marksOf } from './corners';
 import { printedDiagram } from './printedDiagram';
 
-type Piece = LaidPiece & { panel: PanelSize & JobPanel };
+type Piece = LaidPiece & { panel: ShapedPanel & JobPanel; placement: Placement };
 
 interface CutSheet {
-  cut: Cut & { pieces: readonly Piece[] };
+  cut: Omit<Cut, 'pieces'> & { pieces: readonly Piece[] };
   roll: RollDraft;
   options: PlanOptions;
   system: UnitSystem;
@@ -44,6 +47,7 @@ td b { font-size: 10pt }
 .marks { display: grid; grid-template-columns: repeat(auto-fill, minmax(var(--mark), 1fr)); gap: 1pt 6pt; font-size: 9pt }
 .marks { counter-reset: mark }
 .marks > ::before { counter-increment: mark; content: counter(mark, upper-alpha); display: inline-block; min-width: 10pt; font: bold 7pt sans-serif; color: #3a4a5a }
+.sewing, .sewing b { margin-top: 3pt; font-size: 9pt }
 .metric { --mark: 80pt }
 .imperial { --mark: 150pt }
 h2 + p { break-after: avoid }
@@ -58,21 +62,38 @@ function placeText(point: Point, system: UnitSystem): string {
     : `${feetText(mm(along))} × ${inchesText(mm(across))} in`;
 }
 
+/** A single allowance is given as a figure, so only a panel that has more to show is drawn with it. */
+function markingOf({ panel, placement }: Piece): Outline[] {
+  if (!isDrawn(panel.shape)) return [];
+  const { edges, marks } = patternOf(panel);
+  return [...edges.filter((edge) => edge.allowanceMm), ...marks].map(({ points }) =>
+    placeOutline(points, placement),
+  );
+}
+
 function rowOf(
-  { shortLabel, panel, outline, rotation = 0 }: Piece,
+  { shortLabel, panel, outline, marking = [], rotation = 0 }: Piece,
   label: string,
   system: UnitSystem,
 ): string {
-  const { width, length, seamAllowance } = panel;
+  const { shape, seamAllowance } = panel;
   const allowance = seamAllowance ? ` + ${formatAllowance(seamAllowance, system)}` : '';
-  const about = [formatSizes(width, length, system) + allowance, TURNED[rotation]].filter(Boolean);
+  const about = [describeSize(panel, system) + allowance, TURNED[rotation]].filter(Boolean);
   const marks = marksOf(outline).map(({ point, onCurve }) =>
     onCurve ? `<i>(${placeText(point, system)})</i>` : `<span>${placeText(point, system)}</span>`,
   );
+  const notches = marking
+    .flatMap((line) => (line.length === 1 ? line : []))
+    .map((point) => placeText(point, system));
+  const finishes = shape?.kind === 'pattern' ? finishesOf(shape.pattern, system) : [];
+  const sewing = [
+    joined(finishes.map(({ finish, edges }) => `<b>${finish}</b> ${escapeHtml(edges)}`)),
+    notches.length ? `<b>Notches</b> ${notches.join('; ')}` : '',
+  ].map((words) => words && `<div class="sewing">${words}</div>`);
   return (
     `<tr><td><div class="box"></div></td><td>${shortLabel}</td>` +
     `<td><b>${escapeHtml(label)}</b><br>${about.join('<br>')}</td>` +
-    `<td><div class="marks ${system}">${marks.join('')}</div></td></tr>`
+    `<td><div class="marks ${system}">${marks.join('')}</div>${sewing.join('')}</td></tr>`
   );
 }
 
@@ -81,7 +102,7 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
   const pieces = sortBy<Piece>(cut.pieces, [
     (piece) => Math.round(extentOf(piece).minX),
     (piece) => extentOf(piece).minY,
-  ]).map((piece, index) => ({ ...piece, shortLabel: `#${index + 1}` }));
+  ]).map((piece, index) => ({ ...piece, marking: markingOf(piece), shortLabel: `#${index + 1}` }));
   const name = `Cut sheet: ${nameSome(uniq(pieces.map(({ panel }) => panel.projectName)))}`;
   const codeOf = codesOf(cut.pieces.map(({ panel }: Piece) => panel));
   const facts = [
@@ -97,7 +118,7 @@ export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
 ${printedDiagram({ ...cut, pieces }, system)}
 <p>Length actually used: ______________      Cut by: ______________      Date: ______________</p>
 <h2>Checklist and corners</h2>
-<p>Lay the cloth face up with its end on your left. Each corner is its distance from that end × its distance from the edge nearest you. Corners run in order round the cut line, allowance included. A point <i>(in brackets)</i> lies on a curve between two corners.</p>
+<p>Lay the cloth face up with its end on your left. Each corner is its distance from that end × its distance from the edge nearest you. Corners run in order round the cut line, allowance included. A point <i>(in brackets)</i> lies on a curve between two corners.${pieces.some(({ marking }) => marking.length) ? ' Dashes are for sewing, not cutting, and a cross is a notch.' : ''}</p>
 <table>
 <thead><tr><th>Cut</th><th>No.</th><th>Panel</th><th>From the end × from the edge${system === 'metric' ? ', in mm' : ''}</th></tr></thead>
 <tbody>

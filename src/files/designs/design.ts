@@ -8,6 +8,8 @@ export interface Cutout {
   code: string;
   /** The cut line in millimetres, wherever the file put it. */
   outline: Outline;
+  /** The finished edge, if the file gives that too. */
+  seamLine?: Outline;
 }
 
 /** A parsed design file. Its outlines are worked out later, because the person may correct the unit. */

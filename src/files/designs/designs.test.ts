@@ -50,6 +50,19 @@ describe('Sailcut', () => {
     expect(pointsOf(sailcutDxf([RADIAL]))).toEqual(RADIAL);
   });
 
+  test.each([sailcutDxf, panel3d])('the finished edge is kept as a seam line, in its place (%#)', (write) => {
+    const corners = (left, near, right, far) => [
+      [left, near],
+      [left, far],
+      [right, far],
+      [right, near],
+    ];
+    const text = write([corners(90, 40, 2120, 940)], { finished: [corners(100, 50, 2100, 925)] });
+    const [{ width, seamAllowance, shape }] = read(text, { name: 'main' }).drafts;
+    expect([toMm(width), seamAllowance]).toEqual([900, 0]);
+    expect(shape.marks).toEqual([{ kind: 'seam line', points: [...corners(10, 10, 2010, 885), [10, 10]] }]);
+  });
+
   test('a split file takes its code from its name', () => {
     expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main-split-3.dxf' })).toEqual(['P4 900×2500']);
     expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main 2027.dxf' })).toEqual(['P1 900×2500']);

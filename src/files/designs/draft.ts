@@ -1,4 +1,5 @@
 import { mm, NOTHING, type UnitSystem } from '../../domain/lengths';
+import type { Mark } from '../../domain/pattern';
 import type { PanelDraft } from '../../domain/records';
 import { sizeProblems } from '../../domain/validation';
 import { areaOf, boundsOf, type Outline, type Point } from '../../geometry';
@@ -41,10 +42,21 @@ export function draftOf(cutout: Cutout, system: UnitSystem): PanelDraft {
     throw new Refusal(`${cutout.code}: the ${problem}. Check the unit, and that X runs along the roll.`);
   }
 
-  const points = outline.map(([x, y]): Point => [onGrid(x - minX), onGrid(y - minY)]);
+  const fromOrigin = (line: Outline) => line.map(([x, y]): Point => [onGrid(x - minX), onGrid(y - minY)]);
+  const points = fromOrigin(outline);
   if (!(areaOf(points) >= 1))
     throw new Refusal(
       `The outline of ${cutout.code} encloses no cloth. Delete or redraw it and export again.`,
     );
-  return { code: cutout.code, ...size, shape: { kind: 'imported', points }, freeToTurn: false, notes: null };
+  const seam = fromOrigin(simplify(cutout.seamLine ?? [], COLLINEAR_MM));
+  const marks: Mark[] = [{ kind: 'seam line', points: [...seam, ...seam.slice(0, 1)] }];
+  // A sail that was drawn with no seams has both lines in one place.
+  const hasSeamLine = seam.length > 2 && seam.length <= MOST_POINTS && areaOf(seam) < areaOf(points);
+  return {
+    code: cutout.code,
+    ...size,
+    shape: { kind: 'imported', points, ...(hasSeamLine && { marks }) },
+    freeToTurn: false,
+    notes: null,
+  };
 }

@@ -33,21 +33,22 @@ function vertexOf(point: Element): Vertex {
   return { x: coordinate('x'), y: coordinate('y') };
 }
 
-function cutLineOf(panel: Element): Vertex[] {
-  const sides = children(panel, 'CSide');
+const CUT_SIDES = ['cutLeft', 'cutTop', 'cutRight', 'cutBottom'];
+const FINISHED_SIDES = ['left', 'top', 'right', 'bottom'];
+
+/** Joins four sides into a loop, or gives null if the panel lacks one. The last two are stored backwards. */
+function loopOf(panel: Element, names: string[]): Vertex[] | null {
+  const sides = names.map((name) => listed(named(children(panel, 'CSide'), name), 'CPoint3d').map(vertexOf));
+  if (sides.some((side) => side.length === 0)) return null;
+  return sides.flatMap((side, index) => (index < 2 ? side : side.reverse()));
+}
+
+function linesOf(panel: Element) {
   // Only a developed panel has cut sides.
-  if (!named(sides, 'cutLeft')) throw notFlat();
-  const side = (name: string) => {
-    const points = listed(named(sides, name), 'CPoint3d');
-    if (points.length === 0) throw damaged('a panel lacks one of its sides');
-    return points.map(vertexOf);
-  };
-  return [
-    ...side('cutLeft'),
-    ...side('cutTop'),
-    ...side('cutRight').reverse(),
-    ...side('cutBottom').reverse(),
-  ];
+  if (!named(children(panel, 'CSide'), 'cutLeft')) throw notFlat();
+  const cut = loopOf(panel, CUT_SIDES);
+  if (!cut) throw damaged('a panel lacks one of its sides');
+  return { cut, finished: loopOf(panel, FINISHED_SIDES) };
 }
 
 function parse(text: string): Element {
@@ -71,14 +72,15 @@ export function readPanel3d(text: string): Design {
   if (panels.length === 0)
     throw new Refusal('This Sailcut file holds no panels. In Sailcut use File > Export development.');
   checkCount(panels.length);
-  const cutLines = panels.map(cutLineOf);
+  const lines = panels.map(linesOf);
   return {
     unit: 'mm',
     cutouts: (unit) => ({
       notices: [],
-      cutouts: cutLines.map((vertices, index) => ({
+      cutouts: lines.map(({ cut, finished }, index) => ({
         code: numbered(index),
-        outline: flatten(vertices, true, scaling(mmPer(unit))),
+        outline: flatten(cut, true, scaling(mmPer(unit))),
+        seamLine: finished ? flatten(finished, true, scaling(mmPer(unit))) : undefined,
       })),
     }),
   };

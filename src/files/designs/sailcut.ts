@@ -49,10 +49,12 @@ export function sailcutDesign(fileName: string, strokes: readonly Stroke[]): Des
     cutouts: (unit) => ({
       notices: [],
       cutouts: [...cutLines.values()].map(({ vertices, layer }, index) => {
-        const tilt = tiltOf(finishedEdges.get(layer)?.vertices ?? []);
+        const finished = finishedEdges.get(layer)?.vertices;
+        const matrix = compose(scaling(mmPer(unit)), turning(-tiltOf(finished ?? [])));
         return {
           code: numbered(first + index),
-          outline: flatten(vertices, true, compose(scaling(mmPer(unit)), turning(-tilt))),
+          outline: flatten(vertices, true, matrix),
+          seamLine: finished && flatten(finished, true, matrix),
         };
       }),
     }),

@@ -2,7 +2,7 @@ import { mmPer, type UnitSystem } from '../../domain/lengths';
 import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
 import type { Outline, Point } from '../../geometry';
 import { labelPlaceIn } from '../../geometry/labelPlace';
-import { between } from '../../geometry/stretch';
+import { between, partsBetween } from '../../geometry/stretch';
 
 export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
 
@@ -10,6 +10,7 @@ export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
 export const LAYERS = [
   { name: 'cloth', fill: 'cloth', stroke: 'quiet', width: 0.75 },
   { name: 'pieces', fill: 'piece', stroke: 'line', width: 1 },
+  { name: 'marking', stroke: 'line', width: 0.6, dashes: '2 1.5' },
   // The edge where a run ends is not a cut, so its solid line is painted out and replaced with a dotted one.
   { name: 'breaks', stroke: 'cloth', width: 2 },
   { name: 'breaks', stroke: 'quiet', width: 1, dashes: '1 3' },
@@ -39,7 +40,7 @@ export interface Words {
 export interface Drawing {
   width: number;
   height: number;
-  paths: Record<'cloth' | 'pieces' | 'breaks' | 'marks', string>;
+  paths: Record<'cloth' | 'pieces' | 'marking' | 'breaks' | 'marks', string>;
   words: Words[];
   /** The pieces in view that have no room for a label. */
   unlabelled: LaidPiece[];
@@ -108,6 +109,20 @@ class Pen {
       lastY = y;
     });
     if (path) this.drawing.paths[layer] += path + end;
+  }
+
+  /** Draws as much of an open line as is in this run, or a cross for a single point. */
+  marking(line: Outline) {
+    const { from, to, scale } = this.run;
+    const [[along, across] = [NaN, NaN], second] = line;
+    const arm = 2 / scale;
+    if (!second && along >= from && along <= to)
+      for (const way of [1, -1])
+        this.line('marks', [
+          [along - arm, across - way * arm],
+          [along + arm, across + way * arm],
+        ]);
+    for (const part of partsBetween(line, from, to)) this.line('marking', part);
   }
 
   /** Centres the text's height on the point. */
@@ -193,7 +208,7 @@ export function drawRuns(
   frame: { width: number; height: number },
   lettering: Lettering,
 ): Drawing {
-  const paths = { cloth: '', pieces: '', breaks: '', marks: '' };
+  const paths = { cloth: '', pieces: '', marking: '', breaks: '', marks: '' };
   const drawing: Drawing = { ...frame, paths, words: [], unlabelled: [] };
   const labelled = new Map<LaidPiece, boolean>();
   for (const run of runs) {
@@ -213,6 +228,7 @@ export function drawRuns(
       if (maxX <= from || minX >= to) continue;
       const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
       pen.line('pieces', outline, 'z');
+      piece.marking?.forEach((line) => pen.marking(line));
       const roomy = Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest * LINE_HEIGHT;
       // A piece that continues in the next run needs a label in only one of them.
       labelled.set(piece, (roomy && pen.label(piece, outline)) || !!labelled.get(piece));

@@ -1,12 +1,12 @@
 import { longer, mm, NOTHING, type Length } from '../../domain/lengths';
 import type { PanelDraft, Settings } from '../../domain/records';
-import type { Shape } from '../../domain/shape';
+import { isDrawn, outlineOf, type Shape } from '../../domain/shape';
 import { countOf, nameSome, searchKey } from '../../domain/text';
 import { LIMITS, panelProblems } from '../../domain/validation';
 import { numbered } from '../codes';
 import { type Cells, type ListReading, readRows, type SheetOptions } from './cells';
 import { type Column, COMMON_COLUMNS, LENGTH_NAMES, WIDTH_NAMES } from './columns';
-import { outlineIn } from './shapeCells';
+import { markedShape, outlineIn } from './shapeCells';
 import { readTable, type Table } from './table';
 
 export const PANEL_COLUMNS = {
@@ -57,6 +57,7 @@ export const PANEL_COLUMNS = {
   shape: { title: 'Shape' },
   narrowEnd: { title: 'Narrow end', names: ['end width'], kind: 'size', takesRowUnit: true },
   outline: { title: 'Outline' },
+  marking: { title: 'Edges and marks' },
   freeToTurn: { title: 'Free to turn' },
   notes: { title: 'Notes', names: ['note', 'comments', 'comment', 'remarks', 'description'] },
 } satisfies Record<string, Column>;
@@ -95,7 +96,9 @@ function shapeOf(cells: Cells<Field>): Shape | null | undefined {
   const endWidth = cells.length('narrowEnd');
   if (cells.raw('outline')) {
     const points = outlineIn(cells.raw('outline'));
-    return points ? { kind: 'imported', points } : cells.fail('outline', 'Not a list of points');
+    if (!points) return cells.fail('outline', 'Not a list of points');
+    if (!cells.raw('marking')) return { kind: 'imported', points };
+    return markedShape(points, cells.raw('marking')) ?? cells.fail('marking', 'Not as the app exported it');
   }
   if (name.endsWith('triangle')) return { kind: 'triangle', square };
   if (endWidth !== null) return { kind: 'taper', endWidth, square };
@@ -104,8 +107,11 @@ function shapeOf(cells: Cells<Field>): Shape | null | undefined {
 
 /** A list may round a size to just under its outline's. Within a millimetre, the size grows to hold the outline. */
 function holdingOutline(size: Length, shape: Shape | null | undefined, axis: 0 | 1): Length {
-  if (shape?.kind !== 'imported') return size;
-  const reach = shape.points.reduce((most, point) => longer(most, mm(point[axis])), NOTHING);
+  if (!isDrawn(shape)) return size;
+  const reach = outlineOf({ shape, width: size, length: size }).reduce(
+    (most, point) => longer(most, mm(point[axis])),
+    NOTHING,
+  );
   return reach - size < mm(1) ? longer(size, reach) : size;
 }
 
@@ -118,7 +124,7 @@ export function readCutList(
   list: CutList,
   options: SheetOptions & Pick<Settings, 'unitSystem' | 'defaultSeamAllowance'>,
 ): CutListReading {
-  const squaredOff: string[] = [];
+  const [squaredOff, unmarked]: [string[], string[]] = [[], []];
   let usesDefaultAllowance = false;
 
   const reading = readRows<Field, PanelDraft>(list, options, (cells, index) => {
@@ -128,8 +134,10 @@ export function readCutList(
       ? (['width', 'length'] as const)
       : (['cutWidth', 'cutLength'] as const);
     const [width, length] = [cells.length(widthField), cells.length(lengthField)];
-    const allowance = finished ? cells.length('allowance') : NOTHING;
     const shape = shapeOf(cells);
+    const allowance = finished
+      ? (cells.length('allowance') ?? (shape?.kind === 'pattern' ? NOTHING : null))
+      : NOTHING;
     const draft: PanelDraft = {
       code: cells.heading('code') ? (cells.line('code') ?? '') : numbered(index),
       width: holdingOutline(width ?? cells.fail(widthField, 'Enter a width'), shape, 1),
@@ -148,6 +156,7 @@ export function readCutList(
     });
     const codes = cells.copies(draft.code, LIMITS.code);
     if (shape === undefined) squaredOff.push(draft.code);
+    if (shape?.kind === 'imported' && searchKey(cells.raw('shape')) === 'pattern') unmarked.push(draft.code);
     usesDefaultAllowance ||= !cells.raw('allowance') && allowance === null;
     return codes.map((code) => ({ ...draft, code }));
   });
@@ -155,6 +164,10 @@ export function readCutList(
   if (squaredOff.length > 0)
     reading.notices.push(
       `The list does not describe the shape of ${countOf(squaredOff.length, 'panel')}, so each comes as a rectangle: ${nameSome(squaredOff)}.`,
+    );
+  if (unmarked.length > 0)
+    reading.notices.push(
+      `The list has the cut line of ${nameSome(unmarked)}, but no finished line or marks.`,
     );
   return { ...reading, usesDefaultAllowance };
 }

@@ -11,6 +11,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
+import { isDrawn, outlineOf } from '../../domain/shape';
 import { countingTo, type Progress } from '../../longWork';
 import { readSections, wholeOf } from '../summary/sections';
 import {
@@ -24,7 +25,7 @@ import {
 import { FORMULA } from './cells';
 import type { Column } from './columns';
 import { PANEL_COLUMNS } from './cutList';
-import { outlineCell, shapeName } from './shapeCells';
+import { markingCell, outlineCell, shapeName } from './shapeCells';
 import { ROLL_COLUMNS } from './stockList';
 
 /** What a row of each sheet is made from. */
@@ -86,7 +87,8 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [PANEL_COLUMNS.freeToTurn, (panel) => yesOrNo(panel.freeToTurn)],
     [PANEL_COLUMNS.shape, (panel) => shapeName(panel.shape)],
     [PANEL_COLUMNS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidth : null)],
-    [PANEL_COLUMNS.outline, ({ shape }) => (shape?.kind === 'imported' ? outlineCell(shape.points) : null)],
+    [PANEL_COLUMNS.outline, (panel) => (isDrawn(panel.shape) ? outlineCell(outlineOf(panel)) : null)],
+    [PANEL_COLUMNS.marking, ({ shape }) => markingCell(shape)],
   ],
   ledger: [
     [{ title: 'When' }, (entry) => timestamp(entry.createdAt)],

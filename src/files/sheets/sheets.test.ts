@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 import { mm, toMm } from '../../domain/lengths';
+import { rectangularPattern } from '../../../test/loft';
+import { panelCutOf } from '../../domain/assemblies';
 import { toSailmakerOz } from '../../domain/cloth';
 import { defaultSettings } from '../../domain/records';
 import { withDistinctCodes } from '../codes';
@@ -252,6 +254,41 @@ describe.each(['metric', 'imperial'])('an export in %s', (system) => {
     expect(sheetLines('ledger', [entry], system)).toBe(
       `2027-03-14 09:05:00,"'=SUM(A1)",Cut,${system === 'metric' ? -1828.8 : -2},,0,,,\r\n`,
     );
+  });
+
+  const hemmed = (marks) => ({
+    ...panelCutOf(rectangularPattern(2000, 1000, [10, 40, 10, 10], marks)),
+    ...{ code: 'C1', freeToTurn: false, notes: null },
+  });
+
+  test('of a pattern, or of an import with its seam line, imports again exactly', () => {
+    const marks = [{ kind: 'notch', points: [[1000 / 3, 0]], label: 'A, "1"' }];
+    const {
+      shape: { pattern },
+      ...sizes
+    } = hemmed(marks);
+    const panels = [hemmed(marks), { ...sizes, shape: { kind: 'imported', points: pattern.cutLine, marks } }];
+    expect(cutList(sheet('panels', panels)).drafts).toEqual(panels);
+  });
+
+  test('of a pattern that was edited wrongly is a bad row, and never gets a second allowance', () => {
+    const text = sheet('panels', [hemmed()]);
+    for (const edited of [
+      text.replace('hem', 'ham'),
+      text.replace('allowanceMm', 'x'),
+      text.replace('{', '['),
+      sheet('panels', [{ ...hemmed(), seamAllowance: mm(10) }]),
+      sheet('panels', [{ ...hemmed(), width: mm(900) }]),
+    ])
+      expect(cutList(edited)).toMatchObject({ drafts: [], badRows: [expect.anything()] });
+  });
+
+  test('of a pattern with too many marks for a cell keeps its cut line, and says so', () => {
+    const { drafts, notices } = cutList(
+      sheet('panels', [hemmed(Array(999).fill({ kind: 'notch', points: [[9, 0]] }))]),
+    );
+    expect(drafts).toMatchObject([{ width: mm(1020), seamAllowance: 0, shape: { kind: 'imported' } }]);
+    expect(notices).toContain('The list has the cut line of C1, but no finished line or marks.');
   });
 
   test('of an outline too long for a cell comes back as a rectangle, and says so', () => {

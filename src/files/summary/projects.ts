@@ -1,5 +1,7 @@
+import { describeSize } from '../../domain/calculators';
 import { formatDay } from '../../domain/days';
-import { formatAllowance, formatSize, formatSizes } from '../../domain/lengths';
+import { formatAllowance, formatSize } from '../../domain/lengths';
+import { finishesOf } from '../../domain/patternWords';
 import { joined } from '../../domain/text';
 import { shapeName } from '../sheets/shapeCells';
 import { facts, heading, remark, table } from './markdown';
@@ -37,8 +39,13 @@ export const panelTable = (panels: SummaryPanel[], { system, stock, day }: Wordi
   table<SummaryPanel>(
     [
       ['Panel', 'text', (panel) => panel.code],
-      ['Width × length', 'word', (panel) => formatSizes(panel.width, panel.length, system)],
-      ['Allowance', 'figure', (panel) => formatAllowance(panel.seamAllowance, system)],
+      ['Width × length', 'word', (panel) => describeSize(panel, system)],
+      [
+        'Allowance',
+        'figure',
+        (panel) =>
+          panel.shape?.kind === 'pattern' ? 'By edge' : formatAllowance(panel.seamAllowance, system),
+      ],
       ['Status', 'word', (panel) => panel.status],
       ['Roll', 'text', (panel) => panel.rollLabel],
       ['Used', 'figure', (panel) => stock(panel.cutLength, 'nearest')],
@@ -51,6 +58,9 @@ export const panelTable = (panels: SummaryPanel[], { system, stock, day }: Wordi
           joined([
             shape &&
               shapeName(shape) + (shape.kind === 'taper' ? ` to ${formatSize(shape.endWidth, system)}` : ''),
+            ...(shape?.kind === 'pattern' ? finishesOf(shape.pattern, system) : []).map(
+              ({ finish, edges }) => `${finish}: ${edges}`,
+            ),
             freeToTurn && 'Free to turn',
             notes,
           ]),

@@ -152,3 +152,11 @@ describe('a long summary', () => {
     expect(html.match(/>P251</g)).toHaveLength(2);
   });
 });
+
+test('a pattern is listed at the size that it is cut, with the finish of each edge', async () => {
+  const loft = await openLoft();
+  await loft.addAssembly(await loft.addProject(), { pieces: { C1: 2000 } });
+  expect(await textOf(loft)).toMatch(
+    /C1 102 × 205 cm overall By edge Marked .*Seam 10 mm: Near, Far, Foot · Hem 40 mm: Head/,
+  );
+});

@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
-import { cutWidth, fitsAcross } from '../../domain/calculators';
-import { formatAllowance, formatSizes, type Length } from '../../domain/lengths';
+import { cutWidth, describeSize, fitsAcross } from '../../domain/calculators';
+import { formatAllowance, type Length } from '../../domain/lengths';
 import type { PanelDraft } from '../../domain/records';
 import { codeKey, countOf } from '../../domain/text';
 import { withDistinctCodes } from '../../files/codes';
@@ -68,7 +68,7 @@ function PanelItem({ panel, given, rollWidth }: Arrival & { rollWidth: Length | 
   return (
     <Row
       title={panel.code}
-      subtitle={formatSizes(panel.width, panel.length, system) + allowance}
+      subtitle={describeSize(panel, system) + allowance}
       leading={<OutlineThumb panel={panel} width={72} height={52} />}
     >
       {(tooWide || given !== panel.code) && (

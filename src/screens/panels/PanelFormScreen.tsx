@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { PanelDetail } from '../../data/queries/panels';
-import { areaWithAllowance } from '../../domain/calculators';
-import { formatArea, formatSizes } from '../../domain/lengths';
+import { areaWithAllowance, describeSize } from '../../domain/calculators';
+import { formatArea } from '../../domain/lengths';
 import { trueArea } from '../../domain/shares';
 import { codeKey, countUp } from '../../domain/text';
 import { DUPLICATE_CODE } from '../../domain/validation';
@@ -151,8 +151,8 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
       </Columns>
       {isSet ? (
         <Fact
-          label={panel.shape ? 'Cut size' : 'Size'}
-          value={formatSizes(panel.width, panel.length, system)}
+          label="Size"
+          value={describeSize(panel, system)}
           detail={`set by ${edited?.assemblyName ?? 'its pattern'}`}
         />
       ) : (

@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PanelFilter, PanelRow } from '../../data/queries/panels';
-import { fitsAcross, TOO_WIDE } from '../../domain/calculators';
-import { formatSizes } from '../../domain/lengths';
+import { describeSize, fitsAcross, TOO_WIDE } from '../../domain/calculators';
 import { ADVANCE, REVERT, type Move } from '../../domain/moves';
 import type { Listing } from '../../stores/listing';
 import type { Selection } from '../../stores/selection';
@@ -92,7 +91,7 @@ const PanelItem = observer(function PanelItem({
       >
         <View style={styles.size}>
           <OutlineThumb panel={panel} width={30} height={24} />
-          <Text>{formatSizes(panel.width, panel.length, system)}</Text>
+          <Text style={styles.words}>{describeSize(panel, system)}</Text>
         </View>
         {tooWide && <Tag tone="danger" label={TOO_WIDE} />}
       </Row>
@@ -119,6 +118,7 @@ export function PanelList({ inProject, selection, ...list }: PanelListProps) {
 
 const useStyles = makeStyles((colors) => ({
   size: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
   beside: { width: 84, gap: SPACE.xs, paddingVertical: SPACE.xs },
   beneath: { flex: 1, gap: SPACE.sm },
   move: {

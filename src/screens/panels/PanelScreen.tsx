@@ -2,11 +2,18 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { PanelDetail } from '../../data/queries/panels';
-import { areaWithAllowance, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { describeMismatch } from '../../domain/assemblies';
+import {
+  areaWithAllowance,
+  describeSize,
+  describeTooWide,
+  fitsAcross,
+  TOO_WIDE,
+} from '../../domain/calculators';
 import { formatMoment } from '../../domain/days';
-import { formatAllowance, formatArea, formatSize, formatSizes } from '../../domain/lengths';
+import { formatAllowance, formatArea, formatSize } from '../../domain/lengths';
 import { ADVANCE, REVERT } from '../../domain/moves';
-import { trueArea } from '../../domain/shares';
+import { clothArea, trueArea } from '../../domain/shares';
 import { commands } from '../../stores/commands';
 import {
   Banner,
@@ -24,28 +31,42 @@ import {
 } from '../../ui';
 import { OffcutSheet } from '../cloth/OffcutSheet';
 import { NotLoaded } from '../common/Loaded';
+import { loadOnDemand } from '../common/loadOnDemand';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { useGo, type ScreenProps } from '../routes';
 import { useMovePanels } from './moves';
 
+// It brings clipper2 with it.
+const PatternFacts = loadOnDemand('PatternFacts', () => import('./PatternFacts'));
+
 function Facts({ panel }: { panel: PanelDetail }) {
   const { system } = useUnits();
   const { cutLength, batchSize, cutAt, sewnAt, notes } = panel;
   const together = batchSize && batchSize > 1 ? `its share of ${batchSize} cut together` : undefined;
+  const isPattern = panel.shape?.kind === 'pattern';
   return (
     <Card style={{ gap: 6 }}>
       <Inline spread>
-        <Text variant="heading">{formatSizes(panel.width, panel.length, system)}</Text>
+        <Text variant="heading">{describeSize(panel, system)}</Text>
         <StatusChip status={panel.status} />
       </Inline>
-      <View style={{ alignItems: 'center' }}>
-        <OutlineThumb panel={panel} width={240} height={110} />
-      </View>
-      <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowance, system)} />
-      <Fact label="Area with allowance" value={formatArea(areaWithAllowance(panel), system)} />
-      {panel.shape && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
+      {panel.shape ? (
+        <PatternFacts panel={panel} />
+      ) : (
+        <View style={{ alignItems: 'center' }}>
+          <OutlineThumb panel={panel} width={240} height={110} />
+        </View>
+      )}
+      {!isPattern && <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowance, system)} />}
+      <Fact
+        label="Area with allowance"
+        value={formatArea((isPattern ? clothArea : areaWithAllowance)(panel), system)}
+      />
+      {panel.shape && (
+        <Fact label={isPattern ? 'Finished area' : 'True area'} value={formatArea(trueArea(panel), system)} />
+      )}
       {panel.freeToTurn && <Fact label="Grain" value="Free to turn 90°" />}
       {cutLength !== null && (
         <Fact label="Cloth used" value={formatSize(cutLength, system)} detail={together} />
@@ -69,7 +90,18 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
   const panel = live.value;
   if (!panel) return <NotLoaded live={live} what="Panel" />;
 
-  const { status, projectId, rollId, rollLabel, rollWidth, batchId, planId } = panel;
+  const {
+    status,
+    projectId,
+    rollId,
+    rollLabel,
+    rollWidth,
+    batchId,
+    planId,
+    assemblyId,
+    assemblyName,
+    remake,
+  } = panel;
   const [advance, revert] = [ADVANCE[status], REVERT[status]];
   const openMenu = () =>
     showMenu(panel.code, [
@@ -121,7 +153,27 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
             )}
           />
         )}
+      {remake && (
+        <Banner
+          tone="warning"
+          message={`It no longer matches ${assemblyName}`}
+          detail={describeMismatch(panel, remake, system)}
+          action={
+            remake.as
+              ? { label: 'Recut to the new pattern', onPress: () => run(commands.recutPanels([id])) }
+              : undefined
+          }
+        />
+      )}
       <Facts panel={panel} />
+      {assemblyId && assemblyName && (
+        <Row
+          title={assemblyName}
+          subtitle="Change its measurements"
+          chevron
+          onPress={() => go.navigate('EditAssembly', { id: assemblyId })}
+        />
+      )}
       <Row
         title={panel.projectName}
         subtitle="Project"

@@ -5,14 +5,14 @@ import { extentOf, type Cut, type LaidPiece, type PlacedPanel } from '../../doma
 import { cutLineOf } from '../../domain/plans/cutLine';
 import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
-import { areaOf, placeOutline } from '../../geometry';
+import { areaOf, placeOutline, type Placement } from '../../geometry';
 import { PAUSE, type Steps } from '../../longWork';
 
 type Named = PlanPanel & JobPanel;
 
 /** A layout as it is shown and printed. */
 export interface PlanDiagram extends Cut {
-  pieces: (LaidPiece & { panel: Named })[];
+  pieces: (LaidPiece & { panel: Named; placement: Placement })[];
   length: Length;
   coveredMm2: number;
   unplanned: Unplanned | null;
@@ -28,7 +28,13 @@ export function* diagramOf(
   let coveredMm2 = 0;
   for (const { panel, outline, placement } of laid) {
     const label = labelOf(panel);
-    const piece = { panel, label, outline: placeOutline(outline, placement), rotation: placement.rotation };
+    const piece = {
+      panel,
+      label,
+      outline: placeOutline(outline, placement),
+      rotation: placement.rotation,
+      placement,
+    };
     pieces.push(piece);
     coveredMm2 += areaOf(outline);
     // The bounds are worked out here, between frames, and are remembered for the drawing.

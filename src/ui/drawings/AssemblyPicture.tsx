@@ -14,7 +14,8 @@ const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetic
 const INKS: Record<PanelStatus, ColorName> = { Marked: 'secondary', Cut: 'accent', Sewn: 'success' };
 const WASH: Record<PanelStatus, number> = { Marked: 0.04, Cut: 0.24, Sewn: 0.3 };
 
-const ring = (x: number, y: number) => `M${x} ${y - 5}a5 5 0 0 0 0 10a5 5 0 0 0 0 -10z`;
+const ring = (x: number, y: number, r = 5) =>
+  `M${x} ${y - r}a${r} ${r} 0 0 0 0 ${2 * r}a${r} ${r} 0 0 0 0 ${-2 * r}z`;
 
 /** The same shapes as a status chip: an empty ring, a half-filled ring, then a tick. */
 const MARKS: Record<PanelStatus, (x: number, y: number) => string> = {
@@ -30,6 +31,8 @@ interface AssemblyPictureProps {
   name: string;
   drawing: AssemblyDrawing;
   pieces?: readonly DrawnPiece[];
+  /** Places to spot, such as notches. */
+  dots?: readonly Point[];
   height: number;
   /** Takes only as much of `height` as the drawing needs. */
   shrinks?: boolean;
@@ -42,7 +45,7 @@ interface AssemblyPictureProps {
 
 /** An assembly as it is seen when sewn, as wide as its parent. */
 export const AssemblyPicture = memoControl(function AssemblyPicture(props: AssemblyPictureProps) {
-  const { name, drawing, pieces = NO_PIECES, height, shrinks, faded, bold, onTap } = props;
+  const { name, drawing, pieces = NO_PIECES, dots = [], height, shrinks, faded, bold, onTap } = props;
   const { colors } = useTheme();
   const { system } = useUnits();
   const [width, setWidth] = useState(0);
@@ -87,6 +90,7 @@ export const AssemblyPicture = memoControl(function AssemblyPicture(props: Assem
               strokeDasharray={pieces.length ? '6 3' : undefined}
               strokeLinejoin="round"
             />
+            <Path d={dots.map((dot) => ring(...laid.toFrame(dot), 2.5)).join('')} fill={colors.text} />
             <Path d={lines(laid.dimensionLines)} stroke={colors.edge} />
             {bold && (
               <Path
