@@ -67,6 +67,43 @@ test('a panel is opened from the drawing, cut, outdated, and recut to the new si
   await expect(app.text('no longer matches')).toBeHidden();
 });
 
+test('a wide panel is split from its form, undone, planned, and remade for a narrower roll', async ({
+  page,
+}) => {
+  const app = drive(page);
+  await app.start();
+  await app.addRoll('Navy', '120 cm', '30 m');
+  await app.addRoll('Narrow', '90 cm', '30 m');
+  await app.addProject('Patio', { type: 'Awning' });
+  await app.press('Add panel');
+  await expect(app.field('Code')).toHaveValue('P1');
+  await app.fill({ Width: 4000, Length: 3000, 'Seam allowance': 40 });
+  await app.pick('Roll', 'Navy');
+  await app.press('Save and split into cloths');
+  await app.fill({ 'Overlap of cloths': 20 });
+  await expect(app.text(/^4 panels · 12\.32\sm/)).toBeVisible();
+  await app.save();
+  await app.toast().getByRole('button', { name: 'Undo' }).click();
+  await expect(app.text('Panel wider than roll')).toBeVisible();
+
+  await app.press('Split into cloths');
+  await app.fill({ 'Overlap of cloths': 20 });
+  await app.save();
+  await app.press('Plan the cut');
+  await app.press('Save plan');
+  await expect(app.heading('Cut plan')).toBeVisible();
+  await app.press('Back');
+  await app.press('P1-1');
+  await expect(app.text(/^103\.5\s×\s308\scm overall/)).toBeVisible();
+  await app.press('Edit');
+  await app.pick('Roll', 'Narrow');
+  await app.press('Save and split into cloths');
+  await expect(app.text(/^5 panels · 15\.40\sm of cloth 90\scm wide/)).toBeVisible();
+  await app.save();
+  await expect(app.text('Out of date')).toBeVisible();
+  await expect(drawingOf(app, /5 Marked/)).toBeVisible();
+});
+
 test('no maker and no clipper2 is fetched until it is needed', async ({ page }) => {
   const app = drive(page);
   const scripts = [];

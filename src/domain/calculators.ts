@@ -14,6 +14,9 @@ import type { PanelDraft, PanelSize } from './records';
 import { nameSome } from './text';
 
 export const TOO_WIDE = 'Panel wider than roll';
+export const SPLIT = 'Split into cloths';
+/** For a place that shows several panels. */
+export const splitLabel = ({ code }: { code: string }) => `Split ${code} into cloths`;
 export const REEF_PRESETS = [12, 15, 25];
 
 export const cutWidth = (panel: PanelSize) => plus(panel.width, times(panel.seamAllowance, 2));

@@ -21,6 +21,7 @@ const RECORDS: Partial<Record<string, { name: keyof Routes; param: string }>> = 
   NewAssembly: { name: 'Project', param: 'projectId' },
   EditRoll: { name: 'Roll', param: 'id' },
   EditPanel: { name: 'Panel', param: 'id' },
+  SplitPanel: { name: 'Panel', param: 'id' },
 };
 
 /** Puts a task's record between it and the list, as if the person had come that way. */

@@ -51,6 +51,11 @@ const EditAssemblyScreen = loadOnDemand<'EditAssemblyScreen', ScreenProps<'EditA
   makers,
   'screen',
 );
+const SplitPanelScreen = loadOnDemand<'SplitPanelScreen', ScreenProps<'SplitPanel'>>(
+  'SplitPanelScreen',
+  makers,
+  'screen',
+);
 const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
 const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
 const NotesScreen = loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen');
@@ -106,6 +111,7 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   NewPanel: { getComponent: () => NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },
   Panel: { getComponent: () => PanelScreen, path: 'panels/:id', home: 'Panels' },
   EditPanel: { getComponent: () => EditPanelScreen, path: 'panels/:id/edit', home: 'Panels', task: true },
+  SplitPanel: { getComponent: () => SplitPanelScreen, path: 'panels/:id/split', home: 'Panels', task: true },
 
   Tools: { getComponent: () => ToolsScreen, path: 'tools', home: 'Tools' },
   Notes: { getComponent: () => NotesScreen, path: 'tools/notes', home: 'Tools' },

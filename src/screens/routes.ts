@@ -27,6 +27,8 @@ export type Routes = {
   NewPanel: { projectId?: string; copyOf?: string } | undefined;
   Panel: { id: string };
   EditPanel: { id: string };
+  /** Without a `rollId`, the cloths are for the panel's own roll. */
+  SplitPanel: { id: string; rollId?: string };
   Tools: undefined;
   Notes: undefined;
   Note: { id: string };

@@ -128,8 +128,8 @@ describe('saving', () => {
     const { value, undoToken } = await loft.must('saveAssembly', assemblyDraft({ projectId, replaces }));
     expect(await loft.panel(replaces)).toBeNull();
     expect(await loft.panelsOf(value)).toMatchObject([
-      { code: 'P1-C1', notes: 'Blue side out' },
-      { code: 'P1-C2' },
+      { code: 'C1', assemblyName: 'P1', notes: 'Blue side out' },
+      { code: 'C2' },
     ]);
     await loft.must('undo', undoToken);
     expect((await loft.read('panelPage', {}, EVERYTHING)).map(({ id }) => id)).toEqual([replaces]);

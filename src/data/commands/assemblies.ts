@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { describeMismatch, freeCode, isSameCut, panelCutOf } from '../../domain/assemblies';
 import type { PanelCut, Remake } from '../../domain/assemblies';
 import { codeKey, countOf, joined, sortKey } from '../../domain/text';
-import { LIMITS, sizeProblems } from '../../domain/validation';
+import { sizeProblems } from '../../domain/validation';
 import type { Assembly, Impossible, Part } from '../../patterns/assembly';
 import { among, insertAll, updateAll } from '../bulk';
 import { takenCodes } from '../queries/panels';
@@ -124,10 +124,7 @@ export const saveAssembly =
     // The codes of panels that are about to go stay taken, so that an undo can bring those back.
     const taken = await takenCodes(projectId)(tx.db, tx.settings);
     const { name, codePrefix } =
-      before ??
-      (replaced
-        ? { name: replaced.code, codePrefix: `${replaced.code.slice(0, LIMITS.code / 2).trim()}-` }
-        : await numberedIn(tx, draft, wanted, taken));
+      before ?? (await numberedIn(tx, { ...draft, title: replaced?.code ?? draft.title }, wanted, taken));
     const id = before?.id ?? tx.newId();
     const places = made.pieces.flatMap(({ code, place }) => (place ? { piece: code, outline: place } : []));
     const saved = { kind, inputs, cloths, drawing: { ...made.drawing, places }, updatedAt: tx.now };

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { cutLength, cutWidth, describeTooWide, fitsAcross, SPLIT, TOO_WIDE } from '../../domain/calculators';
 import { clothKey, costInCents } from '../../domain/cloth';
 import { codesOf } from '../../domain/codes';
 import {
@@ -125,7 +125,7 @@ async function cut(
   all: FoundPanel[],
   batches: Batch[],
   others: Caution[] = [],
-): Promise<void> {
+): Promise<'cut' | 'split'> {
   // Too little cloth is refused before any caution is raised.
   const shared = batches.map((batch) => ({ ...batch, shares: sharesOf(tx, batch) }));
 
@@ -134,7 +134,9 @@ async function cut(
     const takes = shares.map(({ panel, share }) => ({ projectId: panel.projectId, length: share }));
     cautions.push(...(await reservedCautions(tx, roll, takes)));
   }
-  confirmDespite(tx, [...cautions, ...others], 'Cut anyway');
+  const maySplit = all.length === 1 && cautions.some(({ title }) => title === TOO_WIDE);
+  if (!confirmDespite(tx, [...cautions, ...others], 'Cut anyway', maySplit ? SPLIT : undefined))
+    return 'split';
 
   const after: Roll[] = [];
   for (const { roll, shares } of shared) after.push(await book(tx, roll, shares));
@@ -158,11 +160,15 @@ async function cut(
   const used = after.length > 1 ? `, ${formatNeed(total, tx.system)} in all` : '';
   const left = only && after.length === 1 && !tx.warnings.length ? `. ${leftOn(only, tx)}` : '';
   tx.offerUndo(`${namePanels(all)} cut${used}${left}`);
+  return 'cut';
 }
 
-/** The panels of each roll are cut together, in simple rows. `used` corrects a roll's length, by its id. */
+/**
+ * The panels of each roll are cut together, in simple rows. `used` corrects a roll's length, by its id. Gives
+ * `split`, and cuts nothing, if the person would rather split a lone panel that is too wide.
+ */
 export const cutPanels =
-  (panelIds: readonly string[], used: Readonly<Record<string, Length>> = {}): Command =>
+  (panelIds: readonly string[], used: Readonly<Record<string, Length>> = {}): Command<'cut' | 'split'> =>
   async (tx) => {
     const all = await findPanels(tx, panelIds, 'Marked');
     const batches: Batch[] = [];
@@ -176,7 +182,7 @@ export const cutPanels =
       title: 'Part of a cut plan',
       text: `A plan lays ${countOf(pieceCount, 'panel')} in ${formatNeed(length, tx.system)}. Cutting without it books whole rows, and puts it out of date.`,
     }));
-    await cut(tx, all, batches, cautions);
+    return cut(tx, all, batches, cautions);
   };
 
 export const cutPlan =

@@ -1,5 +1,6 @@
 import { eq, max, sql, type SQL } from 'drizzle-orm';
 import { formatAllowance, formatNeed, formatStock, NOTHING, plus, type Length } from '../../domain/lengths';
+import type { Choice } from '../../domain/outcome';
 import type { EntryReason } from '../../domain/records';
 import { isLow, isSliver, jobsLeftShort, NOT_ENOUGH, type Take } from '../../domain/stock';
 import { insertAll } from '../bulk';
@@ -85,12 +86,22 @@ export interface Caution {
   text: string;
 }
 
-/** Puts all the cautions in one confirmation, under the title of the first. */
-export function confirmDespite(tx: Transaction, cautions: readonly Caution[], label: string): void {
+/**
+ * Puts all the cautions in one confirmation, under the title of the first. Returns false if the person would
+ * rather do what `instead` offers.
+ */
+export function confirmDespite(
+  tx: Transaction,
+  cautions: readonly Caution[],
+  label: string,
+  instead?: string,
+) {
   const [first] = cautions;
-  if (!first) return;
+  if (!first) return true;
   const sentences = cautions.map(({ title, text }) => (title === first.title ? text : `${title}: ${text}`));
-  tx.confirm(first.title, sentences, label, 'danger');
+  const choices: Choice<'yes' | 'instead'>[] = [{ label, value: 'yes', tone: 'danger' }];
+  if (instead) choices.push({ label: instead, value: 'instead' });
+  return tx.ask({ title: first.title, message: sentences.join(' '), choices }) === 'yes';
 }
 
 /** A caution for each job that would lose cloth. */

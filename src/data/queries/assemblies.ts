@@ -1,5 +1,5 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
+import { compact, groupBy } from 'es-toolkit/array';
 import type { Settings } from '../../domain/records';
 import { among } from '../bulk';
 import type { Db } from '../connection';
@@ -42,22 +42,28 @@ export type DrawnAssembly = Awaited<ReturnType<ReturnType<typeof assembliesOf>>>
 
 const openAmong = (rollIds: string[]) => and(among(rolls.id, rollIds), isNull(rolls.archivedAt));
 
-/** A saved assembly, or a new one: for a project, or in place of a panel. */
+/** A saved assembly, or a new one: for a project, or in place of a panel that is too wide for a roll. */
 export type MakerSource =
-  { assemblyId: string } | { kind: string; projectId: string } | { kind: string; panelId: string };
+  | { assemblyId: string }
+  | { kind: string; projectId: string }
+  | { kind: string; panelId: string; rollId?: string };
 
 /** What a maker's form opens with. Null if any of it has been deleted. */
 export const makerStart = (source: MakerSource) => async (db: Db) => {
-  const [stored] =
-    'assemblyId' in source
-      ? await db.select().from(assemblies).where(eq(assemblies.id, source.assemblyId))
-      : [];
-  const panel = 'panelId' in source ? await panelDetail(source.panelId)(db) : null;
+  const tooWide = 'panelId' in source ? await panelDetail(source.panelId)(db) : null;
+  const narrowRollId = ('panelId' in source && source.rollId) || tooWide?.rollId;
+  // A panel that came from an assembly is narrowed by making that again.
+  const assemblyId = 'assemblyId' in source ? source.assemblyId : tooWide?.assemblyId;
+  const [stored] = await db
+    .select()
+    .from(assemblies)
+    .where(eq(assemblies.id, assemblyId ?? ''));
+  const panel = stored ? null : tooWide;
   const projectId = 'projectId' in source ? source.projectId : (stored ?? panel)?.projectId;
   const project = await projectById(projectId ?? '')(db);
   if (!project) return null;
 
-  const kind = 'kind' in source ? source.kind : (stored?.kind ?? '');
+  const kind = stored?.kind ?? ('kind' in source ? source.kind : '');
   const [latest] = await db
     .select({ inputs: assemblies.inputs, cloths: assemblies.cloths })
     .from(assemblies)
@@ -69,9 +75,9 @@ export const makerStart = (source: MakerSource) => async (db: Db) => {
     .from(panels)
     .where(eq(panels.assemblyId, stored?.id ?? ''))
     .orderBy(panels.sortKey);
-  const rollIds = [...Object.values(stored?.cloths ?? {}), panel].flatMap((each) => each?.rollId ?? []);
+  const rollIds = compact([narrowRollId, ...Object.values(stored?.cloths ?? {}).map(({ rollId }) => rollId)]);
   const inUse = await db.select({ id: rolls.id, width: rolls.width }).from(rolls).where(openAmong(rollIds));
-  return { kind, project, stored, panel, latest, panels: own, rolls: inUse };
+  return { kind, project, stored, panel, latest, panels: own, rolls: inUse, narrowRollId };
 };
 
 export type MakerSourceRecords = NonNullable<Awaited<ReturnType<ReturnType<typeof makerStart>>>>;

@@ -32,7 +32,6 @@ const ROW = {
   // A row draws only the outline, so the rest of a pattern stays in the database.
   shape: sql<Shape | null>`json_replace(${panels.shape}, '$.marks', json('[]'), '$.pattern.marks', json('[]'),
     '$.pattern.edges', json('[]'))`.mapWith(panels.shape) as SQL<Shape | null>,
-  assemblyId: panels.assemblyId,
   projectId: panels.projectId,
   projectName: projects.name,
   rollId: panels.rollId,

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import type { MakerSource, MakerSourceRecords } from '../../data/queries/assemblies';
-import { formatNeed, totalOf } from '../../domain/lengths';
+import { splitLabel } from '../../domain/calculators';
+import { formatNeed, formatSize, totalOf } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import type { Impossible } from '../../patterns/assembly';
 import { clothNeedsOf } from '../../patterns/clothNeeds';
@@ -17,6 +18,7 @@ import { useRunner } from '../common/run';
 import { useGo, type ScreenProps } from '../routes';
 import { ClothFields } from './ClothFields';
 import { CLOTH_LABELS, clothValuesOf, forEachPart, readCloths, type ClothValues } from './cloths';
+import { flatMaker } from './flat';
 import { LiveDrawing } from './LiveDrawing';
 import type { AnyMaker, FieldsProps, MakerStart } from './maker';
 import { MAKERS } from './makers';
@@ -89,8 +91,11 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
     if (unread) return `Waiting for ${labels[unread]}`;
     if (!assembly) return ' ';
     const length = totalOf(needs, (need) => need.length);
+    // The roll is chosen further down, so the width that is being assumed is said here.
+    const wide =
+      needs.length === 1 ? ` ${formatSize(needs[0]?.width ?? cloths.body.width, system)} wide` : '';
     const isPartCut = panels.some(({ status }) => status !== 'Marked');
-    return `${countOf(assembly.pieces.length, 'panel')} · ${formatNeed(length, system)} ${isPartCut ? 'still to cut' : 'of cloth'}`;
+    return `${countOf(assembly.pieces.length, 'panel')} · ${formatNeed(length, system)} ${isPartCut ? 'still to cut' : `of cloth${wide}`}`;
   }
 
   async function print() {
@@ -104,15 +109,15 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
   }
 
   function showProject() {
+    if (!panel) return go.popTo('Project', { id: project.id });
     // The screens beneath may be those of the panel that has just been replaced.
-    if (panel) go.popToTop();
-    if (panel) go.navigate('Project', { id: project.id });
-    else go.popTo('Project', { id: project.id });
+    go.popToTop();
+    go.navigate('Project', { id: project.id });
   }
 
   return (
     <FormScreen
-      title={stored?.name ?? (panel ? `Split ${panel.code} into cloths` : maker.title)}
+      title={stored?.name ?? (panel ? splitLabel(panel) : maker.title)}
       form={form}
       onSaved={showProject}
       remove={
@@ -188,4 +193,8 @@ export const NewAssemblyScreen = ({ route: { params } }: ScreenProps<'NewAssembl
 
 export const EditAssemblyScreen = ({ route: { params } }: ScreenProps<'EditAssembly'>) => (
   <MakerScreen key={params.id} source={{ assemblyId: params.id }} />
+);
+
+export const SplitPanelScreen = ({ route: { params } }: ScreenProps<'SplitPanel'>) => (
+  <MakerScreen key={params.id} source={{ kind: flatMaker.kind, panelId: params.id, rollId: params.rollId }} />
 );

@@ -77,7 +77,7 @@ function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; 
         <Banner
           tone="warning"
           message={`${nameSome(outdated)} no longer ${outdated.length > 1 ? 'match' : 'matches'}`}
-          detail={`${outdated.length > 1 ? 'They were' : 'It was'} cut before the measurements changed.`}
+          detail={`${outdated.length > 1 ? 'They were' : 'It was'} cut before the last change.`}
         />
       )}
       {toPlan.map((group) => (

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { MakerSourceRecords } from '../../data/queries/assemblies';
 import type { PartCloth } from '../../domain/assemblies';
 import { lengthOf, mm, type Length, type LengthEntry, type UnitSystem } from '../../domain/lengths';
@@ -36,18 +37,21 @@ export const CLOTH_LABELS = fieldsOf((part) =>
 const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
 
 export function clothValuesOf(
-  { stored, latest, panel, rolls }: MakerSourceRecords,
+  { stored, latest, rolls, narrowRollId }: MakerSourceRecords,
   units: Units,
 ): ClothValues {
   const body = stored?.cloths.body ?? {
-    rollId: panel?.rollId,
+    rollId: null,
     width: latest?.cloths.body.width ?? USUAL_WIDTH[units.system],
   };
+  const clothOf = (part: Part) => stored?.cloths[part] ?? body;
+  const isLikeBody = (part: Part) => isEqual(clothOf(part), body);
+  // If the parts come from several cloths, only the person knows which of them the narrow roll is for.
+  const givenRollId = PARTS.every(isLikeBody) ? narrowRollId : null;
   return fieldsOf((part): [RollChoice, LengthEntry] => {
-    const { rollId, width } = stored?.cloths[part] ?? body;
-    const follows = part !== 'body' && rollId === body.rollId && width === body.width;
-    const roll = rolls.find(({ id }) => id === rollId) ?? null;
-    return [follows ? 'body' : roll, units.entryFor('size', width)];
+    const { rollId, width } = clothOf(part);
+    const roll = rolls.find(({ id }) => id === (givenRollId ?? rollId)) ?? null;
+    return [part !== 'body' && isLikeBody(part) ? 'body' : roll, units.entryFor('size', width)];
   });
 }
 

@@ -1,2 +1,2 @@
 export { MakePanelsScreen } from './MakePanelsScreen';
-export { EditAssemblyScreen, NewAssemblyScreen } from './MakerScreen';
+export { EditAssemblyScreen, NewAssemblyScreen, SplitPanelScreen } from './MakerScreen';

@@ -56,3 +56,41 @@ test('only a sail is asked for its luff, which any other project has under More'
   await press(/^More/);
   expect(await screen.findByLabelText('Luff')).toBeOnTheScreen();
 });
+
+describe('a panel wider than its roll is split into cloths', () => {
+  async function withWidePanel() {
+    const loft = await openLoft();
+    const projectId = await loft.addProject({ name: 'Patio' });
+    const rollId = await loft.addRoll({ label: 'Navy', width: mm(1200), length: mm(30_000) });
+    await loft.addPanel(projectId, { rollId, width: mm(2000), length: mm(3000), seamAllowance: mm(10) });
+    await showApp(loft);
+    await press(/^Projects/, 'tab');
+    await press(/^Patio/);
+    return loft;
+  }
+
+  const pressing =
+    (...names) =>
+    async () => {
+      for (const name of names) await press(name);
+    };
+  test.each([
+    ['its row', pressing('Split into cloths, P1')],
+    ['its screen', pressing(/^P1/, 'Split into cloths')],
+    ['its form', pressing(/^P1/, 'Edit', 'Save and split into cloths')],
+    ['the question before cutting it', pressing('Mark as cut, P1', 'Split into cloths')],
+    ['the planner', pressing('Plan the cut', 'Split P1 into cloths')],
+  ])('from %s', async (_, openSplit) => {
+    const loft = await withWidePanel();
+    await openSplit();
+    await fill({ 'Overlap of cloths': '20' });
+    await press('Save');
+    await find('button', 'Change P1');
+    // 2,000 mm, two 10 mm allowances and one 20 mm overlap make two cloths of 1,020.
+    const cloth = { width: mm(1020), length: mm(3020), status: 'Marked', rollLabel: 'Navy' };
+    expect(await loft.read('panelPage', {}, EVERYTHING)).toMatchObject([
+      { code: 'P1-1', ...cloth },
+      { code: 'P1-2', ...cloth },
+    ]);
+  });
+});

@@ -1,7 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment, useMemo, useState } from 'react';
 import type { RowsToCut } from '../../data/queries/panels';
-import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import {
+  cutLength,
+  cutWidth,
+  describeTooWide,
+  fitsAcross,
+  splitLabel,
+  TOO_WIDE,
+} from '../../domain/calculators';
 import { codesOf, shortCodesOf } from '../../domain/codes';
 import { formatNeed, NOTHING, toMm, type Length } from '../../domain/lengths';
 import { lengthOfRows, placesInRows } from '../../domain/rows';
@@ -34,21 +41,23 @@ function piecesOf({ roll, rows }: Batch) {
   });
 }
 
-function Rows({ batch, used }: { batch: Batch; used?: Length }) {
+function Rows({ batch, used, onSplit }: { batch: Batch; used?: Length; onSplit: (id: string) => void }) {
   const { system } = useUnits();
   const { roll, rows } = batch;
   const pieces = useMemo(() => piecesOf(batch), [batch]);
   const panels = rows.flatMap((row) => row.panels);
   const tooWide = panels.filter((panel) => !fitsAcross(panel, roll.width));
+  const [first] = tooWide;
   const laid = lengthOfRows(rows);
   return (
     <>
       <Text variant="strong">{`${countOf(panels.length, 'panel')} in ${countOf(rows.length, 'row')} from ${roll.label}`}</Text>
-      {tooWide.length > 0 && (
+      {first && (
         <Banner
           tone="danger"
           message={TOO_WIDE}
           detail={describeTooWide(tooWide, codesOf(panels), roll, system)}
+          action={{ label: splitLabel(first), onPress: () => onSplit(first.id) }}
         />
       )}
       {pieces.length > 0 && (
@@ -117,7 +126,14 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       ))}
       {batches.map((batch) => (
         <Fragment key={batch.roll.id}>
-          <Rows batch={batch} used={form.draft[batch.roll.id]} />
+          <Rows
+            batch={batch}
+            used={form.draft[batch.roll.id]}
+            onSplit={(id) => {
+              onClose();
+              go.navigate('SplitPanel', { id });
+            }}
+          />
           <LengthField {...form.field(batch.roll.id)} kind="stock" hint="Only if it differs" />
         </Fragment>
       ))}

@@ -53,6 +53,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   const edited = editing ? from : undefined;
   const [projectId, setProjectId] = useState(given.projectId ?? from?.projectId ?? '');
   const [picking, setPicking] = useState(false);
+  const [toSplit, setToSplit] = useState<string>();
   const [lastCode, setLastCode] = useState(from?.code);
   const project = useLive('nextPanel', projectId, lastCode).value;
   const [blank] = useState(() => startingValues(undefined, loft.settings.defaultSeamAllowance, units));
@@ -74,7 +75,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         isTaken: (key) =>
           !!project?.taken.has(key) && !(edited?.projectId === projectId && key === codeKey(edited.code)),
       }),
-    save: ({ panel, quantity }): Command<unknown> =>
+    save: ({ panel, quantity }): Command<string[] | void> =>
       edited
         ? commands.updatePanel(edited.id, projectId, panel)
         : commands.addLikePanels(projectId, panel, quantity),
@@ -85,6 +86,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   const shaped = sized && !problems.endWidth && panel.shape;
   // A pattern sets its own sizes and allowances, and so does an assembly.
   const isSet = from?.shape?.kind === 'pattern' ? values.outline === 'pattern' : !!edited?.assemblyId;
+  const locked = !!edited && edited.status !== 'Marked';
   const codes = !problems.code && !problems.quantity && countUp(panel.code, quantity, project?.taken);
 
   function chooseProject(id: string) {
@@ -111,10 +113,20 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
     form.restart({ ...blank, projectId, rollId, seamAllowance });
   }
 
+  async function saveAndSplit() {
+    const done = await form.submit();
+    if (done) setToSplit(edited?.id ?? done.value?.[0]);
+  }
+
+  // The move waits for the form to be drawn as saved, so that it is not asked about.
+  useEffect(() => {
+    if (toSplit) go.replace('SplitPanel', { id: toSplit });
+  }, [go, toSplit]);
+
   return (
     <FormScreen
       title={edited ? 'Edit panel' : 'New panel'}
-      form={form}
+      form={{ ...form, changed: form.changed && !toSplit }}
       onSaved={() => {
         revealSaved();
         go.goBack();
@@ -173,7 +185,10 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         panel={sized ? panel : undefined}
         several={quantity > 1}
         projectId={projectId}
-        locked={!!edited && edited.status !== 'Marked'}
+        locked={locked}
+        split={
+          locked || quantity > 1 ? undefined : { label: 'Save and split into cloths', onPress: saveAndSplit }
+        }
       />
       <TextField {...form.field('notes')} multiline />
       <More

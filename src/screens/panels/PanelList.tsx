@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PanelFilter, PanelRow } from '../../data/queries/panels';
-import { describeSize, fitsAcross, TOO_WIDE } from '../../domain/calculators';
+import { describeSize, fitsAcross, SPLIT, TOO_WIDE } from '../../domain/calculators';
 import { ADVANCE, REVERT, type Move } from '../../domain/moves';
 import type { Listing } from '../../stores/listing';
 import type { Selection } from '../../stores/selection';
@@ -31,6 +31,7 @@ interface PanelItemProps {
   inProject?: boolean;
   selection?: Selection;
   onOpen: (id: string) => void;
+  onSplit: (id: string) => void;
   onMove: (ids: string[], move: Move) => unknown;
 }
 
@@ -39,6 +40,7 @@ const PanelItem = observer(function PanelItem({
   inProject,
   selection,
   onOpen,
+  onSplit,
   onMove,
 }: PanelItemProps) {
   const styles = useStyles();
@@ -51,10 +53,11 @@ const PanelItem = observer(function PanelItem({
     move && !selecting ? { label: move.label, onPress: () => onMove([id], move) } : undefined;
   const [advance, revert] = [action(ADVANCE[status]), action(REVERT[status])];
   const tooWide = status === 'Marked' && rollWidth !== null && !fitsAcross(panel, rollWidth);
+  const split = tooWide ? { label: SPLIT, onPress: () => onSplit(id) } : undefined;
 
   const buttons = (
     <View style={sideBySide ? styles.beneath : styles.beside}>
-      {[advance, revert].map(
+      {[advance, revert, split].map(
         (move) =>
           move && (
             <Touch
@@ -109,9 +112,10 @@ export function PanelList({ inProject, selection, ...list }: PanelListProps) {
   const go = useGo();
   const onMove = useMovePanels();
   const onOpen = useCallback((id: string) => go.push('Panel', { id }), [go]);
+  const onSplit = useCallback((id: string) => go.navigate('SplitPanel', { id }), [go]);
   const renderItem = useCallback(
-    (panel: PanelRow) => <PanelItem {...{ panel, inProject, selection, onOpen, onMove }} />,
-    [inProject, selection, onOpen, onMove],
+    (panel: PanelRow) => <PanelItem {...{ panel, inProject, selection, onOpen, onSplit, onMove }} />,
+    [inProject, selection, onOpen, onSplit, onMove],
   );
   return <PagedList {...list} renderItem={renderItem} />;
 }

@@ -8,6 +8,7 @@ import {
   describeSize,
   describeTooWide,
   fitsAcross,
+  SPLIT,
   TOO_WIDE,
 } from '../../domain/calculators';
 import { formatMoment } from '../../domain/days';
@@ -145,6 +146,11 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
           <Banner
             tone="warning"
             message={TOO_WIDE}
+            action={
+              status === 'Marked'
+                ? { label: SPLIT, onPress: () => go.navigate('SplitPanel', { id }) }
+                : undefined
+            }
             detail={describeTooWide(
               [panel],
               ({ code }) => code,

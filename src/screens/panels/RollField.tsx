@@ -4,7 +4,7 @@ import { describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators'
 import { formatSize, formatStock } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
 import type { PanelSize } from '../../domain/records';
-import { Banner, PickerField, useUnits } from '../../ui';
+import { Banner, PickerField, useUnits, type Action } from '../../ui';
 import { useLive } from '../common/loft';
 import { RollPicker } from '../common/RollPicker';
 
@@ -18,10 +18,12 @@ interface RollFieldProps {
   several?: boolean;
   projectId?: string;
   locked?: boolean;
+  /** Offered if the panel is too wide. Without it, the warning says where splitting is to be had. */
+  split?: Action;
 }
 
 export const RollField = observer(function RollField(props: RollFieldProps) {
-  const { label, value, error, onChange, panel, several, projectId, locked } = props;
+  const { label, value, error, onChange, panel, several, projectId, locked, split } = props;
   const { system } = useUnits();
   const [picking, setPicking] = useState(false);
   const roll = useLive('rollDetail', value ?? '').value;
@@ -44,7 +46,11 @@ export const RollField = observer(function RollField(props: RollFieldProps) {
         <Banner
           tone="warning"
           message={TOO_WIDE}
-          detail={describeTooWide([panel], () => 'This panel', roll, system)}
+          detail={
+            describeTooWide([panel], () => 'This panel', roll, system) +
+            (split || locked ? '' : ' Once it is in the project, it can be split into cloths.')
+          }
+          action={split}
         />
       )}
       {picking && (

@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
-import { describeTooWide, TOO_WIDE } from '../../domain/calculators';
+import { describeTooWide, splitLabel, TOO_WIDE } from '../../domain/calculators';
 import { codesOf } from '../../domain/codes';
 import { formatAllowance, formatStock } from '../../domain/lengths';
 import { likelyRoll } from '../../domain/plans/choices';
@@ -11,7 +11,7 @@ import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
 import { sameCloth } from '../../domain/plans/split';
 import { countOf } from '../../domain/text';
 import { Planning } from '../../stores/plans/planning';
-import { Banner, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
+import { Banner, Button, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
 import { Filters } from '../common/Filters';
 import { useRunner } from '../common/run';
 import { useGo } from '../routes';
@@ -106,7 +106,12 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
     else if (id) go.replace('Plan', { id });
   }
 
-  const choices = { panels, rolls, options, onPick: pick };
+  function splitFor(id: string, rollId: string) {
+    setComparing(false);
+    go.navigate('SplitPanel', { id, rollId });
+  }
+
+  const choices = { panels, rolls, options, onPick: pick, onSplit: splitFor };
   if (!roll)
     return (
       <Screen title={PLAN_THE_CUT} subtitle={subtitle} back scroll={false}>
@@ -123,6 +128,7 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
   const margins = options.margin
     ? ` Each edge also has a margin of ${formatAllowance(options.margin, system)}.`
     : '';
+  const [firstTooWide] = tooWide;
   const note = consequences(panels, roll);
   return (
     <Screen
@@ -148,6 +154,13 @@ export function Planner({ subtitle, panels: stored, rolls, initialOptions, child
         />
       ) : (
         <Layouts planning={planning} spare={spare} split={split} onSplit={setSplit} />
+      )}
+      {firstTooWide && (
+        <Button
+          variant="secondary"
+          label={splitLabel(firstTooWide)}
+          onPress={() => splitFor(firstTooWide.id, roll.id)}
+        />
       )}
       {note ? <Text variant="detail">{note}</Text> : null}
       <PlanOptionsFields

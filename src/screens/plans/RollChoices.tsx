@@ -1,14 +1,16 @@
+import { maxBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
+import { splitLabel } from '../../domain/calculators';
 import { describeRoll } from '../../domain/cloth';
 import { formatNeed, formatStock, excess, type Length } from '../../domain/lengths';
 import { inOrderOfChoice, wideEnough } from '../../domain/plans/choices';
-import { layingKey, type PlanOptions } from '../../domain/plans/options';
+import { layingKey, tooWideFor, type PlanOptions } from '../../domain/plans/options';
 import { clothAreaOfAll } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
-import { EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
+import { Button, EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
 import { Filters, NoMatches } from '../common/Filters';
 
 const SEARCH_FROM = 8;
@@ -17,6 +19,7 @@ interface RollChoicesProps {
   panels: readonly PanelToPlan[];
   rolls: readonly RollToPlan[];
   options: PlanOptions;
+  onSplit: (panelId: string, rollId: string) => void;
   /** The roll in use, and what its longer search has reached. */
   current?: { roll: RollToPlan; length?: Length };
   onPick: (roll: RollToPlan) => void;
@@ -41,6 +44,23 @@ function Verdict({ roll, estimate }: { roll: RollToPlan; estimate?: Estimate }) 
 }
 
 const idOf = (roll: RollToPlan) => roll.id;
+
+function NoneWideEnough({ panels, rolls, options, onSplit }: RollChoicesProps) {
+  const widest = maxBy(rolls, ({ width }) => width);
+  const [panel] = widest ? tooWideFor(panels, widest, options) : [];
+  if (!widest || !panel)
+    return <EmptyState icon="cloth" title="No roll has cloth on it" message="Add one in the Cloth tab." />;
+  const roll = rolls.find(({ id }) => id === panel.rollId) ?? widest;
+  return (
+    <EmptyState
+      icon="cloth"
+      title="No roll is wide enough"
+      message="Make the panel from narrower cloths seamed together, or add a wider roll in the Cloth tab."
+    >
+      <Button label={splitLabel(panel)} onPress={() => onSplit(panel.id, roll.id)} />
+    </EmptyState>
+  );
+}
 
 /** The rolls and offcuts that are wide enough. Each shows what the panels would take from it. */
 export const RollChoices = observer(function RollChoices(props: RollChoicesProps) {
@@ -98,11 +118,7 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
           wide.length ? (
             <NoMatches what="rolls" onClear={() => setSearch('')} />
           ) : (
-            <EmptyState
-              icon="cloth"
-              title="No roll is wide enough"
-              message="Add a wider one in the Cloth tab."
-            />
+            <NoneWideEnough {...props} />
           )
         }
       />

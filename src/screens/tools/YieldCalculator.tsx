@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
-import { cutWidth, rollYield } from '../../domain/calculators';
+import { cutWidth, rollYield, SPLIT } from '../../domain/calculators';
 import { formatNeed, formatSize, formatStock, type Length } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
@@ -60,7 +60,16 @@ export const YieldCalculator = observer(function YieldCalculator() {
       prompt={roll ? 'Enter the size of a panel.' : 'Enter a roll and a panel.'}
       drawing={<YieldDrawing picture={result} />}
       wideDrawing
-      notice={roll && roll.reserved > 0 && <Reserved roll={roll} panel={size} />}
+      notice={
+        result?.across === 0 ? (
+          <Banner
+            message="It can be made from narrower cloths"
+            detail={`Add it to a project with its roll, then choose ${SPLIT}.`}
+          />
+        ) : (
+          roll && roll.reserved > 0 && <Reserved roll={roll} panel={size} />
+        )
+      }
     >
       <PickerField
         label="Roll"
