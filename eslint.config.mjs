@@ -33,6 +33,7 @@ const LAYERS = {
   navigation: ['platform', 'ui', 'screens'],
 };
 
+// Every layer may import longWork.ts, which imports nothing from src.
 const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: `src/${layer}`,
   from: 'src',

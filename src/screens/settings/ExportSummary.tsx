@@ -53,7 +53,7 @@ export function ExportSummary() {
   async function chooseScope(): Promise<LongWork | null> {
     const scope = await ask<Scope>({
       title: 'Export a PDF summary',
-      message: 'Choose what it covers. A long one comes in parts.',
+      message: 'A long summary comes in parts.',
       choices: [
         { label: 'Open jobs', value: 'open', tone: 'primary' },
         { label: 'Last 30 days', value: { since: addDays(today, -29) } },
