@@ -1,5 +1,6 @@
 const USAGE = `Usage:
   npm run -s loft -- plan JOBS.json --ms N
+  npm run -s loft -- shade SITES.json
   npm run -s loft -- read FILE [--roll-width MM] [--encoding NAME] [--unit U]`;
 
 async function run([command, ...args]: string[]): Promise<void> {
@@ -7,6 +8,7 @@ async function run([command, ...args]: string[]): Promise<void> {
   process.chdir(String(process.env.INIT_CWD ?? '.'));
   if (command === 'plan') return (await import('./plan')).plan(args);
   if (command === 'read') return (await import('./read')).read(args);
+  if (command === 'shade') return (await import('./shade')).shade(args);
   throw new Error(USAGE);
 }
 

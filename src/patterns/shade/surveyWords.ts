@@ -1,0 +1,93 @@
+import { formatEdge, formatMillimetres, formatSize, mm, type UnitSystem } from '../../domain/lengths';
+import type { Impossible } from '../assembly';
+import { impossible } from '../measurements';
+import { listOf } from './fixings';
+import {
+  brokenTriangles,
+  closes,
+  CLOSES_WITHIN_MM,
+  isClearlyBetter,
+  without,
+  wrongDistances,
+  wrongHeights,
+  type Verdict,
+} from './surveyFaults';
+import { refine, type Fit, type Reading } from './surveyFit';
+
+// Says why a survey does not close.
+
+export interface FailedSurvey extends Impossible {
+  /** The one measurement that the others single out: `CF`, or `C` for a height. */
+  suspect?: string;
+  closesAsLevel?: boolean;
+}
+
+export const fieldOf = (name: string) => `${name.length > 1 ? 'distances' : 'heights'}.${name}`;
+
+const inWords = (name: string) => (name.length > 1 ? name : `the height of ${name}`);
+
+export const edgeText = (lengthMm: number, system: UnitSystem) => formatEdge(mm(lengthMm), system);
+
+export const gapText = (gapMm: number, system: UnitSystem) =>
+  system === 'metric' ? formatMillimetres(mm(gapMm), 'up') : formatSize(mm(gapMm), system, 'up');
+
+export function noTriangle([long, ...others]: Reading[], system: UnitSystem): Impossible {
+  const names = others.map(({ name }) => name);
+  const together = edgeText(others[0]!.mm + others[1]!.mm, system);
+  return impossible(
+    `No shape has these distances: ${long!.name} is ${edgeText(long!.mm, system)}, and ${listOf(names)} together are only ${together}.`,
+    ...[long!.name, ...names].map(fieldOf),
+  );
+}
+
+const compared = (given: { name: string; givenMm: number; impliedMm: number }, system: UnitSystem) =>
+  `the other measurements make ${inWords(given.name)} about ${edgeText(given.impliedMm, system)}, not ${edgeText(given.givenMm, system)}`;
+
+export function whyOpen(fit: Fit, verdict: Verdict, isTaped: boolean, system: UnitSystem): FailedSurvey {
+  const { readings, spots } = fit;
+  const isSloping = isTaped && spots.some((spot) => spot[2] !== spots[0]![2]);
+  const asLevel = isSloping
+    ? refine(
+        spots.map(([x, y]) => [x, y, 0]),
+        readings,
+      )
+    : undefined;
+  const closesAsLevel = !!asLevel && closes(asLevel);
+  const canSingleOut = readings.length > 2 * spots.length - 2;
+  const byDistance = canSingleOut ? wrongDistances(fit, verdict.doubtful) : [];
+  const byHeight = canSingleOut && isSloping ? wrongHeights(fit, byDistance[0]) : [];
+  const standing = byDistance.filter(
+    (each) => !byHeight.some((height) => isClearlyBetter(height.fit, each.fit)),
+  );
+  const likely = (standing.length > 0 ? standing : byHeight).filter(
+    (each) => !closesAsLevel || isClearlyBetter(each.fit, asLevel),
+  );
+  const others = byHeight.filter((each) => !likely.includes(each)).map(({ name }) => name);
+  const orElse = others.length > 0 ? ` If it is right, check ${listOf(others.map(inWords))}.` : '';
+  const [first] = likely;
+  if (first && likely.length === 1) {
+    const by = gapText(Math.abs(first.givenMm - first.impliedMm), system);
+    const message = `Measure ${inWords(first.name)} again. It is ${by} out: ${compared(first, system)}.${orElse}`;
+    return { ...impossible(message, ...[first.name, ...others].map(fieldOf)), suspect: first.name };
+  }
+
+  const [broken] = brokenTriangles(spots.length, readings, CLOSES_WITHIN_MM);
+  if (broken) return noTriangle(broken, system);
+  const quoted = verdict.failing!;
+  const implied = without(quoted, fit);
+  const names = [...likely.map(({ name }) => name), ...others];
+  const sentences = [
+    implied
+      ? `The survey does not close, by ${gapText(Math.abs(implied.givenMm - implied.impliedMm), system)}: ${compared(implied, system)}.`
+      : `The survey does not close: ${quoted.name} is about ${gapText(verdict.worstMm, system)} out.`,
+    closesAsLevel
+      ? 'It would close if these were level distances.'
+      : first
+        ? `Measure ${listOf(names.map(inWords))} again.`
+        : canSingleOut
+          ? 'No one measurement explains it, so check them all.'
+          : 'Any one measurement could be the wrong one, so check them all.',
+  ];
+  const fields = first ? names : [quoted.name];
+  return { ...impossible(sentences.join(' '), ...fields.map(fieldOf)), closesAsLevel };
+}
