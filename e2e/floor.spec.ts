@@ -12,6 +12,7 @@ import { OCCASIONAL } from './floor/occasional';
 import { photograph } from './floor/pictures';
 import { PLANS } from './floor/plans';
 import { RECORDS } from './floor/records';
+import { SHADE } from './floor/shade';
 import { enterSample } from './floor/steps';
 
 const SHOTS = process.env.SHOTS;
@@ -26,7 +27,7 @@ const PHONES = [390, 320].flatMap((width) =>
 const CONDITIONS = [...PHONES, '820-dark-100', '1280-light-100'];
 
 /** The rarer states are built from the everyday parts, so an ordinary run holds them to the tightest fit alone. */
-const RARER = { ...OCCASIONAL, ...PLANS, ...ASSEMBLIES, ...IMPORTS, ...RECORDS };
+const RARER = { ...OCCASIONAL, ...PLANS, ...ASSEMBLIES, ...SHADE, ...IMPORTS, ...RECORDS };
 const USUAL = { [ROOMY]: EVERYDAY, [TIGHTEST]: { ...EVERYDAY, ...RARER } };
 
 for (const condition of SHOTS ? CONDITIONS : Object.keys(USUAL))

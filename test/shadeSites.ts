@@ -62,16 +62,16 @@ function leastArea(ring) {
     ])
       inner.get(point)?.push([p, q]);
   const { hypot } = Math;
-  for (let sweep = 0; sweep < 60; sweep++)
-    for (const [[x, y, z], point, fan] of [...inner].map(([point, fan]) => [point, point, fan])) {
+  for (let sweep = 0; sweep < 25; sweep++)
+    for (const [point, fan] of inner) {
+      const [x, y, z] = point;
       let [slope, curve] = [0, 0];
       for (const [p, q] of fan) {
-        const [nx, ny] = [
-          (p[1] - y) * (q[2] - z) - (p[2] - z) * (q[1] - y),
-          (p[2] - z) * (q[0] - x) - (p[0] - x) * (q[2] - z),
-        ];
+        const nx = (p[1] - y) * (q[2] - z) - (p[2] - z) * (q[1] - y);
+        const ny = (p[2] - z) * (q[0] - x) - (p[0] - x) * (q[2] - z);
         const twice = hypot(nx, ny, (p[0] - x) * (q[1] - y) - (p[1] - y) * (q[0] - x));
-        const [dx, dy] = [q[1] - p[1], p[0] - q[0]];
+        const dx = q[1] - p[1];
+        const dy = p[0] - q[0];
         slope += (nx * dx + ny * dy) / twice;
         curve += (dx * dx + dy * dy) / twice;
       }

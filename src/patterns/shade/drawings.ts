@@ -8,6 +8,12 @@ import { cornersWithin, flatOf } from './rim';
 import type { Spot } from './space';
 import type { SiteMeasure, Survey } from './survey';
 
+/** The sail on its posts, seen from one side and a little above. */
+export interface Twist {
+  drawing: AssemblyDrawing;
+  cloths: Point[][];
+}
+
 const LOOKING_DOWN = (20 * Math.PI) / 180;
 
 const sizeOf = (points: readonly Point[]) => {
@@ -53,7 +59,7 @@ export function twistOf(
   { fixings, hasHeights }: Survey,
   corners: readonly Spot[],
   cloths: readonly Spot[][],
-): AssemblyDrawing {
+): Twist {
   const size = sizeOf(fixings.map(flatOf));
   const lowest = Math.min(...fixings.map((spot) => spot[2]));
   const ground = hasHeights && lowest > size / 10 && lowest < size ? 0 : lowest - size / 4;
@@ -64,15 +70,13 @@ export function twistOf(
     return areaOf(points) * Math.min(...xs.slice(1).map((x, index) => x - xs[index]!));
   })!;
   const feet = fixings.map(([x, y]) => see([x, y, ground]));
-  return {
-    guides: [
-      ...cloths.map((spots) => [...spots, spots[0]!].map(see)),
-      ...fixings.map((fixing, corner) => [feet[corner]!, see(fixing), see(corners[corner]!)]),
-    ],
+  const drawing = {
+    guides: fixings.map((fixing, corner) => [feet[corner]!, see(fixing), see(corners[corner]!)]),
     labels: fixings.map((fixing, corner) => ({
       text: letterOf(corner),
-      at: moved(see(fixing), [0, 1], size / 16),
+      at: moved(see(fixing), [0, 1], size / 14),
     })),
     dimensions: [],
   };
+  return { drawing, cloths: cloths.map((spots) => spots.map(see)) };
 }

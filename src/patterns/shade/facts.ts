@@ -10,11 +10,11 @@ import {
 } from '../../domain/lengths';
 import { distance } from '../../geometry';
 import { lengthAlong } from '../../geometry/vectors';
-import type { Assembly, Piece } from '../assembly';
+import type { Piece } from '../assembly';
 import { lettersOf, listOf } from './fixings';
 import { flatOf, turnAt, type RimEdge } from './rim';
 import type { Direction } from './seamDirection';
-import { meanPlaneOf, type Spot } from './space';
+import { apart, meanPlaneOf, type Spot } from './space';
 import type { Survey } from './survey';
 
 const LEAST_SLOPE = 1 / 5;
@@ -32,23 +32,39 @@ interface Made {
   areaMm2: number;
 }
 
-export function factsOf({ rim, body, seams, areaMm2 }: Made, system: UnitSystem): Assembly['facts'] {
-  const edges = body.flatMap(({ pattern }) => pattern.edges);
-  const asSewn = (name: string) =>
-    sumBy(edges, (edge) => (edge.name === name ? lengthAlong(edge.points) : 0));
+/** Neither webbing nor wire includes any tail for its ends. */
+export interface EdgeFigures {
+  name: string;
+  /** From corner to corner of the tensioned sail. */
+  chord: Length;
+  /** Along the edge as it is cut. */
+  webbing: Length;
+  /** Along the edge under tension. */
+  wire: Length;
+}
+
+export function figuresOf({ rim, body, seams, areaMm2 }: Made, system: UnitSystem) {
+  const cut = body.flatMap(({ pattern }) => pattern.edges);
+  const edges = rim.map(({ name, spots, lengthMm }): EdgeFigures => ({
+    name,
+    chord: mm(apart(spots[0]!, spots.at(-1)!)),
+    webbing: mm(sumBy(cut, (edge) => (edge.name === name ? lengthAlong(edge.points) : 0))),
+    wire: mm(lengthMm),
+  }));
   const direction = seams.along ? `Along ${seams.along}` : `${seams.degrees}° anticlockwise from AB`;
-  return [
+  const facts = [
     { label: 'Area, tensioned', value: formatArea(squareMm(areaMm2), system) },
-    { label: body.length > 1 ? 'Seams' : 'Length of the roll', value: direction },
-    ...rim.map(({ name }) => ({
+    { label: body.length > 1 ? 'Seams' : 'The roll runs', value: direction },
+    ...edges.map(({ name, webbing }) => ({
       label: `Webbing ${name}, as sewn`,
-      value: formatExactly(mm(asSewn(name)), system),
+      value: formatExactly(webbing, system),
     })),
-    ...rim.map(({ name, lengthMm }) => ({
+    ...edges.map(({ name, wire }) => ({
       label: `Wire ${name}, tensioned`,
-      value: formatExactly(mm(lengthMm), system),
+      value: formatExactly(wire, system),
     })),
   ];
+  return { edges, direction, facts };
 }
 
 /** The steeper of the sail's tilt as a whole and the steepest fall from one fixing to another. */

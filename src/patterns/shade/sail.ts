@@ -4,11 +4,11 @@ import { allowanceProblem } from '../../domain/validation';
 import { signedAreaOf, type Point } from '../../geometry';
 import { loopsAtCrossing } from '../../geometry/crossings';
 import { cross, dot, fromTo } from '../../geometry/vectors';
-import type { Assembly, AssemblyDrawing, Impossible, Piece, Setting } from '../assembly';
+import type { Assembly, Impossible, Piece, Setting } from '../assembly';
 import { NARROWEST_CLOTH_MM, outlineOfEdges } from '../cloths';
 import { countProblem, firstProblem, hemProblem, impossible, sizeProblem, type Check } from '../measurements';
-import { planOf, twistOf } from './drawings';
-import { factsOf, noticesOf } from './facts';
+import { planOf, twistOf, type Twist } from './drawings';
+import { figuresOf, noticesOf, type EdgeFigures } from './facts';
 import { diagonalsOf, letterOf, lettersOf, pairsAround, sidesOf } from './fixings';
 import type { Shrink } from './flatten';
 import { clothsOf } from './sailCloths';
@@ -39,8 +39,10 @@ export interface ShadeInputs extends SiteMeasure {
 
 export interface ShadeSail extends Assembly {
   survey: Survey;
-  /** The sail on its posts, seen from one side and a little above. */
-  twist: AssemblyDrawing;
+  twist: Twist;
+  edges: EdgeFigures[];
+  /** The way the roll runs in the sail, in words. */
+  direction: string;
 }
 
 const MOST_HOLLOW_PERCENT = 15;
@@ -180,7 +182,7 @@ export function makeShadeSail(inputs: ShadeInputs, setting: Setting): ShadeSail 
     pieces: [...body, ...patchPieces],
     drawing: planOf(survey.fixings, corners, inputs),
     twist: twistOf(survey, corners, rims),
-    facts: factsOf({ rim, body, seams, areaMm2: cutArea / (shrink[0] * shrink[1]) }, system),
+    ...figuresOf({ rim, body, seams, areaMm2: cutArea / (shrink[0] * shrink[1]) }, system),
     notices: noticesOf(survey, Math.max(...cloths.map(({ strain }) => strain))),
   };
 }

@@ -18,7 +18,7 @@ import {
 import { frameAt, towards, type Spot } from './space';
 import { brokenTriangles, CLOSES_WITHIN_MM, judge } from './surveyFaults';
 import { buildingOrder, fitPlan, refine, roughShape, type Reading } from './surveyFit';
-import { edgeText, fieldOf, gapText, noTriangle, whyOpen, type FailedSurvey } from './surveyWords';
+import { edgeText, fieldOf, gapText, howSure, noTriangle, whyOpen, type FailedSurvey } from './surveyWords';
 
 export interface SiteMeasure {
   corners: number;
@@ -47,21 +47,18 @@ const readingOf = (name: string, lengthMm: number, corners: number): Reading => 
   return { name, from, to, mm: lengthMm, isSide: to - from === 1 || to - from === corners - 1 };
 };
 
-/** What is missing or out of range, before any shape is tried. */
-function gapsIn(
-  { corners, distances, heights, level }: SiteMeasure,
-  readings: Reading[],
-  system: UnitSystem,
-) {
+const readingsOf = ({ corners, distances }: SiteMeasure) =>
+  [...sidesOf(corners), ...diagonalsOf(corners)].flatMap((name) =>
+    distances[name] === undefined ? [] : [readingOf(name, toMm(distances[name]), corners)],
+  );
+
+/** What has yet to be measured, if the shape cannot be found without it. */
+export function stillToMeasure(site: SiteMeasure): Impossible | undefined {
+  const { corners, distances, heights } = site;
   const sides = sidesOf(corners).filter((name) => distances[name] === undefined);
   if (sides.length > 0) return impossible(`Measure ${listOf(sides)}.`, ...sides.map(fieldOf));
-  const odd = readings.find((reading) => !(reading.mm > 0 && reading.mm <= toMm(LONGEST)));
-  if (odd)
-    return impossible(
-      `${odd.name} must be over 0 and at most ${formatEdge(LONGEST, system)}.`,
-      fieldOf(odd.name),
-    );
 
+  const readings = readingsOf(site);
   const needed: Reading[] = [];
   const spare = chiefDiagonalsOf(corners).filter((name) => distances[name] === undefined);
   while (!buildingOrder(corners, [...readings, ...needed]))
@@ -76,19 +73,23 @@ function gapsIn(
   }
 
   const lacking = lettersOf(corners).filter((letter) => heights[letter] === undefined);
-  if (lacking.length === corners) return undefined;
-  if (lacking.length > 0)
-    return impossible(
-      `Give the height of ${listOf(lacking)} too, or no heights at all.`,
-      ...lacking.map(fieldOf),
-    );
-  for (const { name, mm: lengthMm } of level ? [] : readings) {
-    const [a = '', b = ''] = name;
-    const rise = Math.abs(toMm(heights[a]!) - toMm(heights[b]!));
-    if (rise >= lengthMm)
+  if (lacking.length === 0 || lacking.length === corners) return undefined;
+  return impossible(
+    `Give the height of ${listOf(lacking)} too, or no heights at all.`,
+    ...lacking.map(fieldOf),
+  );
+}
+
+/** The first distance that is impossible by itself, or between its two heights. */
+function outOfRange(readings: Reading[], heights: number[], system: UnitSystem): Impossible | undefined {
+  for (const { name, from, to, mm: lengthMm } of readings) {
+    if (!(lengthMm > 0 && lengthMm <= toMm(LONGEST)))
+      return impossible(`${name} must be over 0 and at most ${formatEdge(LONGEST, system)}.`, fieldOf(name));
+    const rise = Math.abs(heights[from]! - heights[to]!);
+    if (!(rise < lengthMm))
       return impossible(
-        `${name} is ${edgeText(lengthMm, system)}, but the heights of ${a} and ${b} differ by ${edgeText(rise, system)}.`,
-        ...[name, a, b].map(fieldOf),
+        `${name} is ${edgeText(lengthMm, system)}, but the heights of ${listOf([...name])} differ by ${edgeText(rise, system)}.`,
+        ...[name, ...name].map(fieldOf),
       );
   }
   return undefined;
@@ -136,21 +137,23 @@ export function checkSurvey(site: SiteMeasure, system: UnitSystem): Survey | Fai
   const count = firstProblem([['corners', 'Corners', countProblem(corners, FEWEST_CORNERS, MOST_CORNERS)]]);
   if (count) return count;
   const [sides, diagonals] = [sidesOf(corners), diagonalsOf(corners)];
-  const readings = [...sides, ...diagonals].flatMap((name) =>
-    distances[name] === undefined ? [] : [readingOf(name, toMm(distances[name]), corners)],
-  );
-  const gaps = gapsIn(site, readings, system);
-  if (gaps) return gaps;
+  const lacking = stillToMeasure(site);
+  if (lacking) return lacking;
 
+  const readings = readingsOf(site);
   const hasHeights = site.heights.A !== undefined;
   const heights = lettersOf(corners).map((letter) => (hasHeights ? toMm(site.heights[letter]!) : 0));
+  const rises = level ? heights.map(() => 0) : heights;
+  const odd = outOfRange(readings, rises, system);
+  if (odd) return odd;
+
   const missing = diagonals.filter((name) => distances[name] === undefined);
   const isTwistUnknown = !hasHeights && !level && corners > 3;
   const [broken] = brokenTriangles(corners, readings, corners === 3 ? 0 : CLOSES_WITHIN_MM);
   if (isTwistUnknown && broken) return noTriangle(broken, system);
   if (isTwistUnknown && missing.length === 0) return fromTapesAlone(corners, readings, system);
 
-  const fit = fitPlan(readings, level ? heights.map(() => 0) : heights)!;
+  const fit = fitPlan(readings, rises)!;
   const verdict = judge(fit);
   if (verdict.failing && isTwistUnknown)
     return impossible(
@@ -170,32 +173,6 @@ export function checkSurvey(site: SiteMeasure, system: UnitSystem): Survey | Fai
     return impossible(`No shape has ${listOf(names)} at these heights.`, ...names.map(fieldOf));
   }
 
-  const further = chiefDiagonalsOf(corners).filter((name) => missing.includes(name));
-  const advice = further.length > 0 ? ` Measure ${listOf(further)} as well.` : '';
-  const within = `The survey closes within ${gapText(Math.max(verdict.worstMm, 1), system)}`;
-  // With many diagonals, they can all agree while one side does not.
-  const { reading, off } = verdict.doubtful[0]!;
-  const isSideOut =
-    readings.length >= 2 * corners &&
-    reading.isSide &&
-    off > CLOSES_WITHIN_MM &&
-    verdict.unchecked.length === 0;
-  const message =
-    corners === 3
-      ? 'A triangle has no measurement to spare, so the survey could not be checked. Measure each side twice.'
-      : !hasHeights
-        ? `Without heights, the survey could not be checked${level ? ' for slope' : ''}. The sail is taken to be flat.${advice}`
-        : readings.length === 2 * corners - 3
-          ? `With no measurement to spare, the survey could not be checked. Each diagonal is taken to cross the sail.${advice}`
-          : verdict.unchecked.length > 0
-            ? `${within}, but nothing checks ${listOf(verdict.unchecked, 'or')}.${advice}`
-            : isSideOut
-              ? `${within}, but ${reading.name} is about ${gapText(off, system)} from what the others imply. Measure it again.`
-              : `${within}.`;
   const spots = fit.spots.map(([x, y], corner): Spot => [x, y, heights[corner]!]);
-  return accepted(
-    spots,
-    { hasHeights, isChecked: hasHeights && verdict.unchecked.length === 0 && !isSideOut, message },
-    sides,
-  );
+  return accepted(spots, { hasHeights, ...howSure(fit, verdict, hasHeights, system) }, sides);
 }

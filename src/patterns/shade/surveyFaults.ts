@@ -21,7 +21,8 @@ const TAPE_MM = 3;
 const HARDLY_CHECKED = 0.01;
 /** A reading is tried as the wrong one if leaving it out should remove this share of the misfit. */
 const RIVAL_SHARE = 0.7;
-const FEWEST_TRIED = 4;
+/** A larger survey is slower to refit, and its misses point more surely, so fewer of its readings are tried. */
+const READINGS_REFITTED = 100;
 
 export type Verdict = ReturnType<typeof judge>;
 
@@ -87,8 +88,8 @@ export function without(reading: Reading, { spots, readings }: Fit): Explanation
   return { name: reading.name, givenMm: reading.mm, impliedMm, fit };
 }
 
-/** A large misfit is ruled out first, since that is much quicker than judging it. */
-export const closes = (fit: Fit) => isTight(fit) && !judge(fit).failing;
+/** Whether the readings agree. The misfit alone settles most cases, and is much quicker than judging them. */
+export const closes = (fit: Fit) => fit.misfit < (2 * TAPE_MM) ** 2 || (isTight(fit) && !judge(fit).failing);
 
 export const isClearlyBetter = (a: Fit, b: Fit) => b.misfit > 4 * a.misfit + (3 * TAPE_MM) ** 2;
 
@@ -106,14 +107,15 @@ export function wrongDistances(fit: Fit, doubtful: Verdict['doubtful']): Explana
     brokenTriangles(spots.length, readings, CLOSES_WITHIN_MM).flat(),
     ({ name }) => name,
   );
-  const wildest = maxBy(readings, ({ name }) => breaks[name] ?? 0)!;
+  const most = Math.max(1, ...Object.values(breaks));
+  const wildest = readings.filter(({ name }) => breaks[name] === most).slice(0, 3);
   const rivals = doubtful.filter(({ doubt }) => doubt ** 2 > RIVAL_SHARE * fit.misfit - (3 * TAPE_MM) ** 2);
-  const first = [...(breaks[wildest.name] ? [wildest] : []), ...rivals.map(({ reading }) => reading)];
+  const first = uniq([...wildest, ...rivals.map(({ reading }) => reading)]);
 
   const found: Explanation[] = [];
   for (const reading of uniq([...first, ...doubtful.map((each) => each.reading)]).slice(
     0,
-    Math.max(first.length, FEWEST_TRIED),
+    Math.max(first.length, READINGS_REFITTED / readings.length),
   )) {
     if (found.length > 0 && !first.includes(reading)) break;
     const explanation = without(reading, fit);
@@ -125,10 +127,10 @@ export function wrongDistances(fit: Fit, doubtful: Verdict['doubtful']): Explana
 /** The heights of which any one would explain the misfit as well as `rival`, a distance, does. */
 export function wrongHeights(fit: Fit, rival: Explanation | undefined): Explanation[] {
   const { readings, spots } = fit;
-  // A wrong height passes for a wrong distance only at that distance's ends, and only where few others meet.
-  const isThin = (corner: number) =>
-    readings.filter(({ from, to }) => from === corner || to === corner).length < 6;
-  const corners = rival ? [...rival.name].map(cornerOf).filter(isThin) : doubtfulHeights(fit).slice(0, 2);
+  // Where few readings meet at each fixing, one wrong height can pass for another, or for a distance.
+  const isThin = readings.length <= 2 * spots.length;
+  const doubtful = doubtfulHeights(fit).slice(0, spots.length <= 5 ? 5 : 2);
+  const corners = !rival ? doubtful : isThin ? uniq([...[...rival.name].map(cornerOf), doubtful[0]!]) : [];
   const found = corners.map((corner): Explanation => {
     const freed = refine(spots, readings, [corner]);
     return {

@@ -1,7 +1,7 @@
 import { formatEdge, formatMillimetres, formatSize, mm, type UnitSystem } from '../../domain/lengths';
 import type { Impossible } from '../assembly';
 import { impossible } from '../measurements';
-import { listOf } from './fixings';
+import { chiefDiagonalsOf, listOf } from './fixings';
 import {
   brokenTriangles,
   closes,
@@ -14,7 +14,7 @@ import {
 } from './surveyFaults';
 import { refine, type Fit, type Reading } from './surveyFit';
 
-// Says why a survey does not close.
+// Says how well a survey closes, or why it does not.
 
 export interface FailedSurvey extends Impossible {
   /** The one measurement that the others single out: `CF`, or `C` for a height. */
@@ -90,4 +90,33 @@ export function whyOpen(fit: Fit, verdict: Verdict, isTaped: boolean, system: Un
   ];
   const fields = first ? names : [quoted.name];
   return { ...impossible(sentences.join(' '), ...fields.map(fieldOf)), closesAsLevel };
+}
+
+/** What can be said for a survey that nothing speaks against. */
+export function howSure({ spots, readings }: Fit, verdict: Verdict, hasHeights: boolean, system: UnitSystem) {
+  const corners = spots.length;
+  const further = chiefDiagonalsOf(corners).filter((name) => readings.every((each) => each.name !== name));
+  const advice = further.length > 0 ? ` Measure ${listOf(further)} as well.` : '';
+  const unsure = (message: string) => ({ isChecked: false, message: message + advice });
+  if (corners === 3)
+    return unsure(
+      'A triangle has no measurement to spare, so the survey could not be checked. Measure each side twice.',
+    );
+  if (!hasHeights)
+    return unsure('Without heights, the survey could not be checked. The sail is taken to be flat.');
+  if (readings.length === 2 * corners - 3)
+    return unsure(
+      'With no measurement to spare, the survey could not be checked. Each diagonal is taken to cross the sail.',
+    );
+
+  const within = `The survey closes within ${gapText(Math.max(verdict.worstMm, 1), system)}`;
+  if (verdict.unchecked.length > 0)
+    return unsure(`${within}, but nothing checks ${listOf(verdict.unchecked, 'or')}.`);
+  // With many diagonals, they can all agree while one side does not.
+  const { reading, off } = verdict.doubtful[0]!;
+  if (readings.length >= 2 * corners && off > CLOSES_WITHIN_MM)
+    return unsure(
+      `${within}, but ${reading.name} is about ${gapText(off, system)} from what the others imply. Measure it again.`,
+    );
+  return { isChecked: true, message: `${within}.` };
 }
