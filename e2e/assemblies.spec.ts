@@ -104,6 +104,27 @@ test('a wide panel is split from its form, undone, planned, and remade for a nar
   await expect(drawingOf(app, /5 Marked/)).toBeVisible();
 });
 
+test('a tap on an edge opens its sheet, and does not also press what comes up under the finger', async ({
+  page,
+}) => {
+  const app = drive(page);
+  await app.start();
+  await app.addProject('Patio', { type: 'Awning' });
+  await app.press('Make panels');
+  await app.press('Any flat shape');
+  await app.fill({ Length: 4000, Width: 3000 });
+  const { x, y, width } = await drawingOf(app, /3 panels/).boundingBox();
+  const clicks = await page.evaluateHandle(() => {
+    const seen = [];
+    document.addEventListener('click', (event) => seen.push(event.type), true);
+    return seen;
+  });
+  await page.touchscreen.tap(x + width / 2, y + 30);
+  await page.getByRole('dialog').getByRole('radio', { name: 'Hem' }).click({ trial: true });
+  await expect(page.getByRole('dialog')).toContainText('CD');
+  expect(await clicks.jsonValue()).toEqual([]);
+});
+
 test('no maker and no clipper2 is fetched until it is needed', async ({ page }) => {
   const app = drive(page);
   const scripts = [];

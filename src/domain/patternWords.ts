@@ -1,13 +1,14 @@
 import { groupBy, uniq } from 'es-toolkit/array';
-import { capitalize } from 'es-toolkit/string';
 import { formatAllowance, mm, type UnitSystem } from './lengths';
 import type { Mark, Pattern } from './pattern';
 import { countOf, nameSome } from './text';
 
-/** Each finish, such as `Hem 40 mm`, with the edges that have it. */
+/** Each finish, such as `40 mm hem`, with the edges that have it. */
 export function finishesOf({ edges }: Pattern, system: UnitSystem) {
   const byFinish = groupBy(edges, ({ finish, allowanceMm }) =>
-    allowanceMm ? `${capitalize(finish)} ${formatAllowance(mm(allowanceMm), system)}` : 'No allowance',
+    allowanceMm
+      ? `${formatAllowance(mm(allowanceMm), system)} ${finish === 'raw' ? 'trim' : finish}`
+      : 'No allowance',
   );
   return Object.entries(byFinish).map(([finish, alike]) => ({
     finish,

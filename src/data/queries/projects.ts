@@ -115,6 +115,8 @@ const projectWithTotals = prepared((db, id: Param<string>) =>
       used: CLOTH_USED,
       withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
       assemblyCount: sql<number>`(select count(*) from assemblies where assemblies.project_id = projects.id)`,
+      markedInAssemblies: sql<number>`(select count(*) from assemblies cross join panels on assembly_id = assemblies.id
+        where assemblies.project_id = projects.id and panels.status = 'Marked')`,
     })
     .from(projects)
     .leftJoin(cuts, eq(cuts.projectId, projects.id))
@@ -141,11 +143,11 @@ export const projectDetail = (id: string) => async (db: Db) => {
   ]);
   if (!found) return null;
 
-  const { project, counts, used, withoutRoll, assemblyCount } = found;
+  const { project, counts, used, withoutRoll, ...made } = found;
   return {
     ...project,
     counts,
-    assemblyCount,
+    ...made,
     plans,
     cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) },
   };

@@ -84,6 +84,6 @@ test('a pattern is printed with its allowances, and its notches where they lie o
   const { html } = cutSheet({ cut, roll: rollDraft(), options: PLAIN, system: 'metric', plannedAt: 0 });
   const text = html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
   expect(text).toContain('102 × 205 cm overall');
-  expect(text).toContain('Seam 10 mm Near, Far, Foot · Hem 40 mm Head Notches 1,540 × 1,010');
+  expect(text).toContain('10 mm seam Near, Far, Foot · 40 mm hem Head Notches 1,540 × 1,010');
   expect(/<path d="([^"]*)"[^>]*dasharray="2 1.5"/.exec(html)[1].match(/M/g)).toHaveLength(4);
 });

@@ -157,6 +157,6 @@ test('a pattern is listed at the size that it is cut, with the finish of each ed
   const loft = await openLoft();
   await loft.addAssembly(await loft.addProject(), { pieces: { C1: 2000 } });
   expect(await textOf(loft)).toMatch(
-    /C1 102 × 205 cm overall By edge Marked .*Seam 10 mm: Near, Far, Foot · Hem 40 mm: Head/,
+    /C1 102 × 205 cm overall By edge Marked .*10 mm seam: Near, Far, Foot · 40 mm hem: Head/,
   );
 });

@@ -5,7 +5,7 @@ import type { DrawnAssembly } from '../../data/queries/assemblies';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatCount } from '../../domain/lengths';
 import { PANEL_STATUSES } from '../../domain/records';
-import { nameSome } from '../../domain/text';
+import { countOf, nameSome } from '../../domain/text';
 import { areaOf, type Point } from '../../geometry';
 import { distanceToLine, isInside } from '../../geometry/nearness';
 import { Banner, Button, Card, Inline, SPACE, StatusChip, Text } from '../../ui';
@@ -13,9 +13,9 @@ import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
 import { useLive } from '../common/loft';
 import { useGo } from '../routes';
 
-const MOST_HEIGHT = 260;
+const MOST_HEIGHT = 340;
 
-function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; markedInProject: number }) {
+function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project: ProjectDetail }) {
   const go = useGo();
   const { id, name, drawing, panels } = assembly;
   const pieces = useMemo(() => {
@@ -31,10 +31,21 @@ function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; 
   })).filter(({ count }) => count);
   const outdated = panels.filter((panel) => panel.outdated).map(({ code }) => code);
   const marked = panels.filter(({ status }) => status === 'Marked');
-  // A plan is for one roll. The project's own button serves when all of its Marked panels are in one group.
-  const toPlan = Object.values(groupBy(marked, ({ rollId }) => rollId ?? '')).filter(
-    (group) => group.length < markedInProject && group.some(({ planned }) => !planned),
+  // A plan is for one roll.
+  const toPlan = Object.values(groupBy(marked, ({ rollId }) => rollId ?? '')).filter((group) =>
+    group.some(({ planned }) => !planned),
   );
+
+  function planning(group: typeof panels) {
+    if (group.length === project.counts.Marked)
+      return { label: 'Plan the cut', onPress: () => go.navigate('NewPlan', { projectId: project.id }) };
+    return {
+      label: group[0]?.rollLabel
+        ? `Plan the cut on ${group[0].rollLabel}`
+        : `Plan the cut of ${countOf(group.length, 'panel')} with no roll`,
+      onPress: () => go.navigate('NewPlan', { panelIds: group.map((panel) => panel.id).join() }),
+    };
+  }
 
   /** A patch lies on a cloth, so the smallest piece under the finger is the one that is meant. */
   function open(point: Point, reachMm: number) {
@@ -72,6 +83,7 @@ function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; 
         {counts.map(({ status, count }) => (
           <StatusChip key={status} status={status} count={formatCount(count)} />
         ))}
+        <Text variant="detail">Tap a panel to open it</Text>
       </Inline>
       {outdated.length > 0 && (
         <Banner
@@ -81,14 +93,7 @@ function AssemblyCard({ assembly, markedInProject }: { assembly: DrawnAssembly; 
         />
       )}
       {toPlan.map((group) => (
-        <Button
-          key={group[0]?.rollId ?? ''}
-          variant="secondary"
-          compact
-          icon="cut"
-          label={group[0]?.rollLabel ? `Plan on ${group[0].rollLabel}` : 'Plan those with no roll'}
-          onPress={() => go.navigate('NewPlan', { panelIds: group.map((panel) => panel.id).join() })}
-        />
+        <Button key={group[0]?.rollId ?? ''} variant="secondary" compact icon="cut" {...planning(group)} />
       ))}
     </Card>
   );
@@ -100,6 +105,6 @@ export const ProjectAssemblies = observer(function ProjectAssemblies({
   project: ProjectDetail;
 }) {
   return useLive('assembliesOf', project.id).value?.map((assembly) => (
-    <AssemblyCard key={assembly.id} assembly={assembly} markedInProject={project.counts.Marked} />
+    <AssemblyCard key={assembly.id} assembly={assembly} project={project} />
   ));
 });

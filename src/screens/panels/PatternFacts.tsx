@@ -37,7 +37,7 @@ export function PatternFacts({ panel }: { panel: PanelCut }) {
   const hasOwnEdges = panel.shape?.kind === 'pattern';
   return (
     <>
-      <AssemblyPicture name="The panel’s pattern" {...picture} height={MOST_HEIGHT} shrinks />
+      <AssemblyPicture name="The panel’s pattern" {...picture} height={MOST_HEIGHT} shrinks inInches />
       {picture.drawing.guides.length > 0 && (
         <Text variant="detail">
           {`Cut on the solid line.${hasOwnEdges ? ' Lengths are along the finished line.' : ''}`}

@@ -4,7 +4,8 @@ import { countOf } from '../../domain/text';
 import { Button, Row, Section, Tag, useUnits } from '../../ui';
 import { useGo } from '../routes';
 
-export function ProjectPlans({ project: { id: projectId, counts, plans } }: { project: ProjectDetail }) {
+export function ProjectPlans({ project }: { project: ProjectDetail }) {
+  const { id: projectId, counts, plans, assemblyCount, markedInAssemblies } = project;
   const go = useGo();
   const { system } = useUnits();
   if (!counts.Marked) return null;
@@ -16,7 +17,8 @@ export function ProjectPlans({ project: { id: projectId, counts, plans } }: { pr
       onPress={() => go.navigate('NewPlan', { projectId })}
     />
   );
-  if (!plans.length) return button;
+  // A lone assembly has buttons of its own, one for each roll.
+  if (!plans.length) return assemblyCount === 1 && markedInAssemblies === counts.Marked ? null : button;
   return (
     <Section title="Cut plans">
       {plans.map(({ id, length, rollLabel, pieceCount, stale }) => (

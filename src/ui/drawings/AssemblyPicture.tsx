@@ -36,6 +36,8 @@ interface AssemblyPictureProps {
   height: number;
   /** Takes only as much of `height` as the drawing needs. */
   shrinks?: boolean;
+  /** Keeps imperial lengths in inches, however long they are. */
+  inInches?: boolean;
   faded?: boolean;
   /** A line to pick out, such as the edge that is being changed. */
   bold?: readonly Point[];
@@ -45,16 +47,30 @@ interface AssemblyPictureProps {
 
 /** An assembly as it is seen when sewn, as wide as its parent. */
 export const AssemblyPicture = memoControl(function AssemblyPicture(props: AssemblyPictureProps) {
-  const { name, drawing, pieces = NO_PIECES, dots = [], height, shrinks, faded, bold, onTap } = props;
+  const {
+    name,
+    drawing,
+    pieces = NO_PIECES,
+    dots = [],
+    height,
+    shrinks,
+    inInches,
+    faded,
+    bold,
+    onTap,
+  } = props;
   const { colors } = useTheme();
   const { system } = useUnits();
   const [width, setWidth] = useState(0);
   const laid = useMemo(
-    () => (width ? layOut(drawing, pieces, { width, height, shrinks }, system) : null),
-    [drawing, pieces, width, height, shrinks, system],
+    () => (width ? layOut(drawing, pieces, { width, height, shrinks, inInches }, system) : null),
+    [drawing, pieces, width, height, shrinks, inInches, system],
   );
 
-  function tap({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
+  function tap(event: GestureResponderEvent) {
+    // A browser would follow the touch with a click, on whatever the tap has just opened.
+    event.preventDefault();
+    const { locationX, locationY } = event.nativeEvent;
     if (laid) onTap?.(laid.fromFrame([locationX, locationY]), SIZE.target / 2 / laid.scale);
   }
 

@@ -1,7 +1,7 @@
 import { formatEdge, formatMillimetres, formatSize, lengthOf, type UnitSystem } from '../../domain/lengths';
 import type { PanelStatus } from '../../domain/records';
 import { boundsOf, distance, type Outline, type Point } from '../../geometry';
-import { isInside } from '../../geometry/nearness';
+import { distanceToLine, isInside } from '../../geometry/nearness';
 import { between, directionOf, moved, rightOf } from '../../geometry/vectors';
 import type { AssemblyDrawing } from '../../patterns/assembly';
 
@@ -26,6 +26,7 @@ const LETTER_WIDTH = 0.56 * TYPE_SIZE;
 /** Leaves room for a dimension on every side. */
 const MARGIN = 28;
 const DIMENSION_OFFSET = { line: 6, words: 16 };
+const ASIDE = 10;
 const MOST_LABELLED = 80;
 /** A drawing with anything longer than this is figured in feet and inches. */
 const LONGEST_IN_INCHES = lengthOf(10, 'ft');
@@ -68,7 +69,7 @@ function placesIn(outline: Outline) {
 export function layOut(
   drawing: AssemblyDrawing,
   pieces: readonly DrawnPiece[],
-  frame: { width: number; height: number; shrinks?: boolean },
+  frame: { width: number; height: number; shrinks?: boolean; inInches?: boolean },
   system: UnitSystem,
 ) {
   const { minX, minY, maxX, maxY } = boundsOf([
@@ -101,20 +102,27 @@ export function layOut(
   }
   const keep = (word?: Word) => word && words.push(word);
 
+  const lines = [...drawing.guides, ...pieces.map(({ outline }) => outline)];
   for (const { text, at } of drawing.labels) {
     const point = toFrame(at);
     const inward = directionOf(point, [width / 2, height / 2]);
-    const places = [0, 1, 2, 3].map((steps) => (steps ? moved(point, inward, steps * TYPE_SIZE) : point));
+    // A label that is given on a line stands just off it: a corner's letter outwards, and anything else above.
+    const isOnLine = lines.some((line) => distanceToLine(at, line) * scale < TYPE_SIZE / 2);
+    const aside = text.length > 1 ? moved(point, [0, -1], ASIDE) : moved(point, inward, -1.5 * ASIDE);
+    const places = [
+      isOnLine ? aside : point,
+      ...[1, 2, 3].map((steps) => moved(point, inward, steps * TYPE_SIZE)),
+    ];
     keep(write(places.map((at) => ({ text, at, degrees: 0, strong: true }))));
   }
 
-  const inFeet = drawing.dimensions.some(({ length }) => length > LONGEST_IN_INCHES);
+  const inFeet = !frame.inInches && drawing.dimensions.some(({ length }) => length > LONGEST_IN_INCHES);
   const dimensionLines = drawing.dimensions.flatMap(({ length, name, ...ends }) => {
     const [from, to] = [toFrame(ends.from), toFrame(ends.to)];
     if (!distance(from, to)) return [];
     const figure =
       system === 'metric' ? formatMillimetres(length) : (inFeet ? formatEdge : formatSize)(length, system);
-    const texts = !length ? [name ?? ''] : name ? [`${name} ${figure}`, figure] : [figure];
+    const texts = !length ? [name ?? ''] : name ? [`${name}: ${figure}`, figure] : [figure];
     // The frame is the drawing upside down, so its right is the drawing's left.
     const out = rightOf(directionOf(to, from));
     const choices = texts.flatMap((text, index) =>
@@ -132,26 +140,30 @@ export function layOut(
     return [[off(from, 1), off(to, 1)], ...[from, to].map((end) => [off(end, 0.4), off(end, 1.6)])];
   });
 
+  // The first run of pieces, such as Cloth 1 onwards, can go by their numbers where there is little room.
+  const stem = /^(.*\D)\d+$/.exec(pieces[0]?.label ?? '')?.[1];
   const placed = pieces.map((piece, index): DrawnPiece & { markAt?: Point } => {
     const outline = piece.outline.map(toFrame);
-    if (index >= MOST_LABELLED) return { ...piece, outline };
+    if (!piece.label || index >= MOST_LABELLED) return { ...piece, outline };
     const { places, degrees } = placesIn(outline);
     const holds = ([x, y]: Point) =>
       [-1, 1].every((way) => isInside([x + 5 * way, y], outline) && isInside([x, y + 5 * way], outline));
-    const tryToWrite = (text: string) =>
+    const tryToWrite = (text: string, slopes = [0]) =>
       write(
-        [0, degrees, -90].flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true }))),
+        slopes.flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true }))),
         holds,
       );
-    if (!piece.status) {
-      keep(tryToWrite(piece.label));
-      return { ...piece, outline };
-    }
-    // The status's mark takes the room of two letters before the code, or stands alone where the code will not fit.
-    const word = tryToWrite(`  ${piece.label}`);
-    if (!word) return { ...piece, outline, markAt: tryToWrite(' ')?.at };
+    const number = stem && piece.label.startsWith(stem) && piece.label.slice(stem.length);
+    // A status's mark takes the room of two letters before the code, or stands alone where no code will fit.
+    const room = piece.status ? '  ' : '';
+    const word =
+      tryToWrite(room + piece.label) ??
+      (number ? tryToWrite(room + number) : undefined) ??
+      tryToWrite(room + piece.label, [degrees, -90]);
+    if (!word) return { ...piece, outline, markAt: piece.status && tryToWrite(' ')?.at };
     const [first = word.at, second = word.at] = spineOf(word);
-    keep({ ...word, text: piece.label, at: moved(word.at, directionOf(first, second), LETTER_WIDTH + 1) });
+    const at = moved(word.at, directionOf(first, second), room ? LETTER_WIDTH + 1 : 0);
+    keep({ ...word, text: word.text.trimStart(), at });
     return { ...piece, outline, markAt: first };
   });
 
