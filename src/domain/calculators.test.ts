@@ -110,7 +110,7 @@ test('a panel that is too wide is told by its cut width, which never reads as fi
 test('shares are whole millimetres near their proportion, and add up exactly with the fraction in the last', () => {
   const weights = fc.array(fc.integer({ min: 1, max: 6e8 }), { minLength: 1 });
   const holds = (total, given) => {
-    const shares = apportion(total, given);
+    const shares = apportion(total, given.map(BigInt));
     expect(sum(shares)).toBe(total);
     expect(shares.slice(0, -1).filter((share) => share % mm(1))).toEqual([]);
     shares.forEach((share, i) =>

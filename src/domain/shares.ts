@@ -1,30 +1,22 @@
-import { sum } from 'es-toolkit/math';
 import { areaOf } from '../geometry';
 import { areaWithAllowance } from './calculators';
-import { areaOfRectangle, minus, mm, plus, squareMm, toMm, toSquareMm } from './lengths';
+import { areaOfRectangle, minus, mm, NM_PER, NOTHING, squareMm } from './lengths';
 import type { Area, Length } from './lengths';
 import type { PanelDraft } from './records';
 import { finishedLineOf, outlineOf } from './shape';
 
 /**
- * Shares in proportion to the weights, in whole millimetres that add up exactly. The largest remainders
- * round up, and the last share takes any fraction of a millimetre.
+ * Shares in proportion to the weights, in whole millimetres that add up exactly. The running total rounds down,
+ * so no balance along the way falls below its figure on paper, and the last share takes any fraction.
  */
-export function apportion(total: Length, weights: readonly number[]): Length[] {
-  const wholeMm = Math.floor(toMm(total));
-  const weight = sum(weights);
-  const exact = weights.map((each) => (weight ? (wholeMm * each) / weight : 0));
-  const floors = exact.map(Math.floor);
-  const roundUp = new Set(
-    exact
-      .map((share, index) => ({ index, remainder: share % 1 }))
-      .sort((a, b) => b.remainder - a.remainder)
-      .slice(0, wholeMm - sum(floors))
-      .map(({ index }) => index),
-  );
-  return floors.map((floor, index) => {
-    const share = mm(roundUp.has(index) ? floor + 1 : floor);
-    return index === floors.length - 1 ? plus(share, minus(total, mm(wholeMm))) : share;
+export function apportion(total: Length, weights: readonly bigint[]): Length[] {
+  const whole = weights.reduce((sum, weight) => sum + weight, 0n) * BigInt(NM_PER.mm);
+  let [weighed, shared] = [0n, NOTHING];
+  return weights.map((weight, index) => {
+    const before = shared;
+    weighed += weight;
+    shared = index === weights.length - 1 ? total : mm(whole ? Number((BigInt(total) * weighed) / whole) : 0);
+    return minus(shared, before);
   });
 }
 
@@ -46,9 +38,6 @@ export const clothAreaOfAll = (panels: readonly Sized[]): Area =>
 
 /** Shares a length among the panels that are cut from it, by area. */
 export function shareByArea<Panel extends Sized>(length: Length, panels: readonly Panel[]) {
-  const shares = apportion(
-    length,
-    panels.map((panel) => toSquareMm(clothArea(panel)) || 1),
-  );
+  const shares = apportion(length, panels.map(clothArea));
   return panels.map((panel, index) => ({ panel, share: shares[index] as Length }));
 }

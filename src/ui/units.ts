@@ -5,7 +5,7 @@ import type {
   LengthEntry,
   LengthKind,
   MetricUnit,
-  Plausible,
+  Expected,
   Unit,
   UnitSystem,
 } from '../domain/lengths';
@@ -17,8 +17,8 @@ export interface Units {
   currencySymbol: string;
   /** The unit of a bare number in an empty field. */
   unitFor: (kind: LengthKind) => Unit;
-  /** What a length field opens with. `plausible` settles whether a bare 300 is metres or millimetres. */
-  entryFor: (kind: LengthKind, length?: Length | null, plausible?: Plausible) => LengthEntry;
+  /** What a length field opens with. */
+  entryFor: (kind: LengthKind, length?: Length | null, expected?: Expected) => LengthEntry;
   rememberUnit: (kind: LengthKind, unit: MetricUnit) => void;
 }
 

@@ -212,12 +212,12 @@ describe('cutting together', () => {
     const loft = await withRoll();
     const ids = [
       ...(await loft.add(1, { width: mm(900) })),
-      ...(await loft.add(1, { width: mm(450) })),
       ...(await loft.add(1, { width: mm(1), length: mm(1) })),
+      ...(await loft.add(1, { width: mm(450) })),
     ];
     await loft.must('cutPanels', ids, { [loft.rollId]: mm(2101) });
     const panels = await Promise.all(ids.map(loft.panel));
-    expect(panels.map((panel) => panel.cutLength)).toEqual([1401, 700, 0].map(mm));
+    expect(panels.map((panel) => panel.cutLength)).toEqual([1400, 0, 701].map(mm));
     const statement = await loft.statement(loft.rollId);
     expect([statement.length, sumBy(statement, (entry) => entry.delta)]).toEqual([3, mm(-2101)]);
   });

@@ -191,7 +191,9 @@ export const cutPlan =
     const [plan] = await tx.db.select().from(plans).where(eq(plans.id, planId));
     if (!plan) refuse('That plan has been cut or deleted');
     if (plan.stale)
-      refuse('This plan is out of date', { detail: 'Its panels or roll have changed. Plan it again.' });
+      refuse('This plan is out of date', {
+        detail: `${plan.staleNote ?? 'Its panels or roll have changed.'} Plan it again.`,
+      });
     const pieces = await tx.db
       .select({ id: planPieces.id })
       .from(planPieces)

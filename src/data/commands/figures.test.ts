@@ -48,6 +48,15 @@ describe('an inch loft', () => {
     expect((await loft.roll(loft.rollId)).low).toBe(false);
   });
 
+  test('has balances that are those on paper, line by line through a batch', async () => {
+    const loft = await inInches(10);
+    await loft.must('cutPanels', await loft.add(4, size(12, 35, 0.5)));
+    const balances = (await loft.statement(loft.rollId)).map(({ balance }) =>
+      formatStock(balance, 'imperial'),
+    );
+    expect(balances).toEqual(['9.75 yd', '9.5 yd', '9.25 yd', '9 yd']);
+  });
+
   test("keeps the specification's fields, to the nearest millimetre", async () => {
     const loft = await inInches(8);
     await loft.must('cutPanels', await loft.add(1, size(36, 35, 0.5)));
@@ -166,12 +175,74 @@ describe("a cut's waste", () => {
     expect(await loft.cloth(other)).toMatchObject({ used: metres(1), costCents: 0 });
   });
 
-  test('is counted and charged afresh once the first cut is reverted', async () => {
+  test('stays in the total and the cost once the first cut is reverted', async () => {
     const loft = await afterCut();
     await loft.cutFrom(await loft.keep(1200, 1500), { length: mm(1500) });
     await loft.revert();
     expect(await loft.cloth()).toMatchObject({ used: metres(1.5), costCents: 1500 });
     expect(await loft.remaining()).toBe(metres(8.5));
+  });
+
+  test('in three strips side by side is still counted once after that', async () => {
+    const loft = await afterCut();
+    for (let strip = 0; strip < 3; strip++) await loft.cutFrom(await loft.keep(400, 2000));
+    await loft.revert();
+    expect(await loft.cloth()).toMatchObject({ used: metres(2), costCents: 2000 });
+  });
+
+  test('is still paid for when its roll is deleted before the revert', async () => {
+    const loft = await afterCut();
+    await loft.cutFrom(await loft.keep(1200, 2000));
+    await loft.must('deleteRoll', loft.rollId);
+    await loft.revert();
+    expect(await loft.cloth()).toMatchObject({ used: metres(2), costCents: 2000 });
+  });
+
+  test('counts as used even if a recount has made its offcut whole', async () => {
+    const loft = await afterCut();
+    const offcut = await loft.keep(1200, 2000);
+    await loft.cutFrom(offcut, { length: mm(1000) });
+    await loft.must('adjustYardage', offcut, metres(2), 'Recount');
+    expect((await loft.run('revertCuts', [loft.first.id])).question.choices).toMatchObject([
+      { value: 'keep' },
+    ]);
+  });
+
+  test('promises nothing back when a recount included the cut', async () => {
+    const loft = await afterCut();
+    await loft.keep(1200, 1000);
+    await loft.must('adjustYardage', loft.rollId, metres(9), 'Recount');
+    const { choices } = (await loft.answering(['included'], 'revertCuts', [loft.first.id])).question;
+    expect(choices.map(({ label }) => label)).toEqual(['Delete the offcut', 'Keep the offcut']);
+  });
+
+  test('cannot be kept twice through an Undo, nor grow through an edit', async () => {
+    const loft = await afterCut();
+    const { undoToken } = await loft.must('deleteRoll', await loft.keep(1200, 2000));
+    const again = await loft.keep(1200, 1000);
+    expect((await loft.run('undo', undoToken)).kind).toBe('refused');
+    const grow = (length) => loft.run('adjustYardage', again, length, 'Measured', true);
+    expect([(await grow(metres(5))).message, (await grow(metres(2))).kind]).toEqual([
+      'That cut was only 200 cm long',
+      'done',
+    ]);
+    expect((await loft.run('updateRoll', again, rollDraft({ length: metres(2) }))).field).toBe('width');
+  });
+
+  test('stays kept when one of the jobs that shared the cut is deleted', async () => {
+    const loft = await withRoll();
+    const [own] = await loft.add(1, { width: mm(300) });
+    const other = await loft.addPanel(await loft.addProject(), { rollId: loft.rollId, width: mm(300) });
+    await loft.must('cutPanels', [own, other]);
+    const draft = {
+      label: 'Strip',
+      width: mm(900),
+      length: mm(2000),
+      batchId: (await loft.panel(own)).batchId,
+    };
+    await loft.must('keepOffcut', loft.rollId, draft);
+    await loft.must('deleteProject', loft.projectId);
+    expect((await loft.run('keepOffcut', loft.rollId, { ...draft, length: mm(900) })).kind).toBe('refused');
   });
 
   test('does not go back on the roll once it is used up and deleted', async () => {
@@ -281,6 +352,17 @@ describe('a Sewn job that is given something to cut', () => {
     const { save } = await layOut(loft, { projectId: loft.projectId }, loft.rollId);
     expect((await save()).question.title).toBe('Move Sloop main to Measured?');
   });
+});
+
+test('undoing a revert that put nothing back writes the balance that the roll has now', async () => {
+  const loft = await withRoll();
+  const ids = await loft.add(1);
+  await loft.must('cutPanels', ids);
+  await loft.must('adjustYardage', loft.rollId, metres(9), 'Recount');
+  const { undoToken } = await loft.answering(['included'], 'revertCuts', ids);
+  await loft.must('recordUse', loft.rollId, metres(3), 'Repair');
+  await loft.must('undo', undoToken);
+  expect((await loft.statement(loft.rollId)).at(-1)).toMatchObject({ delta: 0, balance: metres(6) });
 });
 
 describe('a hold', () => {

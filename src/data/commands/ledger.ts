@@ -61,14 +61,16 @@ export async function reverseEntries({ db, now }: Transaction, entryIds: SQL): P
   await db.run(sql`
     insert into yardage_adjustments (id, roll_id, entry_no, delta_nm, original_delta_nm, balance_nm, reason, note,
       panel_id, panel_code, project_name, created_at)
-    select id || '/undo', roll_id,
-      (select max(entry_no) from yardage_adjustments where roll_id = entry.roll_id)
-        + row_number() over (partition by roll_id order by entry_no desc),
-      -delta_nm, -original_delta_nm, balance_nm - delta_nm - original_delta_nm,
-      case reason when 'Cut' then 'Revert' when 'Revert' then 'Cut' else reason end,
-      iif(reason = 'Manual' and note is not null, 'Undo: ' || note, 'Undo'),
-      panel_id, panel_code, project_name, ${now}
-    from yardage_adjustments as entry where id in (${entryIds})`);
+    select entry.id || '/undo', roll_id, latest.entry_no + row_number() over reversed,
+      -entry.delta_nm, -entry.original_delta_nm,
+      latest.balance_nm - sum(entry.delta_nm + entry.original_delta_nm) over reversed,
+      case entry.reason when 'Cut' then 'Revert' when 'Revert' then 'Cut' else 'Manual' end,
+      iif(entry.reason = 'Manual' and entry.note is not null, 'Undo: ' || entry.note, 'Undo'),
+      entry.panel_id, entry.panel_code, entry.project_name, ${now}
+    from yardage_adjustments as entry cross join yardage_adjustments as latest using (roll_id)
+    where entry.id in (${entryIds})
+      and latest.entry_no = (select max(entry_no) from yardage_adjustments where roll_id = entry.roll_id)
+    window reversed as (partition by roll_id order by entry.entry_no desc)`);
 }
 
 export function refuseOvercut({ system }: Transaction, roll: Roll, length: Length, field?: string): void {

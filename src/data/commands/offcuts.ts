@@ -1,25 +1,13 @@
-import { eq } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit/math';
-import {
-  areaOfRectangle,
-  formatArea,
-  formatSize,
-  formatSizes,
-  NOTHING,
-  squareMm,
-  toSquareMm,
-} from '../../domain/lengths';
-import type { Length } from '../../domain/lengths';
-import { clothArea } from '../../domain/shares';
+import { formatSize, formatSizes, type Length } from '../../domain/lengths';
 import { tidyLine } from '../../domain/text';
 import { offcutProblems } from '../../domain/validation';
-import { hasAreaFor, mayLieBeside } from '../../domain/waste';
-import { freeLabel, offcutsFrom, recentWaste } from '../queries/offcuts';
-import { cuts, panels, rolls, type Roll } from '../schema';
-import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
+import { freeLabel } from '../queries/offcuts';
+import { rolls } from '../schema';
+import { refuse, refuseProblems, type Command } from '../transaction';
 import { findRoll } from './find';
 import { confirmSlivers } from './ledger';
 import { checkedRoll, newRoll } from './rolls';
+import { checkWaste } from './waste';
 import { takeOff } from './yardage';
 
 export interface OffcutDraft {
@@ -28,45 +16,6 @@ export interface OffcutDraft {
   length: Length;
   /** The cut whose waste it is. Null takes it off the roll. */
   batchId: string | null;
-}
-
-/** A panel whose area is within this share of what its cut covered has not been resized since. */
-const SAME_AREA = 0.001;
-
-/** The panels that came out of a cut, less any that has been spoiled, deleted or resized since. */
-async function panelsOf({ db }: Transaction, roll: Roll, batchId: string) {
-  const cut = await db
-    .select({ panel: panels, share: cuts.length, wasteMm2: cuts.wasteMm2 })
-    .from(cuts)
-    .innerJoin(panels, eq(panels.id, cuts.panelId))
-    .where(eq(cuts.batchId, batchId));
-  return cut.flatMap(({ panel, share, wasteMm2 }) => {
-    const coveredMm2 = toSquareMm(areaOfRectangle(roll.width, share)) - wasteMm2;
-    return Math.abs(coveredMm2 / toSquareMm(clothArea(panel)) - 1) < SAME_AREA ? panel : [];
-  });
-}
-
-/** Returns the id of the cut that the offcut is recorded against. */
-async function checkWaste(tx: Transaction, roll: Roll, batchId: string, draft: OffcutDraft) {
-  const [waste] = await recentWaste(roll.id, batchId)(tx.db);
-  if (!waste) refuse('That cut has been reverted', { field: 'batchId' });
-  if (draft.length > waste.length)
-    refuse(`That cut was only ${formatSize(waste.length, tx.system, 'down')} long`, { field: 'length' });
-  const earlier = await offcutsFrom(tx.db, [batchId]);
-  const leftMm2 =
-    waste.wasteMm2 - sumBy(earlier, ({ width, length }) => toSquareMm(areaOfRectangle(width, length)));
-  if (!hasAreaFor(draft, leftMm2))
-    refuse(`That cut left only ${formatArea(squareMm(Math.max(0, leftMm2)), tx.system)} of waste`, {
-      field: 'width',
-    });
-  const pieces = [
-    ...(await panelsOf(tx, roll, batchId)),
-    ...earlier.map((offcut) => ({ ...offcut, seamAllowance: NOTHING, shape: null, freeToTurn: false })),
-  ];
-  if (!mayLieBeside(draft, { width: roll.width, length: waste.length, pieces }))
-    refuse('That cut left no waste this wide at this length', { field: 'width' });
-  confirmSlivers(tx, draft.length);
-  return waste.cutId;
 }
 
 /** A label that another roll has is numbered. Returns the offcut's id. */
@@ -87,7 +36,8 @@ export const keepOffcut =
       });
 
     const fromCutId = batchId && (await checkWaste(tx, parent, batchId, draft));
-    if (!batchId) await takeOff(tx, parent, length, `Kept as offcut ${offcut.label}`);
+    if (batchId) confirmSlivers(tx, length);
+    else await takeOff(tx, parent, length, `Kept as offcut ${offcut.label}`);
     await tx.db.insert(rolls).values({
       ...offcut,
       isOffcut: true,

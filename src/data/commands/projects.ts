@@ -1,11 +1,11 @@
-import { eq, isNull, max } from 'drizzle-orm';
+import { eq, isNull, max, sql } from 'drizzle-orm';
 import { formatNeed } from '../../domain/lengths';
 import type { ProjectDraft, ProjectStatus } from '../../domain/records';
 import { countOf, nameSome, searchKey, tidied, withSuffix } from '../../domain/text';
 import { LIMITS, projectProblems } from '../../domain/validation';
 import { insertAll } from '../bulk';
 import { claimsOf, panelCounts } from '../queries/projects';
-import { assemblies, cuts, panels, projects, rolls, type StoredAssembly } from '../schema';
+import { assemblies, cuts, panels, projects, rolls, spentOffcuts, type StoredAssembly } from '../schema';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findProject } from './find';
 
@@ -131,6 +131,11 @@ export const deleteProject =
       'Delete',
       'danger',
     );
+    // An offcut from a batch that other jobs shared is recorded against one of their cuts from now on.
+    for (const table of [rolls, spentOffcuts])
+      await tx.db
+        .run(sql`update ${table} set from_cut_id = other.id from cuts as own join cuts as other using (batch_id)
+        where own.id = from_cut_id and own.project_id = ${id} and other.project_id <> ${id}`);
     await tx.db.delete(projects).where(eq(projects.id, id));
     tx.offerUndo(`${name} deleted`);
   };

@@ -1,12 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { costInCents } from '../../domain/cloth';
-import { formatStock, minus, nm, NOTHING, shorter, totalOf, type Length } from '../../domain/lengths';
+import { formatStock, minus, NOTHING, shorter, totalOf, type Length } from '../../domain/lengths';
 import type { Choice } from '../../domain/outcome';
 import { apportion } from '../../domain/shares';
 import { spanOfOffcuts, usedOf } from '../../domain/stock';
 import { nameSome } from '../../domain/text';
-import { among } from '../bulk';
+import { among, updateAll } from '../bulk';
 import { offcutsFrom } from '../queries/offcuts';
 import { cuts, rolls, type Cut, type Roll } from '../schema';
 import type { Transaction } from '../transaction';
@@ -25,34 +24,51 @@ interface Batch {
   length: Length;
 }
 
-/** The cloth from these batches' waste was free because their jobs had paid for it. Now it costs what the roll does. */
-async function chargeForWaste({ db }: Transaction, { priceCents, priceUnit }: Roll, batchIds: string[]) {
-  const fromWaste = sql`within_batches is not null and ${among(sql`within_batches ->> '$[#-1]'`, batchIds)}`;
-  const withinBatches = sql`nullif(json_remove(within_batches, '$[#-1]'), '[]')`;
-  const millicentsPerNm = priceCents === null ? null : 1000 * costInCents(nm(1), priceCents, priceUnit);
-  await db
-    .update(cuts)
-    .set({ withinBatches, costMillicents: sql`round(length_nm * ${millicentsPerNm})` })
-    .where(fromWaste);
-  await db.update(rolls).set({ withinBatches, priceCents, priceUnit }).where(fromWaste);
+/**
+ * The length that lives on in offcuts left the roll through this cut, so it stays in the job's total, with no panel.
+ * The offcuts then still cost nothing, and that cloth is counted once.
+ */
+async function leaveWithJobs({ db }: Transaction, { shares }: Batch, kept: Length): Promise<void> {
+  const lengths = apportion(
+    kept,
+    shares.map(({ cut }) => BigInt(cut.length)),
+  );
+  const rows = shares.map(({ cut: { id, length: was, costMillicents: cost } }, index) => {
+    const length = lengths[index] ?? NOTHING;
+    return {
+      id,
+      panelId: null,
+      length,
+      wasteMm2: 0,
+      costMillicents: cost && Math.round((cost * length) / was),
+    };
+  });
+  await updateAll(db, cuts, rows);
 }
 
 /** For each batch, the length that stays off the roll because it lives on in offcuts. */
-async function keptAsOffcuts(tx: Transaction, roll: Roll, batches: Batch[]): Promise<Map<Batch, Length>> {
+async function keptAsOffcuts(
+  tx: Transaction,
+  roll: Roll,
+  batches: Batch[],
+  counted: Set<Batch>,
+): Promise<Map<Batch, Length>> {
   const batchIds = batches.map(({ id }) => id);
   const offcuts = await offcutsFrom(tx.db, batchIds);
   if (!offcuts.length) return new Map();
 
   const byBatch = groupBy(offcuts, (offcut) => offcut.batchId);
   const spanIn = ({ id, length }: Batch) => spanOfOffcuts(byBatch[id] ?? [], { width: roll.width, length });
-  const less = `${formatStock(totalOf(batches, spanIn), tx.system, 'nearest')} less`;
+  const withheld = totalOf(batches, (batch) => (counted.has(batch) ? NOTHING : spanIn(batch)));
+  const less = `${formatStock(withheld, tx.system, 'nearest')} less`;
   const [unused, gone] = (['unused', 'deleted'] as const).map((state) =>
     offcuts.every((offcut) => offcut.state === state),
   );
   const [offcut, is] = offcuts.length > 1 ? ['offcuts', 'are'] : ['offcut', 'is'];
+  const keepBack = gone ? `Put back ${less}` : `Keep the ${offcut}, put back ${less}`;
   const choices: Choice<'remove' | 'keep'>[] = [
-    { label: `Delete the ${offcut} and put it all back`, value: 'remove' },
-    { label: gone ? `Put back ${less}` : `Keep the ${offcut}, put back ${less}`, value: 'keep' },
+    { label: `Delete the ${offcut}${withheld ? ' and put it all back' : ''}`, value: 'remove' },
+    { label: withheld ? keepBack : gone ? 'Back to marked' : `Keep the ${offcut}`, value: 'keep' },
   ];
   const names = nameSome(offcuts.map(({ label }) => label));
   const answer = tx.ask({
@@ -71,7 +87,7 @@ async function keptAsOffcuts(tx: Transaction, roll: Roll, batches: Batch[]): Pro
     );
     return new Map();
   }
-  await chargeForWaste(tx, roll, batchIds);
+  for (const batch of batches) if (byBatch[batch.id]) await leaveWithJobs(tx, batch, spanIn(batch));
   return new Map(batches.map((batch) => [batch, spanIn(batch)]));
 }
 
@@ -99,7 +115,7 @@ export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Prom
     length: totalOf(shares, ({ cut }) => cut.length),
   }));
   const counted = new Set(inRecount(tx, roll, batches));
-  const kept = await keptAsOffcuts(tx, roll, batches);
+  const kept = await keptAsOffcuts(tx, roll, batches, counted);
 
   let [room, isFull] = [usedOf(roll), false];
   const postings = batches.flatMap((batch) => {
@@ -108,7 +124,7 @@ export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Prom
     room = minus(room, restored);
     isFull ||= restored < due;
     const lengths = batch.shares.map(({ cut }) => cut.length);
-    const changes = restored === batch.length ? lengths : apportion(restored, lengths);
+    const changes = restored === batch.length ? lengths : apportion(restored, lengths.map(BigInt));
     const whyLess = restored < due ? 'Up to the original length' : 'Less the offcut that was kept';
     const note = restored === batch.length ? null : counted.has(batch) ? 'Already in the recount' : whyLess;
     return batch.shares.map(({ panel }, index): Posting => ({

@@ -1,8 +1,9 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { groupBy, partition, uniq } from 'es-toolkit/array';
 import type { Choice } from '../../domain/outcome';
 import { countOf, nameSome } from '../../domain/text';
 import { among } from '../bulk';
+import { HAS_OFFCUTS } from '../queries/offcuts';
 import { cuts, panels, projects } from '../schema';
 import type { Command, Transaction } from '../transaction';
 import { findPanels, findRoll, listCodes, namePanels, type FoundPanel } from './find';
@@ -136,8 +137,14 @@ export const revertCuts =
       await spoil(tx, [...recutIds]);
       said.push(`No cloth was put back for ${listCodes(recut, all)}`);
     }
-    if (all.some((panel) => panel.cutLength !== null && !panel.rollId))
+    if (all.some((panel) => panel.cutLength !== null && !panel.rollId)) {
       said.push('Nothing was put back on the deleted roll');
+      // Offcuts from such a cut are free only as long as the job has paid for it.
+      await tx.db
+        .update(cuts)
+        .set({ panelId: null })
+        .where(and(among(cuts.panelId, ids), isNull(cuts.rollId), HAS_OFFCUTS));
+    }
 
     await tx.db.delete(cuts).where(among(cuts.panelId, ids));
     await returnToMarked(tx, ids);

@@ -6,10 +6,12 @@ import { usedOf } from '../../domain/stock';
 import { countOf, searchKey, sortKey, tidied } from '../../domain/text';
 import { rollProblems, usedProblem } from '../../domain/validation';
 import { insertAll } from '../bulk';
+import { IS_USED } from '../queries/offcuts';
 import { entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } from '../schema';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
 import { confirmSlivers, post } from './ledger';
+import { refuseOutgrown } from './waste';
 
 const DRAFT_FIELDS = [
   'label',
@@ -84,6 +86,7 @@ export async function changeLengths(
   counted?: { length: Length; note: string },
 ): Promise<Roll> {
   const originalChange = minus(originalLength, roll.originalLength);
+  if (originalChange > 0) await refuseOutgrown(tx, roll, { width: roll.width, length: originalLength });
   confirmSlivers(tx, originalChange && originalLength, counted?.length);
   const change = counted ? minus(counted.length, plus(roll.remainingLength, originalChange)) : NOTHING;
   const note = counted?.note ?? 'Original length changed';
@@ -114,6 +117,8 @@ export const updateRoll =
       { ...edit, ...lengths },
       stored.originalLength,
     );
+    if (fields.width > stored.width)
+      await refuseOutgrown(tx, stored, { width: fields.width, length: originalLength }, 'width');
     await tx.db.update(rolls).set(fields).where(eq(rolls.id, id));
 
     const recounted = remainingLength !== originalLength - used;
@@ -152,7 +157,7 @@ export const deleteRoll =
       'Delete',
       'danger',
     );
-    if (fromCutId && usedOf(roll))
+    if (fromCutId && (await tx.db.$count(rolls, and(eq(rolls.id, id), IS_USED))))
       await tx.db.insert(spentOffcuts).values({ id, fromCutId, label, width, length });
     await tx.db.delete(rolls).where(eq(rolls.id, id));
     tx.offerUndo(`${label} deleted`);

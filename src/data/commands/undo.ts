@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { uniq, without } from 'es-toolkit/array';
 import { columnsInBits, JOURNALLED } from '../journal';
+import { rolls } from '../schema';
 import { refuse, type Command, type Transaction } from '../transaction';
 import { reverseEntries } from './ledger';
+import { refuseOutgrown } from './waste';
 
 const LEDGER = 'yardage_adjustments';
 
@@ -66,6 +68,10 @@ export const undo =
       if (breaksRule(error)) movedOn();
       throw error;
     });
+    // Its waste may have been kept again since it was deleted.
+    const offcutsBack = sql`id in (select id from journal where ${inStep(token, 'rolls')} and now is null and was ->> 'from_cut_id' is not null)`;
+    for (const offcut of await tx.db.select().from(rolls).where(offcutsBack))
+      await refuseOutgrown(tx, offcut, { width: offcut.width, length: offcut.originalLength });
     await reverseEntries(tx, sql`select id from journal where ${inStep(token, LEDGER)} and was is null`);
     await tx.db.run(sql`delete from journal where step = ${token}`);
     tx.report('Undone');

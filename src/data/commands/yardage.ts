@@ -79,7 +79,7 @@ export const setHold =
       .values({ id, rollId, projectId, place: 0, reserved: NOTHING, holdLeft: NOTHING, ...hold })
       .onConflictDoUpdate({ target: reservations.id, set: { holdLeft: NOTHING, ...hold } });
 
-    const stock = (held: Length) => formatStock(held, tx.system, 'nearest');
+    const stock = (held: Length) => formatStock(held, tx.system, 'up');
     const before =
       length && was?.holdLeft && was.holdLeft !== length ? `, in place of ${stock(was.holdLeft)}` : '';
     tx.offerUndo(

@@ -138,6 +138,8 @@ const readOld = async (db: Db) => ({
       entryNo: 'entry_no',
       mm: 'length_mm',
       sixteenths: 'sixteenths',
+      isOwnLength: `batch_size = 1 and
+        coalesce(length_mm = (select length_mm + 2 * seam_allowance_mm from panels where id = panel_id), 1)`,
     },
     'cuts',
   ),

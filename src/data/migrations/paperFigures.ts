@@ -46,6 +46,8 @@ export interface OldCut {
   entryNo: number;
   mm: number;
   sixteenths: number;
+  /** It took just its panel's length, so nothing was typed for it. */
+  isOwnLength: number;
 }
 
 /** Each cut's length by its id. A batch that comes to a twentieth of a yard had that typed as the length used. */
@@ -54,7 +56,9 @@ export function paperLengthsOf(cuts: OldCut[]): Map<string, number> {
     Object.values(groupBy(cuts, ({ batchId }) => batchId)).flatMap((batch) => {
       const [mm, sixteenths] = [sumBy(batch, (cut) => cut.mm), sumBy(batch, (cut) => cut.sixteenths)];
       const typed =
-        batch.length > 1 && sixteenthsIn(mm) === sixteenths ? multipleAt(mm, YARD / 20) : undefined;
+        !batch.every((cut) => cut.isOwnLength) && sixteenthsIn(mm) === sixteenths
+          ? multipleAt(mm, YARD / 20)
+          : undefined;
       const difference = typed === undefined ? 0 : typed - sixteenths * SIXTEENTH;
       const largest = maxBy(batch, (cut) => cut.sixteenths);
       return batch.map((cut) => [cut.id, cut.sixteenths * SIXTEENTH + (cut === largest ? difference : 0)]);
@@ -91,14 +95,20 @@ export function paperBalanceOf(
   const start = measured ? asYards(startMm) : originalThen;
 
   // The second balance knows of every cut, even those of deleted jobs. A change to the original length reset it,
-  // and then the cuts on record serve, if they are all there.
+  // and then the cuts on record serve, with the ledger's own figures for the rest.
   const recorded = sumBy(laterCuts, (cut) => cut.sixteenths);
-  const allRecorded =
-    sumBy(laterCuts, (cut) => cut.mm) === sumBy(manual, (e) => e.deltaMm) - sumBy(later, (e) => e.deltaMm);
-  const uncut = sixteenthsIn(startMm) + sixteenthsIn(grownMm) + sumBy(manual, (e) => sixteenthsIn(e.deltaMm));
-  const cutSixteenths = grownMm && allRecorded ? recorded : uncut - roll.remainingSixteenths;
+  const onRecord = new Set(laterCuts.map(({ entryNo }) => entryNo));
+  const unrecorded = later.filter(({ entryNo, manualNote }) => manualNote === null && !onRecord.has(entryNo));
+  const inSixteenths = (some: OldEntry[]) => sumBy(some, (entry) => sixteenthsIn(entry.deltaMm));
+  const cutSixteenths = grownMm
+    ? recorded - inSixteenths(unrecorded)
+    : sixteenthsIn(startMm) + inSixteenths(manual) - roll.remainingSixteenths;
   const cut = (cutSixteenths - recorded) * SIXTEENTH + sumBy(laterCuts, ({ id }) => cutLengths.get(id) ?? 0);
 
   const remaining = start + original - originalThen + sumBy(manual, paperChangeOf) - cut;
-  return { original, remaining: clamp(remaining, 0, original) };
+  // Where part of the history is known only to the millimetre, a balance that near a round figure is that figure.
+  const isRough = start % (YARD / 100) !== 0 || inSixteenths(unrecorded) !== 0;
+  const round = Math.round(remaining / (YARD / 20)) * (YARD / 20);
+  const isRound = isRough && remaining % SIXTEENTH !== 0 && Math.abs(remaining - round) <= SIXTEENTH / 2;
+  return { original, remaining: clamp(isRound ? round : remaining, 0, original) };
 }

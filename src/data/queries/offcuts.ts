@@ -9,6 +9,14 @@ import { takenLabels } from './sheets';
 
 const RECENT_CUTS = 6;
 
+/** True of a cut whose batch's waste was kept as an offcut, even one that has since been used and deleted. */
+export const HAS_OFFCUTS = sql`exists (select 1 from cuts as kept where kept.batch_id = cuts.batch_id and (
+  exists (select 1 from rolls where from_cut_id = kept.id) or exists (select 1 from spent_offcuts where from_cut_id = kept.id)))`;
+
+/** True of a roll that cloth has been taken from, whatever a recount has said since. */
+export const IS_USED = sql<number>`(rolls.remaining_length_nm < rolls.original_length_nm
+  or exists (select 1 from cuts as taken where taken.roll_id = rolls.id))`;
+
 /** The waste that is left from one cut off this roll, or from each of its latest cuts. */
 export const recentWaste = (rollId: string, batchId?: string) => (db: Db) => {
   const batchIds = batchId
@@ -32,6 +40,7 @@ export const recentWaste = (rollId: string, batchId?: string) => (db: Db) => {
     .innerJoin(entries, and(eq(entries.rollId, cuts.rollId), eq(entries.entryNo, cuts.entryNo)))
     .where(and(eq(sql`+${cuts.rollId}`, rollId), sql`${cuts.batchId} in (${batchIds})`))
     .groupBy(cuts.batchId)
+    .having(batchId ? undefined : sql`total(${wasteMm2}) > 0`)
     .orderBy(sql`2 desc`);
 };
 
@@ -44,7 +53,7 @@ export async function offcutsFrom(db: Db, batchIds: readonly string[]) {
       label: rolls.label,
       width: rolls.width,
       length: rolls.originalLength,
-      state: sql<'unused' | 'used'>`iif(${rolls.remainingLength} < ${rolls.originalLength}
+      state: sql<'unused' | 'used'>`iif(${IS_USED}
         or exists (select 1 from reservations where reservations.roll_id = rolls.id and reserved_nm > 0), 'used', 'unused')`,
     })
     .from(cuts)

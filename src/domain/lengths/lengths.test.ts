@@ -190,6 +190,10 @@ describe('a field', () => {
     );
   });
 
+  test('for cloth that is wanted rounds up, as the figure beside it does', () => {
+    expect(lengthEntry(lengthOf(145, 'in'), 'yd', { rounding: 'up' }).text).toBe('4.03');
+  });
+
   test('keeps its length when the unit system changes, and takes the new unit', () => {
     const entry = inSystemOf({ text: '54', unit: 'in' }, 'mm', '.');
     expect([entry.text, entry.unit, readEntry(entry, '.').length]).toEqual(['1371.6', 'mm', mm(1371.6)]);
@@ -198,7 +202,10 @@ describe('a field', () => {
 
 describe('a bare number in a field that is in metres', () => {
   const read = (text, mostM = 500, leastM = 0) =>
-    readEntry({ text, unit: 'm', plausible: [lengthOf(leastM, 'm'), lengthOf(mostM, 'm')] }, '.');
+    readEntry(
+      { text, unit: 'm', expected: { plausible: [lengthOf(leastM, 'm'), lengthOf(mostM, 'm')] } },
+      '.',
+    );
 
   test.each([
     ['1.8', 1800],

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { formatStock } from '../../domain/lengths';
+import { formatNeed } from '../../domain/lengths';
 import { takeProblem } from '../../domain/validation';
 import { commands } from '../../stores/commands';
 import { Banner, LengthField, PickerField, Text, useUnits } from '../../ui';
@@ -17,6 +17,8 @@ interface HoldSheetProps {
   onClose: () => void;
 }
 
+const WANTED = { rounding: 'up' } as const;
+
 export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose }: HoldSheetProps) {
   const { system, entryFor } = useUnits();
   const [picking, setPicking] = useState(false);
@@ -26,8 +28,8 @@ export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose 
   const held = line?.find((claim) => claim.projectId === chosen.projectId)?.holdLeft;
   const form = useForm({
     labels: { projectId: 'Project', rollId: 'Roll', length: 'Length to hold' },
-    initial: { ...chosen, length: entryFor('stock') },
-    suggestions: { length: held ? entryFor('stock', held) : undefined },
+    initial: { ...chosen, length: entryFor('stock', null, WANTED) },
+    suggestions: { length: held ? entryFor('stock', held, WANTED) : undefined },
     read(reader, values) {
       const length = reader.length('length');
       reader.check({
@@ -68,7 +70,7 @@ export const HoldSheet = observer(function HoldSheet({ project, rollId, onClose 
       )}
       {held ? (
         <Banner
-          message={`${formatStock(held, system, 'nearest')} is held already`}
+          message={`${formatNeed(held, system)} is held already`}
           detail="The length below takes its place."
         />
       ) : null}

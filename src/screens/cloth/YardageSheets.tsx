@@ -41,7 +41,7 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
     labels: { length: 'New remaining length', reason: 'Reason', raise: 'Original length' },
     // A roll may measure more than its label, though hardly twice as much.
     initial: {
-      length: entryFor('stock', null, [NOTHING, times(roll.originalLength, 2)]),
+      length: entryFor('stock', null, { plausible: [NOTHING, times(roll.originalLength, 2)] }),
       reason: '',
       raise: false,
     },
@@ -90,7 +90,10 @@ export function UseSheet({ roll, onClose }: SheetProps) {
   const { system, entryFor } = useUnits();
   const form = useForm({
     labels: { length: 'Length used', reason: 'Reason' },
-    initial: { length: entryFor('stock', null, [NOTHING, roll.remainingLength]), reason: 'Repair' },
+    initial: {
+      length: entryFor('stock', null, { plausible: [NOTHING, roll.remainingLength], rounding: 'nearest' }),
+      reason: 'Repair',
+    },
     read(reader, { reason }) {
       const length = reader.length('length');
       reader.check({

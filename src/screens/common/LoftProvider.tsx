@@ -35,11 +35,11 @@ export const LoftProvider = observer(function LoftProvider({
         return region().currencySymbol;
       },
       unitFor,
-      entryFor: (
-        kind,
-        length = null,
-        plausible = [NOTHING, kind === 'stock' ? LIMITS.longestRoll : LIMITS.length],
-      ) => lengthEntry(length, unitFor(kind), plausible),
+      entryFor: (kind, length = null, expected) =>
+        lengthEntry(length, unitFor(kind), {
+          plausible: [NOTHING, kind === 'stock' ? LIMITS.longestRoll : LIMITS.length],
+          ...expected,
+        }),
       rememberUnit(kind, unit) {
         const chosen = { ...metricUnits, [kind]: unit };
         setTapped(chosen);

@@ -85,7 +85,9 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
     labels: forEachRoll(
       ({ roll }) => `Length actually used${batches.length > 1 ? ` from ${roll.label}` : ''}`,
     ),
-    initial: forEachRoll(({ roll }) => entryFor('stock', null, [NOTHING, roll.remainingLength])),
+    initial: forEachRoll(({ roll }) =>
+      entryFor('stock', null, { plausible: [NOTHING, roll.remainingLength], rounding: 'up' }),
+    ),
     read(reader) {
       const used: Record<string, Length> = {};
       for (const { roll } of batches) {

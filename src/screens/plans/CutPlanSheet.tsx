@@ -20,7 +20,9 @@ export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
   const { roll, pieceCount, length } = plan;
   const form = useForm({
     labels: { [roll.id]: 'Length actually used' },
-    initial: { [roll.id]: entryFor('stock', null, [NOTHING, roll.remainingLength]) },
+    initial: {
+      [roll.id]: entryFor('stock', null, { plausible: [NOTHING, roll.remainingLength], rounding: 'up' }),
+    },
     read(reader) {
       const used = reader.optionalLength(roll.id);
       reader.check({ [roll.id]: takeProblem(used, system) });

@@ -52,7 +52,7 @@ function LengthSheet({ setting, onClose }: { setting: LengthSetting; onClose: ()
       length: entryFor(
         kind,
         settings[field],
-        field === 'longestRoll' ? [LIMITS.length, LIMITS.longestRoll] : undefined,
+        field === 'longestRoll' ? { plausible: [LIMITS.length, LIMITS.longestRoll] } : undefined,
       ),
     },
     read(reader) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   formatLength,
   formatMillimetres,
+  formatStock,
   inSystemOf,
   METRIC_UNITS,
   namesUnit,
@@ -11,6 +12,7 @@ import {
   type LengthEntry,
   type LengthKind,
   type MetricUnit,
+  type Rounding,
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
@@ -33,7 +35,14 @@ interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | '
 const nextUnit = (unit: Unit): MetricUnit => (unit === 'mm' ? 'cm' : unit === 'cm' ? 'm' : 'mm');
 
 /** The length as the app shows it, or in exact millimetres where that would only repeat or round the text. */
-function echo(length: Length, typedIn: Unit, kind: LengthKind, system: UnitSystem): string {
+function echo(
+  length: Length,
+  typedIn: Unit,
+  kind: LengthKind,
+  system: UnitSystem,
+  rounding?: Rounding,
+): string {
+  if (kind === 'stock' && system === 'imperial') return `= ${formatStock(length, system, rounding)}`;
   const exact = system === 'metric' && typedIn !== 'mm' && kind !== 'allowance';
   return `= ${exact ? formatMillimetres(length) : formatLength(length, kind, system)}`;
 }
@@ -58,7 +67,7 @@ export const LengthField = memoControl(function LengthField({
 
   // A stored value stands for its text only in the unit that it was shown in.
   const type = (text: string) =>
-    onChange(unit === given.unit ? { ...value, text } : { text, unit, plausible: value.plausible });
+    onChange(unit === given.unit ? { ...value, text } : { text, unit, expected: value.expected });
   const unread = reading?.ok === false ? reading : null;
   const meanings = unread?.meanings?.map((label) => ({ label, onPress: () => type(label) }));
 
@@ -108,7 +117,10 @@ export const LengthField = memoControl(function LengthField({
       hint={
         meanings
           ? unread?.error
-          : joined([reading?.ok && echo(reading.length, reading.unit, kind, system), hint])
+          : joined([
+              reading?.ok && echo(reading.length, reading.unit, kind, system, value.expected?.rounding),
+              hint,
+            ])
       }
       onFocus={() => {
         setTyping(true);
