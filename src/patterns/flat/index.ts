@@ -16,9 +16,10 @@ import { withAllowances } from '../allowances';
 import type { AssemblyDrawing, Maker, Piece } from '../assembly';
 import { intoCloths, NARROWEST_CLOTH_MM, outlineOfEdges } from '../cloths';
 import { anticlockwise, mapFigure } from '../clothsCut';
+import { clearOfRound, cornerLetters } from '../drawing';
 import { firstProblem, hemProblem, impossible, sizeProblem } from '../measurements';
 import { curved } from '../outlines';
-import { plainEdgesOf, shapeProblem, type FlatShape, type PlainEdge } from './shape';
+import { plainEdgesOf, shapeProblem, type FlatShape } from './shape';
 
 export { plainEdgesOf, type FlatShape } from './shape';
 
@@ -50,19 +51,16 @@ function mirror(pattern: Pattern): Pattern {
   return withAllowances(anticlockwise(edges), marks);
 }
 
-function drawingOf(shape: FlatShape, plain: readonly PlainEdge[]): AssemblyDrawing {
-  const chords = plain.flatMap(({ name, corner, line }) => {
-    const [from, to] = [line[0], line.at(-1)];
-    return corner && from && to ? [{ name, corner, from, to, length: mm(distance(from, to)) }] : [];
+function drawingOf({ shape, edges }: FlatInputs): AssemblyDrawing {
+  const plain = plainEdgesOf(shape);
+  const corners = plain.length > 1 ? plain.flatMap(({ line }) => line.slice(0, 1)) : [];
+  const sides = corners.map((from, index) => {
+    const to = corners[(index + 1) % corners.length] ?? from;
+    return { ...clearOfRound(from, to, (edges[index] ?? PLAIN_EDGE).curve), length: mm(distance(from, to)) };
   });
-  const [a, , c] = chords;
-  const diagonal =
-    shape.kind === 'four sides' && a && c ? [{ name: 'AC', from: a.from, to: c.from, length: shape.ac }] : [];
-  return {
-    guides: diagonal.map(({ from, to }) => [from, to]),
-    labels: chords.map(({ corner, from }) => ({ text: corner, at: from })),
-    dimensions: [...chords.map(({ from, to, length }) => ({ from, to, length })), ...diagonal],
-  };
+  const [a, , c] = corners;
+  const diagonal = shape.kind === 'four sides' && a && c ? [{ from: a, to: c, length: shape.ac }] : [];
+  return { guides: [], labels: cornerLetters(corners), dimensions: [...sides, ...diagonal] };
 }
 
 /** The finished line as it is drawn, with each edge's round or hollow and its allowance. */
@@ -132,7 +130,7 @@ export const makeFlat: Maker<FlatInputs> = (inputs, setting) => {
   return {
     ok: true,
     pieces: [...first, ...second],
-    drawing: drawingOf(shape, plainEdgesOf(shape)),
+    drawing: drawingOf(inputs),
     facts: [
       { label: inputs.mirrored ? 'Area of each' : 'Area', value: area },
       ...(cloths.length > 1 ? [seamed] : []),

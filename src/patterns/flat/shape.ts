@@ -17,10 +17,9 @@ export type FlatShape =
   /** A panel that is being split: its code, and its finished line as it lies on the roll. */
   | { kind: 'panel'; code: string; points: Outline; marks?: Mark[] };
 
-/** An edge before any round or hollow. `corner` is the letter at its start. */
-export interface PlainEdge {
+/** An edge before any round or hollow. */
+interface PlainEdge {
   name: string;
-  corner: string;
   line: Point[];
 }
 
@@ -87,10 +86,9 @@ export function plainEdgesOf(shape: FlatShape): PlainEdge[] {
   const twiceRound = [...outline, ...outline];
   const corners = range(outline.length).filter((index) => isCorner(outline, index));
   if (corners.length < 2 || corners.length > LETTERS.length)
-    return [{ name: 'Outline', corner: '', line: twiceRound.slice(0, outline.length + 1) }];
+    return [{ name: 'Outline', line: twiceRound.slice(0, outline.length + 1) }];
   return corners.map((start, index) => ({
     name: LETTERS.charAt(index) + LETTERS.charAt((index + 1) % corners.length),
-    corner: LETTERS.charAt(index),
     line: twiceRound.slice(start, (corners[index + 1] ?? outline.length + (corners[0] ?? 0)) + 1),
   }));
 }

@@ -1,9 +1,10 @@
 import { formatArea, formatSize, squareMm, toMm, type Length } from '../../domain/lengths';
 import type { Edge } from '../../domain/pattern';
 import { areaOf } from '../../geometry';
-import { between, directionOf, rightOf } from '../../geometry/vectors';
+import { directionOf, rightOf } from '../../geometry/vectors';
 import type { Assembly, Impossible, Maker, Piece, Setting } from '../assembly';
 import { intoCloths } from '../cloths';
+import { clearOfRound } from '../drawing';
 import { firstProblem, hemProblem, impossible, sizeProblem } from '../measurements';
 import { finish, type Finishing } from './finishing';
 import { sailOf, type Sail, type SailSize } from './outline';
@@ -20,6 +21,9 @@ const FLAT_BLANKS =
 const FROM_MEASUREMENTS =
   'These pieces follow the measurements here, not the imported panels. Check them against the sail before you cut.';
 
+/** A reef is named ahead of the luff by this share of its length, which clears the luff's own figure. */
+const REEF_NAME_GAP = 0.3;
+
 function finishedSail(sail: Sail, inputs: FinishingInputs, setting: Setting): Assembly | Impossible {
   const made = finish(sail, inputs, setting);
   if (!made.ok) return made;
@@ -29,14 +33,14 @@ function finishedSail(sail: Sail, inputs: FinishingInputs, setting: Setting): As
     pieces: made.pieces,
     drawing: {
       guides: made.reefs.map(({ luff, leech }) => [luff.at, leech.at]),
-      labels: made.reefs.map(({ name, luff, leech }) => ({
+      labels: made.reefs.map(({ name, luff }) => ({
         text: name,
-        at: between(luff.at, leech.at, 0.5),
+        at: [-REEF_NAME_GAP * head[1], luff.at[1]],
       })),
       dimensions: [
-        { name: 'Foot', from: tack, to: clew, length: inputs.foot },
-        { name: 'Leech', from: clew, to: peak, length: inputs.leech },
-        { name: 'Luff', from: head, to: tack, length: inputs.luff },
+        { name: 'Foot', ...clearOfRound(tack, clew, inputs.footRound), length: inputs.foot },
+        { name: 'Leech', ...clearOfRound(clew, peak, inputs.leechRound), length: inputs.leech },
+        { name: 'Luff', ...clearOfRound(head, tack, inputs.luffRound), length: inputs.luff },
       ],
     },
     facts: [
@@ -101,8 +105,8 @@ export const makeFinishing: Maker<FinishingInputs> = (inputs, setting) => {
   if (!sail.ok) return sail;
   const made = finishedSail(sail, inputs, setting);
   if (!made.ok) return made;
-  if (!made.pieces.length && !inputs.reefs.length)
-    return impossible('Add a reef, patches, batten pockets or tapes.', 'patches');
+  if (!made.pieces.length)
+    return impossible('There is nothing to cut. Turn on patches, batten pockets or tapes.');
   const guides = [Object.values(sail.edges).flat(), ...made.drawing.guides];
   return { ...made, drawing: { ...made.drawing, guides }, notices: [FROM_MEASUREMENTS] };
 };

@@ -55,10 +55,10 @@ test('a high-clewed jib has a seam at its clew', () => {
 });
 
 test('a reef at 15% is 1,350 mm up the luff, parallel to the foot, and leaves 72% of a triangle', () => {
-  const made = finishing({ reefs: [15] });
+  const made = make({ reefs: [15] });
   expect(factsOf(made)['Reef 1']).toBe('1.35 m up, leaving 9.75 m²');
   expect(made.drawing.guides.at(-1).flat().map(Math.round)).toEqual([0, 1350, 2550, 1350]);
-  expect(finishing({ reefs: [15], reefRise: mm(60) }).drawing.guides.at(-1)[1][1]).toBeCloseTo(1410, -0.5);
+  expect(make({ reefs: [15], reefRise: mm(60) }).drawing.guides.at(-1)[1][1]).toBeCloseTo(1410, -0.5);
 });
 
 test('patches are layered at each corner and cringle, with one more at the leech, and lie on the sail', () => {
@@ -96,6 +96,10 @@ test('tapes follow the curve of each edge, in pieces that overlap by a seam', ()
   const cut = (edge) =>
     pieces.filter(({ code }) => code.startsWith(edge)).map(({ pattern }) => Math.round(cutSize(pattern)[0]));
   expect([cut('Luff'), cut('Leech'), cut('Foot')]).toEqual([[3013, 3013, 3013], [3176, 3176, 3176], [3079]]);
+});
+
+test('finishing with nothing to cut says so', () => {
+  expect(finishing({ reefs: [15] }).message).toMatch(/nothing to cut/);
 });
 
 test('each part must fit its own roll', () => {

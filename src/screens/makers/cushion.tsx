@@ -2,7 +2,7 @@ import { NOTHING } from '../../domain/lengths';
 import type { Point } from '../../geometry';
 import type { AssemblyDrawing } from '../../patterns/assembly';
 import { makeCushion, type CushionInputs } from '../../patterns/cushion';
-import { Columns, LengthField, NumberField, Toggle } from '../../ui';
+import { Columns, LengthField, More, NumberField, Toggle } from '../../ui';
 import { defineMaker, type FieldsProps, type MakerStart } from './maker';
 
 const valuesOf = ({ stored, settings, units: { entryFor } }: MakerStart<CushionInputs>) => ({
@@ -16,7 +16,8 @@ const valuesOf = ({ stored, settings, units: { entryFor } }: MakerStart<CushionI
 
 type Values = ReturnType<typeof valuesOf>;
 
-function Fields({ form }: FieldsProps<CushionInputs, Values>) {
+function Fields({ form, made }: FieldsProps<CushionInputs, Values>) {
+  const mayTurn = made?.ok === false && made.fields.includes('platesAcross');
   return (
     <>
       <Columns>
@@ -27,8 +28,13 @@ function Fields({ form }: FieldsProps<CushionInputs, Values>) {
         <LengthField {...form.field('thickness')} kind="size" />
         <NumberField {...form.field('count')} whole />
       </Columns>
-      <LengthField {...form.field('seamAllowance')} kind="allowance" />
-      <Toggle {...form.field('platesAcross')} hint="A stripe then runs from front to back" />
+      <More
+        hint="Seam allowance, and which way the plates lie"
+        forceOpen={mayTurn || !!form.errorOf('seamAllowance')}
+      >
+        <LengthField {...form.field('seamAllowance')} kind="allowance" />
+        <Toggle {...form.field('platesAcross')} hint="A stripe then runs from front to back" />
+      </More>
     </>
   );
 }

@@ -43,6 +43,7 @@ export const finishingMaker = defineMaker<FinishingInputs, Values>({
   title: 'Sail finishing',
   about: 'Reefs, patches, batten pockets and tapes for an imported sail',
   make: makeFinishing,
+  valuesOf: (start) => ({ ...valuesOf(start), patches: !start.stored || !!start.stored.patches }),
   read: readFinishing,
   Fields: FinishingFields,
 });

@@ -1,6 +1,7 @@
 import { NOTHING } from '../../../domain/lengths';
 import type { Point } from '../../../geometry';
 import type { AssemblyDrawing } from '../../../patterns/assembly';
+import { cornerLetters } from '../../../patterns/drawing';
 import { flatEdgesOf, makeFlat, type FlatInputs } from '../../../patterns/flat';
 import { Columns, LengthField, More, Segmented, Toggle } from '../../../ui';
 import { defineMaker, type FieldsProps } from '../maker';
@@ -98,7 +99,7 @@ function sketch({ kind }: Values): AssemblyDrawing {
   ];
   return {
     guides: [[...corners, a], ...(kind === 'four sides' ? [[a, c]] : [])],
-    labels: corners.map((at, index) => ({ text: 'ABCD'.charAt(index), at })),
+    labels: cornerLetters(corners),
     dimensions: kind === 'rectangle' ? named : [],
   };
 }
