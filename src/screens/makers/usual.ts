@@ -14,6 +14,7 @@ export const USUAL = {
     pocketLength: mm(900),
     pocketWidth: mm(60),
     tapeWidth: mm(75),
+    longestTape: mm(3000),
   },
   imperial: {
     overlap: inches(0.75),
@@ -25,5 +26,6 @@ export const USUAL = {
     pocketLength: inches(36),
     pocketWidth: inches(2.5),
     tapeWidth: inches(3),
+    longestTape: inches(120),
   },
 };
