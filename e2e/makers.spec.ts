@@ -19,7 +19,7 @@ test('an awning is hemmed by a tap on its drawing, and made of four cloths', asy
   await app.fill({ Length: '4000 mm', Width: '3000 mm' });
   const drawing = app.top().getByRole('img', { name: /^Drawing: .*panels/ });
   const { width, height } = await drawing.boundingBox();
-  await drawing.click({ position: { x: width / 2, y: height - 40 } });
+  await drawing.tap({ position: { x: width / 2, y: height - 40 } });
   await expect(page.getByRole('dialog', { name: 'Edge AB' })).toBeVisible();
   await app.choose('Hem');
   await app.press('Hem on every edge');

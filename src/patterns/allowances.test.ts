@@ -4,6 +4,7 @@ import {
   cutSize,
   finishedLine,
   gap,
+  gapToLine,
   gapToRing,
   isInside,
   middleOf,
@@ -65,15 +66,31 @@ test('a hem that meets a seam in a straight line keeps its whole width up to the
   expect(cutLine).toContainEqual([510, 30]);
 });
 
-test('a curved hem stops at the cut line of a seam that it meets at a blunt corner', () => {
-  // prettier-ignore
-  const corners = [[0, 0], [1000, 0], [1400, 500], [0, 500]];
-  for (const bulge of [-0.03, 0.03]) {
-    const { edges, cutLine } = withAllowances(edgesOf(corners, [10, 60, 10, 60], [0, bulge]));
-    expect(edges[0].points[0][1]).toBeCloseTo(10, 6);
-    expect(Math.max(...cutLine.map((p) => p[1]))).toBeCloseTo(520, 6);
-  }
+test('a hem that meets a seam nearly in line is not shaved by the mitre', () => {
+  const corners = [
+    [0, 0],
+    [500, 0],
+    [1000, 50],
+    [1000, 400],
+    [0, 400],
+  ];
+  const { edges, cutLine } = withAllowances(edgesOf(corners, [40, 10, 10, 10, 10]));
+  const [x, y] = edges[1].points[0];
+  expect(cutLine).toContainEqual([x, y - 40]);
 });
+
+test.each([-0.03, 0.03])(
+  'a hem curved by %f stops at the cut line of a seam that it meets bluntly',
+  (bulge) => {
+    // prettier-ignore
+    const corners = [[0, 0], [1000, 0], [1300, 300], [0, 300]];
+    const { edges, cutLine } = withAllowances(edgesOf(corners, [10, 100, 10, 100], [0, bulge]));
+    expect(edges[0].points[0][1]).toBeCloseTo(10, 6);
+    const hem = edges[1].points;
+    const mitre = cutLine.filter((p) => p[1] < 1e-6).sort((a, b) => b[0] - a[0])[0];
+    expect(gapToLine(hem, mitre)).toBeCloseTo(100, 1);
+  },
+);
 
 test('any shape, either way round, has the allowances asked for and a cut line without loops', () => {
   const four = (each) => fc.tuple(each, each, each, each);
