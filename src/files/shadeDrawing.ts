@@ -198,7 +198,7 @@ ${edges}
 <div class="beside">${fixings}${making}</div>
 ${diagonals.length > 0 ? `<p>Diagonals: ${diagonals.join(' · ')}</p>` : ''}
 <h2>Cloths</h2>
-<p style="break-after: avoid">Seen from above, with the roll running across the page and the stretch taken off. The solid line is cut and the dashed one is finished. Match the dots along each seam.</p>
+<p style="break-after: avoid">Seen from above, with the roll's length from left to right and the stretch taken off. The solid line is cut and the dashed one is finished. Match the dots along each seam. The plan's cut sheet has the figures for marking out.</p>
 ${cloths.map((cloth) => clothSection(cloth, scale, subject)).join('')}
 ${patches.length > 0 ? `<section><h2>Corner patches</h2>${table(['Patch', 'Along the roll', 'Across'], patchSizes)}</section>` : ''}`;
   return { name, html: printedPage(name, body, STYLE) };

@@ -14,7 +14,7 @@ export interface Twist {
   cloths: Point[][];
 }
 
-const LOOKING_DOWN = (20 * Math.PI) / 180;
+const LOOKING_DOWN = (15 * Math.PI) / 180;
 
 const sizeOf = (points: readonly Point[]) => {
   const { minX, maxX, minY, maxY } = boundsOf(points);
@@ -71,11 +71,11 @@ export function twistOf(
   })!;
   const feet = fixings.map(([x, y]) => see([x, y, ground]));
   const drawing = {
-    guides: fixings.map((fixing, corner) => [feet[corner]!, see(fixing), see(corners[corner]!)]),
-    labels: fixings.map((fixing, corner) => ({
-      text: letterOf(corner),
-      at: moved(see(fixing), [0, 1], size / 14),
-    })),
+    guides: [
+      [...feet, feet[0]!],
+      ...fixings.map((fixing, corner) => [feet[corner]!, see(fixing), see(corners[corner]!)]),
+    ],
+    labels: feet.map((foot, corner) => ({ text: letterOf(corner), at: moved(foot, [0, -1], size / 14) })),
     dimensions: [],
   };
   return { drawing, cloths: cloths.map((spots) => spots.map(see)) };

@@ -12,7 +12,7 @@ import { distance } from '../../geometry';
 import { lengthAlong } from '../../geometry/vectors';
 import type { Piece } from '../assembly';
 import { lettersOf, listOf } from './fixings';
-import { flatOf, turnAt, type RimEdge } from './rim';
+import { cornerDegreesOf, flatOf, turnAt, type RimEdge } from './rim';
 import type { Direction } from './seamDirection';
 import { apart, meanPlaneOf, type Spot } from './space';
 import type { Survey } from './survey';
@@ -20,6 +20,7 @@ import type { Survey } from './survey';
 const LEAST_SLOPE = 1 / 5;
 /** A rule of thumb for how far a flat cloth will give before it wrinkles. */
 const MOST_STRAIN = 0.01;
+const SHARP_DEGREES = 10;
 
 /** To the millimetre or the sixteenth, as a workshop cuts. */
 export const formatExactly = (length: Length, system: UnitSystem) =>
@@ -76,9 +77,15 @@ function slopeOf(fixings: readonly Spot[]): number {
   return Math.max(Math.hypot(x, y) / Math.abs(z), ...falls);
 }
 
-export function noticesOf({ fixings, hasHeights, isChecked, message }: Survey, strain: number): string[] {
+export function noticesOf(
+  { fixings, hasHeights, isChecked, message }: Survey,
+  rim: readonly RimEdge[],
+  strain: number,
+): string[] {
   const slope = slopeOf(fixings);
   const inward = lettersOf(fixings.length).filter((_, corner) => turnAt(fixings, corner, [0, 0, 1]) < -0.05);
+  const angles = cornerDegreesOf(rim);
+  const sharp = lettersOf(fixings.length).filter((_, corner) => angles[corner]! < SHARP_DEGREES);
   const run = Math.ceil(10 / slope - 1e-6) / 10;
   return [
     !isChecked && message,
@@ -87,6 +94,8 @@ export function noticesOf({ fixings, hasHeights, isChecked, message }: Survey, s
       `${slope < 0.005 ? 'The sail is level' : `The steepest slope is 1 in ${run}`}. Under 1 in 5, rain may pool on it.`,
     inward.length > 0 &&
       `The outline turns inwards at ${listOf(inward)}. The edges pull such a corner outwards, so its hardware must hold it from the sail's side.`,
+    sharp.length > 0 &&
+      `The cloth comes to a point of under ${SHARP_DEGREES}° at ${listOf(sharp)}, which is hard to hem. Less hollow would widen it.`,
     strain > MOST_STRAIN &&
       `The twist is strong for cloths this wide: they must give by about ${(100 * strain).toFixed(1)}% to lie smooth. Narrower cloth would follow it better.`,
   ].filter((notice) => notice !== false);

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
 import type { Point } from '../../geometry';
+import { cross, dot, fromTo } from '../../geometry/vectors';
 import { pairsAround, sidesOf } from './fixings';
 import { apart, cross3, dot3, shifted, towards, unit, type Spot } from './space';
 
@@ -60,4 +61,16 @@ export const hollowEdges = (corners: readonly Spot[], hollow: number): RimEdge[]
       spots: [...spots, to],
       lengthMm: hollow === 0 ? length : (length * half) / Math.sin(half),
     };
+  });
+
+/** The angle of cloth at each corner. It is negative where two hollows have crossed. */
+export const cornerDegreesOf = (rim: readonly RimEdge[]) =>
+  rim.map(({ spots: leaving }, corner) => {
+    const arriving = rim.at(corner - 1)!.spots;
+    const toward = (spot?: Spot) => fromTo(flatOf(leaving[0]!), flatOf(spot!));
+    const degreesBetween = (a?: Spot, b?: Spot) =>
+      (Math.atan2(cross(toward(a), toward(b)), dot(toward(a), toward(b))) * 180) / Math.PI;
+    const [back, on] = [arriving[0], leaving.at(-1)];
+    const ofChords = (degreesBetween(on, back) + 360) % 360;
+    return ofChords - degreesBetween(on, leaving[1]) - degreesBetween(arriving.at(-2), back);
   });

@@ -91,6 +91,11 @@ test('an L keeps its area, and its inward corner is pointed out', () => {
   expect(sail.notices).toContainEqual(expect.stringMatching(/turns inwards at D\./));
 });
 
+test('a corner that the hollows leave very sharp is made, and pointed out', () => {
+  const sail = sailFor(siteOn('0,0,0 5000,0,0 5000,4000,1500', { hollow: 0.08 }));
+  expect(sail.notices).toContainEqual(expect.stringMatching(/point of under 10° at A,/));
+});
+
 test('each corner has its layers of patch, at the true angle of a sloping sail', () => {
   const { pieces } = sailFor(siteOn('0,0,0 4000,0,0 0,3000,3000'), 2);
   const patches = pieces.filter(({ part }) => part === 'patches');

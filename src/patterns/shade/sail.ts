@@ -1,9 +1,8 @@
 import { range, sumBy } from 'es-toolkit/math';
 import { formatEdge, formatSize, mm, toMm, type Length, type UnitSystem } from '../../domain/lengths';
 import { allowanceProblem } from '../../domain/validation';
-import { signedAreaOf, type Point } from '../../geometry';
+import { signedAreaOf } from '../../geometry';
 import { loopsAtCrossing } from '../../geometry/crossings';
-import { cross, dot, fromTo } from '../../geometry/vectors';
 import type { Assembly, Impossible, Piece, Setting } from '../assembly';
 import { NARROWEST_CLOTH_MM, outlineOfEdges } from '../cloths';
 import { countProblem, firstProblem, hemProblem, impossible, sizeProblem, type Check } from '../measurements';
@@ -12,7 +11,7 @@ import { figuresOf, noticesOf, type EdgeFigures } from './facts';
 import { diagonalsOf, letterOf, lettersOf, pairsAround, sidesOf } from './fixings';
 import type { Shrink } from './flatten';
 import { clothsOf } from './sailCloths';
-import { cornersWithin, flatOf, hollowEdges, type RimEdge } from './rim';
+import { cornerDegreesOf, cornersWithin, flatOf, hollowEdges, type RimEdge } from './rim';
 import { patchesAt } from './sailPatches';
 import { directionAlong, directionsByCloth } from './seamDirection';
 import { dot3, meanPlaneOf, towards, unit, type Frame, type Spot } from './space';
@@ -48,8 +47,6 @@ export interface ShadeSail extends Assembly {
 const MOST_HOLLOW_PERCENT = 15;
 const MOST_STRETCH_PERCENT = 15;
 const MOST_PATCH_LAYERS = 5;
-/** The sine of the sharpest corner that can be hemmed. */
-const SHARPEST = Math.sin((5 * Math.PI) / 180);
 
 const percentProblem = (percent: number, most: number) =>
   percent >= 0 && percent <= most ? undefined : `Must be from 0 to ${most}%`;
@@ -111,14 +108,7 @@ function rimWithin(
   }
 
   const rim = hollowEdges(drawn, inputs.hollowPercent / 100);
-  const sharp = rim.findIndex(({ spots }, corner) => {
-    const [before, at] = [rim.at(corner - 1)!.spots, flatOf(spots[0]!)];
-    const [back, on] = [before.at(-2)!, spots[1]!].map((spot) => fromTo(at, flatOf(spot))) as [Point, Point];
-    const isConvex = signedAreaOf([before[0]!, spots[0]!, spots.at(-1)!].map(flatOf)) > 0;
-    return (
-      isConvex && dot(on, back) > 0 && cross(on, back) < SHARPEST * Math.hypot(...on) * Math.hypot(...back)
-    );
-  });
+  const sharp = cornerDegreesOf(rim).findIndex((degrees) => degrees < 1);
   const hollow = `A hollow of ${inputs.hollowPercent}%`;
   if (sharp >= 0)
     return impossible(`${hollow} leaves no cloth at corner ${letterOf(sharp)}. Use less.`, 'hollowPercent');
@@ -139,15 +129,14 @@ export function makeShadeSail(inputs: ShadeInputs, setting: Setting): ShadeSail 
   const [hemMm, seamMm, clothWidthMm] = [toMm(inputs.hem), toMm(inputs.seam), toMm(clothWidths.body)];
   const shrink: Shrink = [1 - inputs.stretchAlongPercent / 100, 1 - inputs.stretchAcrossPercent / 100];
   const roll = { widthMm: clothWidthMm, seamMm, hemMm, shrink };
-  const directions = inputs.seamsAlong
-    ? [
-        directionAlong(
-          inputs.seamsAlong,
-          rim.map(({ spots }) => spots[0]!),
-        ),
-      ]
-    : directionsByCloth(rim, surface, roll);
-  const cut = clothsOf(rim, surface, roll, inputs.spacing, directions);
+  const chosen =
+    inputs.seamsAlong &&
+    directionAlong(
+      inputs.seamsAlong,
+      rim.map(({ spots }) => spots[0]!),
+    );
+  const trials = chosen ? [{ direction: chosen, cloths: 0, cost: 0 }] : directionsByCloth(rim, surface, roll);
+  const cut = clothsOf(rim, surface, roll, inputs.spacing, trials);
   if (!cut)
     return impossible(
       `This sail cannot be made from cloth ${formatSize(clothWidths.body, system, 'down')} wide: its cloths would curve off the roll, be under ${formatSize(mm(NARROWEST_CLOTH_MM), system)} wide, or not lie flat. Try another width or seam direction, or less twist.`,
@@ -183,6 +172,6 @@ export function makeShadeSail(inputs: ShadeInputs, setting: Setting): ShadeSail 
     drawing: planOf(survey.fixings, corners, inputs),
     twist: twistOf(survey, corners, rims),
     ...figuresOf({ rim, body, seams, areaMm2: cutArea / (shrink[0] * shrink[1]) }, system),
-    notices: noticesOf(survey, Math.max(...cloths.map(({ strain }) => strain))),
+    notices: noticesOf(survey, rim, Math.max(...cloths.map(({ strain }) => strain))),
   };
 }

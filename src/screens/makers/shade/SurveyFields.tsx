@@ -52,11 +52,7 @@ export function SurveyFields({ form, inputs }: FieldsProps<ShadeInputs, Values>)
 
   return (
     <>
-      <Segmented
-        {...form.field('corners')}
-        options={CORNERS}
-        hint="Letter the fixings anticlockwise, as seen from above"
-      />
+      <Segmented {...form.field('corners')} options={CORNERS} hint="Lettered anticlockwise, from above" />
       <Segmented
         {...form.field('level')}
         options={DISTANCES}

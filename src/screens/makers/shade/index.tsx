@@ -40,7 +40,7 @@ function Fields(props: FieldsProps<ShadeInputs, Values>) {
         </Text>
       )}
       <Columns>
-        {!takeOffsDiffer && <LengthField {...form.field('takeOff')} kind="allowance" hint="The hardware" />}
+        {!takeOffsDiffer && <LengthField {...form.field('takeOff')} kind="allowance" hint="Hardware" />}
         <NumberField {...form.field('hollowPercent')} unit="%" hint="Of each edge's length" />
       </Columns>
       <Toggle {...form.field('takeOffsDiffer')} />
