@@ -9,11 +9,15 @@ const site = {
   hem: 40,
   seam: 20,
   clothWidth: 3800,
+  seamsAlong: 'AB',
 };
 
 test('a site gives its cloths, with edges named by their fixings in alphabetical order', () => {
   const { panels } = patternFor(site);
-  const lengths = panels[0].edges.map(({ name, points: [a, b] }) => [name, Math.round(Math.hypot(a[0] - b[0], a[1] - b[1]))]);
+  const lengths = panels[0].edges.map(({ name, points: [a, b] }) => [
+    name,
+    Math.round(Math.hypot(a[0] - b[0], a[1] - b[1])),
+  ]);
   expect(panels).toHaveLength(1);
   expect(Object.fromEntries(lengths)).toEqual({ AB: 4000, BC: 3000, AC: 5000 });
 });

@@ -55,8 +55,8 @@ test('an edge is hollow by its share at the middle, and its webbing is the cut l
 });
 
 test('the seams start in the direction that takes least cloth', () => {
-  const sail = sailFor(siteOn('0,0,0 2800,0,0 2800,5700,0 0,5700,0', { clothWidth: 1500 }));
-  expect(total(clothsOf(sail).map(({ cutLine }) => extent(cutLine, 0)))).toBeCloseTo(4 * 2880, -1);
+  const sail = sailFor(siteOn('0,0,0 2000,0,0 2000,5700,0 0,5700,0', { clothWidth: 1500 }));
+  expect(total(clothsOf(sail).map(({ cutLine }) => extent(cutLine, 0)))).toBeCloseTo(4 * 2080, -1);
   expect(fact(sail, 'Seams')).toMatch(/Along (AB|CD)/);
 });
 
