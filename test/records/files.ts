@@ -63,17 +63,22 @@ export const edited = (image, source) => withImage(image, (native) => native.exe
 export const recordsInImage = (image) => withImage(image, recordsOf).result;
 
 /** A database as the first `version` migrations left it, with a project and a roll. */
-export const olderImage = (version) =>
-  edited(
+export function olderImage(version) {
+  const [columns, lengths] =
+    version < 4
+      ? ['width_mm, original_length_mm, remaining_length_mm, remaining_sixteenths', '900, 9000, 9000, 5669']
+      : ['width_nm, original_length_nm, remaining_length_nm', '900e6, 9000e6, 9000e6'];
+  return edited(
     new Uint8Array(),
     `begin; ${migrationScripts().slice(0, version).join(';')};
     insert into projects (id, name, search_key, type, status, created_at, updated_at)
       values ('old', 'Old jib', 'old jib', 'Jib', 'Lofted', 1000, 1000);
-    insert into rolls (id, label, search_key, sort_key, material, weight_unit, width_mm, original_length_mm,
-        remaining_length_mm, remaining_sixteenths, counted_at_entry, price_unit, one_way, is_offcut, created_at)
-      values ('old', 'Old', 'old', 'old', 'Dacron', 'sm oz', 900, 9000, 9000, 5669, 0, 'm', 0, 0, 2000);
+    insert into rolls (id, label, search_key, sort_key, material, weight_unit, ${columns},
+        counted_at_entry, price_unit, one_way, is_offcut, created_at)
+      values ('old', 'Old', 'old', 'old', 'Dacron', 'sm oz', ${lengths}, 0, 'm', 0, 0, 2000);
     pragma application_id = ${0x4c6f6674}; pragma user_version = ${version}; commit`,
   );
+}
 
 /** The first page of a table is overwritten, which SQLite notices only when it reads that table. */
 export function withTornTable(image, table) {
