@@ -1,8 +1,9 @@
+import { mm } from '../domain/lengths';
 import type { Edge, Mark, Pattern } from '../domain/pattern';
 import { boundsOf, distance, type Point } from '../geometry';
 import { apply, turning } from '../geometry/matrix';
 import { withAllowances } from './allowances';
-import { anticlockwise, cutAt, mapFigure, ON_SEAM_MM, outlineOfEdges, type Figure } from './clothsCut';
+import { anticlockwise, cutAt, mapFigure, outlineOfEdges, type Figure } from './clothsCut';
 import { seamsAcross, tipsOf } from './clothsSeams';
 
 export { NARROWEST_CLOTH_MM } from './clothsSeams';
@@ -74,7 +75,7 @@ export function intoCloths(figure: Figure, cutting: Cutting): Cloth[] | undefine
   const { directionDegrees, seamMm, clothWidthMm, spacing, flatten } = cutting;
   const [turn, turnBack] = [turnedBy(-directionDegrees), turnedBy(directionDegrees)];
   const turned = mapFigure({ ...figure, edges: anticlockwise(figure.edges) }, turn);
-  const { low, high } = reachOf(turned, seamMm);
+  let { low, high } = reachOf(turned, seamMm);
   const tips = tipsOf(outlineOfEdges(turned.edges));
   const taken = new Set(figure.edges.map(({ name }) => name));
 
@@ -107,8 +108,11 @@ export function intoCloths(figure: Figure, cutting: Cutting): Cloth[] | undefine
         const cloth = layOut(figureOfCloth);
         cloths.push(cloth);
         const over = boundsOf(cloth.pattern.cutLine).maxY - clothWidthMm;
-        if (over <= ON_SEAM_MM) return true;
-        pitch = (seams[index] ?? high) - (seams[index - 1] ?? low) - Math.max(over, 2 ** tries);
+        if (mm(over) <= 0) return true;
+        // A mitre that stands out from an outer cloth costs that cloth alone.
+        if (!flatten && tries < 2 && index === 0) low -= over;
+        else if (!flatten && tries < 2 && index === seams.length) high += over;
+        else pitch = (seams[index] ?? high) - (seams[index - 1] ?? low) - Math.max(over, 2 ** tries);
         return false;
       }),
     );
