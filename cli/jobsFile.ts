@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import { areaOf, rectangle, type Outline, type Rotation } from '../src/geometry';
 import { tooWide } from '../src/planner';
-import type { Piece, Problem } from '../src/planner/types';
+import type { Flaw, Piece, Problem } from '../src/planner/types';
 
 export interface NamedProblem {
   name: string;
@@ -45,14 +45,31 @@ function pieceOf(entry: unknown, where: string): { piece: Piece; count: number }
   return { piece: { outline: outlineOf(fieldsOf(entry), where), rotations: rotations as Rotation[] }, count };
 }
 
+function flawOf(entry: unknown, where: string): Flaw {
+  const { x, y, l, w } = fieldsOf(entry);
+  if (isNumber(x) && isNumber(y) && isPositive(l) && isPositive(w)) return { x, y, l, w };
+  throw new Error(`${where} needs an "x" and a "y", and an "l" and a "w" above 0.`);
+}
+
 function problemOf(instance: unknown, index: number): NamedProblem {
-  const { name, width, pieces, gap = 0, margin = 0, straightCuts, best, peer } = fieldsOf(instance);
+  const {
+    name,
+    width,
+    pieces,
+    gap = 0,
+    margin = 0,
+    straightCuts,
+    flaws = [],
+    best,
+    peer,
+  } = fieldsOf(instance);
   if (typeof name !== 'string') throw new Error(`Job ${index} needs a "name".`);
   if (!isPositive(width)) throw new Error(`Job "${name}" needs a "width" above 0.`);
   if (!isList(pieces)) throw new Error(`Job "${name}" needs a list of "pieces".`);
   if (!isNumber(gap) || !isNumber(margin) || gap < 0 || margin < 0) {
     throw new Error(`Job "${name}" needs a "gap" and a "margin" of 0 or more.`);
   }
+  if (!isList(flaws)) throw new Error(`Job "${name}" needs its "flaws" as a list.`);
   const entries = pieces.map((entry, source) => pieceOf(entry, `Piece ${source} of job "${name}"`));
   if (sumBy(entries, ({ count }) => count) > MOST_PIECES) {
     throw new Error(`Job "${name}" has more than ${MOST_PIECES} pieces.`);
@@ -66,6 +83,7 @@ function problemOf(instance: unknown, index: number): NamedProblem {
     gap,
     margin,
     straightCuts: straightCuts === true,
+    flaws: flaws.map((entry, flaw) => flawOf(entry, `Flaw ${flaw} of job "${name}"`)),
     pieces: copies.map((c) => c.piece),
   };
   const [wide] = tooWide(problem);

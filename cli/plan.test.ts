@@ -10,6 +10,8 @@ afterAll(() => rmSync(folder, { recursive: true }));
 afterEach(() => jest.restoreAllMocks());
 
 const jobs = (...pieces) => JSON.stringify({ instances: [{ name: 'jib', width: 900, pieces }] });
+const flawed = (flaws) =>
+  JSON.stringify({ instances: [{ name: 'jib', width: 900, pieces: [{ w: 900, l: 500 }], flaws }] });
 
 async function planned(text, ...options) {
   writeFileSync(path, text);
@@ -25,7 +27,14 @@ it('prints a placement for each copy of each piece', async () => {
   expect(plans).toEqual([{ name: 'jib', placed: [0, 0, 1].map((piece) => ({ piece, ...placement })) }]);
 });
 
+it('starts past a flaw that a piece cannot pass', async () => {
+  const [{ placed }] = await planned(flawed([{ x: 300, y: 400, l: 100, w: 100 }]), '--steps', '0');
+  expect(placed).toEqual([{ piece: 0, rotation: 0, x: 400, y: 0 }]);
+});
+
 it.each([
+  [flawed({}), ['--ms', '1'], 'Job "jib" needs its "flaws" as a list.'],
+  [flawed([{ x: 0, y: 0, l: 5 }]), ['--ms', '1'], 'Flaw 0 of job "jib" needs an "x" and a "y", and an "l"'],
   [jobs(), [], 'Usage:'],
   [jobs(), ['--ms', 'soon'], '--ms needs a whole number, not "soon".'],
   ['{"instances": [', ['--ms', '1'], 'is not valid JSON'],

@@ -139,6 +139,23 @@ export const TIGHTNESS = {
   placedRange: 0.3,
 };
 
+/** Annealing a slicing tree, which lays boxes round flaws. */
+export const ROUND_FLAWS = {
+  /** The first round tries this many changes per piece, and each round multiplies that by `roundGrowth`. */
+  triesPerPiece: 20,
+  roundGrowth: 1.25,
+  /** The packing that ignores flaws gets this share of the annealing's work. More gives better starts. */
+  packingShare: 0.5,
+  /** Temperatures, as shares of the length per piece. Higher ones accept more changes that add length. */
+  startTemperature: 0.1,
+  endTemperature: 0.005,
+  /** The cost of the boxes' mean distance from the start, beside the length. More closes holes sooner. */
+  earlinessWeight: 0.3,
+  /** The chances that a node is flipped where it is, or swapped. Otherwise it is moved. */
+  flipChance: 0.15,
+  swapChance: 0.35,
+};
+
 // Shapes.
 
 /** The tables of no-fit polygons. Finer tables nest more closely, but take more time and memory. */

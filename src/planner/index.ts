@@ -14,7 +14,10 @@ export type * from './types';
 export function* prepareSearch(problem: Problem, seed: number): Coroutine<Search> {
   const [wide] = tooWide(problem);
   if (wide !== undefined) throw new RangeError(`Piece ${wide} is wider than the cloth.`);
-  const byBoxes = problem.straightCuts || problem.pieces.every((piece) => isRectangle(piece.outline));
+  const byBoxes =
+    problem.straightCuts ||
+    problem.flaws?.length ||
+    problem.pieces.every((piece) => isRectangle(piece.outline));
   yield 10 * problem.pieces.length;
   return yield* CheckedSearch.of(problem, yield* (byBoxes ? searchRectangles : searchShapes)(problem, seed));
 }

@@ -76,6 +76,15 @@ const anyProblem = fc
     return { ...problem, width: Math.max(...widths) + 2 * problem.margin + spare };
   });
 
+const flawSize = fc.oneof(size, fc.constantFrom(0.5, 100, 40_000));
+const flawPlace = fc.oneof(size, fc.constantFrom(0, -50));
+const anyFlaw = fc
+  .record({ x: flawPlace, y: flawPlace, l: flawSize, w: flawSize, further: fc.constantFrom(1, 1, 3, 20) })
+  .map(({ x, further, ...flaw }) => ({ ...flaw, x: x * further }));
+const anyFlawedProblem = fc
+  .tuple(anyProblem, fc.array(anyFlaw, { minLength: 1, maxLength: 8 }))
+  .map(([problem, flaws]) => ({ ...problem, flaws }));
+
 describe('any problem', () => {
   // The search is run bare, since `startSearch` would hide an invalid layout.
   it('gets only valid layouts', async () => {
@@ -85,6 +94,13 @@ describe('any problem', () => {
       );
     });
     await fc.assert(valid, { seed: 1, numRuns: 30 });
+  });
+
+  it.each([['boxes', searchRectangles]])('gets only valid layouts of %s round flaws', async (_, search) => {
+    const valid = fc.property(anyFlawedProblem, fc.nat(), (problem, seed) => {
+      run(runToEnd(search(problem, seed)), 100, (layout) => expect(layoutFault(problem, layout)).toBeNull());
+    });
+    await fc.assert(valid, { seed: 3, numRuns: 40 });
   });
 
   it('repeats for a seed and a number of steps', async () => {

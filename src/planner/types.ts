@@ -6,6 +6,16 @@ export interface Piece {
   rotations: readonly Rotation[];
 }
 
+/** A rectangle of cloth that no piece may cover. It is `l` long from `x` and `w` wide from `y`. */
+export interface Flaw {
+  /** From the free end. It is negative if the flaw is partly cut away. */
+  x: number;
+  /** From the near edge. */
+  y: number;
+  l: number;
+  w: number;
+}
+
 /** One instance of the strip packing problem. All lengths are in millimetres. */
 export interface Problem {
   /** The width of the cloth. */
@@ -19,11 +29,14 @@ export interface Problem {
    * Asks for guillotine cuts, which each run right across what is left. Pieces are laid as bounding boxes.
    */
   straightCuts?: boolean;
+  /** Each is treated as a piece that cannot move, so pieces keep the gap from it too. */
+  flaws?: readonly Flaw[];
 }
 
 export interface Layout {
   /** One for each piece of the problem, in the same order. */
   placements: readonly Placement[];
+  /** From the free end to the furthest point of a piece. */
   length: number;
 }
 

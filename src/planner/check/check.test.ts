@@ -43,6 +43,16 @@ it('keeps pieces on the cloth and out of the margins', () => {
   }
 });
 
+it('keeps pieces off a flaw, and a gap from it, by their true outlines', () => {
+  const beside = (flaw, gap = 0) => faultOf([[TRIANGLE, 0, 0]], { flaws: [flaw, flaw], gap });
+  expect(beside({ x: 200, y: 150, l: 900, w: 100 })).toBeNull();
+  expect(beside({ x: 199.9, y: 150, l: 900, w: 100 })).toBe('piece 0 and flaw 0 overlap');
+  expect(beside({ x: 50, y: 50, l: 1, w: 1 })).toMatch('overlap');
+  expect(beside({ x: -50, y: -50, l: 900, w: 2000 })).toMatch('overlap');
+  expect(beside({ x: 250, y: 150, l: 100, w: 100 }, 30)).toBeNull();
+  expect(beside({ x: 250, y: 150, l: 100, w: 100 }, 30.01)).toMatch('nearer than the gap');
+});
+
 it('refuses a forbidden turn, a missing piece, no position and a wrong length', () => {
   const problem = { width: 1000, pieces: [{ outline: TRIANGLE, rotations: [0] }] };
   const laid = (x, rotation, length) => ({ placements: [{ x, y: 300, rotation }], length });

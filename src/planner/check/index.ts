@@ -2,8 +2,10 @@ import {
   boundsOf,
   placeBounds,
   placeOutline,
+  rectangle,
   LAYOUT_TOLERANCE_MM,
   type Bounds,
+  type Outline,
   type Placement,
 } from '../../geometry';
 import { SCHEDULE } from '../config';
@@ -14,7 +16,9 @@ import { contactOf, type Edge, edgesOf } from './edges';
 const { maxPiecesCached } = SCHEDULE;
 
 interface PlacedPiece extends Bounds {
+  /** Flaws are numbered on from the last piece. */
   index: number;
+  outline: Outline;
   placement: Placement;
 }
 
@@ -33,7 +37,7 @@ export class LayoutChecker {
 
   /** What is wrong with the layout, or null when nothing is. */
   *faultOf(layout: Layout): Coroutine<string | null> {
-    const { pieces, width, margin = 0, gap = 0 } = this.problem;
+    const { pieces, width, margin = 0, gap = 0, flaws = [] } = this.problem;
     if (layout.placements.length !== pieces.length) return 'each piece needs one placement';
 
     const laid: PlacedPiece[] = [];
@@ -48,11 +52,16 @@ export class LayoutChecker {
         minX >= -this.tolerance && minY >= margin - this.tolerance && maxY <= width - margin + this.tolerance;
       if (!onCloth) return `piece ${index} is off the cloth`;
       if (maxX > length) length = maxX;
-      laid.push({ index, placement, minX, minY, maxX, maxY });
+      laid.push({ index, outline, placement, minX, minY, maxX, maxY });
       if (index % 32 === 31) yield 100;
     }
     if (!(Math.abs(length - layout.length) <= this.tolerance)) return 'the length is not that of the pieces';
 
+    flaws.forEach(({ x, y, l, w }, flaw) => {
+      const placement = { rotation: 0, x, y } as const;
+      const bounds = { minX: x, minY: y, maxX: x + l, maxY: y + w };
+      laid.push({ index: pieces.length + flaw, outline: rectangle(l, w), placement, ...bounds });
+    });
     laid.sort((a, b) => a.minX - b.minX);
     yield laid.length;
     const reach = gap - this.tolerance;
@@ -65,8 +74,9 @@ export class LayoutChecker {
       for (; j < laid.length && laid[j]!.minX < end; j++) {
         const b = laid[j]!;
         if (b.minY >= top || b.maxY <= bottom) continue;
+        if (a.index >= pieces.length && b.index >= pieces.length) continue;
         const fault = this.clash(a, b);
-        if (fault) return `pieces ${a.index} and ${b.index} ${fault}`;
+        if (fault) return `${this.namesOf(a.index, b.index)} ${fault}`;
         yield this.work;
         this.work = 0;
       }
@@ -74,6 +84,11 @@ export class LayoutChecker {
       yield 1 + ((j - i) >> 3);
     }
     return null;
+  }
+
+  private namesOf(a: number, b: number): string {
+    const flaw = Math.max(a, b) - this.problem.pieces.length;
+    return flaw < 0 ? `pieces ${a} and ${b}` : `piece ${Math.min(a, b)} and flaw ${flaw}`;
   }
 
   private clash(a: PlacedPiece, b: PlacedPiece): string | null {
@@ -89,14 +104,11 @@ export class LayoutChecker {
   }
 
   private edgesOf(laid: PlacedPiece): Edge[] {
-    const {
-      index,
-      placement: { rotation },
-    } = laid;
+    const { rotation } = laid.placement;
     const key = keyOf(laid);
     let edges = this.edges.get(key);
     if (!edges) {
-      edges = edgesOf(placeOutline(this.problem.pieces[index]!.outline, { rotation, x: 0, y: 0 }));
+      edges = edgesOf(placeOutline(laid.outline, { rotation, x: 0, y: 0 }));
       this.edges.set(key, edges);
       this.work += 3 * edges.length;
     }
@@ -109,7 +121,7 @@ export function layoutFault(problem: Problem, layout: Layout, tolerance?: number
   return runToEnd(new LayoutChecker(problem, tolerance).faultOf(layout));
 }
 
-/** True when each piece lies on the cloth, turned as allowed, within the margins and a gap from the rest. */
+/** True when each piece lies on the cloth, turned as allowed, within the margins and a gap from the rest and from flaws. */
 export function checkLayout(problem: Problem, layout: Layout, tolerance?: number): boolean {
   return layoutFault(problem, layout, tolerance) === null;
 }

@@ -1,7 +1,9 @@
+import { flawsWithin } from '../flaws';
 import { seededRandom } from '../random';
 import type { Layout, Problem, Search } from '../types';
 import { runOneStep, type Coroutine } from '../work';
 import { Packer } from './packer';
+import { RoundFlaws } from './roundFlaws';
 import type { Box, Packing, PlacedBox } from './strip';
 import { inWholeUnits } from './units';
 
@@ -17,8 +19,7 @@ function followedBy({ laid, height }: Packing, boxes: readonly Box[]): PlacedBox
   );
 }
 
-/** Searches for the shortest layout in which each piece takes up its bounding box. */
-export function* searchRectangles(problem: Problem, seed: number): Coroutine<Search> {
+function* packIgnoringFlaws(problem: Problem, seed: number): Coroutine<Search> {
   const { strip, layoutOf } = inWholeUnits(problem);
   yield 20 * problem.pieces.length;
   const { width } = strip;
@@ -47,4 +48,14 @@ export function* searchRectangles(problem: Problem, seed: number): Coroutine<Sea
       return packer.finished;
     },
   };
+}
+
+/** Searches for the shortest layout in which each piece takes up its bounding box. */
+export function* searchRectangles(problem: Problem, seed: number): Coroutine<Search> {
+  const search = yield* packIgnoringFlaws(problem, seed);
+  if (problem.pieces.length === 0 || flawsWithin(problem, search.best.length).length === 0) return search;
+  const sliced = problem.straightCuts
+    ? search
+    : yield* packIgnoringFlaws({ ...problem, straightCuts: true }, seed);
+  return new RoundFlaws(problem, sliced, seededRandom(seed));
 }
