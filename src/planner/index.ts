@@ -1,4 +1,3 @@
-import { isRectangle } from '../geometry';
 import { CheckedSearch } from './checked';
 import { tooWide } from './fit';
 import { searchRectangles } from './rectangles';
@@ -7,19 +6,18 @@ import type { Problem, Search } from './types';
 import { runToEnd, type Coroutine } from './work';
 
 export { LayoutChecker, checkLayout } from './check';
+export { straightCutsOf, type StraightCut } from './cuts';
 export { tooWide } from './fit';
+export { layAmong } from './shapes/layAmong';
 export type * from './types';
 
 /** Makes a search whose `best` has always passed the layout check. Throws if a piece is `tooWide`. */
 export function* prepareSearch(problem: Problem, seed: number): Coroutine<Search> {
   const [wide] = tooWide(problem);
   if (wide !== undefined) throw new RangeError(`Piece ${wide} is wider than the cloth.`);
-  const byBoxes =
-    problem.straightCuts ||
-    problem.flaws?.length ||
-    problem.pieces.every((piece) => isRectangle(piece.outline));
   yield 10 * problem.pieces.length;
-  return yield* CheckedSearch.of(problem, yield* (byBoxes ? searchRectangles : searchShapes)(problem, seed));
+  const search = problem.straightCuts ? searchRectangles : searchShapes;
+  return yield* CheckedSearch.of(problem, yield* search(problem, seed));
 }
 
 /** Does what `prepareSearch` does without pausing, for callers that have no screen to keep moving. */

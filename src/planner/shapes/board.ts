@@ -5,6 +5,9 @@ import { BIAS } from './noFit';
 /** This position is far outside any strip, so a hidden piece overlaps nothing. */
 const OFF_BOARD = 1 << 29;
 
+/** A length in cells that no arrangement reaches. */
+export const ENDLESS = 1 << 28;
+
 export interface Axis extends Omit<GridAxis, 'exact'> {
   /** Each piece's anchor and the extent of its box. */
   at: Int32Array;
@@ -38,7 +41,9 @@ export function clamp(axis: Axis, pose: number, at: number): number {
 
 /** Pieces on a strip of fixed length, where they may overlap. Pairs are numbered `a * count + b`. */
 export class Board {
+  /** All pieces, of which the first `movable` can move and the rest are fixed. */
   readonly count: number;
+  readonly movable: number;
   readonly along: Axis;
   readonly across: Axis;
   readonly pose: Int32Array;
@@ -51,13 +56,15 @@ export class Board {
   readonly putWork: number;
 
   constructor(readonly grid: Grid) {
-    const count = (this.count = grid.choices.length);
+    this.movable = grid.choices.length;
+    const count = (this.count = this.movable + grid.fixed.length);
     this.along = axisOn(grid.along, count, 0);
     this.across = axisOn(grid.across, count, grid.width);
     this.pose = new Int32Array(count);
-    this.overlapping = grid.choices.map(() => []);
+    this.overlapping = Array.from({ length: count }, () => []);
     this.depths = new Int32Array(count * count);
     this.putWork = 4 + count / 20;
+    grid.fixed.forEach(({ pose, x, y }, k) => this.show(this.movable + k, pose, x, y));
   }
 
   /** Hides a piece while other places are tried for it. Its overlaps stay on record. */
@@ -124,7 +131,7 @@ export class Board {
   }
 
   clear(length: number): void {
-    for (let piece = 0; piece < this.count; piece++) this.lift(piece);
+    for (let piece = 0; piece < this.movable; piece++) this.lift(piece);
     this.along.limit = length;
   }
 
@@ -144,7 +151,7 @@ export class Board {
   *restore(from: Arrangement, length: number, split: number): Coroutine {
     const { along, across, grid } = this;
     this.clear(length);
-    for (let piece = 0; piece < this.count; piece++) {
+    for (let piece = 0; piece < this.movable; piece++) {
       const x = from.x[piece]!;
       const former = from.pose[piece]!;
       const pose = this.holds(former) ? former : grid.choices[piece]!.find((other) => this.holds(other))!;
@@ -156,6 +163,6 @@ export class Board {
 
   /** Ends the strip where the pieces end. */
   trim(): void {
-    this.along.limit = Math.max(...this.along.high);
+    this.along.limit = Math.max(...this.along.high.subarray(0, this.movable));
   }
 }

@@ -20,7 +20,7 @@ interface Spacing {
  * back the part of a cell lost between each two pieces. Returns the anchors' places along the strip.
  */
 export function* compact(
-  { problem, poses, along, across }: Grid,
+  { problem, poses, choices, along, across }: Grid,
   { pose, x, y }: Arrangement,
 ): Coroutine<Float64Array> {
   const { cells, origins } = along;
@@ -28,11 +28,12 @@ export function* compact(
   const bottoms = y.map((at, piece) => at + across.poseLow[pose[piece]!]!);
   const tops = y.map((at, piece) => at + across.poseHigh[pose[piece]!]!);
   const bias = BIAS;
+  const movable = choices.length;
   const spacings: Spacing[] = [];
   for (const behind of order) {
-    let work = 2 + x.length / 8;
+    let work = 2 + movable / 8;
     const own = pose[behind]!;
-    for (let ahead = 0; ahead < x.length; ahead++) {
+    for (let ahead = 0; ahead < movable; ahead++) {
       if (bottoms[ahead]! >= tops[behind]! || tops[ahead]! <= bottoms[behind]! || ahead === behind) continue;
       const theirs = pose[ahead]!;
       const dx = x[ahead]! - x[behind]!;
@@ -54,6 +55,7 @@ export function* compact(
 
   // A pose reaches as far back as its half turn reaches forward.
   const places = Float64Array.from(pose, (p) => (poses[p ^ 1]!.reach + (problem.gap ?? 0) / 2) / along.cell);
+  places.set(x.subarray(movable), movable);
   for (let moved = true; moved;) {
     moved = false;
     for (let k = 0; k < spacings.length; k++) {

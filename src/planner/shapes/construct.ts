@@ -1,13 +1,10 @@
 import { CONSTRUCTION } from '../config';
 import type { Coroutine } from '../work';
-import type { Board } from './board';
+import { ENDLESS, type Board } from './board';
 import type { LineSearch } from './lineSearch';
 import { singleFileOf, spacingOf } from './singleFile';
 
 const { lanes, orderNoise } = CONSTRUCTION;
-
-/** A length in cells that no first arrangement reaches. */
-const ENDLESS = 1 << 28;
 
 /** Lays the wide pieces in single file, then each other piece as near the start as it fits, largest first. */
 export function* construct(board: Board, line: LineSearch, random: () => number): Coroutine {

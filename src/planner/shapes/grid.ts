@@ -1,8 +1,12 @@
+import { sum } from 'es-toolkit/math';
+
 import {
+  boundsOf,
   placeBounds,
   placeOutline,
   TOLERANCE_MM,
   type Bounds,
+  type Outline,
   type Placement,
   type Point,
 } from '../../geometry';
@@ -18,7 +22,7 @@ const { finestCell, discSides, snapCellBelow } = NO_FIT;
 
 /** A kind of piece in one rotation. Its anchor is the cell near its middle by which it is positioned. */
 interface Pose {
-  kind: Kind;
+  outline: Outline;
   /** Lays the outline with its anchor at the origin. */
   placement: Placement;
   /** Whole cells around the outline and half the gap. */
@@ -35,12 +39,21 @@ export interface GridAxis extends NoFit {
   poseHigh: Int32Array;
 }
 
+/** Something that pieces must keep a gap from and that cannot move, such as a flaw. */
+interface FixedPiece {
+  pose: number;
+  x: number;
+  y: number;
+}
+
 /** A problem restated in whole cells, with each piece grown by half the gap. */
 export interface Grid {
   problem: Problem;
   poses: Pose[];
   /** The poses that each piece may take. */
   choices: number[][];
+  /** These are numbered on from the last piece. */
+  fixed: FixedPiece[];
   areas: number[];
   width: number;
   /** The length that the longest piece needs. */
@@ -91,7 +104,7 @@ function cellAcross(wanted: number, room: number, widths: number[]): number {
 }
 
 /** The cell sizes at which the no-fit tables hold about `budget` entries. */
-function cellSizes(problem: Problem, kinds: Kind[], budget: number): Point {
+function cellSizes(problem: Problem, kinds: Kind[], fixed: Bounds[], budget: number): Point {
   const gap = problem.gap ?? 0;
   const sizes = kinds.flatMap((kind) =>
     kind.rotations.map((rotation) => {
@@ -101,35 +114,59 @@ function cellSizes(problem: Problem, kinds: Kind[], budget: number): Point {
   );
   const room = usableWidth(problem) + gap;
   const cellOn = (axis: 0 | 1) => {
-    const total = sizes.reduce((sum, size) => sum + size[axis], 0);
-    const longest = Math.max(...sizes.map((size) => size[axis]));
-    return Math.max((2 * total * sizes.length) / budget, longest / MOST_CELLS, finestCell);
+    const total = sum(sizes.map((size) => size[axis]));
+    const fixedSizes = fixed.map((b) => gap + (axis === 0 ? b.maxX - b.minX : b.maxY - b.minY));
+    const longest = Math.max(...sizes.map((size) => size[axis]), ...fixedSizes);
+    const span = (total + sum(fixedSizes)) * sizes.length + total * fixed.length;
+    return Math.max((2 * span) / budget, longest / MOST_CELLS, finestCell);
   };
   const widths = sizes.map((size) => size[1]);
   return [cellOn(0), cellAcross(cellOn(1), room, widths)];
 }
 
-function halfTurns(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Point): Pose[] {
-  const { minX, minY, maxX, maxY } = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
+/** A pose and its half turn. `bounds` are the outline's once it is turned by the placement's rotation. */
+function halfTurns(outline: Outline, bounds: Bounds, placement: Placement, box: Bounds): Pose[] {
+  const { rotation, x, y } = placement;
+  return [
+    { outline, placement, box, reach: bounds.maxX + x },
+    {
+      outline,
+      placement: { rotation: rotation === 0 ? 180 : 270, x: -x, y: -y },
+      box: { minX: -box.maxX, minY: -box.maxY, maxX: -box.minX, maxY: -box.minY },
+      reach: -bounds.minX - x,
+    },
+  ];
+}
+
+function posesOfKind(kind: Kind, rotation: 0 | 90, gap: number, [cellX, cellY]: Point): Pose[] {
+  const bounds = placeBounds(kind.bounds, { rotation, x: 0, y: 0 });
+  const { minX, minY, maxX, maxY } = bounds;
   const columns = Math.max(1, Math.ceil((maxX - minX + gap - 2 * TOLERANCE_MM) / cellX));
   const rows = Math.max(1, Math.ceil((maxY - minY + gap - 2 * TOLERANCE_MM) / cellY));
   const box = { minX: -(columns >> 1), minY: -(rows >> 1), maxX: (columns + 1) >> 1, maxY: (rows + 1) >> 1 };
   const x = box.minX * cellX + gap / 2 - minX;
   const y = box.minY * cellY + gap / 2 - minY;
-  return [
-    { kind, placement: { rotation, x, y }, box, reach: maxX + x },
-    {
-      kind,
-      placement: { rotation: rotation === 0 ? 180 : 270, x: -x, y: -y },
-      box: { minX: -box.maxX, minY: -box.maxY, maxX: -box.minX, maxY: -box.minY },
-      reach: -minX - x,
-    },
-  ];
+  return halfTurns(kind.outline, bounds, { rotation, x, y }, box);
+}
+
+/** Anchors an outline at the cell near its middle, without moving it on to the grid. */
+function anchored(outline: Outline, { gap = 0, margin = 0 }: Problem, [cellX, cellY]: Point) {
+  const bounds = boundsOf(outline);
+  const left = Math.floor((bounds.minX + TOLERANCE_MM) / cellX);
+  const right = Math.ceil((bounds.maxX + gap - TOLERANCE_MM) / cellX);
+  const bottom = Math.floor((bounds.minY - margin + TOLERANCE_MM) / cellY);
+  const top = Math.ceil((bounds.maxY - margin + gap - TOLERANCE_MM) / cellY);
+  const x = (left + right) >> 1;
+  const y = (bottom + top) >> 1;
+  const placement = { rotation: 0, x: gap / 2 - x * cellX, y: gap / 2 - margin - y * cellY } as const;
+  const box = { minX: left - x, minY: bottom - y, maxX: right - x, maxY: top - y };
+  return { x, y, poses: halfTurns(outline, bounds, placement, box) };
 }
 
 function* axisOf(
   poses: Pose[],
   used: number[],
+  firstFixed: number,
   gap: number,
   cells: Point,
   axis: 0 | 1,
@@ -140,8 +177,8 @@ function* axisOf(
   const growth = gap > 0 ? [discArch(gap / 2)] : [];
   const tolerance = Math.min(cell, otherCell);
   const faces: Face[] = [];
-  for (const { kind, placement, box } of poses) {
-    const placed = placeOutline(kind.outline, placement);
+  for (const { outline, placement, box } of poses) {
+    const placed = placeOutline(outline, placement);
     const silhouette = silhouetteOf(axis === 1 ? placed : placed.map((p): Point => [p[1], p[0]]));
     yield 4 * placed.length;
     const chains = archesOver(silhouette, tolerance).map((arch) =>
@@ -153,29 +190,45 @@ function* axisOf(
     yield 10 + 4 * placed.length;
   }
   return {
-    ...(yield* noFitOf(faces, used, (2 * TOLERANCE_MM) / otherCell, (2 * TOLERANCE_MM) / cell, space)),
+    ...(yield* noFitOf(
+      faces,
+      used,
+      firstFixed,
+      (2 * TOLERANCE_MM) / otherCell,
+      (2 * TOLERANCE_MM) / cell,
+      space,
+    )),
     cell,
     poseLow: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.minY : box.minX)),
     poseHigh: Int32Array.from(poses, ({ box }) => (axis === 1 ? box.maxY : box.maxX)),
   };
 }
 
-/** Builds the finest grid whose no-fit tables hold about `budget` entries. */
+/** Builds the finest grid whose no-fit tables hold about `budget` entries. `fixedOutlines` lie on the cloth. */
 export function* gridOf(
   problem: Problem,
   kinds: Kind[],
+  fixedOutlines: Outline[],
   budget: number,
   spaces: [TableSpace, TableSpace],
 ): Coroutine<Grid> {
   const gap = problem.gap ?? 0;
   const distinct = [...new Set(kinds)];
-  const cells = cellSizes(problem, distinct, budget);
-  const poses = distinct.flatMap((kind) => quartersOf(kind).flatMap((q) => halfTurns(kind, q, gap, cells)));
-  const used = [...poses.keys()].filter((p) =>
-    poses[p]!.kind.rotations.includes(poses[p]!.placement.rotation),
-  );
+  const cells = cellSizes(problem, distinct, fixedOutlines.map(boundsOf), budget);
+  const poses: Pose[] = [];
   const posesOf = new Map(distinct.map((kind): [Kind, number[]] => [kind, []]));
-  for (const pose of used) posesOf.get(poses[pose]!.kind)!.push(pose);
+  for (const [kind, own] of posesOf) {
+    for (const pose of quartersOf(kind).flatMap((q) => posesOfKind(kind, q, gap, cells))) {
+      if (kind.rotations.includes(pose.placement.rotation)) own.push(poses.length);
+      poses.push(pose);
+    }
+  }
+  const firstFixed = poses.length;
+  const fixed = fixedOutlines.map((outline): FixedPiece => {
+    const { x, y, poses: own } = anchored(outline, problem, cells);
+    return { x, y, pose: poses.push(...own) - own.length };
+  });
+  const used = [...[...posesOf.values()].flat(), ...fixed.map(({ pose }) => pose)];
   const lengthOf = (pose: number) => poses[pose]!.box.maxX - poses[pose]!.box.minX;
   yield 20 * poses.length;
   return {
@@ -183,10 +236,11 @@ export function* gridOf(
     poses,
     choices: kinds.map((kind) => posesOf.get(kind)!),
     shortest: Math.max(...[...posesOf.values()].map((own) => Math.min(...own.map(lengthOf)))),
+    fixed,
     areas: kinds.map((kind) => kind.area),
     width: Math.round((usableWidth(problem) + gap) / cells[1]),
-    along: yield* axisOf(poses, used, gap, cells, 0, spaces[0]),
-    across: yield* axisOf(poses, used, gap, cells, 1, spaces[1]),
+    along: yield* axisOf(poses, used, firstFixed, gap, cells, 0, spaces[0]),
+    across: yield* axisOf(poses, used, firstFixed, gap, cells, 1, spaces[1]),
   };
 }
 

@@ -1,4 +1,6 @@
+import { isRectangle } from '../../geometry';
 import { SCHEDULE } from '../config';
+import { flawsWithin } from '../flaws';
 import { seededRandom } from '../random';
 import { searchRectangles } from '../rectangles';
 import type { Layout, Problem, Search } from '../types';
@@ -23,6 +25,7 @@ class ShapeSearch implements Search {
     problem: Problem,
     seed: number,
     private readonly boxSearch: Search,
+    private readonly allRectangles: boolean,
   ) {
     this.best = boxSearch.best;
     this.nesting = this.nest(problem, seed);
@@ -39,7 +42,7 @@ class ShapeSearch implements Search {
     for (const layout of [boxSearch.best, this.nested]) {
       if (layout && layout.length < this.best.length) this.best = layout;
     }
-    if (this.best.length <= this.least) this.finished = true;
+    if (this.best.length <= this.least || (this.allRectangles && boxSearch.finished)) this.finished = true;
   }
 
   private *nest(problem: Problem, seed: number): Coroutine {
@@ -58,6 +61,10 @@ class ShapeSearch implements Search {
   }
 }
 
+/** Rectangles are nested as shapes only round flaws, where their boxes are limited to straight cuts. */
 export function* searchShapes(problem: Problem, seed: number): Coroutine<Search> {
-  return new ShapeSearch(problem, seed, yield* searchRectangles(problem, seed));
+  const boxSearch = yield* searchRectangles(problem, seed);
+  const allRectangles = problem.pieces.every((piece) => isRectangle(piece.outline));
+  const clear = boxSearch.finished || flawsWithin(problem, boxSearch.best.length).length === 0;
+  return allRectangles && clear ? boxSearch : new ShapeSearch(problem, seed, boxSearch, allRectangles);
 }

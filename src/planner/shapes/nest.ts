@@ -1,4 +1,5 @@
 import { SHRINK } from '../config';
+import { cornersOf, flawsWithin } from '../flaws';
 import type { Layout, Problem } from '../types';
 import type { Coroutine } from '../work';
 import { compact } from './compact';
@@ -121,17 +122,19 @@ class Shrinker {
 
 /**
  * Nests a problem with no-fit tables of about `entries` entries, from the layout `start` if there is one. It
- * ends only when the strip is as short as the longest piece.
+ * offers only layouts shorter than `length`, and ends only when the strip is as short as the longest piece.
+ * Flaws beyond the layout of bounding boxes are left out, so only a layout shorter than that may be used.
  */
 export function* nest(
   { problem, kinds, spaces, random, offer, bestByBoxes }: NestingContext,
   entries: number,
-  start?: Layout,
+  start: Layout | undefined,
+  length: number,
 ): Coroutine {
-  let length = start?.length ?? Infinity;
   let adopted = start;
   const overtaken = () => bestByBoxes() !== adopted && bestByBoxes().length < length;
-  const shrinker = new Shrinker(yield* gridOf(problem, kinds, entries, spaces), random, (layout) => {
+  const flaws = flawsWithin(problem, bestByBoxes().length).map(cornersOf);
+  const shrinker = new Shrinker(yield* gridOf(problem, kinds, flaws, entries, spaces), random, (layout) => {
     if (layout.length >= length) return;
     length = layout.length;
     offer(layout);

@@ -130,10 +130,14 @@ export class TableSpace {
   }
 }
 
-/** Builds a table for each pair of `used` poses. Poses `p` and `p ^ 1` are half turns of each other. */
+/**
+ * Builds a table for each pair of `used` poses, unless both are fixed, as those from `firstFixed` on are. Poses
+ * `p` and `p ^ 1` are half turns of each other.
+ */
 export function* noFitOf(
   faces: Face[],
   used: number[],
+  firstFixed: number,
   toleranceX: number,
   toleranceY: number,
   space: TableSpace,
@@ -144,7 +148,7 @@ export function* noFitOf(
   let size = 0;
   for (const a of used) {
     for (const b of used) {
-      if (origins[a * count + b]! >= 0) continue;
+      if (origins[a * count + b]! >= 0 || (a >= firstFixed && b >= firstFixed)) continue;
       const low = faces[a]!.low - faces[b]!.high;
       // Turning both pieces and swapping them leaves the polygon as it was.
       origins[a * count + b] = origins[(b ^ 1) * count + (a ^ 1)] = size - low;

@@ -25,7 +25,9 @@ export class Penalties {
   constructor(private readonly board: Board) {
     const { count, grid } = board;
     const cellArea = grid.along.cell * grid.across.cell;
-    const sizes = (this.sizes = Float64Array.from(grid.areas, (area) => (1 + area / cellArea) ** areaPower));
+    // A fixed piece never gives way, so it weighs as much as the largest piece however small it is.
+    const areas = grid.areas.concat(grid.fixed.map(() => Math.max(...grid.areas)));
+    const sizes = (this.sizes = Float64Array.from(areas, (area) => (1 + area / cellArea) ** areaPower));
     const ofPair = (this.ofPair = new Float64Array(count * count));
     for (let a = 0, pair = 0; a < count; a++) {
       const size = sizes[a]!;

@@ -83,9 +83,9 @@ export class Separator {
 
   private enqueue(): void {
     const { queue, random } = this;
-    const { overlapping, count } = this.board;
+    const { overlapping, movable } = this.board;
     let size = 0;
-    for (let piece = 0; piece < count; piece++) {
+    for (let piece = 0; piece < movable; piece++) {
       if (overlapping[piece]!.length === 0) continue;
       const index = (random() * (size + 1)) | 0;
       queue[size++] = queue[index] ?? piece;

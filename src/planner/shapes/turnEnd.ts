@@ -9,10 +9,11 @@ function splitOf({ along, areas }: Grid, { pose, x, length }: Arrangement, rando
   for (let tried = 0; tried < splitsTried; tried++) {
     const split = (length * (splitMargin + (1 - 2 * splitMargin) * random())) | 0;
     let sliced = 0;
-    x.forEach((anchor, piece) => {
+    areas.forEach((area, piece) => {
+      const anchor = x[piece]!;
       const before = split - anchor - along.poseLow[pose[piece]!]!;
       const after = anchor + along.poseHigh[pose[piece]!]! - split;
-      if (before > 0 && after > 0) sliced += (areas[piece]! * Math.min(before, after)) / (before + after);
+      if (before > 0 && after > 0) sliced += (area * Math.min(before, after)) / (before + after);
     });
     if (sliced < best.sliced) best = { split, sliced };
   }
