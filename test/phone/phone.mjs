@@ -8,6 +8,7 @@ import { expoGlobal } from './native/expo.mjs';
 import { Fabric } from './native/fabric.mjs';
 import { Keyboard } from './native/keyboard.mjs';
 import { nativeModules } from './native/modules.mjs';
+import { renderHook } from './renders.mjs';
 
 const WARNING = 2;
 
@@ -27,6 +28,8 @@ export class Phone {
   haptics = [];
   /** The paths of the files offered to the share sheet. */
   shared = [];
+  /** Set it to be told of each component that React renders. See `renderHook`. */
+  onRender = null;
   /** The path that the file picker answers with. Without one, it is cancelled. */
   fileToPick = null;
   /** The path that the folder picker answers with. */
@@ -64,6 +67,7 @@ export class Phone {
       RN$Bridgeless: true,
       RN$registerCallableModule: (name, get) => (this.callable[name] = get),
       __nativeComponentRegistry__hasComponent: () => true,
+      __REACT_DEVTOOLS_GLOBAL_HOOK__: renderHook(this.engine, (names) => this.onRender?.(names)),
       nativeLoggingHook: (message, level) => level >= WARNING && this.report(message),
       nativeFabricUIManager: this.fabric.manager(),
       nativeModuleProxy: nativeModules(this),
