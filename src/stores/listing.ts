@@ -14,13 +14,14 @@ interface Pages<Row, Filter> {
   filter: Filter;
   rows: Row[];
   complete: boolean;
-  readAt: number;
 }
 
 /** A filtered list, read in pages as it scrolls. */
 export class Listing<Row extends { id: string }, Filter> {
   readonly pages: Live<Pages<Row, Filter>>;
   private wanted = FIRST_PAGE;
+  /** The count of commands when each answer was last found to be true. */
+  private readonly readAt = new WeakMap<Pages<Row, Filter>, number>();
 
   constructor(
     private readonly queries: LiveQueries,
@@ -69,7 +70,7 @@ export class Listing<Row extends { id: string }, Filter> {
     const { filter, wanted } = this;
     const readAt = this.queries.database.commandsDone;
     const shown = this.pages.value;
-    const stillTrue = shown?.filter === filter && shown.readAt === readAt ? shown.rows : [];
+    const stillTrue = shown?.filter === filter && this.readAt.get(shown) === readAt ? shown.rows : [];
     const page = { offset: stillTrue.length, limit: wanted - stillTrue.length };
     const fresh = await this.pageOf(filter, page)(db, settings);
 
@@ -77,6 +78,10 @@ export class Listing<Row extends { id: string }, Filter> {
     const before = new Map(shown?.rows.map((row) => [row.id, row]));
     const kept = fresh.map((row) => (isEqual(before.get(row.id), row) ? (before.get(row.id) ?? row) : row));
     const rows = [...stillTrue, ...kept];
-    return { filter, rows, complete: rows.length < wanted, readAt };
+    const read = { filter, rows, complete: rows.length < wanted };
+    // So does a list that has not changed, as most covered ones have not.
+    const pages = shown?.filter === filter && isEqual(shown, read) ? shown : read;
+    this.readAt.set(pages, readAt);
+    return pages;
   };
 }

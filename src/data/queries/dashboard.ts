@@ -5,6 +5,7 @@ import { addDays, startOf, weekOf } from '../../domain/days';
 import { nm } from '../../domain/lengths';
 import type { Day, Settings } from '../../domain/records';
 import type { Db } from '../connection';
+import { prepared, type Param } from '../prepared';
 import { panelTally, projects, rolls } from '../schema';
 import { linesWhere, overbooked } from './lines';
 import { withAvailability } from './rolls';
@@ -12,19 +13,22 @@ import { withAvailability } from './rolls';
 const DUE_SOON_DAYS = 7;
 const MOST_DUE = 50;
 
+const panelsByStatus = prepared((db) => db.select().from(panelTally));
+
+const jobsByStatus = prepared((db) =>
+  db
+    .select({
+      status: projects.status,
+      count: count(),
+      luffCount: count(projects.luff),
+      luffTotal: sql<number>`total(${projects.luff})`,
+    })
+    .from(projects)
+    .groupBy(projects.status),
+);
+
 export const loftTotals = () => async (db: Db) => {
-  const [tally, jobs] = await Promise.all([
-    db.select().from(panelTally),
-    db
-      .select({
-        status: projects.status,
-        count: count(),
-        luffCount: count(projects.luff),
-        luffTotal: sql<number>`total(${projects.luff})`,
-      })
-      .from(projects)
-      .groupBy(projects.status),
-  ]);
+  const [tally, jobs] = await Promise.all([panelsByStatus(db), jobsByStatus(db)]);
   const byStatus = (rows: { status: string; count: number }[]) =>
     Object.fromEntries(rows.map((row) => [row.status, row.count]));
   const luffCount = sumBy(jobs, (row) => row.luffCount);
@@ -61,17 +65,16 @@ async function jobsShortOfCloth(db: Db) {
   }));
 }
 
-async function leastCloth(db: Db, settings: Settings) {
-  const lowest = await db
+const leastCloth = prepared((db) =>
+  db
     .select()
     .from(rolls)
     .where(and(isNull(rolls.archivedAt), eq(rolls.isOffcut, false)))
     .orderBy(rolls.remainingLength)
-    .limit(3);
-  return withAvailability(db, lowest, settings);
-}
+    .limit(3),
+);
 
-const jobsDue = (db: Db, today: Day) =>
+const jobsDueBy = prepared((db, day: Param<Day>) =>
   db
     .select({
       id: projects.id,
@@ -80,17 +83,18 @@ const jobsDue = (db: Db, today: Day) =>
       dueDate: sql<Day>`${projects.dueDate}`,
     })
     .from(projects)
-    .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, addDays(today, DUE_SOON_DAYS))))
+    .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, day)))
     .orderBy(projects.dueDate)
-    .limit(MOST_DUE);
+    .limit(MOST_DUE),
+);
 
 export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
   // Sent together, since each statement is several trips to the database's thread.
   const [lowestRolls, totals, week, due, short] = await Promise.all([
-    leastCloth(db, settings),
+    leastCloth(db).then((lowest) => withAvailability(db, lowest, settings)),
     loftTotals()(db),
     workByDay(db, today),
-    jobsDue(db, today),
+    jobsDueBy(db, addDays(today, DUE_SOON_DAYS)),
     jobsShortOfCloth(db),
   ]);
   return { today, ...totals, lowestRolls, week, due, short };

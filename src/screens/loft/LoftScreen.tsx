@@ -1,9 +1,12 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
-import type { ComponentProps } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatCount, formatEdge } from '../../domain/lengths';
 import { PROJECT_STATUSES, type PanelStatus } from '../../domain/records';
+import type { Live } from '../../stores/live';
 import {
   BelowTheFold,
   Button,
@@ -34,7 +37,17 @@ const COLUMN_WIDTH = 360;
 const COLUMN = { gap: SPACE.md };
 const TILE = { flexGrow: 1, gap: 2, padding: SPACE.md, justifyContent: 'space-between' } as const;
 
-function Tile({ label, figure, status }: { label: string; figure: string; status?: PanelStatus }) {
+// The dashboard follows every command, even while it is covered, so each part is drawn again only if it has changed.
+
+const Tile = memo(function Tile({
+  label,
+  figure,
+  status,
+}: {
+  label: string;
+  figure: string;
+  status?: PanelStatus;
+}) {
   const loft = useLoft();
   const openTab = useOpenTab();
   function open() {
@@ -52,7 +65,7 @@ function Tile({ label, figure, status }: { label: string; figure: string; status
       <Text variant={figure.length > 8 ? 'heading' : 'figure'}>{figure}</Text>
     </Card>
   );
-}
+});
 
 function Tiles({ totalPanels, panels, averageLuff }: Dashboard) {
   const { system } = useUnits();
@@ -88,7 +101,7 @@ function FirstSteps({ totalProjects, lowestRolls }: Dashboard) {
   );
 }
 
-function ProjectCounts({ projects }: Dashboard) {
+const ProjectCounts = memo(function ProjectCounts({ projects }: Pick<Dashboard, 'projects'>) {
   const loft = useLoft();
   const openTab = useOpenTab();
   return (
@@ -111,25 +124,28 @@ function ProjectCounts({ projects }: Dashboard) {
       </Columns>
     </Section>
   );
-}
+}, isEqual);
 
-const Overview = observer(function Overview({ actions }: Pick<ComponentProps<typeof Screen>, 'actions'>) {
+const LowRoll = memo(function LowRoll({ roll }: { roll: Dashboard['lowestRolls'][number] }) {
   const go = useGo();
-  const live = useWatched(useLoft().dashboard(useToday()));
+  return <RollItem roll={roll} onPress={({ id }) => go.navigate('Roll', { id })} />;
+}, isEqual);
+
+const Contents = observer(function Contents({ live }: { live: Live<Dashboard> }) {
   const loft = live.value;
   return (
-    <Screen title="Loft" wide={!!loft?.totalPanels} actions={actions}>
+    <>
       {live.failed && <ReadFailure live={live} />}
       {loft && (
         <Columns least={COLUMN_WIDTH}>
           <View style={COLUMN}>
             <Tiles {...loft} />
             {loft.totalPanels === 0 && <FirstSteps {...loft} />}
-            {loft.totalProjects > 0 && <ProjectCounts {...loft} />}
+            {loft.totalProjects > 0 && <ProjectCounts projects={loft.projects} />}
             {loft.lowestRolls.length > 0 && (
               <Section title="Least cloth left">
                 {loft.lowestRolls.map((roll) => (
-                  <RollItem key={roll.id} roll={roll} onPress={({ id }) => go.navigate('Roll', { id })} />
+                  <LowRoll key={roll.id} roll={roll} />
                 ))}
               </Section>
             )}
@@ -142,6 +158,16 @@ const Overview = observer(function Overview({ actions }: Pick<ComponentProps<typ
           </View>
         </Columns>
       )}
+    </>
+  );
+});
+
+const Overview = observer(function Overview({ actions }: Pick<ComponentProps<typeof Screen>, 'actions'>) {
+  const live = useWatched(useLoft().dashboard(useToday()));
+  const hasPanels = useMemo(() => computed(() => !!live.value?.totalPanels), [live]).get();
+  return (
+    <Screen title="Loft" wide={hasPanels} actions={actions}>
+      <Contents live={live} />
     </Screen>
   );
 });

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import { useState, type ReactElement } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Dashboard } from '../../data/queries/dashboard';
 import { formatDue, weekdayOf } from '../../domain/days';
@@ -26,44 +27,59 @@ const FIRST_FEW = 3;
 const DAY_WIDTH = 56;
 const MOVES = ['cut', 'sewn'] as const;
 
-function Days({ week, today }: Dashboard) {
+interface DayProps {
+  worked: Dashboard['week'][number];
+  name: string;
+  /** The count that fills a bar. */
+  most: number;
+}
+
+const WorkedDay = memo(function WorkedDay({ worked, name, most }: DayProps) {
   const styles = useStyles();
   const loft = useLoft();
   const openTab = useOpenTab();
   const textScale = useTextScale();
+  return (
+    <View style={styles.day}>
+      <Text variant="label" style={{ width: DAY_WIDTH * textScale }}>
+        {name}
+      </Text>
+      {MOVES.map((move) => {
+        const count = worked[move];
+        const words = `${formatCount(count)} ${move}`;
+        return (
+          <Touch
+            key={move}
+            aria-label={`${words}, ${name}`}
+            style={styles.work}
+            onPress={() => {
+              loft.panels.show({ worked: { move, day: worked.day } });
+              openTab('Panels');
+            }}
+          >
+            <Text variant={count ? 'label' : 'detail'}>{words}</Text>
+            <View style={[styles.bar, styles[move], { width: `${(100 * count) / most}%` }]} />
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}, isEqual);
+
+function Days({ week, today }: Dashboard) {
+  const styles = useStyles();
   const days = week.filter(({ day }) => day <= today);
   const most = Math.max(1, ...days.flatMap(({ cut, sewn }) => [cut, sewn]));
   return (
     <Card style={styles.days}>
-      {days.map((worked) => {
-        const { day } = worked;
-        const name = day === today ? 'Today' : weekdayOf(day);
-        return (
-          <View key={day} style={styles.day}>
-            <Text variant="label" style={{ width: DAY_WIDTH * textScale }}>
-              {name}
-            </Text>
-            {MOVES.map((move) => {
-              const count = worked[move];
-              const words = `${formatCount(count)} ${move}`;
-              return (
-                <Touch
-                  key={move}
-                  aria-label={`${words}, ${name}`}
-                  style={styles.work}
-                  onPress={() => {
-                    loft.panels.show({ worked: { move, day } });
-                    openTab('Panels');
-                  }}
-                >
-                  <Text variant={count ? 'label' : 'detail'}>{words}</Text>
-                  <View style={[styles.bar, styles[move], { width: `${(100 * count) / most}%` }]} />
-                </Touch>
-              );
-            })}
-          </View>
-        );
-      })}
+      {days.map((worked) => (
+        <WorkedDay
+          key={worked.day}
+          worked={worked}
+          name={worked.day === today ? 'Today' : weekdayOf(worked.day)}
+          most={most}
+        />
+      ))}
     </Card>
   );
 }
@@ -90,10 +106,13 @@ function Few<Item>({
   );
 }
 
-export function TheWeek(loft: Dashboard) {
+const JobsToWatch = memo(function JobsToWatch({
+  today,
+  due,
+  short,
+}: Pick<Dashboard, 'today' | 'due' | 'short'>) {
   const { system } = useUnits();
   const go = useGo();
-  const { week, today, due, short } = loft;
   return (
     <>
       <Few title="Short of cloth" items={short}>
@@ -124,6 +143,15 @@ export function TheWeek(loft: Dashboard) {
           </Row>
         )}
       </Few>
+    </>
+  );
+}, isEqual);
+
+export function TheWeek(loft: Dashboard) {
+  const { week, today, due, short } = loft;
+  return (
+    <>
+      <JobsToWatch {...{ today, due, short }} />
       {loft.totalPanels > 0 && (
         <Section title="This week">
           {sumBy(week, ({ cut, sewn }) => cut + sewn) ? (

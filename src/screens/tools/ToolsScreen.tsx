@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useKeyboardUp } from '../../platform/keyboard';
 import { BelowTheFold, Fact, Icon, Row, Screen } from '../../ui';
 import { useGo } from '../routes';
@@ -7,9 +8,14 @@ import { PinContext, type Pinned } from './Calculator';
 import { ReefCalculator } from './ReefCalculator';
 import { YieldCalculator } from './YieldCalculator';
 
+/** A component of its own, so that a keyboard on another screen does not draw the calculators again. */
+function PinWhileTyping({ pin, children }: { pin: (pinned: Pinned | null) => void; children: ReactNode }) {
+  const [keyboardUp, isFocused] = [useKeyboardUp(), useIsFocused()];
+  return <PinContext value={keyboardUp && isFocused ? pin : null}>{children}</PinContext>;
+}
+
 export function ToolsScreen() {
   const go = useGo();
-  const keyboardUp = useKeyboardUp();
   const [pinned, setPinned] = useState<Pinned | null>(null);
   return (
     <Screen title="Tools" footer={pinned && <Fact label={pinned.title} value={pinned.figure} />}>
@@ -20,13 +26,13 @@ export function ToolsScreen() {
         chevron
         onPress={() => go.navigate('Notes')}
       />
-      <PinContext value={keyboardUp ? setPinned : null}>
+      <PinWhileTyping pin={setPinned}>
         <AreaCalculator />
         <BelowTheFold>
           <ReefCalculator />
           <YieldCalculator />
         </BelowTheFold>
-      </PinContext>
+      </PinWhileTyping>
     </Screen>
   );
 }

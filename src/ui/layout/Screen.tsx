@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight, useKeyboardUp } from '../../platform/keyboard';
 import { IconButton, type Action } from '../Button';
 import { Icon, type IconSource } from '../Icon';
+import { memoControl } from '../memoControl';
 import { Toasts } from '../overlays/toast';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, SIZE, SPACE } from '../theme';
@@ -51,6 +52,39 @@ function useIsOnTop() {
 /** Only this depends on the focus, so that coming and going does not draw the whole screen again. */
 const WhileOnTop = ({ children }: { children: ReactNode }) => (useIsOnTop() ? children : null);
 
+/** Keeps a screen clear of the system's bars and the keyboard, whose coming and going draws only this again. */
+function Page({ role, children }: Pick<ViewProps, 'role' | 'children'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  // The tab bar covers the bottom inset, and leaves when the keyboard comes.
+  const inTabs = useContext(NavigationContext) !== undefined;
+  // A covered screen keeps its size, so that its list need not be laid out again.
+  const isOnTop = useIsOnTop();
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: (isOnTop && keyboard) || (inTabs ? 0 : insets.bottom),
+  };
+  return (
+    <View role={role} style={[styles.page, padding]}>
+      {children}
+    </View>
+  );
+}
+
+const AddButton = memoControl(function AddButton({ label, onPress }: Action) {
+  const styles = useStyles();
+  const [keyboardUp, isOnTop] = [useKeyboardUp(), useIsOnTop()];
+  if (keyboardUp && isOnTop) return null;
+  return (
+    <Touch filled aria-label={label} onPress={() => onPress()} style={styles.add}>
+      <Icon icon="add" size={32} color="onAdd" />
+    </Touch>
+  );
+});
+
 export function Screen(props: ScreenProps) {
   const { title, subtitle, back, actions, scroll = true, wide, pinned, footer, add, children } = props;
   const styles = useStyles();
@@ -58,18 +92,6 @@ export function Screen(props: ScreenProps) {
   const notice = useContext(NoticeContext);
   // The screen next to a list speaks for both.
   const beside = useContext(BesideContext) !== null;
-  const insets = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
-  const keyboardUp = useKeyboardUp();
-  // The tab bar covers the bottom inset, and leaves when the keyboard comes.
-  const inTabs = navigation !== undefined;
-  const padding = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: keyboard || (inTabs ? 0 : insets.bottom),
-  };
-
   const endRoom = footer ? SPACE.xl : TOAST_ROOM + (add ? SIZE.add + SPACE.md : 0);
 
   const floating = (
@@ -79,16 +101,12 @@ export function Screen(props: ScreenProps) {
           <Toasts />
         </WhileOnTop>
       )}
-      {add && !keyboardUp && (
-        <Touch filled aria-label={add.label} onPress={() => add.onPress()} style={styles.add}>
-          <Icon icon="add" size={32} color="onAdd" />
-        </Touch>
-      )}
+      {add && <AddButton {...add} />}
     </View>
   );
 
   return (
-    <View role={beside ? 'complementary' : 'main'} style={[styles.page, padding]}>
+    <Page role={beside ? 'complementary' : 'main'}>
       <View style={[styles.column, wide && styles.wide]}>
         {!beside && notice && <WhileOnTop>{notice}</WhileOnTop>}
         <View style={[styles.header, back ? styles.afterBack : null]}>
@@ -120,7 +138,7 @@ export function Screen(props: ScreenProps) {
           {children}
         </Body>
       </View>
-    </View>
+    </Page>
   );
 }
 

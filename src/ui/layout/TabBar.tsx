@@ -48,12 +48,11 @@ const Tab = memo(function Tab({ routeKey, name, title, icon, selected, navigatio
 export function TabBar({ state, descriptors, navigation, insets, icons, hidden }: TabBarProps) {
   const styles = useStyles();
   const keyboardUp = useKeyboardUp();
-  if (keyboardUp) return null;
   return (
     <View
       role="navigation"
-      aria-hidden={hidden}
-      style={[!hidden && styles.bar, { paddingBottom: insets.bottom }]}
+      aria-hidden={hidden || keyboardUp}
+      style={[!hidden && styles.bar, keyboardUp && styles.away, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={[styles.tabs, hidden && styles.away]}>
         {state.routes.map(({ key, name }, index) => (
