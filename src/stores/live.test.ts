@@ -27,10 +27,12 @@ function argumentsFor({ projects, rolls, panels, plans }) {
   const [projectId, rollId, panelId, planId] = [projects, rolls, panels, plans].map(([row]) => row?.id ?? '');
   const marked = panels.filter(({ status }) => status === 'Marked').map(({ id }) => id);
   return {
+    assembliesOf: [projectId],
     dashboard: [TODAY],
     everyPanel: [{ status: 'Cut' }],
     lastBackup: [],
     lotsOf: [projectId],
+    makerStart: [{ kind: 'strip', projectId }],
     nextPanel: [projectId],
     offcutsHolding: [1, 1],
     freeLabel: ['Offcut'],
@@ -44,6 +46,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     recentWaste: [rollId],
     rollDetail: [rollId],
     rollPage: [{}, EVERYTHING],
+    rollsToMakeFrom: [[rollId], projectId, []],
     rollsToPlan: [marked],
     rowsToCut: [marked],
     statementPage: [rollId, EVERYTHING],
