@@ -71,8 +71,8 @@ test('a sail is imported, planned, reserved, printed and cut, and the ledger is 
   const sheet = page.frameLocator('#printed-page');
   await expect(sheet.locator('h1')).toHaveText('Cut sheet: Storm <jib>');
   await expect(sheet.locator('svg').first()).toBeAttached();
-  await expect(sheet.locator('tbody tr')).toHaveCount(2);
-  await expect(sheet.locator('.marks span')).toHaveCount(8);
+  await expect(sheet.locator('.piece')).toHaveCount(2);
+  await expect(sheet.locator('.points span')).toHaveCount(8);
 
   await app.press('Cut these');
   await app.press('Cut 2 panels');
@@ -101,4 +101,37 @@ test('a plan goes out of date with its roll, and is planned again', async ({ pag
   await app.press('Plan again');
   await savePlan(app);
   await expect(app.button('Cut these')).toBeVisible();
+});
+
+test('everything waiting on a roll is planned together, and the choices survive a reload', async ({
+  page,
+}) => {
+  const app = drive(page);
+  await app.start();
+  await app.addRoll('Canvas', '150 cm', '20 m');
+  await app.addRoll('Spare', '150 cm', '30 m');
+  for (const job of ['Dodger', 'Bimini']) {
+    await app.addProject(job);
+    await app.addPanel('600 mm', '2000 mm', { roll: 'Canvas' });
+  }
+  await app.open('Cloth', 'Canvas');
+  await app.press('Plan everything waiting');
+  await expect(app.text('2 panels of Dodger and Bimini')).toBeVisible();
+  await app.pick('Roll', 'Spare');
+  await app.press('More');
+  await app.fill({ 'Gap between pieces': '25 mm' });
+  await expect(page).toHaveURL(/gap=25/);
+
+  await page.reload();
+  await expect(app.text('2 panels of Dodger and Bimini')).toBeVisible();
+  await expect(app.button('Roll,')).toContainText('Spare');
+  await expect(app.button('More')).toContainText(/Gap 25\smm/);
+  await app.press('Save plan');
+  await expect(app.text('2 panels of Dodger and Bimini, from Spare')).toBeVisible();
+  await expect(
+    app
+      .top()
+      .getByText(/^[12]:\sP1/)
+      .filter({ visible: true }),
+  ).toHaveCount(4);
 });

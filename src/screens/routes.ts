@@ -1,6 +1,11 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** What has been chosen on the planning screen. Spacings are in millimetres, and `switched` lists panel ids. */
+export type PlanChoices = Partial<
+  Record<'cloth' | 'roll' | 'gap' | 'margin' | 'straight' | 'switched' | 'split', string>
+>;
+
 /** Every tab's stack can show every record, so that Back always returns to where the person was. */
 export type Routes = {
   Loft: undefined;
@@ -15,8 +20,10 @@ export type Routes = {
   /** `kind` names a maker. */
   NewAssembly: { projectId: string; kind: string };
   EditAssembly: { id: string };
-  /** A project's Marked panels, those of an earlier plan, or a selection with commas between its ids. */
-  NewPlan: { projectId?: string; planId?: string; panelIds?: string } | undefined;
+  /** A project's Marked panels, those of an earlier plan or of a roll, or a selection with commas between its ids. */
+  NewPlan:
+    | ({ projectId?: string; planId?: string; waitingOn?: string; panelIds?: string } & PlanChoices)
+    | undefined;
   Plan: { id: string };
   Cloth: undefined;
   NewRoll: undefined;

@@ -25,6 +25,13 @@ const light = {
   add: '#FF7A1A',
   onAdd: '#07131F',
   scrim: 'rgba(7, 19, 31, 0.55)',
+  /** The fills of pieces in a cutting diagram, one for each job. */
+  job1: '#CAD8E5',
+  job2: '#F3E1A0',
+  job3: '#BFE5C8',
+  job4: '#E3CDEE',
+  job5: '#F6CDD0',
+  job6: '#B5E6EA',
 };
 
 export type Colors = typeof light;
@@ -49,6 +56,12 @@ const dark: Colors = {
   dangerTint: '#471712',
   onFill: '#07131F',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  job1: '#324A64',
+  job2: '#57480F',
+  job3: '#1C5236',
+  job4: '#553A6B',
+  job5: '#6B3339',
+  job6: '#0B5158',
 };
 
 export interface Theme {

@@ -26,6 +26,8 @@ export class Phone {
   /** All that the bundle has thrown, or logged as a warning or an error. */
   errors = [];
   haptics = [];
+  /** Who is keeping the screen on. */
+  awake = new Set();
   /** The paths of the files offered to the share sheet. */
   shared = [];
   /** Set it to be told of each component that React renders. See `renderHook`. */

@@ -32,10 +32,13 @@ export const plansHolding = (db: Db, panelIds: readonly string[]) =>
       sql`not stale and id in (select plan_id from plan_pieces where ${among(sql`plan_pieces.id`, panelIds)})`,
     );
 
-export type PlanScope = { projectId: string } | { planId: string } | { panelIds: string[] };
+export type PlanScope =
+  { projectId: string } | { planId: string } | { rollId: string } | { panelIds: string[] };
 
 function inScope(scope: PlanScope): SQL {
   if ('projectId' in scope) return eq(panels.projectId, scope.projectId);
+  // A finished job's Marked panels wait for nothing.
+  if ('rollId' in scope) return sql`${panels.rollId} = ${scope.rollId} and ${projects.status} <> 'Sewn'`;
   return 'planId' in scope ? eq(planPieces.planId, scope.planId) : among(panels.id, scope.panelIds);
 }
 

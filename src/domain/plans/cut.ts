@@ -9,8 +9,12 @@ export interface PlacedPanel<Panel> {
 
 export interface LaidPiece {
   label: string;
-  /** Shown where there is no room for the label. */
-  shortLabel?: string;
+  /** Its place in the order of cutting. It is shown alone where there is no room for the label. */
+  number?: number;
+  /** Counts the jobs from 0, where a cut has several. */
+  jobIndex?: number;
+  /** It has left the cloth already. */
+  isCut?: boolean;
   /** Where it lies on the cloth. */
   outline: Outline;
   /** How far it is turned from the way it was drawn. */
@@ -19,11 +23,16 @@ export interface LaidPiece {
   marking?: readonly Outline[];
 }
 
+export type NumberedPiece = LaidPiece & { number: number };
+
 /** A length of cloth and the pieces on it. */
 export interface Cut {
   rollWidthMm: number;
   lengthMm: number;
   pieces: readonly LaidPiece[];
+  flaws?: readonly Bounds[];
+  /** The piece to pick out, and the line that it is measured from. */
+  inHand?: { piece: LaidPiece; datum: number };
 }
 
 const measured = new WeakMap<Outline, Bounds>();
@@ -34,3 +43,7 @@ export function extentOf({ outline }: LaidPiece): Bounds {
   if (!bounds) measured.set(outline, (bounds = boundsOf(outline)));
   return bounds;
 }
+
+const TURNS = { 0: null, 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turned 90°' };
+
+export const describeTurn = ({ rotation = 0 }: LaidPiece) => TURNS[rotation];

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import type { UnitSystem } from '../../domain/lengths';
 import { extentOf, type Cut } from '../../domain/plans/cut';
-import { drawRuns, LAYERS, tapeRoom, type Drawing, type Ink, type Layer } from '../diagram/drawing';
+import { drawRuns, LAYERS, tapeRoom, type Drawing, type Ink } from '../diagram/drawing';
 import { INSET } from '../diagram/views';
 import { escapeHtml } from '../printedPage';
 
@@ -15,15 +15,22 @@ const MOST_RUNS = 60;
 
 const INKS: Record<Ink, string> = {
   cloth: '#e4e4e4',
-  piece: '#fff',
+  gone: '#c8c8c8',
+  pieces: '#fff',
+  job2: '#fbf0c4',
+  job3: '#d9f2df',
+  job4: '#efe0f7',
+  job5: '#fce0e2',
+  job6: '#d3f3f6',
+  flaw: '#9a1b12',
   line: '#000',
   quiet: '#3a4a5a',
   text: '#000',
 };
 
-function svgOf({ width, height, paths, words }: Drawing): string {
-  const lines = LAYERS.map(
-    ({ name, fill, stroke, width: weight, dashes = 'none' }: Layer) =>
+export function svgOf({ width, height, paths, words }: Drawing): string {
+  const lines = LAYERS.filter(({ name }) => paths[name]).map(
+    ({ name, fill, stroke, width: weight, dashes = 'none' }) =>
       `<path d="${paths[name]}" fill="${fill ? INKS[fill] : 'none'}" stroke="${INKS[stroke]}" ` +
       `stroke-width="${weight * 0.6}" stroke-dasharray="${dashes}" stroke-linejoin="round"/>`,
   );

@@ -67,3 +67,18 @@ describe('zooming', () => {
     expect(labelAt(zoom, 'P19')).toBeDefined();
   });
 });
+
+test('a piece with no room for its label shows its number, and jobs, cut pieces and flaws are told apart', () => {
+  const numbered = pieces.map((piece, index) => ({
+    ...piece,
+    label: index === 2 ? 'P2' : 'Sprayhood front window surround',
+    ...{ number: index + 1, jobIndex: index % 2, isCut: index < 2 },
+  }));
+  const flaws = [{ minX: 100, maxX: 101, minY: 100, maxY: 101 }];
+  const { words, paths, unlabelled } = drawWhole({ ...LONG, pieces: numbered, flaws }, PHONE, LETTERING);
+  expect(unlabelled).toEqual([]);
+  expect(words.map(({ text }) => text)).toEqual(expect.arrayContaining(['1 ✓', '3: P2', '4', '20']));
+  expect(polygons(paths.gone)).toHaveLength(2);
+  expect(polygons(paths.job2).length).toBe(polygons(paths.pieces).length);
+  expect(Math.abs(signedAreaOf(polygons(paths.flaws)[0]))).toBeCloseTo(64, -1);
+});

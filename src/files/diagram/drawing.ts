@@ -1,21 +1,40 @@
 import { mmPer, type UnitSystem } from '../../domain/lengths';
 import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
-import type { Outline, Point } from '../../geometry';
+import type { Bounds, Outline, Point, Rotation } from '../../geometry';
 import { labelPlaceIn } from '../../geometry/labelPlace';
 import { between, partsBetween } from '../../geometry/stretch';
 
-export type Ink = 'cloth' | 'piece' | 'line' | 'quiet' | 'text';
+/** Each job of a cut has a tint. If there are more jobs than tints, the tints repeat. */
+export const TINTS = ['pieces', 'job2', 'job3', 'job4', 'job5', 'job6'] as const;
+export type Tint = (typeof TINTS)[number];
+
+export const tintOf = ({ jobIndex = 0 }: Pick<LaidPiece, 'jobIndex'>) =>
+  TINTS[jobIndex % TINTS.length] ?? 'pieces';
+
+export type Ink = Tint | 'cloth' | 'gone' | 'flaw' | 'line' | 'quiet' | 'text';
+
+const NO_PATHS = {
+  ...{ cloth: '', gone: '', pieces: '', job2: '', job3: '', job4: '', job5: '', job6: '', inHand: '' },
+  ...{ flaws: '', marking: '', sewing: '', breaks: '', chords: '', datum: '', marks: '', dots: '' },
+};
 
 /** The layers of a drawing from the bottom up. The screen and the page each say what colour an ink is. */
-export const LAYERS = [
+export const LAYERS: readonly Layer[] = [
   { name: 'cloth', fill: 'cloth', stroke: 'quiet', width: 0.75 },
-  { name: 'pieces', fill: 'piece', stroke: 'line', width: 1 },
+  { name: 'gone', fill: 'gone', stroke: 'quiet', width: 0.75, dashes: '3 2' },
+  ...TINTS.map((name) => ({ name, fill: name, stroke: 'line' as const, width: 1 })),
+  { name: 'inHand', fill: 'line', stroke: 'text', width: 2 },
+  { name: 'flaws', fill: 'cloth', stroke: 'flaw', width: 2 },
   { name: 'marking', stroke: 'line', width: 0.6, dashes: '2 1.5' },
+  { name: 'sewing', stroke: 'line', width: 1.25, dashes: '6 3' },
   // The edge where a run ends is not a cut, so its solid line is painted out and replaced with a dotted one.
   { name: 'breaks', stroke: 'cloth', width: 2 },
   { name: 'breaks', stroke: 'quiet', width: 1, dashes: '1 3' },
+  { name: 'chords', stroke: 'quiet', width: 1, dashes: '1 4' },
+  { name: 'datum', stroke: 'text', width: 1.5, dashes: '8 3 2 3' },
   { name: 'marks', stroke: 'quiet', width: 1 },
-] as const satisfies readonly Layer[];
+  { name: 'dots', fill: 'text', stroke: 'text', width: 0.5 },
+];
 
 export interface Layer {
   name: keyof Drawing['paths'];
@@ -40,11 +59,18 @@ export interface Words {
 export interface Drawing {
   width: number;
   height: number;
-  paths: Record<'cloth' | 'pieces' | 'marking' | 'breaks' | 'marks', string>;
+  paths: typeof NO_PATHS;
   words: Words[];
   /** The pieces in view that have no room for a label. */
   unlabelled: LaidPiece[];
 }
+
+export const blankDrawing = (frame: { width: number; height: number }): Drawing => ({
+  ...frame,
+  paths: { ...NO_PATHS },
+  words: [],
+  unlabelled: [],
+});
 
 export interface Lettering {
   system: UnitSystem;
@@ -70,7 +96,10 @@ export interface Run {
 /** The room that the tape takes beside a run. */
 export const tapeRoom = ({ size }: Lettering) => size * 2;
 
-const CHARACTER_WIDTH = 0.62;
+/** A flaw is drawn at least this large, so that a pinhole can be seen. */
+const LEAST_FLAW = 8;
+
+export const CHARACTER_WIDTH = 0.62;
 /** The least room that a line of capitals needs, for type of size 1. */
 const LINE_HEIGHT = 0.86;
 const TAPE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 5000];
@@ -125,6 +154,29 @@ class Pen {
     for (const part of partsBetween(line, from, to)) this.line('marking', part);
   }
 
+  /** Draws a box with a cross in it. */
+  flaw({ minX, minY, maxX, maxY }: Bounds) {
+    const { from, to, scale } = this.run;
+    if (maxX <= from || minX >= to) return;
+    const widened = (low: number, high: number) => {
+      const extra = Math.max(0, LEAST_FLAW / scale - (high - low)) / 2;
+      return [low - extra, high + extra] as const;
+    };
+    const [[start, end], [near, far]] = [
+      widened(Math.max(from, minX), Math.min(to, maxX)),
+      widened(minY, maxY),
+    ];
+    const [a, b, c, d]: [Point, Point, Point, Point] = [
+      [start, near],
+      [end, near],
+      [end, far],
+      [start, far],
+    ];
+    this.line('flaws', [a, b, c, d], 'z');
+    this.line('flaws', [a, c]);
+    this.line('flaws', [b, d]);
+  }
+
   /** Centres the text's height on the point. */
   private write(at: Point, words: Omit<Words, 'x' | 'y'>) {
     const [x, y] = [this.x(at), this.y(at)];
@@ -151,10 +203,16 @@ class Pen {
   }
 
   /** Labels a piece, and returns false if there is no room to. */
-  label({ label, shortLabel, rotation = 0 }: LaidPiece, outline: Outline): boolean {
+  label({ label, number, isCut, rotation = 0 }: LaidPiece, outline: Outline, ink: Ink): boolean {
+    const place = labelPlaceIn(outline);
+    const choices = number ? [isCut ? `${number} ✓` : `${number}: ${label}`, String(number)] : [label];
+    return choices.some((text) => this.labelAt(place, text, ink, isCut ? undefined : rotation));
+  }
+
+  private labelAt(place: ReturnType<typeof labelPlaceIn>, label: string, ink: Ink, rotation?: Rotation) {
     const { scale, upright } = this.run;
     const { smallest } = this.lettering;
-    const { along, across, roomAlong, roomAcross } = labelPlaceIn(outline);
+    const { along, across, roomAlong, roomAcross } = place;
     const letters = label.length * CHARACTER_WIDTH + 0.3;
     // The smallest type may come close to the piece's edges, since the piece would otherwise have no label.
     const sizeAcross = (room: number) => Math.max(room * 0.95, Math.min(smallest, room / LINE_HEIGHT));
@@ -164,8 +222,9 @@ class Pen {
     const turned = sizeIn(tall, wide) > sizeIn(wide, tall) * (sizeIn(wide, tall) < smallest ? 1 : 1.15);
     // Sizes are whole numbers, because the renderer builds a font for each size.
     const size = Math.floor(turned ? sizeIn(tall, wide) : sizeIn(wide, tall));
-    if (size < smallest) return !!shortLabel && this.label({ label: shortLabel, outline, rotation }, outline);
-    this.write([along, across], { text: label, size, anchor: 'middle', turned, ink: 'text' });
+    if (size < smallest) return false;
+    this.write([along, across], { text: label, size, anchor: 'middle', turned, ink });
+    if (rotation === undefined) return true;
 
     const line = size / scale;
     const taken = turned === upright ? letters * line : line;
@@ -208,8 +267,7 @@ export function drawRuns(
   frame: { width: number; height: number },
   lettering: Lettering,
 ): Drawing {
-  const paths = { cloth: '', pieces: '', marking: '', breaks: '', marks: '' };
-  const drawing: Drawing = { ...frame, paths, words: [], unlabelled: [] };
+  const drawing = blankDrawing(frame);
   const labelled = new Map<LaidPiece, boolean>();
   for (const run of runs) {
     const { from, to, scale } = run;
@@ -222,16 +280,23 @@ export function drawRuns(
     if (from > 0) pen.line('breaks', across(from));
     if (to < cut.lengthMm) pen.line('breaks', across(to));
     pen.tape(run === runs[0]);
+    cut.flaws?.forEach((flaw) => pen.flaw(flaw));
+    const datum = cut.inHand?.datum ?? NaN;
+    if (datum >= from && datum <= to) pen.line('datum', across(datum));
 
     for (const piece of cut.pieces) {
       const { minX, maxX, minY, maxY } = extentOf(piece);
       if (maxX <= from || minX >= to) continue;
       const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
-      pen.line('pieces', outline, 'z');
+      const isInHand = piece === cut.inHand?.piece;
+      pen.line(isInHand ? 'inHand' : piece.isCut ? 'gone' : tintOf(piece), outline, 'z');
       piece.marking?.forEach((line) => pen.marking(line));
       const roomy = Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest * LINE_HEIGHT;
       // A piece that continues in the next run needs a label in only one of them.
-      labelled.set(piece, (roomy && pen.label(piece, outline)) || !!labelled.get(piece));
+      labelled.set(
+        piece,
+        (roomy && pen.label(piece, outline, isInHand ? 'cloth' : 'text')) || !!labelled.get(piece),
+      );
     }
   }
   labelled.forEach((has, piece) => has || drawing.unlabelled.push(piece));

@@ -104,6 +104,13 @@ export const RollOverview = memoControl(function RollOverview({ roll, onHold }: 
               {claim.short > 0 && <Tag tone="danger" label={`Short ${need(claim.short)}`} />}
             </Row>
           ))}
+
+          <Button
+            variant="secondary"
+            icon="cut"
+            label="Plan everything waiting"
+            onPress={() => go.navigate('NewPlan', { waitingOn: roll.id })}
+          />
         </Section>
       )}
     </>

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { PanelDetail } from '../../data/queries/panels';
 import { describeMismatch } from '../../domain/assemblies';
 import {
@@ -23,7 +22,6 @@ import {
   Columns,
   Fact,
   Inline,
-  OutlineThumb,
   Row,
   Screen,
   StatusChip,
@@ -53,13 +51,7 @@ function Facts({ panel }: { panel: PanelDetail }) {
         <Text variant="heading">{describeSize(panel, system)}</Text>
         <StatusChip status={panel.status} />
       </Inline>
-      {panel.shape ? (
-        <PatternFacts panel={panel} />
-      ) : (
-        <View style={{ alignItems: 'center' }}>
-          <OutlineThumb panel={panel} width={240} height={110} />
-        </View>
-      )}
+      <PatternFacts panel={panel} />
       {!isPattern && <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowance, system)} />}
       <Fact
         label="Area with allowance"

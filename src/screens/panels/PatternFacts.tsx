@@ -1,53 +1,41 @@
-import { partition } from 'es-toolkit/array';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { PanelCut } from '../../domain/assemblies';
-import { mm } from '../../domain/lengths';
+import { markingOut } from '../../domain/marking';
 import { describeMarks, finishesOf } from '../../domain/patternWords';
 import { patternOf } from '../../domain/plans/cutLine';
-import { finishedLineOf } from '../../domain/shape';
-import { signedAreaOf } from '../../geometry';
-import { lengthAlong } from '../../geometry/vectors';
-import { Fact, Text, useUnits } from '../../ui';
-import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
+import { Button, Fact, Sheet, Text, useUnits } from '../../ui';
+import { PieceDrawing } from '../../ui/drawings/PieceDrawing';
+import { MarkingFigures } from '../plans/MarkingFigures';
+import { StayAwake } from '../plans/StayAwake';
 
-const MOST_HEIGHT = 240;
-
-function pictureOf(panel: PanelCut) {
-  const pattern = patternOf(panel);
-  const { edges, marks, cutLine } = pattern;
-  const [dots, lines] = partition(marks, ({ points }) => points.length === 1);
-  const isAnticlockwise = signedAreaOf(finishedLineOf(pattern)) > 0;
-  const dimensions = edges.flatMap(({ name, points }) => {
-    const [from, to] = isAnticlockwise ? [points[0], points.at(-1)] : [points.at(-1), points[0]];
-    return from && to ? { from, to, name, length: mm(lengthAlong(points)) } : [];
-  });
-  const guides = [...edges.filter(({ allowanceMm }) => allowanceMm), ...lines].map(({ points }) => points);
-  return {
-    pattern,
-    drawing: { guides, labels: [], dimensions },
-    pieces: [{ label: '', outline: cutLine }],
-    dots: dots.flatMap(({ points }) => points),
-  };
-}
-
-/** A shaped panel's cut line, with its finished line, its allowances and its marks. */
+/** A panel's dimensioned drawing, with its allowances and marks, and the figures to mark it out from. */
 export function PatternFacts({ panel }: { panel: PanelCut }) {
   const { system } = useUnits();
-  const { pattern, ...picture } = useMemo(() => pictureOf(panel), [panel]);
-  const hasOwnEdges = panel.shape?.kind === 'pattern';
+  const [markingNow, setMarkingNow] = useState(false);
+  const pattern = useMemo(() => patternOf(panel), [panel]);
+  const marking = useMemo(() => markingOut(pattern, system), [pattern, system]);
+  const drawing = (
+    <PieceDrawing name="The panel’s pattern" marking={marking} maxHeight={panel.shape ? 220 : 150} />
+  );
   return (
     <>
-      <AssemblyPicture name="The panel’s pattern" {...picture} height={MOST_HEIGHT} shrinks inInches />
-      {picture.drawing.guides.length > 0 && (
-        <Text variant="detail">
-          {`Cut on the solid line.${hasOwnEdges ? ' Lengths are along the finished line.' : ''}`}
-        </Text>
+      {drawing}
+      {marking.lines.length > 0 && (
+        <Text variant="detail">Cut on the solid line. Dashes are for sewing.</Text>
       )}
-      {hasOwnEdges &&
+      <Button variant="quiet" compact label="Figures for marking out" onPress={() => setMarkingNow(true)} />
+      {panel.shape?.kind === 'pattern' &&
         finishesOf(pattern, system).map(({ finish, edges }) => (
           <Fact key={finish} label={finish} value={edges} />
         ))}
       {pattern.marks.length > 0 && <Fact label="Marks" value={describeMarks(pattern.marks)} />}
+      {markingNow && (
+        <Sheet title="Marking out" onClose={() => setMarkingNow(false)}>
+          <StayAwake />
+          {drawing}
+          <MarkingFigures marking={marking} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { countOf } from '../../domain/text';
 import type { Planning } from '../../stores/plans/planning';
 import { Banner, Fact, useTheme, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
+import { PieceList } from './PieceList';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
 /** The roll field and the progress bar, which a saved plan's screen does not have. */
@@ -90,6 +91,7 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
             />
           )}
           <CutViewer cut={diagram} height={parts.length > 1 ? Math.max(180, height * 0.6) : height} />
+          <PieceList diagram={diagram} />
         </Fragment>
       ))}
     </View>

@@ -10,13 +10,14 @@ import { Button, ChoiceChips, EmptyState, Screen } from '../../ui';
 import { ReadFailure } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useGo, type Routes, type ScreenProps } from '../routes';
+import { LONGEST_LINK, useKeep, useKeptChoices } from './kept';
 import { Planner, PLAN_THE_CUT } from './Planner';
 
-/** A server refuses to reload an address much longer than this. */
-const LONGEST_LINK = 4000;
-
-function scopeOf({ projectId, planId, panelIds = '' }: Routes['NewPlan'] = {}): PlanScope {
-  return planId ? { planId } : projectId ? { projectId } : { panelIds: panelIds.split(',') };
+function scopeOf({ projectId, planId, waitingOn, panelIds }: Routes['NewPlan'] = {}): PlanScope | undefined {
+  if (planId) return { planId };
+  if (projectId) return { projectId };
+  if (waitingOn) return { rollId: waitingOn };
+  return panelIds ? { panelIds: panelIds.split(',') } : undefined;
 }
 
 const Plain = ({ children }: { children: ReactNode }) => (
@@ -28,8 +29,12 @@ const Plain = ({ children }: { children: ReactNode }) => (
 const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }) {
   const go = useGo();
   const groups = useMemo(() => groupsOf(found), [found]);
-  const [key, setKey] = useState(groups[0].key);
+  const kept = useKeptChoices();
+  const [key, setKey] = useState(kept.cloth ?? groups[0].key);
+  // The other choices in the link belong to the cloth that it names.
+  const [hasSwitched, setHasSwitched] = useState(false);
   const { panels, key: shownKey } = groups.find((group) => group.key === key) ?? groups[0];
+  useKeep({ cloth: groups.length > 1 ? shownKey : undefined });
   const live = useLive(
     'rollsToPlan',
     panels.map(({ id }) => id),
@@ -53,7 +58,8 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
       subtitle={`${countOf(panels.length, 'panel')} of ${jobs}`}
       panels={panels}
       rolls={rolls}
-      initialOptions={earlier ?? PLAIN}
+      usualOptions={earlier ?? PLAIN}
+      kept={hasSwitched ? {} : kept}
     >
       {groups.length > 1 && (
         <ChoiceChips
@@ -62,7 +68,10 @@ const ChosenPanels = observer(function ChosenPanels({ found }: { found: ToPlan }
           label="Panels to plan"
           options={groups.map((group) => ({ label: group.label, value: group.key }))}
           value={shownKey}
-          onChange={setKey}
+          onChange={(next) => {
+            setKey(next);
+            setHasSwitched(true);
+          }}
         />
       )}
     </Planner>
@@ -97,8 +106,8 @@ const InScope = observer(function InScope({ scope }: { scope: PlanScope }) {
 });
 
 export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>) {
-  const [scope, setScope] = useState(() => scopeOf(route.params));
-  const asked = route.params && Object.values(route.params).some(Boolean) ? scopeOf(route.params) : scope;
+  const [scope, setScope] = useState(() => scopeOf(route.params) ?? { panelIds: [] });
+  const asked = scopeOf(route.params) ?? scope;
   if (JSON.stringify(asked) !== JSON.stringify(scope)) setScope(asked);
 
   const tooLong = (route.params?.panelIds?.length ?? 0) > LONGEST_LINK;

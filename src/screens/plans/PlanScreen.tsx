@@ -33,6 +33,7 @@ import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { useGo, type ScreenProps } from '../routes';
 import { CutPlanSheet } from './CutPlanSheet';
+import { PieceList } from './PieceList';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
 const SHARE = { flex: 1 };
@@ -130,6 +131,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       )}
       {diagram && !stale && <PlanFigures diagrams={[diagram]} />}
       {diagram && <CutViewer cut={diagram} height={height} faded={stale} />}
+      {diagram && <PieceList diagram={diagram} />}
       <Row
         title={roll.label}
         subtitle={describeRoll(roll, system)}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { xor } from 'es-toolkit/array';
+import { intersection, xor } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
@@ -14,7 +14,8 @@ import { Planning } from '../../stores/plans/planning';
 import { Banner, Button, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
 import { Filters } from '../common/Filters';
 import { useRunner } from '../common/run';
-import { useGo } from '../routes';
+import { useGo, type PlanChoices } from '../routes';
+import { keptOptions, LONGEST_LINK, optionsFrom, useKeep } from './kept';
 import { Layouts } from './Layouts';
 import { PlanOptionsFields, usePlanOptions } from './PlanOptionsFields';
 import { RollChoices } from './RollChoices';
@@ -26,7 +27,9 @@ interface PlannerProps {
   subtitle: string;
   panels: readonly PanelToPlan[];
   rolls: readonly RollToPlan[];
-  initialOptions: PlanOptions;
+  usualOptions: PlanOptions;
+  /** What had been chosen before a reload. */
+  kept: PlanChoices;
   /** The choice of which panels to plan. */
   children: ReactNode;
 }
@@ -58,16 +61,27 @@ const RollSheet = observer(function RollSheet(
   );
 });
 
-export function Planner({ subtitle, panels: stored, rolls, initialOptions, children }: PlannerProps) {
+export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, children }: PlannerProps) {
   const [go, toast, { run }, { system }] = [useGo(), useToast(), useRunner(), useUnits()];
   const [planning] = useState(() => new Planning());
-  const form = usePlanOptions(initialOptions);
+  const form = usePlanOptions(optionsFrom(kept, usualOptions));
   const { options } = form;
-  const [switched, setSwitched] = useState<string[]>([]);
-  const [rollId, setRollId] = useState(() => likelyRoll(stored, rolls, options)?.id);
-  const [split, setSplit] = useState(false);
+  const [switched, setSwitched] = useState(() =>
+    intersection(
+      kept.switched?.split(',') ?? [],
+      stored.map(({ id }) => id),
+    ),
+  );
+  const [rollId, setRollId] = useState(() => kept.roll ?? likelyRoll(stored, rolls, options)?.id);
+  const [split, setSplit] = useState(!!kept.split);
   const [comparing, setComparing] = useState(false);
   const [saving, setSaving] = useState(false);
+  useKeep({
+    ...keptOptions(options, usualOptions),
+    roll: rollId,
+    switched: (switched.join().length < LONGEST_LINK && switched.join()) || undefined,
+    split: split ? 'true' : undefined,
+  });
 
   const panels = useMemo(() => {
     const turning = new Set(switched);

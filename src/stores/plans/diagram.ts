@@ -1,7 +1,8 @@
+import { sortBy, uniq } from 'es-toolkit/array';
 import type { PlanDetail } from '../../data/queries/plans';
 import { shortCodesOf, type JobPanel } from '../../domain/codes';
 import { toMm, type Length } from '../../domain/lengths';
-import { extentOf, type Cut, type LaidPiece, type PlacedPanel } from '../../domain/plans/cut';
+import { extentOf, type Cut, type NumberedPiece, type PlacedPanel } from '../../domain/plans/cut';
 import { cutLineOf } from '../../domain/plans/cutLine';
 import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
@@ -10,9 +11,11 @@ import { PAUSE, type Steps } from '../../longWork';
 
 type Named = PlanPanel & JobPanel;
 
+export type PlanPiece = NumberedPiece & { panel: Named; placement: Placement };
+
 /** A layout as it is shown and printed. */
 export interface PlanDiagram extends Cut {
-  pieces: (LaidPiece & { panel: Named; placement: Placement })[];
+  pieces: PlanPiece[];
   length: Length;
   coveredMm2: number;
   unplanned: Unplanned | null;
@@ -24,13 +27,16 @@ export function* diagramOf(
 ): Steps<PlanDiagram> {
   const panels = laid.map(({ panel }) => panel);
   const labelOf = shortCodesOf(panels);
-  const pieces: PlanDiagram['pieces'] = [];
+  const jobs = uniq(panels.map(({ projectId }) => projectId));
+  const pieces: PlanPiece[] = [];
   let coveredMm2 = 0;
   for (const { panel, outline, placement } of laid) {
     const label = labelOf(panel);
     const piece = {
       panel,
       label,
+      number: 0,
+      jobIndex: jobs.indexOf(panel.projectId),
       outline: placeOutline(outline, placement),
       rotation: placement.rotation,
       placement,
@@ -40,6 +46,9 @@ export function* diagramOf(
     // The bounds are worked out here, between frames, and are remembered for the drawing.
     yield extentOf(piece);
   }
+  sortBy(pieces, [(piece) => Math.round(extentOf(piece).minX), (piece) => extentOf(piece).minY]).forEach(
+    (piece, index) => (piece.number = index + 1),
+  );
   yield PAUSE;
   const unplanned = unplannedLengths(panels, rollWidth);
   // Showing the diagram is a long stretch too.

@@ -4,23 +4,27 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { formatSize, formatStock, mm } from '../../domain/lengths';
 import type { Cut } from '../../domain/plans/cut';
 import { countOf, nameSome } from '../../domain/text';
-import { LAYERS, type Drawing, type Ink, type Layer, type Lettering } from '../../files/diagram/drawing';
+import { LAYERS, type Drawing, type Ink, type Lettering } from '../../files/diagram/drawing';
 import { drawWhole, type Frame } from '../../files/diagram/views';
 import { useTextScale } from '../../platform/surface';
 import { Text } from '../Text';
 import { useTheme, type ColorName } from '../theme';
 import { useUnits } from '../units';
 
-const INKS: Record<Ink, ColorName> = {
+export const INKS: Record<Ink, ColorName> = {
   cloth: 'card',
-  piece: 'accent',
+  gone: 'sunken',
+  pieces: 'job1',
+  job2: 'job2',
+  job3: 'job3',
+  job4: 'job4',
+  job5: 'job5',
+  job6: 'job6',
+  flaw: 'danger',
   line: 'accent',
   quiet: 'secondary',
   text: 'text',
 };
-
-/** A wash of the accent stands out from the waste in both schemes, and labels still read on it. */
-const PIECE_OPACITY = 0.22;
 
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 
@@ -44,7 +48,7 @@ export function useCutName({ pieces, lengthMm, rollWidthMm }: Cut) {
   return `Cutting diagram: ${countOf(pieces.length, 'piece')} on ${cloth}`;
 }
 
-/** All the pieces share one path, so thousands cost little more than a few. */
+/** A job's pieces share one path, so thousands cost little more than a few. */
 export const CutPicture = memo(function CutPicture({
   drawing,
   faded,
@@ -55,19 +59,20 @@ export const CutPicture = memo(function CutPicture({
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={drawing.width} height={drawing.height}>
-      {LAYERS.map(({ name, fill, stroke, width, dashes }: Layer, index) => (
-        <Path
-          key={index}
-          d={drawing.paths[name]}
-          fill={fill ? colors[INKS[fill]] : 'none'}
-          fillOpacity={fill === 'piece' ? PIECE_OPACITY : 1}
-          stroke={colors[INKS[stroke]]}
-          strokeWidth={width}
-          strokeDasharray={dashes}
-          opacity={faded ? 0.4 : 1}
-          strokeLinejoin="round"
-        />
-      ))}
+      {LAYERS.filter(({ name }) => drawing.paths[name]).map(
+        ({ name, fill, stroke, width, dashes }, index) => (
+          <Path
+            key={index}
+            d={drawing.paths[name]}
+            fill={fill ? colors[INKS[fill]] : 'none'}
+            stroke={colors[INKS[stroke]]}
+            strokeWidth={width}
+            strokeDasharray={dashes}
+            opacity={faded ? 0.4 : 1}
+            strokeLinejoin="round"
+          />
+        ),
+      )}
       {drawing.words.map(({ text, x, y, size, anchor, turned, ink }, index) => (
         <SvgText
           key={index}
@@ -75,7 +80,7 @@ export const CutPicture = memo(function CutPicture({
           y={y}
           fontFamily={FONT}
           fontSize={size}
-          fontWeight={ink === 'text' ? '600' : '400'}
+          fontWeight={ink === 'quiet' ? '400' : '600'}
           textAnchor={anchor}
           fill={colors[INKS[ink]]}
           transform={turned ? `rotate(90 ${x} ${y})` : undefined}

@@ -80,7 +80,7 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
       <View style={styles.buttons}>
         {!zoom && unlabelled > 0 && (
           <Text variant="caption" fixed style={styles.hint}>
-            {`${formatCount(unlabelled)} too small to label. Tap one to read it.`}
+            {`${formatCount(unlabelled)} too small to label. Tap to zoom.`}
           </Text>
         )}
         {zoom && (

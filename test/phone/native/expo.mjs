@@ -36,6 +36,10 @@ export function expoGlobal(phone) {
       ExpoCrypto: { randomUUID },
       ExpoLocalization: { getLocales: () => [LOCALE] },
       ExpoHaptics: lenient({}, (...args) => engine.async(() => void phone.haptics.push(...args))),
+      ExpoKeepAwake: {
+        activate: (tag) => engine.async(() => void phone.awake.add(tag)),
+        deactivate: (tag) => engine.async(() => void phone.awake.delete(tag)),
+      },
       ExpoPrint: { printToFileAsync: (options) => engine.async(() => print(options)) },
       ExpoSharing: { shareAsync: (uri) => engine.async(() => void phone.shared.push(fileURLToPath(uri))) },
       // Expo loads these, and the app does not use them.

@@ -1,0 +1,172 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { MarkedSide, MarkingOut, Place, Reading } from '../../domain/marking';
+import { describeDatum } from '../../domain/marking/datum';
+import { makeStyles, SPACE, Text } from '../../ui';
+
+/** A fraction is set smaller than its inches, so that two figures fit across a phone. */
+function Figure({ figure, way }: Reading) {
+  const styles = useStyles();
+  const [whole, fraction] = figure.split(' ');
+  return (
+    <View style={styles.figure}>
+      <Text variant="figure">
+        {whole}
+        {fraction && <Text variant="heading" fixed>{`\u00a0${fraction}`}</Text>}
+      </Text>
+      {way && (
+        <Text variant="heading" fixed color="accent">
+          {way}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const spoken = ({ figure, way }: Reading) => (way ? `${figure} ${way}` : figure);
+
+function Line({ name, children }: { name: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={name} style={styles.line}>
+      {children}
+    </View>
+  );
+}
+
+function Heads({ lettered, titles }: { lettered?: boolean; titles: string[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.cells}>
+      {lettered && <View style={styles.letter} />}
+      {titles.map((title) => (
+        <Text key={title} variant="detail" style={styles.head}>
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function PlaceLine({ name, what, along, across }: Place) {
+  const styles = useStyles();
+  return (
+    <Line name={`${what ? `${name} ${what}` : name}: ${spoken(along)} along, ${spoken(across)} across`}>
+      {what && <Text variant="detail">{what}</Text>}
+      <View style={styles.cells}>
+        <Text variant={name.length > 1 ? 'label' : 'title'} fixed color="accent" style={styles.letter}>
+          {name}
+        </Text>
+        <Figure {...along} />
+        <Figure {...across} />
+      </View>
+    </Line>
+  );
+}
+
+function ChordLine({ name, length, note }: { name: string; length: string; note: string }) {
+  const styles = useStyles();
+  return (
+    <Line name={`${name}: ${length}${note && `. ${note}`}`}>
+      <View style={styles.cells}>
+        <Text variant="title" color="accent">
+          {name}
+        </Text>
+        <Figure figure={length} />
+      </View>
+      {note ? <Text variant="strong">{note}</Text> : null}
+    </Line>
+  );
+}
+
+function Side({ name, length, sewing, offsets }: MarkedSide) {
+  const styles = useStyles();
+  const [from] = name.split('–');
+  return (
+    <>
+      <ChordLine name={name} length={length} note={sewing} />
+      {offsets.length > 0 && (
+        <View style={styles.offsets}>
+          <Heads titles={[`From ${from}`, 'Offset']} />
+          {offsets.map(({ station, offset }) => (
+            <Line key={station} name={`${station} from ${from}: ${spoken(offset)}`}>
+              <View style={styles.cells}>
+                <Figure figure={station} />
+                <Figure {...offset} />
+              </View>
+            </Line>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+function Part({ title, hint, children }: { title: string; hint?: string | false; children: ReactNode }) {
+  return (
+    <View>
+      <Text variant="heading" level={2}>
+        {title}
+      </Text>
+      {hint && <Text variant="detail">{hint}</Text>}
+      {children}
+    </View>
+  );
+}
+
+/** A piece's figures in the order in which they are marked, large enough to read across a table. */
+export function MarkingFigures({ marking }: { marking: MarkingOut }) {
+  const { datum, corners, sides, marks, diagonal } = marking;
+  const heads = <Heads lettered titles={['Along', 'From near edge']} />;
+  const isCurved = sides.some(({ offsets }) => offsets.length);
+  return (
+    <>
+      <Part
+        title={`From ${describeDatum(datum)}`}
+        hint={!!datum.after && 'Square a line across there: that is 0.'}
+      >
+        {heads}
+        {corners.map((place) => (
+          <PlaceLine key={place.name} {...place} />
+        ))}
+      </Part>
+      {diagonal && (
+        <Part title="Check the diagonal">
+          <ChordLine {...diagonal} note="" />
+        </Part>
+      )}
+      <Part
+        title="Sides"
+        hint={isCurved && 'Offsets are square to the tape: a round outwards, a hollow inwards.'}
+      >
+        {sides.map((side) => (
+          <Side key={side.name} {...side} />
+        ))}
+      </Part>
+      {marks.length > 0 && (
+        <Part title="Marks">
+          {heads}
+          {marks.map((place) => (
+            <PlaceLine key={place.name} {...place} />
+          ))}
+        </Part>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  line: { borderTopWidth: 1, borderColor: colors.line, paddingVertical: 2 },
+  cells: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  letter: { width: 36 },
+  head: { flex: 1, textAlign: 'right' },
+  figure: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.xs,
+  },
+  offsets: { marginBottom: SPACE.md, paddingLeft: SPACE.sm, borderLeftWidth: 3, borderColor: colors.accent },
+}));
