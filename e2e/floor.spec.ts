@@ -10,6 +10,7 @@ import { EVERYDAY } from './floor/everyday';
 import { FLAT_MAKERS } from './floor/flatMakers';
 import { IMPORTS } from './floor/imports';
 import { OCCASIONAL } from './floor/occasional';
+import { OUTPUT } from './floor/output';
 import { photograph } from './floor/pictures';
 import { PLANS } from './floor/plans';
 import { RECORDS } from './floor/records';
@@ -28,7 +29,16 @@ const PHONES = [390, 320].flatMap((width) =>
 const CONDITIONS = [...PHONES, '820-dark-100', '1280-light-100'];
 
 /** The rarer states are built from the everyday parts, so an ordinary run holds them to the tightest fit alone. */
-const RARER = { ...OCCASIONAL, ...PLANS, ...ASSEMBLIES, ...FLAT_MAKERS, ...SHADE, ...IMPORTS, ...RECORDS };
+const RARER = {
+  ...OCCASIONAL,
+  ...PLANS,
+  ...OUTPUT,
+  ...ASSEMBLIES,
+  ...FLAT_MAKERS,
+  ...SHADE,
+  ...IMPORTS,
+  ...RECORDS,
+};
 const USUAL = { [ROOMY]: EVERYDAY, [TIGHTEST]: { ...EVERYDAY, ...RARER } };
 
 for (const condition of SHOTS ? CONDITIONS : Object.keys(USUAL))

@@ -25,17 +25,23 @@ const ONE_BY_ONE = {
   e2e: 'playwright test',
 };
 
+/** These need programs that npm cannot install, so they run only when named. .ci/run installs them. */
+const ON_REQUEST = {
+  plots: 'node --import tsx --test --test-reporter=spec test/plots/programs.test.mjs',
+};
+
 /** The build that each of these tests. */
 const BUILDS = { bundles: 'phone', e2e: 'web' };
 
-const CHECKS = { ...SIDE_BY_SIDE, ...ONE_BY_ONE };
+const CHECKS = { ...SIDE_BY_SIDE, ...ONE_BY_ONE, ...ON_REQUEST };
 const named = process.argv.slice(2);
 if (!named.every((name) => name in CHECKS)) {
   console.error(`The checks are: ${Object.keys(CHECKS).join(', ')}`);
   process.exit(1);
 }
 for (const [name, build] of Object.entries(BUILDS)) if (named.includes(name)) named.push(build);
-const chosen = (group) => Object.keys(group).filter((name) => named.length === 0 || named.includes(name));
+const chosen = (group) =>
+  Object.keys(group).filter((name) => (named.length ? named.includes(name) : !(name in ON_REQUEST)));
 
 const failed = [];
 
@@ -57,7 +63,7 @@ async function run(name) {
   console.log(`${status === 0 ? 'ok' : 'FAILED'} ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
 }
 
-await Promise.all(chosen(SIDE_BY_SIDE).map(limitAsync(run, availableParallelism())));
+await Promise.all(chosen({ ...SIDE_BY_SIDE, ...ON_REQUEST }).map(limitAsync(run, availableParallelism())));
 for (const name of chosen(ONE_BY_ONE)) {
   if (failed.includes(BUILDS[name])) failed.push(`${name} (no build to test)`);
   else await run(name);

@@ -13,6 +13,7 @@ import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { minus, NOTHING, plus } from '../../domain/lengths';
+import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { HoldSheet } from './HoldSheet';
 import { OffcutSheet } from './OffcutSheet';
@@ -22,7 +23,7 @@ import { AdjustSheet, UseSheet } from './YardageSheets';
 
 const VIEWS = ['Statement', 'Panels cut'] as const;
 
-type OpenSheet = { kind: 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
+type OpenSheet = { kind: 'tag' | 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
 
 const renderEntry = (entry: Entry) => <EntryLine entry={entry} />;
 
@@ -48,6 +49,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
     showMenu(roll.label, [
       !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setSheet({ kind: 'hold' }) },
       { label: 'Keep an offcut', icon: 'cut', onPress: () => setSheet({ kind: 'offcut' }) },
+      { label: 'Print a tag', icon: 'print', onPress: () => setSheet({ kind: 'tag' }) },
       !archived && {
         label: 'Archive roll',
         icon: Archive,
@@ -123,6 +125,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
       {sheet?.kind === 'adjust' && <AdjustSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}
+      {sheet?.kind === 'tag' && <Output roll={roll} onClose={close} />}
       {sheet?.kind === 'hold' && (
         <HoldSheet
           rollId={id}

@@ -34,6 +34,7 @@ import { loadOnDemand } from '../common/loadOnDemand';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
+import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { useMovePanels } from './moves';
 
@@ -79,6 +80,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
   const showMenu = useMenu();
   const movePanels = useMovePanels();
   const [keepingOffcut, setKeepingOffcut] = useState(false);
+  const [plotting, setPlotting] = useState(false);
   const live = useLive('panelDetail', id);
   const panel = live.value;
   if (!panel) return <NotLoaded live={live} what="Panel" />;
@@ -106,6 +108,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       },
       !!rollId &&
         !!batchId && { label: 'Keep an offcut', icon: 'cloth', onPress: () => setKeepingOffcut(true) },
+      { label: 'Plot or label', icon: 'export', onPress: () => setPlotting(true) },
       {
         label: 'Delete panel',
         icon: 'delete',
@@ -201,6 +204,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
           onClose={() => setKeepingOffcut(false)}
         />
       )}
+      {plotting && <Output panel={panel} onClose={() => setPlotting(false)} />}
     </Screen>
   );
 });

@@ -31,6 +31,7 @@ import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
+import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { CutPlanSheet } from './CutPlanSheet';
 import { PieceList } from './PieceList';
@@ -62,6 +63,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const short = stale ? NOTHING : excess(plan.length, roll.room);
   const height = useDiagramHeight(stale ? 40 : short ? 90 : 0);
   const [cutting, setCutting] = useState(false);
+  const [plotting, setPlotting] = useState(false);
   const [printing, setPrinting] = useState(false);
   const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
   useEffect(() => saved.draw(), [saved]);
@@ -81,6 +83,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   };
   const openMenu = () =>
     void showMenu('Cut plan', [
+      { label: 'Plot or label', icon: 'export', onPress: () => setPlotting(true) },
       canPlan && { ...again, icon: 'cut' },
       { ...remove, icon: 'delete', tone: 'danger' },
     ]);
@@ -141,6 +144,9 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       />
       <Text variant="detail">{facts.join(' · ')}</Text>
       {cutting && <CutPlanSheet plan={plan} onCut={() => go.goBack()} onClose={() => setCutting(false)} />}
+      {plotting && diagram && (
+        <Output diagram={diagram} rollLabel={roll.label} onClose={() => setPlotting(false)} />
+      )}
     </Screen>
   );
 });

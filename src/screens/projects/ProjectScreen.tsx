@@ -29,6 +29,7 @@ import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { useToday } from '../common/useToday';
+import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { ProjectCloth } from './ProjectCloth';
 
@@ -98,6 +99,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   const { run } = useRunner();
   const [selection] = useState(() => new Selection());
   const [holding, setHolding] = useState(false);
+  const [printing, setPrinting] = useState(false);
   const listing = useMemo(() => loft.listPanels({ projectId: id }), [loft, id]);
   // The panels are read first, so that the screen arrives whole.
   useWatched(listing.pages);
@@ -112,6 +114,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
       { label: 'Make panels', icon: 'tools', onPress: makePanels },
       { label: 'Import panels', icon: 'file', onPress: importPanels },
       project.status !== 'Sewn' && { label: 'Hold cloth', icon: 'cloth', onPress: () => setHolding(true) },
+      { label: 'Ticket or labels', icon: 'print', onPress: () => setPrinting(true) },
       {
         label: 'Duplicate project',
         icon: 'copy',
@@ -161,6 +164,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
         )}
       />
       {holding && <HoldSheet project={project} onClose={() => setHolding(false)} />}
+      {printing && <Output project={project} onClose={() => setPrinting(false)} />}
     </Screen>
   );
 });

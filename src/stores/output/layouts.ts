@@ -1,0 +1,30 @@
+import { sortBy } from 'es-toolkit/array';
+import { cutLength, cutWidth } from '../../domain/calculators';
+import { toMm } from '../../domain/lengths';
+import { extentOf } from '../../domain/plans/cut';
+import { patternOf, type ShapedPanel } from '../../domain/plans/cutLine';
+import type { PlotLayout } from '../../files/plots/plot';
+import type { PlanDiagram } from '../plans/diagram';
+
+/** In the order of the cut sheet, with its numbers. */
+export const numberedPieces = ({ pieces }: PlanDiagram) =>
+  sortBy(pieces, [(piece) => Math.round(extentOf(piece).minX), (piece) => extentOf(piece).minY]).map(
+    (piece, index) => ({ ...piece, number: index + 1 }),
+  );
+
+export const layoutOfPlan = (diagram: PlanDiagram): PlotLayout => ({
+  lengthMm: diagram.lengthMm,
+  widthMm: diagram.rollWidthMm,
+  pieces: numberedPieces(diagram).map(({ label, number, panel, placement }) => ({
+    label,
+    number,
+    pattern: patternOf(panel),
+    placement,
+  })),
+});
+
+export const layoutOfPanel = (panel: ShapedPanel & { code: string }): PlotLayout => ({
+  lengthMm: toMm(cutLength(panel)),
+  widthMm: toMm(cutWidth(panel)),
+  pieces: [{ label: panel.code, pattern: patternOf(panel), placement: { rotation: 0, x: 0, y: 0 } }],
+});
