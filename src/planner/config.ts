@@ -20,6 +20,8 @@ export const SCHEDULE = {
   boxesPeriodWhenLeading: 3,
   /** It gets one step in this many while it trails but could still win. */
   boxesPeriodWhenTrailing: 12,
+  /** For rectangles round flaws, nesting gets only one step in this many while it trails. */
+  nestingPeriodForRectangles: 4,
 };
 
 // Rectangles. A problem is "tight" if its boxes can fit with almost no waste, and "loose" if they cannot.
@@ -142,10 +144,10 @@ export const TIGHTNESS = {
 /** Annealing a slicing tree, which lays boxes round flaws. */
 export const ROUND_FLAWS = {
   /** The first round tries this many changes per piece, and each round multiplies that by `roundGrowth`. */
-  triesPerPiece: 20,
+  triesPerPiece: 3,
   roundGrowth: 1.25,
   /** The packing that ignores flaws gets this share of the annealing's work. More gives better starts. */
-  packingShare: 0.5,
+  packingShare: 1,
   /** Temperatures, as shares of the length per piece. Higher ones accept more changes that add length. */
   startTemperature: 0.1,
   endTemperature: 0.005,

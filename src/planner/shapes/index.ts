@@ -9,7 +9,7 @@ import { kindsOf, leastLength } from './kinds';
 import { TableSpace } from './noFit';
 import { nestInSections } from './sections';
 
-const { boxesPeriodWhenLeading, boxesPeriodWhenTrailing } = SCHEDULE;
+const { boxesPeriodWhenLeading, boxesPeriodWhenTrailing, nestingPeriodForRectangles } = SCHEDULE;
 
 /** Nests the true outlines. It also packs their bounding boxes, which can win when most are rectangles. */
 class ShapeSearch implements Search {
@@ -33,16 +33,22 @@ class ShapeSearch implements Search {
 
   step(): void {
     if (this.finished) return;
-    const { boxSearch, nested } = this;
-    const boxesMayWin = nested && !boxSearch.finished && this.leastByBoxes < nested.length;
-    const period = this.best === nested ? boxesPeriodWhenTrailing : boxesPeriodWhenLeading;
-    if (boxesMayWin && ++this.steps % period === 0) boxSearch.step();
+    const { boxSearch } = this;
+    if (this.isTurnOfBoxes()) boxSearch.step();
     else if (runOneStep(this.nesting)) this.finished = true;
 
     for (const layout of [boxSearch.best, this.nested]) {
       if (layout && layout.length < this.best.length) this.best = layout;
     }
     if (this.best.length <= this.least || (this.allRectangles && boxSearch.finished)) this.finished = true;
+  }
+
+  private isTurnOfBoxes(): boolean {
+    const { boxSearch, nested } = this;
+    const leading = this.best !== nested;
+    if (this.allRectangles && leading) return ++this.steps % nestingPeriodForRectangles !== 0;
+    if (!nested || boxSearch.finished || this.leastByBoxes >= nested.length) return false;
+    return ++this.steps % (leading ? boxesPeriodWhenLeading : boxesPeriodWhenTrailing) === 0;
   }
 
   private *nest(problem: Problem, seed: number): Coroutine {
