@@ -101,6 +101,23 @@ describe('layAmong', () => {
     expect(layAmong({ ...problem, straightCuts: true }, layout, small).length).toBeCloseTo(2400, 4);
   });
 
+  it('passes over a hole that straight cuts could not reach', () => {
+    const [long, wide] = [rectangle(200, 100), rectangle(100, 200)].map((outline) => ({
+      outline,
+      rotations: [0],
+    }));
+    const placements = [
+      [0, 0],
+      [200, 0],
+      [100, 200],
+    ].map(([x, y]) => ({ x, y, rotation: 0 }));
+    const lengthWith = (straightCuts) =>
+      layAmong({ width: 300, straightCuts, pieces: [long, wide, long] }, { placements, length: 300 }, [wide])
+        .length;
+    expect(lengthWith(false)).toBe(300);
+    expect(lengthWith(true)).toBeCloseTo(400, 4);
+  });
+
   it('refuses a piece that is too wide', () => {
     expect(() => layAmong(problem, layout, copies(1, rectangle(10, 901)))).toThrow('wider than the cloth');
   });
