@@ -24,7 +24,7 @@ const LAYERS = {
     // A layout is checked before it is stored, but no search runs here.
     ...['planner/check', 'planner/types.ts'],
     // Backups and the summary are read from the database a part at a time.
-    ...['files/backup.ts', 'files/progress.ts', 'files/summary/source.ts'],
+    ...['files/backup.ts', 'files/summary/source.ts'],
   ],
   stores: ['geometry', 'domain', 'planner', 'patterns', 'files', 'platform', 'data'],
   ui: ['geometry', 'domain', 'patterns', 'files/diagram', 'platform'],

@@ -6,7 +6,7 @@ config.resolver.sourceExts.push('sql', 'md');
 config.resolver.assetExts.push('wasm');
 config.transformer.babelTransformerPath = require.resolve('./scripts/text-transformer.js');
 
-// In a browser, one of expo-sqlite's files is replaced. See docs/library-patches.md.
+// In a browser, one of expo-sqlite's files is replaced. See docs/engineering/library-patches.md.
 config.resolver.resolveRequest = (context, name, platform) =>
   platform === 'web' && name === './wa-sqlite/AccessHandlePoolVFS'
     ? { type: 'sourceFile', filePath: require.resolve('./scripts/sqlite-disk.js') }
