@@ -43,7 +43,9 @@ test('its code loads only on a tap, and Cancel prints nothing', async ({ page })
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
   await page.goto('/settings');
   await expect(button(page, 'Export PDF summary')).toBeVisible();
-  expect((await Promise.all(scripts)).some((code) => code.includes('Sail Loft summary'))).toBe(false);
+  const isLoaded = async () =>
+    (await Promise.all(scripts)).some((code) => code.includes('Sail Loft summary'));
+  expect(await isLoaded()).toBe(false);
 
   const held = Promise.withResolvers();
   await page.route('**/summary-*.js', (route) => held.promise.then(() => route.continue()));
@@ -57,6 +59,7 @@ test('its code loads only on a tap, and Cancel prints nothing', async ({ page })
   held.resolve();
   await expect((await exportSummary(page)).getByText('Total panels')).toBeVisible();
   expect(frames).toHaveLength(1);
+  expect(await isLoaded()).toBe(true);
 });
 
 test('a failure says so, and another try works', async ({ page }) => {

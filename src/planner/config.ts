@@ -1,6 +1,6 @@
 /**
  * Every setting that was chosen by tuning. A change here changes the layout that a seed gives, but never its
- * validity, so judge it with `npm run bench:planner`. docs/planner-search.md lists the sets used for tuning.
+ * validity, so judge it with `npm run bench:planner`. docs/engineering/planner-search.md lists the sets used for tuning.
  * Modules copy their settings into constants when they load, because a look-up is slow without a JIT.
  */
 
