@@ -45,8 +45,10 @@ test('a plan is plotted and labelled with the cut sheet’s numbers, and its DXF
   await app.press('Plan the cut');
   await app.press('Save plan');
   const sheet = await printedBy(page, () => app.press('Print'));
-  const rows = await sheet.locator('tbody tr').allInnerTexts();
-  const numbers = rows.map((row) => /(#\d+)\s+(.+)/.exec(row).slice(1).reverse());
+  const rows = await sheet.locator('.piece h3').allTextContents();
+  const numbers = rows
+    .map((row) => /(\d+): (.+?) {2}/.exec(row))
+    .map(([, number, code]) => [code, `#${number}`]);
   expect(numbers.length).toBeGreaterThan(1);
   expect(loaded.filter((url) => /\/(Output|pdfs)-/.test(url))).toEqual([]);
 

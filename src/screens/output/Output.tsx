@@ -7,7 +7,7 @@ import { nameSome } from '../../domain/text';
 import { jobTicket } from '../../files/labels/ticket';
 import { printHtml } from '../../platform/print';
 import { labelsOf, readTicket, tagOf } from '../../stores/output/labels';
-import { layoutOfPanel, layoutOfPlan, numberedPieces } from '../../stores/output/layouts';
+import { inOrder, layoutOfPanel, layoutOfPlan } from '../../stores/output/layouts';
 import type { PlanDiagram } from '../../stores/plans/diagram';
 import { useLoft } from '../common/loft';
 import { OutputSheet } from './OutputSheet';
@@ -22,7 +22,7 @@ function PlanOutput({ diagram, rollLabel, onClose }: Closing & { diagram: PlanDi
   const layout = useMemo(() => layoutOfPlan(diagram), [diagram]);
   const panels = diagram.pieces.map(({ panel }) => panel);
   const wanted = () =>
-    numberedPieces(diagram).map(({ panel, number, rotation }) => ({ ...panel, number, rotation }));
+    inOrder(diagram).map(({ panel, number, rotation }) => ({ ...panel, number, rotation }));
   return (
     <OutputSheet
       title="Plot or label"

@@ -1,21 +1,17 @@
 import { sortBy } from 'es-toolkit/array';
 import { cutLength, cutWidth } from '../../domain/calculators';
 import { toMm } from '../../domain/lengths';
-import { extentOf } from '../../domain/plans/cut';
 import { patternOf, type ShapedPanel } from '../../domain/plans/cutLine';
 import type { PlotLayout } from '../../files/plots/plot';
 import type { PlanDiagram } from '../plans/diagram';
 
-/** In the order of the cut sheet, with its numbers. */
-export const numberedPieces = ({ pieces }: PlanDiagram) =>
-  sortBy(pieces, [(piece) => Math.round(extentOf(piece).minX), (piece) => extentOf(piece).minY]).map(
-    (piece, index) => ({ ...piece, number: index + 1 }),
-  );
+/** In the order of the cut sheet. */
+export const inOrder = ({ pieces }: PlanDiagram) => sortBy(pieces, ['number']);
 
 export const layoutOfPlan = (diagram: PlanDiagram): PlotLayout => ({
   lengthMm: diagram.lengthMm,
   widthMm: diagram.rollWidthMm,
-  pieces: numberedPieces(diagram).map(({ label, number, panel, placement }) => ({
+  pieces: inOrder(diagram).map(({ label, number, panel, placement }) => ({
     label,
     number,
     pattern: patternOf(panel),
