@@ -1,11 +1,12 @@
-import { uniq } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
 import { mmPer, type Unit } from '../../domain/lengths';
 import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
 import { LIMITS, textProblem } from '../../domain/validation';
-import { boundsOf, distance, pointAt, type Bounds, type Outline } from '../../geometry';
+import { areaOf, boundsOf, distance, pointAt, type Bounds, type Outline } from '../../geometry';
 import { flatten } from '../../geometry/arcs';
 import { containsAll } from '../../geometry/containment';
 import { compose, scaling } from '../../geometry/matrix';
+import { distanceToLine } from '../../geometry/nearness';
 import { numbered } from '../codes';
 import { isGarbled, Refusal } from '../input';
 import { checkCount, type Cutout, damaged, tooDetailed } from './design';
@@ -20,6 +21,8 @@ const MOST_POINTS = 1_000_000;
 const FURTHEST_MM = 1e30;
 /** One line counts as inside another when this many of its points are. */
 const POINTS_TRIED = 16;
+/** A seam line is no further from its cut line than the widest hem, and encloses at least this share of it. */
+const SEAM_LINE = { furthestMm: 300, leastShare: 1 / 3 };
 
 interface Placed extends Bounds {
   outline: Outline;
@@ -58,14 +61,29 @@ const notAPolyline = ({ layer }: Stroke) =>
     `An outline on layer “${layer}” is a spline or a region. Convert it to a polyline and export again.`,
   );
 
+function somePointsOf(outline: Outline) {
+  const stride = Math.ceil(outline.length / POINTS_TRIED);
+  return outline.filter((_, index) => index % stride === 0);
+}
+
 const holds = (panel: Figure, figure: Placed) => {
   if (figure.minX < panel.minX - TOUCHING_MM || figure.maxX > panel.maxX + TOUCHING_MM) return false;
   if (figure.minY < panel.minY - TOUCHING_MM || figure.maxY > panel.maxY + TOUCHING_MM) return false;
-  const { outline } = figure;
-  const stride = Math.ceil(outline.length / POINTS_TRIED);
-  const tried = outline.filter((_, index) => index % stride === 0);
-  return containsAll(panel.outline, tried, TOUCHING_MM);
+  return containsAll(panel.outline, somePointsOf(figure.outline), TOUCHING_MM);
 };
+
+/** Of the closed lines inside a panel, the one that runs round it. A hole does not, nor a copy of the cut line. */
+function seamLineOf({ outline: cutLine }: Figure, inner: readonly Figure[]): Outline | undefined {
+  const [whole, ring] = [areaOf(cutLine), [...cutLine, ...cutLine.slice(0, 1)]];
+  const lines = inner.flatMap(({ stroke, outline }) => (stroke.spline ? [] : [outline]));
+  const largest = maxBy(
+    lines.filter((line) => areaOf(line) < 0.9999 * whole),
+    areaOf,
+  );
+  if (!largest || areaOf(largest) < SEAM_LINE.leastShare * whole) return undefined;
+  const isNear = somePointsOf(largest).every((point) => distanceToLine(point, ring) <= SEAM_LINE.furthestMm);
+  return isNear ? largest : undefined;
+}
 
 /**
  * Makes a function that finds the panel around a figure. Drawings list their marks panel by panel, so each
@@ -122,12 +140,16 @@ export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; n
   const figures = figuresOf(drawing.strokes, mmPer(unit));
   const extent = ({ minX, minY, maxX, maxY }: Figure) => (maxX - minX) * (maxY - minY);
   const panels: Figure[] = [];
-  const inner: Figure[] = [];
+  const inner = new Map<Figure, Figure[]>();
   const panelAround = panelFinder(panels);
   for (const figure of figures.filter(({ closed }) => closed).sort((a, b) => extent(b) - extent(a))) {
-    if (panelAround(figure)) inner.push(figure);
+    const panel = panelAround(figure);
+    if (panel) inner.get(panel)?.push(figure);
     else if (figure.stroke.spline) throw notAPolyline(figure.stroke);
-    else checkCount(panels.push(figure));
+    else {
+      checkCount(panels.push(figure));
+      inner.set(figure, []);
+    }
   }
   panels.sort((a, b) => a.order - b.order);
 
@@ -136,10 +158,15 @@ export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; n
   if (unclosed.length > 0)
     throw new Refusal(`An outline ${onLayers(layersOf(unclosed))} is not closed. Close it and export again.`);
 
+  const seamLines = panels.map((panel) => seamLineOf(panel, inner.get(panel) ?? []));
+  const kept = seamLines.filter(Boolean).length;
+  const holes = [...inner.values()].flat().length - kept;
   const joinThem = 'join each panel’s lines into one closed polyline and export again';
   const notices = [
-    inner.length > 0 &&
-      `Left out as seam lines or holes: ${countOf(inner.length, 'outline')} inside the panels. If the outer line is only a border, delete it and export again.`,
+    kept + holes > 0 &&
+      (kept ? `Kept as seam lines: ${countOf(kept, 'outline')} just inside the panels. ` : '') +
+        (holes ? `Left out: ${countOf(holes, 'outline')} inside the panels, such as holes. ` : '') +
+        'If the outer line is only a border, delete it and export again.',
     loose.length > 0 &&
       `Left out: ${countOf(loose.length, 'open line')} outside the panels, ${onLayers(layersOf(loose))}. If a panel is missing, ${joinThem}.`,
     drawing.hiddenLayers.size > 0 &&
@@ -150,7 +177,11 @@ export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; n
 
   const codes = codesOf(panels, drawing.labels, mmPer(unit));
   return {
-    cutouts: panels.map(({ outline }, index) => ({ code: codes?.[index] ?? numbered(index), outline })),
+    cutouts: panels.map(({ outline }, index) => ({
+      code: codes?.[index] ?? numbered(index),
+      outline,
+      seamLine: seamLines[index],
+    })),
     notices,
   };
 }

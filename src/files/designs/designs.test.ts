@@ -175,11 +175,37 @@ describe('CAD', () => {
     expect(pointsOf(dxf([lwpolyline(looped)]))).toEqual(box(0, 0, 1000, 500));
   });
 
+  test('a closed line that runs round just inside a panel is kept as its seam line', () => {
+    const seamLine = box(0.5, 0.5, 70, 35);
+    const hole = box(10, 10, 2, 2);
+    const window = box(120, 15, 60, 50);
+    const lines = [hole, seamLine, box(0, 0, 72, 36), box(0, 0, 72, 36), box(100, 0, 100, 80), window];
+    const { drafts, notices } = read(
+      dxf(
+        lines.map((line) => lwpolyline(line)),
+        { units: 1 },
+      ),
+    );
+    const kept = [
+      [12.7, 12.7],
+      [1790.7, 12.7],
+      [1790.7, 901.7],
+      [12.7, 901.7],
+      [12.7, 12.7],
+    ];
+    expect(drafts.map(({ shape }) => shape.marks)).toEqual([
+      [{ kind: 'seam line', points: kept }],
+      undefined,
+    ]);
+    expect(drafts[0]).toMatchObject({ width: inches(36), length: inches(72), seamAllowance: 0 });
+    expect(notices).toEqual([expect.stringMatching(/^Kept as seam lines: 1 outline.* Left out: 3 outlines/)]);
+  });
+
   test('whatever is left out is pointed out', () => {
     const { drafts, notices } = read(
       dxf(
         [
-          lwpolyline(box(10, 10, 980, 480)),
+          lwpolyline(box(10, 10, 98, 48)),
           SQUARE,
           record('LINE', 8, 'Grain', 10, 100, 20, 100, 11, 900, 21, 100),
           record('LINE', 8, 'Gore', 10, 2000, 20, 0, 11, 3000, 21, 0),
