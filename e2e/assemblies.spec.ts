@@ -36,9 +36,9 @@ test('the drawing stays in view, follows the typing, and names what cannot be ma
 
   await app.fill({ Length: 750 });
   await expect(drawing).toContainText(/750\smm/);
-  await app.fill({ Width: 1400 });
-  await expect(app.text('Check Width')).toBeVisible();
-  await expect(app.field('Width')).toHaveAttribute('aria-invalid', 'true');
+  await app.fill({ Count: 51 });
+  await expect(app.text('Check Count')).toBeVisible();
+  await expect(app.field('Count')).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('a panel is opened from the drawing, cut, outdated, and recut to the new size', async ({ page }) => {

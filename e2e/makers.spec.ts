@@ -39,6 +39,20 @@ test('an awning is hemmed by a tap on its drawing, and made of four cloths', asy
   await expect(app.row('Cloth 1')).toContainText('87 × 308 cm');
 });
 
+test('a drawing is figured as its sizes are typed: a flat shape in inches, a sail in feet', async ({
+  page,
+}) => {
+  const app = await openMaker(page, 'Imperial', 'Any flat shape', { type: 'Awning' });
+  await app.fill({ Length: '150', Width: '100' });
+  await expect(app.top().getByRole('img', { name: /^Drawing/ })).toContainText(/150\sin/);
+  await app.save();
+  await expect(app.top().getByRole('img', { name: /assembled/ })).toContainText(/150\sin/);
+  await app.menu('Make panels');
+  await app.press('Cross-cut sail');
+  await app.fill({ Luff: '9 ft', Foot: '5 ft', Leech: '10 ft' });
+  await expect(app.top().getByRole('img', { name: /^Drawing/ })).toContainText(/9\sft/);
+});
+
 test('measurements that no shape has are named, and save nothing', async ({ page }) => {
   const app = await openMaker(page, 'Imperial', 'Any flat shape', { type: 'Cover' });
   await app.choose('Triangle');
@@ -86,6 +100,8 @@ test('finishing alone saves a reef on the project, and draws it there', async ({
   await app.fill({ 'Reef 2': '60' });
   await expect(app.text('must be between 1 and 50')).toBeVisible();
   await app.fill({ 'Reef 2': '25' });
+  await toggle(app, 'Patches');
+  await expect(app.text('Nothing to cut')).toBeVisible();
   await app.save();
   await expect(app.top().getByRole('img', { name: /^Sail finishing/ })).toContainText('Reef 1');
 });
@@ -104,7 +120,8 @@ test('a 400 in binding is joined, and takes under 2 yd of the roll', async ({ pa
 test('a cushion too deep for the roll is offered a turn of its plates', async ({ page }) => {
   const app = await openMaker(page, 'Imperial', 'Box cushion', { type: 'Cover' });
   await app.fill({ Length: '45', Width: '50', Thickness: '4' });
-  await expect(app.text('Turn the plates, or choose a wider roll')).toBeVisible();
+  await expect(app.text('Each plate is seamed from 2 cloths. Turn the plates')).toBeVisible();
+  await app.press('More');
   await toggle(app, 'Turn the plates');
   await app.save();
   await expect(app.row('Bottom 1')).toContainText('45 × 50 in');

@@ -15,10 +15,13 @@ export const ASSEMBLIES = {
     await app.press('Box cushion');
     await expect(app.text('Waiting for Length')).toBeVisible();
     await look('maker-empty');
-    await app.fill({ Length: '24 in', Width: '60 in', Thickness: '4 in', Count: 4 });
-    await expect(app.text('Check Width')).toBeVisible();
+    await app.fill({ Length: '24 in', Width: '60 in', Thickness: '4 in', Count: 51 });
+    await expect(app.text('Check Count')).toBeVisible();
     await look('maker-impossible');
-    await app.fill({ Width: '20 in' });
+    await app.fill({ Count: 1 });
+    await expect(app.text('Each plate is seamed')).toBeVisible();
+    await look('maker-seamed');
+    await app.fill({ Width: '20 in', Count: 4 });
     await app.pick('Roll', 'Sunbrella navy');
     await expect(app.text(/^Sunbrella navy is .* short/)).toBeVisible();
     await look('maker-short');

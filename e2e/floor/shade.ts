@@ -21,7 +21,7 @@ export const SHADE = {
     await app.press('Shade sail');
     await lookAt('Waiting for AB', 'shade-empty');
     await app.fill(inMetres('AB=5.2 BC=4.1 CD=5.8 AD=3.9 AC=6.7 BD=6.9 A=2.4 B=3.4 C=2.5 D=3.5'));
-    await expect(app.text('Check BD')).toBeVisible();
+    await expect(app.text(/^The survey does not close$/)).toBeVisible();
     await lookAt('They are level', 'shade-open');
     await app.press('They are level');
     await expect(app.text(/^\d+ panels/)).toBeVisible();

@@ -26,6 +26,24 @@ export interface PartCloth {
 }
 
 /**
+ * Where a remade panel is cut from. One that the person moved to another roll stays there, until its part is given
+ * a new roll or it grows too wide. `own` is the roll that it is on, if that is in use.
+ */
+export function clothFor(
+  cut: PanelCut,
+  own: { id: string; width: Length } | undefined,
+  part: { before: PartCloth; now: PartCloth },
+): PartCloth {
+  const { before, now } = part;
+  const stays = own && now.rollId === before.rollId && (!now.rollId || cutWidth(cut) <= own.width);
+  return stays ? { rollId: own.id, width: own.width } : now;
+}
+
+/** Whether a maker's sizes are typed in feet and inches, as a sail's are, rather than in inches alone. */
+export const isMeasuredInFeet = (kind: string) =>
+  ['shade-sail', 'cross-cut-sail', 'sail-finishing'].includes(kind);
+
+/**
  * What a panel would be now, had it not been cut before its assembly changed. It takes effect if the panel goes
  * back to Marked. `as` is null if the assembly no longer has that piece.
  */
@@ -76,6 +94,8 @@ export function freeCode(code: string, takenKeys: ReadonlySet<string>): string {
 /** Says how a cut panel differs from what its assembly now needs. */
 export function describeMismatch(panel: PanelCut & { code: string }, { as }: Remake, system: UnitSystem) {
   if (!as) return `${panel.code} is no longer needed.`;
+  const [cut, wanted] = [panel, as].map(({ shape }) => shape?.kind === 'pattern' && shape.pattern.edges);
+  if (cut && isEqual(cut, wanted)) return `${panel.code} is cut right, but its marks have changed.`;
   const [was, now] = [panel, as].map((each) => formatSizes(cutWidth(each), cutLength(each), system));
   return was === now
     ? `${panel.code} is still cut from ${now}, but its outline, allowances or marks have changed.`

@@ -16,11 +16,11 @@ export function finishesOf({ edges }: Pattern, system: UnitSystem) {
   }));
 }
 
-/** `1 seam line and 6 notches`. */
+/** `6 notches and Reef 1`. A mark that has a label goes by that. */
 export const describeMarks = (marks: readonly Mark[]) =>
   nameSome(
-    Object.entries(groupBy(marks, ({ kind }) => kind)).map(([kind, { length }]) =>
-      countOf(length, kind, kind === 'notch' ? 'notches' : undefined),
+    Object.entries(groupBy(marks, ({ kind, label }) => label || kind)).map(([name, alike]) =>
+      alike[0]?.label ? name : countOf(alike.length, name, name === 'notch' ? 'notches' : undefined),
     ),
     Infinity,
   );

@@ -40,6 +40,8 @@ export interface Impossible {
   ok: false;
   message: string;
   fields: string[];
+  /** What is wrong, in a few words, where the first field is no likelier to be at fault than the rest. */
+  headline?: string;
 }
 
 export interface Setting {

@@ -1,10 +1,11 @@
-import { mm } from '../domain/lengths';
+import { formatSize, mm } from '../domain/lengths';
 import type { Edge, Mark, Pattern } from '../domain/pattern';
 import { boundsOf, distance, type Point } from '../geometry';
 import { apply, turning } from '../geometry/matrix';
 import { withAllowances } from './allowances';
+import type { Setting } from './assembly';
 import { anticlockwise, cutAt, mapFigure, outlineOfEdges, type Figure } from './clothsCut';
-import { seamsAcross, tipsOf } from './clothsSeams';
+import { NARROWEST_CLOTH_MM, seamsAcross, tipsOf } from './clothsSeams';
 
 export { NARROWEST_CLOTH_MM } from './clothsSeams';
 export { outlineOfEdges, type Figure } from './clothsCut';
@@ -120,3 +121,7 @@ export function intoCloths(figure: Figure, cutting: Cutting): Cloth[] | undefine
   }
   return undefined;
 }
+
+/** Why `intoCloths` gave nothing. */
+export const tooNarrowToSeam = ({ clothWidths, system }: Setting) =>
+  `Cloth ${formatSize(clothWidths.body, system)} wide cannot make this without a piece under ${formatSize(mm(NARROWEST_CLOTH_MM), system)} wide.`;

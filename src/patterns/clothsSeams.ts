@@ -55,7 +55,7 @@ export interface Span {
 /** The seams, ascending, or undefined if narrow tips leave them nowhere to go. A number is a y to start from. */
 export function seamsAcross(span: Span, spacing: 'equal' | 'whole' | number): number[] | undefined {
   const { low, high, pitch, tips } = span;
-  if (pitch < NARROWEST_CLOTH_MM) return high - low <= pitch ? [] : undefined;
+  if (pitch < NARROWEST_CLOTH_MM) return high - low <= pitch + ON_SEAM_MM ? [] : undefined;
   const clothsFrom = (y: number) => Math.ceil((high - y - ON_SEAM_MM) / pitch);
   const isClear = (y: number) => tips.every(([from, to]) => y <= from + ON_SEAM_MM || y >= to - ON_SEAM_MM);
 

@@ -24,16 +24,19 @@ export const rectangleAt = ([x, y]: Point, along: number, across: number): [Poin
 
 export type FourEdges = readonly [near: EdgeFinish, end: EdgeFinish, far: EdgeFinish, start: EdgeFinish];
 
-export function rectanglePattern(
+export function rectangleEdges(
   alongMm: number,
   acrossMm: number,
   [near, end, far, start]: FourEdges,
-): Pattern {
+): Edge[] {
   const [a, b, c, d] = rectangleAt([0, 0], alongMm, acrossMm);
-  return withAllowances([
+  return [
     { ...near, points: [a, b] },
     { ...end, points: [b, c] },
     { ...far, points: [c, d] },
     { ...start, points: [d, a] },
-  ]);
+  ];
 }
+
+export const rectanglePattern = (alongMm: number, acrossMm: number, finishes: FourEdges): Pattern =>
+  withAllowances(rectangleEdges(alongMm, acrossMm, finishes));

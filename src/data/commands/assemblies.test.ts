@@ -105,6 +105,27 @@ describe('saving', () => {
     expect((await loft.panelsOf(loft.id)).map(({ rollId }) => rollId)).toEqual([loft.rollId, tapes]);
   });
 
+  test('leaves a panel on the roll that it was moved to, for as long as it fits there', async () => {
+    const loft = await withAwning();
+    const stripe = await loft.addRoll({ label: 'Stripe', width: mm(1100) });
+    const [panel] = loft.made;
+    await loft.must('updatePanel', panel.id, loft.projectId, { ...panel, rollId: stripe });
+    const rollAfter = async (C1) => {
+      await loft.must('saveAssembly', loft.draft({ pieces: { C1, C2: 2000 } }));
+      return (await loft.panel(panel.id)).rollId;
+    };
+    expect(await rollAfter(2100)).toBe(stripe);
+    expect(await rollAfter(rectangularPattern(2100, 1200))).toBe(loft.rollId);
+  });
+
+  test('keeps an assembly that has nothing to cut, such as a sail’s reefs', async () => {
+    const loft = await openLoft();
+    const projectId = await loft.addProject();
+    const saved = await loft.must('saveAssembly', assemblyDraft({ projectId, pieces: {} }));
+    expect(saved.message).toBe('Awning saved');
+    expect(await loft.read('assembliesOf', projectId)).toMatchObject([{ panels: [] }]);
+  });
+
   test('offers to reopen a Sewn job', async () => {
     const loft = await withAwning();
     await loft.must('setProjectStatus', loft.projectId, 'Sewn');
@@ -174,6 +195,22 @@ describe('a panel that was cut before its assembly changed', () => {
       });
     },
   );
+
+  test('is said to be cut right if only its marks have changed', async () => {
+    const loft = await withAwning({ C1: 2000 });
+    await loft.must('cutPanels', [loft.made[0].id]);
+    const C1 = rectangularPattern(2000, 1000, undefined, [
+      {
+        kind: 'guide',
+        points: [
+          [0, 9],
+          [2000, 9],
+        ],
+      },
+    ]);
+    const { question } = await loft.run('saveAssembly', loft.draft({ pieces: { C1 } }));
+    expect(question.message).toContain('C1 is cut right, but its marks have changed.');
+  });
 
   test('matches again once the measurements are put back', async () => {
     const loft = await changedAfterCutting();

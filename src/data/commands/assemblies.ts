@@ -1,12 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { describeMismatch, freeCode, isSameCut, panelCutOf } from '../../domain/assemblies';
+import { clothFor, describeMismatch, freeCode, isSameCut, panelCutOf } from '../../domain/assemblies';
 import type { PanelCut, Remake } from '../../domain/assemblies';
 import { codeKey, countOf, joined, sortKey } from '../../domain/text';
 import { sizeProblems } from '../../domain/validation';
 import type { Assembly, Impossible, Part } from '../../patterns/assembly';
 import { among, insertAll, updateAll } from '../bulk';
+import { rollWidths } from '../queries/assemblies';
 import { takenCodes } from '../queries/panels';
 import { assemblies, panels, type Panel, type StoredAssembly } from '../schema';
 import { refuse, type Command, type Transaction } from '../transaction';
@@ -38,7 +39,6 @@ const panelsOf = ({ db }: Transaction, assemblyId: string) =>
   db.select().from(panels).where(eq(panels.assemblyId, assemblyId)).orderBy(panels.sortKey);
 
 function wantedOf(tx: Transaction, { pieces }: Assembly): Wanted[] {
-  if (!pieces.length) refuse('These measurements make no panels');
   return pieces.map(({ code, part, pattern }) => {
     const cut = panelCutOf(pattern);
     const [fault] = Object.entries(sizeProblems(cut, tx.system));
@@ -60,24 +60,25 @@ async function numberedIn(tx: Transaction, draft: AssemblyDraft, wanted: Wanted[
   }
 }
 
-/** A panel that the person moved to other cloth stays there, until its part's roll or its own size changes. */
-function rollFor(panel: Panel, want: Wanted, before: StoredAssembly, { cloths }: AssemblyDraft) {
-  const { rollId } = cloths[want.part];
-  const isSameRoll = rollId === before.cloths[want.part].rollId;
-  return isSameRoll && (!rollId || (panel.rollId && isSameCut(panel, want.cut))) ? panel.rollId : rollId;
-}
-
 /** Brings the panels that an assembly has already into line with the pieces that it now has. */
 async function remakePanels(tx: Transaction, before: StoredAssembly, draft: AssemblyDraft, wanted: Wanted[]) {
   const missing = new Map(wanted.map((want) => [want.piece, want]));
   const remade: (PanelCut & Pick<Panel, 'id' | 'rollId' | 'updatedAt'>)[] = [];
   const removed: string[] = [];
   const outdated: { panel: Panel; remake: Remake | null }[] = [];
-  for (const panel of await panelsOf(tx, before.id)) {
+  const own = await panelsOf(tx, before.id);
+  const rolls = await rollWidths(tx.db, compact(own.map(({ rollId }) => rollId)));
+  const rollFor = (panel: Panel, { cut, part }: Wanted) =>
+    clothFor(
+      cut,
+      rolls.find(({ id }) => id === panel.rollId),
+      { before: before.cloths[part], now: draft.cloths[part] },
+    ).rollId;
+  for (const panel of own) {
     const want = missing.get(panel.piece ?? '');
     missing.delete(panel.piece ?? '');
     const matches = !!want && isSameCut(panel, want.cut);
-    const rollId = want ? rollFor(panel, want, before, draft) : null;
+    const rollId = want ? rollFor(panel, want) : null;
     if (panel.status !== 'Marked') {
       const remake = matches ? null : { as: want?.cut ?? null, rollId };
       if (!isEqual(remake, panel.remake)) outdated.push({ panel, remake });
@@ -163,7 +164,7 @@ export const saveAssembly =
       remade > 0 && `${countOf(remade, 'panel')} remade`,
       removed > 0 && `${countOf(removed, 'panel')} removed`,
     ]);
-    tx.offerUndo(`${name}: ${changes || 'no panel to remake'}`);
+    tx.offerUndo(changes ? `${name}: ${changes}` : `${name} saved`);
     return id;
   };
 

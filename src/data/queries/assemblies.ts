@@ -11,7 +11,7 @@ import { projectById } from './projects';
 /** A project's assemblies as they are drawn, each with its panels. */
 export const assembliesOf = (projectId: string) => async (db: Db) => {
   const found = await db
-    .select({ id: assemblies.id, name: assemblies.name, drawing: assemblies.drawing })
+    .select({ id: assemblies.id, kind: assemblies.kind, name: assemblies.name, drawing: assemblies.drawing })
     .from(assemblies)
     .where(eq(assemblies.projectId, projectId))
     .orderBy(assemblies.createdAt);
@@ -42,6 +42,10 @@ export type DrawnAssembly = Awaited<ReturnType<ReturnType<typeof assembliesOf>>>
 
 const openAmong = (rollIds: string[]) => and(among(rolls.id, rollIds), isNull(rolls.archivedAt));
 
+/** Those of these rolls that are in use. */
+export const rollWidths = (db: Db, rollIds: string[]) =>
+  db.select({ id: rolls.id, width: rolls.width }).from(rolls).where(openAmong(rollIds));
+
 /** A saved assembly, or a new one: for a project, or in place of a panel that is too wide for a roll. */
 export type MakerSource =
   | { assemblyId: string }
@@ -71,12 +75,18 @@ export const makerStart = (source: MakerSource) => async (db: Db) => {
     .orderBy(desc(assemblies.updatedAt))
     .limit(1);
   const own = await db
-    .select({ id: panels.id, code: panels.code, piece: panels.piece, status: panels.status })
+    .select({
+      id: panels.id,
+      code: panels.code,
+      piece: panels.piece,
+      status: panels.status,
+      rollId: panels.rollId,
+    })
     .from(panels)
     .where(eq(panels.assemblyId, stored?.id ?? ''))
     .orderBy(panels.sortKey);
-  const rollIds = compact([narrowRollId, ...Object.values(stored?.cloths ?? {}).map(({ rollId }) => rollId)]);
-  const inUse = await db.select({ id: rolls.id, width: rolls.width }).from(rolls).where(openAmong(rollIds));
+  const onRolls = [...Object.values(stored?.cloths ?? {}), ...own];
+  const inUse = await rollWidths(db, compact([narrowRollId, ...onRolls.map(({ rollId }) => rollId)]));
   return { kind, project, stored, panel, latest, panels: own, rolls: inUse, narrowRollId };
 };
 

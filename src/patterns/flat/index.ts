@@ -1,20 +1,11 @@
-import {
-  formatAllowance,
-  formatArea,
-  formatSize,
-  mm,
-  NOTHING,
-  squareMm,
-  toMm,
-  type Length,
-} from '../../domain/lengths';
+import { formatAllowance, formatArea, mm, NOTHING, squareMm, toMm, type Length } from '../../domain/lengths';
 import type { Edge, Finish, Pattern } from '../../domain/pattern';
 import { withSuffix } from '../../domain/text';
 import { allowanceProblem, LIMITS } from '../../domain/validation';
 import { areaOf, boundsOf, distance, type Point } from '../../geometry';
 import { withAllowances } from '../allowances';
 import type { AssemblyDrawing, Maker, Piece } from '../assembly';
-import { intoCloths, NARROWEST_CLOTH_MM, outlineOfEdges } from '../cloths';
+import { intoCloths, outlineOfEdges, tooNarrowToSeam } from '../cloths';
 import { anticlockwise, mapFigure } from '../clothsCut';
 import { clearOfRound, cornerLetters } from '../drawing';
 import { firstProblem, hemProblem, impossible, sizeProblem } from '../measurements';
@@ -102,10 +93,7 @@ export const makeFlat: Maker<FlatInputs> = (inputs, setting) => {
     },
   );
   if (!cloths)
-    return impossible(
-      `Cloth ${formatSize(clothWidths.body, system)} wide cannot make this without a piece under ${formatSize(mm(NARROWEST_CLOTH_MM), system)} wide. Turn the cloths, or choose a wider roll.`,
-      'direction',
-    );
+    return impossible(`${tooNarrowToSeam(setting)} Turn the cloths, or choose a wider roll.`, 'direction');
 
   const outline = outlineOfEdges(edges);
   const { minX, maxX } = boundsOf(outline);

@@ -1,5 +1,5 @@
 import { formatArea, formatSize, squareMm, toMm, type Length } from '../../domain/lengths';
-import type { Edge } from '../../domain/pattern';
+import type { Edge, Mark } from '../../domain/pattern';
 import { areaOf } from '../../geometry';
 import { directionOf, rightOf } from '../../geometry/vectors';
 import type { Assembly, Impossible, Maker, Piece, Setting } from '../assembly';
@@ -8,6 +8,7 @@ import { clearOfRound } from '../drawing';
 import { firstProblem, hemProblem, impossible, sizeProblem } from '../measurements';
 import { finish, type Finishing } from './finishing';
 import { sailOf, type Sail, type SailSize } from './outline';
+import type { Reef } from './reefs';
 
 export interface FinishingInputs extends SailSize, Finishing {}
 
@@ -24,15 +25,22 @@ const FROM_MEASUREMENTS =
 /** A reef is named ahead of the luff by this share of its length, which clears the luff's own figure. */
 const REEF_NAME_GAP = 0.3;
 
-function finishedSail(sail: Sail, inputs: FinishingInputs, setting: Setting): Assembly | Impossible {
+const lineOf = ({ luff, leech }: Reef) => [luff.at, leech.at];
+
+function finishedSail(
+  sail: Sail,
+  inputs: FinishingInputs,
+  setting: Setting,
+): (Assembly & { reefs: Reef[] }) | Impossible {
   const made = finish(sail, inputs, setting);
   if (!made.ok) return made;
   const { tack, clew, peak, head } = sail.corners;
   return {
     ok: true,
     pieces: made.pieces,
+    reefs: made.reefs,
     drawing: {
-      guides: made.reefs.map(({ luff, leech }) => [luff.at, leech.at]),
+      guides: made.reefs.map(lineOf),
       labels: made.reefs.map(({ name, luff }) => ({
         text: name,
         at: [-REEF_NAME_GAP * head[1], luff.at[1]],
@@ -53,6 +61,7 @@ function finishedSail(sail: Sail, inputs: FinishingInputs, setting: Setting): As
 
 function blanksOf(
   { corners, edges }: Sail,
+  reefs: readonly Reef[],
   { trim, seam }: CrossCutInputs,
   setting: Setting,
 ): Piece[] | Impossible {
@@ -61,8 +70,9 @@ function blanksOf(
     .filter(([, points]) => points.length > 1)
     .map(([name, points]): Edge => ({ name, finish: 'raw', allowanceMm: toMm(trim), points }));
   const [x, y] = rightOf(directionOf(corners.clew, corners.peak));
+  const marks = reefs.map((reef): Mark => ({ kind: 'guide', points: lineOf(reef), label: reef.name }));
   const cloths = intoCloths(
-    { edges: rim, marks: [] },
+    { edges: rim, marks },
     {
       directionDegrees: (Math.atan2(y, x) * 180) / Math.PI,
       seamMm: toMm(seam),
@@ -93,7 +103,7 @@ export const makeCrossCut: Maker<CrossCutInputs> = (inputs, setting) => {
     firstProblem([['trim', 'Trim allowance', hemProblem(inputs.trim, setting.system)]]) ??
     finishedSail(sail, inputs, setting);
   if (!made.ok) return made;
-  const blanks = blanksOf(sail, inputs, setting);
+  const blanks = blanksOf(sail, made.reefs, inputs, setting);
   return Array.isArray(blanks)
     ? { ...made, pieces: [...blanks, ...made.pieces], notices: [FLAT_BLANKS] }
     : blanks;
@@ -105,8 +115,9 @@ export const makeFinishing: Maker<FinishingInputs> = (inputs, setting) => {
   if (!sail.ok) return sail;
   const made = finishedSail(sail, inputs, setting);
   if (!made.ok) return made;
-  if (!made.pieces.length)
-    return impossible('There is nothing to cut. Turn on patches, batten pockets or tapes.');
+  const isCut = made.pieces.length > 0;
+  if (!isCut && !made.reefs.length)
+    return impossible('Add a reef, or turn on patches, batten pockets or tapes.');
   const guides = [Object.values(sail.edges).flat(), ...made.drawing.guides];
-  return { ...made, drawing: { ...made.drawing, guides }, notices: [FROM_MEASUREMENTS] };
+  return { ...made, drawing: { ...made.drawing, guides }, notices: isCut ? [FROM_MEASUREMENTS] : [] };
 };

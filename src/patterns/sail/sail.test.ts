@@ -4,9 +4,11 @@ import {
   faultsOfCloths,
   finishedArea,
   gap,
+  gapToLine,
   gapToRing,
   heron,
   isInside,
+  lengthOfLine,
   onCloth,
   segmentArea,
 } from '../../../test/patternOracle';
@@ -98,8 +100,26 @@ test('tapes follow the curve of each edge, in pieces that overlap by a seam', ()
   expect([cut('Luff'), cut('Leech'), cut('Foot')]).toEqual([[3013, 3013, 3013], [3176, 3176, 3176], [3079]]);
 });
 
-test('finishing with nothing to cut says so', () => {
-  expect(finishing({ reefs: [15] }).message).toMatch(/nothing to cut/);
+test('a reef is marked on each blank that it crosses, from the luff to the leech', () => {
+  const marked = make({ reefs: [25] }).pieces.flatMap(({ pattern }) =>
+    pattern.marks.filter(({ label }) => label === 'Reef 1').map(({ points }) => ({ pattern, points })),
+  );
+  expect(marked).toHaveLength(2);
+  expect(marked.reduce((sum, { points }) => sum + lengthOfLine(points), 0)).toBeCloseTo(2250, 0);
+  const endsOn = ({ pattern, points }) =>
+    pattern.edges
+      .filter((edge) => points.some((point) => gapToLine(edge.points, point) < 0.01))
+      .map(({ name }) => name)
+      .sort();
+  expect(marked.map(endsOn)).toEqual([
+    ['Leech', 'Seam 2'],
+    ['Luff', 'Seam 2'],
+  ]);
+});
+
+test('reefs alone are finishing, though there is nothing to cut', () => {
+  expect(finishing({ reefs: [15] })).toMatchObject({ ok: true, pieces: [], notices: [] });
+  expect(finishing({}).message).toBe('Add a reef, or turn on patches, batten pockets or tapes.');
 });
 
 test('each part must fit its own roll', () => {

@@ -89,7 +89,8 @@ export function whyOpen(fit: Fit, verdict: Verdict, isTaped: boolean, system: Un
           : 'Any one measurement could be the wrong one, so check them all.',
   ];
   const fields = first ? names : [quoted.name];
-  return { ...impossible(sentences.join(' '), ...fields.map(fieldOf)), closesAsLevel };
+  const headline = 'The survey does not close';
+  return { ...impossible(sentences.join(' '), ...fields.map(fieldOf)), headline, closesAsLevel };
 }
 
 /** What can be said for a survey that nothing speaks against. */

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useState } from 'react';
 import type { MakerSourceRecords } from '../../data/queries/assemblies';
@@ -34,7 +34,7 @@ export const ClothFields = observer(function ClothFields({
     return choice === 'body' ? null : (choice?.id ?? null);
   };
   const leaving = [...records.panels, ...(records.panel ? [records.panel] : [])].map(({ id }) => id);
-  const rollIds = uniq(PARTS.flatMap((part) => idFor(part) ?? []));
+  const rollIds = uniq(compact([...PARTS.map(idFor), ...records.rolls.map(({ id }) => id)]));
   const rolls = useLive('rollsToMakeFrom', rollIds, records.project.id, leaving).value ?? [];
   const rollWith = (id: string | null) => rolls.find((roll) => roll.id === id);
   const shown = PARTS.filter(

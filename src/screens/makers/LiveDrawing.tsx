@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { isMeasuredInFeet } from '../../domain/assemblies';
 import { countOf } from '../../domain/text';
 import { distanceToLine } from '../../geometry/nearness';
 import type { AssemblyDrawing } from '../../patterns/assembly';
@@ -52,6 +53,7 @@ export const LiveDrawing = memoControl(function LiveDrawing(props: LiveDrawingPr
           <AssemblyPicture
             name={`Drawing: ${maker.title}${making ? `, ${countOf(making.assembly.pieces.length, 'panel')}` : ''}`}
             {...{ drawing, pieces, height }}
+            inInches={!isMeasuredInFeet(maker.kind)}
             faded={!!making && !current}
             bold={edges?.find(({ name }) => name === edge)?.points}
             onTap={(point) => {

@@ -3,9 +3,8 @@ import { useMemo, useState } from 'react';
 import type { MakerSource, MakerSourceRecords } from '../../data/queries/assemblies';
 import { splitLabel } from '../../domain/calculators';
 import { formatNeed, formatSize, totalOf } from '../../domain/lengths';
-import { countOf } from '../../domain/text';
+import { countOf, nameSome } from '../../domain/text';
 import type { Impossible } from '../../patterns/assembly';
-import { clothNeedsOf } from '../../patterns/clothNeeds';
 import { printHtml } from '../../platform/print';
 import { commands, type Command } from '../../stores/commands';
 import { Banner, Button, Card, EmptyState, Fact, Screen, Section, useToast, useUnits } from '../../ui';
@@ -17,7 +16,7 @@ import { useLive, useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
 import { useGo, type ScreenProps } from '../routes';
 import { ClothFields } from './ClothFields';
-import { CLOTH_LABELS, clothValuesOf, forEachPart, readCloths, type ClothValues } from './cloths';
+import { CLOTH_LABELS, clothValuesOf, forEachPart, needsOf, readCloths, type ClothValues } from './cloths';
 import { flatMaker } from './flat';
 import { LiveDrawing } from './LiveDrawing';
 import type { AnyMaker, FieldsProps, MakerStart } from './maker';
@@ -38,7 +37,10 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
     panel: panel ?? undefined,
   };
   const labels: Record<string, string> = { ...maker.labels, ...CLOTH_LABELS };
-  const [initial] = useState((): Values => ({ ...maker.valuesOf(start), ...clothValuesOf(records, units) }));
+  const [initial] = useState((): Values => ({
+    ...maker.valuesOf(start),
+    ...clothValuesOf(records, units, maker.usualWidth),
+  }));
 
   const fieldsOf = ({ fields }: Impossible, values: Values) =>
     fields.map((input) => maker.fieldOf?.(input, values) ?? input).filter((field) => field in labels);
@@ -67,7 +69,8 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
   const [unread] = Object.keys(form.problems);
   const inputs = unread ? null : form.draft.inputs;
   const setting = { system, clothWidths: forEachPart((part) => cloths[part].width) };
-  const { made, making, makeNow } = useMaking(maker, inputs, setting);
+  const sketch = maker.sketch?.(form.values);
+  const { made, making, makeNow } = useMaking(maker, inputs, setting, sketch);
 
   const impossible = made?.ok === false ? made : null;
   const [atFault] = impossible ? fieldsOf(impossible, form.values) : [];
@@ -80,16 +83,21 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
 
   const assembly = made?.ok ? made : null;
   const clothsKey = JSON.stringify(cloths);
-  const needs = useMemo(() => {
-    const cut = new Set(panels.flatMap(({ piece, status }) => (status === 'Marked' ? [] : piece)));
-    return clothNeedsOf(assembly?.pieces.filter(({ code }) => !cut.has(code)) ?? [], cloths);
+  const needs = useMemo(
+    () => needsOf(assembly?.pieces ?? [], cloths, records),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the cloths
-  }, [assembly, panels, clothsKey]);
+    [assembly, records, clothsKey],
+  );
+  // A panel that was deleted, or moved to another project, would otherwise come back unnoticed.
+  const held = new Set(panels.map(({ piece }) => piece));
+  const added = stored ? (assembly?.pieces ?? []).flatMap(({ code }) => (held.has(code) ? [] : code)) : [];
 
   function caption() {
+    if (impossible?.headline) return impossible.headline;
     if (impossible) return atFault ? `Check ${labels[atFault]}` : 'These measurements make no panels';
     if (unread) return `Waiting for ${labels[unread]}`;
     if (!assembly) return ' ';
+    if (!assembly.pieces.length) return 'Nothing to cut';
     const length = totalOf(needs, (need) => need.length);
     // The roll is chosen further down, so the width that is being assumed is said here.
     const wide =
@@ -129,7 +137,7 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
       pinned={
         <LiveDrawing
           {...{ maker, making, edge }}
-          sketch={making ? undefined : maker.sketch?.(form.values)}
+          sketch={making ? undefined : sketch}
           current={!!assembly}
           caption={caption()}
           wrong={!!impossible}
@@ -148,6 +156,7 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
         assembly={making?.assembly}
         {...{ records, needs }}
       />
+      {added.length > 0 && <Banner message={`Saving adds ${nameSome(added)} to the project.`} />}
       {assembly?.notices.map((notice) => (
         <Banner key={notice} message={notice} />
       ))}

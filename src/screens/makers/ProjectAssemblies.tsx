@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import type { DrawnAssembly } from '../../data/queries/assemblies';
 import type { ProjectDetail } from '../../data/queries/projects';
+import { isMeasuredInFeet } from '../../domain/assemblies';
 import { formatCount } from '../../domain/lengths';
 import { PANEL_STATUSES } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
@@ -17,7 +18,7 @@ const MOST_HEIGHT = 340;
 
 function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project: ProjectDetail }) {
   const go = useGo();
-  const { id, name, drawing, panels } = assembly;
+  const { id, kind, name, drawing, panels } = assembly;
   const pieces = useMemo(() => {
     const panelOf = keyBy(panels, (panel) => panel.piece ?? '');
     return drawing.places.flatMap(({ piece, outline }) => {
@@ -29,6 +30,7 @@ function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project:
     status,
     count: panels.filter((panel) => panel.status === status).length,
   })).filter(({ count }) => count);
+  const statuses = counts.map(({ count, status }) => `${count} ${status}`).join(', ');
   const outdated = panels.filter((panel) => panel.outdated).map(({ code }) => code);
   const marked = panels.filter(({ status }) => status === 'Marked');
   // A plan is for one roll.
@@ -73,17 +75,22 @@ function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project:
         />
       </Inline>
       <AssemblyPicture
-        name={`${name}, assembled: ${counts.map(({ count, status }) => `${count} ${status}`).join(', ')}. Its panels are listed below.`}
+        name={
+          panels.length
+            ? `${name}, assembled: ${statuses}. Its panels are listed below.`
+            : `${name}, with nothing to cut`
+        }
         {...{ drawing, pieces }}
         height={MOST_HEIGHT}
         shrinks
+        inInches={!isMeasuredInFeet(kind)}
         onTap={open}
       />
       <Inline>
         {counts.map(({ status, count }) => (
           <StatusChip key={status} status={status} count={formatCount(count)} />
         ))}
-        <Text variant="detail">Tap a panel to open it</Text>
+        {pieces.length > 0 && <Text variant="detail">Tap a panel to open it</Text>}
       </Inline>
       {outdated.length > 0 && (
         <Banner

@@ -1,9 +1,10 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { MakerSourceRecords } from '../../data/queries/assemblies';
-import type { PartCloth } from '../../domain/assemblies';
+import { clothFor, panelCutOf, type PartCloth } from '../../domain/assemblies';
 import { lengthOf, mm, type Length, type LengthEntry, type UnitSystem } from '../../domain/lengths';
 import { widthProblem } from '../../domain/validation';
-import type { Part } from '../../patterns/assembly';
+import type { Part, Piece } from '../../patterns/assembly';
+import { clothNeedsOf } from '../../patterns/clothNeeds';
 import type { Units } from '../../ui';
 import type { FieldReader } from '../common/fieldReader';
 
@@ -39,10 +40,11 @@ const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
 export function clothValuesOf(
   { stored, latest, rolls, narrowRollId }: MakerSourceRecords,
   units: Units,
+  usualWidth = USUAL_WIDTH,
 ): ClothValues {
   const body = stored?.cloths.body ?? {
     rollId: null,
-    width: latest?.cloths.body.width ?? USUAL_WIDTH[units.system],
+    width: latest?.cloths.body.width ?? usualWidth[units.system],
   };
   const clothOf = (part: Part) => stored?.cloths[part] ?? body;
   const isLikeBody = (part: Part) => isEqual(clothOf(part), body);
@@ -65,4 +67,19 @@ export function readCloths(reader: FieldReader<ClothValues>, values: ClothValues
     return { rollId: null, width };
   }
   return forEachPart(clothOf);
+}
+
+/** What the pieces that are still to be cut will reserve once they are saved. */
+export function needsOf(
+  pieces: readonly Piece[],
+  cloths: Record<Part, PartCloth>,
+  { stored, panels, rolls }: MakerSourceRecords,
+) {
+  const panelOf = new Map(panels.map((panel) => [panel.piece, panel]));
+  const toCut = pieces.filter(({ code }) => (panelOf.get(code)?.status ?? 'Marked') === 'Marked');
+  return clothNeedsOf(toCut, ({ code, part, pattern }) => {
+    const own = rolls.find(({ id }) => id === panelOf.get(code)?.rollId);
+    const now = cloths[part];
+    return stored ? clothFor(panelCutOf(pattern), own, { before: stored.cloths[part], now }) : now;
+  });
 }

@@ -16,8 +16,7 @@ const valuesOf = ({ stored, settings, units: { entryFor } }: MakerStart<CushionI
 
 type Values = ReturnType<typeof valuesOf>;
 
-function Fields({ form, made }: FieldsProps<CushionInputs, Values>) {
-  const mayTurn = made?.ok === false && made.fields.includes('platesAcross');
+function Fields({ form }: FieldsProps<CushionInputs, Values>) {
   return (
     <>
       <Columns>
@@ -28,10 +27,7 @@ function Fields({ form, made }: FieldsProps<CushionInputs, Values>) {
         <LengthField {...form.field('thickness')} kind="size" />
         <NumberField {...form.field('count')} whole />
       </Columns>
-      <More
-        hint="Seam allowance, and which way the plates lie"
-        forceOpen={mayTurn || !!form.errorOf('seamAllowance')}
-      >
+      <More hint="Seam allowance, and which way the plates lie" forceOpen={!!form.errorOf('seamAllowance')}>
         <LengthField {...form.field('seamAllowance')} kind="allowance" />
         <Toggle {...form.field('platesAcross')} hint="A stripe then runs from front to back" />
       </More>

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { PanelDetail } from '../../data/queries/panels';
 import type { Project } from '../../data/schema';
+import type { Length, UnitSystem } from '../../domain/lengths';
 import type { ProjectType, Settings } from '../../domain/records';
 import type { Point } from '../../geometry';
 import type { Assembly, AssemblyDrawing, Impossible, Maker, Setting } from '../../patterns/assembly';
@@ -54,6 +55,8 @@ export interface MakerForm<Inputs, Values extends object> {
   /** It is offered first in projects of these types. */
   suits: readonly ProjectType[];
   make: Maker<Inputs>;
+  /** The width that its cloth usually has, if that is not the width of canvas. */
+  usualWidth?: Record<UnitSystem, Length>;
 
   /** Every field that the form can have. An `Impossible` names its fields by these keys, or through `fieldOf`. */
   labels: Record<keyof Values & string, string>;
@@ -63,7 +66,7 @@ export interface MakerForm<Inputs, Values extends object> {
   read: (reader: FieldReader<Values>, values: Values, start: MakerStart<Inputs>) => Inputs;
   Fields: ComponentType<FieldsProps<Inputs, Values>>;
 
-  /** Drawn until the measurements make something. A dimension of no length shows only its name. */
+  /** Drawn until the measurements make something, and again if it changes. A dimension of no length shows only its name. */
   sketch?: (values: Values) => AssemblyDrawing;
   /** Other ways to see it, offered beside the plan. */
   views?: { label: string; View: ComponentType<Making<Inputs> & { width: number; height: number }> }[];

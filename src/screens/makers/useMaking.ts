@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { Assembly, Impossible, Setting } from '../../patterns/assembly';
+import type { Assembly, AssemblyDrawing, Impossible, Setting } from '../../patterns/assembly';
 import type { AnyMaker, Making } from './maker';
 
 /** A large sail takes longer to make than a key takes to press, so making waits for a pause in the typing. */
@@ -11,10 +12,10 @@ interface Result {
 }
 
 /** Follows the inputs, which are null while a field cannot be read. */
-export function useMaking({ make }: AnyMaker, inputs: unknown, setting: Setting) {
+export function useMaking({ make }: AnyMaker, inputs: unknown, setting: Setting, sketch?: AssemblyDrawing) {
   const key = inputs === null ? null : JSON.stringify([inputs, setting]);
   const [result, setResult] = useState<Result | null>(null);
-  const [making, setMaking] = useState<Making<unknown>>();
+  const [latest, setLatest] = useState<{ making: Making<unknown>; sketch?: AssemblyDrawing }>();
 
   /** What the inputs make at this moment, however lately they were typed. */
   const makeNow = () => (result && result.key === key ? result.made : make(inputs, setting));
@@ -22,7 +23,7 @@ export function useMaking({ make }: AnyMaker, inputs: unknown, setting: Setting)
   const follow = useEffectEvent((key: string) => {
     const made = makeNow();
     setResult({ key, made });
-    if (made.ok) setMaking({ inputs, setting, assembly: made });
+    if (made.ok) setLatest({ making: { inputs, setting, assembly: made }, sketch });
   });
   const [openedWith] = useState(key);
   useEffect(() => {
@@ -34,7 +35,10 @@ export function useMaking({ make }: AnyMaker, inputs: unknown, setting: Setting)
   return {
     makeNow,
     made: key === null ? null : (result?.made ?? null),
-    /** The latest inputs that made something. Their drawing stays up while a field is being retyped. */
-    making,
+    /**
+     * The latest inputs that made something. Their drawing stays up while a field is being retyped, but not once
+     * the form is for another shape.
+     */
+    making: isEqual(latest?.sketch, sketch) ? latest?.making : undefined,
   };
 }

@@ -36,7 +36,7 @@ interface AssemblyPictureProps {
   height: number;
   /** Takes only as much of `height` as the drawing needs. */
   shrinks?: boolean;
-  /** Keeps imperial lengths in inches, however long they are. */
+  /** Gives imperial lengths in inches alone, rather than in feet and inches. */
   inInches?: boolean;
   faded?: boolean;
   /** A line to pick out, such as the edge that is being changed. */

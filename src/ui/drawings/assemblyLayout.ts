@@ -1,4 +1,4 @@
-import { formatEdge, formatMillimetres, formatSize, lengthOf, type UnitSystem } from '../../domain/lengths';
+import { formatEdge, formatMillimetres, formatSize, type UnitSystem } from '../../domain/lengths';
 import type { PanelStatus } from '../../domain/records';
 import { boundsOf, distance, type Outline, type Point } from '../../geometry';
 import { distanceToLine, isInside } from '../../geometry/nearness';
@@ -28,8 +28,6 @@ const MARGIN = 28;
 const DIMENSION_OFFSET = { line: 6, words: 16 };
 const ASIDE = 10;
 const MOST_LABELLED = 80;
-/** A drawing with anything longer than this is figured in feet and inches. */
-const LONGEST_IN_INCHES = lengthOf(10, 'ft');
 
 export const pathOf = (line: readonly Point[], closed = false) =>
   line.length
@@ -116,12 +114,13 @@ export function layOut(
     keep(write(places.map((at) => ({ text, at, degrees: 0, strong: true }))));
   }
 
-  const inFeet = !frame.inInches && drawing.dimensions.some(({ length }) => length > LONGEST_IN_INCHES);
   const dimensionLines = drawing.dimensions.flatMap(({ length, name, ...ends }) => {
     const [from, to] = [toFrame(ends.from), toFrame(ends.to)];
     if (!distance(from, to)) return [];
     const figure =
-      system === 'metric' ? formatMillimetres(length) : (inFeet ? formatEdge : formatSize)(length, system);
+      system === 'metric'
+        ? formatMillimetres(length)
+        : (frame.inInches ? formatSize : formatEdge)(length, system);
     const texts = !length ? [name ?? ''] : name ? [`${name}: ${figure}`, figure] : [figure];
     // The frame is the drawing upside down, so its right is the drawing's left.
     const out = rightOf(directionOf(to, from));
@@ -142,17 +141,19 @@ export function layOut(
 
   // The first run of pieces, such as Cloth 1 onwards, can go by their numbers where there is little room.
   const stem = /^(.*\D)\d+$/.exec(pieces[0]?.label ?? '')?.[1];
+  const guides = drawing.guides.map((guide) => guide.map(toFrame));
   const placed = pieces.map((piece, index): DrawnPiece & { markAt?: Point } => {
     const outline = piece.outline.map(toFrame);
     if (!piece.label || index >= MOST_LABELLED) return { ...piece, outline };
     const { places, degrees } = placesIn(outline);
     const holds = ([x, y]: Point) =>
       [-1, 1].every((way) => isInside([x + 5 * way, y], outline) && isInside([x, y + 5 * way], outline));
-    const tryToWrite = (text: string, slopes = [0]) =>
-      write(
-        slopes.flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true }))),
-        holds,
-      );
+    const clearsGuides = (point: Point) =>
+      holds(point) && guides.every((guide) => distanceToLine(point, guide) > TYPE_SIZE / 2);
+    const tryToWrite = (text: string, slopes = [0]) => {
+      const choices = slopes.flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true })));
+      return write(choices, clearsGuides) ?? write(choices, holds);
+    };
     const number = stem && piece.label.startsWith(stem) && piece.label.slice(stem.length);
     // A status's mark takes the room of two letters before the code, or stands alone where no code will fit.
     const room = piece.status ? '  ' : '';

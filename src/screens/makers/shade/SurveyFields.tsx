@@ -31,6 +31,7 @@ export function SurveyFields({ form, inputs }: FieldsProps<ShadeInputs, Values>)
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the site measure
   const survey = useMemo(() => inputs && checkSurvey(inputs, system), [key, system]);
   const doubted = survey?.ok === false ? survey.fields.map((input) => fieldOf(input, values)) : [];
+  const doubt = survey?.ok === false && survey.headline ? 'Does not close' : 'Check this';
 
   /** The verdict is too long for half a line, so it stands beneath the fields, and they only point to it. */
   const fieldsFor = (group: 'distance' | 'height', names: string[]) =>
@@ -40,7 +41,7 @@ export function SurveyFields({ form, inputs }: FieldsProps<ShadeInputs, Values>)
           const name = pair[column];
           if (!name) return <View key="none" />;
           const field = `${group}_${name}` as const;
-          const error = doubted.includes(field) ? 'Check this' : survey ? undefined : form.errorOf(field);
+          const error = doubted.includes(field) ? doubt : survey ? undefined : form.errorOf(field);
           return <LengthField key={name} {...form.field(field)} kind="edge" error={error} />;
         })}
       </Columns>

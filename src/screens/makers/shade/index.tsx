@@ -1,3 +1,4 @@
+import { lengthOf, mm } from '../../../domain/lengths';
 import { shadeDrawing } from '../../../files/shadeDrawing';
 import type { Point } from '../../../geometry';
 import type { AssemblyDrawing } from '../../../patterns/assembly';
@@ -109,6 +110,7 @@ export const shadeMaker = defineMaker<ShadeInputs, Values>({
   about: 'Cloths, patches and webbing from a site measure',
   suits: ['Shade sail', 'Awning'],
   make: makeShadeSail,
+  usualWidth: { metric: mm(3000), imperial: lengthOf(118, 'in') },
   labels: LABELS,
   fieldOf,
   valuesOf,
