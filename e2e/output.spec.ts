@@ -23,6 +23,7 @@ async function exported(page, button) {
 
 async function pagesOf(paper, name) {
   const pdf = await paper.pdf({ format: 'Letter' });
+  await paper.close();
   await keep(name, pdf);
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
@@ -49,6 +50,7 @@ test('a plan is plotted and labelled with the cut sheet’s numbers, and its DXF
   const numbers = rows
     .map((row) => /(\d+): (.+?) {2}/.exec(row))
     .map(([, number, code]) => [code, `#${number}`]);
+  await sheet.close();
   expect(numbers.length).toBeGreaterThan(1);
   expect(loaded.filter((url) => /\/(Output|pdfs)-/.test(url))).toEqual([]);
 
