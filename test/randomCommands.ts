@@ -56,7 +56,18 @@ export function randomCommand({ native }, random, undoTokens = []) {
     assemblyDraft({ projectId, pieces: pieces(), rollId: oneOf([roll.id, roll.id, null]), ...changes }),
   ];
 
+  const flawId = oneOf(ids('select id from flaws order by id'));
+  const flaw = () => ({
+    along: lengthUpTo(roll.remaining_length_mm),
+    length: lengthUpTo(300, 1),
+    across: lengthUpTo(700),
+    width: lengthUpTo(200, 1),
+    note: null,
+  });
+
   const weighted = [
+    [2, () => ['addFlaw', roll.id, flaw()]],
+    [flawId ? 1 : 0, () => ['removeFlaw', flawId]],
     [3, () => saving({ replaces: oneOf([undefined, some('Marked')[0]]) })],
     [assembly ? 6 : 0, () => saving(assembly)],
     [assembly ? 1 : 0, () => ['deleteAssembly', assembly.id]],

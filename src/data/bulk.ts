@@ -21,7 +21,7 @@ const pack = (rows: readonly object[], fields: Fields) =>
   JSON.stringify(
     rows.map((row) =>
       fields.map(([field, column]) => {
-        const value = (row as Record<string, unknown>)[field] ?? null;
+        const value = (row as Record<string, unknown>)[field] ?? column.default ?? null;
         return value === null ? null : column.mapToDriverValue(value);
       }),
     ),

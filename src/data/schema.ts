@@ -10,11 +10,13 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 import type { PartCloth, Remake } from '../domain/assemblies';
-import { toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
+import { NOTHING, toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
 import {
   ENTRY_REASONS,
   MATERIALS,
   PANEL_STATUSES,
+  PIECE_STATES,
+  PLAN_STATES,
   PRICE_UNITS,
   PROJECT_STATUSES,
   PROJECT_TYPES,
@@ -23,7 +25,7 @@ import {
 } from '../domain/records';
 import type { Shape } from '../domain/shape';
 import { LIMITS } from '../domain/validation';
-import type { Point } from '../geometry';
+import type { Outline, Point } from '../geometry';
 import type { AssemblyDrawing, Part } from '../patterns/assembly';
 
 const rule = (name: string, condition: string) => check(name, sql.raw(condition));
@@ -120,6 +122,8 @@ export const rolls = sqliteTable(
     widthMm: nearestMm('width'),
     originalLengthMm: nearestMm('original_length'),
     remainingLengthMm: nearestMm('remaining_length'),
+    /** How far along the cloth the free end has come. Cuts, uses and reverts move it, and recounts do not. */
+    freeEnd: lengthIn('free_end').notNull().default(NOTHING),
   },
   (t) => [
     index('rolls_listed').on(t.archivedAt, t.material, t.isOffcut, t.sortKey),
@@ -135,6 +139,26 @@ export const rolls = sqliteTable(
     withinMm('width', 1, LIMITS.width),
     withinMm('original_length', 1, LIMITS.longestRoll),
     between('remaining_length_nm', 0, 'original_length_nm'),
+  ],
+);
+
+/** A rectangle of bad cloth. It is kept once it has been cut away, since a revert may bring it back. */
+export const flaws = sqliteTable(
+  'flaws',
+  {
+    id: id(),
+    rollId: belongsTo('roll_id', () => rolls.id),
+    /** Measured as the roll's `freeEnd` is. */
+    along: lengthIn('along').notNull(),
+    length: lengthIn('length').notNull(),
+    /** From the near edge. */
+    across: lengthIn('across').notNull(),
+    width: lengthIn('width').notNull(),
+    note: text('note'),
+  },
+  (t) => [
+    index('flaws_by_roll').on(t.rollId, t.along),
+    rule('has_size', 'length_nm > 0 and width_nm > 0 and across_nm >= 0'),
   ],
 );
 
@@ -264,6 +288,8 @@ export const cuts = sqliteTable(
     dyeLot: text('dye_lot'),
     /** A job that had a share in one of these batches has used this cloth already. */
     withinBatches: batchList(),
+    /** What a plan's piece took from the roll. Its `length` is its share, by area, of all that the plan has taken. */
+    entryLength: lengthIn('entry_length'),
   },
   (t) => [
     index('cuts_by_project').on(t.projectId, t.rollId),
@@ -321,29 +347,67 @@ export const plans = sqliteTable(
     gap: lengthIn('gap').notNull(),
     margin: lengthIn('margin').notNull(),
     straightCuts: flag('straight_cuts'),
+    /** The panels that it was made for. Spoiled pieces are not counted. */
     pieceCount: whole('piece_count'),
     stale: flag('stale'),
     /** Why it is stale, where its panels and roll do not show that. */
     staleNote: text('stale_note'),
     createdAt: whole('created_at'),
+    state: text('state', { enum: PLAN_STATES }).notNull().default('waiting'),
+    /** What it has taken from the roll so far, and what that cost. */
+    charged: lengthIn('charged').notNull().default(NOTHING),
+    costMillicents: integer('cost_millicents'),
+    /** Once started: where it begins, measured as the roll's `freeEnd` is, and the batch that its cuts share. */
+    start: lengthIn('start'),
+    batchId: text('batch_id'),
+    /** Written by every change to what it has cut, so that an older change can no longer be undone. */
+    workedAt: integer('worked_at'),
   },
-  (t) => [index('plans_by_roll').on(t.rollId), rule('length_positive', 'length_nm > 0')],
+  (t) => [
+    index('plans_by_roll').on(t.rollId),
+    index('plans_by_batch').on(t.batchId).where(known('batch_id')),
+    rule('length_positive', 'length_nm > 0'),
+  ],
 );
 
 export const planPieces = sqliteTable(
   'plan_pieces',
   {
-    /** The panel's id, so that a panel is in one plan at most. */
-    id: id().references(() => panels.id, { onDelete: 'cascade' }),
+    /**
+     * The panel's id, so that a panel is in one plan at most. It is no foreign key, since a cut piece outlives its
+     * panel. A spoiled piece has an id of its own.
+     */
+    id: id(),
     planId: belongsTo('plan_id', () => plans.id),
     along: lengthIn('along').notNull(),
     across: lengthIn('across').notNull(),
     rotation: whole('rotation').$type<0 | 90 | 180 | 270>(),
+    /** Its part of what the plan still reserves. */
     share: lengthIn('share').notNull(),
     /** The panel as it was planned. The plan goes stale when the two differ. */
     plannedAs: text('planned_as').notNull(),
+    /** Counts from 1 along the roll. A replacement takes the next number. */
+    number: whole('number'),
+    state: text('state', { enum: PIECE_STATES }).notNull(),
+    /** As drawn, before it is turned and moved into place. */
+    cutLine: text('cut_line', { mode: 'json' }).notNull().$type<Outline>(),
+    areaMm2: whole('area_mm2'),
+    /** How far into the plan the roll is charged once this piece is cut. */
+    reach: lengthIn('reach').notNull(),
+    /** The order of cutting. Pieces that were cut together have the same turn. */
+    turn: integer('turn'),
+    cutId: text('cut_id'),
+    /** Shown when the piece has no panel any more. */
+    code: text('code').notNull(),
+    projectId: text('project_id').notNull(),
+    projectName: text('project_name').notNull(),
   },
-  (t) => [index('pieces_by_plan').on(t.planId), rule('rotation_known', 'rotation in (0, 90, 180, 270)')],
+  (t) => [
+    index('pieces_by_plan').on(t.planId),
+    rule('rotation_known', 'rotation in (0, 90, 180, 270)'),
+    oneOf('state', PIECE_STATES),
+    rule('turn_when_cut', "(turn is null) = (state = 'waiting')"),
+  ],
 );
 
 export const settings = sqliteTable(
@@ -388,3 +452,5 @@ export type Panel = typeof panels.$inferSelect;
 export type Entry = typeof entries.$inferSelect;
 export type Cut = typeof cuts.$inferSelect;
 export type Reservation = typeof reservations.$inferSelect;
+export type Plan = typeof plans.$inferSelect;
+export type Piece = typeof planPieces.$inferSelect;

@@ -7,24 +7,13 @@ import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
 import { prepared, type Param } from './prepared';
 import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
+import { changed, settlePlans } from './settlePlans';
 import { warnOfShortfalls } from './shortfalls';
 import type { Transaction } from './transaction';
 
 // After every command, plans and reservations are brought into line with the rows that it changed.
 
 export const reservationId = (rollId: string, projectId: string) => `${rollId}/${projectId}`;
-
-/** Everything about a panel that a plan depends on. */
-export const PLANNED_AS = sql<string>`json_array(panels.width_nm, panels.length_nm, panels.seam_allowance_nm,
-  panels.status, panels.roll_id, panels.free_to_turn, panels.shape)`;
-
-const changed = (table: string) => sql.raw(`from journal where step = 0 and tbl = '${table}'`);
-
-const TOUCHED_PLANS = sql`
-  select plan_id from plan_pieces where id in (select id ${changed('panels')})
-  union select was ->> 'plan_id' ${changed('plan_pieces')}
-  union select id ${changed('plans')}
-  union select id from plans where roll_id in (select id ${changed('rolls')})`;
 
 const TOUCHED_PROJECTS = sql`
   select project_id from (
@@ -37,17 +26,6 @@ const TOUCHED_PROJECTS = sql`
     union select project_id from reservations where roll_id in
       (select id ${changed('rolls')} and was ->> 'width_nm' <> now ->> 'width_nm')
   ) where project_id is not null`;
-
-async function settlePlans(db: Db): Promise<void> {
-  await db.run(sql`
-    update plans set stale = 1 where id in (${TOUCHED_PLANS}) and not stale and (
-      (roll_width_nm, one_way) <> (select width_nm, one_way from rolls where rolls.id = plans.roll_id)
-      or piece_count <> (select count(*) from plan_pieces join panels on panels.id = plan_pieces.id
-                         where plan_id = plans.id and planned_as = ${PLANNED_AS}))`);
-  await db.run(sql`
-    delete from plans where id in (select was ->> 'plan_id' ${changed('plan_pieces')})
-      and not exists (select 1 from plan_pieces where plan_id = plans.id)`);
-}
 
 const sizesWaiting = prepared(
   (db, projectIds: Param<readonly string[]>, leaving: Param<readonly string[]>) => {
@@ -112,7 +90,10 @@ export const storedReservations = prepared((db, projectIds: Param<readonly strin
       open: sql<number>`${projects.status} <> 'Sewn'`,
       hasCut: sql<number>`exists (select 1 from cuts indexed by cuts_by_project
         where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id)`,
-      used: sql<Length>`iif(hold_nm, (select total(length_nm) from cuts indexed by cuts_by_project
+      // Of a plan that was started before the hold, only what has left the roll since then counts.
+      used: sql<Length>`iif(hold_nm, (select total(iif(entry_length_nm is not null and exists (select 1 from cuts as earlier
+          where earlier.batch_id = cuts.batch_id and earlier.entry_no <= hold_after_entry), entry_length_nm, length_nm))
+        from cuts indexed by cuts_by_project
         where cuts.project_id = reservations.project_id and cuts.roll_id = reservations.roll_id
           and cuts.entry_no > hold_after_entry), 0)`,
     })
@@ -139,7 +120,7 @@ export async function settleReservations(
     needs.delete(stored.id);
     const row = { ...stored, ...reservedFor(need ?? NOTHING, stored.hold, used) };
     // A claim that has been cut stays, at 0, since reverting a cut gives back its place and its hold.
-    if (!open || (!need && !stored.hold && !hasCut)) released.push(stored.id);
+    if (!open || (need === undefined && !stored.hold && !hasCut)) released.push(stored.id);
     else if (!isEqual(row, stored)) changes.push({ row, was: stored.reserved, isNew: false });
   }
   for (const { need, ...ids } of needs.values()) {

@@ -1,14 +1,16 @@
-import { eq, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { toMm } from '../domain/lengths';
 import { problemOf } from '../domain/plans/cutOrder';
 import { boundsOf, placeBounds } from '../geometry';
 import { checkLayout } from '../planner/check';
 import type { Db } from './connection';
 import { exactLengths } from './migrations/exactLengths';
+import { numberedPieces } from './migrations/numberedPieces';
 import { damageIn, jobsThatMayReserve, rulesIn, wrongReservations } from './queries/check';
 import { piecesOfPlan } from './queries/plans';
 import { plans } from './schema';
 import { settleReservations } from './settle';
+import { IS_OPEN } from './settlePlans';
 
 // Upgrades records that are in use. A new database needs only the scripts, so start-up does not load this.
 
@@ -22,9 +24,10 @@ interface Upgrade {
 export type Step = (upgrade: Upgrade, runScript: () => Promise<void>) => Promise<void>;
 
 /** By the schema version that each one leads to. */
-const STEPS: Record<number, Step> = { 4: exactLengths };
+const STEPS: Record<number, Step> = { 4: exactLengths, 6: numberedPieces };
 
 const FIRST_IN_NANOMETRES = 4;
+const FIRST_WITH_CUT_PLANS = 6;
 
 /** Schema 3 stored the pieces' places to the micrometre. */
 const PLACE_ERROR_MM = 0.002;
@@ -51,14 +54,18 @@ async function surveyOf(db: Db, version: number) {
   const breaches: Record<string, number> = {
     'Links between records are broken': (await db.all(sql`pragma foreign_key_check`)).length,
   };
-  for (const { breach, find } of rulesIn(unit)) breaches[breach] = (await db.all(sql.raw(find))).length;
+  const rules = rulesIn(unit, version < FIRST_WITH_CUT_PLANS ? `cuts.length_${unit}` : undefined);
+  for (const { breach, find } of rules) breaches[breach] = (await db.all(sql.raw(find))).length;
   const [entries] = await db.get<[number]>(sql`select count(*) from yardage_adjustments`);
   return { totals, breaches, entries };
 }
 
 /** A plan whose pieces no longer lie clear of each other, at their new sizes, is out of date. */
 async function recheckPlans(db: Db): Promise<void> {
-  for (const plan of await db.select().from(plans).where(not(plans.stale))) {
+  for (const plan of await db
+    .select()
+    .from(plans)
+    .where(and(IS_OPEN, not(plans.stale)))) {
     const panels = await piecesOfPlan(db, plan.id);
     const problem = problemOf({
       panels,

@@ -15,6 +15,9 @@ export const PROJECT_TYPES = [
 export const SAIL_TYPES: readonly ProjectType[] = ['Mainsail', 'Jib', 'Genoa', 'Spinnaker'];
 export const PROJECT_STATUSES = ['Lofted', 'Measured', 'Sewn'] as const;
 export const PANEL_STATUSES = ['Marked', 'Cut', 'Sewn'] as const;
+/** A plan is `started` by its first piece. One that is given up after that is `dropped`. */
+export const PLAN_STATES = ['waiting', 'started', 'cut', 'dropped'] as const;
+export const PIECE_STATES = ['waiting', 'cut', 'spoiled'] as const;
 export const MATERIALS = ['Dacron', 'Sunbrella', 'Laminate', 'Nylon', 'Mesh', 'Other'] as const;
 export const ENTRY_REASONS = ['Cut', 'Revert', 'Manual'] as const;
 /** `sm oz` is the sailmaker's ounce, per 28.5 × 36 in. */

@@ -1,4 +1,5 @@
 import { cutLength, cutWidth } from './calculators';
+import { clearStart, type Flaw } from './flaws';
 import { longer, NOTHING, plus, shorter, totalOf, type Length } from './lengths';
 import type { PanelSize } from './records';
 
@@ -40,11 +41,19 @@ export function layRows<Panel extends PanelSize>(panels: readonly Panel[], rollW
 
 export const lengthOfRows = (rows: readonly Row<unknown>[]) => totalOf(rows, (row) => row.length);
 
-/** Where each panel of the rows starts, along the roll and across it. */
-export function placesInRows<Panel extends PanelSize>(rows: readonly Row<Panel>[]) {
+/** Where each panel of the rows starts, along the roll and across it. A row that would lie on a flaw starts past it. */
+export function placesInRows<Panel extends PanelSize>(
+  rows: readonly Row<Panel>[],
+  flaws: readonly Flaw[] = [],
+) {
   const places = new Map<Panel, { along: Length; across: Length }>();
   let along = NOTHING;
   for (const row of rows) {
+    along = clearStart(
+      flaws.filter((flaw) => flaw.across < row.width),
+      row.length,
+      along,
+    );
     let across = NOTHING;
     for (const panel of row.panels) {
       places.set(panel, { along, across });
@@ -52,5 +61,5 @@ export function placesInRows<Panel extends PanelSize>(rows: readonly Row<Panel>[
     }
     along = plus(along, row.length);
   }
-  return places;
+  return { places, length: along };
 }

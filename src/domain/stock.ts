@@ -42,6 +42,8 @@ export function availability(line: readonly Claim[], remaining: Length): Availab
 /** A length that is about to leave a roll. Cloth for no job, such as a repair, is last in line. */
 export interface Take {
   projectId: string | null;
+  /** A plan is one claim for all these jobs, and stands where the first of them does. */
+  sharedBy?: readonly string[];
   length: Length;
 }
 
@@ -50,7 +52,7 @@ export function jobsLeftShort(line: readonly Claim[], remaining: Length, takes: 
   let left = remaining;
   let behind = takes;
   return line.flatMap(({ projectId, projectName, reserved }) => {
-    behind = behind.filter((take) => take.projectId !== projectId);
+    behind = behind.filter((take) => take.projectId !== projectId && !take.sharedBy?.includes(projectId));
     const taken = totalOf(behind, (take) => take.length);
     const [before, short] = [excess(reserved, left), excess(reserved, excess(left, taken))];
     left = excess(left, reserved);

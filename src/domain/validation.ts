@@ -1,5 +1,6 @@
 import { isDay } from './days';
-import { formatLength, formatMillimetres, formatStock, mm, toMm } from './lengths';
+import type { Flaw } from './flaws';
+import { formatLength, formatMillimetres, formatSize, formatStock, mm, plus, toMm } from './lengths';
 import type { Length, LengthKind, UnitSystem } from './lengths';
 import type { PanelDraft, PanelSize, ProjectDraft, RollDraft, Settings } from './records';
 import { isDrawn, outlineOf } from './shape';
@@ -180,3 +181,24 @@ export const offcutProblems = (
     width: widthProblem(offcut.width, system),
     length: panelLengthProblem(offcut.length, system),
   });
+
+export function flawProblems(
+  flaw: Flaw & { note: string | null },
+  roll: Pick<RollDraft, 'width' | 'remainingLength'>,
+  system: UnitSystem,
+) {
+  const [width, left] = [formatSize(roll.width, system, 'down'), formatStock(roll.remainingLength, system)];
+  const tooWide = nearestMm(plus(flaw.across, flaw.width)) > nearestMm(roll.width);
+  return found<typeof flaw>({
+    along:
+      flaw.along >= 0 && flaw.along < roll.remainingLength
+        ? undefined
+        : `Must be within the ${left} that is left`,
+    length: panelLengthProblem(flaw.length, system),
+    across: flaw.across >= 0 && flaw.across < roll.width ? undefined : `The roll is only ${width} wide`,
+    width:
+      widthProblem(flaw.width, system) ??
+      (tooWide && flaw.across < roll.width ? `Runs past the far edge: the roll is ${width} wide` : undefined),
+    note: textProblem(flaw.note, LIMITS.line),
+  });
+}

@@ -45,6 +45,8 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     projectPage: [{}, EVERYTHING],
     recentWaste: [rollId],
     rollDetail: [rollId],
+    rollFlaws: [rollId],
+    rollPlans: [rollId],
     rollPage: [{}, EVERYTHING],
     rollsToMakeFrom: [[rollId], projectId, []],
     rollsToPlan: [marked],

@@ -55,7 +55,7 @@ async function runWithFaults(loft, attempt) {
 }
 
 describe('a fault at any statement leaves the records as they were', () => {
-  const OF_PLANS = ['cutPlan', 'deletePlan'];
+  const OF_PLANS = ['cutPlan', 'deletePlan', 'cutPiece', 'uncutPiece', 'spoilPiece'];
 
   test(
     'in every command',
@@ -86,7 +86,12 @@ describe('a fault at any statement leaves the records as they were', () => {
     await loft.addPanels(projectId, 4, { width: mm(700), rollId });
     const { save } = await layOut(loft, { projectId }, rollId);
     const [planId] = (await runWithFaults(loft, () => save({ confirm: true }))).value;
-    await runWithFaults(loft, () => loft.must(name, planId));
+    await runWithFaults(loft, () => loft.must('cutPiece', planId, 1));
+    if (name === 'uncutPiece') await loft.must('cutPiece', planId, 3);
+    await runWithFaults(loft, () => loft.must(name, planId, ...(name.endsWith('Piece') ? [3] : [])));
+    if (name !== 'deletePlan' && name !== 'cutPlan') await loft.must('cutPlan', planId);
+    const takenMm = { deletePlan: 2000, spoilPiece: 6000 }[name] ?? 4000;
+    expect((await loft.roll(rollId)).remainingLength).toBe(mm(10_000 - takenMm));
   });
 
   test('in an import too long for one statement', async () => {

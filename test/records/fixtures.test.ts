@@ -53,6 +53,18 @@ async function writeFixtures() {
   });
   await loft.must('recordUse', offcut.value, mm(900), 'Repair');
   await loft.must('deleteRoll', offcut.value);
+  const [jobId, flawedId] = [await loft.addProject({ name: 'Part-cut' }), await loft.addRoll()];
+  await loft.must('addFlaw', flawedId, {
+    along: mm(500),
+    length: mm(100),
+    across: 0,
+    width: mm(50),
+    note: 'Snag',
+  });
+  await loft.addPanels(jobId, 4, { rollId: flawedId, width: mm(700) });
+  const planId = await plan(loft, { projectId: jobId }, flawedId);
+  await loft.must('spoilPiece', planId, 1);
+  await loft.must('cutPiece', planId, 2);
   await loft.database.close();
   await phone.start();
   fs.writeFileSync(pathOf(SCHEMA_VERSION, 'sailloft'), (await phone.backUp()).bytes, { flag: 'wx' });

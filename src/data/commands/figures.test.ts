@@ -358,8 +358,10 @@ test('undoing a revert that put nothing back writes the balance that the roll ha
   const loft = await withRoll();
   const ids = await loft.add(1);
   await loft.must('cutPanels', ids);
+  const { batchId } = await loft.panel(ids[0]);
+  await loft.must('keepOffcut', loft.rollId, { label: 'Strip', width: mm(100), length: metres(2), batchId });
   await loft.must('adjustYardage', loft.rollId, metres(9), 'Recount');
-  const { undoToken } = await loft.answering(['included'], 'revertCuts', ids);
+  const { undoToken } = await loft.answering(['included', 'keep'], 'revertCuts', ids);
   await loft.must('recordUse', loft.rollId, metres(3), 'Repair');
   await loft.must('undo', undoToken);
   expect((await loft.statement(loft.rollId)).at(-1)).toMatchObject({ delta: 0, balance: metres(6) });

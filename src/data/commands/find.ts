@@ -6,7 +6,7 @@ import { among } from '../bulk';
 import { prepared, type Param } from '../prepared';
 import { projectById } from '../queries/projects';
 import { rollsById } from '../queries/rolls';
-import { panels, projects, type Project, type Roll } from '../schema';
+import { panels, plans, projects, type Plan, type Project, type Roll } from '../schema';
 import { refuse, type Transaction } from '../transaction';
 
 // A screen may be out of date, so a command starts by reading what is stored now.
@@ -23,6 +23,11 @@ export async function findRoll({ db }: Transaction, id: string): Promise<Roll> {
 export async function findOpenRoll(tx: Transaction, id: string): Promise<Roll> {
   const roll = await findRoll(tx, id);
   return roll.archivedAt === null ? roll : refuse(`${roll.label} is archived`);
+}
+
+export async function findPlan({ db }: Transaction, id: string): Promise<Plan> {
+  const [plan] = await db.select().from(plans).where(eq(plans.id, id));
+  return plan ?? refuse('That plan has been deleted');
 }
 
 const panelsById = prepared((db, ids: Param<readonly string[]>) =>

@@ -1,10 +1,12 @@
 export { deleteAssembly, saveAssembly } from './assemblies';
-export { cutPanels, cutPlan } from './cutting';
+export { cutPanels } from './cutting';
+export { addFlaw, removeFlaw } from './flaws';
 export { keepOffcut } from './offcuts';
 export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';
+export { cutPiece, cutPlan } from './pieces';
 export { deletePlan } from './plans';
 export { addProject, deleteProject, duplicateProject, setProjectStatus, updateProject } from './projects';
-export { recutPanels, revertCuts } from './reverting';
+export { recutPanels, revertCuts, spoilPiece, uncutPiece } from './reverting';
 export { addRolls, deleteRoll, setArchived, updateRoll } from './rolls';
 export { changeSettings } from './settings';
 export { undo } from './undo';

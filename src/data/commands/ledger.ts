@@ -1,5 +1,14 @@
 import { eq, max, sql, type SQL } from 'drizzle-orm';
-import { formatAllowance, formatNeed, formatStock, NOTHING, plus, type Length } from '../../domain/lengths';
+import {
+  formatAllowance,
+  formatNeed,
+  formatStock,
+  minus,
+  NOTHING,
+  plus,
+  totalOf,
+  type Length,
+} from '../../domain/lengths';
 import type { Choice } from '../../domain/outcome';
 import type { EntryReason } from '../../domain/records';
 import { isLow, isSliver, jobsLeftShort, NOT_ENOUGH, type Take } from '../../domain/stock';
@@ -13,6 +22,8 @@ export interface Posting {
   reason: EntryReason;
   change: Length;
   originalChange?: Length;
+  /** The cloth that really comes off the free end, or goes back on it, where that is not `change`. */
+  atFreeEnd?: Length;
   note?: string | null;
   panel?: { id: string; code: string; projectName: string };
 }
@@ -52,8 +63,12 @@ export async function post(tx: Transaction, roll: Roll, postings: readonly Posti
     };
   });
   await insertAll(tx.db, entries, written);
-  await tx.db.update(rolls).set({ originalLength, remainingLength }).where(eq(rolls.id, roll.id));
-  return { roll: { ...roll, originalLength, remainingLength }, firstEntryNo };
+  const freeEnd = minus(
+    roll.freeEnd,
+    totalOf(postings, ({ change, atFreeEnd = change }) => atFreeEnd),
+  );
+  await tx.db.update(rolls).set({ originalLength, remainingLength, freeEnd }).where(eq(rolls.id, roll.id));
+  return { roll: { ...roll, originalLength, remainingLength, freeEnd }, firstEntryNo };
 }
 
 /** Entries are never taken back. For an undo, each one that `entryIds` selects gets its opposite, last first. */

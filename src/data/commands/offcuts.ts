@@ -1,8 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { formatSize, formatSizes, type Length } from '../../domain/lengths';
 import { tidyLine } from '../../domain/text';
 import { offcutProblems } from '../../domain/validation';
 import { freeLabel } from '../queries/offcuts';
-import { rolls } from '../schema';
+import { plans, rolls } from '../schema';
 import { refuse, refuseProblems, type Command } from '../transaction';
 import { findRoll } from './find';
 import { confirmSlivers } from './ledger';
@@ -38,6 +39,7 @@ export const keepOffcut =
     const fromCutId = batchId && (await checkWaste(tx, parent, batchId, draft));
     if (batchId) confirmSlivers(tx, length);
     else await takeOff(tx, parent, length, `Kept as offcut ${offcut.label}`);
+    if (batchId) await tx.db.update(plans).set({ workedAt: tx.now }).where(eq(plans.batchId, batchId));
     await tx.db.insert(rolls).values({
       ...offcut,
       isOffcut: true,

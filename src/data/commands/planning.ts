@@ -3,7 +3,8 @@ import { keyBy, uniq } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { TOO_WIDE } from '../../domain/calculators';
-import { excess, formatNeed, formatStock, mm, totalOf, type Length } from '../../domain/lengths';
+import { excess, formatNeed, formatStock, mm, NOTHING, totalOf, type Length } from '../../domain/lengths';
+import { cutLineOf } from '../../domain/plans/cutLine';
 import { lengthTaken, problemOf, rowsLayoutOf } from '../../domain/plans/cutOrder';
 import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
 import {
@@ -13,14 +14,15 @@ import {
   type PlanCloth,
   type PlanOptions,
 } from '../../domain/plans/options';
-import { shareByArea } from '../../domain/shares';
+import { numbered } from '../../domain/plans/pieces';
 import { countOf, nameSome } from '../../domain/text';
 import { checkLayout } from '../../planner/check';
 import type { Layout } from '../../planner/types';
 import { among, insertAll, updateAll } from '../bulk';
-import { withRoom, type PanelToPlan } from '../queries/plans';
+import { flawsOnRolls } from '../queries/flaws';
+import { plansHolding, withRoom, type PanelToPlan } from '../queries/plans';
 import { panels, planPieces, plans, type Roll } from '../schema';
-import { PLANNED_AS } from '../settle';
+import { PLANNED_AS } from '../settlePlans';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findOpenRoll, findPanels, listCodes } from './find';
 import { confirmDespite, type Caution } from './ledger';
@@ -65,7 +67,10 @@ async function checkPanels(tx: Transaction, { parts, switched }: PlanDraft) {
 }
 
 async function checkPart(tx: Transaction, part: PartDraft, options: PlanOptions) {
-  const roll = await findOpenRoll(tx, part.roll.id);
+  const roll = {
+    ...(await findOpenRoll(tx, part.roll.id)),
+    flaws: await flawsOnRolls(tx.db, [part.roll.id]),
+  };
   if (layingKey(roll) !== layingKey(part.roll)) changedSince(roll.label);
   if (tooWideFor(part.panels, roll, options).length) refuse(TOO_WIDE);
   const order = { panels: part.panels, cloth: roll, options };
@@ -81,7 +86,7 @@ async function confirmShortfalls(
   panelIds: string[],
 ) {
   const { db, settings, system } = tx;
-  const cautions: Caution[] = [];
+  const cautions = await partCutCautions(tx, panelIds);
   for (const { roll: stored, length } of parts)
     for (const { room, label, otherJobs } of await withRoom(db, [stored], panelIds, settings)) {
       const short = excess(length, room);
@@ -102,13 +107,26 @@ async function leaveEarlierPlans(tx: Transaction, panelIds: string[]): Promise<v
     .delete(planPieces)
     .where(among(planPieces.id, panelIds))
     .returning({ planId: planPieces.planId });
-  const earlier = among(plans.id, uniq(left.map(({ planId }) => planId)));
-  await tx.db.delete(plans).where(
-    sql`${earlier} and not exists
-      (select 1 from plan_pieces join panels using (id) where plan_id = plans.id and status = 'Marked')`,
-  );
-  const kept = await tx.db.$count(plans, earlier);
+  if (!left.length) return;
+  const earlier = await tx.db
+    .update(plans)
+    .set({ stale: true })
+    .where(among(plans.id, uniq(left.map(({ planId }) => planId))))
+    .returning({
+      kept: sql<number>`exists (select 1 from plan_pieces join panels using (id) where plan_id = plans.id and status = 'Marked')`,
+    });
+  const kept = earlier.filter((plan) => plan.kept).length;
   if (kept) tx.warnings.push(`${countOf(kept, 'earlier plan is', 'earlier plans are')} now out of date`);
+}
+
+/** A part-cut plan has charged for the cloth under its uncut pieces, which a new plan cannot use. */
+async function partCutCautions({ db, system }: Transaction, panelIds: string[]): Promise<Caution[]> {
+  return (await plansHolding(db, panelIds))
+    .filter(({ charged }) => charged)
+    .map(({ charged }) => ({
+      title: 'This replaces a part-cut plan',
+      text: `The ${formatNeed(charged, system)} that it has taken stays taken, and the new plan starts after that.`,
+    }));
 }
 
 async function store(tx: Transaction, part: Awaited<ReturnType<typeof checkPart>>, options: PlanOptions) {
@@ -130,19 +148,21 @@ async function store(tx: Transaction, part: Awaited<ReturnType<typeof checkPart>
     panels,
     part.panels.map(({ id, freeToTurn }) => ({ id, freeToTurn, rollId: roll.id, updatedAt: tx.now })),
   );
-  const pieces = shareByArea(length, part.panels).flatMap(({ panel, share }, index) => {
-    const place = layout.placements[index];
-    if (!place) return [];
-    return {
-      id: panel.id,
-      planId,
-      along: mm(place.x),
-      across: mm(place.y),
-      rotation: place.rotation,
-      share,
-      plannedAs: '',
-    };
+  const laid = part.panels.flatMap((panel, index) => {
+    const placement = layout.placements[index];
+    return placement ? { panel, placement, cutLine: cutLineOf(panel) } : [];
   });
+  const pieces = numbered(laid, length).map(({ panel, placement, ...piece }) => ({
+    ...piece,
+    ...pick(panel, ['id', 'code', 'projectId', 'projectName']),
+    planId,
+    state: 'waiting' as const,
+    along: mm(placement.x),
+    across: mm(placement.y),
+    rotation: placement.rotation,
+    share: NOTHING,
+    plannedAs: '',
+  }));
   await insertAll(tx.db, planPieces, pieces);
   await tx.db.run(sql`update plan_pieces set planned_as =
     (select ${PLANNED_AS} from panels where panels.id = plan_pieces.id) where plan_id = ${planId}`);

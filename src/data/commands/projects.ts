@@ -136,6 +136,9 @@ export const deleteProject =
       await tx.db
         .run(sql`update ${table} set from_cut_id = other.id from cuts as own join cuts as other using (batch_id)
         where own.id = from_cut_id and own.project_id = ${id} and other.project_id <> ${id}`);
+    await tx.db.run(
+      sql`update plans set worked_at = ${tx.now} where batch_id in (select batch_id from cuts where project_id = ${id})`,
+    );
     await tx.db.delete(projects).where(eq(projects.id, id));
     tx.offerUndo(`${name} deleted`);
   };

@@ -15,6 +15,10 @@ import { post, type Posting } from './ledger';
 interface Share {
   cut: Cut;
   panel: FoundPanel;
+  /** What it took from the roll. */
+  due: Length;
+  /** Set if other pieces of its plan stay cut. They share whatever does not go back. */
+  planGoesOn: boolean;
 }
 
 /** The shares that one cut took off the roll. */
@@ -87,7 +91,8 @@ async function keptAsOffcuts(
     );
     return new Map();
   }
-  for (const batch of batches) if (byBatch[batch.id]) await leaveWithJobs(tx, batch, spanIn(batch));
+  for (const batch of batches)
+    if (byBatch[batch.id] && !batch.shares[0]?.planGoesOn) await leaveWithJobs(tx, batch, spanIn(batch));
   return new Map(batches.map((batch) => [batch, spanIn(batch)]));
 }
 
@@ -107,23 +112,28 @@ function inRecount(tx: Transaction, roll: Roll, batches: Batch[]): Batch[] {
   return answer === 'included' ? earlier : [];
 }
 
-/** Puts whole batches back on their roll, and says how much cloth that was. */
-export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Promise<string> {
+/** Puts batches back on their roll. Says how much cloth that was, and gives the length of each that is uncut again. */
+export async function putBack(tx: Transaction, roll: Roll, taken: Share[]) {
   const batches = Object.entries(groupBy(taken, ({ cut }) => cut.batchId)).map(([id, shares]): Batch => ({
     id,
     shares,
-    length: totalOf(shares, ({ cut }) => cut.length),
+    length: totalOf(shares, ({ due }) => due),
   }));
   const counted = new Set(inRecount(tx, roll, batches));
   const kept = await keptAsOffcuts(tx, roll, batches, counted);
 
+  const returned = new Map(
+    batches.map((batch) => [batch.id, minus(batch.length, kept.get(batch) ?? NOTHING)]),
+  );
+
   let [room, isFull] = [usedOf(roll), false];
   const postings = batches.flatMap((batch) => {
-    const due = counted.has(batch) ? NOTHING : minus(batch.length, kept.get(batch) ?? NOTHING);
+    const uncut = returned.get(batch.id) ?? NOTHING;
+    const due = counted.has(batch) ? NOTHING : uncut;
     const restored = shorter(due, room);
     room = minus(room, restored);
     isFull ||= restored < due;
-    const lengths = batch.shares.map(({ cut }) => cut.length);
+    const lengths = batch.shares.map((share) => share.due);
     const changes = restored === batch.length ? lengths : apportion(restored, lengths.map(BigInt));
     const whyLess = restored < due ? 'Up to the original length' : 'Less the offcut that was kept';
     const note = restored === batch.length ? null : counted.has(batch) ? 'Already in the recount' : whyLess;
@@ -132,6 +142,7 @@ export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Prom
       panel,
       note,
       change: changes[index] ?? NOTHING,
+      atFreeEnd: index ? NOTHING : uncut,
     }));
   });
   await post(tx, roll, postings);
@@ -142,5 +153,6 @@ export async function putBack(tx: Transaction, roll: Roll, taken: Share[]): Prom
     tx.warnings.push(`${roll.label} is no longer archived`);
   }
   const amount = restored ? formatStock(restored, tx.system, 'nearest') : 'Nothing';
-  return `${amount} put back on ${roll.label}${isFull ? ', which is now at its original length' : ''}`;
+  const said = `${amount} put back on ${roll.label}${isFull ? ', which is now at its original length' : ''}`;
+  return { said, returned };
 }

@@ -8,6 +8,7 @@ import { rollProblems, usedProblem } from '../../domain/validation';
 import { insertAll } from '../bulk';
 import { IS_USED } from '../queries/offcuts';
 import { entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } from '../schema';
+import { dropPlans } from '../settlePlans';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
 import { confirmSlivers, post } from './ledger';
@@ -90,7 +91,9 @@ export async function changeLengths(
   confirmSlivers(tx, originalChange && originalLength, counted?.length);
   const change = counted ? minus(counted.length, plus(roll.remainingLength, originalChange)) : NOTHING;
   const note = counted?.note ?? 'Original length changed';
-  const posted = await post(tx, roll, [{ reason: 'Manual', change, originalChange, note }]);
+  const posted = await post(tx, roll, [
+    { reason: 'Manual', change, originalChange, atFreeEnd: NOTHING, note },
+  ]);
   if (counted)
     await tx.db.update(rolls).set({ countedAtEntry: posted.firstEntryNo }).where(eq(rolls.id, roll.id));
   return posted.roll;
@@ -180,7 +183,11 @@ export const setArchived =
           ],
           'Archive',
         );
-      await tx.db.delete(plans).where(eq(plans.rollId, id));
+      const onRoll = await tx.db.select({ id: plans.id }).from(plans).where(eq(plans.rollId, id));
+      await dropPlans(
+        tx.db,
+        onRoll.map((plan) => plan.id),
+      );
       await tx.db
         .update(panels)
         .set({ rollId: null, updatedAt: tx.now })

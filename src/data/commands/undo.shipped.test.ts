@@ -5,6 +5,7 @@ import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
 import { layOut } from '../../../test/plans';
 import { randomCommand, runAnswering } from '../../../test/randomCommands';
 import { openShippedSqlite, phoneSqliteVersion } from '../../../test/shippedSqlite';
+import { mm } from '../../domain/lengths';
 import { seededRandom } from '../../planner/random';
 import { Transaction } from '../transaction';
 
@@ -67,7 +68,9 @@ describe.each([
 
     // Text that looks like JSON or a number, and a weight that needs all 17 digits.
     const awkward = ['["a"]', '1e3', 'null', 'a"\\\n\u0001é⛵'];
-    const rolls = awkward.map((label, index) => rollDraft({ label, weightOz: index + 0.1 + 0.2 }));
+    const rolls = awkward.map((label, index) =>
+      rollDraft({ label, length: mm(30_000), weightOz: index + 0.1 + 0.2 }),
+    );
     const [rollId, spareId] = (await command('addRolls', [...rolls, rollDraft({ weightOz: 6 })])).value;
     await command('deleteRoll', spareId);
     for (const next of ['deletePlan', 'cutPlan']) {
@@ -78,7 +81,9 @@ describe.each([
       const savePlan = async () => (await layOut(loft, { projectId }, rollId)).save({ confirm: true });
       await thereAndBack('savePlans', savePlan);
       const [planId] = (await thereAndBack('savePlans over a plan', savePlan)).value;
+      for (const name of ['cutPiece', 'uncutPiece', 'spoilPiece']) await command(name, planId, 1);
       await command(next, planId);
+      await command('duplicateProject', projectId);
     }
     for (let step = 0; step < LEAST_STEPS || (untested.size && step < MOST_STEPS); step++)
       await command(...randomCommand(loft.sqlite, random));

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
 import {
   areaOfRectangle,
@@ -12,7 +12,7 @@ import {
 import { clothArea } from '../../domain/shares';
 import { hasAreaFor, mayLieBeside } from '../../domain/waste';
 import { offcutsFrom, recentWaste } from '../queries/offcuts';
-import { cuts, panels, rolls, type Roll } from '../schema';
+import { cuts, panels, plans, rolls, type Roll } from '../schema';
 import { Halt, refuse, type Transaction } from '../transaction';
 
 interface Size {
@@ -40,6 +40,11 @@ async function panelsOf({ db }: Transaction, roll: Roll, batchId: string) {
 export async function checkWaste(tx: Transaction, roll: Roll, batchId: string, draft: Size, ownId?: string) {
   const [waste] = await recentWaste(roll.id, batchId)(tx.db);
   if (!waste) refuse('That cut has been reverted', { field: 'batchId' });
+  if (
+    !ownId &&
+    (await tx.db.$count(plans, and(eq(plans.batchId, batchId), eq(plans.state, 'started'), not(plans.stale))))
+  )
+    refuse('Finish cutting that plan first, or drop it', { field: 'batchId' });
   if (draft.length > waste.length)
     refuse(`That cut was only ${formatSize(waste.length, tx.system, 'down')} long`, { field: 'length' });
   const earlier = (await offcutsFrom(tx.db, [batchId])).filter(({ id }) => id !== ownId);

@@ -6,6 +6,7 @@ import { reservations, type Roll } from '../schema';
 import { reservationId } from '../settle';
 import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findOpenRoll, findProject, findRoll } from './find';
+import { bookSkipped, lengthToSkip, partCutCautions } from './freeEnd';
 import {
   confirmDespite,
   confirmSlivers,
@@ -40,9 +41,15 @@ export const adjustYardage =
 export async function takeOff(tx: Transaction, roll: Roll, length: Length, note: string): Promise<Roll> {
   refuseProblems({ length: takeProblem(length, tx.system) });
   refuseOvercut(tx, roll, length, 'length');
-  const reserved = await reservedCautions(tx, roll, [{ projectId: null, length }]);
-  confirmDespite(tx, [...sliverCautions(tx, length), ...reserved], 'Use it anyway');
-  const posted = await post(tx, roll, [{ reason: 'Manual', change: times(length, -1), note }]);
+  const skip = await lengthToSkip(tx, roll, length);
+  const cautions = [
+    ...sliverCautions(tx, length),
+    ...(await partCutCautions(tx, roll)),
+    ...(await reservedCautions(tx, roll, [{ projectId: null, length: plus(skip, length) }])),
+  ];
+  confirmDespite(tx, cautions, 'Use it anyway');
+  const from = await bookSkipped(tx, roll, skip);
+  const posted = await post(tx, from, [{ reason: 'Manual', change: times(length, -1), note }]);
   warnIfLow(tx, posted.roll);
   return posted.roll;
 }

@@ -6,6 +6,7 @@ import m0001 from './0001_tally_and_ledger_guard.sql';
 import m0002 from './0002_backup_state.sql';
 import m0003 from './0003_exact_lengths.sql';
 import m0004 from './0004_assemblies.sql';
+import m0005 from './0005_plan_records.sql';
 
 export default {
   journal,
@@ -15,5 +16,6 @@ export default {
     m0002,
     m0003,
     m0004,
+    m0005,
   },
 };

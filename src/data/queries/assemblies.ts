@@ -25,7 +25,7 @@ export const assembliesOf = (projectId: string) => async (db: Db) => {
       rollId: panels.rollId,
       rollLabel: rolls.label,
       outdated: sql`${panels.remake} is not null`.mapWith(Boolean),
-      planned: sql`coalesce(not ${plans.stale}, 0)`.mapWith(Boolean),
+      planned: sql`coalesce(not ${plans.stale} and ${planPieces.state} = 'waiting', 0)`.mapWith(Boolean),
     })
     .from(assemblies)
     .innerJoin(panels, eq(panels.assemblyId, assemblies.id))

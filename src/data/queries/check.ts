@@ -11,7 +11,7 @@ const MOST_OF_A_KIND = 5;
 const JOBS_AT_ONCE = 25;
 
 /** Each selects the name of every record that breaks a rule. `unit` ends the names of the length columns. */
-export const rulesIn = (unit: 'mm' | 'nm') => [
+export const rulesIn = (unit: 'mm' | 'nm', taken = 'coalesce(cuts.entry_length_nm, cuts.length_nm)') => [
   {
     breach: 'Its statement does not add up to its remaining length',
     find: `select label from rolls where remaining_length_${unit} <>
@@ -26,7 +26,7 @@ export const rulesIn = (unit: 'mm' | 'nm') => [
   {
     breach: "Its cut length differs from the job's record of that cut",
     find: `select code from panels left join cuts on cuts.panel_id = panels.id
-      where cut_length_${unit} is not cuts.length_${unit}
+      where cut_length_${unit} is not ${taken}
         or (cuts.id is not null and (cuts.roll_id is not panels.roll_id or cuts.project_id <> panels.project_id))`,
   },
   {
@@ -42,6 +42,27 @@ const ASSEMBLY_RULE = {
     where assemblies.project_id <> panels.project_id or (assembly_id is null) <> (piece is null)
       or (remake is not null and (assembly_id is null or status = 'Marked'))`,
 };
+
+const PLAN_RULES = [
+  {
+    breach: "A plan on it does not agree with its jobs' totals",
+    find: `select label from plans join rolls on rolls.id = plans.roll_id
+      where charged_nm <> (select total(length_nm) from cuts where batch_id = plans.batch_id)
+        and not exists (select 1 from plan_pieces where plan_id = plans.id and cut_id is not null
+          and not exists (select 1 from cuts where id = cut_id))`,
+  },
+  {
+    breach: 'A plan on it does not agree with its pieces',
+    find: `select label from plans join rolls on rolls.id = plans.roll_id
+      where (state in ('waiting', 'started')) <> exists (select 1 from plan_pieces where plan_id = plans.id and turn is null)
+        or (state <> 'waiting') <> exists (select 1 from plan_pieces where plan_id = plans.id and turn is not null)`,
+  },
+  {
+    breach: 'It does not agree with its piece in a plan',
+    find: `select panels.code from plan_pieces join panels using (id) left join cuts on cuts.panel_id = panels.id
+      where iif(state = 'cut', cuts.id is not cut_id, cuts.entry_length_nm is not null and cuts.roll_id is not null)`,
+  },
+];
 
 /** Their ids, a few at a time. */
 export async function jobsThatMayReserve(db: Db): Promise<string[][]> {
@@ -90,7 +111,7 @@ export async function breachesIn(db: Db, progress?: Progress): Promise<string[]>
   const orphans = await db.all(sql`pragma foreign_key_check`);
   if (orphans.length)
     problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-  const rules = [...rulesIn('nm'), ASSEMBLY_RULE];
+  const rules = [...rulesIn('nm'), ASSEMBLY_RULE, ...PLAN_RULES];
   for (const [index, { breach, find }] of rules.entries()) {
     await progress?.((index + 1) / (rules.length + 1));
     for (const [name] of await db.all<[string]>(sql.raw(`${find} limit ${MOST_OF_A_KIND}`)))

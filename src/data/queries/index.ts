@@ -1,8 +1,9 @@
 export { assembliesOf, makerStart, rollsToMakeFrom } from './assemblies';
 export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
+export { rollFlaws } from './flaws';
 export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, widestPanel } from './panels';
 export { freeLabel, recentWaste } from './offcuts';
-export { panelsToPlan, planDetail, rollsToPlan } from './plans';
+export { panelsToPlan, planDetail, rollPlans, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
 export { offcutsHolding, rollDetail, rollPage, statementPage } from './rolls';

@@ -89,6 +89,8 @@ const panelWithLinks = prepared((db, id: Param<string>) =>
       batchSize: cuts.batchSize,
       planId: plans.id,
       planStale: plans.stale,
+      pieceNumber: planPieces.number,
+      pieceState: planPieces.state,
       assemblyName: assemblies.name,
     })
     .from(panels)

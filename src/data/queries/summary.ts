@@ -21,6 +21,7 @@ import type { RowReader, Scope, SummarySource } from '../../files/summary/source
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { cuts, entries, panels, plans, projects, rolls } from '../schema';
+import { IS_OPEN } from '../settlePlans';
 import { loftTotals } from './dashboard';
 import { CLOTH_USED } from './projects';
 import { withAvailability } from './rolls';
@@ -143,7 +144,10 @@ async function projectsOf(db: Db, scope: Scope) {
 }
 
 async function everyRoll(db: Db, settings: Settings) {
-  const plansOn = groupBy(await db.select().from(plans).orderBy(plans.createdAt), (plan) => plan.rollId);
+  const plansOn = groupBy(
+    await db.select().from(plans).where(IS_OPEN).orderBy(plans.createdAt),
+    (plan) => plan.rollId,
+  );
   const found = await db
     .select()
     .from(rolls)

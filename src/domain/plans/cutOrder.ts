@@ -1,7 +1,8 @@
 import { LAYOUT_TOLERANCE_MM } from '../../geometry';
 import { fitsAcross } from '../calculators';
+import { flawInMm } from '../flaws';
 import { mm, shorter, toMm, type Length } from '../lengths';
-import { layRows, lengthOfRows, placesInRows } from '../rows';
+import { layRows, placesInRows } from '../rows';
 import { cutLineOf } from './cutLine';
 import type { PlanCloth, PlanOptions, PlanPanel } from './options';
 
@@ -17,17 +18,20 @@ const TURNS = {
   oneWay: { fixed: [0], free: [0, 90] },
 } as const;
 
+export const rotationsOf = (panel: { freeToTurn: boolean }, cloth: PlanCloth) =>
+  TURNS[cloth.oneWay ? 'oneWay' : 'usual'][panel.freeToTurn ? 'free' : 'fixed'];
+
 /** The order as the planner takes it, in millimetres. */
 export function problemOf({ panels, cloth, options }: CutOrder) {
-  const turns = TURNS[cloth.oneWay ? 'oneWay' : 'usual'];
   return {
     width: toMm(cloth.width),
     gap: toMm(options.gap),
     margin: toMm(options.margin),
     straightCuts: options.straightCuts,
+    flaws: (cloth.flaws ?? []).map(flawInMm),
     pieces: panels.map((panel) => ({
       outline: cutLineOf(panel),
-      rotations: turns[panel.freeToTurn ? 'free' : 'fixed'],
+      rotations: rotationsOf(panel, cloth),
     })),
   };
 }
@@ -38,13 +42,12 @@ export function problemOf({ panels, cloth, options }: CutOrder) {
  */
 export function rowsLayoutOf({ panels, cloth, options }: CutOrder) {
   if (options.gap || options.margin || !panels.every((panel) => fitsAcross(panel, cloth.width))) return null;
-  const rows = layRows(panels, cloth.width);
-  const places = placesInRows(rows);
+  const { places, length } = placesInRows(layRows(panels, cloth.width), cloth.flaws);
   const placements = panels.flatMap((panel) => {
     const place = places.get(panel);
     return place ? { rotation: 0 as const, x: toMm(place.along), y: toMm(place.across) } : [];
   });
-  return { placements, length: toMm(lengthOfRows(rows)) };
+  return { placements, length: toMm(length) };
 }
 
 /** What a layout takes from the roll. A nested layout rounds up to a whole millimetre, and rows stay exact. */

@@ -1,4 +1,5 @@
 import { cutLength, cutWidth } from '../calculators';
+import { flawInMm, type Flaw } from '../flaws';
 import { formatAllowance, mm, NOTHING, type Length, type UnitSystem } from '../lengths';
 import type { PanelDraft, RollDraft } from '../records';
 import { isWithin } from '../validation';
@@ -17,10 +18,11 @@ export interface PlanOptions {
 export const PLAIN: PlanOptions = { gap: NOTHING, margin: NOTHING, straightCuts: false };
 
 export type PlanPanel = Omit<PanelDraft, 'notes'>;
-export type PlanCloth = Pick<RollDraft, 'width' | 'oneWay'>;
+export type PlanCloth = Pick<RollDraft, 'width' | 'oneWay'> & { flaws?: readonly Flaw[] };
 
 /** A layout that suits one cloth suits any other with the same key. */
-export const layingKey = ({ width, oneWay }: PlanCloth) => `${width}/${oneWay}`;
+export const layingKey = ({ width, oneWay, flaws = [] }: PlanCloth) =>
+  JSON.stringify([width, oneWay, flaws.map(flawInMm)]);
 
 export const spacingProblem = (spacing: Length, system: UnitSystem) =>
   isWithin(spacing, MOST_SPACING)

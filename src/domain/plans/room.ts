@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import type { Flaw } from '../flaws';
 import { excess, longer, minus, totalOf, type Length } from '../lengths';
 import type { RollDraft } from '../records';
 import { serve, type Claim } from '../stock';
@@ -8,6 +9,7 @@ export interface PlanRoll extends RollDraft {
   id: string;
   /** The length that the plan may take. See `roomForPlan`. */
   room: Length;
+  flaws?: readonly Flaw[];
 }
 
 /**

@@ -1,8 +1,9 @@
 import { minBy, partition, sortBy } from 'es-toolkit/array';
 import { boundsOf, placeBounds, TOLERANCE_MM, type Placement } from '../../geometry';
 import { clothKey } from '../cloth';
-import { mm, toMm, type Length } from '../lengths';
-import { layRows, lengthOfRows } from '../rows';
+import { clearStart } from '../flaws';
+import { minus, mm, plus, times, toMm, type Length } from '../lengths';
+import { layRows, placesInRows } from '../rows';
 import { codeKey } from '../text';
 import { extentOf, type Cut, type PlacedPanel } from './cut';
 import type { CutOrder } from './cutOrder';
@@ -24,12 +25,19 @@ export function takeWhatFits<Panel extends PlanPanel>(
   const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
   let length = within.reduce((furthest, { maxX }) => Math.max(furthest, maxX), 0);
 
+  const flaws = (order.cloth.flaws ?? []).map((flaw) => ({
+    ...flaw,
+    along: minus(flaw.along, order.options.gap),
+    length: plus(flaw.length, times(order.options.gap, 2)),
+  }));
   let row = { x: 0, y: Infinity };
   for (const { panel, placement, minX, maxX, minY, maxY } of sortBy(beyond, [
     (each) => each.minX - each.maxX,
   ])) {
-    const besideLast = row.y + maxY - minY <= width - margin + TOLERANCE_MM;
-    const { x, y } = besideLast ? row : { x: length && length + gap, y: margin };
+    const clearFrom = (from: number) => toMm(clearStart(flaws, mm(maxX - minX), mm(from)));
+    const besideLast =
+      row.y + maxY - minY <= width - margin + TOLERANCE_MM && clearFrom(row.x) <= row.x + TOLERANCE_MM;
+    const { x, y } = besideLast ? row : { x: clearFrom(length && length + gap), y: margin };
     if (x + maxX - minX > end) continue;
     places.set(panel, { ...placement, x: placement.x + x - minX, y: placement.y + y - minY });
     row = { x, y: y + maxY - minY + gap };
@@ -68,6 +76,8 @@ export function nextRoll<Roll extends PlanRoll>(
   const wide = spare.filter((roll) => !tooWideFor(panels, roll, options).length);
   const sameLot = wide.filter((roll) => codeKey(roll.dyeLot ?? '') === codeKey(first.dyeLot ?? ''));
   const choices = sameLot.length ? sameLot : wide;
-  const enough = choices.filter((roll) => lengthOfRows(layRows(panels, roll.width)) <= roll.room);
+  const enough = choices.filter(
+    (roll) => placesInRows(layRows(panels, roll.width), roll.flaws).length <= roll.room,
+  );
   return minBy(enough, (roll) => roll.room) ?? minBy(choices, (roll) => -roll.room);
 }

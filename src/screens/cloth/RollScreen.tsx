@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import type { ServedClaim } from '../../data/queries/lines';
@@ -15,15 +16,19 @@ import { useRunner } from '../common/run';
 import { minus, NOTHING, plus } from '../../domain/lengths';
 import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
+import { FlawSheet } from './FlawSheet';
 import { HoldSheet } from './HoldSheet';
 import { OffcutSheet } from './OffcutSheet';
+import { RollFlaws } from './RollFlaws';
 import { RollOverview } from './RollOverview';
+import { RollPlans } from './RollPlans';
 import { EntryLine, StatementLine } from './Statement';
 import { AdjustSheet, UseSheet } from './YardageSheets';
 
 const VIEWS = ['Statement', 'Panels cut'] as const;
 
-type OpenSheet = { kind: 'tag' | 'adjust' | 'use' | 'offcut' } | { kind: 'hold'; claim?: ServedClaim };
+type OpenSheet =
+  { kind: 'tag' | 'adjust' | 'use' | 'offcut' | 'flaw' } | { kind: 'hold'; claim?: ServedClaim };
 
 const renderEntry = (entry: Entry) => <EntryLine entry={entry} />;
 
@@ -50,6 +55,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
       !archived && { label: 'Hold cloth', icon: 'projects', onPress: () => setSheet({ kind: 'hold' }) },
       { label: 'Keep an offcut', icon: 'cut', onPress: () => setSheet({ kind: 'offcut' }) },
       { label: 'Print a tag', icon: 'print', onPress: () => setSheet({ kind: 'tag' }) },
+      !archived && { label: 'Mark a flaw', icon: TriangleAlert, onPress: () => setSheet({ kind: 'flaw' }) },
       !archived && {
         label: 'Archive roll',
         icon: Archive,
@@ -71,6 +77,8 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
   const header = (
     <>
       <RollOverview roll={roll} onHold={openHold} />
+      <RollFlaws roll={roll} />
+      <RollPlans rollId={id} />
       <Segmented hideLabel label="History" options={VIEWS} value={view} onChange={setView} />
     </>
   );
@@ -126,6 +134,7 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
       {sheet?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'tag' && <Output roll={roll} onClose={close} />}
+      {sheet?.kind === 'flaw' && <FlawSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'hold' && (
         <HoldSheet
           rollId={id}

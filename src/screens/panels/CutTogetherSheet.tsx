@@ -29,7 +29,7 @@ type Batch = RowsToCut['batches'][number];
 
 /** A panel that is too wide is listed in a warning, and its row is left bare, since no way of drawing it is true. */
 function piecesOf({ roll, rows }: Batch) {
-  const places = [...placesInRows(rows)];
+  const places = [...placesInRows(rows).places];
   const labelOf = shortCodesOf(places.map(([panel]) => panel));
   return places.flatMap(([panel, { along, across }]) => {
     if (!fitsAcross(panel, roll.width)) return [];

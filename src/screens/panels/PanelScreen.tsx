@@ -44,7 +44,9 @@ const PatternFacts = loadOnDemand('PatternFacts', () => import('./PatternFacts')
 function Facts({ panel }: { panel: PanelDetail }) {
   const { system } = useUnits();
   const { cutLength, batchSize, cutAt, sewnAt, notes } = panel;
-  const together = batchSize && batchSize > 1 ? `its share of ${batchSize} cut together` : undefined;
+  const shared =
+    panel.pieceState === 'cut' ? 'what it added to its plan' : `its share of ${batchSize} cut together`;
+  const together = batchSize && batchSize > 1 ? shared : undefined;
   const isPattern = panel.shape?.kind === 'pattern';
   return (
     <Card style={{ gap: 6 }}>
@@ -192,7 +194,13 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       {planId && (
         <Row
           title="Cut plan"
-          subtitle={panel.planStale ? 'Out of date' : 'Cut it with the plan to save cloth'}
+          subtitle={
+            panel.pieceState === 'cut'
+              ? `Cut as piece ${panel.pieceNumber}`
+              : panel.planStale
+                ? 'Out of date'
+                : 'Cut it with the plan to save cloth'
+          }
           chevron
           onPress={() => go.push('Plan', { id: planId })}
         />

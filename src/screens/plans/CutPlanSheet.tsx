@@ -17,7 +17,8 @@ interface CutPlanProps {
 
 export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
   const { system, entryFor } = useUnits();
-  const { roll, pieceCount, length } = plan;
+  const { roll, pieces, toTake } = plan;
+  const pieceCount = pieces.filter(({ state }) => state === 'waiting').length;
   const form = useForm({
     labels: { [roll.id]: 'Length actually used' },
     initial: {
@@ -43,7 +44,7 @@ export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
       }}
     >
       <Text variant="strong">{`From ${roll.label}`}</Text>
-      <Taking roll={roll} length={form.draft || length} />
+      <Taking roll={roll} length={form.draft || toTake} />
       <LengthField {...form.field(roll.id)} kind="stock" hint="Only if it differs" />
     </FormSheet>
   );

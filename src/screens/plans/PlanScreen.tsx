@@ -8,6 +8,7 @@ import { codesOf } from '../../domain/codes';
 import { formatMoment } from '../../domain/days';
 import { formatNeed, formatSize, formatStock, excess, NOTHING, type UnitSystem } from '../../domain/lengths';
 import { describeOptions } from '../../domain/plans/options';
+import { isOpen } from '../../domain/plans/pieces';
 import { countOf, nameSome } from '../../domain/text';
 import { commands } from '../../stores/commands';
 import { SavedPlan } from '../../stores/plans/savedPlan';
@@ -60,7 +61,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const [go, toast, showMenu, { run }] = [useGo(), useToast(), useMenu(), useRunner()];
   const { system } = useUnits();
   const { colors } = useTheme();
-  const short = stale ? NOTHING : excess(plan.length, roll.room);
+  const short = stale ? NOTHING : excess(plan.toTake, roll.room);
   const height = useDiagramHeight(stale ? 40 : short ? 90 : 0);
   const [cutting, setCutting] = useState(false);
   const [plotting, setPlotting] = useState(false);
@@ -91,7 +92,9 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const printer = { label: 'Print', icon: 'print', onPress: print } as const;
   // Two buttons one above the other would leave large text no room for the diagram.
   const largeText = useTextScale() > 1.3;
-  const footer = stale ? (
+  const footer = !isOpen(plan) ? (
+    <Button variant="secondary" {...printer} busy={printing} disabled={!diagram} />
+  ) : stale ? (
     <Columns least={110}>
       <Button variant="danger" {...remove} />
       {canPlan && <Button {...again} />}
@@ -117,7 +120,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       subtitle={`${countOf(plan.pieceCount, 'panel')} of ${jobs}, from ${roll.label}`}
       back
       wide
-      actions={stale ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
+      actions={stale || !isOpen(plan) ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
       footer={footer}
     >
       {stale && <Banner tone="warning" message="This plan is out of date" detail={whyStale(plan, system)} />}

@@ -1,15 +1,12 @@
 import type { ProjectDetail } from '../../data/queries/projects';
-import { formatNeed } from '../../domain/lengths';
-import { countOf } from '../../domain/text';
-import { Button, Row, Section, Tag, useUnits } from '../../ui';
+import { Button, Section } from '../../ui';
 import { useGo } from '../routes';
+import { PlanListRow } from './PlanListRow';
 
 export function ProjectPlans({ project }: { project: ProjectDetail }) {
   const { id: projectId, counts, plans, assemblyCount, markedInAssemblies } = project;
   const go = useGo();
-  const { system } = useUnits();
-  if (!counts.Marked) return null;
-  const button = (
+  const button = counts.Marked > 0 && (
     <Button
       variant="secondary"
       icon="cut"
@@ -21,15 +18,8 @@ export function ProjectPlans({ project }: { project: ProjectDetail }) {
   if (!plans.length) return assemblyCount === 1 && markedInAssemblies === counts.Marked ? null : button;
   return (
     <Section title="Cut plans">
-      {plans.map(({ id, length, rollLabel, pieceCount, stale }) => (
-        <Row
-          key={id}
-          title={`${formatNeed(length, system)} of ${rollLabel}`}
-          subtitle={countOf(pieceCount, 'panel')}
-          badge={stale && <Tag tone="warning" label="Out of date" />}
-          chevron
-          onPress={() => go.navigate('Plan', { id })}
-        />
+      {plans.map((plan) => (
+        <PlanListRow key={plan.id} plan={plan} name={`of ${plan.rollLabel}`} />
       ))}
       {button}
     </Section>

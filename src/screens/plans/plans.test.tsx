@@ -71,7 +71,7 @@ test('a plan that goes stale says why, and cannot be cut or printed', async () =
   await press(/^6\.00 m of Dacron 1/);
   await see('Cut these');
   const { question } = await records.run('cutPanels', [panelIds[0]]);
-  expect(question.message).toContain('A plan lays 3 panels in 6.00 m');
+  expect(question.message).toContain('P1 is piece 1 in a plan of 3 panels. As planned, this takes 2.00 m');
   await act(() => loft.run(commands.cutPanels([panelIds[0]]), { [questionKey(question)]: 'yes' }));
   await see(/^P1 changed\. It cannot be cut/);
   expect(screen.queryByText(/^(Cut these|Print)$/)).toBeNull();
