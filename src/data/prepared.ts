@@ -10,9 +10,13 @@ interface Prepared<Rows> {
   all(values: Record<string, unknown>): Promise<Rows>;
 }
 
+export interface Preparable<Rows> {
+  prepare(): Prepared<Rows>;
+}
+
 /** A select that is built once. Building one takes Drizzle longer than running it takes SQLite. */
 export function prepared<Values extends unknown[], Rows>(
-  build: (db: Db, ...params: Params<Values>) => { prepare(): Prepared<Rows> },
+  build: (db: Db, ...params: Params<Values>) => Preparable<Rows>,
 ) {
   const built = new WeakMap<Db, Prepared<Rows>>();
   return (db: Db, ...values: Values): Promise<Rows> => {

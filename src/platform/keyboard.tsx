@@ -7,6 +7,8 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
+export { ScrollView as PlainScroll } from 'react-native';
+
 /** Preloading would open a hidden keyboard during start-up, and the first screen has no fields. */
 export const KeyboardRoot = ({ children }: { children: ReactNode }) => (
   <KeyboardProvider preload={false}>{children}</KeyboardProvider>

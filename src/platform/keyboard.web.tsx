@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import type { FieldScrollProps } from './keyboard';
 
 export { Fragment as KeyboardRoot } from 'react';
@@ -38,6 +38,8 @@ export const useKeyboardUp = () => useSyncExternalStore(subscribe, () => isUp);
 const keepFieldInView = () => focusedField()?.closest('[data-field]')?.scrollIntoView({ block: 'nearest' });
 
 /** It takes the focus so that a page of plain text scrolls by keyboard too. */
+export const PlainScroll = (props: ScrollViewProps) => <ScrollView tabIndex={0} {...props} />;
+
 export const FieldScroll = ({ clearance: _, ...props }: FieldScrollProps) => (
-  <ScrollView tabIndex={0} onLayout={keepFieldInView} onFocus={keepFieldInView} {...props} />
+  <PlainScroll onLayout={keepFieldInView} onFocus={keepFieldInView} {...props} />
 );

@@ -10,7 +10,7 @@ import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
 import { assemblies, cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
-import type { Page } from './page';
+import { paged } from './page';
 import { plansHolding } from './plans';
 
 export interface PanelFilter {
@@ -64,8 +64,9 @@ function listed<Fields extends Partial<typeof ROW>>(db: Db, fields: Fields, filt
     .orderBy(...order);
 }
 
-export const panelPage = (filter: PanelFilter, page: Page) => (db: Db) =>
-  listed(db, ROW, filter).limit(page.limit).offset(page.offset);
+export const panelPage = paged((db, filter: PanelFilter, limit, offset) =>
+  listed(db, ROW, filter).limit(limit).offset(offset),
+);
 
 export type PanelRow = Awaited<ReturnType<ReturnType<typeof panelPage>>>[number];
 

@@ -7,7 +7,7 @@ import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
 import { cuts, projects, reservations, rolls } from '../schema';
 import { linesWhere } from './lines';
-import type { Page } from './page';
+import { paged } from './page';
 import { projectPlans } from './plans';
 
 export interface ProjectFilter {
@@ -26,33 +26,32 @@ const PANEL_COUNTS = {
 };
 
 /** Open jobs first, the newest on top. */
-export const projectPage =
-  ({ search = '', type, status }: ProjectFilter, page: Page) =>
-  (db: Db) =>
-    db
-      .select({
-        id: projects.id,
-        name: projects.name,
-        type: projects.type,
-        status: projects.status,
-        clientLabel: projects.clientLabel,
-        dueDate: projects.dueDate,
-        luff: projects.luff,
-        panelCount: panelsWhere('true'),
-        sewnCount: PANEL_COUNTS.Sewn,
-      })
-      .from(projects)
-      .where(
-        and(
-          // Unlike LIKE, instr gives % and _ no meaning.
-          searchKey(search) ? sql`instr(${projects.searchKey}, ${searchKey(search)})` : undefined,
-          type && eq(projects.type, type),
-          status && eq(sql`+${projects.status}`, status),
-        ),
-      )
-      .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt))
-      .limit(page.limit)
-      .offset(page.offset);
+export const projectPage = paged((db, { search = '', type, status }: ProjectFilter, limit, offset) =>
+  db
+    .select({
+      id: projects.id,
+      name: projects.name,
+      type: projects.type,
+      status: projects.status,
+      clientLabel: projects.clientLabel,
+      dueDate: projects.dueDate,
+      luff: projects.luff,
+      panelCount: panelsWhere('true'),
+      sewnCount: PANEL_COUNTS.Sewn,
+    })
+    .from(projects)
+    .where(
+      and(
+        // Unlike LIKE, instr gives % and _ no meaning.
+        searchKey(search) ? sql`instr(${projects.searchKey}, ${searchKey(search)})` : undefined,
+        type && eq(projects.type, type),
+        status && eq(sql`+${projects.status}`, status),
+      ),
+    )
+    .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt))
+    .limit(limit)
+    .offset(offset),
+);
 
 export type ProjectRow = Awaited<ReturnType<ReturnType<typeof projectPage>>>[number];
 

@@ -9,7 +9,7 @@ import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
 import { entries, rolls, type Roll } from '../schema';
 import { linesOnRolls } from './lines';
-import type { Page } from './page';
+import { paged, type Page } from './page';
 
 const MOST_OFFCUTS = 3;
 
@@ -33,24 +33,24 @@ export interface RollFilter {
   archived?: boolean;
 }
 
-export const rollPage =
-  ({ search = '', material, archived }: RollFilter, page: Page) =>
-  async (db: Db, settings: Settings) => {
-    const found = await db
-      .select()
-      .from(rolls)
-      .where(
-        and(
-          archived ? isNotNull(rolls.archivedAt) : isNull(rolls.archivedAt),
-          material && eq(rolls.material, material),
-          searchKey(search) ? sql`instr(${rolls.searchKey}, ${searchKey(search)})` : undefined,
-        ),
-      )
-      .orderBy(...(archived ? [desc(rolls.archivedAt)] : [rolls.material, rolls.isOffcut, rolls.sortKey]))
-      .limit(page.limit)
-      .offset(page.offset);
-    return withAvailability(db, found, settings);
-  };
+const rollsMatching = paged((db, { search = '', material, archived }: RollFilter, limit, offset) =>
+  db
+    .select()
+    .from(rolls)
+    .where(
+      and(
+        archived ? isNotNull(rolls.archivedAt) : isNull(rolls.archivedAt),
+        material && eq(rolls.material, material),
+        searchKey(search) ? sql`instr(${rolls.searchKey}, ${searchKey(search)})` : undefined,
+      ),
+    )
+    .orderBy(...(archived ? [desc(rolls.archivedAt)] : [rolls.material, rolls.isOffcut, rolls.sortKey]))
+    .limit(limit)
+    .offset(offset),
+);
+
+export const rollPage = (filter: RollFilter, page: Page) => async (db: Db, settings: Settings) =>
+  withAvailability(db, await rollsMatching(filter, page)(db), settings);
 
 /** Offcuts with that much cloth free, smallest first. */
 export const offcutsHolding = (width: Length, length: Length) => async (db: Db, settings: Settings) => {

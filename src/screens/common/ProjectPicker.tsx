@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { ProjectRow } from '../../data/queries/projects';
-import { Button, EmptyState, Row, SearchField, Sheet, Silhouette, StatusChip, type Action } from '../../ui';
+import { Button, EmptyState, memoControl, Row, SearchField, Sheet, Silhouette, StatusChip, type Action } from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLoft } from './loft';
@@ -17,6 +17,24 @@ interface ProjectPickerProps {
   add?: Action;
 }
 
+interface ProjectChoiceProps {
+  project: ProjectRow;
+  subtitle?: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+const ProjectChoice = memoControl(function ProjectChoice({ project, ...row }: ProjectChoiceProps) {
+  return (
+    <Row
+      title={project.name}
+      leading={<Silhouette type={project.type} />}
+      badge={<StatusChip status={project.status} />}
+      {...row}
+    />
+  );
+});
+
 export const ProjectPicker = observer(function ProjectPicker(props: ProjectPickerProps) {
   const { selectedId, onPick, onClose, describe, add } = props;
   const loft = useLoft();
@@ -29,11 +47,9 @@ export const ProjectPicker = observer(function ProjectPicker(props: ProjectPicke
       <PagedList
         listing={listing}
         renderItem={(project) => (
-          <Row
-            title={project.name}
+          <ProjectChoice
+            project={project}
             subtitle={describe ? describe(project) : (project.clientLabel ?? undefined)}
-            leading={<Silhouette type={project.type} />}
-            badge={<StatusChip status={project.status} />}
             selected={project.id === selectedId}
             onPress={() => {
               onClose();

@@ -4,7 +4,7 @@ import type { RollRow } from '../../data/queries/rolls';
 import { cutLength, cutWidth, fitsAcross } from '../../domain/calculators';
 import { clothKey, mixedLots } from '../../domain/cloth';
 import type { PanelSize } from '../../domain/records';
-import { Button, EmptyState, SearchField, Section, Sheet, Tag } from '../../ui';
+import { Button, EmptyState, memoControl, SearchField, Section, Sheet, Tag } from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLive, useLoft } from './loft';
@@ -25,11 +25,27 @@ interface RollPickerProps {
   projectId?: string | null;
 }
 
-function Fit({ panel, roll }: { panel: PanelSize; roll: RollRow }) {
-  if (!fitsAcross(panel, roll.width)) return <Tag tone="danger" label="Too narrow" />;
-  if (cutLength(panel) > roll.remainingLength) return <Tag tone="danger" label="Too short" />;
-  return <Tag tone="success" label="Wide enough" />;
+function fitOf(panel: PanelSize, roll: RollRow) {
+  if (!fitsAcross(panel, roll.width)) return 'Too narrow';
+  return cutLength(panel) > roll.remainingLength ? 'Too short' : 'Wide enough';
 }
+
+interface RollChoiceProps {
+  roll: RollRow;
+  selected: boolean;
+  fit?: ReturnType<typeof fitOf>;
+  otherLot: boolean;
+  onPress: (roll: RollRow) => void;
+}
+
+const RollChoice = memoControl(function RollChoice({ fit, otherLot, ...item }: RollChoiceProps) {
+  return (
+    <RollItem {...item}>
+      {fit && <Tag tone={fit === 'Wide enough' ? 'success' : 'danger'} label={fit} />}
+      {otherLot && <Tag tone="warning" label="Other dye lot" />}
+    </RollItem>
+  );
+});
 
 const Offcuts = observer(function Offcuts({
   panel,
@@ -67,12 +83,8 @@ export const RollPicker = observer(function RollPicker(props: RollPickerProps) {
     const own = { clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' };
     const sameCloth = lots.filter((lot) => lot.clothKey === own.clothKey);
     const otherLot = own.dyeLot !== '' && mixedLots([...sameCloth, own]).length > 0;
-    return (
-      <RollItem roll={roll} selected={roll.id === selectedId} onPress={pick}>
-        {panel && <Fit panel={panel} roll={roll} />}
-        {otherLot && <Tag tone="warning" label="Other dye lot" />}
-      </RollItem>
-    );
+    const fit = panel && fitOf(panel, roll);
+    return <RollChoice {...{ roll, fit, otherLot }} selected={roll.id === selectedId} onPress={pick} />;
   }
 
   const none = onNone && (

@@ -166,7 +166,7 @@ const Overview = observer(function Overview({ actions }: Pick<ComponentProps<typ
   const live = useWatched(useLoft().dashboard(useToday()));
   const hasPanels = useMemo(() => computed(() => !!live.value?.totalPanels), [live]).get();
   return (
-    <Screen title="Loft" wide={hasPanels} actions={actions}>
+    <Screen title="Loft" typing={false} wide={hasPanels} actions={actions}>
       <Contents live={live} />
     </Screen>
   );

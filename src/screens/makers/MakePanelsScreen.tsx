@@ -25,7 +25,7 @@ export const MakePanelsScreen = observer(function MakePanelsScreen({ route }: Sc
     />
   );
   return (
-    <Screen title="Make panels" subtitle={project.name} back>
+    <Screen title="Make panels" subtitle={project.name} back typing={false}>
       {suited.map(rowOf)}
       {suited.length && others.length ? <Section title="Something else" /> : null}
       {others.map(rowOf)}

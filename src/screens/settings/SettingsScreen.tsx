@@ -75,7 +75,7 @@ export const SettingsScreen = observer(function SettingsScreen() {
   const { run } = useRunner();
   const [changing, setChanging] = useState<LengthSetting | null>(null);
   return (
-    <Screen title="Settings" back>
+    <Screen title="Settings" back typing={false}>
       <Segmented
         label="Unit system"
         options={SYSTEMS}

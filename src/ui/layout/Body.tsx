@@ -1,6 +1,6 @@
 import { createContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { FieldScroll } from '../../platform/keyboard';
+import { FieldScroll, PlainScroll } from '../../platform/keyboard';
 import { KeysContext, KeyStrip, type Keys } from '../fields/KeyStrip';
 import { createExternalState } from '../externalState';
 import { FixedContext } from '../Text';
@@ -16,6 +16,8 @@ const FIELD_ROOM = SIZE.control + SIZE.target;
 interface BodyProps {
   children: ReactNode;
   scroll: boolean;
+  /** False where there is no field, which spares the cost of following the keyboard. */
+  typing?: boolean;
   /** Takes all the height there is, rather than the content's. */
   fill: boolean;
   endRoom?: number;
@@ -25,26 +27,28 @@ interface BodyProps {
 }
 
 /** What a screen and a sheet share. The key strip comes and goes above the footer, so Save never moves. */
-export function Body({ children, scroll, fill, endRoom = SPACE.lg, floating, footer }: BodyProps) {
+export function Body(props: BodyProps) {
+  const { children, scroll, typing = true, fill, endRoom = SPACE.lg, floating, footer } = props;
   const styles = useStyles();
   const [keys] = useState(() => createExternalState<Keys | null>(null));
   const [footerHeight, setFooterHeight] = useState(0);
   const { mistakes, scroller, content, showFirst } = useMistakeFinder();
+  const scrolled = (
+    <View ref={content} style={[styles.content, { paddingBottom: endRoom }]}>
+      <MistakesContext value={mistakes}>{children}</MistakesContext>
+    </View>
+  );
   return (
     <KeysContext value={keys}>
       <View style={fill ? styles.fill : styles.shrink}>
-        {scroll ? (
-          <FieldScroll
-            ref={scroller}
-            clearance={footerHeight + FIELD_ROOM}
-            keyboardShouldPersistTaps="handled"
-          >
-            <View ref={content} style={[styles.content, { paddingBottom: endRoom }]}>
-              <MistakesContext value={mistakes}>{children}</MistakesContext>
-            </View>
+        {!scroll ? (
+          <EndRoomContext value={endRoom}>{children}</EndRoomContext>
+        ) : typing ? (
+          <FieldScroll ref={scroller} clearance={footerHeight + FIELD_ROOM} keyboardShouldPersistTaps="handled">
+            {scrolled}
           </FieldScroll>
         ) : (
-          <EndRoomContext value={endRoom}>{children}</EndRoomContext>
+          <PlainScroll keyboardShouldPersistTaps="handled">{scrolled}</PlainScroll>
         )}
         <FixedContext value>{floating}</FixedContext>
       </View>

@@ -27,6 +27,8 @@ interface ScreenProps {
   actions?: (Action & { icon: IconSource })[];
   /** False when the child is a `List`, or scrolls by itself. */
   scroll?: boolean;
+  /** False on a screen with no field of its own, which then opens sooner. */
+  typing?: boolean;
   /** Uses more of a wide window than one column. */
   wide?: boolean;
   /** Stays under the header while the rest scrolls. */
@@ -86,7 +88,7 @@ const AddButton = memoControl(function AddButton({ label, onPress }: Action) {
 });
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, back, actions, scroll = true, wide, pinned, footer, add, children } = props;
+  const { title, subtitle, back, actions, scroll = true, typing, wide, pinned, footer, add, children } = props;
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const notice = useContext(NoticeContext);
@@ -134,7 +136,7 @@ export function Screen(props: ScreenProps) {
           ))}
         </View>
         {pinned}
-        <Body fill scroll={scroll} endRoom={endRoom} floating={floating} footer={footer}>
+        <Body fill scroll={scroll} typing={typing} endRoom={endRoom} floating={floating} footer={footer}>
           {children}
         </Body>
       </View>

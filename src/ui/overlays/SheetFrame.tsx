@@ -22,6 +22,8 @@ export interface SheetFrameProps {
   onClose: () => void;
   /** False when the child is a `List`; the sheet then has a fixed height. */
   scroll?: boolean;
+  /** False in a sheet with no field, which then opens sooner. */
+  typing?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -48,6 +50,7 @@ export function SheetFrame({
   title,
   onClose,
   scroll = true,
+  typing,
   footer,
   hidden,
   children,
@@ -88,7 +91,7 @@ export function SheetFrame({
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <Body scroll={scroll} fill={!scroll} footer={footer}>
+            <Body scroll={scroll} typing={typing} fill={!scroll} footer={footer}>
               <SheetShownContext value={shown}>{children}</SheetShownContext>
             </Body>
           </Animated.View>

@@ -144,7 +144,7 @@ function QuestionSheet({ host }: { host?: string }) {
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
   return (
     <AfterLastSheet>
-      <SheetFrame title={title} onClose={() => answer(null)}>
+      <SheetFrame title={title} typing={false} onClose={() => answer(null)}>
         {message ? <Text>{message}</Text> : null}
         {choices.map(({ label, tone, icon }, index) => (
           <Button
