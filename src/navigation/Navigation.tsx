@@ -34,7 +34,8 @@ const ICONS = {
   ToolsTab: 'tools',
 } as const;
 
-const OnceOpen = ({ children }: { children: ReactElement }) => (useIsLoftOpen() ? children : <Screen typing={false} />);
+const OnceOpen = ({ children }: { children: ReactElement }) =>
+  useIsLoftOpen() ? children : <Screen typing={false} />;
 
 const onceOpen = ({ children }: { children: ReactElement }) => <OnceOpen>{children}</OnceOpen>;
 

@@ -43,3 +43,15 @@ testOn(['android'], 'the keyboard draws no screen again, nor the tabs or the cal
   assert.deepEqual(count('Screen', 'Tab', 'Calculator'), [0, 0, 0]);
   assert.deepEqual(count('TabBar'), [2]);
 });
+
+testOn(
+  ['android'],
+  'a picker draws each row once, and only a screen with fields follows the keyboard',
+  (app, phone) => {
+    openEveryTab(app);
+    assert.deepEqual(rendersOf(phone, () => app.press('P1'))('PanelScreen', 'FieldScroll'), [2, 0]);
+    app.press('Edit');
+    app.fill({ Length: '210 cm' });
+    assert.deepEqual(rendersOf(phone, () => app.press('Roll,'))('RollItem'), [2]);
+  },
+);

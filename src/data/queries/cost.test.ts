@@ -80,3 +80,17 @@ test('a command takes as many statements for twelve panels as for one, and scans
   expect(counts[1]).toEqual(counts[0]);
   expect(Math.max(...counts[0])).toBeLessThanOrEqual(25);
 });
+
+test('the dashboard and the lists, which are read again after a command, build no select again', async () => {
+  const filter = {};
+  async function readAll() {
+    await loft.read('dashboard', '2027-01-06');
+    for (const query of ['projectPage', 'rollPage', 'panelPage']) await loft.read(query, filter, PAGE);
+  }
+  await readAll();
+  const select = jest.spyOn(loft.database.connection.db, 'select');
+  await readAll();
+  expect(select).not.toHaveBeenCalled();
+  await loft.read('panelPage', { status: 'Cut' }, PAGE);
+  expect(select).toHaveBeenCalledTimes(1);
+});

@@ -1,7 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { ProjectRow } from '../../data/queries/projects';
-import { Button, EmptyState, memoControl, Row, SearchField, Sheet, Silhouette, StatusChip, type Action } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  memoControl,
+  Row,
+  SearchField,
+  Sheet,
+  Silhouette,
+  StatusChip,
+  type Action,
+} from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLoft } from './loft';

@@ -123,6 +123,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
     <Screen
       title={panel.code}
       back
+      typing={false}
       actions={[
         { label: 'Edit', icon: 'edit', onPress: () => go.navigate('EditPanel', { id }) },
         { label: 'More actions', icon: 'more', onPress: openMenu },

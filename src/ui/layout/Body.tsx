@@ -44,7 +44,11 @@ export function Body(props: BodyProps) {
         {!scroll ? (
           <EndRoomContext value={endRoom}>{children}</EndRoomContext>
         ) : typing ? (
-          <FieldScroll ref={scroller} clearance={footerHeight + FIELD_ROOM} keyboardShouldPersistTaps="handled">
+          <FieldScroll
+            ref={scroller}
+            clearance={footerHeight + FIELD_ROOM}
+            keyboardShouldPersistTaps="handled"
+          >
             {scrolled}
           </FieldScroll>
         ) : (

@@ -88,7 +88,19 @@ const AddButton = memoControl(function AddButton({ label, onPress }: Action) {
 });
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, back, actions, scroll = true, typing, wide, pinned, footer, add, children } = props;
+  const {
+    title,
+    subtitle,
+    back,
+    actions,
+    scroll = true,
+    typing,
+    wide,
+    pinned,
+    footer,
+    add,
+    children,
+  } = props;
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const notice = useContext(NoticeContext);
