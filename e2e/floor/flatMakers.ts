@@ -69,5 +69,13 @@ export const FLAT_MAKERS = {
     await app.fill({ Luff: '9 m', Foot: '3 m', Leech: '9.4 m', 'Reef 1': '15' });
     await expect(app.text('up, leaving')).toBeVisible();
     await look('finishing-alone');
+    await app.top().getByRole('switch', { name: 'Patches' }).click();
+    await app.save();
+    await app
+      .top()
+      .getByRole('img', { name: /nothing to cut/ })
+      .scrollIntoViewIfNeeded();
+    await clearToast(app);
+    await look('reefs-alone');
   },
 };

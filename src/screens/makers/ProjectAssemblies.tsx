@@ -4,20 +4,34 @@ import { useMemo } from 'react';
 import type { DrawnAssembly } from '../../data/queries/assemblies';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { isMeasuredInFeet } from '../../domain/assemblies';
-import { formatCount } from '../../domain/lengths';
+import { feetText, formatCount, formatMillimetres, type UnitSystem } from '../../domain/lengths';
 import { PANEL_STATUSES } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
 import { areaOf, type Point } from '../../geometry';
 import { distanceToLine, isInside } from '../../geometry/nearness';
-import { Banner, Button, Card, Inline, SPACE, StatusChip, Text } from '../../ui';
+import { Banner, Button, Card, Inline, SPACE, StatusChip, Text, useUnits } from '../../ui';
 import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
 import { useLive } from '../common/loft';
 import { useGo } from '../routes';
 
 const MOST_HEIGHT = 340;
 
+/** A sail keeps the edges that it was made from, so changing the project's does not remake it. */
+function differingEdges({ drawing }: DrawnAssembly, project: ProjectDetail, system: UnitSystem) {
+  const format = system === 'metric' ? formatMillimetres : feetText;
+  return (['luff', 'foot', 'leech'] as const).flatMap((edge) => {
+    const lengths = [
+      drawing.dimensions.find(({ name }) => name?.toLowerCase() === edge)?.length,
+      project[edge],
+    ];
+    const [made, now] = lengths.map((length) => length && format(length));
+    return made && now && made !== now ? `Made for a ${edge} of ${made}, but the project has ${now}.` : [];
+  });
+}
+
 function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project: ProjectDetail }) {
   const go = useGo();
+  const differences = differingEdges(assembly, project, useUnits().system);
   const { id, kind, name, drawing, panels } = assembly;
   const pieces = useMemo(() => {
     const panelOf = keyBy(panels, (panel) => panel.piece ?? '');
@@ -92,6 +106,9 @@ function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project:
         ))}
         {pieces.length > 0 && <Text variant="detail">Tap a panel to open it</Text>}
       </Inline>
+      {differences.length > 0 && (
+        <Banner tone="warning" message="The project’s measurements differ" detail={differences.join('\n')} />
+      )}
       {outdated.length > 0 && (
         <Banner
           tone="warning"

@@ -111,6 +111,18 @@ test('a survey that could be wrong anywhere does not blame one measurement', asy
   expect(screen.queryByText('Check this')).toBeNull();
 });
 
+test('a sail says so when its project’s edges are no longer those that it was made from', async () => {
+  await openMaker(/^Cross-cut sail/, 'Mainsail');
+  await fill({ Luff: '9 m', Foot: '3 m', Leech: '9.4 m' });
+  await press('Save');
+  await find('button', 'Change Cross-cut sail');
+  expect(screen.queryByText(/Made for/)).toBeNull();
+  await press('Edit');
+  await fill({ Luff: '9.1 m', Foot: '3 m' });
+  await press('Save');
+  await sees(/^Made for a luff of 9,000.mm, but the project has 9,100.mm.$/);
+});
+
 describe('a panel wider than its roll is split into cloths', () => {
   async function withWidePanel() {
     const loft = await openLoft();

@@ -150,17 +150,18 @@ export function layOut(
       [-1, 1].every((way) => isInside([x + 5 * way, y], outline) && isInside([x, y + 5 * way], outline));
     const clearsGuides = (point: Point) =>
       holds(point) && guides.every((guide) => distanceToLine(point, guide) > TYPE_SIZE / 2);
-    const tryToWrite = (text: string, slopes = [0]) => {
-      const choices = slopes.flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true })));
-      return write(choices, clearsGuides) ?? write(choices, holds);
-    };
+    const tryToWrite = (text: string, slopes = [0], fits = holds) =>
+      write(
+        slopes.flatMap((degrees) => places.map((at) => ({ text, at, degrees, strong: true }))),
+        fits,
+      );
     const number = stem && piece.label.startsWith(stem) && piece.label.slice(stem.length);
     // A status's mark takes the room of two letters before the code, or stands alone where no code will fit.
     const room = piece.status ? '  ' : '';
-    const word =
-      tryToWrite(room + piece.label) ??
-      (number ? tryToWrite(room + number) : undefined) ??
-      tryToWrite(room + piece.label, [degrees, -90]);
+    const level = (fits: typeof holds) =>
+      tryToWrite(room + piece.label, [0], fits) ??
+      (number ? tryToWrite(room + number, [0], fits) : undefined);
+    const word = level(clearsGuides) ?? level(holds) ?? tryToWrite(room + piece.label, [degrees, -90]);
     if (!word) return { ...piece, outline, markAt: piece.status && tryToWrite(' ')?.at };
     const [first = word.at, second = word.at] = spineOf(word);
     const at = moved(word.at, directionOf(first, second), room ? LETTER_WIDTH + 1 : 0);
