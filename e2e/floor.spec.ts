@@ -16,6 +16,7 @@ import { PLANS } from './floor/plans';
 import { RECORDS } from './floor/records';
 import { SHADE } from './floor/shade';
 import { enterSample } from './floor/steps';
+import { TABLE } from './floor/table';
 
 const SHOTS = process.env.SHOTS;
 
@@ -33,6 +34,7 @@ const RARER = {
   ...OCCASIONAL,
   ...PLANS,
   ...OUTPUT,
+  ...TABLE,
   ...ASSEMBLIES,
   ...FLAT_MAKERS,
   ...SHADE,

@@ -19,6 +19,7 @@ const RECORDS: Partial<Record<string, { name: keyof Routes; param: string }>> = 
   ImportPanels: { name: 'Project', param: 'projectId' },
   MakePanels: { name: 'Project', param: 'projectId' },
   NewAssembly: { name: 'Project', param: 'projectId' },
+  Cutting: { name: 'Plan', param: 'id' },
   EditRoll: { name: 'Roll', param: 'id' },
   EditPanel: { name: 'Panel', param: 'id' },
   SplitPanel: { name: 'Panel', param: 'id' },

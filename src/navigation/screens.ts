@@ -58,6 +58,7 @@ const SplitPanelScreen = loadOnDemand<'SplitPanelScreen', ScreenProps<'SplitPane
 );
 const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
 const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
+const CuttingScreen = loadOnDemand('CuttingScreen', () => import('../screens/plans/CuttingScreen'), 'screen');
 const NotesScreen = loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen');
 const NoteScreen = loadOnDemand('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen');
 
@@ -100,6 +101,7 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   },
   NewPlan: { getComponent: () => NewPlanScreen, path: 'plans/new', home: 'Projects', task: true },
   Plan: { getComponent: () => PlanScreen, path: 'plans/:id', home: 'Projects', task: true },
+  Cutting: { getComponent: () => CuttingScreen, path: 'plans/:id/cut', home: 'Projects', task: true },
 
   Cloth: { getComponent: () => ClothScreen, path: 'cloth', home: 'Cloth' },
   NewRoll: { getComponent: () => NewRollScreen, path: 'cloth/new', home: 'Cloth', task: true },

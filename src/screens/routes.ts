@@ -25,6 +25,8 @@ export type Routes = {
     | ({ projectId?: string; planId?: string; waitingOn?: string; panelIds?: string } & PlanChoices)
     | undefined;
   Plan: { id: string };
+  /** Without a `piece`, it shows the first that is still to cut. */
+  Cutting: { id: string; piece?: string };
   Cloth: undefined;
   NewRoll: undefined;
   Roll: { id: string };

@@ -27,6 +27,8 @@ interface ButtonProps extends Action {
   icon?: IconSource;
   /** 48 pt rather than 56, for rows and cards. */
   compact?: boolean;
+  /** For the one action of a screen that is worked from across a table. */
+  large?: boolean;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -36,7 +38,7 @@ interface ButtonProps extends Action {
 }
 
 export const Button = memoControl(function Button(props: ButtonProps) {
-  const { label, onPress, variant = 'primary', compact, disabled, busy, name, style } = props;
+  const { label, onPress, variant = 'primary', compact, large, disabled, busy, name, style } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const afterPress = useContext(AfterPressContext);
@@ -55,11 +57,18 @@ export const Button = memoControl(function Button(props: ButtonProps) {
       disabled={disabled}
       onPress={busy ? undefined : press}
       filled={variant === 'primary' || variant === 'add'}
-      style={[styles.button, styles[variant], compact && styles.compact, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        large && styles.large,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && icon && <Icon icon={icon} color={ink} size={compact ? 20 : 22} />}
-      <Text variant={compact ? 'label' : 'strong'} color={ink} center>
+      <Text variant={compact ? 'label' : large ? 'heading' : 'strong'} color={ink} center>
         {label}
       </Text>
     </Touch>
@@ -109,6 +118,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, gap: 6 },
+  large: { minHeight: 76, paddingHorizontal: SPACE.sm },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.accent },
   danger: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.danger },

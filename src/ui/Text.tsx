@@ -18,6 +18,9 @@ interface Face {
 
 const FACES = {
   figure: { size: 34, weight: '700', mostScale: 1.4 },
+  /** A figure for marking out, and its fraction. Two stand side by side, and must never break. */
+  reading: { size: 34, weight: '700', mostScale: 1 },
+  fraction: { size: 21, weight: '700', mostScale: 1 },
   title: { size: 28, weight: '700', mostScale: 1.3 },
   heading: { size: 21, weight: '700', mostScale: 1.6 },
   strong: { size: 18, weight: '600' },
@@ -95,7 +98,7 @@ const stylesOf = (fixed: boolean) =>
       // Lets a long unbroken name wrap in a browser, as it does on a phone.
       minWidth: 0,
       maxWidth: '100%',
-      ...(variant === 'figure' && { fontVariant: ['tabular-nums'] }),
+      ...((variant === 'figure' || variant === 'reading') && { fontVariant: ['tabular-nums'] }),
     })),
   );
 

@@ -203,6 +203,8 @@ export async function piecesOfPlan(db: Db, planId: string) {
     placement: placementOf(piece),
     /** How far into the plan the roll is charged once it is cut. */
     reach: piece.reach,
+    /** Its place in the order of cutting. Pieces that were cut together have the same turn. */
+    turn: piece.turn,
     /** Only the latest cut can go back. */
     isLatest: piece.state === 'cut' && piece.turn === latest,
     /** Its panel is no longer as it was planned. */

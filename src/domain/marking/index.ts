@@ -86,7 +86,12 @@ export function markingOut(
     const point = pointAt(placeOutline([drawn], placement), 0);
     const figure = onTape(point[0] - datum.along, system);
     const way = point[0] < datum.along && figure !== '0' ? 'back' : undefined;
-    return { name, point, along: { figure, way }, across: { figure: onTape(point[1], system) } };
+    return {
+      name,
+      point,
+      along: { figure, way },
+      across: { figure: onTape(point[1] - (datum.across ?? 0), system) },
+    };
   };
   const chordOf = (from: Place, to: Place): Chord => ({
     name: `${from.name}–${to.name}`,

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { rectangularPattern } from '../../../test/loft';
 import { placeOutline, rectangle } from '../../geometry';
 import { markingOut } from '.';
-import { datumOf, datumsInOrder } from './datum';
+import { datumOf } from './datum';
 
 const steps = (count, at) => Array.from({ length: count }, (_, index) => at(index / count));
 const plain = (cutLine, marks = []) => ({
@@ -165,9 +165,9 @@ test('an imported seam line is measured in from each side, and a triangle has no
   ];
   const { sides } = markingOut(plain(rectangle(1000, 500), [{ kind: 'seam line', points: seam }]), 'metric');
   expect(sides.map(({ sewing }) => sewing)).toEqual([
-    'Seam line 15 mm inside',
-    'Seam line 20 mm inside',
-    'Seam line 5 to 15 mm inside',
+    'Seam line inset 15 mm',
+    'Seam line inset 20 mm',
+    'Seam line inset 5 to 15 mm',
     '',
   ]);
   expect(markingOut(plain(rectangle(1000, 500).slice(1)), 'metric').diagonal).toBeUndefined();
@@ -187,7 +187,7 @@ describe('the datum', () => {
       [1000, 500, 1000, 500],
       [5000, 0, 900, 1000],
     ]);
-    expect([...datumsInOrder(pieces).values()]).toEqual([
+    expect(pieces.map((piece, index) => datumOf(piece, pieces.slice(0, index)))).toEqual([
       { along: 0 },
       { along: 0 },
       { along: 1000, after: 2 },
@@ -195,10 +195,29 @@ describe('the datum', () => {
     ]);
   });
 
+  test("stays at the cloth's end for a gore that lies beside one that is cut", () => {
+    const cut = {
+      number: 1,
+      outline: [
+        [0, 0],
+        [3000, 0],
+        [0, 800],
+      ],
+    };
+    const beside = {
+      number: 2,
+      outline: [
+        [40, 900],
+        [3040, 100],
+        [3040, 900],
+      ],
+    };
+    expect(datumOf(beside, [cut])).toEqual({ along: 0 });
+  });
+
   test('of a piece that was skipped is on its own length of cloth', () => {
     const pieces = laid([0, 1, 2].map((row) => [2000 * row, 0, 2000, 1000]));
-    pieces[0].isCut = pieces[2].isCut = true;
-    expect(datumOf(pieces[1], pieces)).toEqual({ along: 2000, after: 1 });
+    expect(datumOf(pieces[1], [pieces[0], pieces[2]])).toEqual({ along: 2000, after: 1 });
   });
 
   test('always has cloth against it, whatever has been cut', () => {
@@ -225,7 +244,10 @@ describe('the datum', () => {
           const isGone = (x, y) =>
             boxes.some(([bx, by, l, w, isCut]) => isCut && x > bx && x < bx + l && y >= by && y <= by + w);
           for (const piece of pieces.filter(({ isCut }) => !isCut)) {
-            const { along, after } = datumOf(piece, pieces);
+            const { along, after } = datumOf(
+              piece,
+              pieces.filter(({ isCut }) => isCut),
+            );
             const [x, y, length, width, isCut] = after ? boxes[after - 1] : [0, 0, 0, 1200, true];
             expect([along, isCut]).toEqual([x + length, true]);
             expect(steps(60, (t) => y + t * width + 1).some((across) => !isGone(along + 0.5, across))).toBe(

@@ -44,7 +44,7 @@ export function sewingAlong(side: Outline, { edges, marks }: Pattern, system: Un
   const [least, most] = [Math.min(...insets), Math.max(...insets)];
   if (most < 0.5 || lengthAlong(side) < CORNER_SIDE * least) return '';
   const range = (most - least < 1 ? [(least + most) / 2] : [least, most]).map((each) => onTape(each, system));
-  return `Seam line ${range.join(' to ')} ${TAPES[system].unit} inside`;
+  return `Seam line inset ${range.join(' to ')} ${TAPES[system].unit}`;
 }
 
 /** The places to measure for a mark. A seam line has none, since it is measured in from its side. */

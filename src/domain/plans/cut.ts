@@ -9,12 +9,13 @@ export interface PlacedPanel<Panel> {
 
 export interface LaidPiece {
   label: string;
-  /** Its place in the order of cutting. It is shown alone where there is no room for the label. */
+  /** Counts along the roll. It is shown alone where there is no room for the label. */
   number?: number;
   /** Counts the jobs from 0, where a cut has several. */
   jobIndex?: number;
-  /** It has left the cloth already. */
-  isCut?: boolean;
+  /** Given once it has left the cloth: its place in the order in which that happened. */
+  turn?: number;
+  isSpoiled?: boolean;
   /** Where it lies on the cloth. */
   outline: Outline;
   /** How far it is turned from the way it was drawn. */
@@ -31,8 +32,8 @@ export interface Cut {
   lengthMm: number;
   pieces: readonly LaidPiece[];
   flaws?: readonly Bounds[];
-  /** The piece to pick out, and the line that it is measured from. */
-  inHand?: { piece: LaidPiece; datum: number };
+  /** The piece to pick out, and the lines that it is measured from or cut loose by. */
+  inHand?: { piece: LaidPiece; lines: readonly Outline[] };
 }
 
 const measured = new WeakMap<Outline, Bounds>();
@@ -44,6 +45,9 @@ export function extentOf({ outline }: LaidPiece): Bounds {
   return bounds;
 }
 
-const TURNS = { 0: null, 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turned 90°' };
+/** A tick for a piece that is cut, and a cross for one that was spoiled. */
+export const signOf = ({ turn, isSpoiled }: LaidPiece) => (isSpoiled ? '✗' : turn ? '✓' : '');
 
-export const describeTurn = ({ rotation = 0 }: LaidPiece) => TURNS[rotation];
+const ROTATIONS = { 0: null, 90: 'Turned 90°', 180: 'Turned end for end', 270: 'Turned 90°' };
+
+export const describeRotation = ({ rotation = 0 }: LaidPiece) => ROTATIONS[rotation];

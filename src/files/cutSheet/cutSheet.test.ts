@@ -18,7 +18,8 @@ function sheetOf(system, text = 'P1') {
   };
   const pieces = [2, 1].map((number) => {
     const placement = { rotation: 0, x: 3660 + 620 * (number - 1), y: 25.4 };
-    return { number, label: text, panel, placement, outline: placeOutline(rectangle(610, 305), placement) };
+    const cutLine = rectangle(610, 305);
+    return { number, label: text, panel, placement, cutLine, outline: placeOutline(cutLine, placement) };
   });
   return cutSheet({
     cut: { rollWidthMm: 1500, lengthMm: 4890, pieces },
@@ -53,6 +54,7 @@ test('a pattern is printed with its allowances, and its notches where they lie o
     placement,
     label: 'C1',
     number: 1,
+    cutLine: pattern.cutLine,
     rotation: 180,
     outline: placeOutline(pattern.cutLine, placement),
   };

@@ -3,24 +3,24 @@ import { describeRoll } from '../../domain/cloth';
 import { codesOf, type JobPanel } from '../../domain/codes';
 import { formatMoment } from '../../domain/days';
 import { formatStockInFull, mm, type UnitSystem } from '../../domain/lengths';
-import { markingOut, sewingLinesOf } from '../../domain/marking';
-import { CLOTH_END, datumsInOrder } from '../../domain/marking/datum';
+import { sewingLinesOf } from '../../domain/marking';
+import type { StraightCut } from '../../domain/marking/straightCuts';
 import { TAPES } from '../../domain/marking/tape';
-import type { Cut, NumberedPiece } from '../../domain/plans/cut';
-import { patternOf, type ShapedPanel } from '../../domain/plans/cutLine';
+import { workInOrder, type PieceToMark } from '../../domain/marking/work';
+import type { Cut } from '../../domain/plans/cut';
+import { patternOf } from '../../domain/plans/cutLine';
 import { describeOptions, type PlanOptions } from '../../domain/plans/options';
 import type { RollDraft } from '../../domain/records';
 import { isDrawn } from '../../domain/shape';
 import { countOf, joined, nameSome } from '../../domain/text';
-import type { Placement } from '../../geometry';
 import { escapeHtml, printedPage } from '../printedPage';
 import { printedDiagram } from './printedDiagram';
 import { PIECE_STYLE, printedPiece } from './printedPiece';
 
-type Piece = NumberedPiece & { panel: ShapedPanel & JobPanel; placement: Placement };
+type Piece = PieceToMark & { panel: JobPanel };
 
 interface CutSheet {
-  cut: Omit<Cut, 'pieces'> & { pieces: readonly Piece[] };
+  cut: Omit<Cut, 'pieces'> & { pieces: readonly Piece[]; straightCuts?: readonly StraightCut[] };
   roll: RollDraft;
   options: PlanOptions;
   system: UnitSystem;
@@ -37,25 +37,22 @@ ${PIECE_STYLE}`;
 
 /** The page to take to the table: the diagram, then each piece's drawing and figures in the order of cutting. */
 export function cutSheet({ cut, roll, options, system, plannedAt }: CutSheet) {
-  const pieces = sortBy<Piece>(cut.pieces, ['number']).map((piece) => {
-    const pattern = patternOf(piece.panel);
-    // A single allowance is given as a figure, so the diagram draws only the panels that have more to show.
-    const marking = isDrawn(piece.panel.shape) ? sewingLinesOf(pattern, piece.placement) : [];
-    return { ...piece, pattern, marking };
-  });
-  const datums = datumsInOrder(pieces);
+  // A single allowance is given as a figure, so the diagram draws only the panels that have more to show.
+  const pieces = cut.pieces.map((piece: Piece) => ({
+    ...piece,
+    marking: isDrawn(piece.panel.shape) ? sewingLinesOf(patternOf(piece.panel), piece.placement) : [],
+  }));
   const name = `Cut sheet: ${nameSome(uniq(pieces.map(({ panel }) => panel.projectName)))}`;
   const codeOf = codesOf(cut.pieces.map(({ panel }: Piece) => panel));
+  const blocks = sortBy(workInOrder<Piece>(cut, system), [({ piece }) => piece.number])
+    .filter(({ piece }) => !piece.isSpoiled)
+    .map(({ piece, ...work }) => printedPiece({ ...piece, label: codeOf(piece.panel) }, work, system));
   const facts = [
-    countOf(pieces.length, 'piece'),
+    countOf(blocks.length, 'piece'),
     ...describeOptions(options, roll.oneWay, system),
     `Planned ${formatMoment(plannedAt)}`,
   ];
   const line = (parts: (string | null)[]) => escapeHtml(joined(parts));
-  const blocks = pieces.map((piece) => {
-    const marking = markingOut(piece.pattern, system, piece.placement, datums.get(piece) ?? CLOTH_END);
-    return printedPiece({ ...piece, label: codeOf(piece.panel) }, marking, system);
-  });
 
   const body = `<h1>${escapeHtml(name)}</h1>
 <p class="length"><b>${formatStockInFull(mm(cut.lengthMm), system, 'up')}</b> from <b>${escapeHtml(roll.label)}</b></p>

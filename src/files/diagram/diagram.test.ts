@@ -72,7 +72,7 @@ test('a piece with no room for its label shows its number, and jobs, cut pieces 
   const numbered = pieces.map((piece, index) => ({
     ...piece,
     label: index === 2 ? 'P2' : 'Sprayhood front window surround',
-    ...{ number: index + 1, jobIndex: index % 2, isCut: index < 2 },
+    ...{ number: index + 1, jobIndex: index % 2, turn: index < 2 ? index + 1 : undefined },
   }));
   const flaws = [{ minX: 100, maxX: 101, minY: 100, maxY: 101 }];
   const { words, paths, unlabelled } = drawWhole({ ...LONG, pieces: numbered, flaws }, PHONE, LETTERING);

@@ -1,5 +1,5 @@
 import { mmPer, type UnitSystem } from '../../domain/lengths';
-import { extentOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
+import { extentOf, signOf, type Cut, type LaidPiece } from '../../domain/plans/cut';
 import type { Bounds, Outline, Point, Rotation } from '../../geometry';
 import { labelPlaceIn } from '../../geometry/labelPlace';
 import { between, partsBetween } from '../../geometry/stretch';
@@ -203,10 +203,13 @@ class Pen {
   }
 
   /** Labels a piece, and returns false if there is no room to. */
-  label({ label, number, isCut, rotation = 0 }: LaidPiece, outline: Outline, ink: Ink): boolean {
+  label(piece: LaidPiece, outline: Outline, ink: Ink): boolean {
+    const { label, number, turn, rotation = 0 } = piece;
     const place = labelPlaceIn(outline);
-    const choices = number ? [isCut ? `${number} ✓` : `${number}: ${label}`, String(number)] : [label];
-    return choices.some((text) => this.labelAt(place, text, ink, isCut ? undefined : rotation));
+    const choices = number
+      ? [turn ? `${number} ${signOf(piece)}` : `${number}: ${label}`, String(number)]
+      : [label];
+    return choices.some((text) => this.labelAt(place, text, ink, turn ? undefined : rotation));
   }
 
   private labelAt(place: ReturnType<typeof labelPlaceIn>, label: string, ink: Ink, rotation?: Rotation) {
@@ -281,15 +284,15 @@ export function drawRuns(
     if (to < cut.lengthMm) pen.line('breaks', across(to));
     pen.tape(run === runs[0]);
     cut.flaws?.forEach((flaw) => pen.flaw(flaw));
-    const datum = cut.inHand?.datum ?? NaN;
-    if (datum >= from && datum <= to) pen.line('datum', across(datum));
+    for (const line of cut.inHand?.lines ?? [])
+      partsBetween(line, from, to).forEach((part) => pen.line('datum', part));
 
     for (const piece of cut.pieces) {
       const { minX, maxX, minY, maxY } = extentOf(piece);
       if (maxX <= from || minX >= to) continue;
       const outline = minX < from || maxX > to ? between(piece.outline, from, to) : piece.outline;
       const isInHand = piece === cut.inHand?.piece;
-      pen.line(isInHand ? 'inHand' : piece.isCut ? 'gone' : tintOf(piece), outline, 'z');
+      pen.line(isInHand ? 'inHand' : piece.turn ? 'gone' : tintOf(piece), outline, 'z');
       piece.marking?.forEach((line) => pen.marking(line));
       const roomy = Math.min(maxX - minX, maxY - minY) * scale >= lettering.smallest * LINE_HEIGHT;
       // A piece that continues in the next run needs a label in only one of them.

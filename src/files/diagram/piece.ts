@@ -15,6 +15,11 @@ export interface PieceDrawing extends Drawing {
   isToScale: boolean;
 }
 
+interface Box {
+  at: Point;
+  half: Point;
+}
+
 const tenths = (value: number) => Math.round(value * 10) / 10;
 const pathOf = (line: Outline) => `M${line.map(([x, y]) => `${tenths(x)} ${tenths(y)}`).join('L')}`;
 const ring = ([x, y]: Point, r: number) =>
@@ -27,9 +32,8 @@ function scalesFor(length: number, width: number, room: Frame): Point {
   return [stretched(least / length), stretched(least / width)];
 }
 
-/** Writes words in the first place that is within the drawing and clear of those already written. */
-function writerOn(drawing: Drawing) {
-  const taken: { at: Point; half: Point }[] = [];
+/** Writes words in the first place that is within the drawing and clear of what is taken. */
+function writerOn(drawing: Drawing, taken: Box[]) {
   return (text: string, size: number, ink: Words['ink'], places: Point[], turned = false) => {
     const long = (text.length * CHARACTER_WIDTH * size) / 2 + 1;
     const half: Point = turned ? [size / 2, long] : [long, size / 2];
@@ -72,7 +76,8 @@ export function drawPiece(marking: MarkingOut, frame: Frame, sizes: { letter: nu
   };
   const add = (layer: Layer['name'], path: string) => (drawing.paths[layer] += path);
   const line = (layer: Layer['name'], points: Outline) => add(layer, pathOf(points.map(shown)));
-  const write = writerOn(drawing);
+  const taken: Box[] = [];
+  const write = writerOn(drawing, taken);
   // The screen's y runs down, so the outside of a side is on its left there.
   const outwards = ({ from, to }: { from: Point; to: Point }) => rightOf(directionOf(shown(to), shown(from)));
 
@@ -110,6 +115,8 @@ export function drawPiece(marking: MarkingOut, frame: Frame, sizes: { letter: nu
       ]),
     );
     write('0', figure, 'quiet', ends);
+    if (datum.along > minX + 1 && datum.along < maxX - 1)
+      taken.push({ at: [x, height / 2], half: [2, height / 2] });
   }
 
   for (const side of sides) {
@@ -119,7 +126,7 @@ export function drawPiece(marking: MarkingOut, frame: Frame, sizes: { letter: nu
     const turned = Math.abs(out[0]) > Math.abs(out[1]);
     const bulge = Math.max(0, ...side.offsets.map(({ point }) => dot(fromTo(from, shown(point)), out)));
     const slant = (Math.min(Math.abs(out[0]), Math.abs(out[1])) * side.length.length * CHARACTER_WIDTH) / 2;
-    const places = [0.5, 0.35, 0.65].map((share) =>
+    const places = [0.5, 0.35, 0.65, 0.25, 0.75].map((share) =>
       moved(between(from, to, share), out, bulge + (0.75 + slant) * figure),
     );
     write(side.length, figure, 'quiet', places, turned);

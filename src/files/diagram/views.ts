@@ -1,4 +1,6 @@
+import { clamp } from 'es-toolkit/math';
 import type { Cut } from '../../domain/plans/cut';
+import { boundsOf } from '../../geometry';
 import { drawRuns, tapeRoom, type Drawing, type Lettering, type Run } from './drawing';
 
 export interface Frame {
@@ -47,4 +49,25 @@ export function foldInto({ rollWidthMm, lengthMm }: Cloth, frame: Frame, letteri
 export function drawWhole(cut: Cut, frame: Frame, lettering: Lettering): Drawing {
   const { runs, height } = foldInto(cut, frame, lettering);
   return drawRuns(cut, runs, { width: frame.width, height }, lettering);
+}
+
+/** How much more of the roll is shown than the piece in hand and its lines take up. */
+const SURROUNDINGS = 1.25;
+
+/** Draws the stretch of the roll that holds the piece in hand, running to the right as it does on the table. */
+export function drawAround(
+  cut: Cut & Required<Pick<Cut, 'inHand'>>,
+  frame: Frame,
+  lettering: Lettering,
+): Drawing {
+  const { rollWidthMm, lengthMm, inHand } = cut;
+  const { minX, maxX } = boundsOf([...inHand.piece.outline, ...inHand.lines.flat()]);
+  const [room, tape] = [frame.width - 2 * INSET, tapeRoom(lettering)];
+  const wanted = Math.min(lengthMm, SURROUNDINGS * (maxX - minX));
+  const scale = Math.min(room / wanted, (frame.height - INSET - tape) / rollWidthMm);
+  const reach = Math.min(lengthMm, room / scale);
+  const from = clamp((minX + maxX - reach) / 2, 0, lengthMm - reach);
+  const [x, y] = [(frame.width - reach * scale) / 2, INSET + rollWidthMm * scale];
+  const run = { from, to: from + reach, upright: false, scale, x, y };
+  return drawRuns(cut, [run], { width: frame.width, height: Math.ceil(y + tape) }, lettering);
 }

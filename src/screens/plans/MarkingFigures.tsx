@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MarkedSide, MarkingOut, Place, Reading } from '../../domain/marking';
 import { describeDatum } from '../../domain/marking/datum';
-import { makeStyles, SPACE, Text } from '../../ui';
+import { describeCut, type StraightCut } from '../../domain/marking/straightCuts';
+import { makeStyles, SPACE, Text, useUnits } from '../../ui';
 
 /** A fraction is set smaller than its inches, so that two figures fit across a phone. */
 function Figure({ figure, way }: Reading) {
@@ -10,12 +11,10 @@ function Figure({ figure, way }: Reading) {
   const [whole, fraction] = figure.split(' ');
   return (
     <View style={styles.figure}>
-      <Text variant="figure">
-        {whole}
-        {fraction && <Text variant="heading" fixed>{`\u00a0${fraction}`}</Text>}
-      </Text>
+      <Text variant="reading">{whole}</Text>
+      {fraction && <Text variant="fraction">{fraction}</Text>}
       {way && (
-        <Text variant="heading" fixed color="accent">
+        <Text variant="fraction" color="accent">
           {way}
         </Text>
       )}
@@ -40,7 +39,7 @@ function Heads({ lettered, titles }: { lettered?: boolean; titles: string[] }) {
     <View style={styles.cells}>
       {lettered && <View style={styles.letter} />}
       {titles.map((title) => (
-        <Text key={title} variant="detail" style={styles.head}>
+        <Text key={title} variant="detail" fixed style={styles.head}>
           {title}
         </Text>
       ))}
@@ -114,22 +113,43 @@ function Part({ title, hint, children }: { title: string; hint?: string | false;
   );
 }
 
+/** The straight cuts that free a piece. */
+export function CutsInOrder({ cuts }: { cuts: readonly StraightCut[] }) {
+  const { system } = useUnits();
+  return (
+    <Part title="Cuts, in order" hint={!cuts.length && 'None: the earlier cuts have left it loose.'}>
+      {cuts.map((cut, index) => {
+        const { way, figure, from } = describeCut(cut, system);
+        return <ChordLine key={index} name={`${index + 1}. ${way}`} length={figure} note={from} />;
+      })}
+    </Part>
+  );
+}
+
+interface MarkingFiguresProps {
+  marking: MarkingOut;
+  /** For a rectangle that straight cuts have made already. */
+  onlyChecks?: boolean;
+}
+
 /** A piece's figures in the order in which they are marked, large enough to read across a table. */
-export function MarkingFigures({ marking }: { marking: MarkingOut }) {
+export function MarkingFigures({ marking, onlyChecks }: MarkingFiguresProps) {
   const { datum, corners, sides, marks, diagonal } = marking;
   const heads = <Heads lettered titles={['Along', 'From near edge']} />;
   const isCurved = sides.some(({ offsets }) => offsets.length);
   return (
     <>
-      <Part
-        title={`From ${describeDatum(datum)}`}
-        hint={!!datum.after && 'Square a line across there: that is 0.'}
-      >
-        {heads}
-        {corners.map((place) => (
-          <PlaceLine key={place.name} {...place} />
-        ))}
-      </Part>
+      {!onlyChecks && (
+        <Part
+          title={`From ${describeDatum(datum)}`}
+          hint={!!datum.after && 'Square a line across there: that is 0.'}
+        >
+          {heads}
+          {corners.map((place) => (
+            <PlaceLine key={place.name} {...place} />
+          ))}
+        </Part>
+      )}
       {diagonal && (
         <Part title="Check the diagonal">
           <ChordLine {...diagonal} note="" />
@@ -166,7 +186,7 @@ const useStyles = makeStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'flex-end',
-    columnGap: SPACE.xs,
+    columnGap: 6,
   },
   offsets: { marginBottom: SPACE.md, paddingLeft: SPACE.sm, borderLeftWidth: 3, borderColor: colors.accent },
 }));

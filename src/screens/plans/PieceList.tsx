@@ -2,6 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit/array';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/lengths';
+import { signOf } from '../../domain/plans/cut';
 import { tintOf } from '../../files/diagram/drawing';
 import type { PlanDiagram } from '../../stores/plans/diagram';
 import { Button, Inline, makeStyles, RADIUS, Span, Text } from '../../ui';
@@ -33,10 +34,10 @@ export const PieceList = memo(function PieceList({ diagram }: { diagram: PlanDia
                 </Inline>
               )}
               <Text variant="detail">
-                {[first, ...rest].map(({ number, panel, isCut }) => (
-                  <Span key={number}>
-                    <Span style={styles.number}>{`${number}:`}</Span>
-                    {`\u00a0${panel.code}${isCut ? '\u00a0✓' : ''}\u2003 `}
+                {[first, ...rest].map((piece) => (
+                  <Span key={piece.number}>
+                    <Span style={styles.number}>{`${piece.number}:`}</Span>
+                    {`\u00a0${piece.panel.code}\u00a0${signOf(piece)}\u2003 `}
                   </Span>
                 ))}
               </Text>

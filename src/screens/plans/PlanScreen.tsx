@@ -22,7 +22,6 @@ import {
   Screen,
   SPACE,
   Text,
-  useTextScale,
   useTheme,
   useToast,
   useUnits,
@@ -38,7 +37,7 @@ import { CutPlanSheet } from './CutPlanSheet';
 import { PieceList } from './PieceList';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
-const SHARE = { flex: 1 };
+const SHARE = { flex: 1, paddingHorizontal: SPACE.xs };
 
 function whyStale(
   { roll, rollWidth, oneWay, pieces, pieceCount, staleNote }: PlanDetail,
@@ -56,19 +55,28 @@ function whyStale(
   return `${causes.join(' ') || 'Its panels or roll changed.'} It cannot be cut, and its panels reserve simple rows.`;
 }
 
+function progressOf({ state, pieces, pieceCount, charged }: PlanDetail, system: UnitSystem): string {
+  const count = `${pieces.filter((piece) => piece.state === 'cut').length} of ${pieceCount} cut`;
+  return `${state === 'cut' ? 'All cut' : count}${state === 'dropped' ? ', then dropped' : ''}: ${formatNeed(charged, system)} taken`;
+}
+
 const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const { id, roll, stale, pieces } = plan;
   const [go, toast, showMenu, { run }] = [useGo(), useToast(), useMenu(), useRunner()];
   const { system } = useUnits();
   const { colors } = useTheme();
   const short = stale ? NOTHING : excess(plan.toTake, roll.room);
-  const height = useDiagramHeight(stale ? 40 : short ? 90 : 0);
+  const height = useDiagramHeight(stale ? 40 : short ? 90 : plan.state === 'waiting' ? 0 : 60);
   const [cutting, setCutting] = useState(false);
   const [plotting, setPlotting] = useState(false);
   const [printing, setPrinting] = useState(false);
   const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
   useEffect(() => saved.draw(), [saved]);
   const { diagram } = saved;
+  const unspoiled = useMemo(
+    () => diagram && { ...diagram, pieces: diagram.pieces.filter(({ isSpoiled }) => !isSpoiled) },
+    [diagram],
+  );
 
   async function print() {
     setPrinting(true);
@@ -79,19 +87,18 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const canPlan = pieces.some((piece) => piece.status === 'Marked');
   const again = { label: 'Plan again', onPress: () => go.replace('NewPlan', { planId: id }) };
   const remove = {
-    label: 'Delete plan',
+    label: plan.state === 'started' ? 'Drop the rest' : 'Delete plan',
     onPress: () => void run(commands.deletePlan(id)).then((done) => done && go.goBack()),
   };
   const openMenu = () =>
     void showMenu('Cut plan', [
       { label: 'Plot or label', icon: 'export', onPress: () => setPlotting(true) },
-      canPlan && { ...again, icon: 'cut' },
-      { ...remove, icon: 'delete', tone: 'danger' },
+      isOpen(plan) && canPlan && { ...again, icon: 'cut' },
+      isOpen(plan) && { ...remove, icon: 'delete', tone: 'danger' },
     ]);
 
   const printer = { label: 'Print', icon: 'print', onPress: print } as const;
-  // Two buttons one above the other would leave large text no room for the diagram.
-  const largeText = useTextScale() > 1.3;
+  const started = plan.state === 'started';
   const footer = !isOpen(plan) ? (
     <Button variant="secondary" {...printer} busy={printing} disabled={!diagram} />
   ) : stale ? (
@@ -100,13 +107,19 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       {canPlan && <Button {...again} />}
     </Columns>
   ) : (
-    <Inline style={{ gap: SPACE.md }}>
-      {largeText ? (
-        <IconButton outlined {...printer} disabled={!diagram || printing} />
-      ) : (
-        <Button variant="secondary" {...printer} busy={printing} disabled={!diagram} style={SHARE} />
-      )}
-      <Button label="Cut these" onPress={() => setCutting(true)} style={SHARE} />
+    <Inline>
+      <IconButton outlined {...printer} disabled={!diagram || printing} />
+      <Button
+        variant="secondary"
+        label={started ? 'Cut the rest' : 'Cut these'}
+        onPress={() => setCutting(true)}
+        style={SHARE}
+      />
+      <Button
+        label={started ? 'Go on cutting' : 'Start cutting'}
+        onPress={() => go.navigate('Cutting', { id })}
+        style={SHARE}
+      />
     </Inline>
   );
 
@@ -120,7 +133,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       subtitle={`${countOf(plan.pieceCount, 'panel')} of ${jobs}, from ${roll.label}`}
       back
       wide
-      actions={stale || !isOpen(plan) ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
+      actions={stale ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
       footer={footer}
     >
       {stale && <Banner tone="warning" message="This plan is out of date" detail={whyStale(plan, system)} />}
@@ -131,6 +144,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
           detail={`${roll.label} has ${formatStock(roll.room, system)} free for these panels.`}
         />
       )}
+      {plan.state !== 'waiting' && !stale && <Banner message={progressOf(plan, system)} />}
       {saved.failed && <Banner tone="danger" message="Couldn't draw this plan" action={again} />}
       {!diagram && !saved.failed && (
         <ActivityIndicator aria-label="Drawing" size="large" color={colors.accent} style={{ height }} />
@@ -147,8 +161,8 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       />
       <Text variant="detail">{facts.join(' · ')}</Text>
       {cutting && <CutPlanSheet plan={plan} onCut={() => go.goBack()} onClose={() => setCutting(false)} />}
-      {plotting && diagram && (
-        <Output diagram={diagram} rollLabel={roll.label} onClose={() => setPlotting(false)} />
+      {plotting && unspoiled && (
+        <Output diagram={unspoiled} rollLabel={roll.label} onClose={() => setPlotting(false)} />
       )}
     </Screen>
   );

@@ -1,64 +1,107 @@
 import { sortBy, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { PlanDetail } from '../../data/queries/plans';
 import { shortCodesOf, type JobPanel } from '../../domain/codes';
+import { boundsOfFlaw, type Flaw } from '../../domain/flaws';
 import { toMm, type Length } from '../../domain/lengths';
-import { extentOf, type Cut, type NumberedPiece, type PlacedPanel } from '../../domain/plans/cut';
-import { cutLineOf } from '../../domain/plans/cutLine';
+import type { StraightCut } from '../../domain/marking/straightCuts';
+import type { PieceToMark } from '../../domain/marking/work';
+import { extentOf, type Cut, type PlacedPanel } from '../../domain/plans/cut';
 import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
-import { areaOf, placeOutline, type Placement } from '../../geometry';
+import { areaOf, placeOutline } from '../../geometry';
 import { PAUSE, type Steps } from '../../longWork';
+import { straightCutsOf } from '../../planner/cuts';
 
 type Named = PlanPanel & JobPanel;
 
-export type PlanPiece = NumberedPiece & { panel: Named; placement: Placement };
+export type PlanPiece = PieceToMark & { panel: Named };
+
+export interface PlanCut extends Cut {
+  pieces: PlanPiece[];
+  straightCuts?: StraightCut[];
+}
 
 /** A layout as it is shown and printed. */
-export interface PlanDiagram extends Cut {
-  pieces: PlanPiece[];
+export interface PlanDiagram extends PlanCut {
   length: Length;
   coveredMm2: number;
   unplanned: Unplanned | null;
 }
 
-export function* diagramOf(
-  laid: readonly PlacedPanel<Named>[],
-  { rollWidth, length }: { rollWidth: Length; length: Length },
-): Steps<PlanDiagram> {
-  const panels = laid.map(({ panel }) => panel);
+function pieceMaker(panels: readonly Named[]) {
   const labelOf = shortCodesOf(panels);
   const jobs = uniq(panels.map(({ projectId }) => projectId));
+  return ({ panel, outline, placement }: PlacedPanel<Named>, number: number): PlanPiece => ({
+    panel,
+    number,
+    placement,
+    label: labelOf(panel),
+    jobIndex: jobs.indexOf(panel.projectId),
+    cutLine: outline,
+    outline: placeOutline(outline, placement),
+    rotation: placement.rotation,
+  });
+}
+
+function* withFigures(cut: PlanCut, rollWidth: Length, length: Length): Steps<PlanDiagram> {
+  const useful = cut.pieces.filter(({ isSpoiled }) => !isSpoiled);
+  const coveredMm2 = sumBy(useful, ({ cutLine }) => areaOf(cutLine));
+  yield PAUSE;
+  const unplanned = unplannedLengths(
+    useful.map(({ panel }) => panel),
+    rollWidth,
+  );
+  // Showing the diagram is a long stretch too.
+  yield PAUSE;
+  return { ...cut, length, coveredMm2, unplanned };
+}
+
+/** The diagram of a layout that is not saved yet. Its pieces have the numbers that saving will give them. */
+export function* diagramOf(
+  laid: readonly PlacedPanel<Named>[],
+  { rollWidth, length, flaws = [] }: { rollWidth: Length; length: Length; flaws?: readonly Flaw[] },
+): Steps<PlanDiagram> {
+  const pieceOf = pieceMaker(laid.map(({ panel }) => panel));
   const pieces: PlanPiece[] = [];
-  let coveredMm2 = 0;
-  for (const { panel, outline, placement } of laid) {
-    const label = labelOf(panel);
-    const piece = {
-      panel,
-      label,
-      number: 0,
-      jobIndex: jobs.indexOf(panel.projectId),
-      outline: placeOutline(outline, placement),
-      rotation: placement.rotation,
-      placement,
-    };
+  for (const each of laid) {
+    const piece = pieceOf(each, 0);
     pieces.push(piece);
-    coveredMm2 += areaOf(outline);
     // The bounds are worked out here, between frames, and are remembered for the drawing.
     yield extentOf(piece);
   }
   sortBy(pieces, [(piece) => Math.round(extentOf(piece).minX), (piece) => extentOf(piece).minY]).forEach(
     (piece, index) => (piece.number = index + 1),
   );
-  yield PAUSE;
-  const unplanned = unplannedLengths(panels, rollWidth);
-  // Showing the diagram is a long stretch too.
-  yield PAUSE;
-  return { rollWidthMm: toMm(rollWidth), lengthMm: toMm(length), length, pieces, coveredMm2, unplanned };
+  const cut = {
+    rollWidthMm: toMm(rollWidth),
+    lengthMm: toMm(length),
+    pieces,
+    flaws: flaws.map(boundsOfFlaw),
+  };
+  return yield* withFigures(cut, rollWidth, length);
+}
+
+/** A saved plan's pieces as they lie on the cloth, in order of number. */
+export function cutOfSaved(plan: PlanDetail): PlanCut {
+  const pieceOf = pieceMaker(plan.pieces);
+  const [rollWidthMm, lengthMm] = [toMm(plan.rollWidth), toMm(plan.length)];
+  const pieces = plan.pieces.map((panel) => ({
+    ...pieceOf({ panel, outline: panel.cutLine, placement: panel.placement }, panel.number),
+    turn: panel.turn ?? undefined,
+    isSpoiled: panel.state === 'spoiled',
+  }));
+  const flaws = plan.flaws.map(({ x, y, l, w }) => ({ minX: x, minY: y, maxX: x + l, maxY: y + w }));
+  const straightCuts =
+    plan.straightCuts &&
+    straightCutsOf(
+      { width: rollWidthMm, pieces: pieces.map(({ cutLine }) => ({ outline: cutLine, rotations: [] })) },
+      { length: lengthMm, placements: pieces.map(({ placement }) => placement) },
+    );
+  return { rollWidthMm, lengthMm, pieces, flaws, straightCuts: straightCuts || undefined };
 }
 
 export function* diagramOfSaved(plan: PlanDetail): Steps<PlanDiagram> {
-  const laid = [];
-  for (const panel of plan.pieces)
-    yield laid.push({ panel, outline: cutLineOf(panel), placement: panel.placement });
-  return yield* diagramOf(laid, plan);
+  yield PAUSE;
+  return yield* withFigures(cutOfSaved(plan), plan.rollWidth, plan.length);
 }

@@ -32,7 +32,7 @@ export interface Part {
 type Search = RollSearch<PanelToPlan>;
 
 function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search): Steps<Part> {
-  const diagram = yield* diagramOf(laid, { rollWidth: roll.width, length: length });
+  const diagram = yield* diagramOf(laid, { rollWidth: roll.width, length, flaws: roll.flaws });
   return { roll, panels: order.panels, layout, length, diagram };
 }
 

@@ -33,7 +33,7 @@ export function PieceDrawing({ name, marking, maxHeight, size = 'usual' }: Piece
       >
         {drawing && <CutPicture drawing={drawing} />}
       </View>
-      <Text variant="caption" center>
+      <Text variant="caption" fixed center>
         {`Cut line, in ${marking.unit === 'mm' ? 'mm' : 'inches'}${drawing?.isToScale === false ? ' · Not to scale' : ''}`}
       </Text>
     </View>
