@@ -103,6 +103,10 @@ function panelFinder(panels: readonly Figure[]) {
   };
 }
 
+/** Before 2007, a DXF writes a letter outside its code page as `\U+00E9`. */
+const unescaped = (text: string) =>
+  text.replace(/\\U\+([\da-f]{4})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+
 /**
  * Names the panels by the text inside them, by their blocks or by their layers. It uses the first of these that
  * gives every panel a different name.
@@ -126,7 +130,7 @@ function codesOf(
     panels.map((panel) => texts.get(panel)),
     panels.map(({ stroke }) => stroke.block),
     panels.map(({ stroke }) => stroke.layer),
-  ].map((names) => names.map((name) => tidyLine(name ?? '')));
+  ].map((names) => names.map((name) => tidyLine(unescaped(name ?? ''))));
   return namings.find((names) => names.every(isName) && new Set(names.map(codeKey)).size === names.length);
 }
 

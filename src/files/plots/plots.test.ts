@@ -17,10 +17,10 @@ const named = (...labels) => ({
 });
 
 test('our own import reads the DXF back as the same panels', async () => {
-  const [dxf] = await plotFiles(named('Luff; "1"', 'P2', 'Head'), 'dxf');
+  const [dxf] = await plotFiles(named('Luff; "1"', 'P2', 'Tête Ł'), 'dxf');
   const design = openDesign({ name: 'plan.dxf', bytes: new TextEncoder().encode(dxf) });
   const { drafts } = designPanels([design], undefined, 'metric');
-  expect(drafts.map(({ code }) => code)).toEqual(['Luff; "1"', 'P2', 'Head']);
+  expect(drafts.map(({ code }) => code)).toEqual(['Luff; "1"', 'P2', 'Tête Ł']);
   const near = (text) => pointsOf(text).map((point) => point.map((value) => expect.closeTo(value, 1)));
   const inOrder = (points) => [...points].sort((a, b) => a[0] - b[0] || a[1] - b[1]);
   expect(drafts.map(({ shape }) => inOrder(shape.points))).toEqual(
