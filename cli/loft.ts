@@ -1,5 +1,5 @@
 const USAGE = `Usage:
-  npm run -s loft -- plan JOBS.json --ms N
+  npm run -s loft -- plan JOBS.json --ms N [--out DIR]
   npm run -s loft -- shade SITES.json
   npm run -s loft -- read FILE [--roll-width MM] [--encoding NAME] [--unit U]`;
 

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -30,6 +30,18 @@ it('prints a placement for each copy of each piece', async () => {
 it('starts past a flaw that a piece cannot pass', async () => {
   const [{ placed }] = await planned(flawed([{ x: 300, y: 400, l: 100, w: 100 }]), '--steps', '0');
   expect(placed).toEqual([{ piece: 0, rotation: 0, x: 400, y: 0 }]);
+});
+
+it('writes each job as DXF, HP-GL and SVG, inside the folder whatever its name', async () => {
+  const out = join(folder, 'plots');
+  const job = { name: '../jib', width: 900, pieces: [{ w: 900, l: 500, rotations: [0] }] };
+  await planned(JSON.stringify({ instances: [job] }), '--steps', '0', '--out', out);
+  expect(readdirSync(out).sort()).toEqual(['-jib.dxf', '-jib.plt', '-jib.svg']);
+  expect(readFileSync(join(out, '-jib.plt'), 'ascii')).toContain(
+    'SP4;\nPU0,0;PD20000,0;PD20000,36000;PD0,36000;PD0,0;',
+  );
+  const twins = JSON.stringify({ instances: [job, { ...job, name: '../Jib' }] });
+  await expect(planned(twins, '--steps', '0', '--out', out)).rejects.toThrow('would both write');
 });
 
 it.each([

@@ -4,7 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 import { startSearch } from '../src/planner';
 import { readProblems } from './jobsFile';
 
-const USAGE = 'Usage: npm run -s loft -- plan JOBS.json (--ms N | --steps N) [--seed N]';
+const USAGE = 'Usage: npm run -s loft -- plan JOBS.json (--ms N | --steps N) [--seed N] [--out DIR]';
 
 function wholeNumber(option: string, text: string | undefined, fallback: number): number {
   if (text === undefined) return fallback;
@@ -17,7 +17,12 @@ export function planArguments(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { ms: { type: 'string' }, steps: { type: 'string' }, seed: { type: 'string' } },
+    options: {
+      ms: { type: 'string' },
+      steps: { type: 'string' },
+      seed: { type: 'string' },
+      out: { type: 'string' },
+    },
   });
   const [path, ...extra] = positionals;
   if (!path || extra.length > 0 || (values.ms ?? values.steps) === undefined) throw new Error(USAGE);
@@ -25,6 +30,7 @@ export function planArguments(args: string[]) {
     ms: wholeNumber('ms', values.ms, Infinity),
     steps: wholeNumber('steps', values.steps, Infinity),
     seed: wholeNumber('seed', values.seed, 1),
+    out: values.out,
     problems: readProblems(path),
   };
 }
@@ -37,8 +43,11 @@ export function collectGarbageSooner(): void {
 /** Searches each problem of a jobs file and prints the plans file. */
 export async function plan(args: string[]): Promise<void> {
   collectGarbageSooner();
-  const { problems, ms, steps, seed } = planArguments(args);
-  const plans = problems.map(({ name, problem, sources }) => {
+  const { problems, ms, steps, seed, out } = planArguments(args);
+  if (out) (await import('./plotFiles')).prepareFolder(out, problems);
+  const plans: object[] = [];
+  for (const job of problems) {
+    const { name, problem, sources } = job;
     const deadline = performance.now() + ms;
     const search = startSearch(problem, seed);
     for (let step = 0; step < steps && !search.finished && performance.now() < deadline; step++)
@@ -47,7 +56,8 @@ export async function plan(args: string[]): Promise<void> {
       piece: sources[index],
       ...placement,
     }));
-    return { name, placed };
-  });
+    plans.push({ name, placed });
+    if (out) await (await import('./plotFiles')).writePlots(out, job, search.best);
+  }
   await new Promise((written) => process.stdout.write(`${JSON.stringify(plans)}\n`, written));
 }
