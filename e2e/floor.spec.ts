@@ -8,6 +8,7 @@ import { ASSEMBLIES } from './floor/assemblies';
 import { misfitsOn, violationsOn } from './floor/checks';
 import { EVERYDAY } from './floor/everyday';
 import { FLAT_MAKERS } from './floor/flatMakers';
+import { FLAWS } from './floor/flaws';
 import { IMPORTS } from './floor/imports';
 import { OCCASIONAL } from './floor/occasional';
 import { OUTPUT } from './floor/output';
@@ -35,6 +36,7 @@ const RARER = {
   ...PLANS,
   ...OUTPUT,
   ...TABLE,
+  ...FLAWS,
   ...ASSEMBLIES,
   ...FLAT_MAKERS,
   ...SHADE,

@@ -128,6 +128,31 @@ export function randomCommand({ native }, random, undoTokens = []) {
   return oneOf(weighted.flatMap(([weight, make]) => Array(weight).fill(make)))();
 }
 
+/** Chooses a command about one of the saved plans, if there is any. */
+export function randomPlanCommand({ native }, random) {
+  const oneOf = (items) => items[Math.floor(random() * items.length)];
+  const plan = oneOf(native.prepare('select * from plans order by created_at desc limit 2').all());
+  if (!plan) return null;
+  const pieces = native
+    .prepare('select * from plan_pieces where plan_id = ? order by turn, number')
+    .all(plan.id);
+  const [any, latest] = [oneOf(pieces), pieces.at(-1)];
+  const next = oneOf(pieces.filter(({ turn }) => turn === null)) ?? any;
+  const offcut = { label: 'Waste', width: mm(100), length: mm(oneOf([200, 900])), batchId: plan.batch_id };
+  const weighted = [
+    [10, ['cutPiece', plan.id, next.number]],
+    [4, ['uncutPiece', plan.id, latest.number]],
+    [1, ['uncutPiece', plan.id, any.number]],
+    [2, ['spoilPiece', plan.id, any.number]],
+    [2, ['cutPlan', plan.id, oneOf([undefined, undefined, mm(3000)])]],
+    [1, ['cutPanels', [next.id]]],
+    [1, ['revertCuts', pieces.filter(({ state }) => state === 'cut').map(({ id }) => id)]],
+    [3, ['keepOffcut', plan.roll_id, offcut]],
+    [1, ['deletePlan', plan.id]],
+  ];
+  return oneOf(weighted.flatMap(([weight, command]) => Array(weight).fill(command)));
+}
+
 /** Runs a command to its end, answering its questions at random. */
 export async function runAnswering(database, [name, ...args], random) {
   const answers = {};

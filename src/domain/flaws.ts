@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { areaOf, type Bounds, type Outline, type Point } from '../geometry';
+import { areaOf, placeOutline, rectangle, type Bounds, type Outline, type Point } from '../geometry';
 import { formatSize, formatSizes, formatStock, longer, NOTHING, plus, toMm } from './lengths';
 import type { Length, UnitSystem } from './lengths';
 
@@ -25,6 +25,11 @@ export const boundsOfFlaw = ({ along, across, length, width }: Flaw): Bounds => 
   minY: toMm(across),
   maxY: toMm(plus(across, width)),
 });
+
+export function outlineOfFlaw(flaw: Flaw): Outline {
+  const { x, y, l, w } = flawInMm(flaw);
+  return placeOutline(rectangle(l, w), { rotation: 0, x, y });
+}
 
 /** The flaws that lie, even in part, in this length of cloth. */
 export const flawsIn = <Each extends Flaw>(flaws: readonly Each[], length: Length) =>

@@ -30,6 +30,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     assembliesOf: [projectId],
     dashboard: [TODAY],
     everyPanel: [{ status: 'Cut' }],
+    largestOffcut: [planId],
     lastBackup: [],
     lotsOf: [projectId],
     makerStart: [{ kind: 'strip', projectId }],

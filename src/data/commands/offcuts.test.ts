@@ -1,16 +1,21 @@
 import { mm } from '../../domain/lengths';
 import { openLoft, panelDraft } from '../../../test/loft';
+import { plan } from '../../../test/plans';
 
 const TOO_WIDE = 'That cut left no waste this wide at this length';
 
-/** Cuts the panels together from a roll 1,500 mm wide. `keep` gives 'done', or why not. */
-async function afterCutting(drafts, { unitSystem = 'metric', roll = {}, used = undefined } = {}) {
+/** Cuts the panels to a plan from a roll 1,500 mm wide. `keep` gives 'done', or why not. */
+async function afterCutting(
+  drafts,
+  { unitSystem = 'metric', roll = {}, used = undefined, planned = true } = {},
+) {
   const loft = await openLoft({ unitSystem });
   const rollId = await loft.addRoll(roll);
   const projectId = await loft.addProject();
   const panels = drafts.map((draft, index) => panelDraft({ code: `P${index}`, rollId, ...draft }));
   const ids = (await loft.must('addPanels', projectId, panels)).value;
-  await loft.must('cutPanels', ids, used ? { [rollId]: used } : {});
+  const planId = planned && (await plan(loft, { projectId }, rollId));
+  await (planned ? loft.must('cutPlan', planId, used) : loft.must('cutPanels', ids));
   const { batchId } = await loft.panel(ids[0]);
   async function keep(widthMm, lengthMm) {
     const outcome = await loft.run('keepOffcut', rollId, {
@@ -21,7 +26,7 @@ async function afterCutting(drafts, { unitSystem = 'metric', roll = {}, used = u
     });
     return outcome.kind === 'done' ? 'done' : outcome.message;
   }
-  return { ...loft, keep, ids, panels, projectId };
+  return { ...loft, keep, planId, rollId, ids, panels, projectId };
 }
 
 const like = (count, widthMm, lengthMm) => Array(count).fill({ width: mm(widthMm), length: mm(lengthMm) });
@@ -39,13 +44,7 @@ test.each([
   ['a square triangle', triangle(true), [750, 1000], [800, 1000]],
   ['an even triangle', triangle(false), [375, 1000], [450, 1000]],
   ['a notched panel', [{ width: mm(1500), shape: { kind: 'imported', points } }], [1000, 1000], [500, 1100]],
-  [
-    'a panel that may turn',
-    [{ width: mm(700), length: mm(1400), freeToTurn: true }],
-    [1500, 700],
-    [900, 800],
-  ],
-  ['one that may not', like(1, 700, 1400), [800, 1400], [1500, 700]],
+  ['a panel that lies along the roll', like(1, 700, 1400), [800, 1400], [1500, 700]],
 ])('the waste of %s gives an offcut of its own shape only', async (_, panels, possible, impossible) => {
   const loft = await afterCutting(panels);
   const before = loft.dump();
@@ -91,4 +90,62 @@ test('the one square that 149 leave on paper can be kept', async () => {
   const roll = { width: mm(1524), length: mm(9144) };
   const { keep } = await afterCutting(like(149, 304.8, 304.8), { unitSystem: 'imperial', roll });
   expect(await keep(304.8, 304.8)).toBe('done');
+});
+
+test('a cut with no layout is judged by its length, width and area', async () => {
+  const { keep } = await afterCutting(like(1, 700, 2000), { planned: false });
+  expect([await keep(100, 2100), await keep(1600, 100), await keep(900, 2000), await keep(900, 100)]).toEqual(
+    [
+      expect.stringMatching(/^That cut was only/),
+      expect.stringMatching(/^Dacron 1 is only/),
+      expect.stringMatching(/^That cut left only 1.6/),
+      'done',
+    ],
+  );
+});
+
+test.each([
+  [like(3, 700, 2000), [800, 2000]],
+  [triangle(true), [750, 1000]],
+  [like(2, 700, 2000), null],
+])('the largest usable offcut is offered, until it is kept (%#)', async (panels, size) => {
+  const { read, keep, planId } = await afterCutting(panels);
+  const offered = await read('largestOffcut', planId);
+  expect(offered && [offered.width, offered.length]).toEqual(size && size.map(mm));
+  if (size) expect(await keep(...size)).toBe('done');
+  expect(await read('largestOffcut', planId)).toBeNull();
+});
+
+test('the offer keeps off a flaw, and waits for the last piece', async () => {
+  const loft = await openLoft();
+  const [rollId, projectId] = [await loft.addRoll(), await loft.addProject()];
+  await loft.must('addFlaw', rollId, {
+    along: mm(900),
+    length: mm(100),
+    across: mm(1100),
+    width: mm(100),
+    note: null,
+  });
+  await loft.addPanels(projectId, 2, { rollId, width: mm(800) });
+  const id = await plan(loft, { projectId }, rollId);
+  await loft.must('cutPiece', id, 1);
+  const { batchId } = await loft.read('planDetail', id);
+  expect(await loft.read('largestOffcut', id)).toBeNull();
+  expect(
+    (await loft.run('keepOffcut', rollId, { label: 'Soon', width: mm(90), length: mm(90), batchId })).message,
+  ).toContain('Finish');
+  const { undoToken } = await loft.must('cutPiece', id, 2);
+  const offered = await loft.read('largestOffcut', id);
+  expect(offered).toEqual({ width: mm(700), length: mm(3000), batchId });
+
+  // Once it is kept, the cloth that it spans cannot go back, and the plan still takes its length in the end.
+  await loft.must('keepOffcut', rollId, { label: 'Strip', ...offered });
+  expect((await loft.run('undo', undoToken)).kind).toBe('refused');
+  await loft.answering(['keep'], 'uncutPiece', id, 2);
+  expect(await loft.roll(rollId)).toMatchObject({ remainingLength: mm(6000), reserved: 0 });
+  await loft.must('cutPiece', id, 2);
+  expect([(await loft.roll(rollId)).remainingLength, (await loft.project(projectId)).cloth.used]).toEqual([
+    mm(6000),
+    mm(4000),
+  ]);
 });

@@ -1,65 +1,40 @@
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
-import {
-  areaOfRectangle,
-  formatArea,
-  formatSize,
-  NOTHING,
-  squareMm,
-  toSquareMm,
-  type Length,
-} from '../../domain/lengths';
-import { clothArea } from '../../domain/shares';
-import { hasAreaFor, mayLieBeside } from '../../domain/waste';
-import { offcutsFrom, recentWaste } from '../queries/offcuts';
-import { cuts, panels, plans, rolls, type Roll } from '../schema';
+import { areaOfRectangle, formatArea, formatSize, squareMm, toSquareMm } from '../../domain/lengths';
+import { hasAreaFor, wasteHolds, type Size } from '../../domain/waste';
+import { layoutCut, offcutsFrom, recentWaste } from '../queries/offcuts';
+import { cuts, plans, rolls, type Roll } from '../schema';
 import { Halt, refuse, type Transaction } from '../transaction';
 
-interface Size {
-  width: Length;
-  length: Length;
-}
-
-/** A panel whose area is within this share of what its cut covered has not been resized since. */
-const SAME_AREA = 0.001;
-
-/** The panels that came out of a cut, less any that has been spoiled, deleted or resized since. */
-async function panelsOf({ db }: Transaction, roll: Roll, batchId: string) {
-  const cut = await db
-    .select({ panel: panels, share: cuts.length, wasteMm2: cuts.wasteMm2 })
-    .from(cuts)
-    .innerJoin(panels, eq(panels.id, cuts.panelId))
-    .where(eq(cuts.batchId, batchId));
-  return cut.flatMap(({ panel, share, wasteMm2 }) => {
-    const coveredMm2 = toSquareMm(areaOfRectangle(roll.width, share)) - wasteMm2;
-    return Math.abs(coveredMm2 / toSquareMm(clothArea(panel)) - 1) < SAME_AREA ? panel : [];
-  });
-}
-
-/** Refuses an offcut that the cut cannot have left. Returns the id of the cut that it is recorded against. */
+/**
+ * Refuses an offcut that the cut cannot have left. A plan's waste is known, and any other cut is judged by its length
+ * and area. Returns the id of the cut that the offcut is recorded against.
+ */
 export async function checkWaste(tx: Transaction, roll: Roll, batchId: string, draft: Size, ownId?: string) {
   const [waste] = await recentWaste(roll.id, batchId)(tx.db);
   if (!waste) refuse('That cut has been reverted', { field: 'batchId' });
-  if (
-    !ownId &&
-    (await tx.db.$count(plans, and(eq(plans.batchId, batchId), eq(plans.state, 'started'), not(plans.stale))))
-  )
-    refuse('Finish cutting that plan first, or drop it', { field: 'batchId' });
-  if (draft.length > waste.length)
-    refuse(`That cut was only ${formatSize(waste.length, tx.system, 'down')} long`, { field: 'length' });
+  const [plan] = await tx.db.select().from(plans).where(eq(plans.batchId, batchId));
+  if (plan?.state === 'started' && !plan.stale && !ownId)
+    refuse('Finish cutting that plan first, or drop the rest', { field: 'batchId' });
+  const length = plan?.charged ?? waste.length;
+  if (draft.length > length)
+    refuse(`That cut was only ${formatSize(length, tx.system, 'down')} long`, { field: 'length' });
+
   const earlier = (await offcutsFrom(tx.db, [batchId])).filter(({ id }) => id !== ownId);
+  const pieces = plan && (await layoutCut(tx.db, plan));
+  if (plan && pieces) {
+    // A spoiled piece is waste too.
+    const outlines = pieces.filter(({ state }) => state !== 'spoiled').map(({ outline }) => outline);
+    if (!wasteHolds({ width: plan.rollWidth, length, outlines }, [...earlier, draft]))
+      refuse('That cut left no waste this wide at this length', { field: 'width' });
+    return waste.cutId;
+  }
   const leftMm2 =
-    waste.wasteMm2 - sumBy(earlier, ({ width, length }) => toSquareMm(areaOfRectangle(width, length)));
+    waste.wasteMm2 - sumBy(earlier, (kept) => toSquareMm(areaOfRectangle(kept.width, kept.length)));
   if (!hasAreaFor(draft, leftMm2))
     refuse(`That cut left only ${formatArea(squareMm(Math.max(0, leftMm2)), tx.system)} of waste`, {
       field: 'width',
     });
-  const pieces = [
-    ...(await panelsOf(tx, roll, batchId)),
-    ...earlier.map((offcut) => ({ ...offcut, seamAllowance: NOTHING, shape: null, freeToTurn: false })),
-  ];
-  if (!mayLieBeside(draft, { width: roll.width, length: waste.length, pieces }))
-    refuse('That cut left no waste this wide at this length', { field: 'width' });
   return waste.cutId;
 }
 

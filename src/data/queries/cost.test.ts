@@ -1,5 +1,6 @@
 import { mm } from '../../domain/lengths';
 import { openLoft } from '../../../test/loft';
+import { plan } from '../../../test/plans';
 import { seedLoft, USUAL } from '../../../test/seededLoft';
 
 // What keeps the app quick, held without a clock: how SQLite reads each list, and how many statements an action takes.
@@ -93,4 +94,24 @@ test('the dashboard and the lists, which are read again after a command, build n
   expect(select).not.toHaveBeenCalled();
   await loft.read('panelPage', { status: 'Cut' }, PAGE);
   expect(select).toHaveBeenCalledTimes(1);
+});
+
+test('cutting a piece takes as many statements in a plan of forty as in one of four', async () => {
+  const counts = [];
+  for (const count of [4, 40]) {
+    const [rollId, projectId] = [await loft.addRoll({ length: mm(60_000) }), await loft.addProject()];
+    await loft.addPanels(projectId, count, { rollId, length: mm(1000) });
+    const id = await plan(loft, { projectId }, rollId);
+    await loft.must('cutPiece', id, 1);
+    const cutting = await plansOf(() => loft.must('cutPiece', id, 2));
+    const others = await plansOf(async () => {
+      await loft.must('uncutPiece', id, 2);
+      await loft.read('planDetail', id);
+      await loft.read('rollPlans', rollId);
+    });
+    expect(scansIn([...cutting, ...others])).toEqual([]);
+    counts.push(cutting.length);
+  }
+  expect(counts[1]).toBe(counts[0]);
+  expect(counts[1]).toBeLessThanOrEqual(30);
 });

@@ -3,7 +3,7 @@ export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
 export { rollFlaws } from './flaws';
 export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, widestPanel } from './panels';
-export { freeLabel, recentWaste } from './offcuts';
+export { freeLabel, largestOffcut, recentWaste } from './offcuts';
 export { panelsToPlan, planDetail, rollPlans, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
 export { offcutsHolding, rollDetail, rollPage, statementPage } from './rolls';

@@ -1,10 +1,16 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { outlineOfFlaw } from '../../domain/flaws';
 import type { Length } from '../../domain/lengths';
+import { placementOf } from '../../domain/plans/pieces';
+import type { Settings } from '../../domain/records';
 import { codeKey, withSuffix } from '../../domain/text';
 import { LIMITS } from '../../domain/validation';
+import { largestIn } from '../../domain/waste';
+import { placeOutline } from '../../geometry';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { cuts, entries, rolls, spentOffcuts } from '../schema';
+import { cuts, entries, planPieces, plans, rolls, spentOffcuts, type Plan } from '../schema';
+import { flawsOfPlan } from './flaws';
 import { takenLabels } from './sheets';
 
 const RECENT_CUTS = 6;
@@ -69,6 +75,30 @@ export async function offcutsFrom(db: Db, batchIds: readonly string[]) {
     ...spent.map(({ batchId, offcut }) => ({ ...offcut, batchId, state: 'deleted' as const })),
   ];
 }
+
+/** The pieces of a plan where they lie, or null if less cloth was used than they were laid in. */
+export async function layoutCut(db: Db, plan: Plan) {
+  const stored = await db.select().from(planPieces).where(eq(planPieces.planId, plan.id));
+  if (stored.some(({ state, reach }) => state !== 'waiting' && reach > plan.charged)) return null;
+  return stored
+    .filter(({ state }) => state !== 'waiting' || !plan.stale)
+    .map((piece) => ({ state: piece.state, outline: placeOutline(piece.cutLine, placementOf(piece)) }));
+}
+
+/**
+ * The largest usable offcut, clear of flaws, in the waste of a plan that is all cut. It is null if there is none, or
+ * once one has been kept. Give its `batchId` and size to `keepOffcut`.
+ */
+export const largestOffcut = (planId: string) => async (db: Db, settings: Settings) => {
+  const [plan] = await db.select().from(plans).where(eq(plans.id, planId));
+  if (plan?.state !== 'cut' || !plan.batchId || (await offcutsFrom(db, [plan.batchId])).length) return null;
+  const pieces = await layoutCut(db, plan);
+  if (!pieces) return null;
+  const flawed = (await flawsOfPlan(db, plan)).map(outlineOfFlaw);
+  const outlines = [...pieces.map(({ outline }) => outline), ...flawed];
+  const size = largestIn({ width: plan.rollWidth, length: plan.charged, outlines }, settings.unitSystem);
+  return size && { ...size, batchId: plan.batchId };
+};
 
 /** The label itself if no roll has it, or else the first free one of `label 2`, `label 3` and so on. */
 export const freeLabel = (label: string) => async (db: Db) => {

@@ -23,6 +23,7 @@ import type { Db } from '../connection';
 import { cuts, entries, panels, plans, projects, rolls } from '../schema';
 import { IS_OPEN } from '../settlePlans';
 import { loftTotals } from './dashboard';
+import { flawsOnRolls } from './flaws';
 import { CLOTH_USED } from './projects';
 import { withAvailability } from './rolls';
 
@@ -153,7 +154,14 @@ async function everyRoll(db: Db, settings: Settings) {
     .from(rolls)
     .orderBy(sql`archived_at is not null`, rolls.material, rolls.isOffcut, rolls.sortKey);
   const available = await withAvailability(db, found, settings);
-  return available.map((roll) => ({ ...roll, plans: plansOn[roll.id] ?? [] }));
+  const flawsOn = groupBy(
+    await flawsOnRolls(
+      db,
+      found.map(({ id }) => id),
+    ),
+    (flaw) => flaw.rollId,
+  );
+  return available.map((roll) => ({ ...roll, plans: plansOn[roll.id] ?? [], flaws: flawsOn[roll.id] ?? [] }));
 }
 
 /** Open jobs come with the rolls that they use or reserve, and a period with the rolls whose ledger grew in it. */

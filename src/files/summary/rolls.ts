@@ -1,8 +1,9 @@
 import { formatWeight } from '../../domain/cloth';
+import { describeDistance, describeExtent } from '../../domain/flaws';
 import { formatChange, formatCount, formatSize, plus, type Length } from '../../domain/lengths';
 import { joined } from '../../domain/text';
 import { facts, heading, table } from './markdown';
-import type { SummaryClaim, SummaryEntry, SummaryPlan, SummaryRoll } from './source';
+import type { SummaryClaim, SummaryEntry, SummaryFlaw, SummaryPlan, SummaryRoll } from './source';
 import type { Wording } from './wording';
 
 const rollFacts = (roll: SummaryRoll, { system, stock, money, day }: Wording) =>
@@ -45,8 +46,17 @@ export const rollHead = (roll: SummaryRoll, wording: Wording) => [
       ['Cutting plan', 'word', (plan) => joined([wording.day(plan.createdAt), plan.stale && 'Out of date'])],
       ['Panels', 'figure', (plan) => formatCount(plan.pieceCount)],
       ['Length', 'figure', (plan) => wording.stock(plan.length, 'up')],
+      ['Taken so far', 'figure', (plan) => wording.stock(plan.charged || null, 'up')],
     ],
     roll.plans,
+  ),
+  table<SummaryFlaw>(
+    [
+      ['Flaw', 'text', (flaw) => describeDistance(flaw, wording.system)],
+      ['Size and place', 'text', (flaw) => describeExtent(flaw, roll.width, wording.system)],
+      ['Note', 'text', (flaw) => flaw.note],
+    ],
+    roll.flaws,
   ),
 ];
 

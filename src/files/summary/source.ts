@@ -1,3 +1,4 @@
+import type { Flaw } from '../../domain/flaws';
 import type { Length } from '../../domain/lengths';
 import type {
   Day,
@@ -60,7 +61,13 @@ export interface SummaryPlan {
   createdAt: number;
   pieceCount: number;
   length: Length;
+  /** What a part-cut plan has taken so far. */
+  charged: Length;
   stale: boolean;
+}
+
+export interface SummaryFlaw extends Flaw {
+  note: string | null;
 }
 
 export interface SummaryRoll extends RollDraft, Availability, Owner {
@@ -72,6 +79,7 @@ export interface SummaryRoll extends RollDraft, Availability, Owner {
   createdAt: number;
   line: SummaryClaim[];
   plans: SummaryPlan[];
+  flaws: SummaryFlaw[];
 }
 
 export interface SummaryEntry {

@@ -160,3 +160,17 @@ test('a pattern is listed at the size that it is cut, with the finish of each ed
     /C1 102 × 205 cm overall By edge Marked .*10 mm seam: Near, Far, Foot · 40 mm hem: Head/,
   );
 });
+
+test("a roll's flaws are listed where they now are", async () => {
+  const loft = await openLoft();
+  const rollId = await loft.addRoll();
+  await loft.must('addFlaw', rollId, {
+    along: mm(7000),
+    length: mm(100),
+    across: mm(200),
+    width: mm(50),
+    note: 'Snag',
+  });
+  await loft.must('recordUse', rollId, mm(3000), 'Repair');
+  expect(await textOf(loft)).toContain('4.00 m from the free end 5 × 10 cm, 20 cm from the near edge Snag');
+});

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { countOf, withSuffix } from '../../domain/text';
 import { LIMITS, offcutProblems } from '../../domain/validation';
+import type { Size } from '../../domain/waste';
 import { commands } from '../../stores/commands';
-import { ChoiceChips, Columns, LengthField, TextField, useUnits } from '../../ui';
+import { ChoiceChips, Columns, LengthField, Text, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
 import { useLive } from '../common/loft';
@@ -11,12 +12,14 @@ interface OffcutSheetProps {
   roll: { id: string; label: string };
   /** The cut whose waste it is, when that is known. */
   batchId?: string | null;
+  /** The largest offcut in that waste, when the app is offering to keep it. */
+  size?: Size;
   onClose: () => void;
 }
 
 const OFF_THE_ROLL = 'roll';
 
-export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClose }: OffcutSheetProps) {
+export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, size, onClose }: OffcutSheetProps) {
   const { system, entryFor } = useUnits();
   const cuts = useLive('recentWaste', roll.id, batchId ?? undefined).value ?? [];
   const sources = [
@@ -33,8 +36,8 @@ export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClos
     initial: {
       label: '',
       batchId: batchId ?? '',
-      width: entryFor('size'),
-      length: entryFor('size'),
+      width: entryFor('size', size?.width),
+      length: entryFor('size', size?.length),
     },
     suggestions: { label },
     read(reader, values) {
@@ -51,6 +54,9 @@ export const OffcutSheet = observer(function OffcutSheet({ roll, batchId, onClos
   const source = form.values.batchId;
   return (
     <FormSheet title="Keep an offcut" form={form} onClose={onClose}>
+      {size && (
+        <Text variant="detail">This is the largest piece in the waste. Change it to what you keep.</Text>
+      )}
       <Columns>
         <LengthField {...form.field('width')} kind="size" />
         <LengthField {...form.field('length')} kind="size" />

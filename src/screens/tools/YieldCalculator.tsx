@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
 import { cutWidth, rollYield, SPLIT } from '../../domain/calculators';
+import { describeDistance } from '../../domain/flaws';
 import { formatNeed, formatSize, formatStock, type Length } from '../../domain/lengths';
 import type { PanelSize } from '../../domain/records';
 import { countOf, nameSome } from '../../domain/text';
@@ -37,6 +38,19 @@ function Reserved({ roll, panel }: { roll: RollRow; panel: PanelSize | null }) {
   );
 }
 
+const Flawed = observer(function Flawed({ rollId }: { rollId: string }) {
+  const { system } = useUnits();
+  const [first, ...others] = useLive('rollFlaws', rollId).value ?? [];
+  if (!first) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={`This count ignores ${countOf(others.length + 1, 'flaw')}`}
+      detail={`${others.length ? 'The first' : 'It'} is ${describeDistance(first, system).toLowerCase()}. A cut plan goes round flaws.`}
+    />
+  );
+});
+
 export const YieldCalculator = observer(function YieldCalculator() {
   const { system } = useUnits();
   const { settings } = useLoft();
@@ -67,7 +81,12 @@ export const YieldCalculator = observer(function YieldCalculator() {
             detail={`Add it to a project with its roll, then choose ${SPLIT}.`}
           />
         ) : (
-          roll && roll.reserved > 0 && <Reserved roll={roll} panel={size} />
+          roll && (
+            <>
+              {roll.reserved > 0 && <Reserved roll={roll} panel={size} />}
+              <Flawed rollId={roll.id} />
+            </>
+          )
         )
       }
     >
