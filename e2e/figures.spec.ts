@@ -208,6 +208,7 @@ test("an inch loft's backup from schema 3 is restored with its figures as they a
   await app.press('Cut these');
   await app.press('Cut 150 panels');
   await expect(app.text('0 yd left on Squares')).toBeVisible();
+  await app.press('Back');
   await app.home('Loft');
   await app.press('Settings');
   await app.expectSound();

@@ -77,6 +77,8 @@ test('a sail is imported, planned, reserved, printed and cut, and the ledger is 
   await app.press('Cut these');
   await app.press('Cut 2 panels');
   await expect(app.toast()).toContainText('2 panels cut');
+  await app.press('Back');
+  await expect(app.text('Cut plans')).toBeVisible();
   await expect(app.button('Plan the cut')).toBeHidden();
   await app.open('Cloth', 'D90');
   await expect(app.text(exactly(20_000 - lengthMm))).toBeVisible();

@@ -49,7 +49,7 @@ export const FLAWS = {
     await app.press('Nylon red');
     await clearToast(app);
     await app.press('Use cloth');
-    await app.fill({ Length: '6 m', Reason: 'Repair' });
+    await app.fill({ 'Length used': '6 m' });
     await app.press('Save');
     await expect(app.text('This crosses a flaw')).toBeVisible();
     await look('flaw-question');

@@ -6,7 +6,7 @@ import { placeOutline } from '../geometry';
 import { among, updateAll } from './bulk';
 import type { Db } from './connection';
 import { prepared } from './prepared';
-import { flawsOfPlan } from './queries/flaws';
+import { flawsFrom } from './queries/flaws';
 import { panels, planPieces, plans, projects, rolls, type Plan, type Roll } from './schema';
 
 /** Everything about a panel that a plan depends on. */
@@ -52,7 +52,7 @@ export async function dropPlans(db: Db, ids: readonly string[]): Promise<void> {
 async function obstacleTo(db: Db, plan: Plan, roll: Roll): Promise<string | null> {
   if (plan.start !== null && roll.freeEnd > plan.start + plan.charged)
     return `Other cloth was taken from ${roll.label} after it was started.`;
-  const flaws = (await flawsOfPlan(db, plan)).filter(({ along }) => along < plan.length);
+  const flaws = (await flawsFrom(db, plan)).filter(({ along }) => along < plan.length);
   if (!flaws.length) return null;
   const waiting = await db.select().from(planPieces).where(waitingIn(plan.id)).orderBy(planPieces.number);
   const flawed = waiting.find((piece) => {

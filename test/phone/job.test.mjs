@@ -38,6 +38,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
   app.press('Cut 5 panels');
   app.sees('5 panels cut. 13.94 m left on Mesh 150');
   assert.equal(phone.haptics.length, 1);
+  app.press('Back');
 
   app.home('Panels');
   for (const code of ['P1', 'P2', 'P3', 'P4', 'P5']) app.swipe(code, 'right');

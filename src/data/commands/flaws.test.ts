@@ -48,7 +48,7 @@ test('a cut that would cross flaws offers to start past them, in an entry of its
   const ids = await add(1, 2000);
   expect((await run('cutPanels', ids)).question).toMatchObject({
     title: 'This crosses a flaw on Dacron 1',
-    choices: [{ label: 'Start 2.60 m in' }, { label: 'Cut from the free end' }],
+    choices: [{ label: 'Skip 2.60 m and start past it' }, { label: 'Cut from the free end' }],
   });
   await answering(['past'], 'cutPanels', ids);
   expect(await entries()).toEqual([
@@ -66,6 +66,18 @@ test('so does a use, unless too little cloth lies past the flaw', async () => {
     [-1100, 'Skipped for a flaw'],
     [-1001, 'Repair'],
   ]);
+});
+
+test('an offcut that is taken off the roll keeps its flaws', async () => {
+  const { must, read, rollId, distances } = await flawed(flawAt(1500), flawAt(5000));
+  await must('recordUse', rollId, mm(500), 'Repair');
+  const { value } = await must('keepOffcut', rollId, {
+    label: 'End',
+    width: mm(1500),
+    length: mm(2000),
+    batchId: null,
+  });
+  expect([await read('rollFlaws', value), await distances()]).toMatchObject([[{ along: mm(1000) }], [2500]]);
 });
 
 test.each([

@@ -40,7 +40,7 @@ export async function lengthToSkip(tx: Transaction, roll: Roll, length: Length):
   const skip = clearStart(flaws, length);
   const fits = skip + length <= roll.remainingLength;
   const choices: Choice<'past' | 'yes'>[] = [
-    { label: `Start ${formatNeed(skip, tx.system)} in`, value: 'past' },
+    { label: `Skip ${formatNeed(skip, tx.system)} and start past it`, value: 'past' },
     { label: 'Cut from the free end', value: 'yes', tone: 'danger' },
   ];
   const where = describeDistance(first, tx.system).toLowerCase();

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { formatNeed, longer, minus, mm, NOTHING } from '../../domain/lengths';
 import { among, insertAll } from '../bulk';
-import { flawsOfPlan } from '../queries/flaws';
+import { flawsFrom } from '../queries/flaws';
 import { offcutsFrom } from '../queries/offcuts';
 import { panels, planPieces, plans, type Piece, type Plan } from '../schema';
 import { PLANNED_AS } from '../settlePlans';
@@ -28,7 +28,7 @@ async function layAgain(tx: Transaction, plan: Plan, spoiled: Piece[]): Promise<
       ),
     );
   const more = spoiled.map((piece) => ({ ...piece, freeToTurn: turning.some(({ id }) => id === piece.id) }));
-  const places = placesForMore({ plan, fixed, more, from, flaws: await flawsOfPlan(tx.db, plan) });
+  const places = placesForMore({ plan, fixed, more, from, flaws: await flawsFrom(tx.db, plan) });
   const last = fixed.reduce((highest, { number }) => Math.max(highest, number), 0);
   const added = places.map(({ piece, placement, reach }, index) => ({
     ...piece,

@@ -27,8 +27,8 @@ export const rollFlaws = (rollId: string) => (db: Db) => flawsOnRolls(db, [rollI
 
 export type RollFlaw = Awaited<ReturnType<typeof flawsOnRolls>>[number];
 
-/** The flaws from a plan's start onward, measured from there. Until it is started, that is the free end. */
-export async function flawsOfPlan(db: Db, { rollId, start }: Pick<Plan, 'rollId' | 'start'>) {
+/** The flaws from `start` onward, measured from there. A plan that has no start yet begins at the free end. */
+export async function flawsFrom(db: Db, { rollId, start }: Pick<Plan, 'rollId' | 'start'>) {
   if (start === null) return flawsOnRolls(db, [rollId]);
   const found = await db
     .select()

@@ -10,7 +10,7 @@ import { placeOutline } from '../../geometry';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { cuts, entries, planPieces, plans, rolls, spentOffcuts, type Plan } from '../schema';
-import { flawsOfPlan } from './flaws';
+import { flawsFrom } from './flaws';
 import { takenLabels } from './sheets';
 
 const RECENT_CUTS = 6;
@@ -94,7 +94,7 @@ export const largestOffcut = (planId: string) => async (db: Db, settings: Settin
   if (plan?.state !== 'cut' || !plan.batchId || (await offcutsFrom(db, [plan.batchId])).length) return null;
   const pieces = await layoutCut(db, plan);
   if (!pieces) return null;
-  const flawed = (await flawsOfPlan(db, plan)).map(outlineOfFlaw);
+  const flawed = (await flawsFrom(db, plan)).map(outlineOfFlaw);
   const outlines = [...pieces.map(({ outline }) => outline), ...flawed];
   const size = largestIn({ width: plan.rollWidth, length: plan.charged, outlines }, settings.unitSystem);
   return size && { ...size, batchId: plan.batchId };

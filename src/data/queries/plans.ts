@@ -12,7 +12,7 @@ import type { Db } from '../connection';
 import { panels, planPieces, plans, projects, rolls, type Roll } from '../schema';
 import { needsOf } from '../settle';
 import { IS_OPEN, PLANNED_AS } from '../settlePlans';
-import { flawsOfPlan, flawsOnRolls } from './flaws';
+import { flawsFrom, flawsOnRolls } from './flaws';
 import { withAvailability } from './rolls';
 
 /** Plans that are still to be cut come first, and then the newest. */
@@ -221,7 +221,7 @@ export const planDetail = (id: string) => async (db: Db, settings: Settings) => 
   if (!plan) return null;
   const [pieces, flaws, stored] = await Promise.all([
     piecesOfPlan(db, id),
-    flawsOfPlan(db, plan),
+    flawsFrom(db, plan),
     db.select().from(rolls).where(eq(rolls.id, plan.rollId)),
   ]);
   const waiting = pieces.flatMap((piece) => (piece.state === 'waiting' ? piece.id : []));

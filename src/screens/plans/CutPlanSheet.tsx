@@ -11,11 +11,10 @@ import { Taking } from '../common/Taking';
 
 interface CutPlanProps {
   plan: PlanDetail;
-  onCut: () => void;
   onClose: () => void;
 }
 
-export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
+export function CutPlanSheet({ plan, onClose }: CutPlanProps) {
   const { system, entryFor } = useUnits();
   const { roll, pieces, toTake } = plan;
   const pieceCount = pieces.filter(({ state }) => state === 'waiting').length;
@@ -38,10 +37,7 @@ export function CutPlanSheet({ plan, onCut, onClose }: CutPlanProps) {
       form={form}
       saveLabel={`Cut ${countOf(pieceCount, 'panel')}`}
       onClose={onClose}
-      onSaved={() => {
-        feelCut();
-        onCut();
-      }}
+      onSaved={feelCut}
     >
       <Text variant="strong">{`From ${roll.label}`}</Text>
       <Taking roll={roll} length={form.draft || toTake} />

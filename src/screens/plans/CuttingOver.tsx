@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import type { PlanDetail } from '../../data/queries/plans';
 import { formatStockInFull } from '../../domain/lengths';
 import type { PlanCut } from '../../stores/plans/diagram';
 import { Button, Card, Fact, Screen, useUnits } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
-import { OffcutSheet } from '../cloth/OffcutSheet';
+import { OffcutOffer } from './OffcutOffer';
 
 interface CuttingOverProps {
   plan: PlanDetail;
@@ -17,8 +16,7 @@ interface CuttingOverProps {
 /** What a plan took, once it has nothing left to cut. */
 export function CuttingOver({ plan, cut, resting, onDone }: CuttingOverProps) {
   const { system } = useUnits();
-  const [keeping, setKeeping] = useState(false);
-  const { roll, batchId, charged } = plan;
+  const { roll, charged } = plan;
   return (
     <Screen
       title={plan.state === 'cut' ? 'All cut' : 'This plan was dropped'}
@@ -29,9 +27,8 @@ export function CuttingOver({ plan, cut, resting, onDone }: CuttingOverProps) {
         <Fact label={`Taken from ${roll.label}`} value={formatStockInFull(charged, system, 'up')} />
         <Fact label="Left on the roll" value={formatStockInFull(roll.remainingLength, system)} />
       </Card>
-      <Button variant="secondary" label="Keep an offcut" onPress={() => setKeeping(true)} />
+      <OffcutOffer plan={plan} />
       <CutViewer cut={cut} height={300} />
-      {keeping && <OffcutSheet roll={roll} batchId={batchId} onClose={() => setKeeping(false)} />}
     </Screen>
   );
 }

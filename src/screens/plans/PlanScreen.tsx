@@ -34,6 +34,7 @@ import { useRunner } from '../common/run';
 import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { CutPlanSheet } from './CutPlanSheet';
+import { OffcutOffer } from './OffcutOffer';
 import { PieceList } from './PieceList';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
@@ -145,6 +146,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
         />
       )}
       {plan.state !== 'waiting' && !stale && <Banner message={progressOf(plan, system)} />}
+      {plan.state === 'cut' && <OffcutOffer plan={plan} />}
       {saved.failed && <Banner tone="danger" message="Couldn't draw this plan" action={again} />}
       {!diagram && !saved.failed && (
         <ActivityIndicator aria-label="Drawing" size="large" color={colors.accent} style={{ height }} />
@@ -160,7 +162,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
         onPress={() => go.navigate('Roll', { id: roll.id })}
       />
       <Text variant="detail">{facts.join(' · ')}</Text>
-      {cutting && <CutPlanSheet plan={plan} onCut={() => go.goBack()} onClose={() => setCutting(false)} />}
+      {cutting && <CutPlanSheet plan={plan} onClose={() => setCutting(false)} />}
       {plotting && unspoiled && (
         <Output diagram={unspoiled} rollLabel={roll.label} onClose={() => setPlotting(false)} />
       )}
