@@ -45,7 +45,7 @@ interface OutputSheetProps {
   /** What its files are called. */
   name: string;
   kinds: readonly [Kind, ...Kind[]];
-  layout?: PlotLayout;
+  layout?: PlotLayout & { note?: string };
   labels: () => Label[] | Promise<Label[]>;
   ticket?: LongWork;
   onClose: () => void;
@@ -176,6 +176,7 @@ export function OutputSheet(props: OutputSheetProps) {
         <ChoiceChips hideLabel label="Make" options={kinds} value={kind} onChange={setKind} />
       )}
       <Text variant="detail">{ABOUT[kind]}</Text>
+      {plot && props.layout?.note && <Banner message={props.layout.note} />}
       {fields}
     </Sheet>
   );
