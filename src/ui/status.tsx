@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { PROJECT_STATUSES, type PanelStatus, type ProjectStatus } from '../domain/records';
 import { useTextScale } from '../platform/surface';
@@ -30,7 +31,7 @@ export function StatusMark({ status, color }: { status: Status; color?: ColorNam
   );
 }
 
-export function StatusChip({ status, count }: { status: Status; count?: string }) {
+export const StatusChip = memo(function StatusChip({ status, count }: { status: Status; count?: string }) {
   const styles = useStyles();
   const { ink, tint } = TONES[STATUS_TONES[status]];
   return (
@@ -41,7 +42,7 @@ export function StatusChip({ status, count }: { status: Status; count?: string }
       </Text>
     </View>
   );
-}
+});
 
 export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
   const styles = useStyles();

@@ -55,3 +55,9 @@ testOn(
     assert.deepEqual(rendersOf(phone, () => app.press('Roll,'))('RollItem'), [2]);
   },
 );
+
+testOn(['android'], 'selecting panels leaves their drawings and chips alone', (app, phone) => {
+  openEveryTab(app);
+  const count = rendersOf(phone, () => app.press('Select'));
+  assert.deepEqual(count('SwipeRow', 'OutlineThumb', 'StatusChip'), [4, 0, 0]);
+});

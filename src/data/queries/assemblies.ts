@@ -3,18 +3,24 @@ import { compact, groupBy } from 'es-toolkit/array';
 import type { Settings } from '../../domain/records';
 import { among } from '../bulk';
 import type { Db } from '../connection';
+import { prepared, type Param } from '../prepared';
 import { assemblies, panels, planPieces, plans, rolls } from '../schema';
 import { panelDetail } from './panels';
 import { withRoom } from './plans';
 import { projectById } from './projects';
 
-/** A project's assemblies as they are drawn, each with its panels. */
-export const assembliesOf = (projectId: string) => async (db: Db) => {
-  const found = await db
+const drawingsOf = prepared((db, projectId: Param<string>) =>
+  db
     .select({ id: assemblies.id, kind: assemblies.kind, name: assemblies.name, drawing: assemblies.drawing })
     .from(assemblies)
     .where(eq(assemblies.projectId, projectId))
-    .orderBy(assemblies.createdAt);
+    .orderBy(assemblies.createdAt),
+);
+
+/** A project's assemblies as they are drawn, each with its panels. */
+export const assembliesOf = (projectId: string) => async (db: Db) => {
+  const found = await drawingsOf(db, projectId);
+  if (!found.length) return [];
   const made = await db
     .select({
       id: panels.id,

@@ -53,6 +53,7 @@ test.each([
 test.each([
   ['dashboard', () => ['2027-01-06'], 7],
   ['projectDetail', () => [job.id], 7],
+  ['assembliesOf', () => [job.id], 1],
   ['rollDetail', () => [roll.id], 2],
   ['panelDetail', () => [marked[0]], 1],
   ['panelPage', () => [{ worked: { move: 'cut', day: '2027-01-05' } }, PAGE], 1],

@@ -1,5 +1,4 @@
 import { groupBy, keyBy, minBy } from 'es-toolkit/array';
-import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import type { DrawnAssembly } from '../../data/queries/assemblies';
 import type { ProjectDetail } from '../../data/queries/projects';
@@ -11,7 +10,6 @@ import { areaOf, type Point } from '../../geometry';
 import { distanceToLine, isInside } from '../../geometry/nearness';
 import { Banner, Button, Card, Inline, SPACE, StatusChip, Text, useUnits } from '../../ui';
 import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
-import { useLive } from '../common/loft';
 import { useGo } from '../routes';
 
 const MOST_HEIGHT = 340;
@@ -123,12 +121,14 @@ function AssemblyCard({ assembly, project }: { assembly: DrawnAssembly; project:
   );
 }
 
-export const ProjectAssemblies = observer(function ProjectAssemblies({
+export function ProjectAssemblies({
+  assemblies,
   project,
 }: {
+  assemblies: DrawnAssembly[];
   project: ProjectDetail;
 }) {
-  return useLive('assembliesOf', project.id).value?.map((assembly) => (
+  return assemblies.map((assembly) => (
     <AssemblyCard key={assembly.id} assembly={assembly} project={project} />
   ));
-});
+}

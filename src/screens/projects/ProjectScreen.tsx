@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
+import type { DrawnAssembly } from '../../data/queries/assemblies';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatDay, formatDue } from '../../domain/days';
 import { formatCount, formatEdge, type Length } from '../../domain/lengths';
@@ -20,11 +21,11 @@ import {
   useUnits,
 } from '../../ui';
 import { HoldSheet } from '../cloth/HoldSheet';
+import { ProjectAssemblies } from '../makers/ProjectAssemblies';
 import { PanelList } from '../panels/PanelList';
 import { SelectionBar } from '../panels/SelectionBar';
 import { ProjectPlans } from '../plans/ProjectPlans';
 import { NotLoaded } from '../common/Loaded';
-import { loadOnDemand } from '../common/loadOnDemand';
 import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
@@ -32,8 +33,6 @@ import { useToday } from '../common/useToday';
 import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { ProjectCloth } from './ProjectCloth';
-
-const ProjectAssemblies = loadOnDemand('ProjectAssemblies', () => import('../makers/ProjectAssemblies'));
 
 function Facts({ project }: { project: ProjectDetail }) {
   const { system } = useUnits();
@@ -65,9 +64,11 @@ function Facts({ project }: { project: ProjectDetail }) {
 
 const Overview = observer(function Overview({
   project,
+  assemblies,
   selection,
 }: {
   project: ProjectDetail;
+  assemblies?: DrawnAssembly[];
   selection: Selection;
 }) {
   const { run } = useRunner();
@@ -77,7 +78,7 @@ const Overview = observer(function Overview({
     <>
       <Stepper value={project.status} onChange={(status) => run(commands.setProjectStatus(id, status))} />
       <Facts project={project} />
-      {project.assemblyCount > 0 && <ProjectAssemblies project={project} />}
+      {assemblies?.length ? <ProjectAssemblies assemblies={assemblies} project={project} /> : null}
       <ProjectCloth project={project} />
       <ProjectPlans project={project} />
       {total > 0 && (
@@ -101,8 +102,9 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   const [holding, setHolding] = useState(false);
   const [printing, setPrinting] = useState(false);
   const listing = useMemo(() => loft.listPanels({ projectId: id }), [loft, id]);
-  // The panels are read first, so that the screen arrives whole.
+  // The panels and assemblies are read first, so that the screen arrives whole.
   useWatched(listing.pages);
+  const assemblies = useLive('assembliesOf', id).value;
   const live = useLive('projectDetail', id);
   const project = live.value;
   if (!project) return <NotLoaded live={live} what="Project" />;
@@ -152,7 +154,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
         listing={listing}
         selection={selection}
         inProject
-        header={<Overview project={project} selection={selection} />}
+        header={<Overview project={project} assemblies={assemblies} selection={selection} />}
         empty={() => (
           <EmptyState
             title="No panels yet"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { toMm } from '../../domain/lengths';
 import { outlineOf } from '../../domain/shape';
@@ -12,7 +13,11 @@ interface OutlineThumbProps {
 }
 
 /** The panel to scale, with its length running from left to right and its width upwards, as on the diagram. */
-export function OutlineThumb({ panel, width = 44, height = width }: OutlineThumbProps) {
+export const OutlineThumb = memo(function OutlineThumb({
+  panel,
+  width = 44,
+  height = width,
+}: OutlineThumbProps) {
   const { colors } = useTheme();
   const [lengthMm, widthMm] = [toMm(panel.length), toMm(panel.width)];
   const scale = Math.min((width - 2 * MARGIN) / lengthMm, (height - 2 * MARGIN) / widthMm);
@@ -32,4 +37,4 @@ export function OutlineThumb({ panel, width = 44, height = width }: OutlineThumb
       />
     </Svg>
   );
-}
+});
