@@ -13,9 +13,11 @@ export function distanceToLine(point: Point, line: readonly Point[]): number {
   }, Infinity);
 }
 
+/** It indexes its points, since destructuring them is slow on a phone and a drawing asks this thousands of times. */
 export function isInside([x, y]: Point, outline: Outline): boolean {
-  return outline.reduce((inside, [x2, y2], index) => {
-    const [x1, y1] = outline.at(index - 1) ?? [x2, y2];
-    return inside !== (y1 > y !== y2 > y && x < x1 + ((x2 - x1) * (y - y1)) / (y2 - y1));
+  return outline.reduce((inside, to, index) => {
+    const from = outline.at(index - 1) ?? to;
+    if (from[1] > y === to[1] > y) return inside;
+    return inside !== x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]);
   }, false);
 }
