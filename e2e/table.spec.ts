@@ -74,6 +74,8 @@ test('a radial sail is cut piece by piece over two restarts, and takes exactly i
   await page.mouse.click(x + width - 10, y + 30);
   await expect(app.button('Cut, next')).toBeEnabled();
   await expect(app.text('7 of 8 to cut')).toBeVisible();
+  await cutPieces(page, [2]);
+  await app.toast().getByRole('button', { name: 'Undo' }).click();
   await cutPieces(page, [2, 3]);
   await persistent.kill();
 
@@ -114,8 +116,8 @@ test('a radial sail is cut piece by piece over two restarts, and takes exactly i
   expect(changes.reduce((sum, text) => sum + millimetres(text) * (text.startsWith('−') ? 1 : -1), 0)).toBe(
     planned,
   );
-  // Piece 6 was cut twice, and went back in between.
-  await expect(app.top().getByText(/Piece \d of a plan/)).toHaveCount(9);
+  // Pieces 2 and 6 were cut twice, and went back in between.
+  await expect(app.top().getByText(/Piece \d of a plan/)).toHaveCount(10);
 });
 
 test('straight cuts are given in order, and a spoiled piece is laid again', async ({ page }) => {
@@ -156,6 +158,7 @@ test('straight cuts are given in order, and a spoiled piece is laid again', asyn
   await app.menu('Spoiled');
   await cutPieces(page, [3]);
   await expect(app.text(/^4,000\smm/)).toBeVisible();
+  await expect(app.text(/^The waste has an offcut of 90 × 200\scm/)).toBeVisible();
   await app.press('Done');
   await expect.poll(() => page.evaluate('locks')).toBe(0);
 });

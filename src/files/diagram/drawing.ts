@@ -209,7 +209,9 @@ class Pen {
     const choices = number
       ? [turn ? `${number} ${signOf(piece)}` : `${number}: ${label}`, String(number)]
       : [label];
-    return choices.some((text) => this.labelAt(place, text, ink, turn ? undefined : rotation));
+    return choices.some((text) =>
+      this.labelAt(place, text, ink, turn || ink !== 'text' ? undefined : rotation),
+    );
   }
 
   private labelAt(place: ReturnType<typeof labelPlaceIn>, label: string, ink: Ink, rotation?: Rotation) {

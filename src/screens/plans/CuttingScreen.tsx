@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit/promise';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { when } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { PlanDetail } from '../../data/queries/plans';
 import { isOpen } from '../../domain/plans/pieces';
@@ -39,6 +39,15 @@ function Cutting({ plan, live, route, navigation }: Props & { plan: PlanDetail; 
   const show = (number?: number) => navigation.setParams({ piece: number?.toString() });
   const toPlan = () => navigation.popTo('Plan', { id });
 
+  // Undo brings back the piece that was just cut, so that it is not passed over.
+  const justCut = useRef<number>(undefined);
+  useEffect(() => {
+    const undone = pieces.find((each) => each.number === justCut.current && isWaiting(each));
+    if (!undone) return;
+    justCut.current = undefined;
+    navigation.setParams({ piece: String(undone.number) });
+  }, [pieces, navigation]);
+
   if (plan.stale && isOpen(plan))
     return (
       <Screen title="Cutting" back>
@@ -72,6 +81,7 @@ function Cutting({ plan, live, route, navigation }: Props & { plan: PlanDetail; 
   const cutIt = () =>
     change(commands.cutPiece(id, number), () => {
       feelCut();
+      justCut.current = number;
       return next?.number;
     });
   const spoil = () => change(commands.spoilPiece(id, number), (again) => next?.number ?? again ?? undefined);
