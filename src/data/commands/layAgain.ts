@@ -1,4 +1,5 @@
 import { boundsOf, LAYOUT_TOLERANCE_MM, placeBounds, type Outline, type Rotation } from '../../geometry';
+import { checkLayout } from '../../planner/check';
 import { layAmong } from '../../planner/shapes/layAmong';
 import type { Flaw } from '../../domain/flaws';
 import { toMm, type Length } from '../../domain/lengths';
@@ -34,20 +35,19 @@ export function placesForMore<More extends Piece & { freeToTurn: boolean }>({
   from,
 }: Extension<More>) {
   const cloth = { width: plan.rollWidth, oneWay: plan.oneWay, flaws };
-  const { placements } = layAmong(
-    {
-      ...problemOf({ panels: [], cloth, options: plan }),
-      pieces: fixed.map(({ cutLine, rotation }) => ({ outline: cutLine, rotations: [rotation] })),
-    },
-    {
-      placements: fixed.map(placementOf),
-      length: fixed.reduce((end, piece) => Math.max(end, furthestOf(piece.cutLine, placementOf(piece))), 0),
-    },
-    more.map((piece) => ({ outline: piece.cutLine, rotations: rotationsOf(piece, cloth) })),
-    toMm(from),
-  );
+  const empty = problemOf({ panels: [], cloth, options: plan });
+  const extra = more.map((piece) => ({ outline: piece.cutLine, rotations: rotationsOf(piece, cloth) }));
+  const pieces = fixed.map(({ cutLine, rotation }) => ({ outline: cutLine, rotations: [rotation] }));
+  const layout = {
+    placements: fixed.map(placementOf),
+    length: fixed.reduce((end, piece) => Math.max(end, furthestOf(piece.cutLine, placementOf(piece))), 0),
+  };
+  // Schema 3 stored places to the micrometre, so its pieces may overlap by more than the planner allows.
+  const { placements } = checkLayout({ ...empty, pieces, flaws: [] }, layout)
+    ? layAmong({ ...empty, pieces }, layout, extra, toMm(from))
+    : layAmong(empty, { placements: [], length: 0 }, extra, toMm(plan.length) + empty.gap);
   return more.flatMap((piece, index) => {
-    const placement = placements[fixed.length + index];
+    const placement = placements.at(index - more.length);
     if (!placement) return [];
     const furthest = furthestOf(piece.cutLine, placement);
     const reach = reachOf(furthest);

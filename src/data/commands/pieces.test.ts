@@ -229,3 +229,25 @@ test('rows in inches are charged as they are on paper', async () => {
   for (const number of [1, 2, 3]) await loft.must('cutPiece', id, number);
   expect((await loft.statement(rollId)).map(({ delta }) => delta)).toEqual(Array(3).fill(inches(-36)));
 });
+
+test.each([
+  ['update plans set charged_nm = 1', "does not agree with its jobs' totals"],
+  ["update plans set state = 'cut'", 'does not agree with its pieces'],
+  ["update plan_pieces set state = 'cut', turn = 2, cut_id = 'x' where number = 2", 'its piece in a plan'],
+])('the check of the records finds: %s', async (statement, finding) => {
+  const { cut, sqlite, database } = await twoJobs();
+  await cut(1);
+  await sqlite.execAsync(statement);
+  expect((await database.read(checkRecords())).join()).toContain(finding);
+});
+
+test('a plan from before exact lengths, whose pieces overlap by a micrometre, lays a piece again past its end', async () => {
+  const { must, sqlite, id, detail } = await twoJobs();
+  await sqlite.execAsync('update plan_pieces set along_nm = along_nm - 1000 where number = 3');
+  await must('spoilPiece', id, 4);
+  expect((await detail()).pieces.at(-1)).toMatchObject({
+    number: 5,
+    placement: { x: 5000 },
+    reach: mm(7000),
+  });
+});

@@ -25,8 +25,6 @@ export const flawsOnRolls = prepared((db, rollIds: Param<readonly string[]>) =>
 
 export const rollFlaws = (rollId: string) => (db: Db) => flawsOnRolls(db, [rollId]);
 
-export type RollFlaw = Awaited<ReturnType<typeof flawsOnRolls>>[number];
-
 /** The flaws from `start` onward, measured from there. A plan that has no start yet begins at the free end. */
 export async function flawsFrom(db: Db, { rollId, start }: Pick<Plan, 'rollId' | 'start'>) {
   if (start === null) return flawsOnRolls(db, [rollId]);
