@@ -21,8 +21,8 @@ const LAYERS = {
   platform: ['domain', 'files/backup.ts', 'files/printedPage.ts', 'files/diagram/zoom.ts'],
   data: [
     ...['geometry', 'domain', 'patterns', 'platform'],
-    // A layout is checked before it is stored, but no search runs here.
-    ...['planner/check', 'planner/types.ts'],
+    // A layout is checked before it is stored, and a spoiled piece is placed again, but no search runs here.
+    ...['planner/check', 'planner/types.ts', 'planner/shapes/layAmong.ts'],
     // Backups and the summary are read from the database a part at a time.
     ...['files/backup.ts', 'files/summary/source.ts'],
   ],
