@@ -42,7 +42,7 @@ export function availability(line: readonly Claim[], remaining: Length): Availab
 /** A length that is about to leave a roll. Cloth for no job, such as a repair, is last in line. */
 export interface Take {
   projectId: string | null;
-  /** A plan is one claim for all these jobs, and stands where the first of them does. */
+  /** A plan takes for all these jobs at once. It cannot use an early one's place to pass a job that stands between them. */
   sharedBy?: readonly string[];
   length: Length;
 }
@@ -50,10 +50,20 @@ export interface Take {
 /** The jobs that would lose cloth if these lengths were taken, and how short each would then be. */
 export function jobsLeftShort(line: readonly Claim[], remaining: Length, takes: readonly Take[]) {
   let left = remaining;
-  let behind = takes;
-  return line.flatMap(({ projectId, projectName, reserved }) => {
-    behind = behind.filter((take) => take.projectId !== projectId && !take.sharedBy?.includes(projectId));
-    const taken = totalOf(behind, (take) => take.length);
+  return line.flatMap(({ projectName, reserved }, place) => {
+    const taken = totalOf(takes, ({ length, sharedBy, ...take }) => {
+      const own = line.map(
+        (claim) => claim.projectId === take.projectId || !!sharedBy?.includes(claim.projectId),
+      );
+      const ahead = line.filter((_, index) => own[index] && index < place);
+      const isServed = own[place] || (ahead.length > 0 && own.lastIndexOf(true) < place);
+      return isServed
+        ? NOTHING
+        : excess(
+            length,
+            totalOf(ahead, (claim) => claim.reserved),
+          );
+    });
     const [before, short] = [excess(reserved, left), excess(reserved, excess(left, taken))];
     left = excess(left, reserved);
     return short > before ? [{ projectName, short }] : [];

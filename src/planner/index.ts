@@ -6,7 +6,7 @@ import type { Problem, Search } from './types';
 import { runToEnd, type Coroutine } from './work';
 
 export { LayoutChecker, checkLayout } from './check';
-export { straightCutsOf, type StraightCut } from './cuts';
+export { straightCutsOf } from './cuts';
 export { tooWide } from './fit';
 export { layAmong } from './shapes/layAmong';
 export type * from './types';

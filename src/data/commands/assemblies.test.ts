@@ -241,11 +241,11 @@ describe('a panel that was cut before its assembly changed', () => {
   });
 });
 
-test('an offcut is refused where the cut line of a pattern lay', async () => {
+test('an offcut is refused if it is larger than the waste beside a pattern's cut line', async () => {
   const loft = await withAwning({ C1: 2000 });
   await loft.must('cutPanels', [loft.made[0].id]);
-  const { batchId } = await loft.panel(loft.made[0].id);
+  const { batchId, cutLength } = await loft.panel(loft.made[0].id);
   const keep = (width) =>
-    loft.run('keepOffcut', loft.rollId, { label: 'End', width: mm(width), length: mm(1000), batchId });
+    loft.run('keepOffcut', loft.rollId, { label: 'End', width: mm(width), length: cutLength, batchId });
   expect([(await keep(490)).kind, (await keep(480)).kind]).toEqual(['refused', 'done']);
 });
