@@ -241,7 +241,7 @@ describe('a panel that was cut before its assembly changed', () => {
   });
 });
 
-test('an offcut is refused if it is larger than the waste beside a pattern's cut line', async () => {
+test("an offcut is refused if it is larger than the waste beside a pattern's cut line", async () => {
   const loft = await withAwning({ C1: 2000 });
   await loft.must('cutPanels', [loft.made[0].id]);
   const { batchId, cutLength } = await loft.panel(loft.made[0].id);

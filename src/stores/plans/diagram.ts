@@ -4,13 +4,13 @@ import type { PlanDetail } from '../../data/queries/plans';
 import { shortCodesOf, type JobPanel } from '../../domain/codes';
 import { boundsOfFlaw, type Flaw } from '../../domain/flaws';
 import { toMm, type Length } from '../../domain/lengths';
+import type { StraightCut } from '../../domain/marking/straightCuts';
 import type { PieceToMark } from '../../domain/marking/work';
 import { extentOf, type Cut, type PlacedPanel } from '../../domain/plans/cut';
 import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
 import { areaOf, placeOutline } from '../../geometry';
 import { PAUSE, type Steps } from '../../longWork';
-import type { StraightCut } from '../../planner';
 import { straightCutsOf } from '../../planner/cuts';
 
 type Named = PlanPanel & JobPanel;

@@ -46,8 +46,7 @@ export function valuesOf({
   const { entryFor, system } = units;
   const [usual, kept] = [USUAL[system], stored ?? latest];
   const size = stored ?? project;
-  const tapes = stored?.tapes ??
-    latest?.tapes ?? { width: usual.tapeWidth, longestPiece: usual.longestTape };
+  const tapes = stored?.tapes ?? latest?.tapes ?? { width: usual.tapeWidth, longestPiece: usual.longestTape };
   const reefAt = (index: number) => String(stored?.reefs[index] ?? '');
   return {
     luff: entryFor('edge', size.luff),
