@@ -42,7 +42,8 @@ test('a full database keeps the form and changes nothing, and the save goes thro
   await press('Add project');
   await fill({ Name: 'Sloop main', Notes: '帆'.repeat(4000) });
   const before = loft.dump();
-  await loft.sqlite.execAsync('pragma max_page_count = 1');
+  // The migrations leave free pages, which would hold the new row.
+  await loft.sqlite.execAsync('vacuum; pragma max_page_count = 1');
   await press('Save');
   await sees("Couldn't save, try again");
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sloop main');

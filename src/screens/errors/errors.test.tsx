@@ -6,7 +6,6 @@ import * as files from '../../platform/files';
 import { readLog } from '../../platform/log';
 import { writeLogText } from '../../platform/logStorage';
 import { logUncaughtErrors } from '../../platform/uncaught';
-import * as today from '../common/useToday';
 import * as status from '../../ui/status';
 
 beforeEach(() => {
@@ -45,8 +44,8 @@ test('a screen that throws gives its details, the log to share, and a way back t
 
 test('a backup can still be made when the dashboard itself throws', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(today, 'useToday').mockImplementation(() => {
-    throw new RangeError('No day');
+  jest.spyOn(status, 'StatusMark').mockImplementation(() => {
+    throw new RangeError('No mark');
   });
   await render(<App />);
   await sees("This screen couldn't be shown");
