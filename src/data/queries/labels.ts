@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { panels, projects, rolls } from '../schema';
+import { assemblies, panels, projects, rolls } from '../schema';
 
 /** Every panel of these jobs, whole. */
 export const panelsOfJobs = (projectIds: readonly string[]) => (db: Db) =>
@@ -22,3 +22,10 @@ export const rollsOfJob = (projectId: string) => (db: Db) =>
         union select roll_id from reservations where project_id = ${projectId})`,
     )
     .orderBy(rolls.sortKey);
+
+/** What was typed to make each of a job's assemblies. */
+export const assemblyInputs = (projectId: string) => (db: Db) =>
+  db
+    .select({ id: assemblies.id, inputs: assemblies.inputs })
+    .from(assemblies)
+    .where(eq(assemblies.projectId, projectId));

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { describeSize } from '../../domain/calculators';
 import { describeRoll } from '../../domain/cloth';
 import { formatDay, formatMoment } from '../../domain/days';
@@ -14,8 +15,8 @@ export interface Ticket {
   project: ProjectDraft;
   panels: readonly (PanelDraft & { status: PanelStatus })[];
   rolls: readonly (RollDraft & { reserved: Length; panelCount: number })[];
-  /** Each is an SVG, and they stand side by side in `pictureRoom`. */
-  pictures: readonly { name: string; svg: string }[];
+  /** Each is an SVG, and they stand side by side in `pictureRoom`, which holds their `figures` too. */
+  pictures: readonly { name: string; svg: string; figures?: readonly string[] }[];
   link: string;
   system: UnitSystem;
   now: number;
@@ -32,6 +33,10 @@ export const pictureRoom = (panelCount: number) => ({
   height: 170 + 6 * Math.max(0, MOST_PANELS - panelCount),
 });
 
+/** About how many points these lines of figures take, under a picture of this width. */
+export const heightOfFigures = (figures: readonly string[], width: number) =>
+  10 * sumBy(figures, (text) => Math.ceil((4.4 * text.length) / (width - 50)));
+
 const STYLE = `
 header { display: flex; align-items: center }
 header div { flex: 1; min-width: 0 }
@@ -41,6 +46,7 @@ h2 { margin: 6pt 0 2pt; padding: 0; font-size: 11pt }
 p { margin: 1pt 0 }
 p, td { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 .notes { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3; white-space: normal }
+.figures { margin: 0; font-size: 8pt; line-height: 10pt; white-space: normal }
 .row { display: flex; gap: 12pt; align-items: start }
 .row > * { flex: 1; min-width: 0 }
 .row svg { display: block; width: 100% }
@@ -55,6 +61,11 @@ const safe = (text: string) => escapeHtml(oneLine(text));
 const line = (text: string) => (text ? `<p>${safe(text)}</p>` : '');
 const andMore = (count: number, what: string) =>
   count > 0 ? line(`And ${countOf(count, `more ${what}`)}, in the app.`) : '';
+
+function picture({ name, svg, figures = [] }: Ticket['pictures'][number]): string {
+  const lines = figures.map((text) => `<p class="figures">${escapeHtml(text)}</p>`);
+  return `<div><p><b>${safe(name)}</b></p>${svg}${lines.join('')}</div>`;
+}
 
 function panelTable(panels: Ticket['panels'], system: UnitSystem): string {
   const box = (done: boolean) => `<td><div>${done ? '×' : ''}</div></td>`;
@@ -86,7 +97,7 @@ export function jobTicket({ project, panels, rolls, pictures, link, system, now 
 ${line(joined([project.type, dueDate && `Due ${formatDay(dueDate)}`, project.clientLabel]))}
 ${line(joined(edges))}${line(`Printed ${formatMoment(now)}`)}</div>${qrSvg(link)}</header>
 ${notes ? `<p class="notes">${safe(notes)}</p>` : ''}
-<div class="row">${pictures.map(({ name, svg }) => `<div><p><b>${safe(name)}</b></p>${svg}</div>`).join('')}</div>
+<div class="row">${pictures.map(picture).join('')}</div>
 <h2>Cloth</h2>
 ${cloth.join('') || line('No roll is chosen yet.')}${andMore(rolls.length - MOST_ROLLS, 'roll')}
 <h2>Panels: ${formatCount(panels.length)}</h2>

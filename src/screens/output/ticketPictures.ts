@@ -3,10 +3,13 @@ import { sumBy } from 'es-toolkit/math';
 import type { UnitSystem } from '../../domain/lengths';
 import { cutLineOf } from '../../domain/plans/cutLine';
 import { boundsOf, placeOutline } from '../../geometry';
-import { MOST_PICTURES, pictureRoom } from '../../files/labels/ticket';
+import { heightOfFigures, MOST_PICTURES, pictureRoom } from '../../files/labels/ticket';
 import { oneLine } from '../../files/lettering';
 import { escapeHtml } from '../../files/printedPage';
 import type { AssemblyDrawing } from '../../patterns/assembly';
+import { formatExactly } from '../../patterns/shade/facts';
+import { diagonalsOf, lettersOf, sidesOf } from '../../patterns/shade/fixings';
+import type { SiteMeasure } from '../../patterns/shade/survey';
 import type { readTicket } from '../../stores/output/labels';
 import { layOut, pathOf, TYPE_SIZE, type DrawnPiece } from '../../ui/drawings/assemblyLayout';
 
@@ -16,6 +19,7 @@ type Room = ReturnType<typeof pictureRoom>;
 /** The screen's drawing is laid out this much larger than the page, which brings its type down to 8 pt. */
 const ENLARGED = TYPE_SIZE / 8;
 const MOST_SPREAD_OUT = 36;
+const LEAST_HEIGHT = 60;
 const NO_DRAWING: AssemblyDrawing = { guides: [], labels: [], dimensions: [] };
 
 function svgOf(drawing: AssemblyDrawing, pieces: DrawnPiece[], room: Room, system: UnitSystem): string {
@@ -63,8 +67,25 @@ function spreadOut(panels: Job['panels'], room: Room): DrawnPiece[] {
   });
 }
 
+/** A shade sail's survey, which its drawing from above cannot give. A figure is never parted from its name. */
+function surveyFigures({ corners, distances, heights, level }: SiteMeasure, system: UnitSystem): string[] {
+  const listed = (title: string, names: string[], lengths: SiteMeasure['distances']) => {
+    const figures = names.flatMap((name) => {
+      const length = lengths[name];
+      return length === undefined ? [] : `${name} ${formatExactly(length, system)}`.replace(/ /g, '\u00a0');
+    });
+    return figures.length ? [`${title}: ${figures.join(' · ')}`] : [];
+  };
+  const measured = level ? 'Level' : 'Taped';
+  return [
+    ...listed(`${measured} sides`, sidesOf(corners), distances),
+    ...listed(`${measured} diagonals`, diagonalsOf(corners), distances),
+    ...listed('Heights', lettersOf(corners), heights),
+  ];
+}
+
 /** A job's assemblies as its screen draws them. A job that has none shows its panels instead. */
-export function ticketPictures({ assemblies, panels, system }: Job) {
+export function ticketPictures({ assemblies, inputs, panels, system }: Job) {
   const shown = assemblies.slice(0, MOST_PICTURES);
   const room = pictureRoom(panels.length);
   if (!shown.length && panels.length) {
@@ -74,12 +95,16 @@ export function ticketPictures({ assemblies, panels, system }: Job) {
       { name, svg: svgOf(NO_DRAWING, spreadOut(panels.slice(0, MOST_SPREAD_OUT), room), room, system) },
     ];
   }
-  return shown.map(({ name, drawing, panels: made }) => {
+  return shown.map(({ id, kind, name, drawing, panels: made }) => {
     const panelOf = keyBy(made, (panel) => panel.piece ?? '');
     const pieces = drawing.places.map(({ piece, outline }) => ({
       label: panelOf[piece]?.code ?? '',
       outline,
     }));
-    return { name, svg: svgOf(drawing, pieces, { ...room, width: room.width / shown.length }, system) };
+    const site = kind === 'shade-sail' && inputs.find((each) => each.id === id)?.inputs;
+    const figures = site ? surveyFigures(site as SiteMeasure, system) : [];
+    const width = room.width / shown.length;
+    const height = Math.max(LEAST_HEIGHT, room.height - heightOfFigures(figures, width));
+    return { name, figures, svg: svgOf(drawing, pieces, { width, height }, system) };
   });
 }

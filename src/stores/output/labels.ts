@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { assembliesOf } from '../../data/queries/assemblies';
-import { panelsOfJobs, rollsOfJob } from '../../data/queries/labels';
+import { assemblyInputs, panelsOfJobs, rollsOfJob } from '../../data/queries/labels';
 import type { ProjectDetail } from '../../data/queries/projects';
 import type { Roll } from '../../data/schema';
 import { NOTHING } from '../../domain/lengths';
@@ -52,6 +52,7 @@ export const readTicket = ({ database }: Loft, project: ProjectDetail) =>
       panels,
       rolls,
       assemblies: await assembliesOf(project.id)(db),
+      inputs: await assemblyInputs(project.id)(db),
       link: linkTo(`projects/${encodeURIComponent(project.id)}`),
       system: settings.unitSystem,
       now: database.environment.now(),
