@@ -22,7 +22,7 @@ const LAYERS = {
   data: [
     ...['geometry', 'domain', 'patterns', 'platform'],
     // A layout is checked before it is stored, and a spoiled piece is placed again, but no search runs here.
-    ...['planner/check', 'planner/types.ts', 'planner/shapes/layAmong.ts'],
+    ...['planner/check', 'planner/types.ts', 'planner/cuts.ts', 'planner/shapes/layAmong.ts'],
     // Backups and the summary are read from the database a part at a time.
     ...['files/backup.ts', 'files/summary/source.ts'],
   ],

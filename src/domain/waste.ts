@@ -78,13 +78,21 @@ export function wasteHolds(cut: CutCloth, offcuts: readonly Size[]): boolean {
   return holds(spacesIn(cut, Math.max(1, Math.min(...wanted.map(({ across }) => across)))), wanted);
 }
 
-/** The largest rectangle in the waste that is worth keeping, rounded down to figures that are easy to measure. */
-export function largestIn(cut: CutCloth, system: UnitSystem): Size | null {
+const isUsable = ({ minX, maxX, minY, maxY }: Bounds) => Math.min(maxX - minX, maxY - minY) >= USABLE.sideMm;
+
+/**
+ * The largest rectangle in the waste that is worth keeping, rounded down to figures that are easy to measure. It
+ * crosses none of the `slits`, which are straight cuts.
+ */
+export function largestIn(cut: CutCloth, system: UnitSystem, slits: readonly Bounds[] = []): Size | null {
   const unit = system === 'metric' ? mm(10) : lengthOf(1 / 2, 'in');
   const round = (sideMm: number) => times(unit, Math.floor(sideMm / toMm(unit) + 1e-6));
   const areaMm2 = ({ width, length }: Size) => toMm(width) * toMm(length);
-  const sizes = spacesIn(cut, USABLE.sideMm)
-    .filter(({ minX, maxX }) => maxX - minX >= USABLE.sideMm)
+  const sizes = slits
+    .reduce(
+      (spaces, slit) => spaces.flatMap((space) => around(space, slit)).filter(isUsable),
+      spacesIn(cut, USABLE.sideMm).filter(isUsable),
+    )
     .map(({ minX, maxX, minY, maxY }) => ({ width: round(maxY - minY), length: round(maxX - minX) }));
   const largest = maxBy(sizes, areaMm2);
   return largest && areaMm2(largest) >= USABLE.areaMm2 ? largest : null;

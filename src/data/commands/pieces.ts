@@ -17,7 +17,7 @@ import { isOpen, sharesOfPieces } from '../../domain/plans/pieces';
 import { clothAreaOfAll, shareByArea } from '../../domain/shares';
 import { countOf } from '../../domain/text';
 import { updateAll } from '../bulk';
-import { cuts, panels, planPieces, plans, type Plan } from '../schema';
+import { cuts, panels, planPieces, plans, type Plan, type Roll } from '../schema';
 import { refuse, type Command, type Transaction } from '../transaction';
 import { book, millicentsFor } from './booking';
 import { findPanels, findPlan, findRoll, namePanels, type FoundPanel } from './find';
@@ -81,6 +81,12 @@ function lengthAdded(plan: Plan, pieces: readonly PieceRow[], chosen: readonly P
   return excess(furthest, plan.charged);
 }
 
+/** A plan is one cut, so all of it keeps the price that it started at. A piece then gives back just what it cost. */
+function costOfPlan({ costMillicents: paid, charged: before }: Plan, roll: Roll, charged: Length) {
+  if (paid !== null && paid !== millicentsFor(roll, before)) return Math.round((paid * charged) / before);
+  return roll.priceCents === null ? paid : millicentsFor(roll, charged);
+}
+
 /** Cuts waiting pieces in one turn. `used` corrects the length that they take. */
 export async function cutTogether(
   tx: Transaction,
@@ -136,13 +142,10 @@ export async function cutTogether(
   });
   await updateAll(tx.db, planPieces, cut);
 
-  // Cloth that was taken earlier keeps the price that it had then.
-  const paid = plan.costMillicents ?? millicentsFor(roll, plan.charged);
-  const cost = paid + millicentsFor(roll, charged) - millicentsFor(roll, plan.charged);
   const changes = {
     state: chosen.length === waiting.length ? ('cut' as const) : ('started' as const),
     charged,
-    costMillicents: roll.priceCents === null ? plan.costMillicents : cost,
+    costMillicents: costOfPlan(plan, roll, charged),
     start: plan.start ?? roll.freeEnd,
     batchId,
     workedAt: tx.now,

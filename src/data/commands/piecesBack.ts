@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { groupBy, partition } from 'es-toolkit/array';
-import { minus, NOTHING, plus, totalOf, type Length } from '../../domain/lengths';
+import { excess, longer, minus, NOTHING, plus, totalOf, type Length } from '../../domain/lengths';
 import { among } from '../bulk';
 import { planPieces, plans, rolls, spentOffcuts, type Cut, type Plan } from '../schema';
 import type { Transaction } from '../transaction';
@@ -62,15 +62,16 @@ export const onlyReverted = (going: readonly GoingBack[], ids: ReadonlySet<strin
   });
 
 /**
- * What each cut is due to put back, by its id. The last of a plan to go back also answers for any length that an
- * earlier revert left with the plan.
+ * What each cut is due to put back, by its id. A plan's pieces answer for all that it has taken beyond those that
+ * stay, so a length that an earlier revert held back for an offcut is not held back twice.
  */
 export function lengthsDue(going: readonly GoingBack[], taken: readonly Cut[]): Map<string, Length> {
   const due = new Map(taken.map(({ id, entryLength, length }) => [id, entryLength ?? length]));
   const dueFor = (piece?: PieceRow) => due.get(piece?.cutId ?? '') ?? NOTHING;
-  for (const { plan, back, staying } of going)
-    if (!staying.length)
-      due.set(back[0]?.cutId ?? '', plus(dueFor(back[0]), minus(plan.charged, totalOf(back, dueFor))));
+  for (const { plan, back, staying } of going) {
+    const beyond = excess(plan.charged, staying.map(({ reach }) => reach).reduce(longer, NOTHING));
+    due.set(back[0]?.cutId ?? '', plus(dueFor(back[0]), excess(beyond, totalOf(back, dueFor))));
+  }
   return due;
 }
 

@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { outlineOfFlaw } from '../../domain/flaws';
-import type { Length } from '../../domain/lengths';
+import { toMm, type Length } from '../../domain/lengths';
 import { placementOf } from '../../domain/plans/pieces';
 import type { Settings } from '../../domain/records';
 import { codeKey, withSuffix } from '../../domain/text';
 import { LIMITS } from '../../domain/validation';
 import { largestIn } from '../../domain/waste';
-import { placeOutline } from '../../geometry';
+import { boundsOf, placeOutline, type Bounds, type Outline } from '../../geometry';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { cuts, entries, planPieces, plans, rolls, spentOffcuts, type Plan } from '../schema';
@@ -85,6 +85,17 @@ export async function layoutCut(db: Db, plan: Plan) {
     .map((piece) => ({ state: piece.state, outline: placeOutline(piece.cutLine, placementOf(piece)) }));
 }
 
+/** The straight cuts that part these pieces. They divide the waste too. */
+async function slitsBetween(pieces: readonly { outline: Outline }[], plan: Plan): Promise<Bounds[]> {
+  // Start-up does not load the planner.
+  const { straightCutsOf } = await import('../../planner/cuts');
+  const made = straightCutsOf(
+    { width: toMm(plan.rollWidth), pieces: pieces.map(({ outline }) => ({ outline, rotations: [] })) },
+    { length: toMm(plan.length), placements: pieces.map(() => ({ rotation: 0, x: 0, y: 0 })) },
+  );
+  return (made ?? []).map(({ from, to }) => boundsOf([from, to]));
+}
+
 /**
  * The largest usable offcut, clear of flaws, in the waste of a plan that is all cut. It is null if there is none, or
  * once one has been kept. Give its `batchId` and size to `keepOffcut`.
@@ -95,8 +106,13 @@ export const largestOffcut = (planId: string) => async (db: Db, settings: Settin
   const pieces = await layoutCut(db, plan);
   if (!pieces) return null;
   const flawed = (await flawsFrom(db, plan)).map(outlineOfFlaw);
+  const slits = plan.straightCuts ? await slitsBetween(pieces, plan) : [];
   const outlines = [...pieces.map(({ outline }) => outline), ...flawed];
-  const size = largestIn({ width: plan.rollWidth, length: plan.charged, outlines }, settings.unitSystem);
+  const size = largestIn(
+    { width: plan.rollWidth, length: plan.charged, outlines },
+    settings.unitSystem,
+    slits,
+  );
   return size && { ...size, batchId: plan.batchId };
 };
 

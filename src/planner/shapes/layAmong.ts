@@ -1,7 +1,14 @@
-import { boundsOf, placeOutline, TOLERANCE_MM, type Outline } from '../../geometry';
+import {
+  boundsOf,
+  distance,
+  LAYOUT_TOLERANCE_MM,
+  placeOutline,
+  TOLERANCE_MM,
+  type Outline,
+} from '../../geometry';
 import { layoutFault } from '../check';
 import { NO_FIT } from '../config';
-import { straightCutsOf } from '../cuts';
+import { straightCutsOf, type StraightCut } from '../cuts';
 import { tooWide } from '../fit';
 import { cornersOf, flawsWithin } from '../flaws';
 import type { Layout, Piece, Problem } from '../types';
@@ -47,6 +54,9 @@ function* placesAmong(problem: Problem, outlines: Outline[], start: number): Gen
   }
 }
 
+const isSame = (a: StraightCut, b: StraightCut) =>
+  distance(a.from, b.from) + distance(a.to, b.to) < 4 * LAYOUT_TOLERANCE_MM;
+
 function withOneMore(problem: Problem, layout: Layout, piece: Piece, start: number): Layout {
   const { straightCuts, gap = 0 } = problem;
   const asLaid = (one: Piece) => (straightCuts ? asBox(one) : one);
@@ -55,14 +65,20 @@ function withOneMore(problem: Problem, layout: Layout, piece: Piece, start: numb
     ...flawsWithin(problem, Infinity).map(cornersOf),
   ];
   const whole = { ...problem, pieces: [...problem.pieces, piece] };
+  // The layout's own cuts may have been made already, so a piece in a hole must leave each of them as it is.
+  const earlier = (straightCuts && straightCutsOf(problem, layout)) || [];
+  const beyond = Math.max(start, layout.length + gap);
   // A hole may be out of reach of straight cuts, but the cloth beyond the layout never is.
-  for (const from of [start, Math.max(start, layout.length + gap)]) {
+  for (const from of [start, beyond]) {
     for (const { placements, length } of placesAmong({ ...problem, pieces: [asLaid(piece)] }, fixed, from)) {
       const longer = {
         placements: [...layout.placements, ...placements],
         length: length > layout.length + TOLERANCE_MM ? length : layout.length,
       };
-      if (!straightCuts || straightCutsOf(whole, longer)) return longer;
+      if (!straightCuts) return longer;
+      const cuts = straightCutsOf(whole, longer);
+      if (cuts && (from === beyond || earlier.every((made) => cuts.some((cut) => isSame(cut, made)))))
+        return longer;
     }
   }
   throw new Error('Straight cuts cannot part the pieces that are already laid.');
