@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { autorun } from 'mobx';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { Navigation } from './navigation/Navigation';
 import { ErrorBoundary } from './screens/errors/ErrorBoundary';
 import { LauncherContext } from './screens/launch/launcher';
@@ -49,10 +49,14 @@ function Launched({ launcher }: { launcher: Launcher }) {
 export function App() {
   const [launcher] = useState(() => new Launcher());
   useEffect(() => launcher.stop, [launcher]);
+  // A deferred drawing goes in slices, so the database opens while the tabs are drawn instead of after them.
+  const drawn = useDeferredValue(true, false);
   return (
-    <UiProvider>
-      <StatusBar />
-      <Launched launcher={launcher} />
-    </UiProvider>
+    drawn && (
+      <UiProvider>
+        <StatusBar />
+        <Launched launcher={launcher} />
+      </UiProvider>
+    )
   );
 }
