@@ -134,6 +134,17 @@ describe('roll yield', () => {
     await sees('0 panels', 'Panel wider than roll', 'Leftover 10,000 mm');
   });
 
+  test("says that its count ignores the roll's flaws", async () => {
+    await open('metric', async (records) => {
+      const flaw = { along: mm(2000), length: mm(100), across: mm(300), width: mm(100), note: null };
+      await records.must('addFlaw', await records.addRoll(), flaw);
+    });
+    await press(/^Roll,/);
+    await press(/^Dacron 1/);
+    await type('Roll yield', panel('700', '2000'));
+    await sees('10 panels', 'This count ignores 1 flaw', /^It is 2\.00\sm from the free end/);
+  });
+
   test('says what other jobs have reserved, and follows the roll until it is deleted', async () => {
     const { loft, filled } = await open('metric', async (records) => {
       const rollId = await records.addRoll();
