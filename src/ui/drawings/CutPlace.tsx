@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import type { Cut } from '../../domain/plans/cut';
 import { drawAround } from '../../files/diagram/views';
-import { CutPicture, useLettering } from './CutDiagram';
+import { useLettering } from './CutDiagram';
+import { FittedPicture } from './FittedPicture';
 
 interface CutPlaceProps {
   /** For screen readers. */
@@ -20,15 +20,5 @@ export function CutPlace({ name, cut, inHand, maxHeight }: CutPlaceProps) {
     () => (width ? drawAround({ ...cut, inHand }, { width, height: maxHeight }, lettering) : null),
     [cut, inHand, width, maxHeight, lettering],
   );
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={name}
-      style={{ height: drawing?.height ?? maxHeight }}
-      onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
-    >
-      {drawing && <CutPicture drawing={drawing} />}
-    </View>
-  );
+  return <FittedPicture {...{ name, drawing, maxHeight, setWidth }} />;
 }

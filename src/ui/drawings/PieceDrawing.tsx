@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { MarkingOut } from '../../domain/marking';
 import { drawPiece } from '../../files/diagram/piece';
 import { Text } from '../Text';
-import { CutPicture } from './CutDiagram';
+import { FittedPicture } from './FittedPicture';
 
 const SIZES = { usual: { letter: 18, figure: 14 }, large: { letter: 24, figure: 16 } };
 
@@ -24,15 +24,7 @@ export function PieceDrawing({ name, marking, maxHeight, size = 'usual' }: Piece
   );
   return (
     <View>
-      <View
-        accessible
-        role="img"
-        aria-label={name}
-        style={{ height: drawing?.height ?? maxHeight }}
-        onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
-      >
-        {drawing && <CutPicture drawing={drawing} />}
-      </View>
+      <FittedPicture {...{ name, drawing, maxHeight, setWidth }} />
       <Text variant="caption" fixed center>
         {`Cut line, in ${marking.unit === 'mm' ? 'mm' : 'inches'}${drawing?.isToScale === false ? ' · Not to scale' : ''}`}
       </Text>
