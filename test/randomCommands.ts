@@ -89,6 +89,7 @@ export function randomCommand({ native }, random, undoTokens = []) {
       3,
       () => ['adjustYardage', roll.id, lengthUpTo(roll.original_length_mm * 1.2), 'Recount', random() < 0.5],
     ],
+    [1, () => ['recountRolls', [{ rollId: roll.id, length: lengthUpTo(roll.original_length_mm) }]]],
     [2, () => ['recordUse', roll.id, lengthUpTo(3000), 'Repair']],
     [3, () => ['setHold', roll.id, projectId, oneOf([0, lengthUpTo(9000), lengthUpTo(9000)])]],
     [

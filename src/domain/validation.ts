@@ -86,6 +86,12 @@ export const remainingProblem = (remaining: Length, original: Length, system: Un
     ? undefined
     : `Must be between 0 and the original length, ${formatStock(original, system)}`;
 
+/** For a recount. With `raise`, a roll may measure more than its original length. */
+export const countProblem = (length: Length, original: Length, raise: boolean, limits: Limits) =>
+  raise && length > original
+    ? stockProblem(length, limits)
+    : remainingProblem(length, original, limits.unitSystem);
+
 export const reefPercentProblem = (percent: number) =>
   percent >= 1 && percent <= 50 ? undefined : 'Must be between 1 and 50';
 

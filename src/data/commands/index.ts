@@ -10,4 +10,4 @@ export { recutPanels, revertCuts, spoilPiece, uncutPiece } from './reverting';
 export { addRolls, deleteRoll, setArchived, updateRoll } from './rolls';
 export { changeSettings } from './settings';
 export { undo } from './undo';
-export { adjustYardage, recordUse, setHold } from './yardage';
+export { adjustYardage, recordUse, recountRolls, setHold } from './yardage';

@@ -12,7 +12,7 @@ import {
 import type { Choice } from '../../domain/outcome';
 import type { EntryReason } from '../../domain/records';
 import { isLow, isSliver, jobsLeftShort, NOT_ENOUGH, type Take } from '../../domain/stock';
-import { insertAll } from '../bulk';
+import { among, insertAll, updateAll } from '../bulk';
 import { prepared, type Param } from '../prepared';
 import { linesOnRolls } from '../queries/lines';
 import { entries, rolls, type Roll } from '../schema';
@@ -40,9 +40,8 @@ export async function lastEntryNo({ db }: Transaction, rollId: string): Promise<
   return last?.entryNo ?? 0;
 }
 
-/** The only way that a roll's lengths change. Returns the roll as it now is, and the first entry's number. */
-export async function post(tx: Transaction, roll: Roll, postings: readonly Posting[]) {
-  const firstEntryNo = (await lastEntryNo(tx, roll.id)) + 1;
+/** The entries for these postings, and the roll as they leave it. */
+function entriesFor(tx: Transaction, roll: Roll, postings: readonly Posting[], firstEntryNo: number) {
   let { originalLength, remainingLength } = roll;
   const written = postings.map(({ reason, change, originalChange = NOTHING, note, panel }, index) => {
     originalLength = plus(originalLength, originalChange);
@@ -62,13 +61,57 @@ export async function post(tx: Transaction, roll: Roll, postings: readonly Posti
       createdAt: tx.now,
     };
   });
-  await insertAll(tx.db, entries, written);
   const freeEnd = minus(
     roll.freeEnd,
     totalOf(postings, ({ change, atFreeEnd = change }) => atFreeEnd),
   );
-  await tx.db.update(rolls).set({ originalLength, remainingLength, freeEnd }).where(eq(rolls.id, roll.id));
-  return { roll: { ...roll, originalLength, remainingLength, freeEnd }, firstEntryNo };
+  return { written, lengths: { originalLength, remainingLength, freeEnd } };
+}
+
+/**
+ * With `postCounts`, the only way that a roll's lengths change. Returns the roll as it now is, and the first
+ * entry's number.
+ */
+export async function post(tx: Transaction, roll: Roll, postings: readonly Posting[]) {
+  const firstEntryNo = (await lastEntryNo(tx, roll.id)) + 1;
+  const { written, lengths } = entriesFor(tx, roll, postings, firstEntryNo);
+  await insertAll(tx.db, entries, written);
+  await tx.db.update(rolls).set(lengths).where(eq(rolls.id, roll.id));
+  return { roll: { ...roll, ...lengths }, firstEntryNo };
+}
+
+export interface Counted {
+  roll: Roll;
+  length: Length;
+  originalLength: Length;
+}
+
+/** Books what each roll was found to measure, in as many statements for a whole loft as for one roll. */
+export async function postCounts(tx: Transaction, counts: readonly Counted[], note: string): Promise<void> {
+  const ids = counts.map(({ roll }) => roll.id);
+  const lastOn = new Map(
+    await tx.db.all<[string, number | null]>(sql`
+      select id, (select max(entry_no) from yardage_adjustments where roll_id = rolls.id)
+      from rolls where ${among(rolls.id, ids)}`),
+  );
+  const posted = counts.map(({ roll, length, originalLength }) => {
+    const originalChange = minus(originalLength, roll.originalLength);
+    const change = minus(length, plus(roll.remainingLength, originalChange));
+    const countedAtEntry = (lastOn.get(roll.id) ?? 0) + 1;
+    const posting: Posting = { reason: 'Manual', change, originalChange, atFreeEnd: NOTHING, note };
+    const { written, lengths } = entriesFor(tx, roll, [posting], countedAtEntry);
+    return { written, row: { id: roll.id, ...lengths, countedAtEntry } };
+  });
+  await insertAll(
+    tx.db,
+    entries,
+    posted.flatMap(({ written }) => written),
+  );
+  await updateAll(
+    tx.db,
+    rolls,
+    posted.map(({ row }) => row),
+  );
 }
 
 /** Entries are never taken back. For an undo, each one that `entryIds` selects gets its opposite, last first. */

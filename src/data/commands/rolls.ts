@@ -1,6 +1,6 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
-import { formatStock, longer, minus, NOTHING, plus, type Length } from '../../domain/lengths';
+import { formatStock, longer, minus, NOTHING, type Length } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
 import { usedOf } from '../../domain/stock';
 import { countOf, searchKey, sortKey, tidied } from '../../domain/text';
@@ -11,7 +11,7 @@ import { entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } 
 import { dropPlans } from '../settlePlans';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
-import { confirmSlivers, post } from './ledger';
+import { confirmSlivers, post, postCounts } from './ledger';
 import { refuseOutgrown } from './waste';
 
 const DRAFT_FIELDS = [
@@ -80,23 +80,14 @@ export const addRolls =
   };
 
 /** A new original length moves the remaining length with it, unless a counted length is given too. */
-export async function changeLengths(
-  tx: Transaction,
-  roll: Roll,
-  originalLength: Length,
-  counted?: { length: Length; note: string },
-): Promise<Roll> {
+async function changeLengths(tx: Transaction, roll: Roll, originalLength: Length, counted?: Length) {
   const originalChange = minus(originalLength, roll.originalLength);
   if (originalChange > 0) await refuseOutgrown(tx, roll, { width: roll.width, length: originalLength });
-  confirmSlivers(tx, originalChange && originalLength, counted?.length);
-  const change = counted ? minus(counted.length, plus(roll.remainingLength, originalChange)) : NOTHING;
-  const note = counted?.note ?? 'Original length changed';
-  const posted = await post(tx, roll, [
-    { reason: 'Manual', change, originalChange, atFreeEnd: NOTHING, note },
-  ]);
-  if (counted)
-    await tx.db.update(rolls).set({ countedAtEntry: posted.firstEntryNo }).where(eq(rolls.id, roll.id));
-  return posted.roll;
+  confirmSlivers(tx, originalChange && originalLength, counted);
+  if (counted !== undefined)
+    return postCounts(tx, [{ roll, length: counted, originalLength }], 'Length edited on the roll form');
+  const note = 'Original length changed';
+  await post(tx, roll, [{ reason: 'Manual', change: NOTHING, originalChange, note }]);
 }
 
 /** A length that the person did not touch is left out, so that a stale form cannot write it back. */
@@ -126,10 +117,7 @@ export const updateRoll =
 
     const recounted = remainingLength !== originalLength - used;
     if (!recounted && originalLength === stored.originalLength) return;
-    const counted = recounted
-      ? { length: remainingLength, note: 'Length edited on the roll form' }
-      : undefined;
-    await changeLengths(tx, stored, originalLength, counted);
+    await changeLengths(tx, stored, originalLength, recounted ? remainingLength : undefined);
     tx.offerUndo(`${fields.label} now has ${formatStock(remainingLength, tx.system)}`);
   };
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { RollRow } from '../../data/queries/rolls';
 import { formatStock, formatStockInFull, minus, NOTHING, times } from '../../domain/lengths';
-import { reasonProblem, remainingProblem, stockProblem, takeProblem } from '../../domain/validation';
+import { countProblem, reasonProblem, takeProblem } from '../../domain/validation';
 import { commands } from '../../stores/commands';
 import { Button, Fact, Inline, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
@@ -49,9 +49,7 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
       const length = reader.length('length');
       const raised = raise && length > roll.originalLength;
       reader.check({
-        length: raised
-          ? stockProblem(length, loft.settings)
-          : remainingProblem(length, roll.originalLength, system),
+        length: countProblem(length, roll.originalLength, raise, loft.settings),
         reason: reasonProblem(reason),
       });
       return { length, reason, raised };
