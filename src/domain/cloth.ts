@@ -33,11 +33,32 @@ export function formatMoney(cents: number, symbol: string): string {
   return `${symbol}${formatCount(Math.floor(whole / 100))}.${String(whole % 100).padStart(2, '0')}`;
 }
 
-type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit'>;
+type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit'> & { product?: string | null };
 
-/** `Dacron · White · 6.5 sm oz`. */
-export const describeCloth = ({ material, color, weightOz, weightUnit }: Cloth) =>
-  joined([material, color, !!weightOz && formatWeight(weightOz, weightUnit)]);
+const mentions = (text: string, words: string) => ` ${searchKey(text)} `.includes(` ${searchKey(words)} `);
+
+const weightOf = ({ weightOz, weightUnit }: Cloth) => (weightOz ? formatWeight(weightOz, weightUnit) : null);
+
+/** `Dacron · White · 6.5 sm oz`. A product name leads, and the material follows if it says anything more. */
+export function describeCloth(cloth: Cloth): string {
+  const { product, material, color } = cloth;
+  const saidAlready = !!product && (material === 'Other' || mentions(product, material));
+  return joined([product, !saidAlready && material, color, weightOf(cloth)]);
+}
+
+/**
+ * A cloth as it is asked for, to follow "6 yd of": `Stamoid Top, white` or `Dacron 6.5 sm oz, tanbark`. "Other" names
+ * nothing, so such a roll with no product name goes by its label.
+ */
+export function nameCloth(cloth: Cloth & { label: string }): string {
+  const { product, material, label, color } = cloth;
+  const name = product || (material === 'Other' ? label : material);
+  const [weight, isWeighed] = [weightOf(cloth), /\d\s*(oz|g\b|gsm)/i.test(name)];
+  // A maker's own name for a colour, such as Pacific Blue, keeps its capitals.
+  const shade =
+    color && !mentions(name, color) && color.replace(/^\p{Lu}\P{Lu}*$/u, (words) => words.toLowerCase());
+  return [weight && !isWeighed ? `${name} ${weight}` : name, shade].filter(Boolean).join(', ');
+}
 
 /** `Dacron · White · 150 cm wide · Lot 7`. An offcut is told by both its sizes. */
 export const describeRoll = (roll: RollDraft & { isOffcut?: boolean }, system: UnitSystem) =>
@@ -49,18 +70,35 @@ export const describeRoll = (roll: RollDraft & { isOffcut?: boolean }, system: U
     roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
   ]);
 
-/** Rolls hold the same cloth when their keys match. */
-export const clothKey = ({ material, color, weightOz }: Cloth) =>
-  `${material}|${searchKey(color ?? '')}|${weightOz?.toFixed(1) ?? ''}`;
+/** Rolls hold the same cloth when their keys match. Cuts store the key, so one with no product name never changes. */
+export const clothKey = ({ material, color, weightOz, product }: Cloth) =>
+  `${material}|${searchKey(color ?? '')}|${weightOz?.toFixed(1) ?? ''}${product ? `\n${searchKey(product)}` : ''}`;
 
 interface Lot {
   clothKey: string;
   dyeLot: string;
 }
 
+const withoutProduct = (lot: Lot) => lot.clothKey.replace(/\n.*/, '');
+
+/** Cloth with no product name may be any product of its material, colour and weight. */
+const mayBeOneCloth = (one: Lot, other: Lot) =>
+  one.clothKey === other.clothKey ||
+  one.clothKey === withoutProduct(other) ||
+  other.clothKey === withoutProduct(one);
+
+/** Whether taking this lot would mix it with another lot of its cloth. */
+export const isOtherLot = (lot: Lot, taken: readonly Lot[]) =>
+  taken.some((other) => mayBeOneCloth(lot, other) && codeKey(other.dyeLot) !== codeKey(lot.dyeLot));
+
 /** For each cloth that comes from more than one dye lot, those lots. */
 export const mixedLots = (lots: readonly Lot[]): string[][] =>
-  Object.values(groupBy(lots, (lot) => lot.clothKey))
+  Object.values(groupBy(lots, withoutProduct))
+    .flatMap((alike) =>
+      alike.some((lot) => lot.clothKey === withoutProduct(lot))
+        ? [alike]
+        : Object.values(groupBy(alike, (lot) => lot.clothKey)),
+    )
     .map((same) =>
       uniqBy(
         same.map((lot) => lot.dyeLot),

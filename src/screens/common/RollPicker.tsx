@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { RollRow } from '../../data/queries/rolls';
 import { cutLength, cutWidth, fitsAcross } from '../../domain/calculators';
-import { clothKey, mixedLots } from '../../domain/cloth';
+import { clothKey, isOtherLot } from '../../domain/cloth';
 import type { PanelSize } from '../../domain/records';
 import { Button, EmptyState, memoControl, SearchField, Section, Sheet, Tag } from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
@@ -80,9 +80,7 @@ export const RollPicker = observer(function RollPicker(props: RollPickerProps) {
   }
 
   function renderRoll(roll: RollRow) {
-    const own = { clothKey: clothKey(roll), dyeLot: roll.dyeLot ?? '' };
-    const sameCloth = lots.filter((lot) => lot.clothKey === own.clothKey);
-    const otherLot = own.dyeLot !== '' && mixedLots([...sameCloth, own]).length > 0;
+    const otherLot = !!roll.dyeLot && isOtherLot({ clothKey: clothKey(roll), dyeLot: roll.dyeLot }, lots);
     const fit = panel && fitOf(panel, roll);
     return <RollChoice {...{ roll, fit, otherLot }} selected={roll.id === selectedId} onPress={pick} />;
   }
