@@ -8,6 +8,8 @@ const TRANSFORMED = [
   'clipper2-ts',
   'expo',
   'fast-check',
+  'flatbush',
+  'flatqueue',
   'lucide-react-native',
   'marked',
   'mobx',

@@ -1,18 +1,20 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { fitsAcross, TOO_WIDE } from '../src/domain/calculators';
-import { parseLength, toMm, type Length, type Unit, unitNamed } from '../src/domain/lengths';
+import { parseLength, toMm, type Length, unitNamed } from '../src/domain/lengths';
 import { defaultSettings, type PanelDraft } from '../src/domain/records';
 import { outlineOf } from '../src/domain/shape';
 import { nameSome } from '../src/domain/text';
 import { widthProblem } from '../src/domain/validation';
 import { withDistinctCodes } from '../src/files/codes';
-import { designPanels, isDesign, openDesign } from '../src/files/designs';
+import { isDesign } from '../src/files/designs';
 import { checkSize, type InputFile, UnknownEncoding } from '../src/files/input';
 import { openCutList, readCutList } from '../src/files/sheets/cutList';
 import { sheetText } from '../src/files/sheets/table';
+import { DRAWING_OPTIONS, DRAWING_USAGE, readDrawings } from './drawings';
 
-const USAGE = 'Usage: npm run -s loft -- read FILE [--roll-width MM] [--encoding NAME] [--unit U]';
+const USAGE = `Usage: npm run -s loft -- read LIST [--roll-width MM] [--encoding NAME] [--unit U]
+       npm run -s loft -- read ${DRAWING_USAGE} [--roll-width MM]`;
 const NAME_THE_UNIT = 'Add --unit with mm, cm, m, in, ft or yd.';
 
 interface Panels {
@@ -34,13 +36,6 @@ function rollWidthIn(text: string): Length {
   return reading.length;
 }
 
-function readDesigns(files: InputFile[], unit: Unit | undefined): Panels {
-  const designs = files.map(openDesign);
-  if (!unit && designs.some((design) => !design.unit))
-    throw new Error(`This drawing does not say which unit it uses. ${NAME_THE_UNIT}`);
-  return designPanels(designs, unit, 'metric');
-}
-
 function textOf(file: InputFile, encoding: string | undefined): string {
   try {
     return sheetText(file, encoding);
@@ -50,7 +45,9 @@ function textOf(file: InputFile, encoding: string | undefined): string {
   }
 }
 
-function readList(file: InputFile, unit: Unit | undefined, encoding: string | undefined): Panels {
+function readList(file: InputFile, unitName: string | undefined, encoding: string | undefined): Panels {
+  const unit = unitNamed(unitName ?? '');
+  if (unitName !== undefined && !unit) throw new Error(`“${unitName}” is not a unit. ${NAME_THE_UNIT}`);
   const { drafts, notices, badRows, bareNumbers } = readCutList(openCutList(textOf(file, encoding)), {
     ...defaultSettings('metric'),
     units: { size: unit, allowance: unit },
@@ -70,18 +67,16 @@ export function read(args: string[]): void {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { 'roll-width': { type: 'string' }, encoding: { type: 'string' }, unit: { type: 'string' } },
+    options: { 'roll-width': { type: 'string' }, encoding: { type: 'string' }, ...DRAWING_OPTIONS },
   });
-  const unit = unitNamed(values.unit ?? '');
-  if (values.unit !== undefined && !unit) throw new Error(`“${values.unit}” is not a unit. ${NAME_THE_UNIT}`);
   const rollWidth = values['roll-width'] === undefined ? undefined : rollWidthIn(values['roll-width']);
   const files = positionals.map(load);
   const [first] = files;
   if (!first || (files.length > 1 && !isDesign(first))) throw new Error(USAGE);
 
   const { drafts, notices } = isDesign(first)
-    ? readDesigns(files, unit)
-    : readList(first, unit, values.encoding);
+    ? readDrawings(files, values)
+    : readList(first, values.unit, values.encoding);
   const panels = withDistinctCodes(drafts);
   const renamed = panels.filter((panel, index) => panel !== drafts[index]);
   const tooWide = panels.filter((panel) => rollWidth && !fitsAcross(panel, rollWidth));

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { printedPage } from '../files/printedPage';
 import { safeFileName } from './fileName';
-import { clearCachedCopies, pickFile, saveFile, shareFile } from './files';
+import { clearCachedCopies, pickFile, pickFiles, saveFile, shareFile } from './files';
 import { printHtml } from './print';
 
 // The file system is jest-expo's, in memory. The system's sheets are stand-ins.
@@ -66,9 +66,20 @@ describe('picking a file', () => {
     expect(offered.exists).toBe(Platform.OS === 'android');
   });
 
+  it('gives each of several its own name and bytes', async () => {
+    const result = [await cached('jib-1.dxf', 'b'), await cached('jib-0.dxf', 'a')].map(
+      ({ uri }) => new File(uri),
+    );
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result });
+    const files = await pickFiles();
+    expect(files.map(({ name }) => name)).toEqual(['jib-1.dxf', 'jib-0.dxf']);
+    expect([...(await files[1].bytes()), ...(await files[0].bytes())]).toEqual([97, 98]);
+  });
+
   it('gives nothing when the person cancels', async () => {
     jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: true, result: null });
     expect(await pickFile()).toBeNull();
+    expect(await pickFiles()).toEqual([]);
   });
 });
 

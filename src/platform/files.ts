@@ -20,10 +20,7 @@ export interface PickedFile {
 /** A file is `unconfirmed` when the system took it, but does not say whether it was saved. */
 export type Delivery = 'saved' | 'cancelled' | 'unconfirmed';
 
-/** Null when the person cancels. Any type can be picked, since providers disagree on those of CSV and DXF. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const { result: picked } = await File.pickFileAsync({});
-  if (!picked) return null;
+async function takeOver(picked: File, folder: Directory): Promise<PickedFile> {
   // iOS hands over a temporary copy. Android hands over the person's own file, which must stay where it is.
   const isCopy = Platform.OS === 'ios';
   const { name, size } = picked;
@@ -33,11 +30,26 @@ export async function pickFile(): Promise<PickedFile | null> {
   }
 
   // On Android only a copy has the file's real name, and a size that does not depend on the provider.
-  const folder = emptyPickedFolder();
+  const earlier = new Set(folder.list().map(({ uri }) => uri));
   await (isCopy ? picked.move(folder) : picked.copy(folder));
-  const [copy] = folder.list();
+  const copy = folder.list().find(({ uri }) => !earlier.has(uri));
   if (!(copy instanceof File)) throw new Error('The file could not be copied');
   return { name: copy.name, size: copy.size, bytes: () => copy.bytes().finally(() => copy.delete()) };
+}
+
+/** Null when the person cancels. Any type can be picked, since providers disagree on those of CSV and DXF. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const { result } = await File.pickFileAsync({});
+  return result && takeOver(result, emptyPickedFolder());
+}
+
+/** Like `pickFile`, for one file or several. The list is empty when the person cancels. */
+export async function pickFiles(): Promise<PickedFile[]> {
+  const { result } = await File.pickFileAsync({ multipleFiles: true });
+  const folder = emptyPickedFolder();
+  const files: PickedFile[] = [];
+  for (const picked of result ?? []) files.push(await takeOver(picked, folder));
+  return files;
 }
 
 /** Android's code, then iOS's. */

@@ -13,14 +13,19 @@ declare global {
   }
 }
 
-export const pickFile: typeof Phone.pickFile = async () => {
+async function pick(multiple: boolean): Promise<Phone.PickedFile[]> {
   // By default the picker reads the whole file, to return it as base64.
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  if (!asset?.file) return null;
-  const { file, uri } = asset;
-  URL.revokeObjectURL(uri);
-  return { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
-};
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  return (assets ?? []).flatMap(({ file, uri }) => {
+    URL.revokeObjectURL(uri);
+    if (!file) return [];
+    return { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
+  });
+}
+
+export const pickFile: typeof Phone.pickFile = async () => (await pick(false))[0] ?? null;
+
+export const pickFiles: typeof Phone.pickFiles = () => pick(true);
 
 export const shareFile: typeof Phone.shareFile = (name, content, mimeType) => {
   const link = document.createElement('a');

@@ -39,6 +39,8 @@ interface ImportFrameProps<Item> {
   /** The questions above the rows. */
   children: ReactNode;
   needsUnit: boolean;
+  /** Anything else that must be done first, as the label of the button that adds. */
+  waitsFor?: string;
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
   /** How many of the items will be added. */
@@ -85,6 +87,7 @@ function RefusalBanner({ refusal }: { refusal: Refusal }) {
 export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const { title, subtitle, noun, guide, intake, reading, children, needsUnit, items, renderItem, count } =
     props;
+  const waitsFor = needsUnit ? 'Choose the unit first' : props.waitsFor;
   const { colors } = useTheme();
   const beside = useRoomBeside();
   const navigation = useNavigation();
@@ -127,21 +130,15 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
   const accepting = (
     <>
       {problem && <Banner tone="danger" message={problem.message} detail={problem.detail} />}
-      {count > 0 && !needsUnit && badRows?.length ? (
+      {count > 0 && !waitsFor && badRows?.length ? (
         <Text variant="label" color="danger" fixed center>
           {`${countOf(badRows.length, 'bad row')} will be left out`}
         </Text>
       ) : null}
       <Button
-        variant={needsUnit || count === 0 ? 'secondary' : 'add'}
-        label={
-          needsUnit
-            ? 'Choose the unit first'
-            : count > 0
-              ? `Add ${countOf(count, noun)}`
-              : `No ${noun}s to add`
-        }
-        disabled={needsUnit || count === 0}
+        variant={waitsFor || count === 0 ? 'secondary' : 'add'}
+        label={waitsFor ?? (count > 0 ? `Add ${countOf(count, noun)}` : `No ${noun}s to add`)}
+        disabled={!!waitsFor || count === 0}
         busy={saving || reading.busy}
         onPress={accept}
       />

@@ -13,11 +13,12 @@ import { RollField } from '../panels/RollField';
 import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft, useWatched } from '../common/loft';
 import type { ScreenProps } from '../routes';
+import { useDrawings } from './drawings/useDrawings';
 import { Example } from './Example';
 import { ImportFrame } from './ImportFrame';
 import { useChoices, useIntake } from './intake';
-import { DesignQuestions, ListQuestions } from './PanelQuestions';
-import { FIRST_CHOICES, lacksUnit, openPanels, usePanelReading } from './panelReading';
+import { ListQuestions } from './PanelQuestions';
+import { FIRST_CHOICES, openPanels, usePanelReading } from './panelReading';
 import { hasOpenQuestion } from './UnitQuestions';
 
 const EXAMPLES = {
@@ -41,7 +42,7 @@ function Guide() {
         <Text variant="heading" level={2}>
           From a design
         </Text>
-        <Text>A DXF or .panel3d from Sailcut’s Export development, or a CAD DXF of closed outlines.</Text>
+        <Text>A DXF or SVG from CAD or a pattern program, or Sailcut’s Export development.</Text>
       </Card>
       <Card>
         <Text variant="heading" level={2}>
@@ -109,7 +110,12 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   const intake = useIntake(openPanels);
   const { opened } = intake;
   const [choices, choose] = useChoices(opened, FIRST_CHOICES);
-  const reading = usePanelReading(opened, choices);
+  const listReading = usePanelReading(opened, choices);
+  const drawings = useDrawings(opened && 'drawings' in opened ? opened.drawings : undefined, {
+    addFile: intake.addFile,
+    cancel: intake.clear,
+  });
+  const reading = drawings?.reading ?? listReading;
   const [drafts, taken] = [reading.value?.drafts, codes.value];
   const { arrivals, clashes, widest } = useMemo(
     () => arrivalsOf(drafts ?? [], taken ?? new Set(), skipTaken),
@@ -117,14 +123,12 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   );
 
   if (!project.value) return <NotLoaded live={project} what="Project" />;
-  const needsUnit =
-    opened && 'designs' in opened
-      ? lacksUnit(opened.designs, choices)
-      : hasOpenQuestion(reading.value?.bareNumbers, choices.units);
+  const needsUnit = hasOpenQuestion(listReading.value?.bareNumbers, choices.units);
 
   return (
     <ImportFrame
       {...{ intake, reading, needsUnit }}
+      waitsFor={drawings?.waitsFor}
       title="Import panels"
       subtitle={project.value.name}
       noun="panel"
@@ -140,12 +144,10 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
       }
       onAdded={() => navigation.popTo('Project', { id: projectId })}
     >
-      {opened &&
-        ('designs' in opened ? (
-          <DesignQuestions {...{ choices, choose }} designs={opened.designs} onAddFile={intake.addFile} />
-        ) : (
-          <ListQuestions {...{ choices, choose }} projects={opened.projects} reading={reading.value} />
-        ))}
+      {drawings?.preview}
+      {opened && 'list' in opened && (
+        <ListQuestions {...{ choices, choose }} projects={opened.projects} reading={listReading.value} />
+      )}
       {widest && (
         <RollField
           label="Roll"

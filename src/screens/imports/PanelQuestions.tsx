@@ -2,38 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { formatAllowance } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import type { Design } from '../../files/designs';
 import type { CutList, CutListReading } from '../../files/sheets/cutList';
-import { Button, List, PickerField, Row, Segmented, Sheet, Toggle } from '../../ui';
+import { List, PickerField, Row, Sheet, Toggle } from '../../ui';
 import { useLoft } from '../common/loft';
-import { lacksUnit, type PanelChoices } from './panelReading';
-import { SIZE_UNITS, UnitQuestions } from './UnitQuestions';
+import type { PanelChoices } from './panelReading';
+import { UnitQuestions } from './UnitQuestions';
 
 interface QuestionProps {
   choices: PanelChoices;
   choose: (change: Partial<PanelChoices>) => void;
-}
-
-export function DesignQuestions(props: QuestionProps & { designs: Design[]; onAddFile: () => void }) {
-  const { designs, choices, choose, onAddFile } = props;
-  const declared = [...new Set(designs.map(({ unit }) => unit))];
-  const hint = lacksUnit(designs, choices)
-    ? 'The drawing does not say.'
-    : declared.includes(undefined)
-      ? 'Check the sizes.'
-      : `Drawn in ${declared.join(' and ')}. Check the sizes.`;
-  return (
-    <>
-      <Button variant="quiet" compact icon="file" label="Add another file" onPress={onAddFile} />
-      <Segmented
-        label="Unit of the drawing"
-        hint={hint}
-        options={declared.includes('yd') ? [...SIZE_UNITS, 'yd'] : SIZE_UNITS}
-        value={choices.unit ?? (declared.length === 1 ? declared[0] : null) ?? null}
-        onChange={(unit) => choose({ unit })}
-      />
-    </>
-  );
 }
 
 const shownName = (name: string) => name || 'No project';

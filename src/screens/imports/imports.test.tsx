@@ -4,7 +4,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { mm } from '../../domain/lengths';
 import { CROSS_CUT, sailcutDxf } from '../../../test/dxf';
 import { EVERYTHING, openLoft } from '../../../test/loft';
-import { pickFile, shareFile } from '../../platform/files';
+import { pickFiles, shareFile } from '../../platform/files';
 import { Loft } from '../../stores/loft';
 import { exportSheet } from '../../stores/sheets';
 import { Text, UiProvider } from '../../ui';
@@ -12,7 +12,7 @@ import { LoftProvider } from '../common/LoftProvider';
 import { ImportPanelsScreen } from './ImportPanelsScreen';
 import { ImportRollsScreen } from './ImportRollsScreen';
 
-jest.mock('../../platform/files', () => ({ pickFile: jest.fn(), shareFile: jest.fn() }));
+jest.mock('../../platform/files', () => ({ pickFiles: jest.fn(), shareFile: jest.fn() }));
 
 const Stack = createNativeStackNavigator();
 const Done = () => <Text>Done</Text>;
@@ -44,7 +44,7 @@ const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name, busy: false }, PATIENCE));
 
 async function choose(name, content, button = 'Choose a file') {
-  pickFile.mockResolvedValueOnce({ name, size: content.length, bytes: async () => Buffer.from(content) });
+  pickFiles.mockResolvedValueOnce([{ name, size: content.length, bytes: async () => Buffer.from(content) }]);
   await press(button);
 }
 
@@ -82,7 +82,7 @@ test('a failed write changes nothing and keeps the preview', async () => {
 test('a file past 10 MB is never read', async () => {
   await open('ImportPanels');
   const bytes = jest.fn();
-  pickFile.mockResolvedValueOnce({ name: 'huge.dxf', size: 11 * 2 ** 20, bytes });
+  pickFiles.mockResolvedValueOnce([{ name: 'huge.dxf', size: 11 * 2 ** 20, bytes }]);
   await press('Choose a file');
   await see('huge.dxf is larger than 10 MB');
   expect(bytes).not.toHaveBeenCalled();

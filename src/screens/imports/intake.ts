@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { sortBy } from 'es-toolkit/array';
 import { sortKey } from '../../domain/text';
-import { checkSize, type InputFile, type Refusal } from '../../files/input';
+import { checkSize, type InputFile, Refusal } from '../../files/input';
 import { sheetText } from '../../files/sheets/table';
-import { pickFile } from '../../platform/files';
+import { pickFiles } from '../../platform/files';
 import { asRefusal, useReading } from './useReading';
 
 /** What the person has handed over: files, or else pasted cells. */
@@ -15,8 +15,10 @@ export interface Input {
 
 const NOTHING: Input = { files: [], pasted: '' };
 
-export const listText = ({ files: [file], pasted, encoding }: Input) =>
-  file ? sheetText(file, encoding) : pasted;
+export function listText({ files: [file, another], pasted, encoding }: Input) {
+  if (another) throw new Refusal('Only drawings can be imported together. Choose one list at a time.');
+  return file ? sheetText(file, encoding) : pasted;
+}
 
 export type Intake<Opened = unknown> = ReturnType<typeof useIntake<Opened>>;
 
@@ -37,12 +39,12 @@ export function useIntake<Opened>(open: (input: Input) => Opened) {
 
   async function choose(beside: InputFile[]) {
     try {
-      const picked = await pickFile();
-      if (!picked) return;
-      const { name, size } = picked;
-      checkSize(name, size);
+      const picked = await pickFiles();
+      if (picked.length === 0) return;
+      for (const { name, size } of picked) checkSize(name, size);
       setLoading(true);
-      const files = [...beside.filter((file) => file.name !== name), { name, bytes: await picked.bytes() }];
+      const files = beside.filter((file) => !picked.some(({ name }) => name === file.name));
+      for (const file of picked) files.push({ name: file.name, bytes: await file.bytes() });
       take({ ...NOTHING, files: sortBy(files, [(file) => sortKey(file.name)]) });
     } catch (error) {
       setTurnedAway(asRefusal(error));
@@ -62,6 +64,7 @@ export function useIntake<Opened>(open: (input: Input) => Opened) {
     chooseFile: () => void choose([]),
     addFile: () => void choose(input.files),
     removeFile: (file: InputFile) => take({ ...NOTHING, files: input.files.filter((each) => each !== file) }),
+    clear: () => take(NOTHING),
     paste: (pasted: string) => take({ ...NOTHING, pasted }),
     setEncoding: (encoding: string) => take({ ...input, encoding }),
   };

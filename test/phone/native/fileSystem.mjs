@@ -99,7 +99,7 @@ export function fileSystemModule(phone) {
     FileSystemDirectory,
     documentDirectory: uriOf(dir, 'documents/'),
     cacheDirectory: uriOf(dir, 'cache/'),
-    pickFileAsync: () => engine.async(pickFile),
+    pickFileAsync: ({ multipleFiles }) => engine.async(() => (multipleFiles ? [pickFile()] : pickFile())),
     pickDirectoryAsync: () => engine.async(() => ({ uri: uriOf(phone.folderToPick, '/') })),
   };
 }
