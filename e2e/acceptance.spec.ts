@@ -12,6 +12,7 @@ async function metric(page) {
 const calculator = (page, name) => page.getByRole('group', { name }).or(page.getByRole('region', { name }));
 
 async function calculate(page, name, fields) {
+  await drive(page).choose(name);
   for (const [label, value] of Object.entries(fields))
     await calculator(page, name).getByRole('textbox', { name: label, exact: true }).fill(value);
   return calculator(page, name);
@@ -90,6 +91,7 @@ test('6. Roll yield', async ({ page }) => {
   const app = await metric(page);
   await app.addRoll('Wide one', '1,500 mm', '10,000 mm');
   await app.home('Tools');
+  await app.choose('Roll yield');
   await app.pick('Roll', 'Wide one');
   const card = await calculate(page, 'Roll yield', {
     'Panel width': '700 mm',

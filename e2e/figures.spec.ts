@@ -22,6 +22,7 @@ test('an inch loft reads what is on its tape', async ({ page }) => {
   await expect(app.top().getByText('Low', { exact: true })).toBeHidden();
 
   await app.home('Tools');
+  await app.choose('Roll yield');
   await app.fill({ 'Roll width': '54', 'Remaining length': '50', 'Panel width': '6', 'Panel length': '6' });
   await app.field('Seam allowance').last().fill('1/4');
   await expect(app.text('2,208 panels')).toBeVisible();

@@ -6,6 +6,11 @@ const card = (page, name) => page.getByRole('group', { name });
 const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 const key = (page, name) => page.getByRole('toolbar').getByRole('button', { name, exact: true });
 
+async function openCard(page, name) {
+  await page.getByRole('radio', { name }).tap();
+  return card(page, name);
+}
+
 async function fill(scope, texts) {
   for (const [name, text] of Object.entries(texts)) await field(scope, name).fill(text);
 }
@@ -18,7 +23,7 @@ async function expectAccessible(page) {
 
 test('feet, inches and fractions are keyed in while the field keeps the focus', async ({ page }) => {
   await page.goto('/tools');
-  const reef = card(page, 'Reef height');
+  const reef = await openCard(page, 'Reef height');
   await field(reef, 'Luff').tap();
   await page.keyboard.type('29');
   await key(page, 'ft').tap();
@@ -48,24 +53,23 @@ test.describe('in metric', () => {
 
   test('the unit last chosen is remembered', async ({ page }) => {
     await page.goto('/tools');
-    const reef = card(page, 'Reef height');
+    const reef = await openCard(page, 'Reef height');
     await reef.getByRole('button', { name: 'm, change unit' }).tap();
     await reef.getByRole('button', { name: 'mm, change unit' }).tap();
     await field(reef, 'Luff').fill('900');
     await expect(reef.getByRole('status')).toContainText('1,350 mm');
     // The roll list is read after the unit is written, so an answer from it shows that the write is done.
-    await card(page, 'Roll yield')
-      .getByRole('button', { name: /^Roll,/ })
-      .tap();
+    await (await openCard(page, 'Roll yield')).getByRole('button', { name: /^Roll,/ }).tap();
     await expect(page.getByRole('dialog').getByText('No rolls yet')).toBeVisible();
 
     await page.reload();
+    await openCard(page, 'Reef height');
     await expect(reef.getByRole('button', { name: /^cm, change unit/ })).toBeVisible();
   });
 
   test('a huge yield is counted exactly and drawn with a few shapes', async ({ page }) => {
     await page.goto('/tools');
-    const yields = card(page, 'Roll yield');
+    const yields = await openCard(page, 'Roll yield');
     await fill(yields, { 'Roll width': '10 m', 'Remaining length': '60 m' });
     await fill(yields, { 'Panel width': '1', 'Panel length': '1', 'Seam allowance': '0' });
     await expect(yields.getByRole('status')).toContainText('600,000,000 panels');
@@ -96,11 +100,13 @@ test('notes are fetched only when opened, and each has a link', async ({ page })
 for (const colorScheme of ['light', 'dark']) {
   test(`the tools and notes are accessible in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width: 320, height: 2400 });
+    await page.setViewportSize({ width: 320, height: 1200 });
     await page.goto('/tools');
     await fill(card(page, 'Panel area'), { Width: '35', Length: '47' });
-    await fill(card(page, 'Reef height'), { Luff: '12abc', Percentage: '60' });
-    await fill(card(page, 'Roll yield'), { 'Roll width': '54', 'Remaining length': '10' });
+    await expectAccessible(page);
+    await fill(await openCard(page, 'Reef height'), { Luff: '12abc', Percentage: '60' });
+    await expectAccessible(page);
+    await fill(await openCard(page, 'Roll yield'), { 'Roll width': '54', 'Remaining length': '10' });
     await fill(card(page, 'Roll yield'), { 'Panel width': '60', 'Panel length': '60' });
     await expectAccessible(page);
 

@@ -32,14 +32,19 @@ export const EVERYDAY = {
     await look('setting');
     await app.press('Close');
     await app.home('Tools');
-    await app.fill({ Width: '50 in', Length: '100 in', Luff: '9 m', Percentage: '15' });
+    await app.fill({ Width: '50 in', Length: '100 in' });
+    await look('tools');
+    await app.choose('Reef height');
+    await app.fill({ Luff: '9 m', Percentage: '15' });
+    await look('tools-reef');
+    await app.choose('Roll yield');
     await app.fill({
       'Roll width': '60 in',
       'Remaining length': '10 yd',
       'Panel width': '2 ft',
       'Panel length': '5 ft',
     });
-    await look('tools');
+    await look('tools-yield');
     await app.press('Reference notes');
     await expect(app.text('Hardware')).toBeVisible();
     await look('notes');

@@ -54,9 +54,6 @@ export function Calculator({
   return (
     <View role="group" aria-label={title} onFocus={() => setFocused(true)} onBlur={() => setFocused(false)}>
       <Card style={styles.card}>
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
         {children}
         <View style={[styles.answer, !stacked && styles.beside, answer?.refused && styles.refused]}>
           <View accessible role="status" aria-live="polite" style={!stacked && styles.words}>

@@ -35,7 +35,10 @@ async function open(unitSystem, fill = async () => {}) {
   return { loft, filled };
 }
 
+const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+
 async function type(title, texts) {
+  await choose(title);
   for (const [label, text] of Object.entries(texts))
     await fireEvent.changeText(within(screen.getByLabelText(title)).getByLabelText(label), text);
 }
@@ -104,10 +107,11 @@ describe('panel area', () => {
 describe('reef height', () => {
   test("takes a project's luff, and follows the presets", async () => {
     await open('metric', (records) => records.addProject({ luff: mm(9000) }));
+    await choose('Reef height');
     await press(/^Project/);
     await press(/^Sloop main/);
     await sees('1,350 mm');
-    await fireEvent.press(screen.getByRole('radio', { name: '25%' }));
+    await choose('25%');
     await sees('2,250 mm');
   });
 
@@ -139,6 +143,7 @@ describe('roll yield', () => {
       const flaw = { along: mm(2000), length: mm(100), across: mm(300), width: mm(100), note: null };
       await records.must('addFlaw', await records.addRoll(), flaw);
     });
+    await choose('Roll yield');
     await press(/^Roll,/);
     await press(/^Dacron 1/);
     await type('Roll yield', panel('700', '2000'));
@@ -151,6 +156,7 @@ describe('roll yield', () => {
       await records.addPanel(await records.addProject(), { rollId, length: mm(7000) });
       return rollId;
     });
+    await choose('Roll yield');
     await press(/^Roll,/);
     await press(/^Dacron 1/);
     await type('Roll yield', panel('700', '2000'));
@@ -161,6 +167,16 @@ describe('roll yield', () => {
     });
     await sees('Choose, or type below');
   });
+});
+
+test('one calculator is mounted at first, and each keeps its figures while another is on show', async () => {
+  await open('metric');
+  expect(screen.queryByLabelText('Luff', { includeHiddenElements: true })).toBeNull();
+  await type('Panel area', { Width: '1000', Length: '2000', 'Seam allowance': '10' });
+  await type('Reef height', { Luff: '9 m' });
+  expect(screen.queryByText('2.06 m²')).toBeNull();
+  await choose('Panel area');
+  await sees('2.06 m²');
 });
 
 test('a note opens from its section, with its table drawn', async () => {

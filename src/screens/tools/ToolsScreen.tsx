@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useKeyboardUp } from '../../platform/keyboard';
-import { BelowTheFold, Fact, Icon, Row, Screen } from '../../ui';
+import { Fact, Icon, Row, Screen, Segmented } from '../../ui';
 import { useGo } from '../routes';
 import { AreaCalculator } from './AreaCalculator';
 import { PinContext, type Pinned } from './Calculator';
@@ -14,11 +15,36 @@ function PinWhileTyping({ pin, children }: { pin: (pinned: Pinned | null) => voi
   return <PinContext value={keyboardUp && isFocused ? pin : null}>{children}</PinContext>;
 }
 
+const TITLES = ['Panel area', 'Reef height', 'Roll yield'] as const;
+const HIDDEN = { display: 'none' } as const;
+
+/** One calculator is on show. Each is mounted when it is first chosen, and then keeps what was typed in it. */
+function Calculators() {
+  const [shown, setShown] = useState<(typeof TITLES)[number]>('Panel area');
+  const [opened, setOpened] = useState([shown]);
+  if (!opened.includes(shown)) setOpened([...opened, shown]);
+  return (
+    <>
+      <Segmented hideLabel label="Calculator" options={TITLES} value={shown} onChange={setShown} />
+      {opened.map((title) => (
+        <View key={title} style={title !== shown && HIDDEN}>
+          {title === 'Panel area' && <AreaCalculator />}
+          {title === 'Reef height' && <ReefCalculator />}
+          {title === 'Roll yield' && <YieldCalculator />}
+        </View>
+      ))}
+    </>
+  );
+}
+
 export function ToolsScreen() {
   const go = useGo();
   const [pinned, setPinned] = useState<Pinned | null>(null);
   return (
     <Screen title="Tools" footer={pinned && <Fact label={pinned.title} value={pinned.figure} />}>
+      <PinWhileTyping pin={setPinned}>
+        <Calculators />
+      </PinWhileTyping>
       <Row
         title="Reference notes"
         subtitle="Lofting, cloth use, hardware"
@@ -26,13 +52,6 @@ export function ToolsScreen() {
         chevron
         onPress={() => go.navigate('Notes')}
       />
-      <PinWhileTyping pin={setPinned}>
-        <AreaCalculator />
-        <BelowTheFold>
-          <ReefCalculator />
-          <YieldCalculator />
-        </BelowTheFold>
-      </PinWhileTyping>
     </Screen>
   );
 }
