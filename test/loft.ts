@@ -116,6 +116,7 @@ export async function openLoft({
     now: () => (clock.now += 1000),
     newId: () => `${idPrefix}-${++ids}`,
     firstUnitSystem: unitSystem,
+    firstCurrency: '€',
   });
 
   /** Runs a command, giving these answers to its questions in turn. */
@@ -152,6 +153,7 @@ export async function openLoft({
     run: (name, ...args) => answering([], name, ...args),
     dump: () => dump(sqlite),
     addProject: async (changes) => (await must('addProject', projectDraft(changes))).value,
+    addQuote: async (changes) => (await must('addProject', projectDraft(changes), { isQuote: true })).value,
     addRoll: async (changes) => (await must('addRolls', [rollDraft(changes)])).value[0],
     addPanels,
     addPanel: async (projectId, changes) => (await addPanels(projectId, 1, changes))[0],

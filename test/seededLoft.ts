@@ -90,15 +90,18 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
     const type = PROJECT_TYPES[upTo(PROJECT_TYPES.length)];
     const name = `${BOATS[upTo(BOATS.length)]} ${type.toLowerCase()} ${index + 1}`;
     const createdAt = momentOf(share);
+    const clientLabel = `Berth ${1 + upTo(300)}`;
     const project = {
       id: newId(),
       name,
       searchKey: searchKey(name),
       type,
-      clientLabel: `Berth ${1 + upTo(300)}`,
+      clientLabel,
+      clientKey: searchKey(clientLabel),
       status: open ? ['Lofted', 'Measured'][index % 2] : 'Sewn',
       luff: mm(4000 + upTo(12_000)),
       dueDate: addDays(dayOf(open ? now : createdAt), upTo(90) - 5),
+      finishedAt: open ? null : Math.min(now, createdAt + 25 * DAY_MS),
       createdAt,
       updatedAt: createdAt,
     };
@@ -150,6 +153,7 @@ export async function seedLoft(database, size, { seed = 1, now = Date.now() } = 
         costMillicents: toMm(panel.cutLength) * roll.priceCents,
         clothKey: clothKey(roll),
         dyeLot: roll.dyeLot,
+        cutAt,
       });
     }
   }

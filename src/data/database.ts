@@ -20,6 +20,8 @@ export interface Environment {
   newId: () => string;
   /** Used once, when the database is new. */
   firstUnitSystem: UnitSystem;
+  /** Used once, when the database is new or is from before the currency was stored. */
+  firstCurrency: string;
 }
 
 async function readSettings(db: Db, environment: Environment): Promise<Settings> {
@@ -28,7 +30,7 @@ async function readSettings(db: Db, environment: Environment): Promise<Settings>
     const { id: _id, lowThresholdMm: _low, defaultSeamAllowanceMm: _seam, ...chosen } = stored;
     return chosen;
   }
-  const chosen = defaultSettings(environment.firstUnitSystem);
+  const chosen = defaultSettings(environment.firstUnitSystem, environment.firstCurrency);
   await db.insert(settings).values({ id: 1, ...chosen });
   return chosen;
 }

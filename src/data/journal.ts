@@ -4,6 +4,7 @@ import {
   assemblies,
   cuts,
   entries,
+  estimates,
   flaws,
   panels,
   planPieces,
@@ -46,6 +47,7 @@ export function journalled(table: SQLiteTable) {
 /** In the order that deleted rows can be put back. */
 export const JOURNALLED = [
   projects,
+  estimates,
   assemblies,
   panels,
   cuts,

@@ -33,14 +33,14 @@ export async function schemaVersionOf({ db }: Connection): Promise<number> {
 export async function migrate(
   connection: Connection,
   fromVersion: number,
-  { now, newId }: { now: () => number; newId: () => string },
+  { now, newId, firstCurrency }: { now: () => number; newId: () => string; firstCurrency: string },
 ): Promise<void> {
   const { sqlite, db } = connection;
   const scripts = MIGRATIONS.slice(fromVersion).map((script) => () => sqlite.execAsync(script));
   const upgrade = fromVersion > 0 ? await import('./upgrade') : null;
   await sqlite.execAsync('pragma foreign_keys = off');
   await connection.transaction(async () => {
-    if (upgrade) await upgrade.upgradeRecords({ db, now: now(), newId }, fromVersion, scripts);
+    if (upgrade) await upgrade.upgradeRecords({ db, now: now(), newId, firstCurrency }, fromVersion, scripts);
     else for (const runScript of scripts) await runScript();
     await sqlite.execAsync(
       `pragma application_id = ${APPLICATION_ID}; pragma user_version = ${SCHEMA_VERSION}`,

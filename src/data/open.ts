@@ -24,6 +24,9 @@ export const deviceEnvironment = (): Environment => ({
   get firstUnitSystem() {
     return deviceRegion().unitSystem;
   },
+  get firstCurrency() {
+    return deviceRegion().currencySymbol;
+  },
 });
 
 /** In a browser, the previous page can still hold the file for a moment after a reload. */

@@ -10,6 +10,7 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 import type { PartCloth, Remake } from '../domain/assemblies';
+import type { PartLayouts, PricedPart } from '../domain/estimates';
 import { NOTHING, toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
 import {
   ENTRY_REASONS,
@@ -51,6 +52,12 @@ const pointsAt = (name: string, other: () => AnySQLiteColumn) =>
   text(name).references(other, { onDelete: 'set null' });
 const known = (column: string) => sql.raw(`${column} is not null`);
 
+/** Open jobs by due date, the soonest first, and finished ones with the latest first. Undated ones come last. */
+export const DUE_ORDER = sql`(case when due_date is null then 1e9 when status = 'Sewn' then -julianday(due_date) else julianday(due_date) end)`;
+
+/** Leaves out quotes. It is an equality so that SQLite can use the indexes that start with that column. */
+export const IS_JOB = sql`projects.is_quote = 0`;
+
 // Moments are milliseconds since 1970, and lengths are nanometres.
 
 export const projects = sqliteTable(
@@ -73,13 +80,37 @@ export const projects = sqliteTable(
     luffMm: nearestMm('luff'),
     footMm: nearestMm('foot'),
     leechMm: nearestMm('leech'),
+    /** A quote is always Lofted, and its panels are Marked and have no roll. */
+    isQuote: flag('is_quote').default(false),
+    /** When it became Sewn. Null while it is open. */
+    finishedAt: integer('finished_at'),
+    clientKey: text('client_key').notNull().default(''),
   },
   (t) => [
     uniqueIndex('projects_by_age').on(t.createdAt),
-    index('projects_listed').on(sql`(status <> 'Sewn')`, t.createdAt, t.type, t.searchKey, t.status),
-    index('projects_by_status').on(t.status, t.luff),
+    index('projects_listed').on(
+      t.isQuote,
+      sql`(status <> 'Sewn')`,
+      t.createdAt,
+      t.type,
+      t.searchKey,
+      t.clientKey,
+      t.status,
+    ),
+    index('projects_listed_by_due').on(
+      t.isQuote,
+      sql`(status = 'Sewn')`,
+      DUE_ORDER,
+      t.createdAt,
+      t.type,
+      t.searchKey,
+      t.clientKey,
+      t.status,
+    ),
+    index('projects_by_status').on(t.isQuote, t.status, t.luff),
+    index('projects_by_finish').on(t.finishedAt).where(known('finished_at')),
     index('projects_due')
-      .on(t.dueDate)
+      .on(t.isQuote, t.dueDate)
       .where(sql`status <> 'Sewn'`),
     filled('name', LIMITS.name),
     oneOf('type', PROJECT_TYPES),
@@ -88,6 +119,17 @@ export const projects = sqliteTable(
     rule('due_date_real', 'due_date is date(due_date)'),
   ],
 );
+
+/** The cloths that a quote was priced on. It is kept when the quote is won. */
+export const estimates = sqliteTable('estimates', {
+  /** The project's id. */
+  id: id().references(() => projects.id, { onDelete: 'cascade' }),
+  parts: text('parts', { mode: 'json' }).notNull().$type<PricedPart[]>(),
+  /** The panels as they were priced. The estimate is out of date when they differ. */
+  pricedAs: text('priced_as').notNull(),
+  pricedAt: whole('priced_at'),
+  layouts: text('layouts', { mode: 'json' }).notNull().$type<PartLayouts>(),
+});
 
 export const rolls = sqliteTable(
   'rolls',
@@ -124,6 +166,9 @@ export const rolls = sqliteTable(
     remainingLengthMm: nearestMm('remaining_length'),
     /** How far along the cloth the free end has come. Cuts, uses and reverts move it, and recounts do not. */
     freeEnd: lengthIn('free_end').notNull().default(NOTHING),
+    /** What the supplier calls the cloth, such as Stamoid Top. */
+    product: text('product'),
+    notes: text('notes'),
   },
   (t) => [
     index('rolls_listed').on(t.archivedAt, t.material, t.isOffcut, t.sortKey),
@@ -180,6 +225,8 @@ export const assemblies = sqliteTable(
       .$type<AssemblyDrawing & { places: { piece: string; outline: Point[] }[] }>(),
     createdAt: whole('created_at'),
     updatedAt: whole('updated_at'),
+    /** From `sketchOf`. Null if its drawing shows no piece. */
+    sketch: text('sketch'),
   },
   (t) => [index('assemblies_by_project').on(t.projectId), index('assemblies_latest').on(t.kind, t.updatedAt)],
 );
@@ -216,6 +263,7 @@ export const panels = sqliteTable(
   (t) => [
     uniqueIndex('panels_by_code').on(t.projectId, t.sortKey),
     index('panels_by_status').on(t.projectId, t.status, t.sortKey),
+    index('panels_by_code_anywhere').on(t.sortKey, t.projectId),
     index('panels_by_roll').on(t.rollId, t.cutAt).where(known('roll_id')),
     uniqueIndex('panels_by_piece').on(t.assemblyId, t.piece).where(known('assembly_id')),
     index('panels_by_cut_day').on(t.cutAt).where(known('cut_at')),
@@ -231,7 +279,7 @@ export const panels = sqliteTable(
   ],
 );
 
-/** Kept by triggers, so that the dashboard need not count ten years of panels. */
+/** Kept by triggers, so that the dashboard need not count ten years of panels. It leaves out quotes. */
 export const panelTally = sqliteTable('panel_tally', {
   status: text('status', { enum: PANEL_STATUSES }).primaryKey(),
   count: whole('count'),
@@ -290,12 +338,14 @@ export const cuts = sqliteTable(
     withinBatches: batchList(),
     /** What a plan's piece took from the roll. Its `length` is its share, by area, of all that the plan has taken. */
     entryLength: lengthIn('entry_length'),
+    cutAt: whole('cut_at'),
   },
   (t) => [
     index('cuts_by_project').on(t.projectId, t.rollId),
     uniqueIndex('cuts_by_panel').on(t.panelId),
     index('cuts_by_roll').on(t.rollId, t.entryNo),
     index('cuts_by_batch').on(t.batchId),
+    index('cuts_by_day').on(t.cutAt),
     rule('length_not_negative', 'length_nm >= 0'),
   ],
 );
@@ -421,6 +471,7 @@ export const settings = sqliteTable(
     metricUnits: text('metric_units', { mode: 'json' }).notNull().$type<Settings['metricUnits']>(),
     lowThresholdMm: nearestMm('low_threshold'),
     defaultSeamAllowanceMm: nearestMm('default_seam_allowance'),
+    currency: text('currency').notNull().default(''),
   },
   () => [
     rule('one_row', 'id = 1'),

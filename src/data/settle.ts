@@ -6,6 +6,7 @@ import { layRows, lengthOfRows } from '../domain/rows';
 import { among, insertAll, updateAll } from './bulk';
 import type { Db } from './connection';
 import { prepared, type Param } from './prepared';
+import { refuseWorkOnQuotes } from './quoteRule';
 import { panels, planPieces, plans, projects, reservations, rolls, type Reservation } from './schema';
 import { changed, settlePlans } from './settlePlans';
 import { warnOfShortfalls } from './shortfalls';
@@ -16,7 +17,7 @@ import type { Transaction } from './transaction';
 export const reservationId = (rollId: string, projectId: string) => `${rollId}/${projectId}`;
 
 const TOUCHED_PROJECTS = sql`
-  select project_id from (
+  select project_id, (select is_quote from projects where id = project_id) from (
     select was ->> 'project_id' as project_id from journal where step = 0 and tbl in ('panels', 'cuts', 'reservations')
     union select now ->> 'project_id' from journal where step = 0 and tbl in ('panels', 'cuts', 'reservations')
     union select id ${changed('projects')}
@@ -153,7 +154,9 @@ export async function settleReservations(
 
 export async function settle(tx: Transaction): Promise<void> {
   await settlePlans(tx.db);
-  const projectIds = (await tx.db.all<[string]>(TOUCHED_PROJECTS)).map(([id]) => id);
+  const touched = await tx.db.all<[id: string, isQuote: number | null]>(TOUCHED_PROJECTS);
+  const projectIds = touched.map(([id]) => id);
+  if (touched.some(([, isQuote]) => isQuote)) await refuseWorkOnQuotes(tx, projectIds);
   if (projectIds.length) await settleReservations(tx, projectIds);
   await warnOfShortfalls(tx);
 }

@@ -6,7 +6,8 @@ import { checkLayout } from '../planner/check';
 import type { Db } from './connection';
 import { exactLengths } from './migrations/exactLengths';
 import { numberedPieces } from './migrations/numberedPieces';
-import { damageIn, jobsThatMayReserve, rulesIn, wrongReservations } from './queries/check';
+import { quotesAndReports } from './migrations/quotesAndReports';
+import { damageIn, JOBS_PANELS, jobsThatMayReserve, rulesIn, wrongReservations } from './queries/check';
 import { piecesOfPlan } from './queries/plans';
 import { plans } from './schema';
 import { settleReservations } from './settle';
@@ -18,13 +19,14 @@ interface Upgrade {
   db: Db;
   now: number;
   newId: () => string;
+  firstCurrency: string;
 }
 
 /** A migration's part in TypeScript. It runs the migration's script when it has read what the script drops. */
 export type Step = (upgrade: Upgrade, runScript: () => Promise<void>) => Promise<void>;
 
 /** By the schema version that each one leads to. */
-const STEPS: Record<number, Step> = { 4: exactLengths, 6: numberedPieces };
+const STEPS: Record<number, Step> = { 4: exactLengths, 6: numberedPieces, 7: quotesAndReports };
 
 const FIRST_IN_NANOMETRES = 4;
 const FIRST_WITH_CUT_PLANS = 6;
@@ -92,7 +94,9 @@ async function recheckPlans(db: Db): Promise<void> {
 /** Works out afresh everything that is stored only to save time. */
 async function rebuildCaches({ db, now }: Upgrade): Promise<void> {
   await db.run(
-    sql`update panel_tally set count = (select count(*) from panels where status = panel_tally.status)`,
+    sql.raw(
+      `update panel_tally set count = (select count(*) from ${JOBS_PANELS} and panels.status = panel_tally.status)`,
+    ),
   );
   await recheckPlans(db);
   for (const ids of await jobsThatMayReserve(db))

@@ -64,6 +64,9 @@ export interface RollDraft {
   priceUnit: PriceUnit;
   /** A print or nap that forbids turning a panel end for end. */
   oneWay: boolean;
+  /** What the supplier calls the cloth, such as Stamoid Top. */
+  product?: string | null;
+  notes?: string | null;
 }
 
 /** Width runs across the roll and length along it. Neither includes the allowance. */
@@ -89,12 +92,15 @@ export interface Settings {
   longestRoll: Length;
   /** The unit last chosen for typing each kind of length in metric. */
   metricUnits: Record<LengthKind, MetricUnit>;
+  /** The sign that goes before a price, such as `€` or `kr `. It may be empty. */
+  currency: string;
 }
 
-export const defaultSettings = (unitSystem: UnitSystem): Settings => ({
+export const defaultSettings = (unitSystem: UnitSystem, currency = ''): Settings => ({
   unitSystem,
   lowThreshold: lengthOf(5, 'yd'),
   defaultSeamAllowance: unitSystem === 'metric' ? mm(13) : lengthOf(1 / 2, 'in'),
   longestRoll: lengthOf(60, 'm'),
   metricUnits: { size: 'mm', allowance: 'mm', edge: 'm', stock: 'm' },
+  currency,
 });

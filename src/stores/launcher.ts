@@ -78,6 +78,7 @@ export class Launcher {
     const sample = await openSample({
       ...this.environment,
       firstUnitSystem: launch.loft.settings.unitSystem,
+      firstCurrency: launch.loft.settings.currency,
     });
     if (this.launch !== launch) return sample.close();
     forgetAddress();

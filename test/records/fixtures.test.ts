@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { mapValues, remove, uniqBy } from 'es-toolkit';
 import { mm } from '../../src/domain/lengths';
+import { estimates } from '../../src/data/schema';
 import { SCHEMA_VERSION } from '../../src/data/migrate';
 import { SQLiteDatabase } from '../expoSqlite';
 import { openLoft } from '../loft';
@@ -65,6 +66,12 @@ async function writeFixtures() {
   const planId = await plan(loft, { projectId: jobId }, flawedId);
   await loft.must('spoilPiece', planId, 1);
   await loft.must('cutPiece', planId, 2);
+  await loft.must('setProjectStatus', await loft.addProject({ name: 'Done', clientLabel: 'Søren' }), 'Sewn');
+  const quoteId = await loft.addQuote({ name: 'Patio sail' });
+  await loft.addAssembly(quoteId, {});
+  await loft.database.run(({ db }) =>
+    db.insert(estimates).values({ id: quoteId, parts: [], pricedAs: '', pricedAt: 1, layouts: {} }),
+  );
   await loft.database.close();
   await phone.start();
   fs.writeFileSync(pathOf(SCHEMA_VERSION, 'sailloft'), (await phone.backUp()).bytes, { flag: 'wx' });

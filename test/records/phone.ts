@@ -52,7 +52,12 @@ class Phone {
   async start() {
     await this.quit();
     const newId = () => `phone-${++this.ids}`;
-    this.launcher = new Launcher({ now: () => ++this.now, newId, firstUnitSystem: 'metric' });
+    this.launcher = new Launcher({
+      now: () => ++this.now,
+      newId,
+      firstUnitSystem: 'metric',
+      firstCurrency: this.currency ?? '€',
+    });
     await when(() => !['opening', 'upgrading'].includes(this.launcher.launch.state));
     this.backups = await this.launcher.backups();
     return this.launcher.launch.state;

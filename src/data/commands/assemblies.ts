@@ -3,6 +3,7 @@ import { compact, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { clothFor, describeMismatch, freeCode, isSameCut, panelCutOf } from '../../domain/assemblies';
 import type { PanelCut, Remake } from '../../domain/assemblies';
+import { sketchOf } from '../../domain/sketch';
 import { codeKey, countOf, joined, sortKey } from '../../domain/text';
 import { sizeProblems } from '../../domain/validation';
 import type { Assembly, Impossible, Part } from '../../patterns/assembly';
@@ -128,7 +129,14 @@ export const saveAssembly =
       before ?? (await numberedIn(tx, { ...draft, title: replaced?.code ?? draft.title }, wanted, taken));
     const id = before?.id ?? tx.newId();
     const places = made.pieces.flatMap(({ code, place }) => (place ? { piece: code, outline: place } : []));
-    const saved = { kind, inputs, cloths, drawing: { ...made.drawing, places }, updatedAt: tx.now };
+    const saved = {
+      kind,
+      inputs,
+      cloths,
+      drawing: { ...made.drawing, places },
+      sketch: sketchOf(places),
+      updatedAt: tx.now,
+    };
     if (before) await tx.db.update(assemblies).set(saved).where(eq(assemblies.id, id));
     else
       await tx.db.insert(assemblies).values({ ...saved, id, projectId, name, codePrefix, createdAt: tx.now });

@@ -49,6 +49,7 @@ export async function book(
       clothKey: clothKey(roll),
       dyeLot: roll.dyeLot,
       withinBatches: roll.withinBatches,
+      cutAt: tx.now,
     };
   });
   await insertAll(tx.db, cuts, rows);

@@ -15,17 +15,22 @@ function checked(
 ) {
   const draft = tidied({ name, type, clientLabel, luff, foot, leech, dueDate, notes }, 'name');
   refuseProblems(projectProblems(draft, tx.system));
-  return { ...draft, searchKey: searchKey(draft.name), updatedAt: tx.now };
+  return {
+    ...draft,
+    searchKey: searchKey(draft.name),
+    clientKey: searchKey(draft.clientLabel ?? ''),
+    updatedAt: tx.now,
+  };
 }
 
 /** Returns the new project's id. */
 export const addProject =
-  (draft: ProjectDraft): Command<string> =>
+  (draft: ProjectDraft, { isQuote = false } = {}): Command<string> =>
   async (tx) => {
     const [newest] = await tx.db.select({ at: max(projects.createdAt) }).from(projects);
     const id = tx.newId();
     const createdAt = Math.max(tx.now, (newest?.at ?? 0) + 1);
-    await tx.db.insert(projects).values({ ...checked(tx, draft), id, status: 'Lofted', createdAt });
+    await tx.db.insert(projects).values({ ...checked(tx, draft), id, status: 'Lofted', isQuote, createdAt });
     return id;
   };
 
@@ -64,7 +69,8 @@ export const setProjectStatus =
           'Mark as Sewn',
         );
     }
-    await tx.db.update(projects).set({ status, updatedAt: tx.now }).where(eq(projects.id, id));
+    const finishedAt = status === 'Sewn' ? tx.now : null;
+    await tx.db.update(projects).set({ status, finishedAt, updatedAt: tx.now }).where(eq(projects.id, id));
     if (released) tx.warnings.push(`Released ${released}`);
     tx.offerUndo(`${project.name} moved to ${status}`);
   };
@@ -102,13 +108,13 @@ async function copyPanels({ db, now, newId }: Transaction, fromId: string, proje
   return copies.length;
 }
 
-/** The copy is Lofted and has no due date; its panels are Marked. Returns its id. */
+/** The copy is Lofted and has no due date; its panels are Marked. A quote's copy is a quote. Returns its id. */
 export const duplicateProject =
   (id: string): Command<string> =>
   async (tx) => {
     const project = await findProject(tx, id);
     const name = withSuffix(project.name, ' (copy)', LIMITS.name);
-    const copyId = await addProject({ ...project, name, dueDate: null })(tx);
+    const copyId = await addProject({ ...project, name, dueDate: null }, project)(tx);
     tx.offerUndo(`Copied with ${countOf(await copyPanels(tx, id, copyId), 'panel')}`);
     return copyId;
   };

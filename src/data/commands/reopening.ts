@@ -24,5 +24,8 @@ export async function offerToReopen(
     ],
   });
   if (answer === 'reopen')
-    await tx.db.update(projects).set({ status: 'Measured', updatedAt: tx.now }).where(closed);
+    await tx.db
+      .update(projects)
+      .set({ status: 'Measured', finishedAt: null, updatedAt: tx.now })
+      .where(closed);
 }

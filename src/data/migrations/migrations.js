@@ -7,6 +7,7 @@ import m0002 from './0002_backup_state.sql';
 import m0003 from './0003_exact_lengths.sql';
 import m0004 from './0004_assemblies.sql';
 import m0005 from './0005_plan_records.sql';
+import m0006 from './0006_quotes_and_reports.sql';
 
 export default {
   journal,
@@ -17,5 +18,6 @@ export default {
     m0003,
     m0004,
     m0005,
+    m0006,
   },
 };

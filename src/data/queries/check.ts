@@ -4,6 +4,7 @@ import { NOTHING } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import type { Progress } from '../../longWork';
 import type { Db } from '../connection';
+import { QUOTE_AT_WORK } from '../quoteRule';
 import { needsOf, reservedFor, storedReservations } from '../settle';
 import type { Query } from '../transaction';
 
@@ -29,10 +30,25 @@ export const rulesIn = (unit: 'mm' | 'nm', taken = 'coalesce(cuts.entry_length_n
       where cut_length_${unit} is not ${taken}
         or (cuts.id is not null and (cuts.roll_id is not panels.roll_id or cuts.project_id <> panels.project_id))`,
   },
+];
+
+/** The panels that the dashboard counts. */
+export const JOBS_PANELS =
+  'projects cross join panels where panels.project_id = projects.id and not is_quote';
+
+const PROJECT_RULES = [
   {
     breach: "The dashboard's count of these panels is wrong",
-    find: `select status from panel_tally left join
-      (select status, count(*) as actual from panels group by status) using (status) where count <> coalesce(actual, 0)`,
+    find: `select status from panel_tally
+      where count <> (select count(*) from ${JOBS_PANELS} and panels.status = panel_tally.status)`,
+  },
+  {
+    breach: 'It is a quote, yet it has cloth set aside or work done',
+    find: `select name from projects where ${QUOTE_AT_WORK}`,
+  },
+  {
+    breach: 'The day that it was finished does not agree with its status',
+    find: `select name from projects where (finished_at is null) = (status = 'Sewn')`,
   },
 ];
 
@@ -111,7 +127,7 @@ export async function breachesIn(db: Db, progress?: Progress): Promise<string[]>
   const orphans = await db.all(sql`pragma foreign_key_check`);
   if (orphans.length)
     problems.push(`${countOf(orphans.length, 'record points', 'records point')} at one that is missing`);
-  const rules = [...rulesIn('nm'), ASSEMBLY_RULE, ...PLAN_RULES];
+  const rules = [...rulesIn('nm'), ...PROJECT_RULES, ASSEMBLY_RULE, ...PLAN_RULES];
   for (const [index, { breach, find }] of rules.entries()) {
     await progress?.((index + 1) / (rules.length + 1));
     for (const [name] of await db.all<[string]>(sql.raw(`${find} limit ${MOST_OF_A_KIND}`)))

@@ -14,6 +14,8 @@ export interface ProjectFilter {
   search?: string;
   type?: ProjectType;
   status?: (typeof projects.$inferSelect)['status'];
+  /** Lists quotes in place of jobs. */
+  quotes?: boolean;
 }
 
 const panelsWhere = (condition: string) =>
@@ -26,31 +28,33 @@ const PANEL_COUNTS = {
 };
 
 /** Open jobs first, the newest on top. */
-export const projectPage = paged((db, { search = '', type, status }: ProjectFilter, limit, offset) =>
-  db
-    .select({
-      id: projects.id,
-      name: projects.name,
-      type: projects.type,
-      status: projects.status,
-      clientLabel: projects.clientLabel,
-      dueDate: projects.dueDate,
-      luff: projects.luff,
-      panelCount: panelsWhere('true'),
-      sewnCount: PANEL_COUNTS.Sewn,
-    })
-    .from(projects)
-    .where(
-      and(
-        // Unlike LIKE, instr gives % and _ no meaning.
-        searchKey(search) ? sql`instr(${projects.searchKey}, ${searchKey(search)})` : undefined,
-        type && eq(projects.type, type),
-        status && eq(sql`+${projects.status}`, status),
-      ),
-    )
-    .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt))
-    .limit(limit)
-    .offset(offset),
+export const projectPage = paged(
+  (db, { search = '', type, status, quotes = false }: ProjectFilter, limit, offset) =>
+    db
+      .select({
+        id: projects.id,
+        name: projects.name,
+        type: projects.type,
+        status: projects.status,
+        clientLabel: projects.clientLabel,
+        dueDate: projects.dueDate,
+        luff: projects.luff,
+        panelCount: panelsWhere('true'),
+        sewnCount: PANEL_COUNTS.Sewn,
+      })
+      .from(projects)
+      .where(
+        and(
+          eq(projects.isQuote, quotes),
+          // Unlike LIKE, instr gives % and _ no meaning.
+          searchKey(search) ? sql`instr(${projects.searchKey}, ${searchKey(search)})` : undefined,
+          type && eq(projects.type, type),
+          status && eq(sql`+${projects.status}`, status),
+        ),
+      )
+      .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt))
+      .limit(limit)
+      .offset(offset),
 );
 
 export type ProjectRow = Awaited<ReturnType<ReturnType<typeof projectPage>>>[number];

@@ -21,6 +21,7 @@ export const LoftProvider = observer(function LoftProvider({
   // Asking the system for its region is slow, and the dashboard has no need of it.
   const [region] = useState(() => once(deviceRegion));
   const system = loft?.settings.unitSystem;
+  const currencySymbol = loft?.settings.currency ?? '';
   const [tapped, setTapped] = useState<Settings['metricUnits'] | null>(null);
   const metricUnits = tapped ?? loft?.settings.metricUnits;
   const units = useMemo((): Units | null => {
@@ -31,9 +32,7 @@ export const LoftProvider = observer(function LoftProvider({
       get decimalMark() {
         return region().decimalMark;
       },
-      get currencySymbol() {
-        return region().currencySymbol;
-      },
+      currencySymbol,
       unitFor,
       entryFor: (kind, length = null, expected) =>
         lengthEntry(length, unitFor(kind), {
@@ -47,7 +46,7 @@ export const LoftProvider = observer(function LoftProvider({
         loft.run(commands.changeSettings({ metricUnits: chosen })).catch(() => undefined);
       },
     };
-  }, [loft, system, metricUnits, region]);
+  }, [loft, system, metricUnits, currencySymbol, region]);
   return (
     <LoftContext value={loft}>
       <UnitsProvider value={units}>{children}</UnitsProvider>
