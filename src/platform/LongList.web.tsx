@@ -14,8 +14,9 @@ import type { LongListProps } from './LongList';
 // FlashList leaves recycled rows out of order in the page, and so for the keyboard and screen readers.
 // Here the rows stand in order between two spacers, and the browser lays them out.
 
-const ROW_GUESS = 112;
-const SPARE_ROWS = 6;
+const ROW_GUESS = 96;
+/** About the 250 pt that FlashList draws beyond the screen. */
+const SPARE_ROWS = 3;
 const ASK_AHEAD_ROWS = 12;
 
 type Rows = Virtualizer<HTMLDivElement, Element>;

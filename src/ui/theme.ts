@@ -75,7 +75,9 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
 };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const RADIUS = { tag: 6, control: 10, card: 12, sheet: 20 } as const;
+export const RADIUS = { tag: 6, control: 10, card: 4, sheet: 20 } as const;
+/** The gap between rows, which lie side by side like the cloths of a sail. */
+export const SEAM = 2;
 export const SIZE = { target: 48, control: 56, add: 64, column: 680, wide: 1200 } as const;
 
 export const TONES = {
@@ -106,13 +108,5 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle>>
 /** A style for each colour. Unlike a style written in place, these cost nothing more for each row of a list. */
 export const useFills = makeStyles((colors) => mapValues(colors, (backgroundColor) => ({ backgroundColor })));
 export const useEdges = makeStyles((colors) => mapValues(colors, (borderColor) => ({ borderColor })));
-
-export const cardSurface = (colors: Colors) =>
-  ({
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-  }) as const;
 
 export const FLOATING = { boxShadow: '0 3px 10px rgba(7, 19, 31, 0.3)' } as const;

@@ -106,17 +106,16 @@ export function Screen(props: ScreenProps) {
   const notice = useContext(NoticeContext);
   // The screen next to a list speaks for both.
   const beside = useContext(BesideContext) !== null;
-  const endRoom = footer ? SPACE.xl : TOAST_ROOM + (add ? SIZE.add + SPACE.md : 0);
 
   const floating = (
-    <View style={styles.floating}>
+    <>
       {!beside && (
         <WhileOnTop>
-          <Toasts />
+          <Toasts besideAdd={!!add} />
         </WhileOnTop>
       )}
       {add && <AddButton {...add} />}
-    </View>
+    </>
   );
 
   return (
@@ -133,12 +132,17 @@ export function Screen(props: ScreenProps) {
           )}
           <View style={styles.titles}>
             {title ? (
-              <Text variant={back ? 'heading' : 'title'} fixed level={1} numberOfLines={3}>
+              <Text
+                variant={!back ? 'title' : title.length > SHORT_TITLE ? 'strong' : 'heading'}
+                fixed
+                level={1}
+                numberOfLines={2}
+              >
                 {title}
               </Text>
             ) : null}
             {subtitle ? (
-              <Text variant="detail" fixed numberOfLines={2}>
+              <Text variant="detail" fixed numberOfLines={1}>
                 {subtitle}
               </Text>
             ) : null}
@@ -148,7 +152,7 @@ export function Screen(props: ScreenProps) {
           ))}
         </View>
         {pinned}
-        <Body fill scroll={scroll} typing={typing} endRoom={endRoom} floating={floating} footer={footer}>
+        <Body fill scroll={scroll} typing={typing} endRoom={END_ROOM} floating={floating} footer={footer}>
           {children}
         </Body>
       </View>
@@ -156,34 +160,30 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-/** Kept even without a toast, so that the content stays put when one goes. */
-const TOAST_ROOM = 88;
+/** For the add button and a toast. It is kept even without one, so that the content stays put when one goes. */
+const END_ROOM = 104;
+/** A longer title is set smaller, so that two lines hold it. */
+const SHORT_TITLE = 24;
 
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column },
   wide: { maxWidth: SIZE.wide },
   header: {
-    minHeight: 60,
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingVertical: SPACE.sm,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
   },
   afterBack: { paddingLeft: SPACE.xs },
   titles: { flex: 1, paddingRight: SPACE.sm },
-  floating: {
-    position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
-    bottom: SPACE.lg,
-    alignItems: 'flex-end',
-    gap: SPACE.md,
-    pointerEvents: 'box-none',
-  },
   add: {
     ...FLOATING,
+    position: 'absolute',
+    right: SPACE.lg,
+    bottom: SPACE.md,
     width: SIZE.add,
     height: SIZE.add,
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { useTextScale } from '../../platform/surface';
 import { Button, type Action, type ButtonVariant } from '../Button';
 import type { IconSource } from '../Icon';
 import { Text } from '../Text';
-import { cardSurface, makeStyles, SPACE, type ColorName } from '../theme';
+import { makeStyles, RADIUS, SEAM, SPACE, type ColorName } from '../theme';
 import { Touch } from '../Touch';
 
 interface BlockProps {
@@ -27,6 +27,9 @@ export function Card({ children, style, onPress, name }: CardProps) {
     </Touch>
   );
 }
+
+/** A few rows outside a `List`, laid as a list lays them. */
+export const Rows = ({ children }: BlockProps) => <View style={useStyles().rows}>{children}</View>;
 
 interface SectionProps {
   title: string;
@@ -127,7 +130,8 @@ export function Columns({ children, least = 136 }: ColumnsProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { ...cardSurface(colors), padding: SPACE.lg, gap: SPACE.md },
+  card: { backgroundColor: colors.card, borderRadius: RADIUS.card, padding: SPACE.lg, gap: SPACE.md },
+  rows: { gap: SEAM },
   section: { gap: SPACE.sm, paddingTop: SPACE.sm },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   spread: {

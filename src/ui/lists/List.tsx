@@ -2,7 +2,7 @@ import { useCallback, useContext, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LongList, type LongListProps } from '../../platform/LongList';
 import { EndRoomContext } from '../layout/Body';
-import { makeStyles, SPACE } from '../theme';
+import { makeStyles, SEAM, SPACE } from '../theme';
 
 interface ListProps<Item> extends Omit<LongListProps<Item>, 'header' | 'footer' | 'padding'> {
   header?: ReactNode;
@@ -30,6 +30,6 @@ export function List<Item>({ renderItem, header, footer, ...list }: ListProps<It
 }
 
 const useStyles = makeStyles(() => ({
-  cell: { paddingBottom: SPACE.sm },
+  cell: { paddingBottom: SEAM },
   block: { gap: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 }));

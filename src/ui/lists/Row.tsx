@@ -4,7 +4,7 @@ import { useTextScale } from '../../platform/surface';
 import { Icon } from '../Icon';
 import { BesideContext } from '../layout/beside';
 import { Text } from '../Text';
-import { cardSurface, makeStyles, RADIUS, SPACE } from '../theme';
+import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Touch } from '../Touch';
 import { SwipeActionsContext } from './SwipeRow';
 
@@ -99,9 +99,9 @@ export function Row(props: RowProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { ...cardSurface(colors), flexDirection: 'row' },
+  row: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.card },
   stacked: { flexDirection: 'column' },
-  chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  chosen: { backgroundColor: colors.accentTint, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
   main: {
     flexGrow: 1,
     flexShrink: 1,
@@ -110,7 +110,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.md,
     padding: SPACE.md,
-    borderRadius: RADIUS.card - 1,
+    borderRadius: RADIUS.card,
   },
   // The touch belongs to the row, since a long press may replace what is in it.
   pressable: { pointerEvents: 'box-only' },

@@ -36,10 +36,10 @@ function DropKeyboard() {
 
 /** The style of a view that rises into place as it appears. */
 function useRising() {
-  const [offset] = useState(() => new Animated.Value(80));
+  const [offset] = useState(() => new Animated.Value(48));
   useEffect(() => {
     const easing = Easing.out(Easing.cubic);
-    const rise = Animated.timing(offset, { toValue: 0, duration: 160, easing, useNativeDriver: true });
+    const rise = Animated.timing(offset, { toValue: 0, duration: 100, easing, useNativeDriver: true });
     rise.start();
     return () => rise.stop();
   }, [offset]);

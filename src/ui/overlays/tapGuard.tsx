@@ -119,7 +119,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.md,
     padding: SPACE.lg,
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.control,
     backgroundColor: colors.text,
   },
 }));

@@ -1,11 +1,12 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton, type Action } from '../Button';
 import { Icon } from '../Icon';
 import { useRequired } from '../required';
 import { useExternalState } from '../externalState';
 import { Text } from '../Text';
-import { FLOATING, makeStyles, RADIUS, SIZE, SPACE, TONES, useTheme, type Tone } from '../theme';
+import { makeStyles, RADIUS, SIZE, SPACE, TONES, useFills, type Tone } from '../theme';
 import { Touch } from '../Touch';
 import { createToaster, type Toast, type Toaster, type UndoOffer } from './toaster';
 
@@ -27,10 +28,17 @@ export const useToast: () => Pick<
   'show' | 'offerUndo' | 'pauseUndo' | 'withdrawOffers' | 'dismiss'
 > = useToaster;
 
-function Card({ tone = 'neutral', children }: { tone?: Tone; children: ReactNode }) {
+interface BarProps {
+  tone?: Tone;
+  /** Leaves its end free for the add button, which keeps its place. */
+  besideAdd?: boolean;
+  children: ReactNode;
+}
+
+function Bar({ tone = 'neutral', besideAdd, children }: BarProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  return <View style={[styles.card, { backgroundColor: colors[TONES[tone].ink] }]}>{children}</View>;
+  const fill = useFills()[TONES[tone].ink];
+  return <View style={[styles.bar, fill, besideAdd && styles.besideAdd]}>{children}</View>;
 }
 
 interface LineProps extends Pick<Toast, 'message' | 'detail'> {
@@ -74,7 +82,7 @@ function Line({ message, detail, action, onDismiss }: LineProps) {
   );
 }
 
-function Message({ toast }: { toast: Toast }) {
+function Message({ toast, besideAdd }: { toast: Toast; besideAdd?: boolean }) {
   const toaster = useToaster();
 
   function act() {
@@ -86,9 +94,9 @@ function Message({ toast }: { toast: Toast }) {
 
   const action = toast.action && { label: toast.action.label, onPress: act };
   return (
-    <Card tone={toast.tone}>
+    <Bar tone={toast.tone} besideAdd={besideAdd}>
       <Line {...toast} action={action} onDismiss={toaster.dismissToast} />
-    </Card>
+    </Bar>
   );
 }
 
@@ -122,18 +130,39 @@ function EarlierOffers({ offers, disabled }: { offers: readonly UndoOffer[]; dis
   );
 }
 
+/** The screen that each toast belongs to. */
+const homes = new WeakMap<Toast | UndoOffer, string>();
+
+/** A toast stays on the screen where its command ended: for a form, the one that Save goes back to. */
+function useOwnToasts(toaster: Toaster) {
+  const [screen, navigation] = [useContext(NavigationRouteContext)?.key ?? '', useContext(NavigationContext)];
+  const [toast, offers] = [useExternalState(toaster.toast), useExternalState(toaster.offers)];
+  useEffect(() => {
+    const homeless = [toast, ...offers].filter((words) => !!words).filter((words) => !homes.has(words));
+    if (!homeless.length) return;
+    // By the next task, a screen that leaves on its command's success has done so.
+    const timer = setTimeout(() => {
+      if (navigation?.isFocused() ?? true) for (const words of homeless) homes.set(words, screen);
+    });
+    return () => clearTimeout(timer);
+  }, [toast, offers, screen, navigation]);
+  const isOwn = (words: Toast | UndoOffer) => (homes.get(words) ?? screen) === screen;
+  // An Undo from another screen is still listed behind one of this screen's.
+  return [toast && isOwn(toast) ? toast : null, offers.slice(0, offers.findLastIndex(isOwn) + 1)] as const;
+}
+
 /** The live region is there before its message, or screen readers would miss the change. */
-export function Toasts() {
+export function Toasts({ besideAdd }: { besideAdd?: boolean }) {
   const styles = useStyles();
   const toaster = useToaster();
-  const [toast, offers] = [useExternalState(toaster.toast), useExternalState(toaster.offers)];
+  const [toast, offers] = useOwnToasts(toaster);
   const disabled = useExternalState(toaster.pauses) > 0;
   const newest = offers.at(-1);
   return (
     <View role="status" aria-live="polite" style={styles.region}>
-      {toast && <Message toast={toast} />}
+      {toast && <Message toast={toast} besideAdd={besideAdd && !newest} />}
       {newest && (
-        <Card tone={newest.tone}>
+        <Bar tone={newest.tone} besideAdd={besideAdd}>
           {offers.length > 1 && <EarlierOffers offers={offers.slice(0, -1)} disabled={disabled} />}
           <Line
             {...newest}
@@ -141,21 +170,16 @@ export function Toasts() {
             // With one cross on show, a tap meant for the message cannot throw an Undo away.
             onDismiss={toast ? undefined : toaster.withdrawOffers}
           />
-        </Card>
+        </Bar>
       )}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  region: { alignSelf: 'stretch', gap: SPACE.sm },
-  card: {
-    ...FLOATING,
-    gap: SPACE.sm,
-    paddingVertical: SPACE.sm,
-    paddingLeft: SPACE.lg,
-    borderRadius: RADIUS.card,
-  },
+  region: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  bar: { justifyContent: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm, paddingLeft: SPACE.lg },
+  besideAdd: { minHeight: SIZE.add + 2 * SPACE.md, paddingRight: SIZE.add + SPACE.lg },
   line: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
