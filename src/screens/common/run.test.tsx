@@ -43,6 +43,7 @@ describe('the Undo of a deleted project', () => {
     await sees('That panel has been deleted');
     await press('Dismiss');
     expect(screen.queryByText('That panel has been deleted')).toBeNull();
+    await press('Projects', 'tab');
     await press('Undo');
     await sees('Undone');
     expect(await loft.names()).toContain('Heron');
@@ -63,6 +64,7 @@ describe('the Undo of a deleted project', () => {
 
   test('outlasts its own failed write', async () => {
     const loft = await afterDelete();
+    await press('Projects', 'tab');
     failWrites(loft, 'disk I/O error');
     await press('Undo');
     await sees("Couldn't save, try again");
@@ -92,6 +94,8 @@ test.each([
 
 test('a slow command shows that it is at work, and no earlier Undo can be pressed until it ends', async () => {
   const loft = await afterDelete();
+  await press('Mark as cut, P2');
+  await find('button', 'Mark as sewn, P2');
   let release;
   void loft.database.read(() => new Promise((resolve) => (release = resolve)));
   await fireEvent.press(await find('button', 'Mark as cut, P1'));
