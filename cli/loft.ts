@@ -1,7 +1,7 @@
 const USAGE = `Usage:
   npm run -s loft -- plan JOBS.json --ms N [--out DIR]
   npm run -s loft -- shade SITES.json
-  npm run -s loft -- read FILE [--roll-width MM] [--encoding NAME] [--unit U]`;
+  npm run -s loft -- read FILE [--rolls] [--sheet NAME] [--unit U] [--roll-width MM]`;
 
 async function run([command, ...args]: string[]): Promise<void> {
   // npm starts scripts in the package's folder, but the paths were typed in the user's.

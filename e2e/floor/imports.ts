@@ -74,6 +74,7 @@ export const IMPORTS = {
     await look('import-stock-question');
     await answer(app, 'Unit of width', 'cm');
     await answer(app, 'Unit of length', 'm');
+    await answer(app, 'A price is per', 'm');
     await app.press('Raise Longest roll');
     await expect(app.button('Add 1 roll')).toBeEnabled();
     await look('import-stock-list');

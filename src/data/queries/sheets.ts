@@ -7,3 +7,19 @@ export const takenLabels = () => async (db: Db) => {
   const labels = await db.select({ label: rolls.label }).from(rolls);
   return new Set(labels.map(({ label }) => codeKey(label)));
 };
+
+/** Every roll as a stock list needs it, by the key of its label. Those in stock come first. */
+export const rollsByLabel = () => async (db: Db) => {
+  const { id, label, width, originalLength, remainingLength, archivedAt } = rolls;
+  const found = await db
+    .select({ id, label, width, originalLength, remainingLength, archivedAt })
+    .from(rolls)
+    .orderBy(archivedAt);
+  const byLabel = new Map<string, typeof found>();
+  for (const roll of found) {
+    const alike = byLabel.get(codeKey(roll.label));
+    if (alike) alike.push(roll);
+    else byLabel.set(codeKey(roll.label), [roll]);
+  }
+  return byLabel;
+};

@@ -1,104 +1,73 @@
-import { parseAmount } from '../../domain/cloth';
 import {
   type DecimalMark,
-  formatCount,
   type Length,
   type LengthKind,
   type LengthReading,
   namesUnit,
   NOTHING,
-  parseLength,
   type Unit,
 } from '../../domain/lengths';
-import { countOf, joined, nameSome, searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
+import { searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
 import { type Problems, quantityProblem } from '../../domain/validation';
-
-import { Refusal } from '../input';
-import { type COMMON_COLUMNS, type Heading, unitIn } from './columns';
-import { MOST_ROWS, type Row, type Table } from './table';
+import { type Column, type COMMON_FIELDS, countIn, type FieldRule, pairIn } from './columns';
+import { fractionTakenForDate, isBlank, lengthIn, numberIn, plainFigure, spreadsheetFault } from './figures';
+import { type Measure, measureIn } from './measures';
+import type { Row } from './table';
 
 /** The unit of bare numbers, for each kind of length. */
 export type Units = Partial<Record<LengthKind, Unit>>;
 
-export type BareNumbers = ReadonlyMap<LengthKind, string>;
-
-export interface SheetOptions {
-  units: Units;
-  /** The device's, for a list that shows neither mark. */
-  decimalMark: DecimalMark;
-}
-
-export interface BadRow {
-  number: number;
-  text: string;
-  cause: string;
-}
-
-export interface ListReading<Draft> {
-  drafts: Draft[];
-  badRows: BadRow[];
-  notices: string[];
-  /** The first bare number of each kind of length. Until each kind has a unit, rows are missing. */
-  bareNumbers: BareNumbers;
-}
-
-type Common = keyof typeof COMMON_COLUMNS;
+export type Common = keyof typeof COMMON_FIELDS | 'quantity' | 'width';
 
 /** One row cannot be used. */
-class RowFault extends Error {}
+export class RowFault extends Error {}
 
-const YES = /^(y|yes|true|1|x|ja|oui|si|✓)$/;
-const NO = /^(|n|no|false|0|-|nein|non)$/;
+const YES = /^(y|yes|true|wahr|vrai|1|x|ja|oui|si|on|✓|✔)$/;
+const NO = /^(|n|no|false|falsch|faux|0|-|nein|nee|non|off)$/;
 
 /** Exports put an apostrophe before text that a spreadsheet would run as a formula. */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 
 const unescaped = (cell: string) => (cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell);
 
-/** The mark that the list's lengths use where it cannot be grouping thousands, if they agree. */
-function provenMark<Field extends string>({ rows, columns }: Table<Field>): DecimalMark | undefined {
-  const lengths = (Object.keys(columns) as Field[]).filter((field) => columns[field].kind);
-  const marks = new Set<string | undefined>();
-  for (const { cells, headings } of rows)
-    for (const field of lengths) {
-      const cell = cells[headings[field]?.index ?? -1]?.slice(0, 40) ?? '';
-      const match = /([.,])(?:\d\d?|\d{4,})(?![\d.,])|(?:\d{4}|^0)([.,])\d/.exec(cell);
-      if (match) marks.add(match[1] ?? match[2]);
-    }
-  return marks.size === 1 ? ([...marks][0] as DecimalMark) : undefined;
+/** A cell's figure, and the measure that follows it: `12.5` and `sq yd`. */
+export function splitFigure(text: string): [figure: string, rest: string] {
+  const [, figure = '', rest = ''] = /^([\d.,\s]*(?:\/\d+|[¼-¾])?)(.*)$/s.exec(text) ?? [];
+  return [figure.trim(), rest.trim()];
 }
 
-/** Reads the cells of the current row by their columns. A cell that cannot be read fails the row. */
+/** Reads the cells of the current row by their fields. A cell that cannot be read fails the row. */
 export class Cells<Field extends string> {
-  row!: Row<Field>;
+  row!: Row<Field | Common>;
   lacksUnit = false;
+  /** The first bare number of each kind of length. */
   readonly bareNumbers = new Map<LengthKind, string>();
-  private readonly mark: DecimalMark | undefined;
-  /** Lists repeat their sizes, and a length is slow to read without a JIT. */
+  readonly notices = new Set<string>();
+  /** Lists repeat their sizes and units, and these are slow to read without a JIT. */
   private readonly lengths = new Map<string, LengthReading>();
+  private readonly measures = new Map<string, Measure | undefined>();
 
   constructor(
-    private readonly table: Table<Field | Common>,
-    private readonly options: SheetOptions,
-  ) {
-    this.mark = provenMark(table);
-  }
+    private readonly rules: Record<Field | Common, FieldRule>,
+    private readonly units: Units,
+    private readonly marks: { shown: DecimalMark | undefined; usual: DecimalMark },
+  ) {}
 
-  heading(field: Field | Common): Heading | undefined {
-    return (this.row as Row<string>).headings[field];
+  column(field: Field | Common): Column<Field | Common> | undefined {
+    return this.row.columns[field];
   }
 
   raw(field: Field | Common): string {
-    const heading = this.heading(field);
-    return heading ? (this.row.cells[heading.index] ?? '') : '';
+    const column = this.row.columns[field];
+    return column ? (this.row.cells[column.index] ?? '') : '';
   }
 
   fail(field: Field | Common, problem: string): never {
-    throw new RowFault(`${this.heading(field)?.text ?? this.table.columns[field].title}: ${problem}`);
+    throw new RowFault(`${this.column(field)?.text ?? this.rules[field].title}: ${problem}`);
   }
 
   /** Fails the row on the first problem, under the column that the draft's field came from. */
-  check<Draft>(problems: Problems<Draft>, sources: Partial<Record<keyof Draft, Field>>): void {
+  check<Draft>(problems: Problems<Draft>, sources: Partial<Record<keyof Draft, Field | Common>>): void {
     for (const [key, problem] of Object.entries(problems) as [keyof Draft, string][]) {
       const field = sources[key];
       if (field) this.fail(field, problem);
@@ -106,12 +75,14 @@ export class Cells<Field extends string> {
     }
   }
 
-  line(field: Field): string | null {
+  line(field: Field | Common): string | null {
     return this.raw(field) ? tidyLine(unescaped(this.raw(field))) || null : null;
   }
 
-  notes(field: Field): string | null {
-    return this.raw(field) ? tidyNotes(unescaped(this.raw(field))) || null : null;
+  /** The Notes cell, after any `lines` that have no field of their own. */
+  notes(...lines: (string | null | false)[]): string | null {
+    const text = [...lines, unescaped(this.raw('notes'))].filter(Boolean).join('\n');
+    return (text && tidyNotes(text)) || null;
   }
 
   flag(field: Field): boolean {
@@ -119,100 +90,90 @@ export class Cells<Field extends string> {
     return YES.test(word) || (!NO.test(word) && this.fail(field, 'Write Yes or No'));
   }
 
-  amount(field: Field, text: string): number {
-    const reading = parseAmount(text);
-    return reading.ok ? reading.value : this.fail(field, reading.error);
+  number(field: Field | Common, figure: string): number {
+    const problem = spreadsheetFault(this.raw(field));
+    const value = problem ? undefined : numberIn(figure, this.marks.shown ?? this.marks.usual);
+    return value ?? this.fail(field, problem ?? `“${this.raw(field).slice(0, 20)}” is not a number`);
+  }
+
+  measureIn(text: string): Measure | undefined {
+    if (text && !this.measures.has(text)) this.measures.set(text, measureIn(text));
+    return this.measures.get(text);
   }
 
   /** The names of the row's copies: itself, or `P1-1`, `P1-2` and so on. */
   copies(name: string, longest: number): string[] {
     const text = this.raw('quantity');
-    if (!text) return [name];
-    const count = Number(/^x? ?(\d+)(?:[.,]00?)? ?(?:x|pcs\.?|off)?$/i.exec(text)?.[1]);
+    const count = text ? countIn(text) : 1;
+    if (count === 1) return [name];
     const problem = quantityProblem(count);
-    if (problem) this.fail('quantity', problem);
-    return count === 1
-      ? [name]
-      : Array.from({ length: count }, (_, i) => withSuffix(name, `-${i + 1}`, longest));
+    if (problem) this.fail('quantity', spreadsheetFault(text) ?? problem);
+    return Array.from({ length: count }, (_, i) => withSuffix(name, `-${i + 1}`, longest));
   }
 
-  /** The unit that the heading, the row's Unit cell or the person gives to the column's bare numbers. */
-  private unitOf(field: Field): Unit | undefined {
-    const { kind = 'size', takesRowUnit } = this.table.columns[field];
-    const stated =
-      this.heading(field)?.unit ?? (takesRowUnit && this.raw('unit') ? unitIn(this.raw('unit')) : undefined);
-    if (stated) return stated;
-    if (!this.bareNumbers.has(kind)) this.bareNumbers.set(kind, this.raw(field).slice(0, 20));
-    return this.options.units[kind];
+  /** The measure that the heading or the row's Unit cell gives to the field's bare numbers. */
+  statedMeasure(field: Field | Common): Measure | undefined {
+    const column = this.column(field) ?? this.column('size');
+    return (
+      column?.measure ?? (this.rules[field].ignoresRowUnit ? undefined : this.measureIn(this.raw('unit')))
+    );
   }
 
-  /** Null for an empty cell, and for a bare number until its unit is known. */
-  length(field: Field): Length | null {
-    let text = this.raw(field);
-    if (!text) return null;
-    if (/^0+([.,]0*)?$/.test(text)) return NOTHING;
-    if (/^\d([.,]\d+)?e[+-]\d\d?$/i.test(text)) text = Number(text.replace(',', '.')).toFixed(4);
-    if (!/\p{N}/u.test(text) || text.startsWith('#'))
-      this.fail(field, `“${text.slice(0, 20)}” is not a length`);
-    const unit = namesUnit(text) ? 'mm' : this.unitOf(field);
+  /** The two halves of a cell such as `24 x 36`, as width and length. With `oneUnit`, a unit after both is for both. */
+  pair(field: Field | Common, oneUnit: boolean): (string | undefined)[] {
+    const text = this.raw(field);
+    if (!text) return [];
+    const [first = '', second = '', third] = pairIn(text);
+    if (!second || third) this.fail(field, 'Write a width and a length, such as 24 x 36');
+    const shared =
+      oneUnit && !namesUnit(plainFigure(first)) ? /(?:[a-z]+\.?|["'”″′])$/i.exec(second)?.[0] : undefined;
+    const halves = [shared ? `${first} ${shared}` : first, second];
+    const lengthFirst = /\b(l|length|h|height) ?[x×] ?(w|width)\b/i.test(this.column(field)?.text ?? '');
+    return lengthFirst ? halves.reverse() : halves;
+  }
+
+  /** Null for an empty cell, and for a bare number until its unit is known. `cell` stands in for the field's own. */
+  length(
+    field: Field | Common,
+    cell = this.raw(field),
+    stated = this.statedMeasure(field)?.unit,
+  ): Length | null {
+    if (!cell) return null;
+    const rule = this.rules[field];
+    const { kind = 'size' } = rule;
+    if (kind === 'allowance' && isBlank(cell)) return null;
+    let text = cell;
+    let unit = stated;
+    if (!/^[1-9]\d*(\.\d+)?$/.test(cell)) {
+      text = plainFigure(cell);
+      if (/^(0+([.,]0*)?|none)$/i.test(text)) return NOTHING;
+      const fraction =
+        kind === 'allowance' && (unit ?? this.units[kind] ?? 'in') === 'in' && fractionTakenForDate(text);
+      if (fraction)
+        this.notices.add(
+          `The spreadsheet had turned an allowance of ${(text = fraction)} into a date. It is read as the fraction.`,
+        );
+      const fault = spreadsheetFault(text);
+      if (fault ?? (!/\p{N}/u.test(text) || text.startsWith('#')))
+        this.fail(field, fault ?? `“${cell.slice(0, 20)}” is not a length`);
+      const [figure, rest] = splitFigure(text);
+      const own = this.measureIn(rest);
+      if (own?.unit && !own.square) [text, unit] = [figure, own.unit];
+      else if (namesUnit(text)) unit ??= 'mm';
+    }
+    if (!unit) {
+      if (!this.bareNumbers.has(kind)) this.bareNumbers.set(kind, text.slice(0, 20));
+      unit = this.units[kind];
+    }
     if (!unit) {
       // The row's other cells are still read, so that every open question is found at once.
       this.lacksUnit = true;
       return null;
     }
 
-    const key = `${text}|${unit}`;
-    let reading = this.lengths.get(key);
-    if (!reading) {
-      // A fourth decimal stops 450.125 from being read as thousands in a list that has shown its mark.
-      const plain = text.replace(/\d([.,])\d{3}(?![\d.,])/, (all, mark) =>
-        mark === this.mark ? `${all}0` : all,
-      );
-      reading = parseLength(plain, unit, this.mark ?? this.table.decimalMark ?? this.options.decimalMark);
-      this.lengths.set(key, reading);
-    }
+    const key = `${text}|${unit}|${rule.most}`;
+    const reading = this.lengths.get(key) ?? lengthIn(text, unit, rule, this.marks);
+    this.lengths.set(key, reading);
     return reading.ok ? reading.length : this.fail(field, reading.error);
   }
-}
-
-/** Turns each row into its drafts, or into a bad row with its cause. */
-export function readRows<Field extends string, Draft>(
-  table: Table<Field | Common>,
-  options: SheetOptions,
-  draftsOf: (cells: Cells<Field>, index: number) => Draft[],
-): ListReading<Draft> {
-  const cells = new Cells<Field>(table, options);
-  const drafts: Draft[] = [];
-  const badRows: BadRow[] = [];
-  table.rows.forEach((row, index) => {
-    cells.row = row;
-    cells.lacksUnit = false;
-    try {
-      if (row.spills)
-        throw new RowFault('More cells than the header. Put quotes round a value with a comma in it');
-      const read = draftsOf(cells, index);
-      if (!cells.lacksUnit) drafts.push(...read);
-    } catch (fault) {
-      if (!(fault instanceof RowFault)) throw fault;
-      if (cells.lacksUnit) return;
-      const text = tidyLine(joined(row.cells).slice(0, 120));
-      badRows.push({ number: row.number, text, cause: fault.message });
-    }
-    if (drafts.length > MOST_ROWS)
-      throw new Refusal(
-        `The quantities add up to more than ${formatCount(MOST_ROWS)}. Split the list and import each part.`,
-      );
-  });
-
-  const { unused, totals } = table;
-  const notices = [
-    totals.length > 0 &&
-      `Left out as totals: ${totals.length === 1 ? 'row' : 'rows'} ${nameSome(totals.map(formatCount))}.`,
-    unused.length > 0 &&
-      `${countOf(unused.length, 'column')} not used: ${nameSome(
-        unused.map((text) => tidyLine(text.slice(0, 30))),
-        6,
-      )}.`,
-  ].filter((notice) => notice !== false);
-  return { drafts, badRows, notices, bareNumbers: cells.bareNumbers };
 }

@@ -1,117 +1,163 @@
-import { type LengthKind, type Unit, unitNamed } from '../../domain/lengths';
-import { searchKey } from '../../domain/text';
-import { Refusal } from '../input';
+import type { Length, LengthKind, Unit } from '../../domain/lengths';
+import { type Measure, measureNamed, wordsOf } from './measures';
 
-export interface Column {
+/** Something that a list can say of each row. */
+export interface FieldRule {
   /** As our exports head it. */
   title: string;
-  /** Its other usual names, best first, folded for search. One that ends in `*` counts only with a unit. */
-  names?: readonly string[];
-  /** Set on a column of lengths. */
+  /** Its other usual headings, best first, with their words in any order. A `*` stands for a unit. */
+  names?: string;
+  /** Matches headings that are too varied to list. */
+  pattern?: RegExp;
+  /** Set on a field of lengths, with the most that one can be. */
   kind?: LengthKind;
-  /** A Unit column speaks for this one. It does not for a roll's width, only for its length. */
-  takesRowUnit?: boolean;
+  most?: Length;
+  /** A Unit column does not speak for this length. */
+  ignoresRowUnit?: boolean;
+  /** Only our own exports have it, so it is not offered for other columns. */
+  isOurs?: boolean;
 }
 
-export interface Heading {
+/** One column of a list, and what it is taken for. */
+export interface Column<Field extends string> {
+  /** Stays the same when the list's rows are mended. */
+  key: string;
   index: number;
+  /** Its heading, or its letter. */
   text: string;
-  unit: Unit | undefined;
+  /** The heading's words, without its unit. */
+  name: string;
+  measure: Measure | undefined;
+  /** Its cells that are not empty. */
+  values: string[];
+  field: Field | null;
+  /** What it could be, where only the person can say. */
+  doubt?: Field[];
 }
 
-export type Headings<Field extends string> = Partial<Record<Field, Heading>>;
+/** What the person has said of each column, by its key. A null field leaves it unused. */
+export type ColumnChoices<Field extends string> = Partial<
+  Record<string, { field: Field | null; unit?: Unit }>
+>;
 
 const LONGEST_HEADING = 80;
 const BRACKETS = /[([{]([^)\]}]*)[)\]}]?/g;
+/** These words add nothing to another: `Cut size width` is `Cut width`. */
+const FILLER = /^(size|sizes|dimensions?|of|the|approx)$/;
 
-const wordsOf = (text: string) =>
-  searchKey(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2')).match(/[\p{L}\d#]+|["'″′”’]/gu) ?? [];
-
-/** The unit in `mm`, `(in)`, `in inches` or `per yd`. */
-export const unitIn = (text: string) => unitNamed(wordsOf(text.slice(0, LONGEST_HEADING)).at(-1) ?? '');
-
-/** Splits `Width (mm)`, `width_mm`, `width` or `Width in inches` into its name and its unit. */
-function readHeading(cell: string): { name: string; unit: Unit | undefined } {
-  const text = cell.slice(0, LONGEST_HEADING).normalize('NFKC');
-  const words = wordsOf(text.replace(BRACKETS, ' '));
-  const trailing = unitNamed(words.at(-1) ?? '');
-  if (trailing) words.length -= /^(in|per)$/.test(words.at(-2) ?? '') ? 2 : 1;
-  const bracketed = [...text.matchAll(BRACKETS)].map(([, inside = '']) => unitIn(inside)).find(Boolean);
-  return { name: words.join(' '), unit: trailing ?? bracketed };
+function keyOf(words: readonly string[]): string {
+  const telling = words.filter((word) => !FILLER.test(word));
+  return (telling.length > 0 ? telling : [...words]).sort().join(' ');
 }
 
-/** Which cell heads which column. `rivals` are two cells with an equal claim to one. */
-export function matchHeadings<Field extends string>(
-  cells: readonly string[],
-  columns: Record<Field, Column>,
-) {
-  const claims = new Map<string, { field: Field; rank: number }>();
-  for (const [field, { title, names = [] }] of Object.entries(columns) as [Field, Column][])
-    [searchKey(title), ...names].forEach((name, rank) => claims.set(name, { field, rank }));
-
-  const found = cells.flatMap((text, index) => {
-    if (!text) return [];
-    const { name, unit } = readHeading(text);
-    const claim = (unit && claims.get(`${name}*`)) || claims.get(name);
-    return claim ? { ...claim, heading: { index, text, unit } } : [];
-  });
-  const headings: Headings<Field> = {};
-  const ranks = new Map<Field, number>();
-  let rivals: Refusal | undefined;
-  for (const { field, rank, heading } of found.sort((a, b) => a.rank - b.rank)) {
-    if (ranks.get(field) === rank)
-      rivals ??= new Refusal(
-        `“${headings[field]?.text}” and “${heading.text}” could both be the ${columns[field].title} column. Delete or rename one of them.`,
-      );
-    if (ranks.has(field)) continue;
-    ranks.set(field, rank);
-    headings[field] = heading;
+/** Takes the measure out of `Width mm`, `Width in inches` or `Yards left`. */
+function withoutMeasure(words: string[], bracketed: boolean): { words: string[]; measure?: Measure } {
+  for (let at = words.length - 1; at >= 0; at--) {
+    const word = words[at] ?? '';
+    const measure = measureNamed(word);
+    const led = /^(in|en|per)$/.test(words[at - 1] ?? '');
+    // `In stock` has no inches, and `Roll width` is not counted in rolls.
+    const isWord = measure?.unit
+      ? at < words.length - 1 && /^(in|foot|['’])$/.test(word)
+      : !bracketed && !led && word !== '%';
+    if (measure && !isWord)
+      return { words: [...words.slice(0, at - Number(led)), ...words.slice(at + 1)], measure };
   }
-  return { headings, rivals };
+  return { words };
 }
 
-export const WIDTH_NAMES = [
-  'w',
-  'wide',
-  'breadth',
-  'breite',
-  'largeur',
-  'ancho',
-  'larghezza',
-  'breedte',
-  'bredd',
-];
-export const LENGTH_NAMES = [
-  'l',
-  'len',
-  'long',
-  'lange',
-  'longueur',
-  'largo',
-  'lunghezza',
-  'lengte',
-  'langd',
-];
+/** A heading's name with and without what it has in brackets, and its measure. */
+function readHeading(cell: string) {
+  const text = cell.slice(0, LONGEST_HEADING).replace(/\/ ?(?=roll)/i, ' per ');
+  const outside = withoutMeasure(wordsOf(text.replace(BRACKETS, ' ')), false);
+  const inside = [...text.matchAll(BRACKETS)].map(([, words = '']) => withoutMeasure(wordsOf(words), true));
+  return {
+    name: keyOf(outside.words),
+    fullName: keyOf([outside, ...inside].flatMap(({ words }) => words)),
+    measure: inside.find(({ measure }) => measure)?.measure ?? outside.measure,
+  };
+}
 
-/** Columns that cut lists and stock lists share. */
-export const COMMON_COLUMNS = {
-  quantity: {
-    title: 'Quantity',
-    names: [
-      'qty',
-      'count',
-      'pcs',
-      'pieces',
-      'copies',
-      'no off',
-      'anzahl',
-      'menge',
-      'quantite',
-      'qte',
-      'cantidad',
-      'aantal',
-      'antal',
-    ],
+export interface Claim<Field extends string> {
+  name: string;
+  measure: Measure | undefined;
+  field?: Field;
+  /** The lowest rank has the best claim to the field. */
+  rank: number;
+}
+
+const LAST_RANK = 100;
+
+/** Returns a function that says which field a heading names. */
+export function headingReader<Field extends string>(rules: Record<Field, FieldRule>) {
+  const fields = Object.entries(rules) as [Field, FieldRule][];
+  const named = new Map<string, { field: Field; rank: number }>();
+  for (const [field, { title, names }] of fields)
+    [title, ...(names?.split(', ') ?? [])].forEach((name, rank) =>
+      named.set(keyOf(wordsOf(name)) + (name.endsWith('*') ? '*' : ''), { field, rank }),
+    );
+
+  return (text: string): Claim<Field> => {
+    if (!text) return { name: '', measure: undefined, rank: LAST_RANK };
+    const { name, fullName, measure } = readHeading(text);
+    const byName = (key: string) => (measure?.unit && named.get(`${key}*`)) || named.get(key);
+    const [field] = fields.find(([, { pattern }]) => pattern?.test(text.slice(0, LONGEST_HEADING))) ?? [];
+    const claim = (fullName ? byName(fullName) : undefined) ?? (field ? { field } : byName(name));
+    return { name, measure, rank: LAST_RANK, ...claim };
+  };
+}
+
+export const WIDTH_NAMES =
+  'w, wd, wide, breadth, across, breite, largeur, laize, ancho, anchura, larghezza, largura, breedte, bredd, bredde, leveys, szerokosc';
+export const LENGTH_NAMES =
+  'l, len, lgth, long, along, lange, laenge, longueur, largo, longitud, lunghezza, comprimento, lengte, langd, laengde, lengde, pituus, dlugosc';
+export const MATERIAL_NAMES =
+  'fabric, cloth, stoff, tuch, tissu, toile, matiere, tela, tejido, tessuto, materiaal, doek';
+/** These count things whatever the list is. */
+export const COUNT_NAMES =
+  'count, pcs, pieces, copies, no off, off, stuck, stueck, stk, anzahl, stuckzahl, aantal, antal';
+
+/** Fields that cut lists and stock lists share. */
+export const COMMON_FIELDS = {
+  unit: { title: 'Unit', names: 'units, uom, unit measure, length unit, einheit, unite, unidad' },
+  size: {
+    title: 'Width × length',
+    names:
+      'size, dimensions, dimension, dims, finished size, w x l, wxl, w x h, width x height, width x drop, masse, mass, grosse, taille, medidas',
   },
-  unit: { title: 'Unit', names: ['units', 'uom'] },
-} satisfies Record<string, Column>;
+  notes: {
+    title: 'Notes',
+    names: 'note, comments, comment, remarks, remark, bemerkung, bemerkungen, notiz, remarques, notas',
+  },
+} satisfies Record<string, FieldRule>;
+
+export const QUANTITY: FieldRule = {
+  title: 'Quantity',
+  names: `qty, quant, qnty, qty required, qty needed, menge, quantite, qte, cantidad, quantita, ${COUNT_NAMES}, amount`,
+};
+
+/** `24 x 36`, as its two figures. */
+export const pairIn = (cell: string) => cell.slice(0, 100).split(/\s*(?:[x×*]|by)\s*(?=[~≈.,]?\s?\p{N})/iu);
+
+/** How many a cell asks for: `2`, `x2`, `2 off` or `2.00`. */
+export const countIn = (cell: string) =>
+  Number(
+    /^[x×]? ?(\d+)(?:[.,]00?|\.0+)? ?(?:[x×]|pcs?\.?|pieces?|off|ea\.?|each|stk\.?|rolls?)?$/i.exec(
+      cell,
+    )?.[1],
+  );
+
+/** Whether a column only numbers its rows. Two rows could be 1 and 2 by chance. */
+const isNumbering = ({ name, values }: Column<string>) =>
+  values.length > (/^(#|n|no|nr|number|pos|position|row|line|item)$/.test(name) ? 0 : 2) &&
+  values.every((value, index) => Number(value) === index + 1);
+
+/** Headings of numbers that are plainly neither a quantity nor a length of cloth. */
+const OTHER_FIGURES =
+  /\b(area|weight|price|cost|value|sku|id|ref|code|po|order|invoice|job|date|year|week|page|phone|reorder|min|minimum|reserved|angle|time|hours|minutes|priority|thickness|perimeter|layer|rev|revision|version|pos|position|row|line|barcode)\b/;
+
+/** Whether a column that is taken for nothing could change what the list means. Most of its cells have to pass. */
+export const isUnexplained = (column: Column<string>, couldBe: (cell: string) => boolean) =>
+  !OTHER_FIGURES.test(column.name) &&
+  !isNumbering(column) &&
+  column.values.filter(couldBe).length > column.values.length / 2;

@@ -1,96 +1,38 @@
-import { longer, mm, NOTHING, type Length } from '../../domain/lengths';
+import { type DecimalMark, type Length, longer, mm, NOTHING } from '../../domain/lengths';
 import type { PanelDraft, Settings } from '../../domain/records';
 import { isDrawn, outlineOf, type Shape } from '../../domain/shape';
 import { countOf, nameSome, searchKey } from '../../domain/text';
-import { LIMITS, panelProblems } from '../../domain/validation';
-import { numbered } from '../codes';
-import { type Cells, type ListReading, readRows, type SheetOptions } from './cells';
-import { type Column, COMMON_COLUMNS, LENGTH_NAMES, WIDTH_NAMES } from './columns';
+import { LIMITS, panelProblems, sizeProblems } from '../../domain/validation';
+import { between, type Progress } from '../../longWork';
+import type { Cells } from './cells';
+import type { Grid } from './grid';
+import { CUT_LIST, type PanelField } from './panelFields';
+import { hemmed, type HemPlace, sizeAsCut, sizesIn } from './panelSizes';
+import { type ListChoices, type ListReading, namer, readRows, shortened } from './rows';
 import { markedShape, outlineIn } from './shapeCells';
-import { readTable, type Table } from './table';
+import { readTable, type Row } from './table';
 
-export const PANEL_COLUMNS = {
-  ...COMMON_COLUMNS,
-  project: { title: 'Project', names: ['job', 'project name'] },
-  code: {
-    title: 'Code',
-    names: [
-      'panel code',
-      'label',
-      'name',
-      'panel',
-      'panel name',
-      'panel no',
-      'panel #',
-      'panel id',
-      'part',
-      'part name',
-      'piece',
-      'id',
-      'ref',
-      'item',
-      'nom',
-      'nombre',
-      'bezeichnung',
-    ],
-  },
-  width: {
-    title: 'Width',
-    names: ['panel width', 'finished width', ...WIDTH_NAMES],
-    kind: 'size',
-    takesRowUnit: true,
-  },
-  length: {
-    title: 'Length',
-    names: ['panel length', 'finished length', ...LENGTH_NAMES, 'height', 'h', 'drop'],
-    kind: 'size',
-    takesRowUnit: true,
-  },
-  cutWidth: { title: 'Cut width', kind: 'size', takesRowUnit: true },
-  cutLength: { title: 'Cut length', kind: 'size', takesRowUnit: true },
-  allowance: {
-    title: 'Seam allowance',
-    names: ['allowance', 'seam', 'sa', 'nahtzugabe'],
-    kind: 'allowance',
-    takesRowUnit: true,
-  },
-  shape: { title: 'Shape' },
-  narrowEnd: { title: 'Narrow end', names: ['end width'], kind: 'size', takesRowUnit: true },
-  outline: { title: 'Outline' },
-  marking: { title: 'Edges and marks' },
-  freeToTurn: { title: 'Free to turn' },
-  notes: { title: 'Notes', names: ['note', 'comments', 'comment', 'remarks', 'description'] },
-} satisfies Record<string, Column>;
+/** A list may hold several projects, or several cloths, of which an import can take one. */
+export const PARTINGS = ['project', 'material'] as const;
+export type Parting = (typeof PARTINGS)[number];
 
-type Field = keyof typeof PANEL_COLUMNS;
-
-export type CutList = Table<Field>;
-
-export const openCutList = (text: string): CutList =>
-  readTable<Field>(text, {
-    columns: PANEL_COLUMNS,
-    isHeader: ({ width, length, cutWidth, cutLength }) =>
-      Boolean((width && length) || (cutWidth && cutLength)),
-    needs: 'its Width and Length columns',
-  });
-
-const projectOf = ({ cells, headings }: CutList['rows'][number]) =>
-  cells[headings.project?.index ?? -1] ?? '';
-
-/** The list as each of its projects has it, by the project's name. */
-export function byProject(list: CutList): Map<string, CutList> {
-  const lists = new Map<string, CutList>();
-  for (const row of list.rows) {
-    const name = projectOf(row);
-    const part = lists.get(name) ?? { ...list, rows: [] };
-    part.rows.push(row);
-    lists.set(name, part);
-  }
-  return lists;
+export interface CutListChoices extends ListChoices<PanelField>, Partial<Record<Parting, string>> {
+  hemPlace?: HemPlace;
 }
 
+export interface CutListReading extends ListReading<PanelField, PanelDraft> {
+  /** How many rows each project and each material has. */
+  parts: Record<Parting, Map<string, number>>;
+  /** Whether any panel took the default allowance for want of its own. */
+  usesDefaultAllowance: boolean;
+  hasHems: boolean;
+}
+
+type Options = CutListChoices &
+  Pick<Settings, 'unitSystem' | 'defaultSeamAllowance'> & { decimalMark: DecimalMark };
+
 /** Undefined for a shape that is named but not known, or not described. */
-function shapeOf(cells: Cells<Field>): Shape | null | undefined {
+function shapeOf(cells: Cells<PanelField>): Shape | null | undefined {
   const name = cells.raw('shape') && searchKey(cells.raw('shape'));
   const square = /^(square|right)/.test(name);
   const endWidth = cells.length('narrowEnd');
@@ -115,52 +57,91 @@ function holdingOutline(size: Length, shape: Shape | null | undefined, axis: 0 |
   return reach - size < mm(1) ? longer(size, reach) : size;
 }
 
-export interface CutListReading extends ListReading<PanelDraft> {
-  /** Whether any panel took the default allowance for want of its own. */
-  usesDefaultAllowance: boolean;
+/** The rows of the chosen project and material. */
+function chosenRows(all: Row<PanelField>[], choices: CutListChoices) {
+  const parts = { project: new Map<string, number>(), material: new Map<string, number>() };
+  const rows = all.filter(({ cells, columns }) =>
+    PARTINGS.every((parting) => {
+      const name = cells[columns[parting]?.index ?? -1] ?? '';
+      parts[parting].set(name, (parts[parting].get(name) ?? 0) + 1);
+      return (choices[parting] ?? name) === name;
+    }),
+  );
+  return { rows, parts };
 }
 
-export function readCutList(
-  list: CutList,
-  options: SheetOptions & Pick<Settings, 'unitSystem' | 'defaultSeamAllowance'>,
-): CutListReading {
+const SOURCES = {
+  code: 'code',
+  width: 'width',
+  length: 'length',
+  seamAllowance: 'allowance',
+  notes: 'notes',
+} as const;
+
+export async function readCutList(
+  grid: Grid,
+  options: Options,
+  progress?: Progress,
+): Promise<CutListReading> {
+  const { unitSystem, hemPlace = 'All edges' } = options;
+  const table = await readTable(grid, CUT_LIST, options, between(progress, 0, 0.3));
+  const { rows, parts } = chosenRows(table.rows, options);
+  const nextCode = namer(table, 'code', 'P');
   const [squaredOff, unmarked]: [string[], string[]] = [[], []];
-  let usesDefaultAllowance = false;
+  let [usesDefaultAllowance, hasHems] = [false, false];
 
-  const reading = readRows<Field, PanelDraft>(list, options, (cells, index) => {
-    // A cut size already includes its allowance.
-    const finished = cells.heading('width') && cells.heading('length');
-    const [widthField, lengthField] = finished
-      ? (['width', 'length'] as const)
-      : (['cutWidth', 'cutLength'] as const);
-    const [width, length] = [cells.length(widthField), cells.length(lengthField)];
-    const shape = shapeOf(cells);
-    const allowance = finished
-      ? (cells.length('allowance') ?? (shape?.kind === 'pattern' ? NOTHING : null))
-      : NOTHING;
-    const draft: PanelDraft = {
-      code: cells.heading('code') ? (cells.line('code') ?? '') : numbered(index),
-      width: holdingOutline(width ?? cells.fail(widthField, 'Enter a width'), shape, 1),
-      length: holdingOutline(length ?? cells.fail(lengthField, 'Enter a length'), shape, 0),
-      seamAllowance: allowance ?? options.defaultSeamAllowance,
-      shape: shape ?? null,
-      freeToTurn: cells.flag('freeToTurn'),
-      notes: cells.notes('notes'),
+  function usualAllowance() {
+    usesDefaultAllowance = true;
+    return options.defaultSeamAllowance;
+  }
+
+  function cutOf(cells: Cells<PanelField>, sizes: ReturnType<typeof sizesIn>, shape: Shape | null) {
+    const asCut = sizeAsCut(cells, sizes, usualAllowance);
+    if (asCut) return { ...asCut, shape };
+    const { width, length, allowance, hem } = sizes;
+    const needsNone = shape?.kind === 'pattern' || (hem && hemPlace === 'All edges');
+    const size = {
+      width: holdingOutline(width ?? cells.fail('width', 'Enter a width'), shape, 1),
+      length: holdingOutline(length ?? cells.fail('length', 'Enter a length'), shape, 0),
+      seamAllowance: allowance ?? (needsNone ? NOTHING : usualAllowance()),
     };
-    cells.check(panelProblems(draft, options.unitSystem), {
-      code: 'code',
-      width: widthField,
-      length: lengthField,
-      seamAllowance: 'allowance',
-      notes: 'notes',
-    });
-    const codes = cells.copies(draft.code, LIMITS.code);
-    if (shape === undefined) squaredOff.push(draft.code);
-    if (shape?.kind === 'imported' && searchKey(cells.raw('shape')) === 'pattern') unmarked.push(draft.code);
-    usesDefaultAllowance ||= !cells.raw('allowance') && allowance === null;
-    return codes.map((code) => ({ ...draft, code }));
-  });
+    if (!hem) return { ...size, shape };
+    hasHems = true;
+    cells.check(sizeProblems(size, unitSystem), SOURCES);
+    return hemmed(cells, size, shape, hem, hemPlace);
+  }
 
+  function draftsOf(cells: Cells<PanelField>) {
+    if (cells.raw('enabled') && !cells.flag('enabled')) return 'as not enabled';
+    const [given, description, material] = [
+      cells.line('code'),
+      cells.line('description'),
+      cells.line('material'),
+    ];
+    const name = given ?? description ?? nextCode();
+    const code = shortened(name, LIMITS.code);
+    const sizes = sizesIn(cells);
+    const shape = shapeOf(cells);
+    const draft: PanelDraft = {
+      code,
+      ...cutOf(cells, sizes, shape ?? null),
+      freeToTurn: cells.flag('freeToTurn'),
+      notes: null,
+    };
+    const codes = cells.copies(code, LIMITS.code);
+    const isCutShort = !codes.at(-1)?.startsWith(name);
+    draft.notes = cells.notes(isCutShort && name, given && description, material && `Material: ${material}`);
+    cells.check(panelProblems(draft, unitSystem), {
+      ...SOURCES,
+      ...(sizes.cutWidth !== null && { width: 'cutWidth' }),
+      ...(sizes.cutLength !== null && { length: 'cutLength' }),
+    });
+    if (shape === undefined) squaredOff.push(code);
+    if (shape?.kind === 'imported' && searchKey(cells.raw('shape')) === 'pattern') unmarked.push(code);
+    return codes.map((each) => ({ ...draft, code: each }));
+  }
+
+  const reading = await readRows({ ...table, rows }, options, draftsOf, between(progress, 0.3, 1));
   if (squaredOff.length > 0)
     reading.notices.push(
       `The list does not describe the shape of ${countOf(squaredOff.length, 'panel')}, so each comes as a rectangle: ${nameSome(squaredOff)}.`,
@@ -169,5 +150,5 @@ export function readCutList(
     reading.notices.push(
       `The list has the cut line of ${nameSome(unmarked)}, but no finished line or marks.`,
     );
-  return { ...reading, usesDefaultAllowance };
+  return { ...reading, parts, usesDefaultAllowance, hasHems };
 }

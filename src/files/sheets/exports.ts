@@ -11,6 +11,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '../../domain/lengths';
+import type { Settings } from '../../domain/records';
 import { isDrawn, outlineOf } from '../../domain/shape';
 import { countingTo, type Progress } from '../../longWork';
 import { readSections, wholeOf } from '../summary/sections';
@@ -23,10 +24,10 @@ import {
   type SummarySource,
 } from '../summary/source';
 import { FORMULA } from './cells';
-import type { Column } from './columns';
-import { PANEL_COLUMNS } from './cutList';
-import { markingCell, outlineCell, shapeName } from './shapeCells';
-import { ROLL_COLUMNS } from './stockList';
+import type { FieldRule } from './columns';
+import { PANEL_FIELDS } from './panelFields';
+import { markingCell, outlineCell, shapeName, splitLong } from './shapeCells';
+import { ROLL_FIELDS } from './rollFields';
 
 /** What a row of each sheet is made from. */
 interface SheetRows {
@@ -38,10 +39,15 @@ interface SheetRows {
 
 export type Sheet = keyof SheetRows;
 
+type Loft = Pick<Settings, 'unitSystem' | 'currency'>;
+
 /** A column with a `kind` gives a length, which is written in the loft's units. */
-type Output<Row> = readonly [column: Column, value: (row: Row) => string | number | null];
+type Output<Row> = readonly [column: FieldRule, value: (row: Row, loft: Loft) => string | number | null];
 
 const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
+
+const statusOf = ({ archivedAt, isOffcut }: SummaryRoll) =>
+  archivedAt ? (isOffcut ? 'Archived offcut' : 'Archived') : isOffcut ? 'Offcut' : 'In stock';
 
 /** Local time, in the order that every spreadsheet reads as a date. */
 const timestamp = (moment: number) => `${dayOf(moment)} ${new Date(moment).toTimeString().slice(0, 8)}`;
@@ -59,36 +65,39 @@ const SHEETS: { [Name in Sheet]: Output<SheetRows[Name]>[] } = {
     [{ title: 'Notes' }, (project) => project.notes],
   ],
   rolls: [
-    [ROLL_COLUMNS.label, (roll) => roll.label],
-    [ROLL_COLUMNS.material, (roll) => roll.material],
-    [ROLL_COLUMNS.color, (roll) => roll.color],
-    [ROLL_COLUMNS.weight, (roll) => roll.weightOz && weightIn(roll.weightOz, roll.weightUnit)],
-    [ROLL_COLUMNS.weightUnit, (roll) => roll.weightUnit],
-    [ROLL_COLUMNS.width, (roll) => roll.width],
-    [ROLL_COLUMNS.original, (roll) => roll.originalLength],
-    [ROLL_COLUMNS.remaining, (roll) => roll.remainingLength],
-    [ROLL_COLUMNS.dyeLot, (roll) => roll.dyeLot],
-    [ROLL_COLUMNS.shelf, (roll) => roll.shelf],
-    [ROLL_COLUMNS.price, (roll) => roll.priceCents && roll.priceCents / 100],
-    [ROLL_COLUMNS.priceUnit, (roll) => roll.priceUnit],
-    [ROLL_COLUMNS.oneWay, (roll) => yesOrNo(roll.oneWay)],
-    [{ title: 'Status' }, (roll) => (roll.archivedAt ? 'Archived' : roll.isOffcut ? 'Offcut' : 'In stock')],
+    [ROLL_FIELDS.label, (roll) => roll.label],
+    [ROLL_FIELDS.material, (roll) => roll.material],
+    [ROLL_FIELDS.product, (roll) => roll.product ?? null],
+    [ROLL_FIELDS.color, (roll) => roll.color],
+    [ROLL_FIELDS.weight, (roll) => roll.weightOz && weightIn(roll.weightOz, roll.weightUnit)],
+    [ROLL_FIELDS.weightUnit, (roll) => roll.weightUnit],
+    [ROLL_FIELDS.width, (roll) => roll.width],
+    [ROLL_FIELDS.original, (roll) => roll.originalLength],
+    [ROLL_FIELDS.remaining, (roll) => roll.remainingLength],
+    [ROLL_FIELDS.dyeLot, (roll) => roll.dyeLot],
+    [ROLL_FIELDS.shelf, (roll) => roll.shelf],
+    [ROLL_FIELDS.price, (roll) => roll.priceCents && roll.priceCents / 100],
+    [ROLL_FIELDS.priceUnit, (roll) => roll.priceUnit],
+    [ROLL_FIELDS.currency, (roll, { currency }) => (roll.priceCents === null ? null : currency.trim())],
+    [ROLL_FIELDS.oneWay, (roll) => yesOrNo(roll.oneWay)],
+    [ROLL_FIELDS.status, statusOf],
+    [ROLL_FIELDS.notes, (roll) => roll.notes ?? null],
   ],
   panels: [
-    [PANEL_COLUMNS.project, (panel) => panel.projectName],
-    [PANEL_COLUMNS.code, (panel) => panel.code],
-    [PANEL_COLUMNS.width, (panel) => panel.width],
-    [PANEL_COLUMNS.length, (panel) => panel.length],
-    [PANEL_COLUMNS.allowance, (panel) => panel.seamAllowance],
+    [PANEL_FIELDS.project, (panel) => panel.projectName],
+    [PANEL_FIELDS.code, (panel) => panel.code],
+    [PANEL_FIELDS.width, (panel) => panel.width],
+    [PANEL_FIELDS.length, (panel) => panel.length],
+    [PANEL_FIELDS.allowance, (panel) => panel.seamAllowance],
     [{ title: 'Status' }, (panel) => panel.status],
     [{ title: 'Roll' }, (panel) => panel.rollLabel],
     [{ title: 'Cloth used', kind: 'stock' }, (panel) => panel.cutLength],
-    [PANEL_COLUMNS.notes, (panel) => panel.notes],
-    [PANEL_COLUMNS.freeToTurn, (panel) => yesOrNo(panel.freeToTurn)],
-    [PANEL_COLUMNS.shape, (panel) => shapeName(panel.shape)],
-    [PANEL_COLUMNS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidth : null)],
-    [PANEL_COLUMNS.outline, (panel) => (isDrawn(panel.shape) ? outlineCell(outlineOf(panel)) : null)],
-    [PANEL_COLUMNS.marking, ({ shape }) => markingCell(shape)],
+    [PANEL_FIELDS.notes, (panel) => panel.notes],
+    [PANEL_FIELDS.freeToTurn, (panel) => yesOrNo(panel.freeToTurn)],
+    [PANEL_FIELDS.shape, (panel) => shapeName(panel.shape)],
+    [PANEL_FIELDS.narrowEnd, ({ shape }) => (shape?.kind === 'taper' ? shape.endWidth : null)],
+    [PANEL_FIELDS.outline, (panel) => (isDrawn(panel.shape) ? outlineCell(outlineOf(panel)) : null)],
+    [PANEL_FIELDS.marking, ({ shape }) => markingCell(shape)],
   ],
   ledger: [
     [{ title: 'When' }, (entry) => timestamp(entry.createdAt)],
@@ -126,14 +135,15 @@ export const sheetHeader = (sheet: Sheet, system: UnitSystem) =>
 export function sheetLines<Name extends Sheet>(
   sheet: Name,
   rows: readonly SheetRows[Name][],
-  system: UnitSystem,
+  loft: Loft,
 ): string {
   const cellsOf = (row: SheetRows[Name]) =>
     SHEETS[sheet].map(([{ kind }, valueOf]) => {
-      const value = valueOf(row);
-      return kind && typeof value === 'number' ? figureIn(value, unitFor(kind, system)) : value;
+      const value = valueOf(row, loft);
+      return kind && typeof value === 'number' ? figureIn(value, unitFor(kind, loft.unitSystem)) : value;
     });
-  return rows.length > 0 ? lines(rows.map(cellsOf)) : '';
+  // Only a panel's outline and marks can outgrow a cell. Its project and its code come first.
+  return rows.length > 0 ? lines(rows.flatMap((row) => splitLong(cellsOf(row), 2))) : '';
 }
 
 function endToEnd(parts: readonly Uint8Array[]): Uint8Array {
@@ -167,7 +177,7 @@ export async function buildSheet(
   const count = countingTo(total, progress);
 
   function add<Name extends Sheet>(name: Name, rows: readonly SheetRows[Name][]) {
-    parts.push(utf8.encode(sheetLines(name, rows, settings.unitSystem)));
+    parts.push(utf8.encode(sheetLines(name, rows, settings)));
     return count(rows.length);
   }
 

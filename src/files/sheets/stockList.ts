@@ -1,70 +1,59 @@
 import { toSailmakerOz } from '../../domain/cloth';
-import { longer, NOTHING, unitNamed, type Length } from '../../domain/lengths';
+import {
+  type DecimalMark,
+  type Length,
+  longer,
+  minus,
+  nm,
+  NM_PER,
+  NOTHING,
+  plus,
+  times,
+} from '../../domain/lengths';
 import type { Material, RollDraft, Settings, WeightUnit } from '../../domain/records';
-import { nameSome, searchKey } from '../../domain/text';
+import { codeKey, nameSome, searchKey } from '../../domain/text';
 import { LIMITS, rollProblems } from '../../domain/validation';
-import { type Cells, type ListReading, readRows, type SheetOptions } from './cells';
-import { type Column, COMMON_COLUMNS, LENGTH_NAMES, WIDTH_NAMES } from './columns';
-import { readTable, type Table } from './table';
+import { between, type Progress } from '../../longWork';
+import { type Cells, splitFigure } from './cells';
+import { isBlank, plainFigure } from './figures';
+import type { Grid } from './grid';
+import { type PriceBasis, priceOf } from './prices';
+import { type RollField, STOCK_LIST } from './rollFields';
+import { type ListChoices, type ListReading, namer, readRows, shortened } from './rows';
+import { readTable } from './table';
 
-export const ROLL_COLUMNS = {
-  ...COMMON_COLUMNS,
-  label: {
-    title: 'Label',
-    names: [
-      'roll label',
-      'roll',
-      'roll name',
-      'name',
-      'code',
-      'roll no',
-      'roll #',
-      'roll id',
-      'id',
-      'item',
-      'description',
-    ],
-  },
-  material: { title: 'Material', names: ['cloth', 'fabric', 'type'] },
-  color: { title: 'Color', names: ['colour', 'farbe', 'couleur'] },
-  weight: { title: 'Weight', names: ['weight oz', 'weight gsm', 'oz', 'gsm'] },
-  weightUnit: { title: 'Weight unit' },
-  width: { title: 'Width', names: ['roll width', ...WIDTH_NAMES], kind: 'size' },
-  original: {
-    title: 'Original length',
-    names: ['original', 'length', 'roll length', 'full length', ...LENGTH_NAMES],
-    kind: 'stock',
-    takesRowUnit: true,
-  },
-  remaining: {
-    title: 'Remaining length',
-    // `Qty (yd)` and a bare `Yards` say how much is there, not how many rolls.
-    names: [
-      'remaining',
-      'left',
-      'length left',
-      'on hand',
-      'in stock',
-      'stock',
-      'balance',
-      'yardage',
-      'quantity*',
-      'qty*',
-      '*',
-    ],
-    kind: 'stock',
-    takesRowUnit: true,
-  },
-  dyeLot: { title: 'Dye lot', names: ['lot', 'batch'] },
-  shelf: { title: 'Shelf', names: ['location', 'rack', 'bin'] },
-  price: { title: 'Price', names: ['unit price', 'cost'] },
-  priceUnit: { title: 'Price per' },
-  oneWay: { title: 'One way', names: ['oneway', 'directional'] },
-} satisfies Record<string, Column>;
+export interface ListedRoll extends RollDraft {
+  isOffcut: boolean;
+  isArchived: boolean;
+  /** False where the row leaves out what remains, so that it says nothing of a roll that the loft has. */
+  isCounted: boolean;
+}
 
-type Field = keyof typeof ROLL_COLUMNS;
+/** A roll that the loft has. */
+export interface KnownRoll {
+  id: string;
+  width: Length;
+  originalLength: Length;
+  remainingLength: Length;
+  archivedAt: number | null;
+}
 
-export type StockList = Table<Field>;
+export interface StockListChoices extends ListChoices<RollField> {
+  priceBasis?: PriceBasis;
+}
+
+export interface StockListReading extends ListReading<RollField, ListedRoll> {
+  /** The longest roll that only the Longest roll setting keeps out, or 0. */
+  overlong: Length;
+  /** The first price for which the list does not say what it buys. Such prices wait for `priceBasis`. */
+  barePrice?: string;
+}
+
+interface Options extends StockListChoices, Pick<Settings, 'unitSystem' | 'longestRoll' | 'currency'> {
+  decimalMark: DecimalMark;
+  /** The loft's rolls, by the keys of their labels. */
+  known?: ReadonlyMap<string, readonly KnownRoll[]>;
+}
 
 const MATERIAL_NAMES: [Material, RegExp][] = [
   ['Laminate', /lamin|mylar/],
@@ -76,111 +65,157 @@ const MATERIAL_NAMES: [Material, RegExp][] = [
 ];
 
 const WEIGHT_NAMES: [WeightUnit, RegExp][] = [
-  ['g/m²', /gsm|g ?\/ ?m|\bg\b/],
+  ['g/m²', /gsm|gr? ?\/ ?q?m|\bgr?\b/],
   ['oz/yd²', /yd|osy/],
   ['sm oz', /sm ?oz|sailmaker/],
 ];
 
-export const openStockList = (text: string): StockList =>
-  readTable<Field>(text, {
-    columns: ROLL_COLUMNS,
-    isHeader: ({ label, width, original, remaining }) => Boolean(label && width && (original || remaining)),
-    needs: 'its Label, Width and Length columns',
-  });
-
-const materialIn = (text: string) => MATERIAL_NAMES.find(([, names]) => names.test(searchKey(text)))?.[0];
-
-/** The number that starts a cell, and the words after it. */
-function splitAmount(cell: string): [amount: string, rest: string] {
-  const rest = /[a-z/].*/is.exec(cell)?.[0] ?? '';
-  return [cell.slice(0, cell.length - rest.length), rest.trim().toLowerCase()];
+function materialIn(text: string | null): Material | undefined {
+  const key = text && searchKey(text);
+  return key ? MATERIAL_NAMES.find(([, names]) => names.test(key))?.[0] : undefined;
 }
 
-function weightOf(cells: Cells<Field>, material: Material): Pick<RollDraft, 'weightOz' | 'weightUnit'> {
-  const [amount, word] = splitAmount(cells.raw('weight'));
-  const said = (word || cells.raw('weightUnit') || cells.heading('weight')?.text || '').toLowerCase();
+function weightOf(cells: Cells<RollField>, material: Material): Pick<RollDraft, 'weightOz' | 'weightUnit'> {
+  const cell = isBlank(cells.raw('weight')) ? '' : cells.raw('weight');
+  const [figure, word] = splitFigure(plainFigure(cell));
+  const said = (word || cells.raw('weightUnit') || cells.column('weight')?.text || '').toLowerCase();
   const named = WEIGHT_NAMES.find(([, names]) => names.test(said))?.[0];
   // A plain ounce is the sailmaker's for sailcloth, and per square yard for canvas and mesh.
   const weightUnit = named ?? (material === 'Sunbrella' || material === 'Mesh' ? 'oz/yd²' : 'sm oz');
-  if (!cells.raw('weight')) return { weightOz: null, weightUnit };
-  if (!named && (word ? !/^(oz|ounce)/.test(word) : /\b(kg|lbs?)\b/.test(said)))
+  if (!cell) return { weightOz: null, weightUnit };
+  if (!named && (word ? !/^(oz|ounce)/.test(said) : /\b(kg|lbs?)\b/.test(said)))
     cells.fail('weight', 'Give the cloth’s weight in oz or g/m²');
-  return { weightOz: toSailmakerOz(cells.amount('weight', amount), weightUnit), weightUnit };
+  return { weightOz: toSailmakerOz(cells.number('weight', figure), weightUnit), weightUnit };
 }
 
-/** `priceUnit` is undefined where the list does not say what the price buys. */
-function priceOf(cells: Cells<Field>) {
-  const [amount, word] = splitAmount(cells.raw('price').replace(/[$€£¥]/g, ''));
-  const per = word.replace(/^(\/|per)/, '') || cells.raw('priceUnit');
-  const unit = per ? unitNamed(per) : cells.heading('price')?.unit;
-  const priceUnit = unit === 'yd' || unit === 'm' ? unit : undefined;
-  if (!cells.raw('price')) return { priceCents: null, priceUnit };
-  if (!priceUnit && (per || unit)) cells.fail('price', 'Give the price as a number, per yd or per m');
-  return { priceCents: Math.round(100 * cells.amount('price', amount)), priceUnit };
+const STOCK_FIELDS = ['original', 'remaining', 'used'] as const;
+
+/** Cloth on a roll, which a list may give as a length, an area or a share of the `whole` roll. */
+function clothIn(
+  cells: Cells<RollField>,
+  field: (typeof STOCK_FIELDS)[number],
+  width: Length | null,
+  whole: Length | null,
+  cell = cells.raw(field),
+) {
+  if (!cell || (field === 'used' && isBlank(cell))) return null;
+  const [figure, rest] = splitFigure(plainFigure(cell));
+  // `Length (yd)` speaks for a bare Remaining beside it too.
+  const beside = STOCK_FIELDS.map((other) => cells.column(other)?.measure).find(
+    (each) => each?.unit && !each.square,
+  );
+  const stated = cells.statedMeasure(field);
+  const isRollsUnit = field === 'original' && stated && !stated.unit && !cells.column(field)?.measure;
+  const measure = rest ? cells.measureIn(rest) : isRollsUnit ? beside : (stated ?? beside);
+  if (!measure || (measure.unit && !measure.square)) return cells.length(field, cell, measure?.unit);
+  const amount = cells.number(field, figure);
+  if (measure.unit) return width && nm((amount * NM_PER[measure.unit] ** 2) / width);
+  if (measure.of !== 'percent')
+    cells.fail(field, `Give this as a length, not ${measure.of === 'roll' ? 'in rolls' : 'a weight'}`);
+  return times(whole ?? cells.fail(field, 'A percentage needs the roll’s original length'), amount / 100);
 }
 
-export interface StockListReading extends ListReading<RollDraft> {
-  /** The longest roll that only the Longest roll setting keeps out, or 0. */
-  overlong: Length;
+function lengthsOf(cells: Cells<RollField>, stored: KnownRoll | undefined) {
+  const [widthHalf, lengthHalf] = cells.pair('size', false);
+  const width = cells.length('width', widthHalf) ?? stored?.width ?? null;
+  const original = clothIn(cells, 'original', width, null, lengthHalf);
+  const whole = original ?? stored?.originalLength ?? null;
+  const [remaining, used] = [clothIn(cells, 'remaining', width, whole), clothIn(cells, 'used', width, whole)];
+  if (width === null) return cells.fail('width', 'Enter a width');
+  const isCounted = cells.column('remaining') || cells.column('used') ? (remaining ?? used) !== null : true;
+  // A roll that a count finds empty still had a length when it was new.
+  const asNew =
+    remaining === null
+      ? whole
+      : remaining > 0 || used
+        ? plus(remaining, used ?? NOTHING)
+        : (whole ?? remaining);
+  const originalLength =
+    original ?? asNew ?? cells.fail(cells.column('remaining') ? 'remaining' : 'original', 'Enter a length');
+  if (remaining === null && used !== null && used > originalLength)
+    cells.fail('used', 'More than the roll’s length');
+  return {
+    width,
+    originalLength,
+    remainingLength: remaining ?? minus(originalLength, used ?? NOTHING),
+    isCounted,
+  };
 }
 
-export function readStockList(
-  list: StockList,
-  options: SheetOptions & Pick<Settings, 'unitSystem' | 'longestRoll'>,
-): StockListReading {
-  const usualPriceUnit = options.unitSystem === 'metric' ? 'm' : 'yd';
-  const unknownMaterials = new Set<string>();
-  let pricesAssumed = false;
+export async function readStockList(
+  grid: Grid,
+  options: Options,
+  progress?: Progress,
+): Promise<StockListReading> {
+  const table = await readTable(grid, STOCK_LIST, options, between(progress, 0, 0.3));
+  const nextLabel = namer(table, 'label', 'R');
+  const [unknownMaterials, foreignCurrencies] = [new Set<string>(), new Set<string>()];
+  let barePrice: string | undefined;
   let overlong = NOTHING;
 
-  const reading = readRows<Field, RollDraft>(list, options, (cells) => {
-    const [width, original, remaining] = [
-      cells.length('width'),
-      cells.length('original'),
-      cells.length('remaining'),
-    ];
-    const lengthField = original === null && cells.heading('remaining') ? 'remaining' : 'original';
-    const originalLength = original ?? remaining ?? cells.fail(lengthField, 'Enter a length');
-    const label = cells.line('label') ?? '';
-    const materialName = cells.line('material');
-    const material = materialIn(materialName ?? label);
-    const { priceCents, priceUnit } = priceOf(cells);
-    const draft: RollDraft = {
+  function draftsOf(cells: Cells<RollField>) {
+    const status = cells.raw('status');
+    if (/^(on |back ?)order|^ordered/i.test(status)) return 'as still on order';
+    const [given, cloth, color] = [cells.line('label'), cells.line('material'), cells.line('color')];
+    const material =
+      materialIn(cloth) ?? materialIn(cells.line('product')) ?? (cloth ? undefined : materialIn(given));
+    // `Stamoid Top` is Other, and `Dacron HT` is Dacron, but either name is worth keeping.
+    const product =
+      cells.line('product') ?? (cloth && codeKey(cloth) !== material?.toLowerCase() ? cloth : null);
+    const name = given ?? ([product ?? cloth, color].filter(Boolean).join(' ') || nextLabel());
+    const label = shortened(name, LIMITS.label);
+    const [stored] = options.known?.get(codeKey(label)) ?? [];
+    const lengths = lengthsOf(cells, stored);
+    const { foreign, isBare, priceCents, priceUnit } = priceOf(cells, lengths, options);
+    const draft: ListedRoll = {
       label,
       material: material ?? 'Other',
-      color: cells.line('color'),
+      product,
+      color,
       ...weightOf(cells, material ?? 'Other'),
-      width: width ?? cells.fail('width', 'Enter a width'),
-      originalLength,
-      remainingLength: remaining ?? originalLength,
+      ...lengths,
       dyeLot: cells.line('dyeLot'),
       shelf: cells.line('shelf'),
-      priceCents,
-      priceUnit: priceUnit ?? usualPriceUnit,
+      priceCents: foreign ? null : priceCents,
+      priceUnit,
       oneWay: cells.flag('oneWay'),
+      notes: cells.notes(
+        label !== name && name,
+        foreign ? `Listed at ${cells.raw('price')} (${foreign})` : null,
+      ),
+      isOffcut: /off-?cut|remnant/i.test(status),
+      isArchived: /archiv/i.test(status),
     };
-    if (originalLength > options.longestRoll && originalLength <= LIMITS.longestRoll)
+    const { originalLength } = draft;
+    const longestRoll = longer(options.longestRoll, stored?.originalLength ?? NOTHING);
+    if (originalLength > longestRoll && originalLength <= LIMITS.longestRoll)
       overlong = longer(overlong, originalLength);
-    cells.check(rollProblems(draft, options), {
+    cells.check(rollProblems(draft, { unitSystem: options.unitSystem, longestRoll }), {
       label: 'label',
+      product: 'product',
       color: 'color',
       weightOz: 'weight',
       width: 'width',
-      originalLength: lengthField,
+      originalLength: cells.raw('original') ? 'original' : 'remaining',
       remainingLength: 'remaining',
       dyeLot: 'dyeLot',
       shelf: 'shelf',
       priceCents: 'price',
+      notes: 'notes',
     });
     const labels = cells.copies(label, LIMITS.label);
-    if (materialName && !material) unknownMaterials.add(materialName);
-    pricesAssumed ||= priceCents !== null && !priceUnit;
+    if (cloth && !material) unknownMaterials.add(cloth);
+    if (foreign) foreignCurrencies.add(foreign);
+    else if (isBare) barePrice ??= cells.raw('price').slice(0, 20);
     return labels.map((each) => ({ ...draft, label: each }));
-  });
+  }
 
+  const reading = await readRows(table, options, draftsOf, between(progress, 0.3, 1));
   if (unknownMaterials.size > 0)
     reading.notices.push(`Filed under the material Other: ${nameSome([...unknownMaterials])}.`);
-  if (pricesAssumed)
-    reading.notices.push(`The list does not say what a price buys, so prices are per ${usualPriceUnit}.`);
-  return { ...reading, overlong };
+  if (foreignCurrencies.size > 0)
+    reading.notices.push(
+      `This loft’s prices are in ${options.currency.trim()}, so those in ${nameSome([...foreignCurrencies])} go in each roll’s notes, and are not used for costs.`,
+    );
+  return { ...reading, overlong, barePrice };
 }

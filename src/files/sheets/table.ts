@@ -1,144 +1,242 @@
-import Papa from 'papaparse';
-import { type DecimalMark, formatCount } from '../../domain/lengths';
-import { decode, type InputFile, isGarbled, Refusal, UnknownEncoding } from '../input';
-import { type Column, type Heading, type Headings, matchHeadings, unitIn } from './columns';
+import { sortBy, uniqBy } from 'es-toolkit/array';
+import { formatCount } from '../../domain/lengths';
+import { nameSome, searchKey, tidyLine } from '../../domain/text';
+import { between, checkpoint, countingTo, type Progress } from '../../longWork';
+import { Refusal } from '../input';
+import type { Column, ColumnChoices, FieldRule } from './columns';
+import { columnLetter, type Grid, isFigure, type Line, MOST_LINES, MOST_ROWS, tooManyRows } from './grid';
+import { measureIn } from './measures';
+import { LINES_PER_STEP, type ListKind, type Section, sectionsOf } from './sections';
+import { isContinuation, joinContinued } from './shapeCells';
 
-export const MOST_ROWS = 50_000;
-const DELIMITERS = ['\t', ';', ',', '|'];
-/** A title and notes may stand above the header, within this many lines. */
-const HEADER_WITHIN = 100;
-const MOST_COLUMNS = 256;
-const TOTAL = /^((grand|sub)[ -]?)?(totals?|sum|summe):?$/i;
-
-/** A kind of list: its columns, and which of them make a row its header. */
-export interface ListKind<Field extends string> {
-  columns: Record<Field, Column>;
-  isHeader(headings: Headings<Field>): boolean;
-  /** Says what `isHeader` looks for. */
-  needs: string;
-}
-
-export interface Row<Field extends string> {
-  /** As the spreadsheet counts it. */
-  number: number;
-  cells: string[];
-  headings: Headings<Field>;
+export interface Row<Field extends string> extends Line {
+  columns: Partial<Record<Field, Column<Field>>>;
   /** A separator inside a value has pushed its cells out of their columns. */
   spills: boolean;
 }
 
+export interface TableChoices<Field extends string> {
+  columns: ColumnChoices<Field>;
+  takeHiddenRows: boolean;
+}
+
+/** How a list's columns were understood. Its rows cannot be trusted while a field is missing or a doubt is open. */
+export interface Layout<Field extends string> {
+  rules: Record<Field, FieldRule>;
+  columns: Column<Field>[];
+  missing: Field[];
+  /** The doubtful columns that have no answer yet. */
+  open: Column<Field>[];
+  hiddenRows: number;
+}
+
 export interface Table<Field extends string> {
-  columns: Record<Field, Column>;
+  grid: Grid;
+  layout: Layout<Field>;
   rows: Row<Field>[];
-  /** The mark that goes with the file's separator. Tabs go with either. */
-  decimalMark: DecimalMark | undefined;
-  /** The headings of columns that are not read. */
-  unused: string[];
-  /** The numbers of rows that only add up others. */
-  totals: number[];
+  notices: string[];
 }
 
-/** The text of a sheet's file. Without an `encoding`, it has to be Unicode. */
-export function sheetText({ name, bytes }: InputFile, encoding?: string): string {
-  if (/\.(xls[xmb]?|ods|numbers)$/i.test(name))
-    throw new Refusal('This is a whole workbook. Save the sheet as CSV, or copy its cells and paste them.');
-  const text = decode(bytes, encoding);
-  if (/^(PK[\x03\x05]|%PDF|.PNG|GIF8|SQLite format)|^.{6}(JFIF|Exif)/s.test(text))
-    throw new Refusal(
-      'This is not a list or a design. Choose a CSV file, or a DXF or .panel3d file of panels.',
+const SUM = '(?:(?:grand|sub)[ -]?)?(?:totals?|totaal|totale|totaux|sum|summe|gesamt|gesamtsumme|summa)';
+const COUNTED =
+  '(?:of |all )?(?:panels?|pieces|parts|items|rolls?|qty|quantity|count|length|area|cloth|fabric|stock|yards?|yardage|met(?:re|er)s|value)';
+const TOTAL = new RegExp(`^(?:${SUM}(?: ${COUNTED})*(?: ?\\(.*\\))?|.+ (?:sub-?)?total) ?[:=]?$`, 'i');
+const STARTS_AS_TOTAL = new RegExp(`^${SUM}\\b`, 'i');
+
+/** A row of sums has no other words. As the last row, anything that starts with "Total" is one. */
+function isTotal(cells: readonly string[], isLast: boolean): boolean {
+  const [first, ...others] = cells.filter((cell) => /^\p{L}/u.test(cell));
+  if (!first || !(TOTAL.test(first.slice(0, 80)) || (isLast && STARTS_AS_TOTAL.test(first)))) return false;
+  return others.every((cell) => measureIn(cell) ?? STARTS_AS_TOTAL.test(cell));
+}
+
+/** Whether the last line has no name, and each of its numbers adds up its column. */
+function endsInSums(lines: readonly Line[], nameIndex: number): boolean {
+  const [last, others] = [lines.at(-1)?.cells ?? [], lines.slice(0, -1)];
+  const valueOf = (cell = '') => parseFloat(cell.replace(',', '.')) || 0;
+  const addsUp = (cell: string, index: number) =>
+    Math.abs(others.reduce((sum, { cells }) => sum + valueOf(cells[index]), -valueOf(cell))) < 0.05;
+  const hasNames = others.length > 1 && others.every(({ cells }) => cells[nameIndex]);
+  return (
+    hasNames &&
+    !last[nameIndex] &&
+    last.every((cell, index) => !cell || (isFigure(cell) && addsUp(cell, index)))
+  );
+}
+
+/** A heading between rows, or a footnote. A code alone, or a row with another separator, is a bad row instead. */
+function isRemark(cells: readonly string[]): boolean {
+  const [only = '', ...others] = cells.filter(Boolean);
+  return (
+    others.length === 0 &&
+    !/^\S*\d\S*$|[,;|\t] ?\d+\S* ?[,;|\t] ?\d|\d\S* +(x +)?\d\S*$/.test(only.slice(0, 200))
+  );
+}
+
+/** What each column is taken for: by its heading, then by what it holds, then as the person says. */
+async function columnsOf<Field extends string>(
+  { header, lines }: Section,
+  width: number,
+  { hiddenColumns }: Grid,
+  kind: ListKind<Field>,
+  choices: ColumnChoices<Field>,
+  onColumn: () => Promise<void>,
+): Promise<Column<Field>[]> {
+  const claims = [];
+  for (let index = 0; index < width; index++) {
+    await onColumn();
+    const heading = header[index] ?? '';
+    const values = lines.map(({ cells }) => cells[index] ?? '').filter(Boolean);
+    if (!heading && values.length === 0) continue;
+    const { name, measure, field, rank } = kind.claimOf(heading);
+    const text = tidyLine(heading.slice(0, 80)) || `Column ${columnLetter(index)}`;
+    const key = `${header.indexOf(heading) < index ? index : ''}:${searchKey(text)}`;
+    const column: Column<Field> = { key, index, text, name, measure, values, field: null };
+    // A column that is empty or hidden gives way to one that is in use.
+    claims.push({
+      column,
+      field,
+      rank: rank + (values.length === 0 ? 2000 : hiddenColumns?.has(index) ? 1000 : 0),
+    });
+  }
+
+  const best = new Map<Field, number>();
+  for (const { column, field, rank } of sortBy(claims, ['rank'])) {
+    if (field && !best.has(field)) {
+      best.set(field, rank);
+      column.field = field;
+    } else if (field && best.get(field) === rank && column.values.some(isFigure) && field !== kind.naming)
+      column.doubt = [field];
+  }
+  const columns = claims.map(({ column }) => column);
+  kind.review(columns);
+  const [first] = columns;
+  if (
+    first &&
+    !first.field &&
+    !best.has(kind.naming) &&
+    !first.values.every(isFigure) &&
+    (!first.name || best.size < 2)
+  )
+    first.field = kind.naming;
+  const unknown = columns.filter(({ field, doubt }) => !field && !doubt);
+  for (const column of columns) {
+    const { field, unit } = choices[column.key] ?? {};
+    if (field === undefined) continue;
+    for (const other of columns) if (other.field === field) other.field = null;
+    column.field = field;
+    if (unit) column.measure = { unit };
+  }
+
+  // Until the sizes are found, any column of numbers may be one of them.
+  if (kind.missing((field) => columns.some((column) => column.field === field)).length > 0) return columns;
+  for (const column of unknown) {
+    await onColumn();
+    const doubt = kind.doubtsOf(column, (field) =>
+      columns.some((other) => other !== column && other.field === field),
     );
-  // UTF-16 without its mark is valid UTF-8, with a NUL beside each letter.
-  if (isGarbled(text) || /\0[^\0]\0/.test(text)) throw new UnknownEncoding(encoding);
-  return text;
+    // An answered doubt stays in view, so that the answer can be changed.
+    if (column.field ? doubt.includes(column.field) : doubt.length > 0) column.doubt = doubt;
+  }
+  return columns;
 }
 
-/** The rows that are not empty, until `visit` returns true. */
-function eachRow(
-  text: string,
-  delimiter: string,
-  visit: (cells: string[], number: number, unclosed: boolean) => boolean | void,
+/** The line with the cells that are merged down into it. Null where it is only the lower half of the row above. */
+function unmerged<Field extends string>(
+  line: Line,
+  columns: readonly Column<Field>[],
+  kind: ListKind<Field>,
 ) {
-  let number = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors }, parser) {
-      number++;
-      const cells = data.slice(0, MOST_COLUMNS).map((cell) => cell.trim());
-      if (cells.some(Boolean) && visit(cells, number, errors.length > 0)) parser.abort();
-    },
-  });
+  const { cells, merged } = line;
+  if (!merged) return line;
+  const telling = columns.filter(
+    ({ field }) => field && (field === kind.naming || field === 'size' || kind.rules[field].kind),
+  );
+  if (telling.some(({ index }) => merged[index]) && !telling.some(({ index }) => cells[index])) return null;
+  const length = Math.max(cells.length, merged.length);
+  return { ...line, cells: Array.from({ length }, (_, index) => cells[index] || (merged[index] ?? '')) };
 }
 
-/** The separator is the one that splits out a header. Counting cells is misled by titles and decimal commas. */
-function delimiterOf<Field extends string>(text: string, kind: ListKind<Field>): string {
-  const start = text.trimStart().split('\n', HEADER_WITHIN).join('\n');
-  const delimiter = DELIMITERS.find((candidate) => {
-    let found = false;
-    eachRow(
-      start,
-      candidate,
-      (cells) => (found = kind.isHeader(matchHeadings(cells, kind.columns).headings)),
-    );
-    return found;
-  });
-  if (!delimiter)
-    throw new Refusal(`No header row was found. Add a row above the list that names ${kind.needs}.`);
-  return delimiter;
-}
+/** `Left out as totals: rows 7 and 12.` */
+export const leftOut = (why: string, lines: readonly Line[]) =>
+  lines.length === 0
+    ? []
+    : `Left out ${why}: ${lines.length === 1 ? 'row' : 'rows'} ${nameSome(lines.map(({ number }) => formatCount(number)))}.`;
 
-/** Reads a row such as `mm, mm, in` into the headings above it. False when it names no unit. */
-function takeUnits<Field extends string>(cells: string[], headings: Headings<Field>, kind: ListKind<Field>) {
-  const named = (Object.entries(headings) as [Field, Heading][]).flatMap(([field, heading]) => {
-    const unit = kind.columns[field].kind && unitIn(cells[heading.index] ?? '');
-    return unit ? { heading, unit } : [];
-  });
-  for (const { heading, unit } of named) heading.unit = unit;
-  return named.length > 0;
-}
-
-export function readTable<Field extends string>(source: string, kind: ListKind<Field>): Table<Field> {
-  const text = source.replace(/\r\n?/g, '\n');
-  if (!text.trim()) throw new Refusal('This list is empty. Save or copy it again.');
-  const delimiter = delimiterOf(text, kind);
+export async function readTable<Field extends string>(
+  grid: Grid,
+  kind: ListKind<Field>,
+  choices: TableChoices<Field>,
+  progress?: Progress,
+): Promise<Table<Field>> {
+  if (grid.lines.length > MOST_LINES) throw tooManyRows();
+  const { sections, outside } = await sectionsOf(grid, kind, between(progress, 0, 0.3));
   const rows: Row<Field>[] = [];
-  const unused = new Set<string>();
-  const totals: number[] = [];
-  let header: { headings: Headings<Field>; width: number; firstRow: number } | undefined;
+  const [totals, remarks, allColumns]: [Line[], Line[], Column<Field>[]] = [[], [], []];
+  const missing = new Set<Field>();
+  const count = countingTo(2 * grid.lines.length, between(progress, 0.3, 1));
+  let hiddenRows = 0;
 
-  eachRow(text, delimiter, (cells, number, unclosed) => {
-    if (unclosed)
-      throw new Refusal(
-        `Row ${formatCount(number)} opens a quotation mark that does not close where its cell ends. Correct it, or save the list again from a spreadsheet.`,
-      );
-    // A sheet may hold a second table, or repeat its header on each page.
-    if (!header || !cells.some((cell) => /^[\d.,]/.test(cell))) {
-      const { headings, rivals } = matchHeadings(cells, kind.columns);
-      if (kind.isHeader(headings)) {
-        if (rivals) throw rivals;
-        const used = (Object.values(headings) as Heading[]).map(({ index }) => index);
-        cells.forEach((cell, index) => cell && !used.includes(index) && unused.add(cell));
-        header = { headings, width: cells.length, firstRow: rows.length };
-        return;
-      }
-      if (!header) return;
-      const mayBeUnits = header.firstRow === rows.length && !/\d/.test(cells.join());
-      if (mayBeUnits && takeUnits(cells, header.headings, kind)) return;
+  for (const section of sections) {
+    const lines: Line[] = [];
+    for (const [at, line] of section.lines.entries()) {
+      if (at % LINES_PER_STEP === 0) await count(LINES_PER_STEP);
+      const above = lines.at(-1);
+      if (isTotal(line.cells, at === section.lines.length - 1)) totals.push(line);
+      else if (!line.merged && isRemark(line.cells) && !isFigure(line.cells.join(''))) remarks.push(line);
+      else if (line.hidden && ++hiddenRows && !choices.takeHiddenRows) continue;
+      else if (above && line.cells.some(isContinuation)) lines.splice(-1, 1, ...joinContinued(above, line));
+      else lines.push(line);
     }
-    if (TOTAL.test(cells.find(Boolean) ?? '') && cells.filter((cell) => /^\p{L}/u.test(cell)).length === 1) {
-      totals.push(number);
-      return;
-    }
-    // Even an empty cell too many betrays a decimal comma, unless the table's first row has it as well.
-    const width = Math.max(header.width, rows[header.firstRow]?.cells.length ?? cells.length);
-    const spills = cells.slice(header.width).some(Boolean) || (delimiter === ',' && cells.length > width);
-    if (rows.push({ number, cells, headings: header.headings, spills }) > MOST_ROWS)
-      throw new Refusal(
-        `This list has more than ${formatCount(MOST_ROWS)} rows. Split it and import each part.`,
-      );
-  });
 
-  if (rows.length === 0) throw new Refusal('This list has a header but no rows under it.');
-  const decimalMark = delimiter === ',' ? '.' : delimiter === ';' ? ',' : undefined;
-  return { columns: kind.columns, rows, decimalMark, unused: [...unused], totals };
+    // Only a comma or a semicolon is likely to be part of a value. Elsewhere a further cell is a further column.
+    const canSpill = grid.separator === ',' || grid.separator === ';';
+    const firstWidth = lines[0]?.cells.length ?? 0;
+    const width = canSpill
+      ? section.header.length || firstWidth
+      : lines.reduce((most, { cells }) => Math.max(most, cells.length), section.header.length);
+    const columns = await columnsOf({ ...section, lines }, width, grid, kind, choices.columns, () =>
+      count(0),
+    );
+    const byField = Object.fromEntries(columns.flatMap((each) => (each.field ? [[each.field, each]] : [])));
+    const used = byField as Row<Field>['columns'];
+    allColumns.push(...columns);
+    for (const field of kind.missing((each) => each in used)) missing.add(field);
+    if (endsInSums(lines, used[kind.naming]?.index ?? -1)) totals.push(...lines.splice(-1));
+
+    for (const [at, given] of lines.entries()) {
+      if (at % LINES_PER_STEP === 0) await count(LINES_PER_STEP);
+      const line = unmerged(given, columns, kind);
+      if (!line) continue;
+      const { cells } = line;
+      // A template's spare rows hold only numbering, and formulas that come to 0.
+      if (
+        missing.size === 0 &&
+        columns.every(({ field, index }) => !field || /^0?$/.test(cells[index] ?? ''))
+      )
+        continue;
+      // Even an empty cell too many betrays a decimal comma, unless the table's first row has it as well.
+      const spills =
+        cells.slice(width).some(Boolean) ||
+        (grid.separator === ',' && cells.length > Math.max(width, firstWidth));
+      if (rows.push({ ...line, columns: used, spills }) > MOST_ROWS) throw tooManyRows();
+    }
+  }
+  await checkpoint(progress, 1);
+  if (rows.length + hiddenRows === 0) throw new Refusal('This list has a header but no rows under it.');
+
+  const doubted = new Map(allColumns.filter(({ doubt }) => doubt).map((column) => [column.key, column]));
+  const columns = uniqBy(allColumns, ({ key }) => key).map((column) => doubted.get(column.key) ?? column);
+  const open = columns.filter(({ doubt, key }) => doubt && !choices.columns[key]);
+  const notices = [
+    leftOut('as totals', totals),
+    leftOut('as headings or remarks', remarks),
+    leftOut('as no part of the list', outside),
+  ].flat();
+  return {
+    grid,
+    rows,
+    notices,
+    layout: { rules: kind.rules, columns, missing: [...missing], open, hiddenRows },
+  };
 }

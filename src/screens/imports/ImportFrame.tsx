@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { formatCount } from '../../domain/lengths';
 import type { Refused } from '../../domain/outcome';
 import { countOf } from '../../domain/text';
 import { type Refusal, UnknownEncoding } from '../../files/input';
-import type { BadRow } from '../../files/sheets/cells';
+import type { BadRow } from '../../files/sheets/rows';
 import { ENCODINGS } from '../../files/sheets/encodings';
 import type { Command } from '../../stores/commands';
 import {
@@ -14,12 +13,12 @@ import {
   Columns,
   EmptyState,
   Icon,
+  ProgressBar,
   Row,
   Screen,
   Section,
   Text,
   useRoomBeside,
-  useTheme,
 } from '../../ui';
 import { useLeaveGuard } from '../common/leaving';
 import { useRunner } from '../common/run';
@@ -38,13 +37,14 @@ interface ImportFrameProps<Item> {
   reading: Reading<{ badRows: BadRow[]; notices: string[] }>;
   /** The questions above the rows. */
   children: ReactNode;
-  needsUnit: boolean;
-  /** Anything else that must be done first, as the label of the button that adds. */
+  /** What must be done first, as the label of the button that adds. */
   waitsFor?: string;
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
-  /** How many of the items will be added. */
+  /** How many of the items will be taken. */
   count: number;
+  /** In place of `Add 3 rolls`. */
+  label?: string;
   add: () => Command<unknown>;
   onAdded: () => void;
 }
@@ -85,10 +85,8 @@ function RefusalBanner({ refusal }: { refusal: Refusal }) {
 
 /** What both imports share: taking the input, the preview, and the one write at the end. */
 export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
-  const { title, subtitle, noun, guide, intake, reading, children, needsUnit, items, renderItem, count } =
+  const { title, subtitle, noun, guide, intake, reading, children, waitsFor, items, renderItem, count } =
     props;
-  const waitsFor = needsUnit ? 'Choose the unit first' : props.waitsFor;
-  const { colors } = useTheme();
   const beside = useRoomBeside();
   const navigation = useNavigation();
   const { run } = useRunner();
@@ -127,8 +125,14 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
       <Button label="Choose a file" onPress={intake.chooseFile} />
     </Columns>
   );
+  // Opening a file takes about as long as reading its rows.
+  const share = intake.busy ? (intake.share ?? 0) / 2 : (1 + (reading.share ?? 0)) / 2;
+  const cancelling = (
+    <Button variant="secondary" label="Cancel" name="Cancel the reading" onPress={intake.clear} />
+  );
   const accepting = (
     <>
+      {reading.share !== undefined && <ProgressBar value={reading.share} label="Reading" color="accent" />}
       {problem && <Banner tone="danger" message={problem.message} detail={problem.detail} />}
       {count > 0 && !waitsFor && badRows?.length ? (
         <Text variant="label" color="danger" fixed center>
@@ -137,7 +141,9 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
       ) : null}
       <Button
         variant={waitsFor || count === 0 ? 'secondary' : 'add'}
-        label={waitsFor ?? (count > 0 ? `Add ${countOf(count, noun)}` : `No ${noun}s to add`)}
+        label={
+          waitsFor ?? (count > 0 ? (props.label ?? `Add ${countOf(count, noun)}`) : `No ${noun}s to add`)
+        }
         disabled={!!waitsFor || count === 0}
         busy={saving || reading.busy}
         onPress={accept}
@@ -164,13 +170,12 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
       back
       wide={previewing && beside}
       scroll={!previewing}
-      footer={previewing ? accepting : !parsing && choosing}
+      footer={previewing ? accepting : parsing ? cancelling : choosing}
     >
       {parsing ? (
-        <EmptyState
-          picture={<ActivityIndicator aria-label="Reading" size="large" color={colors.accent} />}
-          title="Reading…"
-        />
+        <EmptyState icon="file" title="Reading…">
+          <ProgressBar value={share} label="Reading" color="accent" />
+        </EmptyState>
       ) : previewing ? (
         <Preview items={lines} keyOf={keyOf} kindOf={typeOf} renderItem={renderLine} beside={beside}>
           {header}

@@ -17,9 +17,9 @@ import { useDrawings } from './drawings/useDrawings';
 import { Example } from './Example';
 import { ImportFrame } from './ImportFrame';
 import { useChoices, useIntake } from './intake';
-import { ListQuestions } from './PanelQuestions';
+import { openQuestion } from './ListQuestions';
+import { PanelQuestions } from './PanelQuestions';
 import { FIRST_CHOICES, openPanels, usePanelReading } from './panelReading';
-import { hasOpenQuestion } from './UnitQuestions';
 
 const EXAMPLES = {
   metric: [
@@ -48,7 +48,7 @@ function Guide() {
         <Text variant="heading" level={2}>
           From a cut list
         </Text>
-        <Text>A CSV file, or cells copied from a spreadsheet.</Text>
+        <Text>An Excel, OpenDocument or CSV file, or cells copied from a spreadsheet.</Text>
         <Example rows={EXAMPLES[system]} />
       </Card>
     </>
@@ -108,10 +108,10 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   const [skipTaken, setSkipTaken] = useState(false);
 
   const intake = useIntake(openPanels);
-  const { opened } = intake;
-  const [choices, choose] = useChoices(opened, FIRST_CHOICES);
-  const listReading = usePanelReading(opened, choices);
-  const drawings = useDrawings(opened && 'drawings' in opened ? opened.drawings : undefined, {
+  const { list, drawings: drawingFiles } = intake.opened ?? {};
+  const [choices, choose] = useChoices(intake.input, FIRST_CHOICES);
+  const listReading = usePanelReading(list, choices);
+  const drawings = useDrawings(drawingFiles, {
     addFile: intake.addFile,
     cancel: intake.clear,
   });
@@ -123,12 +123,11 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
   );
 
   if (!project.value) return <NotLoaded live={project} what="Project" />;
-  const needsUnit = hasOpenQuestion(listReading.value?.bareNumbers, choices.units);
 
   return (
     <ImportFrame
-      {...{ intake, reading, needsUnit }}
-      waitsFor={drawings?.waitsFor}
+      {...{ intake, reading }}
+      waitsFor={drawings ? drawings.waitsFor : openQuestion(listReading.value, choices)}
       title="Import panels"
       subtitle={project.value.name}
       noun="panel"
@@ -145,10 +144,8 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
       onAdded={() => navigation.popTo('Project', { id: projectId })}
     >
       {drawings?.preview}
-      {opened && 'list' in opened && (
-        <ListQuestions {...{ choices, choose }} projects={opened.projects} reading={listReading.value} />
-      )}
-      {widest && (
+      {list && <PanelQuestions {...{ list, choices, choose }} reading={listReading.value} />}
+      {widest && !project.value.isQuote && (
         <RollField
           label="Roll"
           value={rollId}

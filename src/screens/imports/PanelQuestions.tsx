@@ -1,68 +1,68 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { formatAllowance } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import type { CutList, CutListReading } from '../../files/sheets/cutList';
-import { List, PickerField, Row, Sheet, Toggle } from '../../ui';
+import { type CutListReading, PARTINGS } from '../../files/sheets/cutList';
+import type { OpenedList } from '../../files/sheets/open';
+import { HEM_PLACES } from '../../files/sheets/panelSizes';
+import { Segmented, Toggle } from '../../ui';
 import { useLoft } from '../common/loft';
-import type { PanelChoices } from './panelReading';
-import { UnitQuestions } from './UnitQuestions';
+import { ListQuestions } from './ListQuestions';
+import { FIRST_CHOICES, type PanelChoices } from './panelReading';
+import { PickOne } from './PickOne';
 
-interface QuestionProps {
+interface PanelQuestionsProps {
+  list: OpenedList;
+  reading: CutListReading | undefined;
   choices: PanelChoices;
   choose: (change: Partial<PanelChoices>) => void;
 }
 
-const shownName = (name: string) => name || 'No project';
+const PARTING_WORDS = {
+  project: { label: 'Take the rows of', title: 'Projects in the list' },
+  material: { label: 'Take the panels in', title: 'Materials in the list' },
+};
 
-function ProjectField({ projects, choices, choose }: QuestionProps & { projects: Map<string, CutList> }) {
-  const [picking, setPicking] = useState(false);
-  return (
-    <>
-      <PickerField
-        label="Take the rows of"
-        value={choices.project === undefined ? null : shownName(choices.project)}
-        placeholder={`All ${countOf(projects.size, 'project')} in the list`}
-        onPress={() => setPicking(true)}
-        onClear={() => choose({ project: undefined })}
-      />
-      {picking && (
-        <Sheet title="Projects in the list" scroll={false} onClose={() => setPicking(false)}>
-          <List
-            items={[...projects]}
-            keyOf={([name]) => name}
-            renderItem={([name, { rows }]) => (
-              <Row
-                title={shownName(name)}
-                subtitle={countOf(rows.length, 'row')}
-                selected={name === choices.project}
-                onPress={() => {
-                  setPicking(false);
-                  choose({ project: name });
-                }}
-              />
-            )}
-          />
-        </Sheet>
-      )}
-    </>
-  );
-}
+const UNIT_LABELS = { size: 'Unit of width and length', allowance: 'Unit of seam allowance' };
 
-export const ListQuestions = observer(function ListQuestions(
-  props: QuestionProps & { projects: Map<string, CutList>; reading: CutListReading | undefined },
-) {
-  const { projects, reading, choices, choose } = props;
+export const PanelQuestions = observer(function PanelQuestions(props: PanelQuestionsProps) {
+  const { reading, choices, choose } = props;
   const { defaultSeamAllowance, unitSystem } = useLoft().settings;
   return (
-    <>
-      {projects.size > 1 && <ProjectField {...{ projects, choices, choose }} />}
-      <UnitQuestions
-        bareNumbers={reading?.bareNumbers}
-        labels={{ size: 'Unit of width and length', allowance: 'Unit of seam allowance' }}
-        units={choices.units}
-        onChange={(units) => choose({ units })}
-      />
+    <ListQuestions
+      {...props}
+      unitLabels={UNIT_LABELS}
+      onSheet={(sheet) => choose({ ...FIRST_CHOICES, sheet, project: undefined, material: undefined })}
+    >
+      {PARTINGS.map((parting) => {
+        const [parts, chosen] = [[...(reading?.parts[parting] ?? [])], choices[parting]];
+        const shown = (name: string) => name || `No ${parting}`;
+        return (
+          (parts.length > 1 || chosen !== undefined) && (
+            <PickOne
+              key={parting}
+              {...PARTING_WORDS[parting]}
+              options={parts.map(([value, rows]) => ({
+                value,
+                title: shown(value),
+                subtitle: countOf(rows, 'row'),
+              }))}
+              shown={chosen === undefined ? null : shown(chosen)}
+              value={chosen}
+              placeholder={`All ${countOf(parts.length, parting)} in the list`}
+              onChange={(name) => choose({ [parting]: name })}
+              onClear={() => choose({ [parting]: undefined })}
+            />
+          )
+        );
+      })}
+      {reading?.hasHems && (
+        <Segmented
+          label="The hem goes on"
+          options={HEM_PLACES}
+          value={choices.hemPlace ?? 'All edges'}
+          onChange={(hemPlace) => choose({ hemPlace })}
+        />
+      )}
       {reading?.usesDefaultAllowance && defaultSeamAllowance > 0 && (
         <Toggle
           label={`Add ${formatAllowance(defaultSeamAllowance, unitSystem)} seam allowance`}
@@ -71,6 +71,6 @@ export const ListQuestions = observer(function ListQuestions(
           onChange={(addAllowance) => choose({ addAllowance })}
         />
       )}
-    </>
+    </ListQuestions>
   );
 });

@@ -1,13 +1,11 @@
 import type { LengthKind, Unit } from '../../domain/lengths';
-import type { BareNumbers, Units } from '../../files/sheets/cells';
+import type { Units } from '../../files/sheets/cells';
+import type { BareNumbers } from '../../files/sheets/rows';
 import { Segmented } from '../../ui';
 
 /** Five at most, which is what fits across a small phone. */
-export const SIZE_UNITS: Unit[] = ['mm', 'cm', 'm', 'in', 'ft'];
-const STOCK_UNITS: Unit[] = ['mm', 'cm', 'm', 'ft', 'yd'];
-
-export const hasOpenQuestion = (bareNumbers: BareNumbers | undefined, units: Units) =>
-  [...(bareNumbers?.keys() ?? [])].some((kind) => !units[kind]);
+export const unitsFor = (kind: LengthKind): Unit[] =>
+  kind === 'stock' ? ['mm', 'cm', 'm', 'ft', 'yd'] : ['mm', 'cm', 'm', 'in', 'ft'];
 
 interface UnitQuestionsProps {
   bareNumbers: BareNumbers | undefined;
@@ -23,7 +21,7 @@ export const UnitQuestions = ({ bareNumbers, labels, units, onChange }: UnitQues
       key={kind}
       label={labels[kind] ?? 'Unit'}
       hint={units[kind] ? `The first is ${first} ${units[kind]}.` : `The list only says ${first}.`}
-      options={kind === 'stock' ? STOCK_UNITS : SIZE_UNITS}
+      options={unitsFor(kind)}
       value={units[kind] ?? null}
       onChange={(unit) => onChange({ ...units, [kind]: unit })}
     />

@@ -48,6 +48,8 @@ async function choose(name, content, button = 'Choose a file') {
   await press(button);
 }
 
+const pickOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }, PATIENCE));
+
 const codesIn = async (records) => (await records.read('panelPage', {}, EVERYTHING)).map(({ code }) => code);
 
 test('split files arrive together, beside the codes that the project has', async () => {
@@ -96,11 +98,52 @@ test('exported rolls import again, and a label that exists is skipped', async ()
   await see('Skipped: label exists');
   expect(screen.getByRole('button', { name: 'No rolls to add' })).toBeDisabled();
 
-  await fireEvent.press(screen.getByRole('switch'));
+  await pickOption('Add again');
   await press('Add 1 roll');
   await waitFor(async () => expect(await records.read('rollPage', {}, EVERYTHING)).toHaveLength(2), PATIENCE);
   for (const roll of await records.read('rollPage', {}, EVERYTHING))
     expect(roll).toMatchObject({ label: 'Dacron 1', originalLength: mm(10_000), remainingLength: mm(4321) });
+});
+
+test('answers survive mending a pasted row', async () => {
+  const records = await open('ImportPanels');
+  const paste = async (width, button) => {
+    await press(button);
+    const cells = `Project,Code,Width,Length,How many\nJib,A,${width},200,2\nJib,B,50,60,1\nMain,C,50,60,1`;
+    await fireEvent.changeText(await screen.findByLabelText('Cells'), cells);
+    await press('Preview');
+  };
+  await paste('wide', 'Paste cells');
+  await see('Say what the column is first');
+  await pickOption('Quantity');
+  await pickOption('cm');
+  await press(/^Take the rows of/);
+  await press(/^Jib/);
+  await fireEvent.press(await screen.findByRole('switch', {}, PATIENCE));
+  await see('1 bad row will be left out');
+
+  await paste('90', 'Edit the pasted cells');
+  await press('Add 3 panels');
+  await see('Done');
+  expect(await records.read('panelPage', {}, EVERYTHING)).toMatchObject(
+    [900, 900, 500].map((width) => ({ width: mm(width), seamAllowance: 0 })),
+  );
+});
+
+test('a stock list recounts the rolls that it names, and adds the others as they are listed', async () => {
+  const records = await open('ImportRolls', ({ addRoll }) => addRoll());
+  const rows = ['Dacron 1,,7.5,', 'Scrap,900,1,Offcut', 'Scrap,900,2,Archived offcut'];
+  await choose('count.csv', ['Label,Width mm,Counted (m),Status', ...rows].join('\n'));
+  await pickOption('Recount');
+  await press('Add 2 rolls, recount 1');
+  await see('Done');
+  const stored =
+    'select label, remaining_length_mm, is_offcut, archived_at is not null, counted_at_entry from rolls';
+  expect(records.sqlite.native.prepare(`${stored} order by 2`).all().map(Object.values)).toEqual([
+    ['Scrap', 1000, 1, 0, 0],
+    ['Scrap', 2000, 1, 1, 0],
+    ['Dacron 1', 7500, 0, 0, 1],
+  ]);
 });
 
 test('a cancelled export shares nothing', async () => {

@@ -2,7 +2,9 @@ import { useMemo, useState } from 'react';
 import { sortBy } from 'es-toolkit/array';
 import { sortKey } from '../../domain/text';
 import { checkSize, type InputFile, Refusal } from '../../files/input';
-import { sheetText } from '../../files/sheets/table';
+import { openList } from '../../files/sheets/open';
+import type { ListKind } from '../../files/sheets/sections';
+import type { Progress } from '../../longWork';
 import { pickFiles } from '../../platform/files';
 import { asRefusal, useReading } from './useReading';
 
@@ -15,21 +17,26 @@ export interface Input {
 
 const NOTHING: Input = { files: [], pasted: '' };
 
-export function listText({ files: [file, another], pasted, encoding }: Input) {
+export function openInput<Field extends string>(input: Input, kind: ListKind<Field>, progress: Progress) {
+  const {
+    files: [file, another],
+    pasted,
+    encoding,
+  } = input;
   if (another) throw new Refusal('Only drawings can be imported together. Choose one list at a time.');
-  return file ? sheetText(file, encoding) : pasted;
+  return openList(file ? { ...file, encoding } : pasted, kind, progress);
 }
 
 export type Intake<Opened = unknown> = ReturnType<typeof useIntake<Opened>>;
 
 /** Takes in files or cells and parses them with `open`, which must be the same function on every render. */
-export function useIntake<Opened>(open: (input: Input) => Opened) {
+export function useIntake<Opened>(open: (input: Input, progress: Progress) => Promise<Opened>) {
   const [input, setInput] = useState(NOTHING);
   const [loading, setLoading] = useState(false);
   const [turnedAway, setTurnedAway] = useState<Refusal>();
   const given = input.files.length > 0 || input.pasted !== '';
-  const { value, refusal, busy } = useReading(
-    useMemo(() => (given ? () => open(input) : null), [given, open, input]),
+  const { value, refusal, busy, share } = useReading(
+    useMemo(() => (given ? (progress: Progress) => open(input, progress) : null), [given, open, input]),
   );
 
   function take(next: Input) {
@@ -57,6 +64,7 @@ export function useIntake<Opened>(open: (input: Input) => Opened) {
     input,
     given,
     busy: busy || loading,
+    share,
     opened: busy ? undefined : value,
     refusal: busy ? undefined : refusal,
     /** A file that was never read, and so displaced nothing. */
@@ -70,12 +78,13 @@ export function useIntake<Opened>(open: (input: Input) => Opened) {
   };
 }
 
-/** Choices that hold for one parsed input, and start afresh with the next. */
-export function useChoices<Choices extends object>(opened: unknown, initial: Choices) {
-  const [held, setHeld] = useState({ opened, choices: initial });
-  const choices = held.opened === opened ? held.choices : initial;
+/** Choices that hold while a list is mended, as pasted cells or a file of the same name, and start afresh with another. */
+export function useChoices<Choices extends object>({ files }: Input, initial: Choices) {
+  const source = files[0]?.name;
+  const [held, setHeld] = useState({ source, choices: initial });
+  const choices = held.source === source ? held.choices : initial;
   return [
     choices,
-    (change: Partial<Choices>) => setHeld({ opened, choices: { ...choices, ...change } }),
+    (change: Partial<Choices>) => setHeld({ source, choices: { ...choices, ...change } }),
   ] as const;
 }

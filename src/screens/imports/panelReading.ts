@@ -2,52 +2,39 @@ import { useMemo } from 'react';
 import { NOTHING } from '../../domain/lengths';
 import { isDesign } from '../../files/designs';
 import type { InputFile } from '../../files/input';
-import type { Units } from '../../files/sheets/cells';
-import {
-  byProject,
-  type CutList,
-  type CutListReading,
-  openCutList,
-  readCutList,
-} from '../../files/sheets/cutList';
+import { type CutListChoices, readCutList } from '../../files/sheets/cutList';
+import { type OpenedList, sheetOf } from '../../files/sheets/open';
+import { CUT_LIST } from '../../files/sheets/panelFields';
+import { NO_CHOICES } from '../../files/sheets/rows';
+import type { Progress } from '../../longWork';
 import { useUnits } from '../../ui';
 import { useLoft } from '../common/loft';
-import { type Input, listText } from './intake';
+import { type Input, openInput } from './intake';
 import { useReading } from './useReading';
 
-export type OpenedPanels = { drawings: InputFile[] } | { list: CutList; projects: Map<string, CutList> };
-
-export interface PanelChoices {
-  units: Units;
-  /** One project of a list that names several. */
-  project?: string;
+export interface PanelChoices extends CutListChoices {
   addAllowance: boolean;
 }
 
-export const FIRST_CHOICES: PanelChoices = { units: {}, addAllowance: true };
+export const FIRST_CHOICES: PanelChoices = { ...NO_CHOICES, addAllowance: true };
 
-export function openPanels(input: Input): OpenedPanels {
-  if (input.files.some(isDesign)) return { drawings: input.files };
-  const list = openCutList(listText(input));
-  return { list, projects: byProject(list) };
-}
+export const openPanels = async (
+  input: Input,
+  progress: Progress,
+): Promise<{ drawings?: InputFile[]; list?: OpenedList }> =>
+  input.files.some(isDesign)
+    ? { drawings: input.files }
+    : { list: await openInput(input, CUT_LIST, progress) };
 
-export function usePanelReading(opened: OpenedPanels | undefined, choices: PanelChoices) {
-  const { unitSystem, defaultSeamAllowance } = useLoft().settings;
+export function usePanelReading(list: OpenedList | undefined, choices: PanelChoices) {
+  const { unitSystem, defaultSeamAllowance: usual } = useLoft().settings;
   const { decimalMark } = useUnits();
   return useReading(
     useMemo(() => {
-      if (!opened || 'drawings' in opened) return null;
-      return (): CutListReading => {
-        const { units, project, addAllowance } = choices;
-        const list = project === undefined ? undefined : opened.projects.get(project);
-        return readCutList(list ?? opened.list, {
-          units,
-          decimalMark,
-          unitSystem,
-          defaultSeamAllowance: addAllowance ? defaultSeamAllowance : NOTHING,
-        });
-      };
-    }, [opened, choices, unitSystem, defaultSeamAllowance, decimalMark]),
+      if (!list) return null;
+      const defaultSeamAllowance = choices.addAllowance ? usual : NOTHING;
+      const options = { ...choices, decimalMark, unitSystem, defaultSeamAllowance };
+      return (progress: Progress) => readCutList(sheetOf(list, choices.sheet), options, progress);
+    }, [list, choices, unitSystem, usual, decimalMark]),
   );
 }

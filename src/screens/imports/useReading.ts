@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Refusal } from '../../files/input';
-import { giveWay } from '../../longWork';
+import { giveWay, type Progress } from '../../longWork';
 
 /** What has been read from a file, or the reason that it could not be read. */
 export interface Reading<Value> {
@@ -8,32 +8,48 @@ export interface Reading<Value> {
   value?: Value;
   refusal?: Refusal;
   busy: boolean;
+  /** How much is done, from 0 to 1, once the reading has lasted long enough to be noticed. */
+  share?: number;
 }
+
+const MS_BETWEEN_REPORTS = 250;
 
 export const asRefusal = (error: unknown) =>
   error instanceof Refusal
     ? error
     : new Refusal('This file could not be read. Save it again and choose the new copy.');
 
-/** Calls `read`, and calls it again whenever it changes. Pass null while there is no file. */
-export function useReading<Value>(read: (() => Value) | null): Reading<Value> {
+/** Calls `read`, and cancels it and calls it again whenever it changes. Pass null while there is no file. */
+export function useReading<Value>(read: ((progress: Progress) => Promise<Value>) | null): Reading<Value> {
   const [last, setLast] = useState<{ read: unknown; value?: Value; refusal?: Refusal }>({ read: null });
+  const [done, setDone] = useState<{ read: unknown; share: number }>();
   if (!read && last.read) setLast({ read });
 
   useEffect(() => {
     if (!read) return;
     let isWanted = true;
-    const readNow = () => {
-      try {
-        if (isWanted) setLast({ read, value: read() });
-      } catch (error) {
-        setLast({ read, refusal: asRefusal(error) });
-      }
+    let reportedAt = performance.now();
+    const progress: Progress = (share) => {
+      if (!isWanted) throw new Error('Cancelled');
+      if (performance.now() - reportedAt < MS_BETWEEN_REPORTS) return;
+      reportedAt = performance.now();
+      setDone({ read, share });
     };
-    // The parsers cannot be interrupted, so the frame that shows the busy state is drawn first.
-    requestAnimationFrame(() => void giveWay().then(readNow));
+    giveWay()
+      .then(() => read(progress))
+      .then(
+        (value) => isWanted && setLast({ read, value }),
+        (error: unknown) => isWanted && setLast({ read, refusal: asRefusal(error) }),
+      );
     return () => void (isWanted = false);
   }, [read]);
 
-  return read ? { value: last.value, refusal: last.refusal, busy: last.read !== read } : { busy: false };
+  if (!read) return { busy: false };
+  const busy = last.read !== read;
+  return {
+    value: last.value,
+    refusal: last.refusal,
+    busy,
+    share: busy && done?.read === read ? done.share : undefined,
+  };
 }

@@ -1,0 +1,138 @@
+import { mm } from '../../domain/lengths';
+import { LIMITS } from '../../domain/validation';
+import {
+  type Column,
+  COMMON_FIELDS,
+  countIn,
+  type FieldRule,
+  headingReader,
+  isUnexplained,
+  LENGTH_NAMES,
+  MATERIAL_NAMES,
+  pairIn,
+  QUANTITY,
+  WIDTH_NAMES,
+} from './columns';
+import { isFigure } from './grid';
+import type { ListKind } from './sections';
+
+export const WIDEST_HEM = mm(300);
+
+export const PANEL_FIELDS = {
+  code: {
+    title: 'Code',
+    names:
+      'panel code, label, name, panel, panel name, panel no, panel number, panel #, panel id, part, part name, part no, part number, part #, piece, piece name, designation, mark, id, ref, reference, item, nom, bezeichnung, teil, repere, nome, naam, pieza, codigo, nombre',
+  },
+  quantity: { ...QUANTITY, names: `${QUANTITY.names}, no panels, number panels, no pieces, number pieces` },
+  width: {
+    title: 'Width',
+    names: `finished width, finish width, panel width, finished w, net width, ${WIDTH_NAMES}`,
+    kind: 'size',
+    most: LIMITS.width,
+  },
+  length: {
+    title: 'Length',
+    names: `finished length, finish length, panel length, finished l, net length, ${LENGTH_NAMES}, height, finished height, panel height, h, drop, finished drop, hohe, hauteur, alto`,
+    kind: 'size',
+    most: LIMITS.length,
+  },
+  size: COMMON_FIELDS.size,
+  cutWidth: {
+    title: 'Cut width',
+    names: 'cutting width, cut w, blank width, gross width, zuschnittbreite, largeur de coupe',
+    kind: 'size',
+    most: LIMITS.width,
+  },
+  cutLength: {
+    title: 'Cut length',
+    names:
+      'cutting length, cut l, blank length, gross length, cut height, cut drop, zuschnittlange, longueur de coupe',
+    kind: 'size',
+    most: LIMITS.length,
+  },
+  cutSize: {
+    title: 'Cut width × length',
+    pattern: /^(cut|cutting|blank) (size|dimensions?|dims)\W*(\(.*\)|\w\w?)?$/i,
+  },
+  allowance: {
+    title: 'Seam allowance',
+    names: 'allowance, seam, seams, sa, seam allow, nahtzugabe, zugabe, couture, naadtoeslag',
+    kind: 'allowance',
+    most: LIMITS.allowance,
+  },
+  hem: {
+    title: 'Hem',
+    names: 'hem allowance, hems, hem width, hem depth, saum, saumzugabe, ourlet, zoom, dobladillo',
+    kind: 'allowance',
+    most: WIDEST_HEM,
+  },
+  unit: COMMON_FIELDS.unit,
+  material: { title: 'Material', names: MATERIAL_NAMES },
+  project: { title: 'Project', names: 'job, project name, job name, projekt, projet' },
+  description: { title: 'Description', names: 'desc, beschreibung, descripcion' },
+  notes: COMMON_FIELDS.notes,
+  enabled: { title: 'Enabled', names: 'include, included, active' },
+  shape: { title: 'Shape' },
+  narrowEnd: { title: 'Narrow end', names: 'end width', kind: 'size', most: LIMITS.width },
+  freeToTurn: { title: 'Free to turn', names: 'can rotate, rotatable, allow rotation' },
+  outline: { title: 'Outline', isOurs: true },
+  marking: { title: 'Edges and marks', isOurs: true },
+} satisfies Record<string, FieldRule>;
+
+export type PanelField = keyof typeof PANEL_FIELDS;
+
+const isCount = (cell: string) => countIn(cell) <= LIMITS.quantity;
+const isPair = (cell: string) => isFigure(cell) && pairIn(cell).length > 1;
+
+function review(columns: Column<PanelField>[]): void {
+  const holding = (field: PanelField) => columns.find((column) => column.field === field);
+  for (const column of columns) {
+    const { field, name, values } = column;
+    // A Hem column may only say Yes, and a Size column may say Large.
+    if (field === 'hem' && !values.some(isFigure)) column.field = null;
+    if (field === 'size' && holding('width') && holding('length')) column.field = null;
+    // An Amount may be money.
+    if (field === 'quantity' && name === 'amount' && (column.measure ?? !values.some(isCount)))
+      column.field = null;
+  }
+
+  // `Nombre` is a name in Spanish and a count in French.
+  const nombre = columns.find(({ name }) => name === 'nombre');
+  if (nombre && !holding('quantity') && nombre.values.every(isCount)) {
+    const isSpanish = columns.some(({ name }) => name.startsWith('anch'));
+    if (nombre.field === 'code' && isSpanish) nombre.doubt = ['quantity', 'code'];
+    nombre.field = nombre.doubt ? null : 'quantity';
+  }
+
+  if (!holding('size') && !(holding('width') && holding('length')) && !holding('cutSize')) {
+    const pairs = columns.find(
+      (column) => column.field !== 'code' && column.values.length > 0 && column.values.every(isPair),
+    );
+    if (pairs && !holding('cutWidth')) pairs.field = 'size';
+  }
+}
+
+const doubtsOf = (column: Column<PanelField>, has: (field: PanelField) => boolean): PanelField[] =>
+  !has('quantity') &&
+  !column.measure?.unit &&
+  isUnexplained(column, isCount) &&
+  column.values.some((cell) => countIn(cell) !== 1)
+    ? ['quantity']
+    : [];
+
+function missing(has: (field: PanelField) => boolean): PanelField[] {
+  if (has('size') || has('cutSize')) return [];
+  return (['width', 'length'] as const).filter(
+    (field) => !has(field) && !has(field === 'width' ? 'cutWidth' : 'cutLength'),
+  );
+}
+
+export const CUT_LIST: ListKind<PanelField> = {
+  rules: PANEL_FIELDS,
+  claimOf: headingReader<PanelField>(PANEL_FIELDS),
+  naming: 'code',
+  missing,
+  review,
+  doubtsOf,
+};
