@@ -30,8 +30,13 @@ export default defineConfig({
     serviceWorkers: 'block',
     launchOptions: {
       executablePath: process.env.CHROME_PATH,
-      // A stray request fails its test, and never leaves the machine.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        // A stray request fails its test, and never leaves the machine.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // A machine with no graphics card would otherwise imitate one.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+      ],
     },
   },
 });
