@@ -59,7 +59,10 @@ export class Cells<Field extends string> {
 
   raw(field: Field | Common): string {
     const column = this.row.columns[field];
-    return column ? (this.row.cells[column.index] ?? '') : '';
+    if (!column) return '';
+    const cell = this.row.cells[column.index] ?? '';
+    const inches = column.inchesAt === undefined ? '' : this.row.cells[column.inchesAt];
+    return inches ? `${cell || 0} ft ${inches} in` : cell;
   }
 
   fail(field: Field | Common, problem: string): never {
@@ -76,7 +79,8 @@ export class Cells<Field extends string> {
   }
 
   line(field: Field | Common): string | null {
-    return this.raw(field) ? tidyLine(unescaped(this.raw(field))) || null : null;
+    const cell = this.raw(field);
+    return cell && cell !== '-' ? tidyLine(unescaped(cell)) || null : null;
   }
 
   /** The Notes cell, after any `lines` that have no field of their own. */
@@ -102,8 +106,7 @@ export class Cells<Field extends string> {
   }
 
   /** The names of the row's copies: itself, or `P1-1`, `P1-2` and so on. */
-  copies(name: string, longest: number): string[] {
-    const text = this.raw('quantity');
+  copies(name: string, longest: number, text = this.raw('quantity')): string[] {
     const count = text ? countIn(text) : 1;
     if (count === 1) return [name];
     const problem = quantityProblem(count);
@@ -114,45 +117,48 @@ export class Cells<Field extends string> {
   /** The measure that the heading or the row's Unit cell gives to the field's bare numbers. */
   statedMeasure(field: Field | Common): Measure | undefined {
     const column = this.column(field) ?? this.column('size');
+    const own =
+      column?.unitAt === undefined ? undefined : this.measureIn(this.row.cells[column.unitAt] ?? '');
+    if (own) return own;
     return (
       column?.measure ?? (this.rules[field].ignoresRowUnit ? undefined : this.measureIn(this.raw('unit')))
     );
   }
 
-  /** The two halves of a cell such as `24 x 36`, as width and length. With `oneUnit`, a unit after both is for both. */
+  /** The two halves of a cell such as `24 x 36`, as width and length. With `oneUnit`, a unit on one is for both. */
   pair(field: Field | Common, oneUnit: boolean): (string | undefined)[] {
     const text = this.raw(field);
     if (!text) return [];
-    const [first = '', second = '', third] = pairIn(text);
-    if (!second || third) this.fail(field, 'Write a width and a length, such as 24 x 36');
-    const shared =
-      oneUnit && !namesUnit(plainFigure(first)) ? /(?:[a-z]+\.?|["'”″′])$/i.exec(second)?.[0] : undefined;
-    const halves = [shared ? `${first} ${shared}` : first, second];
-    const lengthFirst = /\b(l|length|h|height) ?[x×] ?(w|width)\b/i.test(this.column(field)?.text ?? '');
+    const given = pairIn(text);
+    if (given.length !== 2) this.fail(field, 'Write a width and a length, such as 24 x 36');
+    const plain = given.map((half) => plainFigure(half).replace(/(\d["”″]?) ?[WLH]\b/i, '$1'));
+    const unit = oneUnit && plain.map((half) => /(?:[a-z]+\.?|["'”″′])$/i.exec(half)?.[0]).find(Boolean);
+    const halves = plain.map((half) => (unit && !namesUnit(half) ? `${half} ${unit}` : half));
+    const lengthFirst =
+      /\d["”″]? ?W\b/i.test(given[1] ?? '') ||
+      /\b(l|length|h|height) ?[x×] ?(w|width)\b/i.test(this.column(field)?.text ?? '');
     return lengthFirst ? halves.reverse() : halves;
   }
 
   /** Null for an empty cell, and for a bare number until its unit is known. `cell` stands in for the field's own. */
-  length(
-    field: Field | Common,
-    cell = this.raw(field),
-    stated = this.statedMeasure(field)?.unit,
-  ): Length | null {
+  length(field: Field | Common, cell = this.raw(field), measure = this.statedMeasure(field)): Length | null {
     if (!cell) return null;
     const rule = this.rules[field];
     const { kind = 'size' } = rule;
     if (kind === 'allowance' && isBlank(cell)) return null;
     let text = cell;
-    let unit = stated;
+    let unit = measure?.unit && !measure.square ? measure.unit : undefined;
     if (!/^[1-9]\d*(\.\d+)?$/.test(cell)) {
       text = plainFigure(cell);
       if (/^(0+([.,]0*)?|none)$/i.test(text)) return NOTHING;
       const fraction =
         kind === 'allowance' && (unit ?? this.units[kind] ?? 'in') === 'in' && fractionTakenForDate(text);
-      if (fraction)
+      if (fraction) {
         this.notices.add(
-          `The spreadsheet had turned an allowance of ${(text = fraction)} into a date. It is read as the fraction.`,
+          `The spreadsheet had turned an allowance of ${fraction} into a date. It is read as the fraction.`,
         );
+        text = fraction;
+      }
       const fault = spreadsheetFault(text);
       if (fault ?? (!/\p{N}/u.test(text) || text.startsWith('#')))
         this.fail(field, fault ?? `“${cell.slice(0, 20)}” is not a length`);

@@ -14,6 +14,8 @@ export interface FieldRule {
   most?: Length;
   /** A Unit column does not speak for this length. */
   ignoresRowUnit?: boolean;
+  /** What taking a doubtful column for this field does, where that is not plain. */
+  effect?: string;
   /** Only our own exports have it, so it is not offered for other columns. */
   isOurs?: boolean;
 }
@@ -33,6 +35,10 @@ export interface Column<Field extends string> {
   field: Field | null;
   /** What it could be, where only the person can say. */
   doubt?: Field[];
+  /** Where its unit is, or the inches that go with its feet. That column `isPart` of this one. */
+  unitAt?: number;
+  inchesAt?: number;
+  isPart?: boolean;
 }
 
 /** What the person has said of each column, by its key. A null field leaves it unused. */
@@ -52,7 +58,14 @@ function keyOf(words: readonly string[]): string {
 
 /** Takes the measure out of `Width mm`, `Width in inches` or `Yards left`. */
 function withoutMeasure(words: string[], bracketed: boolean): { words: string[]; measure?: Measure } {
-  for (let at = words.length - 1; at >= 0; at--) {
+  // `Yards per roll` is in yards.
+  const last =
+    words.length -
+    (words.slice(0, -2).some((word) => measureNamed(word)?.unit) &&
+    /^per roll$/.test(words.slice(-2).join(' '))
+      ? 3
+      : 1);
+  for (let at = last; at >= 0; at--) {
     const word = words[at] ?? '';
     const measure = measureNamed(word);
     const led = /^(in|en|per)$/.test(words[at - 1] ?? '');
@@ -112,7 +125,7 @@ export const WIDTH_NAMES =
 export const LENGTH_NAMES =
   'l, len, lgth, long, along, lange, laenge, longueur, largo, longitud, lunghezza, comprimento, lengte, langd, laengde, lengde, pituus, dlugosc';
 export const MATERIAL_NAMES =
-  'fabric, cloth, stoff, tuch, tissu, toile, matiere, tela, tejido, tessuto, materiaal, doek';
+  'material name, fabric, cloth, stoff, tuch, tissu, toile, matiere, tela, tejido, tessuto, materiaal, doek';
 /** These count things whatever the list is. */
 export const COUNT_NAMES =
   'count, pcs, pieces, copies, no off, off, stuck, stueck, stk, anzahl, stuckzahl, aantal, antal';
@@ -133,7 +146,7 @@ export const COMMON_FIELDS = {
 
 export const QUANTITY: FieldRule = {
   title: 'Quantity',
-  names: `qty, quant, qnty, qty required, qty needed, menge, quantite, qte, cantidad, quantita, ${COUNT_NAMES}, amount`,
+  names: `qty, quant, qnty, total qty, total quantity, qty required, qty needed, menge, quantite, qte, cantidad, ilosc, quantita, ${COUNT_NAMES}, amount`,
 };
 
 /** `24 x 36`, as its two figures. */
@@ -148,7 +161,7 @@ export const countIn = (cell: string) =>
   );
 
 /** Whether a column only numbers its rows. Two rows could be 1 and 2 by chance. */
-const isNumbering = ({ name, values }: Column<string>) =>
+export const isNumbering = ({ name, values }: Column<string>) =>
   values.length > (/^(#|n|no|nr|number|pos|position|row|line|item)$/.test(name) ? 0 : 2) &&
   values.every((value, index) => Number(value) === index + 1);
 

@@ -36,6 +36,18 @@ test.each([
   ['rough sizes', 'Designation,Width,Length\nÉole,~ 1372 mm,approx. 12.505 m\nP2,ca. 90 cm,≈2 m'],
   ['both sizes in a cell', 'Code,Size\nÉole,1372 x 12505 mm\nP2,90 cm × 2 m'],
   ['the length first in that cell', 'Code,L x W (mm)\nÉole,12505x1372\nP2,2000 X 900'],
+  ['a unit for each size', 'Code,Width,Unit,Length,Unit\nÉole,137.2,cm,12.505,m\nP2,900,mm,2,m'],
+  ['a row of dashes', `${MM}\n,-,-\nÉole,1372,12505\nP2,900,2000`],
+  [
+    'columns lined up with spaces',
+    'Code   Width     Length\nÉole   1372 mm   12.505 m\nP2     90 cm     2 m',
+  ],
+  [
+    'a box of totals beside the rows',
+    'Code\tW mm\tL mm\nÉole\t1372\t12505\t\tTotal\nP2\t900\t2000\n\t\t\t\tby Ann',
+  ],
+  ['item numbers before the names', 'Item,Description,W mm,L mm\n1,Éole,1372,12505\n2,P2,900,2000'],
+  ['sizes that name themselves', 'Code,Size\nÉole,1372W x 12505L mm\nP2,2000L x 900W mm'],
   ['a description for a code', 'Description,W mm,L mm\nÉole,1372,12505\nP2,900,2000'],
 ])('%s', async (_, text) => {
   expect(await panelsIn(text)).toEqual(['Éole 1372×12505+13', 'P2 900×2000+13']);
@@ -60,6 +72,18 @@ test.each([
     ['B 500×1000+13', 'Row 2: Cut width mm: Less than the finished width'],
   ],
   ['Code,Finished (mm),,Cut (mm),\n,W,L,W,L\nA,500,1000,580,1080', ['A 500×1000+40']],
+  ['Code,Width incl. seams (mm),Length (mm incl. allowance)\nA,900,2000', ['A 900×2000+0']],
+  ['Code,Width,,Length,\n,ft,in,ft,in\nA,4,6,10,3\nB,,6,1,', ['A 1371.6×3124.2+13', 'B 152.4×304.8+13']],
+  ['Code,Width,Unit,Length\nA,137,cm,3.2', ['Unit of size?']],
+  [`${MM},Pocket mm\nA,500,900,80`, ['Is Pocket mm hem or allowance?']],
+  [
+    '2 x Top, 1 x 2 m\nSide (x2), 3 x 4 m',
+    ['Top-1 1000×2000+13', 'Top-2 1000×2000+13', 'Side-1 3000×4000+13', 'Side-2 3000×4000+13'],
+  ],
+  [
+    'Code  Qty  W mm  L mm\nA  2  5  9\nB      5  9',
+    ['A-1 5×9+13', 'A-2 5×9+13', expect.stringMatching(/^Row 3: Not as many/)],
+  ],
   ['Cut width mm,Cut length mm\n900,2000', ['P1 900×2000+0']],
   ['Code,Cut size (mm)\nA,900 x 2000', ['A 900×2000+0']],
   [

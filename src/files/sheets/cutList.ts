@@ -70,6 +70,9 @@ function chosenRows(all: Row<PanelField>[], choices: CutListChoices) {
   return { rows, parts };
 }
 
+/** `2 x Side` or `Side (x2)`. */
+const COUNTED_NAME = /^(?:(\d+) ?[x×] +(\p{L}.*)|(.*\p{L}) \(?[x×] ?(\d+)\)?)$/u;
+
 const SOURCES = {
   code: 'code',
   width: 'width',
@@ -118,7 +121,13 @@ export async function readCutList(
       cells.line('description'),
       cells.line('material'),
     ];
-    const name = given ?? description ?? nextCode();
+    const written = given ?? description ?? nextCode();
+    // Our own exports have a row for each panel, whatever its code says.
+    const counted =
+      cells.column('quantity') || cells.column('marking')
+        ? undefined
+        : COUNTED_NAME.exec(written.slice(0, 200));
+    const name = counted?.[2] ?? counted?.[3] ?? written;
     const code = shortened(name, LIMITS.code);
     const sizes = sizesIn(cells);
     const shape = shapeOf(cells);
@@ -128,7 +137,7 @@ export async function readCutList(
       freeToTurn: cells.flag('freeToTurn'),
       notes: null,
     };
-    const codes = cells.copies(code, LIMITS.code);
+    const codes = cells.copies(code, LIMITS.code, counted?.[1] ?? counted?.[4]);
     const isCutShort = !codes.at(-1)?.startsWith(name);
     draft.notes = cells.notes(isCutShort && name, given && description, material && `Material: ${material}`);
     cells.check(panelProblems(draft, unitSystem), {

@@ -5,7 +5,8 @@ import { checkpoint, type Progress } from '../../longWork';
 import { decode, isGarbled, Refusal, UnknownEncoding } from '../input';
 import { type Grid, hasFigures, type Line, MOST_COLUMNS, MOST_LINES, tooManyRows } from './grid';
 
-const SEPARATORS = ['\t', ';', '|', ','];
+/** A space stands for two or more, as in a table that is typed or copied from a PDF. */
+const SEPARATORS = ['\t', ';', '|', ',', ' '];
 const CHARACTERS_PER_STEP = 16_000;
 const SAMPLE_LINES = 100;
 /** The fence round a paste from a chat or a note, and the rule under a typed header. */
@@ -32,11 +33,18 @@ function withDittos(text: string, separator: string): string {
   return text.replace(cell, (_, before: string, quoted = '〃') => `${before}${quoted}`);
 }
 
+const prepared = (text: string, separator: string): string =>
+  separator === ' '
+    ? prepared(text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t').replace(/\t$/gm, ''), '\t')
+    : text.includes('"')
+      ? withDittos(text, separator)
+      : text;
+
 /** The rows of a text, each with where it ends. */
-function rowsOf(text: string, delimiter: string) {
+function rowsOf(text: string, separator: string) {
   const rows: { cells: string[]; end: number; unclosed: boolean }[] = [];
   Papa.parse<string[]>(text, {
-    delimiter,
+    delimiter: separator === ' ' ? '\t' : separator,
     newline: '\n',
     step({ data, errors, meta }) {
       const cells = data.slice(0, MOST_COLUMNS).map((cell) => cell.trim());
@@ -50,7 +58,7 @@ function rowsOf(text: string, delimiter: string) {
 function separatorOf(text: string, isHeader: (cells: string[]) => boolean): string {
   const start = text.trimStart().slice(0, CHARACTERS_PER_STEP).split('\n', SAMPLE_LINES).join('\n');
   const tries = SEPARATORS.map((separator) => {
-    const rows = rowsOf(withDittos(start, separator), separator).map(({ cells }) => cells);
+    const rows = rowsOf(prepared(start, separator), separator).map(({ cells }) => cells);
     const alike = countBy(rows.filter(hasFigures), (cells) => cells.length);
     return { separator, rows, score: Math.max(0, ...Object.values({ ...alike, 1: 0 })) };
   });
@@ -67,7 +75,7 @@ export async function gridOfText(
   const plain = source.replaceAll('\ufeff', '').replace(/\r\n?/g, '\n').replace(DECORATION, '');
   const separator = separatorOf(plain, isHeader);
   await checkpoint(progress, 0);
-  const text = plain.includes('"') ? withDittos(plain, separator) : plain;
+  const text = prepared(plain, separator);
   const lines: Line[] = [];
   let [at, number, reach] = [0, 0, CHARACTERS_PER_STEP];
   while (at < text.length) {

@@ -16,7 +16,10 @@ const WRAPPING = /^(?:="(.*)"|'(\d.*)|(?:[~≈]|approx\.?|approximately|about|ci
 
 /** A figure without what people and spreadsheets put round it, and in plain digits. */
 export function plainFigure(cell: string): string {
-  const text = cell.slice(0, 60).replace(WRAPPING, '$1$2$3');
+  const text = cell
+    .slice(0, 60)
+    .replace(WRAPPING, '$1$2$3')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
   if (/^\d([.,]\d+)?e[+-]?\d\d?$/i.test(text)) return Number(text.replace(',', '.')).toFixed(4);
   // The Swiss group thousands with an apostrophe, and no one writes 1 ft 250 in.
   return text.replace(/^(\d{1,3})['’](\d{3})(?!\d)/, '$1$2');
@@ -71,6 +74,9 @@ export function lengthIn(
   const mark = THREE_DECIMALS.exec(text)?.[2];
   if (!mark || !typed.ok) return typed;
   const decimal = parseLength(text.replace(THREE_DECIMALS, '$&0'), unit);
+  // A roll can be 1,200 ft long, though not so many yards or metres.
+  if (unit === 'ft' && kind === 'stock' && mark !== (marks.shown ?? marks.usual))
+    return parseLength(text.replace(mark, ''), unit);
   if (typed.length > most) return decimal;
   return mark === marks.shown && decimal.ok && (kind !== 'size' || decimal.length >= SMALLEST_SIZE)
     ? decimal
@@ -79,6 +85,8 @@ export function lengthIn(
 
 /** A price, a weight or an area. As in inches, the list's mark says whether `1,250` is grouped. */
 export function numberIn(text: string, mark: DecimalMark): number | undefined {
-  const reading = /^[\d.,\s/¼-¾]+$/.test(text) ? parseLength(text, 'in', mark) : undefined;
+  const reading = /^\d[\d.,\s/-]*[¼-¾]?$|^[.,]\d+$|^[¼-¾]$/.test(text)
+    ? parseLength(text, 'in', mark)
+    : undefined;
   return reading?.ok ? Number((reading.length / NM_PER.in).toFixed(6)) : undefined;
 }

@@ -2,6 +2,8 @@ import { checkpoint, type Progress } from '../../longWork';
 import { type InputFile, Refusal } from '../input';
 import { gridOfText, listText } from './delimited';
 import type { Grid } from './grid';
+import { CUT_LIST } from './panelFields';
+import { STOCK_LIST } from './rollFields';
 import { isHeader, type ListKind, namedHeaderIn } from './sections';
 
 /** The sheets of a workbook, or the one sheet of a text. */
@@ -39,12 +41,19 @@ export async function openList<Field extends string>(
 ): Promise<OpenedList> {
   const sheets = await sheetsOf(source, kind, progress);
   if (sheets.length === 0) throw new Refusal('This list is empty. Save or copy it again.');
-  const likely: Grid[] = [];
-  for (const sheet of sheets) {
+  const headed: { sheet: Grid; isOtherKind: boolean }[] = [];
+  for (const sheet of sheets.filter(({ hidden }) => !hidden)) {
     await checkpoint(progress, 1);
-    if (!sheet.hidden && namedHeaderIn(sheet, kind) >= 0) likely.push(sheet);
+    const at = namedHeaderIn(sheet, kind);
+    if (at < 0) continue;
+    const header = sheet.lines.slice(Math.max(0, at - 1), at + 1).flatMap(({ cells }) => cells);
+    // A workbook may hold both kinds of list, and each has a Width and a Length.
+    const known = ({ claimOf }: Pick<ListKind<string>, 'claimOf'>) =>
+      header.filter((cell) => claimOf(cell).field).length;
+    headed.push({ sheet, isOtherKind: Math.max(known(CUT_LIST), known(STOCK_LIST)) > known(kind) });
   }
-  return { sheets, likely };
+  const ofKind = headed.filter(({ isOtherKind }) => !isOtherKind);
+  return { sheets, likely: (ofKind.length > 0 ? ofKind : headed).map(({ sheet }) => sheet) };
 }
 
 /** The sheet of that name, or else the likeliest. */

@@ -6,6 +6,7 @@ import {
   countIn,
   type FieldRule,
   headingReader,
+  isNumbering,
   isUnexplained,
   LENGTH_NAMES,
   MATERIAL_NAMES,
@@ -40,14 +41,16 @@ export const PANEL_FIELDS = {
   size: COMMON_FIELDS.size,
   cutWidth: {
     title: 'Cut width',
-    names: 'cutting width, cut w, blank width, gross width, zuschnittbreite, largeur de coupe',
+    pattern: /^(w|width)\b.*\b(inc|incl|including|with)\b.*(seam|allow|hem)/i,
+    names: 'cutting width, cut w, blank width, gross width, raw width, zuschnittbreite, largeur de coupe',
     kind: 'size',
     most: LIMITS.width,
   },
   cutLength: {
     title: 'Cut length',
+    pattern: /^(l|length)\b.*\b(inc|incl|including|with)\b.*(seam|allow|hem)/i,
     names:
-      'cutting length, cut l, blank length, gross length, cut height, cut drop, zuschnittlange, longueur de coupe',
+      'cutting length, cut l, blank length, gross length, raw length, cut height, cut drop, zuschnittlange, longueur de coupe',
     kind: 'size',
     most: LIMITS.length,
   },
@@ -63,6 +66,7 @@ export const PANEL_FIELDS = {
   },
   hem: {
     title: 'Hem',
+    effect: 'One column can be the hem. With several, choose the deepest.',
     names: 'hem allowance, hems, hem width, hem depth, saum, saumzugabe, ourlet, zoom, dobladillo',
     kind: 'allowance',
     most: WIDEST_HEM,
@@ -92,6 +96,7 @@ function review(columns: Column<PanelField>[]): void {
     // A Hem column may only say Yes, and a Size column may say Large.
     if (field === 'hem' && !values.some(isFigure)) column.field = null;
     if (field === 'size' && holding('width') && holding('length')) column.field = null;
+    if (field === 'code' && isNumbering(column) && holding('description')) column.field = null;
     // An Amount may be money.
     if (field === 'quantity' && name === 'amount' && (column.measure ?? !values.some(isCount)))
       column.field = null;
@@ -113,13 +118,14 @@ function review(columns: Column<PanelField>[]): void {
   }
 }
 
-const doubtsOf = (column: Column<PanelField>, has: (field: PanelField) => boolean): PanelField[] =>
-  !has('quantity') &&
-  !column.measure?.unit &&
-  isUnexplained(column, isCount) &&
-  column.values.some((cell) => countIn(cell) !== 1)
-    ? ['quantity']
-    : [];
+function doubtsOf(column: Column<PanelField>, has: (field: PanelField) => boolean): PanelField[] {
+  const { name, measure, values } = column;
+  // Passing over a hem or a pocket would have the cloth cut too small.
+  if (/\b(hems?|pockets?|seams?|allowances?)\b/.test(name) && values.some(isFigure))
+    return has('cutSize') || (has('cutWidth') && has('cutLength')) ? [] : ['hem', 'allowance'];
+  const isCounts = !measure?.unit && name !== 'roll' && isUnexplained(column, isCount);
+  return isCounts && !has('quantity') && values.some((cell) => countIn(cell) !== 1) ? ['quantity'] : [];
+}
 
 function missing(has: (field: PanelField) => boolean): PanelField[] {
   if (has('size') || has('cutSize')) return [];

@@ -15,7 +15,7 @@ export type HemPlace = (typeof HEM_PLACES)[number];
 /** A row's figures. Each of its sizes may be given finished, cut or both ways. */
 export function sizesIn(cells: Cells<PanelField>) {
   const [size, cutSize] = [cells.pair('size', true), cells.pair('cutSize', true)];
-  const inCutSize = cutSize.length > 0 ? cells.statedMeasure('cutSize')?.unit : undefined;
+  const inCutSize = cutSize.length > 0 ? cells.statedMeasure('cutSize') : undefined;
   return {
     width: cells.length('width', size[0]),
     length: cells.length('length', size[1]),

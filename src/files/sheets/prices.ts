@@ -86,7 +86,7 @@ export function priceOf(
   const ofRoll = column && /\broll/i.test(column.text) ? PRICE_BASES.roll : undefined;
   const stated: Measure | undefined = per
     ? cells.measureIn(per)
-    : (column?.measure ?? ofRoll ?? cells.measureIn(cells.raw('unit')));
+    : (column?.measure ?? ofRoll ?? (column && cells.statedMeasure('price')));
   const basis: Measure | undefined = stated ?? (options.priceBasis && PRICE_BASES[options.priceBasis]);
   const priceUnit = basis?.unit ? (/m$/.test(basis.unit) ? 'm' : 'yd') : usual;
   if (isBlank(text) || /^(poa|on request)$/i.test(text))

@@ -34,7 +34,7 @@ export const ROLL_FIELDS = {
   },
   original: {
     title: 'Original length',
-    names: `original, orig, orig length, original qty, initial, initial length, starting length, start length, full length, length when new, start*, starting*, received*, purchased*, bought*, length, roll length, total length, total*, ${LENGTH_NAMES}`,
+    names: `original, orig, orig length, original qty, initial, initial length, starting length, start length, full length, length when new, roll*, per roll*, start*, starting*, received*, purchased*, bought*, length, roll length, total length, total*, ${LENGTH_NAMES}`,
     ...STOCK,
   },
   remaining: {
@@ -49,7 +49,12 @@ export const ROLL_FIELDS = {
     names: 'length used, qty used, amount used, consumed, issued, verbraucht, utilise',
     ...STOCK,
   },
-  quantity: { ...QUANTITY, title: 'Number of rolls', names: `${ROLL_COUNTS}, quantity, ${QUANTITY.names}` },
+  quantity: {
+    ...QUANTITY,
+    title: 'Number of rolls',
+    effect: 'As a number of rolls, each one gets the row’s whole length.',
+    names: `${ROLL_COUNTS}, quantity, ${QUANTITY.names}`,
+  },
   size: COMMON_FIELDS.size,
   unit: COMMON_FIELDS.unit,
   material: { title: 'Material', names: `${MATERIAL_NAMES}, fabric type, cloth type, type` },
@@ -99,16 +104,25 @@ function review(columns: Column<RollField>[]): void {
     if (field === 'weight' && measure && !measure.unit) column.field = null;
   }
 
-  const quantity = holding('quantity');
-  if (!quantity || quantity.measure || holding('remaining')) return;
-  if (!holding('original') && !holding('size') && !isCountOfRolls(quantity)) quantity.field = 'remaining';
-  else if (!isCountOfRolls(quantity) || quantity.name === 'count') {
+  const [quantity, remaining, original] = [holding('quantity'), holding('remaining'), holding('original')];
+  const isFew = ({ values }: Column<RollField>, most: number) =>
+    values.every((cell) => countIn(cell) <= most);
+  const inLengths = holding('unit')?.values.some((cell) => measureIn(cell)?.unit);
+  const ask = (column: Column<RollField>, ...doubt: RollField[]) =>
+    Object.assign(column, { field: null, doubt });
+  if (!quantity) {
+    // Beside a Length, `In stock: 3` may be three such rolls.
+    const isVague =
+      remaining && !remaining.measure && !inLengths && /stock|hand|avail|bestand/.test(remaining.name);
+    if (isVague && original && remaining.values.length > 0 && isFew(remaining, USUAL_MOST_ALIKE))
+      ask(remaining, 'remaining', 'quantity');
+  } else if (remaining ?? original?.name.includes('total')) {
+    // The length may be that of each roll, or of them all together.
+    if ((!original || original.name.includes('total')) && !isFew(quantity, 1)) ask(quantity, 'quantity');
+  } else if (!quantity.measure && (!isCountOfRolls(quantity) || quantity.name === 'count')) {
     // Beside a Length, a Quantity is either how many rolls there are or how much is left.
-    const inLengths = holding('unit')?.values.some((cell) => measureIn(cell)?.unit);
-    const most = inLengths ? 1 : USUAL_MOST_ALIKE;
-    if (quantity.values.every((cell) => countIn(cell) <= most)) return;
-    quantity.field = null;
-    quantity.doubt = ['remaining', 'quantity'];
+    if (!original && !holding('size')) quantity.field = 'remaining';
+    else if (!isFew(quantity, inLengths ? 1 : USUAL_MOST_ALIKE)) ask(quantity, 'remaining', 'quantity');
   }
 }
 

@@ -92,8 +92,7 @@ export async function readRows<Field extends string, Draft>(
     cells.row = row;
     cells.lacksUnit = false;
     try {
-      if (row.spills)
-        throw new RowFault('More cells than the header. Put quotes round a value with a comma in it');
+      if (row.fault) throw new RowFault(row.fault);
       const read = countIn(cells.raw('quantity')) === 0 ? 'with a quantity of 0' : draftsOf(cells);
       if (typeof read === 'string') (passedOver[read] ??= []).push(row);
       else if (!cells.lacksUnit) drafts.push(...read);

@@ -103,7 +103,10 @@ export async function sectionsOf<Field extends string>(
       let header = headerAt(lines, at, kind);
       const units = lines[at + 1]?.cells ?? [];
       if (isUnits(units, header, kind)) {
-        header = header.map((text, index) => (text && units[index] ? `${text} (${units[index]})` : text));
+        header = Array.from({ length: Math.max(header.length, units.length) }, (_, index) => {
+          const [text = '', unit] = [header[index], units[index]];
+          return unit && (text || measureIn(unit)) ? `${text} (${unit})` : text;
+        });
         at++;
       }
       // A printed list repeats its header on each page.

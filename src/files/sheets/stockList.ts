@@ -1,15 +1,5 @@
 import { toSailmakerOz } from '../../domain/cloth';
-import {
-  type DecimalMark,
-  type Length,
-  longer,
-  minus,
-  nm,
-  NM_PER,
-  NOTHING,
-  plus,
-  times,
-} from '../../domain/lengths';
+import { type DecimalMark, type Length, longer, NOTHING } from '../../domain/lengths';
 import type { Material, RollDraft, Settings, WeightUnit } from '../../domain/records';
 import { codeKey, nameSome, searchKey } from '../../domain/text';
 import { LIMITS, rollProblems } from '../../domain/validation';
@@ -19,6 +9,7 @@ import { isBlank, plainFigure } from './figures';
 import type { Grid } from './grid';
 import { type PriceBasis, priceOf } from './prices';
 import { type RollField, STOCK_LIST } from './rollFields';
+import { lengthsOf } from './rollLengths';
 import { type ListChoices, type ListReading, namer, readRows, shortened } from './rows';
 import { readTable } from './table';
 
@@ -83,63 +74,10 @@ function weightOf(cells: Cells<RollField>, material: Material): Pick<RollDraft, 
   // A plain ounce is the sailmaker's for sailcloth, and per square yard for canvas and mesh.
   const weightUnit = named ?? (material === 'Sunbrella' || material === 'Mesh' ? 'oz/yd²' : 'sm oz');
   if (!cell) return { weightOz: null, weightUnit };
+  const weight = cells.number('weight', figure);
   if (!named && (word ? !/^(oz|ounce)/.test(said) : /\b(kg|lbs?)\b/.test(said)))
     cells.fail('weight', 'Give the cloth’s weight in oz or g/m²');
-  return { weightOz: toSailmakerOz(cells.number('weight', figure), weightUnit), weightUnit };
-}
-
-const STOCK_FIELDS = ['original', 'remaining', 'used'] as const;
-
-/** Cloth on a roll, which a list may give as a length, an area or a share of the `whole` roll. */
-function clothIn(
-  cells: Cells<RollField>,
-  field: (typeof STOCK_FIELDS)[number],
-  width: Length | null,
-  whole: Length | null,
-  cell = cells.raw(field),
-) {
-  if (!cell || (field === 'used' && isBlank(cell))) return null;
-  const [figure, rest] = splitFigure(plainFigure(cell));
-  // `Length (yd)` speaks for a bare Remaining beside it too.
-  const beside = STOCK_FIELDS.map((other) => cells.column(other)?.measure).find(
-    (each) => each?.unit && !each.square,
-  );
-  const stated = cells.statedMeasure(field);
-  const isRollsUnit = field === 'original' && stated && !stated.unit && !cells.column(field)?.measure;
-  const measure = rest ? cells.measureIn(rest) : isRollsUnit ? beside : (stated ?? beside);
-  if (!measure || (measure.unit && !measure.square)) return cells.length(field, cell, measure?.unit);
-  const amount = cells.number(field, figure);
-  if (measure.unit) return width && nm((amount * NM_PER[measure.unit] ** 2) / width);
-  if (measure.of !== 'percent')
-    cells.fail(field, `Give this as a length, not ${measure.of === 'roll' ? 'in rolls' : 'a weight'}`);
-  return times(whole ?? cells.fail(field, 'A percentage needs the roll’s original length'), amount / 100);
-}
-
-function lengthsOf(cells: Cells<RollField>, stored: KnownRoll | undefined) {
-  const [widthHalf, lengthHalf] = cells.pair('size', false);
-  const width = cells.length('width', widthHalf) ?? stored?.width ?? null;
-  const original = clothIn(cells, 'original', width, null, lengthHalf);
-  const whole = original ?? stored?.originalLength ?? null;
-  const [remaining, used] = [clothIn(cells, 'remaining', width, whole), clothIn(cells, 'used', width, whole)];
-  if (width === null) return cells.fail('width', 'Enter a width');
-  const isCounted = cells.column('remaining') || cells.column('used') ? (remaining ?? used) !== null : true;
-  // A roll that a count finds empty still had a length when it was new.
-  const asNew =
-    remaining === null
-      ? whole
-      : remaining > 0 || used
-        ? plus(remaining, used ?? NOTHING)
-        : (whole ?? remaining);
-  const originalLength =
-    original ?? asNew ?? cells.fail(cells.column('remaining') ? 'remaining' : 'original', 'Enter a length');
-  if (remaining === null && used !== null && used > originalLength)
-    cells.fail('used', 'More than the roll’s length');
-  return {
-    width,
-    originalLength,
-    remainingLength: remaining ?? minus(originalLength, used ?? NOTHING),
-    isCounted,
-  };
+  return { weightOz: toSailmakerOz(weight, weightUnit), weightUnit };
 }
 
 export async function readStockList(
@@ -166,6 +104,8 @@ export async function readStockList(
     const label = shortened(name, LIMITS.label);
     const [stored] = options.known?.get(codeKey(label)) ?? [];
     const lengths = lengthsOf(cells, stored);
+    if (cells.raw('remaining') && !cells.raw('original') && !cells.lacksUnit && lengths.originalLength === 0)
+      return 'as empty';
     const { foreign, isBare, priceCents, priceUnit } = priceOf(cells, lengths, options);
     const draft: ListedRoll = {
       label,

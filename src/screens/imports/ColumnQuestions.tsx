@@ -27,7 +27,7 @@ const titleOf = <Field extends string>({ rules }: Layout<Field>, { field }: Colu
 
 /** `Name as Code, Width, Length. Not used: Drawn by.` */
 function summaryOf<Field extends string>(layout: Layout<Field>): string {
-  const used = layout.columns.filter(({ field }) => field);
+  const used = layout.columns.filter(({ field, isPart }) => field && !isPart);
   const unused = layout.columns.filter(({ field, doubt }) => !field && !doubt).map(({ text }) => text);
   const taken = used.map((column) => {
     const title = titleOf(layout, column);
@@ -94,7 +94,10 @@ export const Doubts = <Field extends string>({ layout, choices, onChange }: Colu
         <ChoiceChips<Field | ''>
           key={column.key}
           label={`What is “${column.text}”?`}
-          hint={samplesOf(column)}
+          hint={[
+            samplesOf(column),
+            ...column.doubt.flatMap((field) => layout.rules[field].effect ?? []),
+          ].join('\n')}
           options={[...column.doubt.map((value) => ({ value, label: layout.rules[value].title })), NOT_USED]}
           value={choices[column.key] ? (column.field ?? '') : null}
           onChange={(chosen) => onChange(taking(choices, column, chosen))}

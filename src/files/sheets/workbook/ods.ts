@@ -27,8 +27,6 @@ function cellText(attributes: Attributes, shown: string, scales: boolean): strin
     const [, before = '', after = ''] = AROUND_NUMBER.exec(shown.slice(0, 80)) ?? [];
     return scales && after.trim() ? shown : `${before}${figureOf(value)}${after}`.trim();
   }
-  if (!type && !shown && attributes['table:formula'] && !attributes['calcext:value-type'])
-    return UNCALCULATED;
   return shown || (attributes['office:string-value'] ?? '');
 }
 
@@ -42,7 +40,9 @@ export async function readOds(archive: Archive): Promise<Grid[] | null> {
   let [isSpreadsheet, scales] = [false, false];
 
   function endCell(covered: boolean) {
-    const text = covered ? '' : cellText(cell, shown.trim(), scales);
+    // A formula whose result is empty still has its paragraph.
+    const isUncalculated = cell['table:formula'] && !cell['office:value-type'] && !shown;
+    const text = covered ? '' : isUncalculated ? UNCALCULATED : cellText(cell, shown.trim(), scales);
     const end = column + countIn(cell['table:number-columns-repeated']);
     for (let at = column; text && at < Math.min(end, MOST_COLUMNS); at++) {
       cells[at] = text;

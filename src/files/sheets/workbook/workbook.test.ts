@@ -67,13 +67,21 @@ test('a stored number is never thousands, and says nothing of a typed one', asyn
   ]);
 });
 
-test('the first sheet in view with a list is read, unless another is chosen', async () => {
+test('the first sheet in view with this kind of list is read, unless another is chosen', async () => {
   const book = xlsx([
     { name: 'Old', state: 'hidden', rows: [HEADER, ['O', 1, 2]] },
     { name: 'Cover', rows: [['Bimini for Kittiwake']] },
+    {
+      name: 'Stock',
+      rows: [
+        ['Roll', 'Width mm', 'Length m', 'Left m'],
+        ['R', 900, 50, 20],
+      ],
+    },
     { name: 'Top', rows: [HEADER, ['T', 3, 4]] },
   ]);
   expect(await panelsIn(book)).toEqual(['T 3×4+13']);
+  expect((await stockList(book)).drafts).toMatchObject([{ label: 'R' }]);
   expect(await panelsIn(book, { sheet: 'Old' })).toEqual(['O 1×2+13']);
 });
 
@@ -118,6 +126,7 @@ test('an .ods sheet gives stored values, with repeats, merges and units, and wit
         odsNumber('currency', 1250.5, '1.250,50 €'),
       ],
       ['B', '<table:covered-table-cell/>', '50 m', odsNumber('percentage', 0.5, '50%')],
+      [odsCell('table:formula="of:="', '<text:p/>')],
       odsRow(['C', 1, '2 m'], 'table:visibility="filter"'),
       odsRow([odsCell('table:number-columns-repeated="16384"')], 'table:number-rows-repeated="1048000"'),
     ]),
@@ -133,6 +142,7 @@ test('an .ods sheet gives stored values, with repeats, merges and units, and wit
       },
       { label: 'B', width: 1375e6, remainingLength: 25_000e6 },
     ],
+    badRows: [],
     layout: { hiddenRows: 1 },
   });
 });
