@@ -1,6 +1,6 @@
 /**
- * Every setting that was chosen by tuning. A change here changes the layout that a seed gives, but never its
- * validity, so judge it with `npm run bench:planner`. docs/engineering/planner-search.md lists the sets used for tuning.
+ * The settings that were chosen by tuning. Those for rectangles are in rectangles/config.ts. A change here changes
+ * the layout that a seed gives, but never its validity, so judge it with `npm run bench:planner`.
  * Modules copy their settings into constants when they load, because a look-up is slow without a JIT.
  */
 
@@ -24,148 +24,12 @@ export const SCHEDULE = {
   nestingPeriodForRectangles: 4,
 };
 
-// Rectangles. A problem is "tight" if its boxes can fit with almost no waste, and "loose" if they cannot.
-
-/** The beam search. */
-export const BEAM = {
-  /** The most partial packings kept at each depth. More finds better packings, and pauses for longer. */
-  maxWidth: 4000,
-  /** The limit on beam width times depth. More lets big problems use wide beams, and takes more memory. */
-  maxNodes: 2 ** 18,
-  /** Extra moves shortlisted in case of duplicates, as a share of the width. More keeps the beam fuller. */
-  spareMoves: 0.25,
-  /** This many finished packings are measured to find the lowest. More takes longer. */
-  finalists: 8,
-  /** The most cells in the table of fillable widths. More predicts waste better, and starts more slowly. */
-  maxWidthCells: 2048,
-  /** The lower bound rounds widths to at most this many parts of the strip. More can end a search sooner. */
-  maxBoundParts: 6,
-  /** Loose problems with fewer boxes than this may leave a usable valley empty. More slows bigger ones. */
-  skipValleysBelow: 40,
-  /** The chance that a run on such a problem tries that. More tries more packings, each more slowly. */
-  skipValleysChance: 0.5,
-};
-
-/** What the beam prefers on a tight problem. A weight of 1 equals wasting the area of an average box. */
-export const TIGHT_WEIGHTS = {
-  /** The reward for a box's area. More places large boxes earlier. */
-  area: 0.05,
-  /** The reward for its width squared. More places wide boxes earlier. */
-  width: 0.016,
-  /** The reward for its height squared. More places tall boxes earlier. */
-  height: 0.03,
-  /** The reward for its learned price. More places boxes that have caused waste earlier. */
-  price: 0,
-  /** The largest share by which chance alters the reward for a box's size. More varies the runs. */
-  noise: 0.2,
-  /** The cost of one more segment in the skyline. More prefers a level skyline. */
-  roughness: 0.22,
-  /** The cost of a box's area above the lower wall of its valley. More prefers even rows. */
-  overshoot: 0,
-  /** The chance that a run fills the narrowest valley first. Otherwise it fills the lowest. */
-  narrowestFirst: 1,
-  /** The chance that a run tries each box at both sides of a valley. More is slower and more thorough. */
-  bothSides: 0.25,
-};
-
-/** The same weights for a loose problem, where it matters most which boxes share a row. */
-export const LOOSE_WEIGHTS = {
-  area: 0.07,
-  width: 0.005,
-  height: 0.006,
-  price: 1.35,
-  noise: 0.1,
-  roughness: 0.09,
-  overshoot: 0.03,
-  narrowestFirst: 0.2,
-  bothSides: 0.1,
-};
-
-/** With straight cuts, a box that stands above its neighbours raises the whole band. */
-export const STRAIGHT_CUT_WEIGHTS = { ...LOOSE_WEIGHTS, roughness: 0.055, overshoot: 0.1, narrowestFirst: 0 };
-
-/** How weights become the costs of one run of the beam. */
-export const BEAM_COSTS = {
-  /** Costs are whole numbers, and an average box's area is this many. More is finer, but can overflow. */
-  pointsPerBox: 4096,
-  /** Each run scales a weight by up to this factor either way. More varies the runs. */
-  weightSpread: 2,
-  /** The share of predicted waste that counts as a cost. More avoids widths that are hard to fill. */
-  likelyWasteShare: 0.9,
-  /** The cost of a valley's worse side, as a share of `roughness`. More uses that side less. */
-  otherSideShare: 0.25,
-  /** How far one packing moves a box's price. More learns faster, and less steadily. */
-  priceLearningRate: 0.03,
-  /** The share of its area that is added to the last box's price. More moves late boxes forward. */
-  latenessCharge: 0.07,
-};
-
-/** Four strategies take turns. A larger `share` gives one more of the work, and a wider beam is slower. */
-export const STRATEGIES = {
-  /** The beam starts at `firstWidth`, and is multiplied by `growth` on each turn. */
-  aimAtBound: { share: { loose: 0.02, tight: 0.27 }, firstWidth: 2, growth: 1.7 },
-  /** It aims at most 1/`gapParts` of the way to the bound. A failure multiplies the width by `growth`. */
-  aimLower: { share: { loose: 0.22, tight: 0.55 }, firstWidth: 2, growth: 1.3, gapParts: 10 },
-  repackEnd: {
-    share: { loose: 0.5, tight: 0.15 },
-    /** The beam starts this wide, and gains that width again every `turnsToWiden` turns. */
-    firstWidth: { loose: 10, tight: 20 },
-    turnsToWiden: 200,
-    /** It removes `minBoxes` and up to `extraBoxes` more. More changes more, but succeeds less often. */
-    minBoxes: 6,
-    extraBoxes: { loose: 33, tight: 50 },
-    /** The chance that an equal height is accepted. More wanders further, but gains less often. */
-    equalHeightChance: 0.35,
-    /** More moves wasteful bands more surely to the end, where they are packed again. */
-    wastePull: 2,
-  },
-  learnPrices: {
-    share: { loose: 0.8, tight: 0.002 },
-    /** With fewer boxes than this the loose share shrinks, since one wide beam sees most choices. */
-    fullShareBoxes: 80,
-    /** The beam gains 1 in width every this many turns. More keeps the turns short. */
-    turnsToWiden: 5,
-    /** The ceiling, as a multiple of the best height. More fails less often, but prunes less. */
-    headroom: 1.2,
-  },
-};
-
-/** How the packer judges tightness, from 0 to 1. Raising a `min` or the range calls fewer problems tight. */
-export const TIGHTNESS = {
-  /** The estimate before there is any evidence. More favours the tight settings at first. */
-  initial: 0.5,
-  /** A tight problem's boxes must cover this share of the strip up to the lower bound. */
-  minDensity: 0.98,
-  /** Evidence rises from 0 to 1 as the share placed without waste passes `minPlaced` by `placedRange`. */
-  minPlaced: 0.45,
-  placedRange: 0.3,
-};
-
-/** Annealing a slicing tree, which lays boxes round flaws. */
-export const ROUND_FLAWS = {
-  /** The first round tries this many changes per piece, and each round multiplies that by `roundGrowth`. */
-  triesPerPiece: 3,
-  roundGrowth: 1.25,
-  /** The packing that ignores flaws gets this share of the annealing's work. More gives better starts. */
-  packingShare: 1,
-  /** Temperatures, as shares of the length per piece. Higher ones accept more changes that add length. */
-  startTemperature: 0.1,
-  endTemperature: 0.005,
-  /** The cost of the boxes' mean distance from the start, beside the length. More closes holes sooner. */
-  earlinessWeight: 0.3,
-  /** The chances that a node is flipped where it is, or swapped. Otherwise it is moved. */
-  flipChance: 0.15,
-  swapChance: 0.35,
-};
-
-// Shapes.
-
 /** The tables of no-fit polygons. Finer tables nest more closely, but take more time and memory. */
 export const NO_FIT = {
-  /** Entries, of two bytes each, on the first grid. Fewer makes the first nesting appear sooner. */
-  firstEntries: 4e5,
-  /** Entries on the finest grid. */
-  maxEntries: 2.5e6,
+  /** Entries, of two bytes each, on the nesting grid. Fewer lets nesting start sooner. */
+  entries: 2.5e6,
+  /** Entries for laying one piece again, which must not keep the user waiting. */
+  layAgainEntries: 4e5,
   /** The smallest cell, in millimetres. */
   finestCell: 1 / 8,
   /** A cell under this many millimetres is resized to divide a millimetre. More keeps more exact fits. */
@@ -178,7 +42,7 @@ export const NO_FIT = {
   exactWithinCells: 8,
 };
 
-/** The first arrangement. */
+/** A fresh arrangement, for when nesting starts again. */
 export const CONSTRUCTION = {
   /** Pieces wider than this share of the cloth go in single file. Less puts more pieces there. */
   wideShare: 0.55,
@@ -273,22 +137,94 @@ export const MOVES = {
   partnerDraws: 4,
 };
 
-/** Splitting a big problem. Larger sections waste less at their ends, but take longer to nest. */
-export const SECTIONS = {
-  /** A problem is split beyond this size, provided that the sections stay long enough. */
-  preferredSize: { kinds: 48, pieces: 128 },
-  /** It is always split beyond this size. */
-  maxSize: { kinds: 128, pieces: 256 },
-  /** A section is long enough at this multiple of its mean piece's length. More makes fewer sections. */
-  minLengthInPieces: 5,
-  /** Pieces are dealt out this many at a time. More keeps neighbours, which share edges, together. */
-  piecesPerDeal: 4,
-  /** The work per piece on the first grid of an unsplit problem. More delays the fine grid. */
-  coarseWork: 30_000,
-  /** The work per piece in the first pass over the sections. More delays the later sections. */
-  firstPassWork: 4000,
-  /** Each pass does this many times the work of the last. More rebuilds the tables less often. */
-  passGrowth: 3,
-  /** Steps of packing a section's bounding boxes in the first pass. More favours rectangles. */
-  boxSteps: 20,
+/** How filling and nesting take turns. */
+export const TURNS = {
+  /** Nesting moves at most this many of the last pieces, of this many kinds. More settles more slowly. */
+  endPieces: 100,
+  endKinds: 48,
+  /** The work of nesting for each unit of filling, when it moves few of the pieces and when it moves all. */
+  leastRatio: 0.4,
+  mostRatio: 40,
+  /** The ratio follows this power of the share of the pieces that nesting moves. More favours filling. */
+  ratioPower: 4,
+  /** Nesting an end waits until it has earned this much work. Less spends more of the time on tables. */
+  leastWork: 1.5e6,
+};
+
+/** The rows that filling works on. Sizes are those of a typical piece. */
+export const RASTER = {
+  /** Rows to its mean width, up to `maxRows` across the cloth. More fits pieces more closely, and more slowly. */
+  rowsPerPiece: 100,
+  maxRows: 2048,
+  /** Cells to its length. More rounds less, but makes sums too large to be fast. */
+  cellsPerPiece: 1024,
+  /** Each piece counts towards the typical one by this power of its area. More follows the large pieces. */
+  areaPower: 0.5,
+  /** A bulge counts as a corner beyond this share of its piece's length. More is faster, and less exact. */
+  cornerTolerance: 0.01,
+};
+
+/** Filling the strip from its free end. Lengths are multiples of a typical piece's. */
+export const FILL = {
+  /** The beam is multiplied by this on each turn, up to `maxWidth`. More wastes less on the early turns. */
+  growth: 2.5,
+  maxWidth: 256,
+  /** Places tried on each draft. More finds better fits, but delays the first layout. */
+  tries: 100,
+  /** Each profile is tried against at least this many valley sides. More leaves tries for fewer kinds. */
+  minSpots: 2,
+  /** Extra moves that are measured exactly, as a share of the beam's width. More corrects more estimates. */
+  spareMoves: 0.5,
+  /** Bands to a typical piece's mean width. More sees narrower valleys, and takes longer. */
+  bandsPerPiece: 6.5,
+  /** Cloth is likely to be lost where the front is further on this many bands away on both sides. */
+  nearBands: 2,
+  farBands: 5,
+  /** The sixteenths of such cloth that count as lost. More avoids narrow valleys. */
+  nearLoss: 8,
+  farLoss: 5,
+  /** The sixteenths of a band that count as lost beside a step in the front. More keeps the front level. */
+  roughness: 7,
+  /** A valley's sides are where the front has risen by this length. More passes over small steps. */
+  wallDepth: 0.24,
+  /** How hard a settling piece leans to its side. More prefers touching the side to going deeper. */
+  lean: 0.06,
+  /** The extra cost of cloth for each length that it lies ahead of the front. More fills valleys sooner. */
+  lowness: 0.3,
+  /** That cost stops growing for pieces longer than this. More puts long pieces off. */
+  tallLengths: 2.3,
+  /** The reward for a piece's area is 1, plus this, plus `wasteReward` times the waste so far. More favours large pieces. */
+  baseReward: 0.03,
+  wasteReward: 1.8,
+  /** The waste that is assumed at the start, for each unit of a piece's area. */
+  firstWaste: 0.136,
+  /** The reward grows by this for each length that a piece is late. More keeps the mix even, but fits worse. */
+  urgency: 0.025,
+  /** At 0 every kind is spread over the strip, and at 1 the kinds are due strictly in order of size. */
+  sizeOrder: 0.36,
+  /** The share of the cloth past the likely end that is charged. More levels the end. */
+  overshoot: 0.22,
+  /** A piece of over `longLengths` must start `longLead` times its own length before the end. */
+  longLengths: 3,
+  longLead: 1.5,
+};
+
+/** Lattices of one repeated piece. */
+export const LATTICE = {
+  /** A kind needs this many pieces, and enough to cross the cloth this many times. Less tries more kinds. */
+  minPieces: 6,
+  minCourses: 1.2,
+  /** The work of a kind's first search is `minWork` and this for each piece, up to `maxWork`. */
+  workPerPiece: 400,
+  minWork: 20_000,
+  maxWork: 200_000,
+  /** This share of the work draws patterns, and the rest improves the `finalists`. */
+  drawShare: 0.4,
+  finalists: 6,
+  /** Courses that are slid together to find the period. More suits steep lattices, and takes longer. */
+  settlingCourses: 4,
+  /** Entries in a kind's no-fit tables. More places lanes more finely. */
+  tableEntries: 2e4,
+  /** A piece that sticks out by this many lengths narrows the lattice beside it. */
+  wallLengths: 3,
 };

@@ -55,7 +55,7 @@ it('nests shapes so that a flaw lies in the waste between them', () => {
   expect(searched(problem, 300).best.length).toBeCloseTo(1200 + (2000 * 550) / 900, -1);
 });
 
-it('keeps sections off the flaws as they shrink', () => {
+it('keeps a big problem off the flaws', () => {
   const pieces = Array.from({ length: 130 }, (_, k) =>
     copies(1, triangle(600 + k, 200 + (k % 7) * 20)),
   ).flat();

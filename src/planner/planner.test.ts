@@ -172,7 +172,7 @@ describe('startSearch', () => {
     expect(planned({ width: 900, pieces: copies(6, wavy) }).length).toBeLessThan(2200);
   });
 
-  it('nests a big problem in sections', () => {
+  it('nests a big problem', () => {
     const pieces = Array.from({ length: 300 }, (_, k) =>
       copies(1, triangle(900 + k, 200 + (k % 7) * 20)),
     ).flat();

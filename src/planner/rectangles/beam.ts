@@ -1,8 +1,9 @@
-import { BEAM, SCHEDULE } from '../config';
+import { SCHEDULE } from '../config';
 import type { Coroutine } from '../work';
 import type { BeamSetup, Node } from './beamSetup';
 import { Brancher } from './brancher';
 import { indexBoxes, type BoxIndex } from './boxIndex';
+import { BEAM } from './config';
 import { Shortlist } from './shortlist';
 import { packingOf, type PlacedBox, type Packing } from './strip';
 

@@ -1,4 +1,4 @@
-import { BEAM } from '../config';
+import { BEAM } from './config';
 import { leastHeightOf, type Box, type Strip } from './strip';
 
 /**

@@ -1,7 +1,7 @@
-import { BEAM, LOOSE_WEIGHTS, STRAIGHT_CUT_WEIGHTS, STRATEGIES, TIGHT_WEIGHTS, TIGHTNESS } from '../config';
 import type { Coroutine } from '../work';
 import { packByBeam } from './beam';
 import { lowerBoundOf } from './bound';
+import { BEAM, LOOSE_WEIGHTS, STRAIGHT_CUT_WEIGHTS, STRATEGIES, TIGHT_WEIGHTS, TIGHTNESS } from './config';
 import { freeCuts } from './freeCuts';
 import { guillotineCuts } from './guillotineCuts';
 import { updatePrices } from './prices';

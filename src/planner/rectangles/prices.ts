@@ -1,5 +1,5 @@
-import { BEAM_COSTS } from '../config';
 import type { Coroutine } from '../work';
+import { BEAM_COSTS } from './config';
 import { sortingWork, topOf, type Packing } from './strip';
 
 const { priceLearningRate, latenessCharge } = BEAM_COSTS;

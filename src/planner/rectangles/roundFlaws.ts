@@ -1,10 +1,11 @@
 import { boundsOf, TOLERANCE_MM, type Bounds, type Placement } from '../../geometry';
 import { boxesOf } from '../bands';
-import { ROUND_FLAWS, SCHEDULE } from '../config';
+import { SCHEDULE } from '../config';
 import { fittingRotations, usableWidth } from '../fit';
 import { flawsWithin } from '../flaws';
 import type { Layout, Problem, Search } from '../types';
 import { runOneStep, type Coroutine } from '../work';
+import { ROUND_FLAWS } from './config';
 import { leafOf, nodeAt, slicingOf, splitOf, withNode, type Leaf, type Slicing } from './slicing';
 
 const { triesPerPiece, roundGrowth, packingShare, startTemperature, endTemperature } = ROUND_FLAWS;

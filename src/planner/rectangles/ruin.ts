@@ -1,5 +1,5 @@
-import { STRATEGIES } from '../config';
 import type { Coroutine } from '../work';
+import { STRATEGIES } from './config';
 import {
   movedTo,
   groupsBetweenCuts,

@@ -1,5 +1,5 @@
-import { BEAM_COSTS, type TIGHT_WEIGHTS } from '../config';
 import type { BeamSetup } from './beamSetup';
+import { BEAM_COSTS, type TIGHT_WEIGHTS } from './config';
 import type { Box } from './strip';
 
 const { pointsPerBox, weightSpread, likelyWasteShare, otherSideShare } = BEAM_COSTS;

@@ -1,4 +1,4 @@
-import { BEAM } from '../config';
+import { BEAM } from './config';
 import type { Strip } from './strip';
 
 /** Divides the strip's width into cells, so that a width can index a table however fine the units are. */

@@ -8,28 +8,48 @@ const OFF_BOARD = 1 << 29;
 /** A length in cells that no arrangement reaches. */
 export const ENDLESS = 1 << 28;
 
+/**
+ * Where one piece lies on one axis. Spans are linked into lists, because an interpreter reads a field and
+ * follows a link far faster than it indexes an array.
+ */
+export class Span {
+  pose = 0;
+  /** The piece's anchor, and the extent of its box. */
+  at = OFF_BOARD;
+  low = OFF_BOARD;
+  high = OFF_BOARD;
+  /** The same piece on the other axis. */
+  cross: Span = this;
+  /** The next piece that is near the one being moved. */
+  nextNear: Span | null = null;
+
+  // The rest describes the stretch of a line on which the moving piece may overlap this one.
+  from = 0;
+  to = 0;
+  weight = 0;
+  /** Adding a place on the line to these gives the table entries for escaping to either side of the line. */
+  ahead = 0;
+  behind = 0;
+  /** How far the line passes from the anchor. */
+  offset = 0;
+  nextMet: Span | null = null;
+
+  constructor(
+    readonly piece: number,
+    readonly next: Span | null,
+  ) {}
+}
+
 export interface Axis extends Omit<GridAxis, 'exact'> {
-  /** Each piece's anchor and the extent of its box. */
-  at: Int32Array;
-  low: Int32Array;
-  high: Int32Array;
+  spans: Span[];
   /** The size of the strip. */
   limit: number;
 }
 
 function axisOn({ cells, origins, cell, poseLow, poseHigh }: GridAxis, count: number, limit: number): Axis {
-  const offBoard = () => new Int32Array(count).fill(OFF_BOARD);
-  return {
-    cells,
-    origins,
-    cell,
-    poseLow,
-    poseHigh,
-    limit,
-    at: offBoard(),
-    low: offBoard(),
-    high: offBoard(),
-  };
+  const spans: Span[] = [];
+  for (let piece = count - 1; piece >= 0; piece--) spans.push(new Span(piece, spans.at(-1) ?? null));
+  return { cells, origins, cell, poseLow, poseHigh, limit, spans: spans.reverse() };
 }
 
 /** The nearest anchor at which a pose lies within the strip. */
@@ -46,7 +66,6 @@ export class Board {
   readonly movable: number;
   readonly along: Axis;
   readonly across: Axis;
-  readonly pose: Int32Array;
   /** For each piece, those that it overlaps. */
   readonly overlapping: number[][];
   /** For each pair that overlaps, its penetration depth: the shortest move along or across that parts it. */
@@ -60,7 +79,10 @@ export class Board {
     const count = (this.count = this.movable + grid.fixed.length);
     this.along = axisOn(grid.along, count, 0);
     this.across = axisOn(grid.across, count, grid.width);
-    this.pose = new Int32Array(count);
+    this.along.spans.forEach((span, piece) => {
+      span.cross = this.across.spans[piece]!;
+      span.cross.cross = span;
+    });
     this.overlapping = Array.from({ length: count }, () => []);
     this.depths = new Int32Array(count * count);
     this.putWork = 4 + count / 20;
@@ -69,19 +91,22 @@ export class Board {
 
   /** Hides a piece while other places are tried for it. Its overlaps stay on record. */
   hide(piece: number): void {
-    this.along.low[piece] = this.across.low[piece] = OFF_BOARD;
+    const span = this.along.spans[piece]!;
+    span.low = span.cross.low = OFF_BOARD;
   }
 
   /** Shows a hidden piece, without recording its overlaps. */
   show(piece: number, pose: number, x: number, y: number): void {
     const { along, across } = this;
-    this.pose[piece] = pose;
-    along.at[piece] = x;
-    across.at[piece] = y;
-    along.low[piece] = x + along.poseLow[pose]!;
-    along.high[piece] = x + along.poseHigh[pose]!;
-    across.low[piece] = y + across.poseLow[pose]!;
-    across.high[piece] = y + across.poseHigh[pose]!;
+    const span = along.spans[piece]!;
+    const { cross } = span;
+    span.pose = cross.pose = pose;
+    span.at = x;
+    cross.at = y;
+    span.low = x + along.poseLow[pose]!;
+    span.high = x + along.poseHigh[pose]!;
+    cross.low = y + across.poseLow[pose]!;
+    cross.high = y + across.poseHigh[pose]!;
   }
 
   lift(piece: number): void {
@@ -98,22 +123,22 @@ export class Board {
   /** Lays a lifted piece and records its overlaps. */
   put(piece: number, pose: number, x: number, y: number): void {
     const { along, across, count, depths, overlapping } = this;
-    const { low: lefts, high: rights, poseLow } = along;
-    const { low: bottoms, high: tops } = across;
+    const { poseLow } = along;
     const left = x + poseLow[pose]!;
     const right = x + along.poseHigh[pose]!;
     const bottom = y + across.poseLow[pose]!;
     const top = y + across.poseHigh[pose]!;
     const poses = poseLow.length;
     const bias = BIAS;
-    for (let other = 0; other < count; other++) {
-      if (lefts[other]! >= right || rights[other]! <= left) continue;
-      if (bottoms[other]! >= top || tops[other]! <= bottom) continue;
-      const theirs = this.pose[other]!;
+    for (let span: Span | null = along.spans[0]!; span !== null; span = span.next) {
+      if (span.low >= right || span.high <= left) continue;
+      const { cross } = span;
+      if (cross.low >= top || cross.high <= bottom) continue;
+      const theirs = span.pose;
       const ahead = theirs * poses + pose;
       const behind = pose * poses + theirs;
-      const dx = x - along.at[other]!;
-      const dy = y - across.at[other]!;
+      const dx = x - span.at;
+      const dy = y - cross.at;
       const up = across.cells[across.origins[ahead]! + dx]! - dy;
       if (up <= bias) continue;
       const down = across.cells[across.origins[behind]! - dx]! + dy;
@@ -122,6 +147,7 @@ export class Board {
       const back = along.cells[along.origins[behind]! - dy]! + dx;
       const depth = Math.min(up, down, onward, back) - bias;
       if (depth <= 0) continue;
+      const other = span.piece;
       depths[piece * count + other] = depths[other * count + piece] = depth;
       overlapping[piece]!.push(other);
       overlapping[other]!.push(piece);
@@ -141,8 +167,14 @@ export class Board {
   }
 
   snapshot(): Arrangement {
-    const { pose, along, across } = this;
-    return { pose: pose.slice(), x: along.at.slice(), y: across.at.slice(), length: along.limit };
+    const { count, along } = this;
+    const [pose, x, y] = [new Int32Array(count), new Int32Array(count), new Int32Array(count)];
+    for (let span: Span | null = along.spans[0]!, piece = 0; span !== null; span = span.next, piece++) {
+      pose[piece] = span.pose;
+      x[piece] = span.at;
+      y[piece] = span.cross.at;
+    }
+    return { pose, x, y, length: along.limit };
   }
 
   /**
@@ -163,6 +195,6 @@ export class Board {
 
   /** Ends the strip where the pieces end. */
   trim(): void {
-    this.along.limit = Math.max(...this.along.high.subarray(0, this.movable));
+    this.along.limit = Math.max(...this.along.spans.slice(0, this.movable).map((span) => span.high));
   }
 }

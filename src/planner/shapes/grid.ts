@@ -85,7 +85,7 @@ function discArch(radius: number): Arch {
 }
 
 /** The quarter turns, 0 or 90, that a kind takes with or without a further half turn. */
-const quartersOf = (kind: Kind) =>
+export const quartersOf = (kind: Kind) =>
   ([0, 90] as const).filter((q) => kind.rotations.some((r) => r % 180 === q));
 
 /**
@@ -93,7 +93,7 @@ const quartersOf = (kind: Kind) =>
  * room exactly only if the cell divides their `widths` too, so it is based on the millimetre or the inch,
  * whichever divides more of them.
  */
-function cellAcross(wanted: number, room: number, widths: number[]): number {
+export function cellAcross(wanted: number, room: number, widths: number[]): number {
   const basedOn = (unit: number) => unit * 2 ** Math.ceil(Math.log2(wanted / unit));
   const dividingRoom = (cell: number) => room / Math.ceil((room - TOLERANCE_MM) / cell);
   const widthsDividedBy = (cell: number) =>

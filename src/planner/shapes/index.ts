@@ -6,8 +6,7 @@ import { searchRectangles } from '../rectangles';
 import type { Layout, Problem, Search } from '../types';
 import { runOneStep, type Coroutine } from '../work';
 import { kindsOf, leastLength } from './kinds';
-import { TableSpace } from './noFit';
-import { nestInSections } from './sections';
+import { takeTurns } from './turns';
 
 const { boxesPeriodWhenLeading, boxesPeriodWhenTrailing, nestingPeriodForRectangles } = SCHEDULE;
 
@@ -56,14 +55,13 @@ class ShapeSearch implements Search {
     this.least = leastLength(problem, kinds, (kind) => kind.area);
     this.leastByBoxes = leastLength(problem, kinds, ({ bounds: b }) => (b.maxX - b.minX) * (b.maxY - b.minY));
     yield kinds.length;
-    yield* nestInSections({
+    yield* takeTurns(
       problem,
       kinds,
-      spaces: [new TableSpace(), new TableSpace()],
-      random: seededRandom(seed),
-      bestByBoxes: () => this.boxSearch.best,
-      offer: (layout) => (this.nested = layout),
-    });
+      seededRandom(seed),
+      () => this.boxSearch.best,
+      (layout) => (this.nested = layout),
+    );
   }
 }
 

@@ -31,7 +31,7 @@ function* placesAmong(problem: Problem, outlines: Outline[], start: number): Gen
   const fixed = [wall, ...outlines.filter((outline) => boundsOf(outline).maxX + gap > start)];
   const kinds = runToEnd(kindsOf(problem));
   const grid = runToEnd(
-    gridOf(problem, kinds, fixed, NO_FIT.firstEntries, [new TableSpace(), new TableSpace()]),
+    gridOf(problem, kinds, fixed, NO_FIT.layAgainEntries, [new TableSpace(), new TableSpace()]),
   );
   const board = new Board(grid);
   const line = new LineSearch(board, new Penalties(board));

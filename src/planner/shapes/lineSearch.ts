@@ -1,27 +1,14 @@
 import { MOVES } from '../config';
-import type { Axis, Board } from './board';
+import type { Axis, Board, Span } from './board';
 import { BIAS } from './noFit';
 import type { Penalties } from './penalties';
-
-/** The stretch of a line on which the moving piece may overlap one other. */
-class Interval {
-  from = 0;
-  to = 0;
-  weight = Infinity;
-  /** Adding a place on the line to these gives the table entries for escaping to either side of the line. */
-  ahead = 0;
-  behind = 0;
-  /** How far the line passes from the other piece's anchor. */
-  offset = 0;
-
-  /** Intervals form a linked list, because an interpreter follows a link faster than it indexes an array. */
-  constructor(readonly previous: Interval | undefined) {}
-}
 
 /** A direction to slide in, with the places and the other pieces that a search considers. */
 export class Track {
   first = 0;
   last = 0;
+  /** The first of the other pieces, on the cross axis. */
+  others: Span | null = null;
   /** For each pose, how far a near search looks. */
   readonly reach: Int32Array;
 
@@ -46,13 +33,11 @@ export class LineSearch {
   cost = 0;
   /** A running count of work, which the caller resets. */
   work = 0;
-  private readonly allPieces: number[];
-  private readonly near: number[];
-  private others: number[];
+  /** Whether slides consider all the pieces, or only the near ones. */
+  private everywhere = false;
   private otherCount = 0;
-  private readonly intervals: Interval[] = [];
-  private intervalCount = 0;
-  private readonly stops: number[];
+  /** The first of the pieces that the last slide met. */
+  private met: Span | null = null;
 
   constructor(
     private readonly board: Board,
@@ -60,10 +45,6 @@ export class LineSearch {
   ) {
     this.along = new Track(board.along, board.across, MOVES.nearAlong);
     this.across = new Track(board.across, board.along, MOVES.nearAcross);
-    this.others = this.allPieces = [...board.pose.keys()];
-    this.near = [...this.allPieces];
-    for (let k = 0; k < board.count; k++) this.intervals.push(new Interval(this.intervals[k - 1]));
-    this.stops = [0, 0, ...this.allPieces, ...this.allPieces];
   }
 
   /** Lets the next slides of a pose run the whole length of a track. */
@@ -71,15 +52,16 @@ export class LineSearch {
     const { axis } = track;
     track.first = 0 - axis.poseLow[pose]!;
     track.last = axis.limit - axis.poseHigh[pose]!;
-    this.others = this.allPieces;
-    this.otherCount = this.allPieces.length;
+    track.others = track.cross.spans[0]!;
+    this.everywhere = true;
+    this.otherCount = this.board.count;
   }
 
   /** Keeps the next slides of a pose near to (x, y), where few pieces matter. */
   lookNear(pose: number, x: number, y: number): void {
-    const { near, along, across } = this;
-    const { low: lefts, high: rights, poseLow: toLeft, poseHigh: toRight, limit: length } = along.axis;
-    const { low: bottoms, high: tops, poseLow: toBottom, poseHigh: toTop, limit: width } = across.axis;
+    const { along, across } = this;
+    const { spans, poseLow: toLeft, poseHigh: toRight, limit: length } = along.axis;
+    const { poseLow: toBottom, poseHigh: toTop, limit: width } = across.axis;
     let left = x - along.reach[pose]! + toLeft[pose]!;
     let right = x + along.reach[pose]! + toRight[pose]!;
     let bottom = y - across.reach[pose]! + toBottom[pose]!;
@@ -93,16 +75,24 @@ export class LineSearch {
     across.first = bottom - toBottom[pose]!;
     across.last = top - toTop[pose]!;
 
-    const count = near.length;
     let found = 0;
-    for (let other = 0; other < count; other++) {
-      if (lefts[other]! < right && rights[other]! > left && bottoms[other]! < top && tops[other]! > bottom) {
-        near[found++] = other;
-      }
+    let nearAlong: Span | null = null;
+    let nearAcross: Span | null = null;
+    for (let span: Span | null = spans[0]!; span !== null; span = span.next) {
+      if (span.low >= right || span.high <= left) continue;
+      const { cross } = span;
+      if (cross.low >= top || cross.high <= bottom) continue;
+      span.nextNear = nearAlong;
+      cross.nextNear = nearAcross;
+      nearAlong = span;
+      nearAcross = cross;
+      found++;
     }
-    this.others = near;
+    along.others = nearAcross;
+    across.others = nearAlong;
+    this.everywhere = false;
     this.otherCount = found;
-    this.work += 1 + count / 20;
+    this.work += 1 + spans.length / 20;
   }
 
   /**
@@ -110,71 +100,81 @@ export class LineSearch {
    * least, or `start` if none costs less than `bound`.
    */
   slide(piece: number, pose: number, track: Track, line: number, start: number, bound: number): number {
-    const { intervals, stops, others, otherCount } = this;
+    const { everywhere } = this;
     const { axis, cross, first, last } = track;
-    const { at, cells, origins } = axis;
-    const { at: crossAt, cells: crossCells, origins: crossOrigins, low, high, poseLow } = cross;
-    const { pose: poseOf, count } = this.board;
+    const { cells, origins } = axis;
+    const { cells: crossCells, origins: crossOrigins, poseLow } = cross;
     const penalties = this.penalties.ofPair;
     const bias = BIAS;
     const poses = poseLow.length;
+    const ownPairs = piece * this.board.count;
+    const ownTables = pose * poses;
     const bottom = line + poseLow[pose]!;
     const top = line + cross.poseHigh[pose]!;
 
-    stops[0] = first;
-    stops[1] = last;
-    let stopCount = first < last ? 2 : 1;
-    let intervalCount = 0;
-    let lastInterval: Interval | undefined;
-    for (let n = 0; n < otherCount; n++) {
-      const other = others[n]!;
-      if (low[other]! >= top || high[other]! <= bottom) continue;
-      const theirs = poseOf[other]!;
+    let metCount = 0;
+    let met: Span | null = null;
+    for (let other = track.others; other !== null; other = everywhere ? other.next : other.nextNear) {
+      if (other.low >= top || other.high <= bottom) continue;
+      const theirs = other.pose;
       const ahead = theirs * poses + pose;
-      const offset = line - crossAt[other]!;
-      const anchor = at[other]!;
+      const offset = line - other.at;
+      const anchor = other.cross.at;
       const to = anchor + cells[origins[ahead]! + offset]! - bias;
       if (to <= first) continue;
-      const behind = pose * poses + theirs;
+      const behind = ownTables + theirs;
       const from = anchor - cells[origins[behind]! - offset]! + bias;
       if (from >= last || from >= to) continue;
-      if (from > first) stops[stopCount++] = from;
-      if (to < last) stops[stopCount++] = to;
-      const interval = (lastInterval = intervals[intervalCount++]!);
-      interval.from = from;
-      interval.to = to;
-      interval.weight = penalties[piece * count + other]!;
-      interval.ahead = crossOrigins[ahead]! - anchor;
-      interval.behind = crossOrigins[behind]! + anchor;
-      interval.offset = offset;
+      other.from = from;
+      other.to = to;
+      other.weight = penalties[ownPairs + other.piece]!;
+      other.ahead = crossOrigins[ahead]! - anchor;
+      other.behind = crossOrigins[behind]! + anchor;
+      other.offset = offset;
+      other.nextMet = met;
+      met = other;
+      metCount++;
     }
-    this.intervalCount = intervalCount;
+    this.met = met;
 
+    // The places tried are the two ends of the track, and then the two ends of each stretch.
     let best = start;
-    for (let s = 0; s < stopCount && bound > 0; s++) {
-      const place = stops[s]!;
-      let cost = 0;
-      let interval = lastInterval;
-      for (; interval !== undefined; interval = interval.previous) {
-        if (place <= interval.from || place >= interval.to) continue;
-        const offset = interval.offset;
-        const up = crossCells[interval.ahead + place]! - offset;
-        const down = crossCells[interval.behind - place]! + offset;
-        let depth = (up < down ? up : down) - bias;
-        if (depth <= 0) continue;
-        const back = place - interval.from;
-        if (back < depth) depth = back;
-        const onward = interval.to - place;
-        if (onward < depth) depth = onward;
-        cost += depth * interval.weight;
-        if (cost >= bound) break;
+    let stops = 0;
+    for (let place = first, end = last, next = met, atEnd = false; bound > 0; atEnd = !atEnd) {
+      if (place >= first && place <= last) {
+        stops++;
+        let cost = 0;
+        let other = met;
+        for (; other !== null; other = other.nextMet) {
+          const back = place - other.from;
+          if (back <= 0) continue;
+          const onward = other.to - place;
+          if (onward <= 0) continue;
+          const offset = other.offset;
+          const up = crossCells[other.ahead + place]! - offset;
+          const down = crossCells[other.behind - place]! + offset;
+          let depth = (up < down ? up : down) - bias;
+          if (depth <= 0) continue;
+          if (back < depth) depth = back;
+          if (onward < depth) depth = onward;
+          cost += depth * other.weight;
+          if (cost >= bound) break;
+        }
+        if (other === null) {
+          bound = cost;
+          best = place;
+        }
       }
-      if (interval !== undefined) continue;
-      bound = cost;
-      best = place;
+      if (!atEnd) place = end;
+      else if (next === null) break;
+      else {
+        place = next.from;
+        end = next.to;
+        next = next.nextMet;
+      }
     }
     this.cost = bound;
-    this.work += (60 + 2 * otherCount + 14 * intervalCount + stopCount * (14 + intervalCount)) / 50;
+    this.work += (60 + 2 * this.otherCount + 14 * metCount + stops * (14 + metCount)) / 50;
     return best;
   }
 
@@ -182,11 +182,11 @@ export class LineSearch {
   firstClear(piece: number, pose: number, y: number, from: number): number {
     this.lookEverywhere(pose, this.along);
     this.slide(piece, pose, this.along, y, 0, 0);
-    this.work += this.intervalCount;
+    const met: Span[] = [];
+    for (let other = this.met; other !== null; other = other.nextMet) met.push(other);
+    this.work += met.length;
     let x = Math.max(from, this.along.first);
-    for (const interval of this.intervals.slice(0, this.intervalCount).sort((a, b) => a.from - b.from)) {
-      if (interval.from < x && interval.to > x) x = interval.to;
-    }
+    for (const other of met.sort((a, b) => a.from - b.from)) if (other.from < x && other.to > x) x = other.to;
     return x;
   }
 }

@@ -1,7 +1,7 @@
 import { MOVES } from '../config';
 import { type Board, clamp } from './board';
 import type { LineSearch } from './lineSearch';
-import type { Penalties } from './penalties';
+import { MAX_COST, type Penalties } from './penalties';
 
 const { maxSlides, firstSlideCutoff, laterSlideCutoff, turnChance, farLines, farAlongShare, farThreshold } =
   MOVES;
@@ -13,7 +13,7 @@ export class Mover {
   private pose = 0;
   private x = 0;
   private y = 0;
-  private cost = Infinity;
+  private cost = MAX_COST;
   private readonly usualFarCost: Float64Array;
   private readonly partners: number[][] = [];
 
@@ -32,10 +32,10 @@ export class Mover {
     line.work = 2 + board.putWork;
     const before = this.penalties.costOf(piece, -1);
     board.lift(piece);
-    this.pose = board.pose[piece]!;
-    this.x = board.along.at[piece]!;
-    this.y = board.across.at[piece]!;
-    this.cost = Infinity;
+    this.pose = board.along.spans[piece]!.pose;
+    this.x = board.along.spans[piece]!.at;
+    this.y = board.across.spans[piece]!.at;
+    this.cost = MAX_COST;
     this.descend(piece, this.pose, this.x, this.y, before, random() < 0.5, false);
     if (this.cost > 0 && random() < turnChance) this.turn(piece);
     const usual = this.usualFarCost[piece]!;
@@ -94,7 +94,7 @@ export class Mover {
       pose,
       clamp(board.along, pose, x),
       clamp(board.across, pose, y),
-      Infinity,
+      MAX_COST,
       along,
       false,
     );
@@ -112,7 +112,7 @@ export class Mover {
   private lookFar(piece: number): void {
     const { board, line, random, usualFarCost } = this;
     const poses = board.grid.choices[piece]!;
-    let least = Infinity;
+    let least = MAX_COST;
     let bestPose = 0;
     let x = 0;
     let y = 0;
@@ -132,7 +132,7 @@ export class Mover {
       y = along ? at : place;
       wasAlong = along;
     }
-    if (least === Infinity) return;
+    if (least === MAX_COST) return;
     const difference = this.descend(piece, bestPose, x, y, least, !wasAlong, true) - usualFarCost[piece]!;
     usualFarCost[piece]! += difference * (difference < 0 ? farCostFall : farCostRise);
   }
@@ -159,11 +159,11 @@ export class Mover {
     // The larger piece is tried first, because it is more likely to fail.
     const a = grid.areas[partner]! > grid.areas[piece]! ? partner : piece;
     const b = a === partner ? piece : partner;
-    const poseA = board.pose[a]!;
-    const xA = along.at[a]!;
-    const yA = across.at[a]!;
-    const xB = along.at[b]!;
-    const yB = across.at[b]!;
+    const poseA = board.along.spans[a]!.pose;
+    const xA = along.spans[a]!.at;
+    const yA = across.spans[a]!.at;
+    const xB = along.spans[b]!.at;
+    const yB = across.spans[b]!.at;
     const before = penalties.costOf(a, -1) + penalties.costOf(b, a);
     board.hide(a);
     board.hide(b);
@@ -181,7 +181,7 @@ export class Mover {
       }
     }
     board.show(a, poseA, xA, yA);
-    board.show(b, board.pose[b]!, xB, yB);
+    board.show(b, board.along.spans[b]!.pose, xB, yB);
     return false;
   }
 

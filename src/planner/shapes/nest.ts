@@ -1,3 +1,4 @@
+import type { Outline } from '../../geometry';
 import { SHRINK } from '../config';
 import { cornersOf, flawsWithin } from '../flaws';
 import type { Layout, Problem } from '../types';
@@ -15,12 +16,14 @@ const { maxPatience, patiencePerPiece, shortPatience, failuresBeforeRestart } = 
 export interface NestingContext {
   problem: Problem;
   kinds: Kind[];
+  /** Pieces that are already laid, and cannot move. */
+  fixed: Outline[];
   spaces: [along: TableSpace, across: TableSpace];
   random: () => number;
   /** Receives each layout that is shorter than the last. */
   offer: (layout: Layout) => void;
-  /** Returns the best layout of bounding boxes. Nesting continues from it whenever it is the shorter. */
-  bestByBoxes: () => Layout;
+  /** Returns the best layout made in other ways. Nesting starts from it, and returns to it if it is overtaken. */
+  rival: () => Layout;
 }
 
 /**
@@ -78,8 +81,8 @@ class Shrinker {
 
   /**
    * Looks for a better order. A deep shrink forces pieces to change places, and smaller ones then let the new
-   * order come free of overlap. It ends after many failures in a row, or when the layout of bounding boxes
-   * has `overtaken` it.
+   * order come free of overlap. It ends after many failures in a row, or when another layout has
+   * `overtaken` it.
    */
   *explore(overtaken: () => boolean): Coroutine {
     let from = this.best;
@@ -121,30 +124,32 @@ class Shrinker {
 }
 
 /**
- * Nests a problem with no-fit tables of about `entries` entries, from the layout `start` if there is one. It
- * offers only layouts shorter than `length`, and ends only when the strip is as short as the longest piece.
- * Flaws beyond the layout of bounding boxes are left out, so only a layout shorter than that may be used.
+ * Nests a problem with no-fit tables of about `entries` entries. It ends only when the strip is as short as the
+ * longest piece. Flaws beyond the rival layout are left out, since only shorter layouts are offered.
  */
 export function* nest(
-  { problem, kinds, spaces, random, offer, bestByBoxes }: NestingContext,
+  { problem, kinds, fixed, spaces, random, offer, rival }: NestingContext,
   entries: number,
-  start: Layout | undefined,
-  length: number,
 ): Coroutine {
-  let adopted = start;
-  const overtaken = () => bestByBoxes() !== adopted && bestByBoxes().length < length;
-  const flaws = flawsWithin(problem, bestByBoxes().length).map(cornersOf);
-  const shrinker = new Shrinker(yield* gridOf(problem, kinds, flaws, entries, spaces), random, (layout) => {
-    if (layout.length >= length) return;
-    length = layout.length;
-    offer(layout);
-  });
+  let adopted = rival();
+  let { length } = adopted;
+  const overtaken = () => rival() !== adopted && rival().length < length;
+  const obstacles = [...fixed, ...flawsWithin(problem, length).map(cornersOf)];
+  const shrinker = new Shrinker(
+    yield* gridOf(problem, kinds, obstacles, entries, spaces),
+    random,
+    (layout) => {
+      if (layout.length >= length) return;
+      length = layout.length;
+      offer(layout);
+    },
+  );
   yield (kinds.length * kinds.length) / 20;
-  yield* start ? shrinker.adopt(start) : shrinker.restart();
+  yield* shrinker.adopt(adopted);
   yield* shrinker.compress(maxShrink, maxShrink);
   for (;;) {
     yield* shrinker.explore(overtaken);
     if (shrinker.finished) return;
-    yield* overtaken() ? shrinker.adopt((adopted = bestByBoxes())) : shrinker.restart();
+    yield* overtaken() ? shrinker.adopt((adopted = rival())) : shrinker.restart();
   }
 }

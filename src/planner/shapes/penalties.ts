@@ -3,8 +3,10 @@ import type { Board } from './board';
 
 const { baseIncrease, growth, worstGrowth, decay, roundsPerDecay, areaPower } = PENALTIES;
 
-/** Weights stop growing here, so that sums of them stay finite. */
-const MAX_WEIGHT = 1e60;
+/** Weights and costs are small whole numbers, because an interpreter allocates memory for any other number. */
+export const MAX_COST = 2 ** 30 - 1;
+const MAX_WEIGHT = 2 ** 23;
+const LARGEST_SIZE = 20;
 
 /**
  * The penalty weights of guided local search, which say what a cell of overlap costs each pair of pieces. An
@@ -13,22 +15,24 @@ const MAX_WEIGHT = 1e60;
  * overlap's share of the worst, and decays towards its base.
  */
 export class Penalties {
-  readonly ofPair: Float64Array;
+  readonly ofPair: Int32Array;
   /** The total overlap at base weights, as of the last call to `raise`. */
   loss = 0;
   /** A pair's base weight is the product of its pieces' sizes. */
-  private readonly sizes: Float64Array;
+  private readonly sizes: Int32Array;
   /** The pairs that are above their base weight, each numbered with its lower piece first. */
   private readonly raised: number[] = [];
   private rounds = 0;
 
   constructor(private readonly board: Board) {
     const { count, grid } = board;
-    const cellArea = grid.along.cell * grid.across.cell;
+    const largest = Math.max(...grid.areas);
     // A fixed piece never gives way, so it weighs as much as the largest piece however small it is.
-    const areas = grid.areas.concat(grid.fixed.map(() => Math.max(...grid.areas)));
-    const sizes = (this.sizes = Float64Array.from(areas, (area) => (1 + area / cellArea) ** areaPower));
-    const ofPair = (this.ofPair = new Float64Array(count * count));
+    const areas = grid.areas.concat(grid.fixed.map(() => largest));
+    const sizes = (this.sizes = Int32Array.from(areas, (area) =>
+      Math.max(3, 0.5 + LARGEST_SIZE * (area / largest) ** areaPower),
+    ));
+    const ofPair = (this.ofPair = new Int32Array(count * count));
     for (let a = 0, pair = 0; a < count; a++) {
       const size = sizes[a]!;
       for (let b = 0; b < count; b++) ofPair[pair++] = size * sizes[b]!;
@@ -95,7 +99,7 @@ export class Penalties {
       const b = pair % count;
       const a = (pair - b) / count;
       const base = sizes[a]! * sizes[b]!;
-      const weight = ofPair[pair]! * share;
+      const weight = (ofPair[pair]! * share) | 0;
       if (weight > base) raised[kept++] = pair;
       ofPair[pair] = ofPair[b * count + a] = weight > base ? weight : base;
     }

@@ -1,0 +1,179 @@
+import type { Placement } from '../../geometry';
+import { FILL, SCHEDULE } from '../config';
+import type { Coroutine } from '../work';
+import { advance, copyOf, pastFlaws, restOf, type Front } from './front';
+import { queueOf, without, type Waiting } from './queue';
+import { placementAt, type Lot, type Profile, type Raster } from './raster';
+import { Survey } from './survey';
+
+const { beamPauseWork } = SCHEDULE;
+const { tries, minSpots, spareMoves, firstWaste, wasteReward, baseReward, urgency, overshoot } = FILL;
+
+/** Places this near across the roll, in rows, count as the same. */
+const SAME_PLACE_ROWS = 8;
+/** Long pieces are looked for among this many at the head of the queue. */
+const QUEUE_HEAD = 8;
+
+interface Laid {
+  piece: number;
+  placement: Placement;
+  previous: Laid | undefined;
+}
+
+/** A layout in the making. */
+export interface Draft {
+  front: Front;
+  /** The piece that was laid last. */
+  laid: Laid | undefined;
+  /** The furthest cell that a piece reaches. */
+  end: number;
+}
+
+interface Node extends Draft {
+  queue: Waiting[];
+  /** The area of the pieces that the beam has laid. */
+  area: number;
+  cost: number;
+  /** It is the same whatever order the same pieces were laid in. */
+  hash: number;
+}
+
+interface Move {
+  node: Node;
+  waiting: Waiting;
+  profile: Profile;
+  x: number;
+  y: number;
+  hash: number;
+  cost: number;
+  /** The cost with a charge for passing the likely end, which later moves do not inherit. */
+  rank: number;
+}
+
+/** The cheapest moves from the nodes of one depth. */
+class Moves {
+  readonly list: Move[] = [];
+  cutoff = Infinity;
+  private readonly seen = new Set<number>();
+
+  constructor(private readonly size: number) {}
+
+  offer(move: Move): void {
+    const { list, seen, size } = this;
+    if (seen.has(move.hash)) {
+      const twin = list.findIndex(({ hash }) => hash === move.hash);
+      if (twin >= 0 && list[twin]!.rank <= move.rank) return;
+      if (twin >= 0) list.splice(twin, 1);
+    }
+    seen.add(move.hash);
+    let at = list.length;
+    while (at > 0 && list[at - 1]!.rank > move.rank) at--;
+    list.splice(at, 0, move);
+    if (list.length > size) list.pop();
+    if (list.length === size) this.cutoff = list[size - 1]!.rank;
+  }
+}
+
+/**
+ * Tries the pieces that are due soonest in the lowest valleys of a surveyed node. A move costs the cloth that it
+ * uses up, less a reward for the piece's area. The reward grows the longer a piece is put off, so awkward pieces
+ * are not all left to the end.
+ */
+function* expand(
+  raster: Raster,
+  survey: Survey,
+  node: Node,
+  rate: number,
+  likelyEnd: number,
+  moves: Moves,
+): Coroutine {
+  const { spots } = survey;
+  const overdue = node.queue.slice(0, QUEUE_HEAD).filter(({ latest }) => latest <= node.area);
+  const queue = overdue.length > 0 ? overdue : node.queue;
+  const spotCount = Math.min(spots.length, Math.max(minSpots, Math.floor(tries / 2 / queue.length)));
+  for (let k = 0, tried = 0; k < queue.length && tried < tries; k++) {
+    const waiting = queue[k]!;
+    const { area, profiles } = waiting;
+    const lateness = (node.area + area / 2 - waiting.due) / (raster.rows * raster.length);
+    const rewarded = node.cost - area * (rate + urgency * lateness);
+    for (let p = 0; p < profiles.length; p++) {
+      const profile = profiles[p]!;
+      for (let s = 0, lastY = -1; s < spotCount; s++, tried++) {
+        survey.settle(profile, spots[s]!);
+        const { x, y } = survey;
+        if (y === lastY) continue;
+        lastY = y;
+        const end = x + profile.length > node.end ? x + profile.length : node.end;
+        const charge = end > likelyEnd ? overshoot * raster.rows * (end - likelyEnd) : 0;
+        const cost = rewarded + survey.costAt(profile, x, y, moves.cutoff - rewarded - charge);
+        if (cost + charge >= moves.cutoff) continue;
+        const place = Math.imul(waiting.piece * 4 + p + 1, 0x9e3779b1) ^ (y / SAME_PLACE_ROWS);
+        const hash = (node.hash + (Math.imul(place, place >> 7) >> 2)) % 2 ** 29;
+        moves.offer({ node, waiting, profile, x, y, hash, cost, rank: cost + charge });
+        survey.work += 3;
+      }
+    }
+    if (survey.work > beamPauseWork) {
+      yield survey.work;
+      survey.work = 0;
+    }
+  }
+}
+
+function nodeAfter(raster: Raster, { node, waiting, profile, x, y, hash, cost }: Move): Node {
+  const front = copyOf(node.front);
+  advance(front, profile, x, y);
+  return {
+    front,
+    laid: { piece: waiting.piece, placement: placementAt(raster, profile, x, y), previous: node.laid },
+    end: Math.max(node.end, x + profile.length),
+    queue: without(node.queue, waiting),
+    area: node.area + waiting.area,
+    cost,
+    hash,
+  };
+}
+
+/** Adds pieces to a draft, one at a time and each against the front, keeping the `width` cheapest drafts. */
+export function* fill(
+  raster: Raster,
+  lots: Lot[],
+  start: Draft,
+  width: number,
+  random: () => number,
+): Coroutine<Draft> {
+  const survey = new Survey(raster);
+  const { queue, total } = yield* queueOf(raster, lots, random);
+  let nodes: Node[] = [{ ...start, queue, area: 0, cost: 0, hash: 0 }];
+  const stretch = raster.rows * raster.length;
+  survey.load(start.front);
+  const usedBefore = survey.used;
+  while (nodes[0]!.queue.length > 0) {
+    const moves = new Moves(Math.ceil(width * (1 + spareMoves)) + 1);
+    let waste = 0;
+    for (const node of nodes) {
+      survey.load(node.front);
+      // This is the waste for each cell of piece so far, counting one stretch of cloth at a first guess.
+      if (node === nodes[0])
+        waste = (survey.used - usedBefore - node.area + firstWaste * stretch) / (node.area + stretch);
+      const likelyEnd = (survey.used + (total - node.area) * (1 + waste)) / raster.rows;
+      yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, likelyEnd, moves);
+    }
+    for (const move of moves.list) {
+      const { node, waiting, profile, y } = move;
+      const x = pastFlaws(raster.flaws, profile, restOf(node.front, profile, y), y);
+      const added = (x - move.x) * profile.rows;
+      const isLast = node.queue.length === 1 && !waiting.next;
+      move.x = x;
+      move.cost += added;
+      move.rank = isLast ? Math.max(node.end, x + profile.length) : move.rank + added;
+      yield 3 + profile.rows / 16;
+    }
+    nodes = [];
+    for (const move of moves.list.sort((a, b) => a.rank - b.rank).slice(0, width)) {
+      nodes.push(nodeAfter(raster, move));
+      yield 15 + move.profile.rows / 8;
+    }
+  }
+  return nodes[0]!;
+}

@@ -1,0 +1,136 @@
+import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+
+import { placeBounds, TOLERANCE_MM } from '../../geometry';
+import { LATTICE } from '../config';
+import { gridOf, type Grid } from '../shapes/grid';
+import { TableSpace } from '../shapes/noFit';
+import type { Coroutine } from '../work';
+import type { Draft } from './beam';
+import { advance, copyOf, pastFlaws, restOf, type Front } from './front';
+import { findLattice, type Lattice } from './lattice';
+import { halfTurns, placementAt, type Lot, type Raster } from './raster';
+
+const { tableEntries, wallLengths, minWork, workPerPiece, maxWork } = LATTICE;
+
+/** Floating-point error, in cells. */
+const SLACK = 1e-7;
+
+const beyond = (distance: number, period: number) => distance - period * Math.floor(distance / period);
+
+/** Lays all the pieces of one kind as a block of lattice. */
+export class Block {
+  /** The best lattice so far for each width, in rows, and the effort of its last search. */
+  private readonly lattices = new Map<number, { lattice: Lattice | undefined; effort: number }>();
+
+  private constructor(
+    private readonly raster: Raster,
+    private readonly grid: Grid,
+    readonly lot: Lot,
+    private readonly random: () => number,
+  ) {}
+
+  static *of(raster: Raster, lot: Lot, random: () => number): Coroutine<Block> {
+    const grid = yield* gridOf(raster.problem, [lot.kind], [], tableEntries, [
+      new TableSpace(),
+      new TableSpace(),
+    ]);
+    return new Block(raster, grid, lot, random);
+  }
+
+  private *latticeOn(rows: number, effort: number): Coroutine<Lattice | undefined> {
+    const { grid, raster, lot, random } = this;
+    const known = this.lattices.get(rows);
+    if (known && known.effort >= effort) return known.lattice;
+    const room = Math.floor((rows * raster.row + TOLERANCE_MM) / grid.across.cell);
+    const work = Math.min(maxWork, minWork + workPerPiece * lot.pieces.length) * Math.sqrt(effort);
+    const lattice = yield* findLattice(grid, room, lot.pieces.length, work, random, known?.lattice);
+    this.lattices.set(rows, { lattice, effort });
+    return lattice;
+  }
+
+  /** The share of the cloth that a long run of its best lattice covers. */
+  *density(effort: number): Coroutine<number> {
+    const { period, sites } = (yield* this.latticeOn(this.raster.rows, effort))!;
+    return (sites.length * this.lot.kind.area) / (period * this.grid.along.cell * this.raster.problem.width);
+  }
+
+  /** The widest run of rows that no long piece lies in, and the cell at which the first such piece ends. */
+  private openRows({ reach }: Front) {
+    const median = Int32Array.from(reach).sort()[reach.length >> 1]!;
+    const wall = median + wallLengths * Math.max(this.raster.length, this.lot.profiles[0]!.length);
+    let open = { low: 0, high: 0 };
+    let until = Infinity;
+    for (let row = 0, low = 0; row < reach.length; row++) {
+      if (reach[row]! > wall) {
+        low = row + 1;
+        until = Math.min(until, reach[row]!);
+      } else if (row + 1 - low > open.high - open.low) open = { low, high: row + 1 };
+    }
+    return { ...open, until };
+  }
+
+  /** A lattice's sites on the raster, with its first lane at row `low`. Each lane has a profile of its own. */
+  private *courseOf({ sites }: Lattice, low: number, front: Front) {
+    const { raster, grid } = this;
+    const { kind } = this.lot;
+    const { gap = 0 } = raster.problem;
+    const course = [];
+    for (const { pose, start, y } of sites) {
+      const { placement, box } = grid.poses[pose]!;
+      const { minX, minY } = placeBounds(kind.bounds, placement);
+      const across = Math.max(0, (y - box.minY) * grid.across.cell + minY - gap / 2);
+      const row = Math.floor((across + TOLERANCE_MM) / raster.row);
+      const [profile] = halfTurns(raster, kind, placement.rotation, Math.max(0, across - row * raster.row));
+      const along = Math.max(0, (start - box.minX) * grid.along.cell + minX - gap / 2);
+      course.push({
+        profile: profile!,
+        x: along / raster.cell,
+        y: low + row,
+        rest: restOf(front, profile!, low + row),
+      });
+      yield 20 + 2 * kind.outline.length + profile!.rows;
+    }
+    return course;
+  }
+
+  /** Lays the pieces after a draft. It leaves empty any site that meets a flaw or an earlier piece. */
+  *after(start: Draft, effort: number): Coroutine<Draft> {
+    const { raster, grid } = this;
+    const { pieces } = this.lot;
+    let { front, laid, end } = start;
+    for (let next = 0; next < pieces.length;) {
+      const open = this.openRows(front);
+      yield raster.rows / 2;
+      const narrowed = yield* this.latticeOn(open.high - open.low, effort);
+      const lattice = narrowed ?? (yield* this.latticeOn(raster.rows, effort))!;
+      const course = yield* this.courseOf(lattice, narrowed ? open.low : 0, front);
+      const period = (lattice.period * grid.along.cell) / raster.cell;
+      // After other pieces, the lattice is slid to where it leaves the least cloth bare between them and it.
+      const bare = (shift: number) =>
+        sumBy(course, ({ x, rest }) => beyond(x + shift - rest + SLACK, period));
+      const shift = laid
+        ? minBy(
+            course.map(({ x, rest }) => rest - x),
+            bare,
+          )!
+        : 0;
+      const from =
+        shift + period * Math.floor((Math.min(...course.map(({ rest }) => rest)) - shift) / period - 1);
+      yield course.length ** 2 / 4;
+      front = copyOf(front);
+      for (let site = 0, first = next; next < pieces.length; site++) {
+        const { profile, x: phase, y, rest } = course[site % course.length]!;
+        const x = from + phase + Math.floor(site / course.length) * period;
+        if (x > open.until && next > first) break;
+        yield 8 + profile.rows / 10;
+        const cells = [Math.floor(x), Math.ceil(x)] as const;
+        if (x < rest - SLACK || cells.some((at) => pastFlaws(raster.flaws, profile, at, y) > at)) continue;
+        advance(front, profile, cells[1], y);
+        laid = { piece: pieces[next++]!, placement: placementAt(raster, profile, x, y), previous: laid };
+        end = Math.max(end, cells[1] + profile.length);
+      }
+    }
+    return { front, laid, end };
+  }
+}
