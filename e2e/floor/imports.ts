@@ -1,5 +1,6 @@
 // Previews of what is brought in, with their questions and refusals.
 import { box, CROSS_CUT, dxf, lwpolyline, sailcutDxf, turned } from '../../test/dxf';
+import { xlsxParts, xlsxRow, zipped } from '../../test/lists';
 import { expect } from '../fixtures';
 import { chooseFile, enterSample, find, listOf } from './steps';
 
@@ -17,6 +18,19 @@ const STOCK_LIST = [
   'Spinnaker red\tRipstop\t150\t100\t12.50\t',
   'No width\tDacron\t\t20\t\t',
 ].join('\n');
+
+const WORKBOOK = xlsxParts([
+  { name: 'Cover', rows: [['Bimini for Kittiwake']] },
+  {
+    name: 'Cut list',
+    rows: [
+      ['Designation', 'Material', 'Width (mm)', 'Length (mm)', 'Hem (mm)', 'How many', 'Drawn by'],
+      ['Bimini top centre panel', 'Sunbrella', 1170, 2400, 40, 2, 'Ann'],
+      ['Window', 'Clear vinyl', 600, 1100, '', 1, 'Ann'],
+      xlsxRow(['Old top', 'Sunbrella', 1170, 2300, 40, 2, 'Bo'], 'hidden="1"'),
+    ],
+  },
+]);
 
 const answer = (app, question, name) =>
   app.top().getByRole('radiogroup', { name: question }).getByRole('radio', { name, exact: true }).click();
@@ -62,6 +76,35 @@ export const IMPORTS = {
     await look('import-cut-list');
   },
 
+  async 'panels from a workbook'(app, look) {
+    await enterSample(app);
+    await find(app, 'Projects', 'Kittiwake main');
+    await app.menu('Import panels');
+    await chooseFile(app, 'bimini.xlsx', Buffer.from(zipped(WORKBOOK)));
+    await expect(app.button('Answer the question first')).toBeVisible();
+    await look('import-workbook');
+    await answer(app, 'What is “How many”?', 'Quantity');
+    await app.press('Sheet');
+    await look('import-sheets');
+    await app.press('Cut list');
+    await app.press('Columns');
+    await look('import-columns');
+    await app.press('Drawn by');
+    await look('import-column');
+    await answer(app, 'Take it for', 'Notes');
+    await expect(app.button('Add 3 panels')).toBeEnabled();
+    await app.press('Remove bimini.xlsx');
+
+    await chooseFile(app, 'bare.csv', 'Top,900,2000\nSide,300,2000');
+    await expect(app.button('Choose the columns first')).toBeVisible();
+    await look('import-no-header');
+    await app.press('Remove bare.csv');
+
+    await chooseFile(app, 'plain.csv', 'Code,Qty,Width (cm),Length (cm)\nTop,2,137,320\nValance,1,25,410');
+    await expect(app.button('Add 3 panels')).toBeEnabled();
+    await look('import-plain-list');
+  },
+
   async 'rolls from a stock list'(app, look, page) {
     await enterSample(app);
     await app.home('Cloth');
@@ -74,9 +117,12 @@ export const IMPORTS = {
     await look('import-stock-question');
     await answer(app, 'Unit of width', 'cm');
     await answer(app, 'Unit of length', 'm');
-    await answer(app, 'A price is per', 'm');
     await app.press('Raise Longest roll');
+    await answer(app, 'A price is per', 'm');
     await expect(app.button('Add 1 roll')).toBeEnabled();
     await look('import-stock-list');
+    await answer(app, 'in the loft already', 'Recount');
+    await expect(app.button('Add 1 roll, recount 1')).toBeEnabled();
+    await look('import-recount');
   },
 };

@@ -3,6 +3,7 @@ import {
   type Length,
   type LengthKind,
   type LengthReading,
+  lengthOf,
   namesUnit,
   NOTHING,
   type Unit,
@@ -148,7 +149,8 @@ export class Cells<Field extends string> {
     if (kind === 'allowance' && isBlank(cell)) return null;
     let text = cell;
     let unit = measure?.unit && !measure.square ? measure.unit : undefined;
-    if (!/^[1-9]\d*(\.\d+)?$/.test(cell)) {
+    const isPlain = /^[1-9]\d{0,8}(\.\d\d?)?$/.test(cell);
+    if (!isPlain) {
       text = plainFigure(cell);
       if (/^(0+([.,]0*)?|none)$/i.test(text)) return NOTHING;
       const fraction =
@@ -177,6 +179,7 @@ export class Cells<Field extends string> {
       return null;
     }
 
+    if (isPlain) return lengthOf(Number(text), unit);
     const key = `${text}|${unit}|${rule.most}`;
     const reading = this.lengths.get(key) ?? lengthIn(text, unit, rule, this.marks);
     this.lengths.set(key, reading);

@@ -10,7 +10,7 @@ const SEPARATORS = ['\t', ';', '|', ',', ' '];
 const CHARACTERS_PER_STEP = 16_000;
 const SAMPLE_LINES = 100;
 /** The fence round a paste from a chat or a note, and the rule under a typed header. */
-const DECORATION = /^[ \t]*(?:(?:```|~~~).*|[|+:-]*[-=]{3}[-=|+: \t]*)$/gm;
+const DECORATION = /^(?:(?:```|~~~).*|(?=.*[-=]{3})[-=|+: \t]+)$/gm;
 
 /** The text of a list's file. Without an `encoding`, it has to be Unicode. */
 export function listText(bytes: Uint8Array, encoding?: string): string {

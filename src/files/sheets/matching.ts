@@ -63,8 +63,10 @@ export async function columnsOf<Field extends string>(
     const values = lines.map(({ cells }) => cells[index] ?? '').filter(Boolean);
     if (!heading && values.length === 0) continue;
     const { name, measure, field, rank } = kind.claimOf(heading);
-    const text = tidyLine(heading.slice(0, 80)) || `Column ${columnLetter(index)}`;
-    const key = `${header.indexOf(heading) < index ? index : ''}:${searchKey(text)}`;
+    const [words, letter] = [tidyLine(heading.slice(0, 80)), columnLetter(index)];
+    const isRepeat = header.indexOf(heading) < index;
+    const text = !words ? `Column ${letter}` : isRepeat ? `${words}, column ${letter}` : words;
+    const key = `:${searchKey(text)}`;
     const column: Column<Field> = { key, index, text, name, measure, values, field: null };
     const handicap = values.length === 0 ? EMPTY_RANK : hiddenColumns?.has(index) ? HIDDEN_RANK : 0;
     claims.push({ column, field, rank: rank + handicap });

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../domain/validation';
 import { checkpoint, type Progress } from '../../longWork';
 import { Refusal } from '../input';
 import type { Claim, Column, FieldRule } from './columns';
@@ -79,6 +80,8 @@ function startByShape(lines: readonly Line[]): { at: number; headed: boolean } {
 
 const DITTO = /^(["“”〃„]|''|-?"-?|ditto|do\.|same as above)$/i;
 const isDitto = (cell: string) => DITTO.test(cell);
+/** No field takes a longer text, and repeating one would take time out of all proportion to the file. */
+const repeatable = (cell = '') => (cell.length <= LIMITS.notes ? cell : undefined);
 
 /** Splits a sheet at its headers. `outside` are the lines with figures that belong to no table of this kind. */
 export async function sectionsOf<Field extends string>(
@@ -129,7 +132,10 @@ export async function sectionsOf<Field extends string>(
     const above = section.lines.at(-1)?.cells;
     section.lines.push(
       above && cells.some(isDitto)
-        ? { ...line, cells: cells.map((cell, index) => (isDitto(cell) ? (above[index] ?? '') : cell)) }
+        ? {
+            ...line,
+            cells: cells.map((cell, index) => (isDitto(cell) ? (repeatable(above[index]) ?? cell) : cell)),
+          }
         : line,
     );
   }

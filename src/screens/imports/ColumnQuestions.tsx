@@ -25,7 +25,7 @@ const samplesOf = ({ values }: Column<string>) =>
 const titleOf = <Field extends string>({ rules }: Layout<Field>, { field }: Column<Field>) =>
   field ? rules[field].title : NOT_USED.label;
 
-/** `Name as Code, Width, Length. Not used: Drawn by.` */
+/** `Name as Code, Width, Length`, and then those that are not used. */
 function summaryOf<Field extends string>(layout: Layout<Field>): string {
   const used = layout.columns.filter(({ field, isPart }) => field && !isPart);
   const unused = layout.columns.filter(({ field, doubt }) => !field && !doubt).map(({ text }) => text);
@@ -37,7 +37,7 @@ function summaryOf<Field extends string>(layout: Layout<Field>): string {
   });
   return [taken.join(', '), unused.length > 0 && `Not used: ${nameSome(unused, 6)}`]
     .filter(Boolean)
-    .join('. ');
+    .join('\n');
 }
 
 /** The choices once `column` is taken for `field`, which any other column then gives up. */
@@ -95,7 +95,7 @@ export const Doubts = <Field extends string>({ layout, choices, onChange }: Colu
           key={column.key}
           label={`What is “${column.text}”?`}
           hint={[
-            samplesOf(column),
+            `It holds ${samplesOf(column)}`,
             ...column.doubt.flatMap((field) => layout.rules[field].effect ?? []),
           ].join('\n')}
           options={[...column.doubt.map((value) => ({ value, label: layout.rules[value].title })), NOT_USED]}

@@ -17,7 +17,7 @@ export function openQuestion<Field extends string>(
 ) {
   if (!reading) return undefined;
   if (reading.layout.missing.length > 0) return 'Choose the columns first';
-  if (reading.layout.open.length > 0) return 'Say what the column is first';
+  if (reading.layout.open.length > 0) return 'Answer the question first';
   return [...reading.bareNumbers.keys()].some((kind) => !units[kind]) ? 'Choose the unit first' : undefined;
 }
 
@@ -61,10 +61,9 @@ export function ListQuestions<Field extends string>(props: ListQuestionsProps<Fi
           }))}
           shown={name}
           value={name}
-          onChange={onSheet}
+          onChange={(sheet) => sheet !== name && onSheet(sheet)}
         />
       )}
-      {columns && <ColumnList {...columns} />}
       {columns && <Doubts {...columns} />}
       {!reading && Object.keys(choices.columns).length > 0 && (
         <Button
@@ -79,6 +78,7 @@ export function ListQuestions<Field extends string>(props: ListQuestionsProps<Fi
         units={choices.units}
         onChange={(units) => choose({ units })}
       />
+      {columns && <ColumnList {...columns} />}
       {hiddenRows > 0 && (
         <Toggle
           label={`Also take ${countOf(hiddenRows, 'hidden row')}`}

@@ -48,7 +48,7 @@ export const PanelQuestions = observer(function PanelQuestions(props: PanelQuest
               }))}
               shown={chosen === undefined ? null : shown(chosen)}
               value={chosen}
-              placeholder={`All ${countOf(parts.length, parting)} in the list`}
+              placeholder={`Every ${parting} in the list`}
               onChange={(name) => choose({ [parting]: name })}
               onClear={() => choose({ [parting]: undefined })}
             />

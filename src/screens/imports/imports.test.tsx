@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { mm } from '../../domain/lengths';
 import { CROSS_CUT, sailcutDxf } from '../../../test/dxf';
+import { xlsxParts, zipped } from '../../../test/lists';
 import { EVERYTHING, openLoft } from '../../../test/loft';
 import { pickFiles, shareFile } from '../../platform/files';
 import { Loft } from '../../stores/loft';
@@ -114,7 +115,7 @@ test('answers survive mending a pasted row', async () => {
     await press('Preview');
   };
   await paste('wide', 'Paste cells');
-  await see('Say what the column is first');
+  await see('Answer the question first');
   await pickOption('Quantity');
   await pickOption('cm');
   await press(/^Take the rows of/);
@@ -144,6 +145,19 @@ test('a stock list recounts the rolls that it names, and adds the others as they
     ['Scrap', 2000, 1, 1, 0],
     ['Dacron 1', 7500, 0, 0, 1],
   ]);
+});
+
+test('the reading of a long workbook can be cancelled', async () => {
+  await open('ImportPanels');
+  const rows = [['Code', 'Width mm', 'Length mm'], ...Array(20_000).fill(['A', 1, 2])];
+  await choose('long.xlsx', zipped(xlsxParts([{ rows }])));
+  await waitFor(
+    () => expect(screen.getByRole('progressbar').props['aria-valuenow']).toBeGreaterThan(0),
+    PATIENCE,
+  );
+  await fireEvent.press(screen.getByRole('button', { name: 'Cancel the reading' }));
+  await choose('short.xlsx', zipped(xlsxParts([{ rows: rows.slice(0, 2) }])));
+  await see('Add 1 panel');
 });
 
 test('a cancelled export shares nothing', async () => {

@@ -1,8 +1,11 @@
+import { sumBy } from 'es-toolkit/math';
 import { Refusal } from '../../input';
 import { type Grid, type Line, MOST_COLUMNS, MOST_LINES } from '../grid';
 
 /** A few bytes can repeat or merge a cell a million times, so the unpacked size alone does not bound the work. */
 const MOST_CELLS = 5_000_000;
+/** A long text counts as several cells. */
+const sizeOf = (cell: string) => 1 + Math.floor(cell.length / 50);
 
 /** A stored number, written so that no reader takes its decimals for thousands. */
 export const figureOf = (value: number) => String(Number(value.toPrecision(12))).replace(/\.\d{3}$/, '$&0');
@@ -34,8 +37,9 @@ export class SheetBuilder {
   addLine(number: number, sparse: readonly (string | undefined)[], hidden: boolean, repeats = 1): void {
     if (!sparse.some(Boolean)) return;
     const cells = Array.from(sparse, (cell) => cell ?? '');
+    const size = sumBy(cells, sizeOf);
     for (let row = number; row < number + repeats && this.lines.size <= MOST_LINES; row++) {
-      this.count(cells.length);
+      this.count(size);
       this.lines.set(row, { number: row, cells, hidden });
     }
   }
@@ -55,7 +59,7 @@ export class SheetBuilder {
     for (const { column, top, bottom } of this.merges) {
       const text = this.lines.get(top)?.cells[column];
       for (let row = top + 1; text && row <= Math.min(bottom, last); row++) {
-        this.count(1);
+        this.count(sizeOf(text));
         const line = this.lines.get(row);
         if (line) (line.merged ??= [])[column] = text;
       }
