@@ -170,7 +170,7 @@ export function ImportFrame<Item>(props: ImportFrameProps<Item>) {
       back
       wide={previewing && beside}
       scroll={!previewing}
-      footer={previewing ? accepting : parsing ? cancelling : choosing}
+      footer={parsing ? cancelling : previewing && !reading.refusal ? accepting : choosing}
     >
       {parsing ? (
         <EmptyState icon="file" title="Reading…">

@@ -92,6 +92,9 @@ function RollPreview(arrival: Arrival) {
         <Inline>
           {arrival.fate === 'skipped' && <Tag tone="warning" label={`Skipped: ${arrival.why}`} />}
           {arrival.fate === 'recounted' && <Tag label="Recount" />}
+          {arrival.fate === 'recounted' && roll.remainingLength > arrival.stored.originalLength && (
+            <Tag tone="warning" label="More than when new" />
+          )}
           {arrival.fate === 'added' && isKnown && <Tag tone="warning" label="Label exists" />}
           {roll.isOffcut && <Tag label="Offcut" />}
           {roll.isArchived && <Tag label="Archived" />}
