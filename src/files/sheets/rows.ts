@@ -59,10 +59,15 @@ export function shortened(name: string, most: number): string {
   return words && [...words].length <= most ? words : letters.slice(0, most).join('');
 }
 
-/** Returns a function that names the rows that have no name: `P3`, or the next number that no other row has. */
-export function namer<Field extends string>({ layout }: Table<Field>, naming: Field, prefix: string) {
+/** Returns a function that names the rows that have no name: `P3`, or the next number that no other row has, nor the `others`. */
+export function namer<Field extends string>(
+  { layout }: Table<Field>,
+  naming: Field,
+  prefix: string,
+  others: Iterable<string> = [],
+) {
   const given = layout.columns.filter(({ field }) => field === naming).flatMap(({ values }) => values);
-  const taken = new Set(given.map((name) => name.toUpperCase()));
+  const taken = new Set([...given, ...others].map((name) => name.toUpperCase()));
   let last = 0;
   return () => {
     while (taken.has(`${prefix}${++last}`));

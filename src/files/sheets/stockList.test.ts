@@ -120,6 +120,22 @@ test('reads a supplier’s words', async () => {
   expect(notices).toEqual(['Filed under the material Other: Vinyl.']);
 });
 
+test('a long description is shortened, and kept whole in the notes', async () => {
+  const words = 'Sunbrella Marine Grade solution-dyed acrylic canvas for covers and awnings';
+  expect((await stockList(`${ROLL},Description\nA,60,50,${words}`)).drafts).toMatchObject([
+    {
+      material: 'Sunbrella',
+      product: 'Sunbrella Marine Grade solution-dyed acrylic canvas for',
+      notes: words,
+    },
+  ]);
+});
+
+test('a row with no label never takes the label of a roll in the loft', async () => {
+  const known = new Map([['r1', [{ width: mm(900), originalLength: mm(9000) }]]]);
+  expect((await stockList(`${ROLL},Color\n,72,50,White`, { known })).drafts).toMatchObject([{ label: 'R2' }]);
+});
+
 test('says when only the longest-roll setting is in the way', async () => {
   expect(await stockList('Label,Width mm,Length m\nD1,900,100')).toMatchObject({
     drafts: [],

@@ -86,7 +86,8 @@ export async function readStockList(
   progress?: Progress,
 ): Promise<StockListReading> {
   const table = await readTable(grid, STOCK_LIST, options, between(progress, 0, 0.3));
-  const nextLabel = namer(table, 'label', 'R');
+  // A label that we make up must not name one of the loft's rolls, which a recount would then change.
+  const nextLabel = namer(table, 'label', 'R', options.known?.keys());
   const [unknownMaterials, foreignCurrencies] = [new Set<string>(), new Set<string>()];
   let barePrice: string | undefined;
   let overlong = NOTHING;
@@ -100,7 +101,8 @@ export async function readStockList(
     // `Stamoid Top` is Other, and `Dacron HT` is Dacron, but either name is worth keeping.
     const product =
       cells.line('product') ?? (cloth && codeKey(cloth) !== material?.toLowerCase() ? cloth : null);
-    const name = given ?? ([product ?? cloth, color].filter(Boolean).join(' ') || nextLabel());
+    const shortProduct = product && shortened(product, LIMITS.name);
+    const name = given ?? (product ?? cloth)?.concat(color ? ` ${color}` : '') ?? nextLabel();
     const label = shortened(name, LIMITS.label);
     const [stored] = options.known?.get(codeKey(label)) ?? [];
     const lengths = lengthsOf(cells, stored);
@@ -110,7 +112,7 @@ export async function readStockList(
     const draft: ListedRoll = {
       label,
       material: material ?? 'Other',
-      product,
+      product: shortProduct,
       color,
       ...weightOf(cells, material ?? 'Other'),
       ...lengths,
@@ -121,6 +123,7 @@ export async function readStockList(
       oneWay: cells.flag('oneWay'),
       notes: cells.notes(
         label !== name && name,
+        shortProduct !== product && given !== null && product,
         foreign ? `Listed at ${cells.raw('price')} (${foreign})` : null,
       ),
       isOffcut: /off-?cut|remnant/i.test(status),
