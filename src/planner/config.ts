@@ -26,8 +26,10 @@ export const SCHEDULE = {
 
 /** The tables of no-fit polygons. Finer tables nest more closely, but take more time and memory. */
 export const NO_FIT = {
-  /** Entries, of two bytes each, on the nesting grid. Fewer lets nesting start sooner. */
-  entries: 2.5e6,
+  /** Entries, of two bytes each, for each pair of poses and in all. Fewer lets nesting start sooner. */
+  entriesPerPair: 900,
+  minEntries: 1.6e6,
+  maxEntries: 6e6,
   /** Entries for laying one piece again, which must not keep the user waiting. */
   layAgainEntries: 4e5,
   /** The smallest cell, in millimetres. */
@@ -64,10 +66,14 @@ export const CONSTRUCTION = {
 
 /** Shrinking the strip. Each shrink is a share of the strip's length. */
 export const SHRINK = {
+  /** Nesting starts from a fresh arrangement that is within this of the filled layout. More does so more often. */
+  freshAllowance: 0.015,
   /** Exploration starts with this shrink. More reorders more pieces, but fails more often. */
   maxShrink: 0.02,
+  /** Shrinks are scaled down on a layout that wastes less than this share. More makes them smaller. */
+  usualWaste: 0.12,
   /** Each failure multiplies the shrink by this. Less gives up a deep shrink sooner. */
-  shrinkDecay: 0.55,
+  shrinkDecay: 0.62,
   /** Below this shrink, one end of the layout is turned round. More disrupts the layout sooner. */
   minShrink: 0.0015,
   /** Compression halves its shrink from the first to the last. A wider range gains a little, slowly. */
@@ -92,11 +98,11 @@ export const SHRINK = {
 /** The penalty weights of guided local search. Faster growth leaves dead ends sooner, but settles less. */
 export const PENALTIES = {
   /** Each round, an overlapping pair's weight gains this share of its base weight. */
-  baseIncrease: 0.2,
+  baseIncrease: 0.1,
   /** It also gains this share of itself. */
-  growth: 0.18,
+  growth: 0.12,
   /** The worst overlap gains this further share, and the others gain in proportion. */
-  worstGrowth: 0.35,
+  worstGrowth: 0.2,
   /** Every weight loses this share each round. More forgets old overlaps sooner. */
   decay: 0.035,
   /** Decay is applied once in this many rounds. More is faster, but less smooth. */
@@ -108,18 +114,18 @@ export const PENALTIES = {
 /** Moving one overlapping piece. Larger counts and chances find better moves, but make fewer of them. */
 export const MOVES = {
   /** The most line searches in one descent. */
-  maxSlides: 3,
+  maxSlides: 4,
   /** A descent stops if its first slide leaves this multiple of the cost to beat. More stops fewer. */
   firstSlideCutoff: 3,
   /** The same multiple for later slides. */
   laterSlideCutoff: 2,
   /** How far a near search looks, as shares of the piece's own size. More is slower. */
   nearAlong: 0.5,
-  nearAcross: 0.45,
+  nearAcross: 0.55,
   /** The chance that another rotation is tried. */
-  turnChance: 0.3,
+  turnChance: 0.2,
   /** A far search tries this many lines over the whole strip. */
-  farLines: 5,
+  farLines: 4,
   /** This share of those lines runs along the roll, and the rest run across it. */
   farAlongShare: 0.8,
   /** A piece searches far once it costs this share of its usual far place. More searches less often. */
@@ -128,20 +134,23 @@ export const MOVES = {
   farCostFall: 0.5,
   farCostRise: 0.1,
   /** A piece tries swaps once it costs this share of its usual far place. More swaps less often. */
-  swapThreshold: 0.15,
+  swapThreshold: 0.12,
   /** The mean number of swaps tried. */
   swaps: 1.7,
   /** Above 1, swaps favour partners of a similar size. */
-  similarSizeBias: 1.8,
+  similarSizeBias: 2.4,
   /** Up to this many partners are drawn. More favours those that overlap too, and so also stand to gain. */
   partnerDraws: 4,
 };
 
 /** How filling and nesting take turns. */
 export const TURNS = {
-  /** Nesting moves at most this many of the last pieces, of this many kinds. More settles more slowly. */
-  endPieces: 100,
-  endKinds: 48,
+  /** A problem of up to this many pieces and kinds is nested whole. Past that, filling it is as good. */
+  wholePieces: 160,
+  wholeKinds: 64,
+  /** Otherwise nesting moves at most this many of the last pieces and kinds. More settles more slowly. */
+  endPieces: 110,
+  endKinds: 30,
   /** The work of nesting for each unit of filling, when it moves few of the pieces and when it moves all. */
   leastRatio: 0.4,
   mostRatio: 40,
@@ -159,7 +168,7 @@ export const RASTER = {
   /** Cells to its length. More rounds less, but makes sums too large to be fast. */
   cellsPerPiece: 1024,
   /** Each piece counts towards the typical one by this power of its area. More follows the large pieces. */
-  areaPower: 0.5,
+  areaPower: 0.7,
   /** A bulge counts as a corner beyond this share of its piece's length. More is faster, and less exact. */
   cornerTolerance: 0.01,
 };
@@ -170,13 +179,13 @@ export const FILL = {
   growth: 2.5,
   maxWidth: 256,
   /** Places tried on each draft. More finds better fits, but delays the first layout. */
-  tries: 100,
+  tries: 120,
   /** Each profile is tried against at least this many valley sides. More leaves tries for fewer kinds. */
   minSpots: 2,
   /** Extra moves that are measured exactly, as a share of the beam's width. More corrects more estimates. */
-  spareMoves: 0.5,
+  spareMoves: 1.2,
   /** Bands to a typical piece's mean width. More sees narrower valleys, and takes longer. */
-  bandsPerPiece: 6.5,
+  bandsPerPiece: 5.5,
   /** Cloth is likely to be lost where the front is further on this many bands away on both sides. */
   nearBands: 2,
   farBands: 5,
@@ -186,16 +195,18 @@ export const FILL = {
   /** The sixteenths of a band that count as lost beside a step in the front. More keeps the front level. */
   roughness: 7,
   /** A valley's sides are where the front has risen by this length. More passes over small steps. */
-  wallDepth: 0.24,
+  wallDepth: 0.35,
   /** How hard a settling piece leans to its side. More prefers touching the side to going deeper. */
   lean: 0.06,
   /** The extra cost of cloth for each length that it lies ahead of the front. More fills valleys sooner. */
   lowness: 0.3,
-  /** That cost stops growing for pieces longer than this. More puts long pieces off. */
+  /** Cloth far behind the front still costs this share. Less gives up deep valleys sooner. */
+  leastCost: 0.1,
+  /** Whatever reaches further ahead than this counts as this far. More puts long pieces off. */
   tallLengths: 2.3,
   /** The reward for a piece's area is 1, plus this, plus `wasteReward` times the waste so far. More favours large pieces. */
   baseReward: 0.03,
-  wasteReward: 1.8,
+  wasteReward: 2.3,
   /** The waste that is assumed at the start, for each unit of a piece's area. */
   firstWaste: 0.136,
   /** The reward grows by this for each length that a piece is late. More keeps the mix even, but fits worse. */
@@ -204,6 +215,8 @@ export const FILL = {
   sizeOrder: 0.36,
   /** The share of the cloth past the likely end that is charged. More levels the end. */
   overshoot: 0.22,
+  /** A flaw that is longer than this joins the front once the front is this near to it. */
+  flawLengths: 1.5,
   /** A piece of over `longLengths` must start `longLead` times its own length before the end. */
   longLengths: 3,
   longLead: 1.5,
@@ -221,6 +234,9 @@ export const LATTICE = {
   /** This share of the work draws patterns, and the rest improves the `finalists`. */
   drawShare: 0.4,
   finalists: 6,
+  /** The most lanes in all, and within one piece's width. More suits tiny or thin pieces, but lengthens steps. */
+  maxLanes: 256,
+  maxLanesPerWidth: 6,
   /** Courses that are slid together to find the period. More suits steep lattices, and takes longer. */
   settlingCourses: 4,
   /** Entries in a kind's no-fit tables. More places lanes more finely. */

@@ -1,7 +1,9 @@
+import { clamp } from 'es-toolkit/math';
+
 import type { Placement } from '../../geometry';
 import { FILL, SCHEDULE } from '../config';
 import type { Coroutine } from '../work';
-import { advance, copyOf, pastFlaws, restOf, type Front } from './front';
+import { advance, copyOf, passLongFlaws, pastFlaws, restOf, type Front } from './front';
 import { queueOf, without, type Waiting } from './queue';
 import { placementAt, type Lot, type Profile, type Raster } from './raster';
 import { Survey } from './survey';
@@ -90,7 +92,7 @@ function* expand(
   const { spots } = survey;
   const overdue = node.queue.slice(0, QUEUE_HEAD).filter(({ latest }) => latest <= node.area);
   const queue = overdue.length > 0 ? overdue : node.queue;
-  const spotCount = Math.min(spots.length, Math.max(minSpots, Math.floor(tries / 2 / queue.length)));
+  const spotCount = Math.max(minSpots, Math.floor(tries / 2 / queue.length));
   for (let k = 0, tried = 0; k < queue.length && tried < tries; k++) {
     const waiting = queue[k]!;
     const { area, profiles } = waiting;
@@ -98,9 +100,10 @@ function* expand(
     const rewarded = node.cost - area * (rate + urgency * lateness);
     for (let p = 0; p < profiles.length; p++) {
       const profile = profiles[p]!;
-      for (let s = 0, lastY = -1; s < spotCount; s++, tried++) {
+      for (let s = 0, left = spotCount, lastY = -1; s < spots.length && left > 0; s++, tried++) {
         survey.settle(profile, spots[s]!);
         const { x, y } = survey;
+        if (x < survey.ceiling) left--;
         if (y === lastY) continue;
         lastY = y;
         const end = x + profile.length > node.end ? x + profile.length : node.end;
@@ -123,6 +126,7 @@ function* expand(
 function nodeAfter(raster: Raster, { node, waiting, profile, x, y, hash, cost }: Move): Node {
   const front = copyOf(node.front);
   advance(front, profile, x, y);
+  passLongFlaws(front, raster);
   return {
     front,
     laid: { piece: waiting.piece, placement: placementAt(raster, profile, x, y), previous: node.laid },
@@ -144,9 +148,12 @@ export function* fill(
 ): Coroutine<Draft> {
   const survey = new Survey(raster);
   const { queue, total } = yield* queueOf(raster, lots, random);
-  let nodes: Node[] = [{ ...start, queue, area: 0, cost: 0, hash: 0 }];
+  if (queue.length === 0) return start;
+  const front = copyOf(start.front);
+  passLongFlaws(front, raster);
+  let nodes: Node[] = [{ ...start, front, queue, area: 0, cost: 0, hash: 0 }];
   const stretch = raster.rows * raster.length;
-  survey.load(start.front);
+  survey.load(front);
   const usedBefore = survey.used;
   while (nodes[0]!.queue.length > 0) {
     const moves = new Moves(Math.ceil(width * (1 + spareMoves)) + 1);
@@ -154,8 +161,8 @@ export function* fill(
     for (const node of nodes) {
       survey.load(node.front);
       // This is the waste for each cell of piece so far, counting one stretch of cloth at a first guess.
-      if (node === nodes[0])
-        waste = (survey.used - usedBefore - node.area + firstWaste * stretch) / (node.area + stretch);
+      const wasted = survey.used - usedBefore - node.area + firstWaste * stretch;
+      if (node === nodes[0]) waste = clamp(wasted / (node.area + stretch), 0, 1);
       const likelyEnd = (survey.used + (total - node.area) * (1 + waste)) / raster.rows;
       yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, likelyEnd, moves);
     }

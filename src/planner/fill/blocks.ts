@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { placeBounds, TOLERANCE_MM } from '../../geometry';
@@ -9,7 +8,7 @@ import type { Coroutine } from '../work';
 import type { Draft } from './beam';
 import { advance, copyOf, pastFlaws, restOf, type Front } from './front';
 import { findLattice, type Lattice } from './lattice';
-import { halfTurns, placementAt, type Lot, type Raster } from './raster';
+import { halfTurns, placementAt, type Lot, type Profile, type Raster } from './raster';
 
 const { tableEntries, wallLengths, minWork, workPerPiece, maxWork } = LATTICE;
 
@@ -17,6 +16,26 @@ const { tableEntries, wallLengths, minWork, workPerPiece, maxWork } = LATTICE;
 const SLACK = 1e-7;
 
 const beyond = (distance: number, period: number) => distance - period * Math.floor(distance / period);
+
+/** One lane of a lattice on the raster. Its pieces lie at `x` and whole periods on, but not before `rest`. */
+interface Lane {
+  profile: Profile;
+  x: number;
+  y: number;
+  rest: number;
+}
+
+/** How far to slide a lattice so that the least cloth is left bare between it and the earlier pieces. */
+function* closestShift(course: Lane[], period: number): Coroutine<number> {
+  let best = { shift: 0, bare: Infinity };
+  for (const touching of course) {
+    const shift = touching.rest - touching.x;
+    const bare = sumBy(course, ({ x, rest }) => beyond(x + shift - rest + SLACK, period));
+    if (bare < best.bare) best = { shift, bare };
+    yield course.length / 2;
+  }
+  return best.shift;
+}
 
 /** Lays all the pieces of one kind as a block of lattice. */
 export class Block {
@@ -71,11 +90,11 @@ export class Block {
   }
 
   /** A lattice's sites on the raster, with its first lane at row `low`. Each lane has a profile of its own. */
-  private *courseOf({ sites }: Lattice, low: number, front: Front) {
+  private *courseOf({ sites }: Lattice, low: number, front: Front): Coroutine<Lane[]> {
     const { raster, grid } = this;
     const { kind } = this.lot;
     const { gap = 0 } = raster.problem;
-    const course = [];
+    const course: Lane[] = [];
     for (const { pose, start, y } of sites) {
       const { placement, box } = grid.poses[pose]!;
       const { minX, minY } = placeBounds(kind.bounds, placement);
@@ -106,18 +125,9 @@ export class Block {
       const lattice = narrowed ?? (yield* this.latticeOn(raster.rows, effort))!;
       const course = yield* this.courseOf(lattice, narrowed ? open.low : 0, front);
       const period = (lattice.period * grid.along.cell) / raster.cell;
-      // After other pieces, the lattice is slid to where it leaves the least cloth bare between them and it.
-      const bare = (shift: number) =>
-        sumBy(course, ({ x, rest }) => beyond(x + shift - rest + SLACK, period));
-      const shift = laid
-        ? minBy(
-            course.map(({ x, rest }) => rest - x),
-            bare,
-          )!
-        : 0;
-      const from =
-        shift + period * Math.floor((Math.min(...course.map(({ rest }) => rest)) - shift) / period - 1);
-      yield course.length ** 2 / 4;
+      const shift = laid ? yield* closestShift(course, period) : 0;
+      const nearest = Math.min(...course.map(({ rest }) => rest));
+      const from = shift + period * Math.floor((nearest - shift) / period - 1);
       front = copyOf(front);
       for (let site = 0, first = next; next < pieces.length; site++) {
         const { profile, x: phase, y, rest } = course[site % course.length]!;

@@ -1,18 +1,24 @@
+import { FILL } from '../config';
 import { Corner, type Profile, type Raster } from './raster';
+
+const { flawLengths } = FILL;
 
 /** How far the pieces laid so far reach along each row. The cloth behind it is never used again. */
 export interface Front {
   reach: number[];
   /** The corners of laid pieces that jut out from it. */
   corners: Corner[];
+  /** The cells behind it that it skipped to pass long flaws. */
+  skipped: number;
 }
 
 export const emptyFront = ({ rows }: Raster): Front => ({
   reach: Array.from({ length: rows }, () => 0),
   corners: [],
+  skipped: 0,
 });
 
-export const copyOf = ({ reach, corners }: Front): Front => ({ reach: reach.slice(), corners });
+export const copyOf = (front: Front): Front => ({ ...front, reach: front.reach.slice() });
 
 /** The first place from `x` onwards where a profile whose first row is `y` misses the flaws. */
 export function pastFlaws(flaws: Raster['flaws'], profile: Profile, x: number, y: number): number {
@@ -47,4 +53,20 @@ export function advance(front: Front, { rows, ends, endCorners }: Profile, x: nu
   front.corners = front.corners.filter(({ row, at }) => at === reach[row]);
   for (let own = endCorners; own; own = own.next)
     front.corners.push(new Corner(y + own.row, x + own.at, null));
+}
+
+/**
+ * Moves a front past each long flaw that it has nearly reached. Otherwise the cloth before the flaw would stay the
+ * lowest valley, and every piece that was tried there would land at the flaw's far end.
+ */
+export function passLongFlaws(front: Front, { flaws, length }: Raster): void {
+  const { reach } = front;
+  const near = flawLengths * length;
+  for (const { start, end, low, high } of flaws) {
+    const middle = reach[(low + high) >> 1]!;
+    if (end - start < near || middle < start - near || middle >= end) continue;
+    for (let r = low; r < high; r++) if (reach[r]! < end) reach[r] = end;
+    front.skipped += (end - middle) * (high - low);
+    front.corners = [...front.corners, new Corner(low, end, null), new Corner(high - 1, end, null)];
+  }
 }

@@ -63,12 +63,12 @@ export class Filler {
       return this.follow(recipe, effort);
     };
     yield* follow(winner ?? { blocks, blocksFirst: true });
+    if (!winner) yield* follow({ blocks, blocksFirst: false });
     yield* follow({ blocks: [], blocksFirst: true });
     const dense = yield* this.denseBlocks(effort);
     const blocksFirst = this.turns % 2 === 1;
     yield* follow({ blocks: dense, blocksFirst });
     yield* follow({ blocks: dense, blocksFirst: !blocksFirst });
-    if (!winner) yield* follow({ blocks, blocksFirst: false });
   }
 
   private *follow(recipe: Recipe, effort: number): Coroutine {

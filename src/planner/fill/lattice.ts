@@ -3,7 +3,7 @@ import type { Grid } from '../shapes/grid';
 import { BIAS } from '../shapes/noFit';
 import type { Coroutine } from '../work';
 
-const { settlingCourses, finalists, drawShare } = LATTICE;
+const { settlingCourses, finalists, drawShare, maxLanes, maxLanesPerWidth } = LATTICE;
 
 /** Two sets of evenly spaced lanes along the roll, which alternate across it. Each set has one pose. */
 interface Pattern {
@@ -127,10 +127,16 @@ export function* findLattice(
     const pose = oneOf(choices);
     const length = along.poseHigh[pose]! - along.poseLow[pose]!;
     const thickness = areas[0]! / (length * along.cell * across.cell);
-    const fewest = Math.floor(room / heightOf(pose));
+    const sideBySide = room / heightOf(pose);
+    const most = Math.min(
+      maxLanes,
+      count,
+      2 + Math.min((2 * room) / thickness, maxLanesPerWidth * sideBySide),
+    );
+    const fewest = Math.floor(Math.min(most, sideBySide));
     return {
       poses: [pose, choices.includes(pose ^ 1) && random() < 0.8 ? pose ^ 1 : pose],
-      lanes: fewest + Math.floor(random() ** 2 * (2 + (2 * room) / thickness - fewest)),
+      lanes: fewest + Math.round(random() ** 2 * (most - fewest)),
       offset: oneOf([0, 0.5, 1, random(), random()]),
       spread: 1,
       downwards: random() < 0.5,

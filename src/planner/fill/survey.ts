@@ -3,7 +3,7 @@ import { pastFlaws, type Front } from './front';
 import type { Corner, Profile, Raster } from './raster';
 
 const { bandsPerPiece, nearBands, farBands, nearLoss, farLoss, roughness } = FILL;
-const { wallDepth, lean, lowness, tallLengths } = FILL;
+const { wallDepth, lean, lowness, leastCost, tallLengths } = FILL;
 
 /** A selvedge counts as a wall of this reach. */
 const WALL = 2 ** 29;
@@ -27,6 +27,8 @@ export class Survey {
   y = 0;
   /** The cells behind the front, and those ahead of it that are likely to be lost. */
   used = 0;
+  /** A piece that starts beyond this has found no room in any valley. */
+  ceiling = 0;
   /** Lowest first. */
   spots: Spot[] = [];
   /** A running count of work, which the caller resets. */
@@ -65,10 +67,17 @@ export class Survey {
       bands[b] = trial[b] = ((reachSums[high]! - reachSums[low]!) / (high - low)) | 0;
     }
     for (let b = 0; b < bandCount; b++) lossSums[b + 1] = lossSums[b]! + this.lossIn(b, b + 1);
-    this.meanReach = (sum / rows) | 0;
-    this.used = sum + base * rows + (lossSums[bandCount]! * bandRows) / PARTS;
-    const floor = base + this.findSpots();
-    this.flaws = raster.flaws.filter(({ end }) => end > floor - raster.length);
+    this.used = sum + base * rows - front.skipped + (lossSums[bandCount]! * bandRows) / PARTS;
+    const floor = this.findSpots();
+    // Long pieces and flaws reach far ahead of the rest of the front, and must not raise its mean.
+    const median = Int32Array.from(bands).sort()[bandCount >> 1]!;
+    const ceiling = (median + tallLengths * raster.length) | 0;
+    let clipped = 0;
+    for (let b = farBands; b < farBands + bandCount; b++)
+      clipped += bands[b]! < ceiling ? bands[b]! : ceiling;
+    this.ceiling = base + ceiling;
+    this.meanReach = (clipped / bandCount) | 0;
+    this.flaws = raster.flaws.filter(({ end }) => end > base + floor - raster.length);
     this.work += 20 + rows / 20 + 1.2 * bandCount;
   }
 
@@ -197,8 +206,8 @@ export class Survey {
     const under = reachSums[top]! - reachSums[y]!;
     const covered = x * rows + endSums[rows]! - under;
     const height = Math.min(covered / rows, tallLengths * length);
-    const ahead = under / rows + height / 2 - this.meanReach - covered / 2 / allRows;
-    const cost = covered * (1 + (lowness * ahead) / length);
+    const ahead = under / rows + (height / 2) * (1 - rows / allRows) - this.meanReach;
+    const cost = covered * Math.max(leastCost, 1 + (lowness * ahead) / length);
     const first = (y / bandRows) | 0;
     const end = ((top + bandRows - 1) / bandRows) | 0;
     if (cost - ((lossSums[end]! - lossSums[first]!) * bandRows) / PARTS >= bound) return Infinity;

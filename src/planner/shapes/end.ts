@@ -1,5 +1,5 @@
 import { placeBounds, placeOutline } from '../../geometry';
-import { NO_FIT, TURNS } from '../config';
+import { TURNS } from '../config';
 import type { Layout } from '../types';
 import type { Coroutine } from '../work';
 import type { Kind } from './kinds';
@@ -61,5 +61,5 @@ export function nestEnd(context: NestingContext, { layout, loose, start, staying
       context.offer({ placements, length: Math.max(reach, start + shorter.length) });
     },
   };
-  return nest(end, NO_FIT.entries);
+  return nest(end);
 }

@@ -1,5 +1,7 @@
+import { clamp, sum, sumBy } from 'es-toolkit/math';
+
 import type { Outline } from '../../geometry';
-import { SHRINK } from '../config';
+import { NO_FIT, SHRINK } from '../config';
 import { cornersOf, flawsWithin } from '../flaws';
 import type { Layout, Problem } from '../types';
 import type { Coroutine } from '../work';
@@ -10,8 +12,10 @@ import type { TableSpace } from './noFit';
 import { Separator } from './separator';
 import { turnEnd } from './turnEnd';
 
+const { entriesPerPair, minEntries, maxEntries } = NO_FIT;
 const { maxShrink, minShrink, shrinkDecay, firstCompression, lastCompression } = SHRINK;
-const { maxPatience, patiencePerPiece, shortPatience, failuresBeforeRestart } = SHRINK;
+const { maxPatience, patiencePerPiece, shortPatience, failuresBeforeRestart, freshAllowance, usualWaste } =
+  SHRINK;
 
 export interface NestingContext {
   problem: Problem;
@@ -51,6 +55,11 @@ class Shrinker {
 
   *restart(): Coroutine {
     yield* this.keep(yield* this.separator.fresh());
+  }
+
+  /** In millimetres, before compaction. */
+  get length(): number {
+    return this.best.length * this.grid.along.cell;
   }
 
   /** Starts from a layout made elsewhere, and lengthens the strip until no overlap is left. */
@@ -113,8 +122,13 @@ class Shrinker {
     }
   }
 
+  /** A layout with little waste has little to give, so its shrinks are smaller. */
   private lengthAfter(shrink: number): number {
-    return Math.max(this.grid.shortest, Math.floor(this.best.length * (1 - shrink)));
+    const { areas, width, along, across, shortest } = this.grid;
+    const { length } = this.best;
+    const waste = 1 - sum(areas) / (length * along.cell * width * across.cell);
+    const cells = Math.ceil(length * shrink * Math.min(1, waste / usualWaste));
+    return Math.max(shortest, length - Math.max(1, cells));
   }
 
   private *keep(arrangement: Arrangement): Coroutine {
@@ -124,17 +138,16 @@ class Shrinker {
 }
 
 /**
- * Nests a problem with no-fit tables of about `entries` entries. It ends only when the strip is as short as the
+ * Nests a problem. It ends only when the strip is as short as the
  * longest piece. Flaws beyond the rival layout are left out, since only shorter layouts are offered.
  */
-export function* nest(
-  { problem, kinds, fixed, spaces, random, offer, rival }: NestingContext,
-  entries: number,
-): Coroutine {
-  let adopted = rival();
-  let { length } = adopted;
+export function* nest({ problem, kinds, fixed, spaces, random, offer, rival }: NestingContext): Coroutine {
+  let adopted: Layout | undefined;
+  let { length } = rival();
   const overtaken = () => rival() !== adopted && rival().length < length;
   const obstacles = [...fixed, ...flawsWithin(problem, length).map(cornersOf)];
+  const poses = sumBy([...new Set(kinds)], (kind) => kind.rotations.length);
+  const entries = clamp(entriesPerPair * poses * poses, minEntries, maxEntries);
   const shrinker = new Shrinker(
     yield* gridOf(problem, kinds, obstacles, entries, spaces),
     random,
@@ -145,7 +158,9 @@ export function* nest(
     },
   );
   yield (kinds.length * kinds.length) / 20;
-  yield* shrinker.adopt(adopted);
+  // A fresh arrangement has its wide pieces in the best order, so it is preferred unless it is far longer.
+  yield* shrinker.restart();
+  if (shrinker.length > length * (1 + freshAllowance)) yield* shrinker.adopt((adopted = rival()));
   yield* shrinker.compress(maxShrink, maxShrink);
   for (;;) {
     yield* shrinker.explore(overtaken);

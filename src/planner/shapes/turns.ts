@@ -1,4 +1,4 @@
-import { NO_FIT, TURNS } from '../config';
+import { TURNS } from '../config';
 import { Filler } from '../fill';
 import type { Layout, Problem } from '../types';
 import type { Coroutine } from '../work';
@@ -7,12 +7,12 @@ import type { Kind } from './kinds';
 import { nest, type NestingContext } from './nest';
 import { TableSpace } from './noFit';
 
-const { leastRatio, mostRatio, ratioPower, leastWork } = TURNS;
+const { leastRatio, mostRatio, ratioPower, leastWork, wholeKinds, wholePieces } = TURNS;
 
 /**
  * Fills the strip and nests its end by turns, and offers each layout that is shorter than the last. Nesting
- * packs more closely but can move only so many pieces, so its share of the work falls smoothly as a problem
- * grows. On a small problem the end is the whole layout.
+ * packs more closely but can move only so many pieces, so its share of the work falls as a problem
+ * grows. A small problem is nested whole.
  */
 export function* takeTurns(
   problem: Problem,
@@ -32,6 +32,7 @@ export function* takeTurns(
   const spaces: NestingContext['spaces'] = [new TableSpace(), new TableSpace()];
   const context: NestingContext = { problem, kinds, fixed: [], spaces, random, offer, rival };
 
+  const whole = kinds.length <= wholePieces && new Set(kinds).size <= wholeKinds;
   let nesting: Coroutine | undefined;
   let startedAt = Infinity;
   for (let owed = 0; ;) {
@@ -40,10 +41,10 @@ export function* takeTurns(
       yield work;
       filled += work;
     }
-    const end = yield* endOf(context, rival());
-    const share = end.loose.length / kinds.length;
+    const end = whole ? null : yield* endOf(context, rival());
+    const share = end ? end.loose.length / kinds.length : 1;
     owed += filled * (leastRatio + mostRatio * share ** ratioPower);
-    if (share === 1) nesting ??= nest(context, NO_FIT.entries);
+    if (!end) nesting ??= nest(context);
     else if (owed < leastWork) continue;
     // Nesting moves to a new layout once that has made up half of what nesting gained on the old one.
     else if (end.layout.length < (startedAt + shortest) / 2) {
@@ -52,7 +53,7 @@ export function* takeTurns(
     }
     while (owed > 0) {
       const next = nesting!.next();
-      if (next.done && share === 1) return;
+      if (next.done && whole) return;
       if (next.done) owed = 0;
       else {
         yield next.value;
