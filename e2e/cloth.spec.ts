@@ -146,3 +146,43 @@ test("the browser's Back asks before a sheet's input is lost, and takes an open 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(app.row('Canvas')).toBeVisible();
 });
+
+test('a count keeps its figures through a cut, a slip of Back and an Undo, and never books a stale one', async ({
+  page,
+}) => {
+  const app = await withJob(page);
+  await app.addPanel('1400', '2000', { 'Seam allowance': '0', roll: 'Canvas' });
+  await app.addRoll('Mesh', '3000', '20 m');
+  await app.addRoll('Nylon', '1500', '30 m');
+  await app.press('Count stock');
+  await app.press('Same, Nylon');
+  for (const [label, figure] of [
+    ['Canvas', '9.5'],
+    ['Mesh', '18500'],
+  ]) {
+    await app.press(label);
+    await app.fill({ 'Length on the roll': figure });
+    await app.press('OK');
+  }
+  await app.press('Back');
+  await app.answer('Keep editing');
+  await app.tab('Projects');
+  await app.press('Mark as cut, P1');
+  await expect(app.toast()).toContainText('P1 cut');
+  await app.tab('Cloth');
+  await expect(app.row('Canvas')).toContainText('Count it again');
+
+  await app.press('Save the count');
+  await expect(app.heading('2 rolls counted')).toBeVisible();
+  await expect(app.text('To count again')).toBeVisible();
+  await app.press('Undo');
+  await expect(app.row('Mesh')).toContainText('18.50 mwas 20.00 m');
+  await app.press('Save the count');
+  await app.press('Count more');
+  await expect(app.row('Mesh')).toContainText('Counted today');
+  await app.press('Same, Canvas');
+  await app.press('Save the count');
+  await app.press('Done');
+  await expect(app.row('Canvas')).toContainText('8.00 m');
+  await expect(app.row('Mesh')).toContainText('18.50 m');
+});

@@ -17,6 +17,7 @@ import { PLANS } from './floor/plans';
 import { RECORDS } from './floor/records';
 import { SHADE } from './floor/shade';
 import { enterSample } from './floor/steps';
+import { STOCK } from './floor/stock';
 import { TABLE } from './floor/table';
 
 const SHOTS = process.env.SHOTS;
@@ -37,6 +38,7 @@ const RARER = {
   ...OUTPUT,
   ...TABLE,
   ...FLAWS,
+  ...STOCK,
   ...ASSEMBLIES,
   ...FLAT_MAKERS,
   ...SHADE,

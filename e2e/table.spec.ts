@@ -117,7 +117,14 @@ test('a radial sail is cut piece by piece over two restarts, and takes exactly i
     planned,
   );
   // Pieces 2 and 6 were cut twice, and went back in between.
-  await expect(app.top().getByText(/Piece \d of a plan/)).toHaveCount(10);
+  const cuts = await app
+    .top()
+    .getByText(/^Cut (\d+ panels|\S+)$/)
+    .allInnerTexts();
+  const counts = cuts
+    .filter((text) => text !== 'Cut plans')
+    .map((text) => Number(/(\d+) panels/.exec(text)?.[1] ?? 1));
+  expect(counts.reduce((sum, count) => sum + count)).toBe(10);
 });
 
 test('straight cuts are given in order, and a spoiled piece is laid again', async ({ page }) => {

@@ -166,6 +166,6 @@ export async function openLoft({
     roll: (id) => read('rollDetail', id),
     panel: (id) => read('panelDetail', id),
     project: (id) => read('projectDetail', id),
-    statement: async (id) => (await read('statementPage', id, EVERYTHING)).reverse(),
+    statement: (id) => read('entriesBetween', id, 1, EVERYTHING.limit),
   };
 }

@@ -33,7 +33,7 @@ export function formatMoney(cents: number, symbol: string): string {
   return `${symbol}${formatCount(Math.floor(whole / 100))}.${String(whole % 100).padStart(2, '0')}`;
 }
 
-type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit'> & { product?: string | null };
+type Cloth = Pick<RollDraft, 'material' | 'color' | 'weightOz' | 'weightUnit' | 'product'>;
 
 const mentions = (text: string, words: string) => ` ${searchKey(text)} `.includes(` ${searchKey(words)} `);
 

@@ -1,4 +1,4 @@
-import { excess, lengthOf, longer, minus, mm, NOTHING, shorter, totalOf } from './lengths';
+import { excess, lengthOf, longer, minus, mm, nm, NOTHING, shorter, totalOf } from './lengths';
 import type { Length, UnitSystem } from './lengths';
 
 export const NOT_ENOUGH = 'Not enough cloth on roll';
@@ -37,6 +37,29 @@ export interface Availability {
 export function availability(line: readonly Claim[], remaining: Length): Availability {
   const reserved = totalOf(line, (claim) => claim.reserved);
   return { reserved, free: excess(remaining, reserved), short: excess(reserved, remaining) };
+}
+
+/** A length of stock as a roll's screen shows it: rounded down to a millimetre, or to a hundredth of a yard. */
+export function stockAsShown(length: Length, system: UnitSystem): Length {
+  const step = system === 'metric' ? mm(1) : lengthOf(0.01, 'yd');
+  return nm(Math.floor(length / step) * step);
+}
+
+/**
+ * A change in stock as the difference of the two figures shown, so that a column of them adds up. One that is too
+ * small to move the figure is given as it is.
+ */
+export const changeAsShown = (before: Length, after: Length, system: UnitSystem) =>
+  minus(stockAsShown(after, system), stockAsShown(before, system)) || minus(after, before);
+
+/** The claims, each with a figure to show. With the free length they add up to the remaining length as shown. */
+export function claimsAsShown<C extends Claim>(line: readonly C[], remaining: Length, system: UnitSystem) {
+  let left = remaining;
+  return line.map((claim) => {
+    const before = left;
+    left = minus(left, claim.reserved);
+    return { ...claim, shown: changeAsShown(left, before, system) };
+  });
 }
 
 /** A length that is about to leave a roll. Cloth for no job, such as a repair, is last in line. */

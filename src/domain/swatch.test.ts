@@ -1,4 +1,4 @@
-import { isDark, swatchOf } from './swatch';
+import { isDark, swatchOf, visibleOn } from './swatch';
 
 const rgb = (color) => [1, 3, 5].map((at) => parseInt(swatchOf(color).slice(at, at + 2), 16));
 const lightness = (color) => rgb(color).reduce((sum, value) => sum + value);
@@ -38,6 +38,12 @@ test('shades come in the order that the eye puts them', () => {
     true,
     true,
   ]);
+});
+
+test('a colour is changed only where it would vanish into the page', () => {
+  const shown = (scheme) => ['#FFFFFF', '#000000', '#10204A'].map((hex) => visibleOn(scheme, hex));
+  expect(shown('light')).toEqual(['#C8C8C8', '#000000', '#10204A']);
+  expect(shown('dark')).toEqual(['#FFFFFF', '#5F5F5F', '#315FD8']);
 });
 
 test('a hex code is taken as it stands', () => {

@@ -42,14 +42,11 @@ const BESIDE_THE_POINT = /\S*\d\S*|\b(matte?|gloss|tweed|solid)\b/g;
 
 const channelsOf = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
+const hexOf = (channels: number[]) =>
+  `#${channels.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+
 const mixed = (hex: string, towards: number, share: number) =>
-  `#${channelsOf(hex)
-    .map((value) =>
-      Math.round(value + (towards - value) * share)
-        .toString(16)
-        .padStart(2, '0'),
-    )
-    .join('')}`.toUpperCase();
+  hexOf(channelsOf(hex).map((value) => value + (towards - value) * share));
 
 /** The names among these words, where a name of two words comes before its parts. */
 function namesIn(words: readonly string[]): string[] {
@@ -78,8 +75,18 @@ export const swatchOf = memoize((color: string | null | undefined): string | nul
   return words.some((word) => /^(dark|dk|deep)$/.test(word)) ? mixed(hex, 0, 0.4) : hex;
 });
 
-/** Whether marks on this colour have to be light to be seen. */
-export function isDark(hex: string): boolean {
+function brightnessOf(hex: string): number {
   const [red = 0, green = 0, blue = 0] = channelsOf(hex);
-  return 0.299 * red + 0.587 * green + 0.114 * blue < 140;
+  return 0.299 * red + 0.587 * green + 0.114 * blue;
+}
+
+/** Whether marks on this colour have to be light to be seen. */
+export const isDark = (hex: string) => brightnessOf(hex) < 140;
+
+/** The same hue, shaded or lit until it shows on the page. A bar of plain white on white would look empty. */
+export function visibleOn(scheme: 'light' | 'dark', hex: string): string {
+  const brightness = brightnessOf(hex);
+  if (scheme === 'light') return brightness > 200 ? mixed(hex, 0, 1 - 200 / brightness) : hex;
+  if (brightness >= 95) return hex;
+  return hexOf(channelsOf(hex).map((value) => Math.min(255, ((value + 1) * 95) / (brightness + 1))));
 }

@@ -129,6 +129,8 @@ export const rollProblems = (draft: RollDraft, limits: Limits) =>
         : undefined,
     dyeLot: textProblem(draft.dyeLot, LIMITS.label),
     shelf: textProblem(draft.shelf, LIMITS.label),
+    product: textProblem(draft.product ?? null, LIMITS.name),
+    notes: textProblem(draft.notes ?? null, LIMITS.notes),
     priceCents: within(draft.priceCents ?? 0, LIMITS.priceCents) ? undefined : 'Too large for a price',
   });
 

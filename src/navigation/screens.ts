@@ -35,6 +35,7 @@ const ImportRollsScreen = loadOnDemand(
   () => import('../screens/imports/ImportRollsScreen'),
   'screen',
 );
+const CountScreen = loadOnDemand('CountScreen', () => import('../screens/cloth/count/CountScreen'), 'screen');
 const makers = () => import('../screens/makers');
 const MakePanelsScreen = loadOnDemand<'MakePanelsScreen', ScreenProps<'MakePanels'>>(
   'MakePanelsScreen',
@@ -108,6 +109,8 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   Roll: { getComponent: () => RollScreen, path: 'cloth/:id', home: 'Cloth' },
   EditRoll: { getComponent: () => EditRollScreen, path: 'cloth/:id/edit', home: 'Cloth', task: true },
   ImportRolls: { getComponent: () => ImportRollsScreen, path: 'cloth/import', home: 'Cloth', task: true },
+  // It keeps the tabs, so that a panel can be cut in the middle of a count.
+  CountStock: { getComponent: () => CountScreen, path: 'cloth/count', home: 'Cloth' },
 
   Panels: { getComponent: () => PanelsScreen, path: 'panels', home: 'Panels' },
   NewPanel: { getComponent: () => NewPanelScreen, path: 'panels/new', home: 'Panels', task: true },

@@ -32,6 +32,7 @@ export type Routes = {
   Roll: { id: string };
   EditRoll: { id: string };
   ImportRolls: undefined;
+  CountStock: undefined;
   Panels: undefined;
   NewPanel: { projectId?: string; copyOf?: string } | undefined;
   Panel: { id: string };

@@ -29,6 +29,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
   return {
     assembliesOf: [projectId],
     dashboard: [TODAY],
+    entriesBetween: [rollId, 1, 1000],
     everyPanel: [{ status: 'Cut' }],
     largestOffcut: [planId],
     lastBackup: [],
@@ -49,6 +50,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     rollFlaws: [rollId],
     rollPlans: [rollId],
     rollPage: [{}, EVERYTHING],
+    rollsToCount: [],
     rollsToMakeFrom: [[rollId], projectId, []],
     rollsToPlan: [marked],
     rowsToCut: [marked],

@@ -1,8 +1,9 @@
 export { useTextScale } from '../platform/surface';
 export { Button, IconButton, type Action } from './Button';
 export { OutlineThumb } from './drawings/OutlineThumb';
-export { RollBar } from './drawings/RollBar';
+export { RollBar, RollBarKey } from './drawings/RollBar';
 export { Silhouette } from './drawings/Silhouette';
+export { Swatch } from './drawings/Swatch';
 export { ChoiceChips, Segmented, Toggle } from './fields/choices';
 export { LengthField } from './fields/LengthField';
 export { More } from './fields/More';

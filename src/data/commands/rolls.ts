@@ -1,5 +1,6 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
+import { clothKey } from '../../domain/cloth';
 import { formatStock, longer, minus, NOTHING, type Length } from '../../domain/lengths';
 import type { RollDraft } from '../../domain/records';
 import { usedOf } from '../../domain/stock';
@@ -7,7 +8,7 @@ import { countOf, searchKey, sortKey, tidied } from '../../domain/text';
 import { rollProblems, usedProblem } from '../../domain/validation';
 import { insertAll } from '../bulk';
 import { IS_USED } from '../queries/offcuts';
-import { entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } from '../schema';
+import { cuts, entries, panels, plans, reservations, rolls, spentOffcuts, type Roll } from '../schema';
 import { dropPlans } from '../settlePlans';
 import { refuseProblems, type Command, type Transaction } from '../transaction';
 import { findRoll } from './find';
@@ -28,15 +29,19 @@ const DRAFT_FIELDS = [
   'priceCents',
   'priceUnit',
   'oneWay',
+  'product',
+  'notes',
 ] as const satisfies (keyof RollDraft)[];
+
+const searchKeyOf = ({ label, product, material, color, dyeLot, shelf, notes }: RollDraft) =>
+  searchKey([label, product, material, color, dyeLot, shelf, notes].filter(Boolean).join(' '));
 
 /** `storedLength` is always allowed, so that lowering "Longest roll" never locks a longer roll. */
 export function checkedRoll(tx: Transaction, given: RollDraft, storedLength = NOTHING, detail?: string) {
   const draft = tidied(pick(given, DRAFT_FIELDS), 'label');
   const longestRoll = longer(tx.settings.longestRoll, storedLength);
   refuseProblems(rollProblems(draft, { ...tx.settings, longestRoll }), detail);
-  const findBy = [draft.label, draft.material, draft.color, draft.dyeLot, draft.shelf].filter(Boolean);
-  return { ...draft, searchKey: searchKey(findBy.join(' ')), sortKey: sortKey(draft.label) };
+  return { ...draft, searchKey: searchKeyOf(draft), sortKey: sortKey(draft.label) };
 }
 
 export const newRoll = (tx: Transaction, roll: ReturnType<typeof checkedRoll>) => ({
@@ -90,6 +95,25 @@ async function changeLengths(tx: Transaction, roll: Roll, originalLength: Length
   await post(tx, roll, [{ reason: 'Manual', change: NOTHING, originalChange, note }]);
 }
 
+/**
+ * A roll that is described anew holds the cloth that it always did. Its cuts take the new key, so that they still
+ * count against other dye lots, and those of its offcuts that were named as it was take its product name.
+ */
+async function renameCloth(tx: Transaction, was: Roll, now: Roll): Promise<void> {
+  const key = clothKey(now);
+  if (key !== clothKey(was)) await tx.db.update(cuts).set({ clothKey: key }).where(eq(cuts.rollId, now.id));
+  if (now.product === was.product) return;
+  for (const offcut of await tx.db.select().from(rolls).where(eq(rolls.parentRollId, now.id))) {
+    if (offcut.product !== was.product) continue;
+    const named = { ...offcut, product: now.product };
+    await tx.db
+      .update(rolls)
+      .set({ product: named.product, searchKey: searchKeyOf(named) })
+      .where(eq(rolls.id, offcut.id));
+    await renameCloth(tx, offcut, named);
+  }
+}
+
 /** A length that the person did not touch is left out, so that a stale form cannot write it back. */
 export type RollEdit = Omit<RollDraft, 'originalLength' | 'remainingLength'> & Partial<RollDraft>;
 
@@ -108,12 +132,13 @@ export const updateRoll =
     };
     const { originalLength, remainingLength, ...fields } = checkedRoll(
       tx,
-      { ...edit, ...lengths },
+      { ...stored, ...edit, ...lengths },
       stored.originalLength,
     );
     if (fields.width > stored.width)
       await refuseOutgrown(tx, stored, { width: fields.width, length: originalLength }, 'width');
     await tx.db.update(rolls).set(fields).where(eq(rolls.id, id));
+    await renameCloth(tx, stored, { ...stored, ...fields });
 
     const recounted = remainingLength !== originalLength - used;
     if (!recounted && originalLength === stored.originalLength) return;

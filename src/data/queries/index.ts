@@ -6,4 +6,5 @@ export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, w
 export { freeLabel, largestOffcut, recentWaste } from './offcuts';
 export { panelsToPlan, planDetail, rollPlans, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
-export { offcutsHolding, rollDetail, rollPage, statementPage } from './rolls';
+export { offcutsHolding, rollDetail, rollPage, rollsToCount } from './rolls';
+export { entriesBetween, statementPage } from './statement';

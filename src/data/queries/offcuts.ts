@@ -3,7 +3,7 @@ import { outlineOfFlaw } from '../../domain/flaws';
 import { toMm, type Length } from '../../domain/lengths';
 import { placementOf } from '../../domain/plans/pieces';
 import type { Settings } from '../../domain/records';
-import { codeKey, withSuffix } from '../../domain/text';
+import { codeKey, searchKey, withSuffix } from '../../domain/text';
 import { LIMITS } from '../../domain/validation';
 import { largestIn } from '../../domain/waste';
 import { boundsOf, placeOutline, type Bounds, type Outline } from '../../geometry';
@@ -11,7 +11,7 @@ import { among } from '../bulk';
 import type { Db } from '../connection';
 import { cuts, entries, planPieces, plans, rolls, spentOffcuts, type Plan } from '../schema';
 import { flawsFrom } from './flaws';
-import { takenLabels } from './sheets';
+import { prepared, type Param } from '../prepared';
 
 const RECENT_CUTS = 6;
 
@@ -116,9 +116,21 @@ export const largestOffcut = (planId: string) => async (db: Db, settings: Settin
   return size && { ...size, batchId: plan.batchId };
 };
 
+const LONGEST_NUMBER = ' 9999'.length;
+
+/** A roll's search key starts with its label. */
+const labelsStarting = prepared((db, start: Param<string>) =>
+  db
+    .select({ label: rolls.label })
+    .from(rolls)
+    .where(sql`instr(${rolls.searchKey}, ${start}) = 1`),
+);
+
 /** The label itself if no roll has it, or else the first free one of `label 2`, `label 3` and so on. */
 export const freeLabel = (label: string) => async (db: Db) => {
-  const taken = await takenLabels()(db);
+  // A number may take the place of a long label's end.
+  const alike = await labelsStarting(db, searchKey(withSuffix(label, '', LIMITS.label - LONGEST_NUMBER)));
+  const taken = new Set(alike.map((roll) => codeKey(roll.label)));
   let free = label;
   for (let count = 2; taken.has(codeKey(free)); count++) free = withSuffix(label, ` ${count}`, LIMITS.label);
   return free;

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import type { Length } from '../../domain/lengths';
 import type { Material, Settings } from '../../domain/records';
@@ -7,14 +7,18 @@ import { stockWarnings } from '../../domain/stockWarnings';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { entries, rolls, type Roll } from '../schema';
+import { rolls, type Roll } from '../schema';
 import { linesOnRolls } from './lines';
 import { paged, type Page } from './page';
 
 const MOST_OFFCUTS = 3;
 
 /** Adds to each roll who is waiting on it, and what that leaves free. */
-export async function withAvailability(db: Db, found: Roll[], { lowThreshold }: Settings) {
+export async function withAvailability<Found extends Roll>(
+  db: Db,
+  found: Found[],
+  { lowThreshold }: Settings,
+) {
   const ids = found.map(({ id }) => id);
   const claims = ids.length ? await linesOnRolls(db, ids) : [];
   const lines = groupBy(claims, (claim) => claim.rollId);
@@ -25,26 +29,37 @@ export async function withAvailability(db: Db, found: Roll[], { lowThreshold }: 
   });
 }
 
-export type RollRow = Awaited<ReturnType<typeof withAvailability>>[number];
+export type RollRow = Awaited<ReturnType<typeof withAvailability<Roll>>>[number];
 
 export interface RollFilter {
   search?: string;
   material?: Material;
   archived?: boolean;
+  /** Rolls that are Low, have little free or are short, the shortest first. */
+  low?: boolean;
 }
 
-const rollsMatching = paged((db, { search = '', material, archived }: RollFilter, limit, offset) =>
+const FREE = sql`remaining_length_nm - (select total(reserved_nm) from reservations where roll_id = rolls.id)`;
+const RUNNING_OUT = sql`is_offcut = 0 and ${FREE} < (select low_threshold_nm from settings)`;
+
+function orderOf({ archived, low }: RollFilter) {
+  if (archived) return [desc(rolls.archivedAt)];
+  return low ? [rolls.remainingLength] : [rolls.material, rolls.isOffcut, rolls.sortKey];
+}
+
+const rollsMatching = paged((db, { search = '', material, archived, low }: RollFilter, limit, offset) =>
   db
     .select()
     .from(rolls)
     .where(
       and(
         archived ? isNotNull(rolls.archivedAt) : isNull(rolls.archivedAt),
+        low ? RUNNING_OUT : undefined,
         material && eq(rolls.material, material),
         searchKey(search) ? sql`instr(${rolls.searchKey}, ${searchKey(search)})` : undefined,
       ),
     )
-    .orderBy(...(archived ? [desc(rolls.archivedAt)] : [rolls.material, rolls.isOffcut, rolls.sortKey]))
+    .orderBy(...orderOf({ archived, low }))
     .limit(limit)
     .offset(offset),
 );
@@ -62,7 +77,7 @@ export const offcutsHolding = (width: Length, length: Length) => async (db: Db, 
         isNull(rolls.archivedAt),
         eq(rolls.isOffcut, true),
         gte(rolls.width, width),
-        sql`remaining_length_nm - (select total(reserved_nm) from reservations where roll_id = rolls.id) >= ${length}`,
+        sql`${FREE} >= ${length}`,
       ),
     )
     .orderBy(sql`1.0 * width_nm * remaining_length_nm`)
@@ -77,16 +92,17 @@ export const rollDetail = (id: string) => async (db: Db, settings: Settings) => 
   return roll ?? null;
 };
 
-const entriesOn = prepared((db, rollId: Param<string>, limit: Param<number>, offset: Param<number>) =>
-  db
-    .select()
-    .from(entries)
-    .where(eq(entries.rollId, rollId))
-    .orderBy(desc(entries.entryNo))
-    .limit(limit)
-    .offset(offset),
-);
+/** Every roll in use, with the time of its latest recount. */
+export const rollsToCount = () => async (db: Db, settings: Settings) => {
+  const found = await db
+    .select({
+      ...getTableColumns(rolls),
+      countedAt: sql<number | null>`(select created_at from yardage_adjustments
+        where roll_id = rolls.id and entry_no = rolls.counted_at_entry)`,
+    })
+    .from(rolls)
+    .where(isNull(rolls.archivedAt));
+  return withAvailability(db, found, settings);
+};
 
-/** The newest entry first. */
-export const statementPage = (rollId: string, page: Page) => (db: Db) =>
-  entriesOn(db, rollId, page.limit, page.offset);
+export type RollToCount = Awaited<ReturnType<ReturnType<typeof rollsToCount>>>[number];

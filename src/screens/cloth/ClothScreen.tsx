@@ -1,7 +1,8 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
-import type { RollRow } from '../../data/queries/rolls';
+import type { RollFilter, RollRow } from '../../data/queries/rolls';
 import { MATERIALS } from '../../domain/records';
 import { ChoiceChips, EmptyState, Screen, SearchField } from '../../ui';
 import { Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
@@ -10,23 +11,28 @@ import { useLoft } from '../common/loft';
 import { RollItem } from '../common/RollItem';
 import { useGo } from '../routes';
 
-const SHELVES = withAll([...MATERIALS, 'Archived'] as const);
+const KINDS = withAll(['Low', ...MATERIALS, 'Archived'] as const);
+
+type Kind = (typeof KINDS)[number]['value'];
+
+function filterFor(kind: Kind): RollFilter {
+  if (kind === 'Low') return { low: true };
+  return kind === 'Archived' ? { archived: true } : { material: kind };
+}
 
 const ClothFilters = observer(function ClothFilters() {
   const { rolls } = useLoft();
-  const { search = '', material, archived } = rolls.filter;
+  const { search = '', material, archived, low } = rolls.filter;
   return (
     <Filters>
       <SearchField label="Search cloth" value={search} onChange={rolls.search} />
-      <ChoiceChips<(typeof SHELVES)[number]['value']>
+      <ChoiceChips<Kind>
         scroll
         hideLabel
-        label="Material"
-        options={SHELVES}
-        value={archived ? 'Archived' : material}
-        onChange={(shelf) =>
-          rolls.show(shelf === 'Archived' ? { search, archived: true } : { search, material: shelf })
-        }
+        label="Show"
+        options={KINDS}
+        value={archived ? 'Archived' : low ? 'Low' : material}
+        onChange={(kind) => rolls.show({ search, ...filterFor(kind) })}
       />
     </Filters>
   );
@@ -41,7 +47,10 @@ export function ClothScreen() {
     <Screen
       title="Cloth"
       scroll={false}
-      actions={[{ label: 'Import rolls', icon: FileInput, onPress: () => go.navigate('ImportRolls') }]}
+      actions={[
+        { label: 'Count stock', icon: ClipboardCheck, onPress: () => go.navigate('CountStock') },
+        { label: 'Import rolls', icon: FileInput, onPress: () => go.navigate('ImportRolls') },
+      ]}
       add={{ label: 'Add roll', onPress: () => go.navigate('NewRoll') }}
     >
       <ClothFilters />
@@ -49,7 +58,13 @@ export function ClothScreen() {
         listing={rolls}
         renderItem={renderItem}
         empty={(filter) =>
-          isFiltering(filter) ? (
+          filter.low && !filter.search?.trim() ? (
+            <EmptyState
+              icon="check"
+              title="No roll is low"
+              message="Settings has the length that counts as low."
+            />
+          ) : isFiltering(filter) ? (
             <NoMatches what="rolls" onClear={() => rolls.show({})} />
           ) : (
             <EmptyState

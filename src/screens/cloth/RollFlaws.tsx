@@ -3,7 +3,7 @@ import type { Roll } from '../../data/schema';
 import { describeDistance, describeExtent } from '../../domain/flaws';
 import { joined } from '../../domain/text';
 import { commands } from '../../stores/commands';
-import { IconButton, Row, Section, useUnits } from '../../ui';
+import { IconButton, Row, Rows, Section, useUnits } from '../../ui';
 import { useLive } from '../common/loft';
 import { useRunner } from '../common/run';
 
@@ -14,20 +14,23 @@ export const RollFlaws = observer(function RollFlaws({ roll }: { roll: Roll }) {
   if (!flaws?.length) return null;
   return (
     <Section title="Flaws">
-      {flaws.map((flaw) => (
-        <Row
-          key={flaw.id}
-          title={describeDistance(flaw, system)}
-          subtitle={joined([describeExtent(flaw, roll.width, system), flaw.note])}
-          trailing={
-            <IconButton
-              icon="delete"
-              label={`Remove the flaw ${describeDistance(flaw, system).toLowerCase()}`}
-              onPress={() => run(commands.removeFlaw(flaw.id))}
-            />
-          }
-        />
-      ))}
+      <Rows>
+        {' '}
+        {flaws.map((flaw) => (
+          <Row
+            key={flaw.id}
+            title={describeDistance(flaw, system)}
+            subtitle={joined([describeExtent(flaw, roll.width, system), flaw.note])}
+            trailing={
+              <IconButton
+                icon="delete"
+                label={`Remove the flaw ${describeDistance(flaw, system).toLowerCase()}`}
+                onPress={() => run(commands.removeFlaw(flaw.id))}
+              />
+            }
+          />
+        ))}
+      </Rows>
     </Section>
   );
 });

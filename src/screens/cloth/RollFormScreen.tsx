@@ -31,6 +31,7 @@ import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
 import { useGo, type ScreenProps } from '../routes';
+import { ColorField } from './ColorField';
 import { useRaiseLongestRoll } from './longerRolls';
 
 const LABELS = {
@@ -47,9 +48,11 @@ const LABELS = {
   priceCents: 'Price',
   priceUnit: 'Price is for',
   oneWay: 'One-way cloth',
+  product: 'Product name',
+  notes: 'Notes',
 };
 
-const FOLDED = ['dyeLot', 'shelf', 'priceCents'] as const;
+const FOLDED = ['product', 'dyeLot', 'shelf', 'priceCents', 'notes'] as const;
 const PER = PRICE_UNITS.map((value) => ({ value, label: value === 'yd' ? 'A yard' : 'A metre' }));
 
 const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
@@ -80,6 +83,8 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       priceCents: roll ? storedPrice(roll.priceUnit) : '',
       priceUnit: roll?.priceUnit ?? (system === 'metric' ? 'm' : 'yd'),
       oneWay: roll?.oneWay ?? false,
+      product: roll?.product ?? '',
+      notes: roll?.notes ?? '',
     },
     read(reader, values) {
       const weight = reader.optionalAmount('weightOz');
@@ -170,7 +175,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
       />
       <BelowTheFold>
         <Columns>
-          <TextField {...form.field('color')} />
+          <ColorField {...form.field('color')} />
           <NumberField {...form.field('weightOz')} unit={values.weightUnit} />
         </Columns>
         <Segmented
@@ -180,7 +185,8 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
           onChange={setWeightUnit}
           hint={values.weightUnit === 'sm oz' ? "Sailmaker's ounces, per 28½ × 36 in" : undefined}
         />
-        <More hint="Dye lot, shelf, price, one-way cloth" forceOpen={FOLDED.some(form.errorOf)}>
+        <More hint="Product name, dye lot, shelf, price, notes" forceOpen={FOLDED.some(form.errorOf)}>
+          <TextField {...form.field('product')} hint="What you order it by, such as Stamoid Top" />
           <Columns>
             <TextField {...form.field('dyeLot')} autoCorrect={false} />
             <TextField {...form.field('shelf')} autoCorrect={false} />
@@ -191,6 +197,7 @@ const RollForm = observer(function RollForm({ roll }: { roll?: Roll }) {
             {...form.field('oneWay')}
             hint="A print or nap: the planner never turns a panel end for end"
           />
+          <TextField {...form.field('notes')} multiline />
         </More>
       </BelowTheFold>
     </FormScreen>

@@ -1,72 +1,89 @@
+import { View } from 'react-native';
 import type { ServedClaim } from '../../data/queries/lines';
+import type { PlanRow } from '../../data/queries/plans';
 import type { RollRow } from '../../data/queries/rolls';
-import { formatMoney } from '../../domain/cloth';
-import { formatSize, formatStockInFull, type Length } from '../../domain/lengths';
+import { describeCloth, formatMoney } from '../../domain/cloth';
+import { formatSize, formatStockInFull, totalOf, type Length } from '../../domain/lengths';
+import { isOpen } from '../../domain/plans/pieces';
+import { claimsAsShown } from '../../domain/stock';
+import { nameSome } from '../../domain/text';
 import {
   Button,
   Card,
-  Fact,
+  Figures,
   Inline,
   RollBar,
+  RollBarKey,
   Row,
+  Rows,
   Section,
-  memoControl,
+  SPACE,
+  Swatch,
   Tag,
   Text,
   useUnits,
 } from '../../ui';
-import { RollTags, toneOf } from '../common/RollItem';
 import { useGo } from '../routes';
 
-function Balance({ roll }: { roll: RollRow }) {
+const GROW = { flexGrow: 1 };
+const KEY = { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%' } as const;
+const KEYS = { columnGap: SPACE.lg };
+
+export function RollFigures({ roll }: { roll: RollRow }) {
   const { system, currencySymbol } = useUnits();
-  const stock = (length: Length) => formatStockInFull(length, system);
-  const { remainingLength, originalLength, reserved, priceCents, dyeLot, shelf } = roll;
-  return (
-    <Card style={{ gap: 6 }}>
-      <Inline spread>
-        <Text variant="figure">
-          {stock(remainingLength)}
-          <Text variant="detail"> remaining</Text>
-        </Text>
-        <Inline>
-          <RollTags roll={roll} />
-        </Inline>
-      </Inline>
-      <RollBar
-        original={originalLength}
-        remaining={remainingLength}
-        reserved={reserved}
-        tone={toneOf(roll)}
-        legend={reserved > 0}
-      />
-      {reserved > 0 && <Fact label="Free" value={stock(roll.free)} />}
-      {reserved > 0 && <Fact label="Reserved" value={formatStockInFull(reserved, system, 'up')} />}
-      <Fact label="Original length" value={stock(originalLength)} />
-      <Fact label="Width" value={formatSize(roll.width, system)} />
-      {dyeLot && <Fact label="Dye lot" value={dyeLot} />}
-      {shelf && <Fact label="Shelf" value={shelf} />}
-      {priceCents ? (
-        <Fact label="Price" value={`${formatMoney(priceCents, currencySymbol)}/${roll.priceUnit}`} />
-      ) : null}
-      {roll.oneWay && <Fact label="Direction" value="One-way" />}
-    </Card>
-  );
-}
-
-interface RollOverviewProps {
-  roll: RollRow;
-  onHold: (claim: ServedClaim) => void;
-}
-
-export const RollOverview = memoControl(function RollOverview({ roll, onHold }: RollOverviewProps) {
-  const { system } = useUnits();
   const go = useGo();
-  const need = (length: Length) => formatStockInFull(length, system, 'up');
-  const { parentLabel, parentRollId, line } = roll;
+  const stock = (length: Length) => formatStockInFull(length, system);
+  const { remainingLength, originalLength, reserved, color, priceCents, dyeLot, shelf, line } = roll;
+  const { parentLabel, parentRollId } = roll;
+  // One job's figure is in its own row, just below.
+  const allReserved =
+    line.length > 1 && totalOf(claimsAsShown(line, remainingLength, system), ({ shown }) => shown);
   return (
-    <>
-      <Balance roll={roll} />
+    <Rows>
+      <Card>
+        <View style={KEY}>
+          <Swatch color={color} size={28} />
+          <Text variant="strong">{describeCloth(roll)}</Text>
+        </View>
+        <Inline>
+          <Text variant="figure" style={GROW}>
+            {stock(remainingLength)}
+            <Text variant="detail"> remaining</Text>
+          </Text>
+          {roll.low && <Tag tone="warning" label="Low" />}
+          {roll.archivedAt !== null && <Tag label="Archived" />}
+        </Inline>
+        <RollBar original={originalLength} remaining={remainingLength} {...{ reserved, color }} />
+        {reserved > 0 && (
+          <Inline style={KEYS}>
+            <View style={KEY}>
+              <RollBarKey part="free" color={color} />
+              <Text variant="strong" color={roll.short ? 'danger' : roll.littleFree ? 'warning' : 'text'}>
+                {roll.littleFree && roll.free > 0 && 'Only '}
+                {roll.free ? `${stock(roll.free)} free` : 'None free'}
+              </Text>
+            </View>
+            <View style={KEY}>
+              <RollBarKey part="reserved" color={color} />
+              <Text variant="detail">{allReserved ? `${stock(allReserved)} reserved` : 'Reserved'}</Text>
+            </View>
+          </Inline>
+        )}
+        <Figures
+          facts={[
+            { label: 'Original length', value: stock(originalLength) },
+            { label: 'Width', value: formatSize(roll.width, system) },
+            !!shelf && { label: 'Shelf', value: shelf },
+            !!dyeLot && { label: 'Dye lot', value: dyeLot },
+            !!priceCents && {
+              label: 'Price',
+              value: `${formatMoney(priceCents, currencySymbol)}/${roll.priceUnit}`,
+            },
+            roll.oneWay && { label: 'Direction', value: 'One-way' },
+          ]}
+        />
+        {roll.notes ? <Text>{roll.notes}</Text> : null}
+      </Card>
       {parentLabel && (
         <Row
           title={`Offcut of ${parentLabel}`}
@@ -74,45 +91,62 @@ export const RollOverview = memoControl(function RollOverview({ roll, onHold }: 
           onPress={parentRollId ? () => go.push('Roll', { id: parentRollId }) : undefined}
         />
       )}
-      {line.length > 0 && (
-        <Section title="Reserved for">
-          {line.map((claim) => (
-            <Row
-              key={claim.projectId}
-              title={claim.projectName}
-              badge={<Text variant="strong">{need(claim.reserved)}</Text>}
-              subtitle={
-                claim.holdLeft === claim.reserved
-                  ? 'Held'
-                  : claim.holdLeft
-                    ? `${need(claim.holdLeft)} of it held`
-                    : undefined
-              }
-              trailing={
-                claim.holdLeft > 0 && (
-                  <Button
-                    variant="secondary"
-                    compact
-                    label="Hold"
-                    name={`Hold for ${claim.projectName}`}
-                    onPress={() => onHold(claim)}
-                  />
-                )
-              }
-              onPress={() => go.push('Project', { id: claim.projectId })}
-            >
-              {claim.short > 0 && <Tag tone="danger" label={`Short ${need(claim.short)}`} />}
-            </Row>
-          ))}
-
-          <Button
-            variant="secondary"
-            icon="cut"
-            label="Plan everything waiting"
-            onPress={() => go.navigate('NewPlan', { waitingOn: roll.id })}
-          />
-        </Section>
-      )}
-    </>
+    </Rows>
   );
-});
+}
+
+interface RollClaimsProps {
+  roll: RollRow;
+  plans: readonly PlanRow[];
+  onHold: (claim: ServedClaim) => void;
+}
+
+export function RollClaims({ roll, plans, onHold }: RollClaimsProps) {
+  const { system } = useUnits();
+  const go = useGo();
+  if (!roll.line.length) return null;
+  const need = (length: Length) => formatStockInFull(length, system, 'up');
+  const heldOf = ({ holdLeft, reserved }: ServedClaim) =>
+    holdLeft === reserved ? 'Held' : holdLeft ? `${need(holdLeft)} of it held` : undefined;
+  const shared = plans.filter((plan) => isOpen(plan) && !plan.stale && plan.jobs.length > 1);
+  return (
+    <Section title="Reserved for">
+      <Rows>
+        {claimsAsShown(roll.line, roll.remainingLength, system).map((claim) => (
+          <Row
+            key={claim.projectId}
+            title={claim.projectName}
+            badge={<Text variant="strong">{need(claim.shown)}</Text>}
+            subtitle={heldOf(claim)}
+            trailing={
+              claim.holdLeft > 0 && (
+                <Button
+                  variant="secondary"
+                  compact
+                  label="Hold"
+                  name={`Hold for ${claim.projectName}`}
+                  onPress={() => onHold(claim)}
+                />
+              )
+            }
+            onPress={() => go.push('Project', { id: claim.projectId })}
+          >
+            {claim.short > 0 && <Tag tone="danger" label={`Short ${need(claim.short)}`} />}
+          </Row>
+        ))}
+      </Rows>
+      {shared.map(({ id, jobs }) => (
+        <Text key={id} variant="detail">
+          {`${nameSome(jobs)} are laid out together in one plan. Each has its share of that length here.`}
+        </Text>
+      ))}
+      <Button
+        variant="quiet"
+        compact
+        icon="cut"
+        label="Plan everything waiting"
+        onPress={() => go.navigate('NewPlan', { waitingOn: roll.id })}
+      />
+    </Section>
+  );
+}

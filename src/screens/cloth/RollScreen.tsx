@@ -3,34 +3,27 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import type { ServedClaim } from '../../data/queries/lines';
-import type { Entry } from '../../data/schema';
-import { describeCloth } from '../../domain/cloth';
-import { formatMoment } from '../../domain/days';
+import type { StatementLine } from '../../data/queries/statement';
+import { NOTHING } from '../../domain/lengths';
 import { commands } from '../../stores/commands';
-import { Button, Columns, Screen, Segmented, Text } from '../../ui';
-import { PanelList } from '../panels/PanelList';
-import { NotLoaded, PagedList } from '../common/Loaded';
+import { Button, Columns, Screen } from '../../ui';
+import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft, useWatched } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
-import { minus, NOTHING, plus } from '../../domain/lengths';
 import { Output } from '../output';
 import { useGo, type ScreenProps } from '../routes';
 import { FlawSheet } from './FlawSheet';
 import { HoldSheet } from './HoldSheet';
 import { OffcutSheet } from './OffcutSheet';
-import { RollFlaws } from './RollFlaws';
-import { RollOverview } from './RollOverview';
-import { RollPlans } from './RollPlans';
-import { EntryLine, StatementLine } from './Statement';
+import { RollBody } from './RollBody';
+import { EntriesSheet } from './Statement';
 import { AdjustSheet, UseSheet } from './YardageSheets';
 
-const VIEWS = ['Statement', 'Panels cut'] as const;
-
 type OpenSheet =
-  { kind: 'tag' | 'adjust' | 'use' | 'offcut' | 'flaw' } | { kind: 'hold'; claim?: ServedClaim };
-
-const renderEntry = (entry: Entry) => <EntryLine entry={entry} />;
+  | { kind: 'tag' | 'adjust' | 'use' | 'offcut' | 'flaw' }
+  | { kind: 'hold'; claim?: ServedClaim }
+  | { kind: 'entries'; line: StatementLine };
 
 export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'Roll'>) {
   const { id } = route.params;
@@ -38,12 +31,11 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
   const go = useGo();
   const showMenu = useMenu();
   const { run } = useRunner();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Statement');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const entries = useMemo(() => loft.listEntries(id), [loft, id]);
-  const panels = useMemo(() => loft.listPanels({ cutFromRollId: id }), [loft, id]);
-  // The statement is read first, so that the screen arrives whole.
-  const statement = useWatched(entries.pages);
+  // These are asked for with the roll, so that the screen arrives whole.
+  const statement = useMemo(() => loft.listEntries(id), [loft, id]);
+  useWatched(statement.pages);
+  const plans = useLive('rollPlans', id).value;
   const live = useLive('rollDetail', id);
   const roll = live.value;
   if (!roll) return <NotLoaded live={live} what="Roll" />;
@@ -74,26 +66,9 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
       { label: 'Release the hold', onPress: () => run(commands.setHold(id, claim.projectId, NOTHING)) },
     ]);
 
-  const header = (
-    <>
-      <RollOverview roll={roll} onHold={openHold} />
-      <RollFlaws roll={roll} />
-      <RollPlans rollId={id} />
-      <Segmented hideLabel label="History" options={VIEWS} value={view} onChange={setView} />
-    </>
-  );
-  const opening = () => {
-    const first = statement.value?.rows.at(-1);
-    const balance = first
-      ? minus(first.balance, plus(first.delta, first.originalDelta))
-      : roll.originalLength;
-    return <StatementLine title="Opening length" notes={[formatMoment(roll.createdAt)]} balance={balance} />;
-  };
-
   return (
     <Screen
       title={roll.label}
-      subtitle={describeCloth(roll)}
       back
       scroll={false}
       actions={[
@@ -115,21 +90,12 @@ export const RollScreen = observer(function RollScreen({ route }: ScreenProps<'R
         )
       }
     >
-      {view === 'Statement' ? (
-        <PagedList
-          listing={entries}
-          header={header}
-          renderItem={renderEntry}
-          empty={() => null}
-          end={opening}
-        />
-      ) : (
-        <PanelList
-          listing={panels}
-          header={header}
-          empty={() => <Text color="secondary">No panels have been cut from this roll.</Text>}
-        />
-      )}
+      <RollBody
+        {...{ roll, plans, statement }}
+        onHold={openHold}
+        onOpenLine={(line) => setSheet({ kind: 'entries', line })}
+      />
+      {sheet?.kind === 'entries' && <EntriesSheet line={sheet.line} onClose={close} />}
       {sheet?.kind === 'adjust' && <AdjustSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'use' && <UseSheet roll={roll} onClose={close} />}
       {sheet?.kind === 'offcut' && <OffcutSheet roll={roll} onClose={close} />}

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { RollRow } from '../../data/queries/rolls';
-import { formatStock, formatStockInFull, minus, NOTHING, times } from '../../domain/lengths';
+import { formatStock, formatStockInFull, minus, NOTHING } from '../../domain/lengths';
 import { countProblem, reasonProblem, takeProblem } from '../../domain/validation';
 import { commands } from '../../stores/commands';
 import { Button, Fact, Inline, LengthField, TextField, useUnits } from '../../ui';
 import { useForm } from '../common/form';
 import { FormSheet } from '../common/FormFrames';
 import { useLoft } from '../common/loft';
-import { useRaiseLongestRoll } from './longerRolls';
+import { CountField, expectedOf } from './CountField';
 
 interface SheetProps {
   roll: RollRow;
@@ -39,45 +39,30 @@ export const AdjustSheet = observer(function AdjustSheet({ roll, onClose }: Shee
   const { system, entryFor } = useUnits();
   const form = useForm({
     labels: { length: 'New remaining length', reason: 'Reason', raise: 'Original length' },
-    // A roll may measure more than its label, though hardly twice as much.
     initial: {
-      length: entryFor('stock', null, { plausible: [NOTHING, times(roll.originalLength, 2)] }),
+      length: entryFor('stock', null, expectedOf(roll)),
       reason: '',
       raise: false,
     },
     read(reader, { reason, raise }) {
       const length = reader.length('length');
-      const raised = raise && length > roll.originalLength;
       reader.check({
         length: countProblem(length, roll.originalLength, raise, loft.settings),
         reason: reasonProblem(reason),
       });
-      return { length, reason, raised };
+      return { length, reason, raise };
     },
-    save: ({ length, reason, raised }) => commands.adjustYardage(roll.id, length, reason, raised),
+    save: ({ length, reason, raise }) => commands.adjustYardage(roll.id, length, reason, raise),
   });
-  const { length, raised } = form.draft;
-  const raiseLongestRoll = useRaiseLongestRoll(length);
-  const raiseOriginal =
-    length > roll.originalLength
-      ? {
-          label: `Raise original length to ${formatStock(length, system)}`,
-          onPress: () => form.set('raise', true),
-        }
-      : undefined;
   return (
     <FormSheet title="Adjust yardage" form={form} onClose={onClose}>
       <Fact label="On record" value={formatStockInFull(roll.remainingLength, system)} />
-      <LengthField
+      <CountField
         {...form.field('length')}
-        kind="stock"
-        autoFocus
-        hint={raised ? 'Also the new original length' : undefined}
-        fix={raised ? raiseLongestRoll : raiseOriginal}
-        onChange={(entry) => {
-          form.set('length', entry);
-          form.set('raise', false);
-        }}
+        roll={roll}
+        length={form.draft.length}
+        raise={form.values.raise}
+        onRaise={(raise) => form.set('raise', raise)}
       />
       <Reason {...form.field('reason')} usual={['Recount', 'Damaged', 'Typing slip']} />
     </FormSheet>

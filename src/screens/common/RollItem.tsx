@@ -1,24 +1,23 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { RollRow } from '../../data/queries/rolls';
 import { describeRoll } from '../../domain/cloth';
 import { formatNeed, formatStock } from '../../domain/lengths';
 import { joined } from '../../domain/text';
-import { Inline, RollBar, Row, Tag, Text, useUnits } from '../../ui';
-
-export const toneOf = (roll: RollRow) => (roll.short ? 'danger' : roll.low ? 'warning' : 'info');
-
-export function RollTags({ roll }: { roll: RollRow }) {
-  const { system } = useUnits();
-  return (
-    <>
-      {roll.short > 0 && <Tag tone="danger" label={`Short ${formatNeed(roll.short, system)}`} />}
-      {roll.low && <Tag tone="warning" label="Low" />}
-      {roll.littleFree && <Tag tone="warning" label="Little free" />}
-      {roll.isOffcut && <Tag label="Offcut" />}
-      {roll.archivedAt !== null && <Tag label="Archived" />}
-    </>
-  );
-}
+import {
+  BesideContext,
+  Icon,
+  makeStyles,
+  RADIUS,
+  RollBar,
+  SPACE,
+  Swatch,
+  Tag,
+  Text,
+  Touch,
+  useTextScale,
+  useUnits,
+} from '../../ui';
 
 interface RollItemProps {
   roll: RollRow;
@@ -28,32 +27,58 @@ interface RollItemProps {
   children?: ReactNode;
 }
 
+/** It looks like a `Row`, but has fewer views, since a screenful is mounted whenever a roll is to be chosen. */
 export const RollItem = memo(function RollItem({ roll, onPress, selected, children }: RollItemProps) {
+  const styles = useStyles();
   const { system } = useUnits();
-  const free = roll.short ? 'None' : formatStock(roll.free, system);
-  const flagged = roll.short > 0 || roll.low || roll.littleFree || roll.isOffcut || roll.archivedAt !== null;
+  const largeText = useTextScale() > 1.3;
+  const isOpen = useContext(BesideContext)?.openId === roll.id;
+  const { color, remainingLength, reserved, short } = roll;
   return (
-    <Row
-      recordId={roll.id}
-      title={roll.label}
-      subtitle={joined([describeRoll(roll, system), roll.shelf && `Shelf\u00a0${roll.shelf}`])}
-      badge={<Text variant="heading">{formatStock(roll.remainingLength, system)}</Text>}
-      selected={selected}
+    <Touch
+      {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
       onPress={() => onPress(roll)}
+      style={[styles.row, (selected || isOpen) && styles.chosen]}
     >
-      <RollBar
-        original={roll.originalLength}
-        remaining={roll.remainingLength}
-        reserved={roll.reserved}
-        tone={toneOf(roll)}
-      />
-      {(flagged || roll.reserved > 0 || children) && (
-        <Inline>
-          {(roll.reserved > 0 || children) && <Text variant="label">{free} free</Text>}
-          <RollTags roll={roll} />
+      <View style={styles.line}>
+        {selected && <Icon icon="check" color="accent" />}
+        <Swatch color={color} />
+        <Text variant="strong" style={largeText ? styles.largeLabel : styles.label}>
+          {roll.label}
+        </Text>
+        {roll.low && <Tag tone="warning" label="Low" />}
+        <Text variant="heading">{formatStock(remainingLength, system)}</Text>
+      </View>
+      <Text variant="detail">
+        {joined([
+          roll.isOffcut && 'Offcut',
+          describeRoll(roll, system),
+          roll.shelf && `Shelf\u00a0${roll.shelf}`,
+        ])}
+      </Text>
+      <RollBar original={roll.originalLength} remaining={remainingLength} {...{ reserved, color }} />
+      {(reserved > 0 || children) && (
+        <View style={styles.line}>
+          {reserved > 0 && !short && <Text variant="label">{`${formatStock(roll.free, system)} free`}</Text>}
+          {short > 0 && <Tag tone="danger" label={`Short ${formatNeed(short, system)}`} />}
+          {roll.littleFree && <Tag tone="warning" label="Little free" />}
           {children}
-        </Inline>
+        </View>
       )}
-    </Row>
+    </Touch>
   );
 });
+
+const useStyles = makeStyles((colors) => ({
+  row: { gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: colors.card },
+  chosen: { backgroundColor: colors.accentTint, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
+  label: { flexGrow: 1, flexBasis: '40%' },
+  largeLabel: { flexGrow: 1, flexBasis: '80%' },
+}));

@@ -4,7 +4,7 @@ import type { RollRow } from '../../data/queries/rolls';
 import { cutLength, cutWidth, fitsAcross } from '../../domain/calculators';
 import { clothKey, isOtherLot } from '../../domain/cloth';
 import type { PanelSize } from '../../domain/records';
-import { Button, EmptyState, memoControl, SearchField, Section, Sheet, Tag } from '../../ui';
+import { Button, EmptyState, memoControl, Rows, SearchField, Section, Sheet, Tag } from '../../ui';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLive, useLoft } from './loft';
@@ -41,8 +41,12 @@ interface RollChoiceProps {
 const RollChoice = memoControl(function RollChoice({ fit, otherLot, ...item }: RollChoiceProps) {
   return (
     <RollItem {...item}>
-      {fit && <Tag tone={fit === 'Wide enough' ? 'success' : 'danger'} label={fit} />}
-      {otherLot && <Tag tone="warning" label="Other dye lot" />}
+      {(fit || otherLot) && (
+        <>
+          {fit && <Tag tone={fit === 'Wide enough' ? 'success' : 'danger'} label={fit} />}
+          {otherLot && <Tag tone="warning" label="Other dye lot" />}
+        </>
+      )}
     </RollItem>
   );
 });
@@ -59,9 +63,12 @@ const Offcuts = observer(function Offcuts({
   return (
     <>
       <Section title="Offcuts that fit">
-        {fitting.map((offcut) => (
-          <RollItem key={offcut.id} roll={offcut} onPress={pick} />
-        ))}
+        <Rows>
+          {' '}
+          {fitting.map((offcut) => (
+            <RollItem key={offcut.id} roll={offcut} onPress={pick} />
+          ))}
+        </Rows>
       </Section>
       <Section title="All cloth" />
     </>

@@ -1,75 +1,66 @@
 import { clamp } from 'es-toolkit/math';
-import { memo } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View, type ViewStyle } from 'react-native';
 import type { Length } from '../../domain/lengths';
-import { Text } from '../Text';
-import { makeStyles, SIZE, SPACE, TONES, useTheme } from '../theme';
-
-const HEIGHT = 14;
-const PITCH = 7;
-const STRIPES = `M${-HEIGHT} ${HEIGHT}${`l${HEIGHT} ${-HEIGHT}m${PITCH - HEIGHT} ${HEIGHT}`.repeat(SIZE.wide / PITCH)}`;
+import { swatchOf, visibleOn } from '../../domain/swatch';
+import { makeStyles, useTheme } from '../theme';
 
 interface RollBarProps {
   original: Length;
   remaining: Length;
-  reserved?: Length;
-  tone?: 'info' | 'warning' | 'danger';
-  /** Names the three parts beneath the bar. */
-  legend?: boolean;
+  reserved: Length;
+  /** The roll's colour, as it was typed. */
+  color: string | null;
 }
 
-const Stripes = ({ color }: { color: string }) => (
-  <Svg width="100%" height={HEIGHT}>
-    <Path d={STRIPES} stroke={color} strokeWidth={2} />
-  </Svg>
-);
+type Part = 'free' | 'reserved';
 
-/** Free cloth is solid, reserved cloth striped and used cloth empty. The figures beside it speak for it. */
-export const RollBar = memo(function RollBar(props: RollBarProps) {
-  const { original, remaining, tone = 'info', legend } = props;
+/** The opacity of reserved cloth, as the end of a hex colour. */
+const FAINT = '47';
+
+function usePartStyle(color: string | null) {
   const styles = useStyles();
-  const ink = useTheme().colors[TONES[tone].ink];
-  const reserved = clamp(props.reserved ?? 0, 0, remaining);
-  const share = (part: number) => `${(100 * part) / Math.max(original, remaining, 1)}%` as const;
+  const { colors, scheme } = useTheme();
+  const swatch = swatchOf(color);
+  const fill = swatch ? visibleOn(scheme, swatch) : colors.edge;
+  return (part: Part, width: ViewStyle['width']) => [
+    styles[part],
+    { width, backgroundColor: part === 'free' ? fill : fill + FAINT },
+  ];
+}
+
+/**
+ * What is left, in the cloth's own colour: solid where it is free, and faint with a dashed edge where it is reserved.
+ * The figures beside it speak for it.
+ */
+export function RollBar({ original, remaining, color, ...props }: RollBarProps) {
+  const styles = useStyles();
+  const styleOf = usePartStyle(color);
+  const reserved = clamp(props.reserved, 0, remaining);
+  const share = (part: number) => `${(100 * part) / original}%` as const;
   return (
-    <View aria-hidden style={styles.block}>
-      <View style={styles.bar}>
-        <View style={{ width: share(remaining - reserved), backgroundColor: ink }} />
-        {reserved > 0 && (
-          <View style={[styles.reserved, { width: share(reserved), borderColor: ink }]}>
-            <Stripes color={ink} />
-          </View>
-        )}
-      </View>
-      {legend && (
-        <View style={styles.legend}>
-          {['Free', 'Reserved', 'Used'].map((part) => (
-            <View key={part} style={styles.entry}>
-              <View style={[styles.bar, styles.swatch, part === 'Free' && { backgroundColor: ink }]}>
-                {part === 'Reserved' && <Stripes color={ink} />}
-              </View>
-              <Text variant="caption">{part}</Text>
-            </View>
-          ))}
-        </View>
-      )}
+    <View style={styles.track}>
+      {remaining > reserved && <View style={styleOf('free', share(remaining - reserved))} />}
+      {reserved > 0 && <View style={styleOf('reserved', share(reserved))} />}
     </View>
   );
-});
+}
 
-const useStyles = makeStyles((colors) => ({
-  block: { gap: SPACE.sm, paddingVertical: 2 },
-  bar: {
-    height: HEIGHT,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.edge,
-    borderRadius: 4,
-  },
-  reserved: { overflow: 'hidden', borderRightWidth: 1.5 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 20 },
-}));
+/** A short length of the bar, to stand beside the words for that part. */
+export const RollBarKey = ({ part, color }: { part: Part; color: string | null }) => (
+  <View style={usePartStyle(color)(part, 22)} />
+);
+
+const useStyles = makeStyles((colors) => {
+  const part = { height: 12, borderWidth: 1, borderRadius: 2 };
+  return {
+    track: {
+      height: 12,
+      flexDirection: 'row',
+      marginVertical: 2,
+      borderRadius: 2,
+      backgroundColor: colors.sunken,
+    },
+    free: { ...part, borderColor: colors.edge },
+    reserved: { ...part, borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.secondary },
+  };
+});
