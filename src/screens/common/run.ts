@@ -6,6 +6,9 @@ import { explainFailure, type Loft } from '../../stores/loft';
 import { useAsk, useTapGuard, useToast, type Ask } from '../../ui';
 import { useLoft } from './loft';
 
+/** A stocktake may leave dozens of jobs short, and its toast must not fill the screen. */
+const MOST_LINES = 4;
+
 function createRunner(
   loft: Loft,
   ask: Ask,
@@ -21,7 +24,10 @@ function createRunner(
     if (!first) return;
     const words = {
       message: first,
-      detail: rest.join('\n'),
+      detail: (rest.length > MOST_LINES
+        ? [...rest.slice(0, MOST_LINES - 1), `And ${rest.length - MOST_LINES + 1} more`]
+        : rest
+      ).join('\n'),
       tone: warnings.length ? 'warning' : 'neutral',
     } as const;
     if (!undoToken) return toast.show(words);
