@@ -80,9 +80,6 @@ function brightnessOf(hex: string): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
-/** Whether marks on this colour have to be light to be seen. */
-export const isDark = (hex: string) => brightnessOf(hex) < 140;
-
 /** The same hue, shaded or lit until it shows on the page. A bar of plain white on white would look empty. */
 export function visibleOn(scheme: 'light' | 'dark', hex: string): string {
   const brightness = brightnessOf(hex);
