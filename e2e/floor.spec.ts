@@ -14,6 +14,7 @@ import { OCCASIONAL } from './floor/occasional';
 import { OUTPUT } from './floor/output';
 import { photograph } from './floor/pictures';
 import { PLANS } from './floor/plans';
+import { QUOTES } from './floor/quotes';
 import { RECORDS } from './floor/records';
 import { SHADE } from './floor/shade';
 import { enterSample } from './floor/steps';
@@ -42,6 +43,7 @@ const RARER = {
   ...ASSEMBLIES,
   ...FLAT_MAKERS,
   ...SHADE,
+  ...QUOTES,
   ...IMPORTS,
   ...RECORDS,
 };

@@ -10,7 +10,7 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 import type { PartCloth, Remake } from '../domain/assemblies';
-import type { PartLayouts, PricedPart } from '../domain/estimates';
+import type { PricedCloth, QuoteLayouts } from '../domain/estimates';
 import { NOTHING, toMm, UNIT_SYSTEMS, type Length } from '../domain/lengths';
 import {
   ENTRY_REASONS,
@@ -124,11 +124,11 @@ export const projects = sqliteTable(
 export const estimates = sqliteTable('estimates', {
   /** The project's id. */
   id: id().references(() => projects.id, { onDelete: 'cascade' }),
-  parts: text('parts', { mode: 'json' }).notNull().$type<PricedPart[]>(),
-  /** The panels as they were priced. The estimate is out of date when they differ. */
+  cloths: text('cloths', { mode: 'json' }).notNull().$type<PricedCloth[]>(),
+  /** The quote's `PRICED_AS` at the time. The estimate is out of date when that differs. */
   pricedAs: text('priced_as').notNull(),
   pricedAt: whole('priced_at'),
-  layouts: text('layouts', { mode: 'json' }).notNull().$type<PartLayouts>(),
+  layouts: text('layouts', { mode: 'json' }).notNull().$type<QuoteLayouts>(),
 });
 
 export const rolls = sqliteTable(

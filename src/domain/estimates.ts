@@ -1,19 +1,64 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Placement } from '../geometry';
-import type { Length } from './lengths';
+import { costInCents } from './cloth';
+import { nm, NM_PER, type Length } from './lengths';
 import type { PriceUnit } from './records';
+import { nameSome } from './text';
 
-/** A cloth that the loft need not have. */
-export interface QuotedCloth {
+/** A width and a price that a quote is tried on. The loft need not have such a roll. */
+export interface ClothOption {
   width: Length;
   priceCents: number | null;
   priceUnit: PriceUnit;
 }
 
-/** What one part of a quote takes on each cloth that it was tried on. */
-export interface PricedPart {
-  part: string;
-  tried: (QuotedCloth & { length: Length })[];
+/** One cloth of a quote, with one option or two to compare. */
+export interface QuoteCloth<Option = ClothOption> {
+  /** The keys of the parts that are cut from it. */
+  parts: string[];
+  oneWay: boolean;
+  options: Option[];
   chosen: number;
 }
 
-export type PartLayouts = Record<string, Placement[][]>;
+export type PricedOption = ClothOption & { length: Length };
+
+export type PricedCloth = QuoteCloth<PricedOption>;
+
+/** For each option of each cloth, where its panels lie, in millimetres. */
+export type QuoteLayouts = { placements: readonly Placement[]; length: number }[][];
+
+export const chosenOf = <Option>({ options, chosen }: QuoteCloth<Option>) => options[chosen] as Option;
+
+/** The length is rounded up as it is shown, so that the cost is what anyone gets by multiplying the two figures. */
+export function costOf({ length, priceCents, priceUnit }: PricedOption): number | null {
+  const step = NM_PER[priceUnit] / 100;
+  const bought = nm(Math.ceil(length / step) * step);
+  return priceCents === null ? null : Math.round(costInCents(bought, priceCents, priceUnit));
+}
+
+/** Null until every cloth has a price, since part of a cost would pass for the whole. */
+export function totalCostOf(options: readonly PricedOption[]): number | null {
+  const costs = options.map(costOf);
+  return costs.includes(null) ? null : sumBy(costs, Number);
+}
+
+/** The panels that belong to no assembly. */
+export const SINGLE_PANELS = '';
+
+/** An assembly's name is unique in its project, and is the same in a copy of that project. */
+export const partKey = (assemblyName: string, part: string) => `${assemblyName}/${part}`;
+
+/** `Shade sail`, `Shade sail patches` or `Single panels`. */
+export const partName = (key: string) =>
+  key === SINGLE_PANELS
+    ? 'Single panels'
+    : key.replace(/\/body$/, '').replace(/\/(patches|pockets|tapes)$/, ' $1');
+
+export const isBody = (key: string) => key.endsWith('/body');
+
+/** A cloth goes by what is cut from it. An assembly's name covers those of its parts that share its body's cloth. */
+export function clothName({ parts }: { parts: readonly string[] }): string {
+  const goesWithBody = (key: string) => !isBody(key) && parts.includes(key.replace(/\/\w+$/, '/body'));
+  return nameSome(parts.filter((key) => !goesWithBody(key)).map(partName));
+}

@@ -2,7 +2,7 @@ import { boundsOf, distance, pointAt, type Outline, type Point } from '../geomet
 import { directionOf, dot } from '../geometry/vectors';
 
 /** A sketch is drawn on a square of this side. */
-const GRID = 192;
+export const SKETCH_SIDE = 192;
 const MARGIN = 6;
 /** Anything smaller would be a speck in a list's row. */
 const SMALLEST = 8;
@@ -24,10 +24,10 @@ function thinned(outline: Outline): Point[] {
 /** An assembly's pieces as one short SVG path, so that a list can show it without reading the drawing. */
 export function sketchOf(places: readonly { outline: Outline }[]): string | null {
   const { minX, minY, maxX, maxY } = boundsOf(places.flatMap(({ outline }) => outline));
-  const scale = (GRID - 2 * MARGIN) / Math.max(maxX - minX, maxY - minY);
+  const scale = (SKETCH_SIDE - 2 * MARGIN) / Math.max(maxX - minX, maxY - minY);
   const onGrid = ([x, y]: Point): Point => [
-    GRID / 2 + (x - (minX + maxX) / 2) * scale,
-    GRID / 2 - (y - (minY + maxY) / 2) * scale,
+    SKETCH_SIDE / 2 + (x - (minX + maxX) / 2) * scale,
+    SKETCH_SIDE / 2 - (y - (minY + maxY) / 2) * scale,
   ];
   const paths = places.flatMap(({ outline }) => {
     const points = outline.map(onGrid);

@@ -7,7 +7,7 @@ import { LoftScreen } from '../screens/loft/LoftScreen';
 import { EditPanelScreen, NewPanelScreen } from '../screens/panels/PanelFormScreen';
 import { PanelScreen } from '../screens/panels/PanelScreen';
 import { PanelsScreen } from '../screens/panels/PanelsScreen';
-import { EditProjectScreen, NewProjectScreen } from '../screens/projects/ProjectFormScreen';
+import { EditProjectScreen, NewProjectScreen, NewQuoteScreen } from '../screens/projects/ProjectFormScreen';
 import { ProjectScreen } from '../screens/projects/ProjectScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import type { Routes, ScreenProps, Tab } from '../screens/routes';
@@ -57,6 +57,11 @@ const SplitPanelScreen = loadOnDemand<'SplitPanelScreen', ScreenProps<'SplitPane
   makers,
   'screen',
 );
+const PriceQuoteScreen = loadOnDemand(
+  'PriceQuoteScreen',
+  () => import('../screens/quotes/PriceQuoteScreen'),
+  'screen',
+);
 const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
 const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
 const CuttingScreen = loadOnDemand('CuttingScreen', () => import('../screens/plans/CuttingScreen'), 'screen');
@@ -69,6 +74,13 @@ export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
 
   Projects: { getComponent: () => ProjectsScreen, path: 'projects', home: 'Projects' },
   NewProject: { getComponent: () => NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },
+  NewQuote: { getComponent: () => NewQuoteScreen, path: 'quotes/new', home: 'Projects', task: true },
+  PriceQuote: {
+    getComponent: () => PriceQuoteScreen,
+    path: 'quotes/:id/price',
+    home: 'Projects',
+    task: true,
+  },
   Project: { getComponent: () => ProjectScreen, path: 'projects/:id', home: 'Projects' },
   EditProject: {
     getComponent: () => EditProjectScreen,

@@ -13,7 +13,9 @@ export type Routes = {
   Projects: undefined;
   /** `thenBack` returns to the form that needed the project. */
   NewProject: { thenBack?: boolean } | undefined;
+  NewQuote: undefined;
   Project: { id: string };
+  PriceQuote: { id: string };
   EditProject: { id: string };
   ImportPanels: { projectId: string };
   MakePanels: { projectId: string };

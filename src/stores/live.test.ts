@@ -45,6 +45,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     projectById: [projectId],
     projectDetail: [projectId],
     projectPage: [{}, EVERYTHING],
+    quoteToPrice: [projectId],
     recentWaste: [rollId],
     rollDetail: [rollId],
     rollFlaws: [rollId],

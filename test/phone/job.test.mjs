@@ -19,7 +19,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
 
   // Two lie side by side on the roll, so five take three lengths of 2.02 m.
   addPanels(app, 5, 'Mesh 150');
-  app.sees('0 / 5 sewn', 'Cloth needed | 6.06 m');
+  app.sees('0 / 5 sewn', '6.06 m reserved on');
   app.press('Plan the cut');
   app.press('Save plan');
   app.sees('Plan saved: 6.06 m on Mesh 150');
@@ -49,7 +49,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
   phone.launch();
   app.sees('Total panels | 5');
   app.open('Projects', 'Café shade');
-  app.sees('5 / 5 sewn', 'Used | 6.06 m', 'Due | 19 Mar 2027');
+  app.sees('5 / 5 sewn', 'Cloth used | 6.06 m', 'Due | 19 Mar 2027');
   app.open('Cloth', 'Mesh 150');
   app.sees('13,940 mm remaining');
   assertRecordsAreSound(app);

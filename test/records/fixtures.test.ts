@@ -2,11 +2,11 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { mapValues, remove, uniqBy } from 'es-toolkit';
 import { mm } from '../../src/domain/lengths';
-import { estimates } from '../../src/data/schema';
 import { SCHEMA_VERSION } from '../../src/data/migrate';
 import { SQLiteDatabase } from '../expoSqlite';
 import { openLoft } from '../loft';
 import { plan } from '../plans';
+import { option, price } from '../quotes';
 import { work } from './busyLoft';
 import { fixture, FIXTURES, imageIn, withImage } from './files';
 import { picked, usePhone } from './phone';
@@ -69,9 +69,7 @@ async function writeFixtures() {
   await loft.must('setProjectStatus', await loft.addProject({ name: 'Done', clientLabel: 'Søren' }), 'Sewn');
   const quoteId = await loft.addQuote({ name: 'Patio sail' });
   await loft.addAssembly(quoteId, {});
-  await loft.database.run(({ db }) =>
-    db.insert(estimates).values({ id: quoteId, parts: [], pricedAs: '', pricedAt: 1, layouts: {} }),
-  );
+  await price(loft, quoteId, [option(1500, 1850)]);
   await loft.database.close();
   await phone.start();
   fs.writeFileSync(pathOf(SCHEMA_VERSION, 'sailloft'), (await phone.backUp()).bytes, { flag: 'wx' });

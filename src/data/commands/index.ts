@@ -5,7 +5,14 @@ export { keepOffcut } from './offcuts';
 export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';
 export { cutPiece, cutPlan } from './pieces';
 export { deletePlan } from './plans';
-export { addProject, deleteProject, duplicateProject, setProjectStatus, updateProject } from './projects';
+export {
+  addProject,
+  deleteProject,
+  duplicateProject,
+  setProjectStatus,
+  updateProject,
+  winQuote,
+} from './projects';
 export { recutPanels, revertCuts, spoilPiece, uncutPiece } from './reverting';
 export { addRolls, deleteRoll, setArchived, updateRoll } from './rolls';
 export { changeSettings } from './settings';

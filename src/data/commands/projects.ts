@@ -5,8 +5,9 @@ import { countOf, nameSome, searchKey, tidied, withSuffix } from '../../domain/t
 import { LIMITS, projectProblems } from '../../domain/validation';
 import { insertAll } from '../bulk';
 import { claimsOf, panelCounts } from '../queries/projects';
+import { PRICED_AS } from '../queries/quotes';
 import { assemblies, cuts, panels, projects, rolls, spentOffcuts, type StoredAssembly } from '../schema';
-import { refuseProblems, type Command, type Transaction } from '../transaction';
+import { refuse, refuseProblems, type Command, type Transaction } from '../transaction';
 import { findProject } from './find';
 
 function checked(
@@ -75,6 +76,16 @@ export const setProjectStatus =
     tx.offerUndo(`${project.name} moved to ${status}`);
   };
 
+/** A quote becomes a Lofted project. */
+export const winQuote =
+  (id: string): Command =>
+  async (tx) => {
+    const { name, isQuote } = await findProject(tx, id);
+    if (!isQuote) refuse(`${name} is already a project`);
+    await tx.db.update(projects).set({ isQuote: false, updatedAt: tx.now }).where(eq(projects.id, id));
+    tx.offerUndo(`${name} is now a Lofted project`);
+  };
+
 /** Each copy is Marked, and is as its assembly now has it. Returns how many there are. */
 async function copyPanels({ db, now, newId }: Transaction, fromId: string, projectId: string) {
   const fresh = () => ({ id: newId(), projectId, createdAt: now });
@@ -108,6 +119,13 @@ async function copyPanels({ db, now, newId }: Transaction, fromId: string, proje
   return copies.length;
 }
 
+/** The copy is out of date only if the original is. */
+const copyEstimate = ({ db }: Transaction, fromId: string, toId: string) =>
+  db.run(sql`insert into estimates (id, cloths, layouts, priced_at, priced_as)
+    select ${toId}, cloths, layouts, priced_at,
+      iif(priced_as = ${PRICED_AS}, (select ${PRICED_AS} from projects where id = ${toId}), '')
+    from estimates join projects using (id) where id = ${fromId}`);
+
 /** The copy is Lofted and has no due date; its panels are Marked. A quote's copy is a quote. Returns its id. */
 export const duplicateProject =
   (id: string): Command<string> =>
@@ -115,7 +133,9 @@ export const duplicateProject =
     const project = await findProject(tx, id);
     const name = withSuffix(project.name, ' (copy)', LIMITS.name);
     const copyId = await addProject({ ...project, name, dueDate: null }, project)(tx);
-    tx.offerUndo(`Copied with ${countOf(await copyPanels(tx, id, copyId), 'panel')}`);
+    const count = await copyPanels(tx, id, copyId);
+    if (project.isQuote) await copyEstimate(tx, id, copyId);
+    tx.offerUndo(`Copied with ${countOf(count, 'panel')}`);
     return copyId;
   };
 

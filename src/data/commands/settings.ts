@@ -1,3 +1,4 @@
+import { currencyProblem } from '../../domain/currency';
 import type { Settings } from '../../domain/records';
 import { settingsProblems } from '../../domain/validation';
 import { settings } from '../schema';
@@ -7,7 +8,7 @@ export const changeSettings =
   (changes: Partial<Settings>): Command =>
   async (tx) => {
     const chosen = { ...tx.settings, ...changes };
-    refuseProblems(settingsProblems(chosen));
+    refuseProblems({ ...settingsProblems(chosen), currency: currencyProblem(changes.currency ?? '') });
     await tx.db.update(settings).set(changes);
     tx.settings = chosen;
   };

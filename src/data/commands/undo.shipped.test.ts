@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { SQLiteDatabase } from '../../../test/expoSqlite';
 import { openLoft, panelDraft, rollDraft } from '../../../test/loft';
 import { layOut } from '../../../test/plans';
+import { option, price } from '../../../test/quotes';
 import { randomCommand, runAnswering } from '../../../test/randomCommands';
 import { openShippedSqlite, phoneSqliteVersion } from '../../../test/shippedSqlite';
 import { mm } from '../../domain/lengths';
@@ -85,6 +86,13 @@ describe.each([
       await command(next, planId);
       await command('duplicateProject', projectId);
     }
+    const quoteId = await loft.addQuote();
+    await loft.addPanels(quoteId, 2);
+    for (const cents of [1850, null])
+      await thereAndBack('saveEstimate', () => price(loft, quoteId, [option(1500, cents)]));
+    for (const name of ['duplicateProject', 'winQuote']) await command(name, quoteId);
+    for (const { id, is_quote } of loft.dump().projects)
+      if (is_quote || id === quoteId) await command('deleteProject', id);
     for (let step = 0; step < LEAST_STEPS || (untested.size && step < MOST_STEPS); step++)
       await command(...randomCommand(loft.sqlite, random));
 

@@ -1,6 +1,6 @@
 CREATE TABLE `estimates` (
 	`id` text PRIMARY KEY NOT NULL,
-	`parts` text NOT NULL,
+	`cloths` text NOT NULL,
 	`priced_as` text NOT NULL,
 	`priced_at` integer NOT NULL,
 	`layouts` text NOT NULL,

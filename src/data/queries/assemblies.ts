@@ -11,7 +11,13 @@ import { projectById } from './projects';
 
 const drawingsOf = prepared((db, projectId: Param<string>) =>
   db
-    .select({ id: assemblies.id, kind: assemblies.kind, name: assemblies.name, drawing: assemblies.drawing })
+    .select({
+      id: assemblies.id,
+      kind: assemblies.kind,
+      name: assemblies.name,
+      drawing: assemblies.drawing,
+      sketch: assemblies.sketch,
+    })
     .from(assemblies)
     .where(eq(assemblies.projectId, projectId))
     .orderBy(assemblies.createdAt),

@@ -6,5 +6,6 @@ export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, w
 export { freeLabel, largestOffcut, recentWaste } from './offcuts';
 export { panelsToPlan, planDetail, rollPlans, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';
+export { quoteToPrice } from './quotes';
 export { offcutsHolding, rollDetail, rollPage, rollsToCount } from './rolls';
 export { entriesBetween, statementPage } from './statement';

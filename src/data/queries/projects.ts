@@ -5,10 +5,11 @@ import type { PanelStatus, ProjectType } from '../../domain/records';
 import { searchKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { cuts, projects, reservations, rolls } from '../schema';
+import { cuts, DUE_ORDER, estimates, projects, reservations, rolls } from '../schema';
 import { linesWhere } from './lines';
-import { paged } from './page';
+import { paged, type Page } from './page';
 import { projectPlans } from './plans';
+import { PRICED_AS } from './quotes';
 
 export interface ProjectFilter {
   search?: string;
@@ -16,6 +17,7 @@ export interface ProjectFilter {
   status?: (typeof projects.$inferSelect)['status'];
   /** Lists quotes in place of jobs. */
   quotes?: boolean;
+  byDue?: boolean;
 }
 
 const panelsWhere = (condition: string) =>
@@ -27,35 +29,72 @@ const PANEL_COUNTS = {
   Sewn: panelsWhere(`panels.status = 'Sewn'`),
 };
 
-/** Open jobs first, the newest on top. */
-export const projectPage = paged(
-  (db, { search = '', type, status, quotes = false }: ProjectFilter, limit, offset) =>
+/** Tapes and patches say little about a job, so any other assembly is drawn in preference. */
+const SKETCH = sql<string | null>`(select sketch from assemblies where assemblies.project_id = projects.id
+  and kind not in ('strip', 'sail-finishing') limit 1)`;
+
+/** Only a quote's panels are compared with its estimate. */
+const IS_STALE = sql`iif(projects.is_quote, ${estimates.pricedAs} <> ${PRICED_AS}, 0)`.mapWith(Boolean);
+
+/** Unlike LIKE, instr gives % and _ no meaning. */
+function matching(search: string, field: 'name' | 'client') {
+  const key = searchKey(search);
+  if (!key) return undefined;
+  const inName = sql`instr(${projects.searchKey}, ${key})`;
+  return field === 'name' ? inName : sql`instr(${projects.clientKey}, ${key}) and not ${inName}`;
+}
+
+/** Open jobs first, with the newest or the soonest due on top. */
+const pageBy = (field: 'name' | 'client') =>
+  paged((db, { search = '', type, status, quotes = false, byDue }: ProjectFilter, limit, offset) =>
     db
       .select({
         id: projects.id,
         name: projects.name,
         type: projects.type,
         status: projects.status,
+        isQuote: projects.isQuote,
         clientLabel: projects.clientLabel,
         dueDate: projects.dueDate,
         luff: projects.luff,
         panelCount: panelsWhere('true'),
         sewnCount: PANEL_COUNTS.Sewn,
+        sketch: SKETCH,
+        pricedOn: estimates.cloths,
+        isStale: IS_STALE,
       })
       .from(projects)
+      .leftJoin(estimates, and(eq(estimates.id, projects.id), projects.isQuote))
       .where(
         and(
           eq(projects.isQuote, quotes),
-          // Unlike LIKE, instr gives % and _ no meaning.
-          searchKey(search) ? sql`instr(${projects.searchKey}, ${searchKey(search)})` : undefined,
+          matching(search, field),
           type && eq(projects.type, type),
           status && eq(sql`+${projects.status}`, status),
         ),
       )
-      .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt))
+      .orderBy(
+        ...(byDue
+          ? [sql`(status = 'Sewn')`, DUE_ORDER, projects.createdAt]
+          : [sql`(status <> 'Sewn') desc`, desc(projects.createdAt)]),
+      )
       .limit(limit)
       .offset(offset),
-);
+  );
+
+const [byName, byClient] = [pageBy('name'), pageBy('client')];
+
+/** A search lists the jobs whose names match, and then those whose clients do. */
+export const projectPage = (filter: ProjectFilter, page: Page) => async (db: Db) => {
+  const named = await byName(filter, page)(db);
+  const limit = page.limit - named.length;
+  if (!limit || !filter.search?.trim()) return named;
+  const namedBefore =
+    named.length || !page.offset
+      ? page.offset
+      : (await byName(filter, { offset: 0, limit: page.offset })(db)).length;
+  return [...named, ...(await byClient(filter, { offset: page.offset - namedBefore, limit })(db))];
+};
 
 export type ProjectRow = Awaited<ReturnType<ReturnType<typeof projectPage>>>[number];
 
@@ -116,12 +155,15 @@ const projectWithTotals = prepared((db, id: Param<string>) =>
       project: projects,
       counts: PANEL_COUNTS,
       used: CLOTH_USED,
+      pricedOn: estimates.cloths,
+      isStale: IS_STALE,
       withoutRoll: panelsWhere(`panels.status = 'Marked' and panels.roll_id is null`),
       assemblyCount: sql<number>`(select count(*) from assemblies where assemblies.project_id = projects.id)`,
       markedInAssemblies: sql<number>`(select count(*) from assemblies cross join panels on assembly_id = assemblies.id
         where assemblies.project_id = projects.id and panels.status = 'Marked')`,
     })
     .from(projects)
+    .leftJoin(estimates, eq(estimates.id, projects.id))
     .leftJoin(cuts, eq(cuts.projectId, projects.id))
     .where(eq(projects.id, id))
     .groupBy(projects.id),
@@ -146,12 +188,13 @@ export const projectDetail = (id: string) => async (db: Db) => {
   ]);
   if (!found) return null;
 
-  const { project, counts, used, withoutRoll, ...made } = found;
+  const { project, counts, used, withoutRoll, pricedOn, isStale, ...made } = found;
   return {
     ...project,
     counts,
     ...made,
     plans,
+    estimate: pricedOn && { cloths: pricedOn, isStale },
     cloth: { ...used, withoutRoll, claims, mixedLots: mixedLots(lots) },
   };
 };

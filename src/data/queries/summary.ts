@@ -20,7 +20,7 @@ import type { Settings } from '../../domain/records';
 import type { RowReader, Scope, SummarySource } from '../../files/summary/source';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { cuts, entries, panels, plans, projects, rolls } from '../schema';
+import { cuts, entries, IS_JOB, panels, plans, projects, rolls } from '../schema';
 import { IS_OPEN } from '../settlePlans';
 import { loftTotals } from './dashboard';
 import { flawsOnRolls } from './flaws';
@@ -43,6 +43,7 @@ function packed<Columns extends Record<string, SQLiteColumn>>(columns: Columns) 
 const PANEL = packed({
   ownerId: panels.projectId,
   rollLabel: rolls.label,
+  isQuote: projects.isQuote,
   ...pick(getTableColumns(panels), [
     'code',
     'width',
@@ -72,10 +73,16 @@ const ENTRY = packed({
   ]),
 });
 
+/** Whatever leaves the app says Quote in place of a status, so that no one starts work from it. */
+const labelled = <Row extends { isQuote: boolean; status: string }>(
+  row: Row,
+): Omit<Row, 'status'> & { status: Row['status'] | 'Quote' } =>
+  row.isQuote ? { ...row, status: 'Quote' } : row;
+
 /** A project was worked on in a period if it, or any of its panels, last changed then. */
 function projectsIn(db: Db, scope: Scope) {
   if (scope === 'everything') return undefined;
-  if (scope === 'open') return ne(projects.status, 'Sewn');
+  if (scope === 'open') return and(IS_JOB, ne(projects.status, 'Sewn'));
   const since = +startOf(scope.since);
   const withChangedPanels = db
     .select({ id: panels.projectId })
@@ -94,12 +101,13 @@ export const rowReader = (db: Db, scope: Scope): RowReader => ({
     const found = await db
       .select({ row: PANEL })
       .from(panels)
+      .innerJoin(projects, eq(projects.id, panels.projectId))
       .leftJoin(rolls, eq(rolls.id, panels.rollId))
       .where(among(panels.projectId, projectIds))
       .orderBy(panels.projectId, panels.sortKey)
       .limit(limit)
       .offset(offset);
-    return found.map(({ row }) => row);
+    return found.map(({ row }) => labelled(row));
   },
 
   async entries(rollIds, offset, limit) {
@@ -130,7 +138,7 @@ async function projectsOf(db: Db, scope: Scope) {
     .select({ project: packed(getTableColumns(projects)) })
     .from(projects)
     .where(projectsIn(db, scope))
-    .orderBy(sql`(status <> 'Sewn') desc`, desc(projects.createdAt));
+    .orderBy(projects.isQuote, sql`(status <> 'Sewn') desc`, desc(projects.createdAt));
   const ids = found.map(({ project }) => project.id);
   const used = await db
     .select({ projectId: cuts.projectId, ...CLOTH_USED })
@@ -140,7 +148,7 @@ async function projectsOf(db: Db, scope: Scope) {
   const clothOf = keyBy(used, (row) => row.projectId);
   const sizeOf = await rowSizes(db, panels.projectId, panels.notes, among(panels.projectId, ids));
   return found.map(({ project }) =>
-    Object.assign(project, sizeOf(project.id), { cloth: clothOf[project.id] ?? null }),
+    Object.assign(labelled(project), sizeOf(project.id), { cloth: clothOf[project.id] ?? null }),
   );
 }
 

@@ -35,7 +35,7 @@ export interface Totals {
 }
 
 export interface SummaryProject extends ProjectDraft, Omit<Owner, 'notes'> {
-  status: ProjectStatus;
+  status: ProjectStatus | 'Quote';
   createdAt: number;
   updatedAt: number;
   /** This is null until cloth has been cut for the project. */
@@ -43,7 +43,7 @@ export interface SummaryProject extends ProjectDraft, Omit<Owner, 'notes'> {
 }
 
 export interface SummaryPanel extends PanelDraft {
-  status: PanelStatus;
+  status: PanelStatus | 'Quote';
   rollLabel: string | null;
   cutLength: Length | null;
   cutAt: number | null;

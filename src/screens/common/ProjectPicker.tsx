@@ -1,17 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { ProjectRow } from '../../data/queries/projects';
-import {
-  Button,
-  EmptyState,
-  memoControl,
-  Row,
-  SearchField,
-  Sheet,
-  Silhouette,
-  StatusChip,
-  type Action,
-} from '../../ui';
+import { Button, EmptyState, memoControl, Row, SearchField, Sheet, StatusChip, type Action } from '../../ui';
+import { ProjectMark } from '../projects/ProjectMark';
 import { Filters, isFiltering, NoMatches } from './Filters';
 import { PagedList } from './Loaded';
 import { useLoft } from './loft';
@@ -38,7 +29,7 @@ const ProjectChoice = memoControl(function ProjectChoice({ project, ...row }: Pr
   return (
     <Row
       title={project.name}
-      leading={<Silhouette type={project.type} />}
+      leading={<ProjectMark type={project.type} sketch={project.sketch} />}
       badge={<StatusChip status={project.status} />}
       {...row}
     />

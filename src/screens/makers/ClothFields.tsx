@@ -46,14 +46,16 @@ export const ClothFields = observer(function ClothFields({
     const roll = rollWith(idFor(part));
     return (
       <Fragment key={part}>
-        <PickerField
-          label={label}
-          value={roll?.label ?? null}
-          placeholder={value === 'body' ? 'The same cloth' : value ? ' ' : 'No roll yet'}
-          hint={roll && `${formatSize(roll.width, system)} wide · ${formatStock(roll.room, system)} free`}
-          onPress={() => setPicking(part)}
-          onClear={() => onChange(part === 'body' ? null : 'body')}
-        />
+        {!records.project.isQuote && (
+          <PickerField
+            label={label}
+            value={roll?.label ?? null}
+            placeholder={value === 'body' ? 'The same cloth' : value ? ' ' : 'No roll yet'}
+            hint={roll && `${formatSize(roll.width, system)} wide · ${formatStock(roll.room, system)} free`}
+            onPress={() => setPicking(part)}
+            onClear={() => onChange(part === 'body' ? null : 'body')}
+          />
+        )}
         {value === null && <LengthField {...form.field(`clothWidth_${part}`)} kind="size" />}
       </Fragment>
     );
@@ -67,13 +69,13 @@ export const ClothFields = observer(function ClothFields({
         <Fact
           label={`From ${roll?.label ?? `cloth ${formatSize(width, system)} wide`}`}
           value={formatNeed(length, system)}
-          detail={joined([countOf(count, 'panel'), count > 1 && 'in simple rows'])}
+          detail={joined([countOf(count, 'panel'), count > 1 && 'before nesting'])}
         />
         {short ? (
           <Banner
             tone="warning"
             message={`${roll.label} is ${formatNeed(short, system)} short`}
-            detail={`It has ${formatStock(roll.room, system)} free.${count > 1 ? ' A cut plan may take less than rows do.' : ''}`}
+            detail={`It has ${formatStock(roll.room, system)} free.${count > 1 ? ' Nesting the panels may take less.' : ''}`}
           />
         ) : null}
       </Fragment>

@@ -109,7 +109,9 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
   async function print() {
     const codeOf = (piece: string) => panels.find((each) => each.piece === piece)?.code ?? piece;
     const now = makeNow();
-    const page = now.ok && maker.page?.({ inputs, setting, assembly: now }, { project, codeOf });
+    const name = project.isQuote ? `${project.name} (quote)` : project.name;
+    const page =
+      now.ok && maker.page?.({ inputs, setting, assembly: now }, { project: { ...project, name }, codeOf });
     if (page)
       await printHtml(page.html, page.name).catch(() =>
         toast.show({ message: "Couldn't print, try again", tone: 'danger' }),

@@ -35,7 +35,7 @@ export const CLOTH_LABELS = fieldsOf((part) =>
   part === 'body' ? ['Roll', 'Cloth width'] : [`Roll for ${part}`, `Cloth width for ${part}`],
 );
 
-const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
+export const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
 
 export function clothValuesOf(
   { stored, latest, rolls, narrowRollId }: MakerSourceRecords,

@@ -1,60 +1,54 @@
-import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
-import { formatNeed, formatStock, totalOf, type Length } from '../../domain/lengths';
+import { chosenOf, totalCostOf } from '../../domain/estimates';
+import { formatNeed, formatStock, type Length } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
-import { Banner, Card, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
+import { Banner, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
 import { useGo } from '../routes';
+import { describeOption } from './QuoteCloth';
 
-/** What the job needs, has used and is short of, and the rolls that it is waiting on. */
-export function ProjectCloth({ project: { cloth, status } }: { project: ProjectDetail }) {
+/** The rolls that the job is waiting on, and what it has used. */
+export function ProjectCloth({ project: { cloth, status, estimate } }: { project: ProjectDetail }) {
   const styles = useStyles();
-  const { system, currencySymbol } = useUnits();
+  const units = useUnits();
+  const { system, currencySymbol } = units;
   const go = useGo();
   const { claims, used, spoiled, unpriced, costCents, mixedLots } = cloth;
   const withoutRoll = status === 'Sewn' ? 0 : cloth.withoutRoll;
-  if (!claims.length && !used)
-    return withoutRoll ? (
-      <Text variant="detail">{`No cloth is reserved: ${countOf(withoutRoll, 'Marked panel has', 'Marked panels have')} no roll.`}</Text>
-    ) : null;
-
   const stock = (length: Length) => formatStock(length, system, 'nearest');
-  const short = totalOf(claims, (claim) => claim.short);
-  const needed = totalOf(claims, (claim) => claim.reserved);
-  const caveats = [
-    spoiled > 0 && `${stock(spoiled)} of the cloth used was spoiled.`,
+  const quoted = estimate?.cloths.map(chosenOf);
+  const quotedCents = quoted ? totalCostOf(quoted) : null;
+  const remarks = [
+    spoiled > 0 && `${stock(spoiled)} of that was spoiled.`,
     costCents !== null && unpriced > 0 && `The cost leaves out ${stock(unpriced)} that had no price.`,
-    withoutRoll > 0 && `Not counted: ${countOf(withoutRoll, 'Marked panel')} with no roll.`,
+    withoutRoll > 0 && `${countOf(withoutRoll, 'panel has', 'panels have')} no roll yet.`,
+    quoted &&
+      withoutRoll > 0 &&
+      `Quoted on ${quoted.map((option) => describeOption(option, units)).join('; ')}.`,
   ].filter(Boolean);
   return (
     <>
-      <Card style={styles.card}>
-        <View style={styles.totals}>
-          <Figures
-            facts={[
-              status !== 'Sewn' && { label: 'Cloth needed', value: formatNeed(needed, system) },
-              { label: 'Used', value: stock(used) },
-              short > 0 && { label: 'Short of', value: formatNeed(short, system), color: 'danger' },
-              costCents !== null && { label: 'Cloth cost', value: formatMoney(costCents, currencySymbol) },
-            ]}
-          />
-          {caveats.length > 0 && <Text variant="detail">{caveats.join(' ')}</Text>}
-        </View>
-        {claims.map((claim) => (
-          <Touch key={claim.rollId} style={styles.roll} onPress={() => go.push('Roll', { id: claim.rollId })}>
-            <Text variant="label" style={styles.words}>
-              {claim.rollLabel}
-              <Text variant="detail">
-                {` · ${formatNeed(claim.reserved, system)} ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'}`}
-              </Text>
-              {claim.short > 0 && (
-                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
-              )}
-            </Text>
-            <Icon icon="forward" color="secondary" />
-          </Touch>
-        ))}
-      </Card>
+      {claims.map((claim) => (
+        <Touch key={claim.rollId} style={styles.roll} onPress={() => go.push('Roll', { id: claim.rollId })}>
+          <Icon icon="cloth" color="secondary" />
+          <Text style={styles.words}>
+            <Text variant="strong">{formatNeed(claim.reserved, system)}</Text>
+            {` ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'} on ${claim.rollLabel}`}
+            {claim.short > 0 && (
+              <Text variant="strong" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
+            )}
+          </Text>
+          <Icon icon="forward" color="secondary" />
+        </Touch>
+      ))}
+      <Figures
+        facts={[
+          used > 0 && { label: 'Cloth used', value: stock(used) },
+          costCents !== null && { label: 'Cloth cost', value: formatMoney(costCents, currencySymbol) },
+          quotedCents !== null && { label: 'Cloth quoted', value: formatMoney(quotedCents, currencySymbol) },
+        ]}
+      />
+      {remarks.length > 0 && <Text variant="detail">{remarks.join(' ')}</Text>}
       {mixedLots.map((lots) => (
         <Banner
           key={lots.join()}
@@ -67,17 +61,7 @@ export function ProjectCloth({ project: { cloth, status } }: { project: ProjectD
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
-  totals: { gap: SPACE.sm, padding: SPACE.md },
-  roll: {
-    minHeight: SIZE.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+const useStyles = makeStyles(() => ({
+  roll: { minHeight: SIZE.target, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1 },
 }));

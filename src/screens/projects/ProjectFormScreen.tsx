@@ -24,7 +24,14 @@ const LABELS = {
 
 const EDGES = ['luff', 'foot', 'leech'] as const;
 
-function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: boolean }) {
+interface ProjectFormProps {
+  project?: Project;
+  isQuote?: boolean;
+  thenBack?: boolean;
+}
+
+function ProjectForm({ project, isQuote = project?.isQuote, thenBack }: ProjectFormProps) {
+  const what = isQuote ? 'quote' : 'project';
   const loft = useLoft();
   const go = useGo();
   const { run } = useRunner();
@@ -53,14 +60,15 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
       return draft;
     },
     save: (draft): Command<string | void> =>
-      project ? commands.updateProject(project.id, draft) : commands.addProject(draft),
+      project ? commands.updateProject(project.id, draft) : commands.addProject(draft, { isQuote }),
   });
 
   const asksForEdges = SAIL_TYPES.includes(form.values.type) || EDGES.some((edge) => project?.[edge]);
   const edges = EDGES.map((edge) => <LengthField key={edge} {...form.field(edge)} kind="edge" />);
 
   function showSaved(newId: string | void) {
-    if (newId) loft.projects.clearFilter();
+    if (newId && isQuote) loft.projects.show({ quotes: true });
+    else if (newId) loft.projects.clearFilter();
     if (newId && thenBack) go.popTo('NewPanel', { projectId: newId });
     else if (newId) go.replace('Project', { id: newId });
     else if (project) go.popTo('Project', { id: project.id });
@@ -68,12 +76,12 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
 
   return (
     <FormScreen
-      title={project ? 'Edit project' : 'New project'}
+      title={`${project ? 'Edit' : 'New'} ${what}`}
       form={form}
       onSaved={showSaved}
       remove={
         project && {
-          label: 'Delete project',
+          label: `Delete ${what}`,
           run: async () => (await run(commands.deleteProject(project.id))) && (() => go.popToTop()),
         }
       }
@@ -98,6 +106,8 @@ function ProjectForm({ project, thenBack }: { project?: Project; thenBack?: bool
 export const NewProjectScreen = ({ route }: ScreenProps<'NewProject'>) => (
   <ProjectForm thenBack={route.params?.thenBack} />
 );
+
+export const NewQuoteScreen = () => <ProjectForm isQuote />;
 
 export const EditProjectScreen = observer(function EditProjectScreen({ route }: ScreenProps<'EditProject'>) {
   const live = useLive('projectById', route.params.id);

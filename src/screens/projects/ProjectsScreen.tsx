@@ -1,28 +1,22 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { memo, useCallback } from 'react';
-import type { ProjectRow } from '../../data/queries/projects';
-import { formatDue } from '../../domain/days';
-import { formatCount } from '../../domain/lengths';
-import { PROJECT_TYPES, type Day } from '../../domain/records';
-import {
-  ChoiceChips,
-  EmptyState,
-  Inline,
-  ProgressBar,
-  Row,
-  Screen,
-  SearchField,
-  Silhouette,
-  StatusChip,
-  Text,
-} from '../../ui';
-import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
+import { memo, useCallback, useMemo, useState } from 'react';
+import type { ProjectFilter, ProjectRow } from '../../data/queries/projects';
+import { formatMoney } from '../../domain/cloth';
+import { formatDay, formatDue } from '../../domain/days';
+import { chosenOf, totalCostOf } from '../../domain/estimates';
+import { formatCount, formatNeed, totalOf } from '../../domain/lengths';
+import type { Day } from '../../domain/records';
+import { joined } from '../../domain/text';
+import { EmptyState, Inline, ProgressBar, Row, Screen, StatusChip, Tag, Text, useUnits } from '../../ui';
+import { NoMatches } from '../common/Filters';
 import { PagedList } from '../common/Loaded';
 import { useLoft } from '../common/loft';
 import { useToday } from '../common/useToday';
 import { useGo } from '../routes';
-
-const TYPES = withAll(PROJECT_TYPES);
+import { MatchingQuotes, ProjectFilters, SortSheet } from './ProjectFilters';
+import { ProjectMark } from './ProjectMark';
 
 interface ProjectItemProps {
   project: ProjectRow;
@@ -30,59 +24,94 @@ interface ProjectItemProps {
   onOpen: (id: string) => void;
 }
 
+function Quoted({ project: { pricedOn, isStale } }: { project: ProjectRow }) {
+  const { system, currencySymbol } = useUnits();
+  if (!pricedOn || isStale)
+    return <Text variant="detail">{pricedOn ? 'Changed since it was priced' : 'Not priced yet'}</Text>;
+  const options = pricedOn.map(chosenOf);
+  const cents = totalCostOf(options);
+  const figure =
+    cents === null
+      ? formatNeed(
+          totalOf(options, ({ length }) => length),
+          system,
+        )
+      : formatMoney(cents, currencySymbol);
+  return <Text variant="label">{`${figure} of cloth`}</Text>;
+}
+
 const ProjectItem = memo(function ProjectItem({ project, today, onOpen }: ProjectItemProps) {
-  const { id, name, type, status, clientLabel, panelCount, sewnCount } = project;
+  const { id, name, type, status, isQuote, sketch, clientLabel, panelCount, sewnCount } = project;
   const dueDate = status === 'Sewn' ? null : project.dueDate;
+  // Nothing is late until it has been ordered.
+  const late = !isQuote && !!dueDate && dueDate < today;
   return (
     <Row
       recordId={id}
       title={name}
-      subtitle={clientLabel ? `${type} · ${clientLabel}` : type}
-      leading={<Silhouette type={type} />}
-      badge={<StatusChip status={status} />}
+      subtitle={joined([type, clientLabel])}
+      leading={<ProjectMark type={type} sketch={sketch} />}
+      badge={isQuote ? <Tag label="Quote" /> : <StatusChip status={status} />}
       onPress={() => onOpen(id)}
     >
       <Inline spread>
-        <Text variant="detail">{`${formatCount(sewnCount)} / ${formatCount(panelCount)} sewn`}</Text>
+        {isQuote ? (
+          <Quoted project={project} />
+        ) : (
+          <Text variant="detail">{`${formatCount(sewnCount)} / ${formatCount(panelCount)} sewn`}</Text>
+        )}
         {dueDate && (
-          <Text
-            variant={dueDate < today ? 'label' : 'detail'}
-            color={dueDate < today ? 'danger' : 'secondary'}
-          >
-            {formatDue(dueDate, today)}
+          <Text variant={late ? 'label' : 'detail'} color={late ? 'danger' : 'secondary'}>
+            {isQuote ? `For ${formatDay(dueDate)}` : formatDue(dueDate, today)}
           </Text>
         )}
       </Inline>
-      <ProgressBar value={sewnCount / panelCount} />
+      {sewnCount > 0 && status !== 'Sewn' && <ProgressBar value={sewnCount / panelCount} />}
     </Row>
   );
 });
 
-const ProjectFilters = observer(function ProjectFilters() {
+const quotesMatching = ({ search, quotes }: ProjectFilter) => (
+  <>{!quotes && !!search?.trim() && <MatchingQuotes search={search} />}</>
+);
+
+function NoProjects({ filter }: { filter: ProjectFilter }) {
   const { projects } = useLoft();
-  const { search = '', type, status } = projects.filter;
-  return (
-    <Filters>
-      <SearchField label="Search projects" value={search} onChange={projects.search} />
-      <ChoiceChips
-        scroll
-        hideLabel
-        label="Type"
-        options={TYPES}
-        value={type}
-        onChange={(chosen) => projects.narrow({ type: chosen })}
-      />
-      {status && (
-        <ActiveFilter label={`Only ${status}`} onClear={() => projects.narrow({ status: undefined })} />
-      )}
-    </Filters>
+  const { search, type, status, quotes } = filter;
+  if (search?.trim() || type || status)
+    return (
+      <>
+        <NoMatches what={quotes ? 'quotes' : 'projects'} onClear={() => projects.show({})} />
+        {quotesMatching(filter)}
+      </>
+    );
+  return quotes ? (
+    <EmptyState
+      icon="projects"
+      title="No quotes yet"
+      message="A quote shows what a job will take before you win it, and needs no roll. Tap + to add one."
+    />
+  ) : (
+    <EmptyState
+      icon="projects"
+      title="No projects yet"
+      message="A project is one job: a sail, an awning or a cover. Tap + to add one."
+    />
   );
+}
+
+const AfterLastRow = observer(function AfterLastRow() {
+  const pages = useLoft().projects.pages.value;
+  return pages?.rows.length ? quotesMatching(pages.filter) : null;
 });
 
-export function ProjectsScreen() {
+export const ProjectsScreen = observer(function ProjectsScreen() {
   const { projects } = useLoft();
   const go = useGo();
   const today = useToday();
+  const [sorting, setSorting] = useState(false);
+  // Computed, so that typing a search does not draw the whole screen again.
+  const quotes = useMemo(() => computed(() => !!projects.filter.quotes), [projects]).get();
   const open = useCallback((id: string) => go.navigate('Project', { id }), [go]);
   const renderItem = useCallback(
     (project: ProjectRow) => <ProjectItem project={project} today={today} onOpen={open} />,
@@ -92,24 +121,20 @@ export function ProjectsScreen() {
     <Screen
       title="Projects"
       scroll={false}
-      add={{ label: 'Add project', onPress: () => go.navigate('NewProject') }}
+      actions={[{ label: 'Filter and sort', icon: SlidersHorizontal, onPress: () => setSorting(true) }]}
+      add={{
+        label: quotes ? 'Add quote' : 'Add project',
+        onPress: () => go.navigate(quotes ? 'NewQuote' : 'NewProject'),
+      }}
     >
       <ProjectFilters />
       <PagedList
         listing={projects}
         renderItem={renderItem}
-        empty={(filter) =>
-          isFiltering(filter) ? (
-            <NoMatches what="projects" onClear={() => projects.show({})} />
-          ) : (
-            <EmptyState
-              icon="projects"
-              title="No projects yet"
-              message="A project is one job: a sail, an awning or a cover. Tap + to add one."
-            />
-          )
-        }
+        end={() => <AfterLastRow />}
+        empty={(filter) => <NoProjects filter={filter} />}
       />
+      {sorting && <SortSheet onClose={() => setSorting(false)} />}
     </Screen>
   );
-}
+});

@@ -1,9 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { currencyOf, currencyProblem } from '../../domain/currency';
 import { formatLength } from '../../domain/lengths';
 import { LIMITS, settingsProblems } from '../../domain/validation';
 import { commands } from '../../stores/commands';
-import { BelowTheFold, LengthField, Row, Screen, Section, Segmented, Text, useUnits } from '../../ui';
+import {
+  BelowTheFold,
+  LengthField,
+  Row,
+  Screen,
+  Section,
+  Segmented,
+  Text,
+  TextField,
+  useUnits,
+} from '../../ui';
 import { BackupSection } from '../backup/BackupSection';
 import { ShareLogButton } from '../errors/ShareLogButton';
 import { ExportSheets } from '../imports/ExportSheets';
@@ -70,10 +81,32 @@ function LengthSheet({ setting, onClose }: { setting: LengthSetting; onClose: ()
   );
 }
 
+function CurrencySheet({ onClose }: { onClose: () => void }) {
+  const { currencySymbol } = useUnits();
+  const form = useForm({
+    labels: { currency: 'Currency' },
+    initial: { currency: currencySymbol.trim() },
+    read(reader, values) {
+      const currency = currencyOf(values.currency);
+      reader.check({ currency: currencyProblem(currency) });
+      return { currency };
+    },
+    save: (change) => commands.changeSettings(change),
+  });
+  return (
+    <FormSheet title="Change a setting" form={form} onClose={onClose}>
+      <TextField {...form.field('currency')} autoFocus autoCapitalize="none" autoCorrect={false} />
+      <Text variant="detail">
+        The sign before each price, such as £, NZ$ or kr. Prices are not converted.
+      </Text>
+    </FormSheet>
+  );
+}
+
 export const SettingsScreen = observer(function SettingsScreen() {
   const { settings } = useLoft();
   const { run } = useRunner();
-  const [changing, setChanging] = useState<LengthSetting | null>(null);
+  const [changing, setChanging] = useState<LengthSetting | 'currency' | null>(null);
   return (
     <Screen title="Settings" back typing={false}>
       <Segmented
@@ -91,6 +124,12 @@ export const SettingsScreen = observer(function SettingsScreen() {
           onPress={() => setChanging(setting)}
         />
       ))}
+      <Row
+        title="Currency"
+        subtitle={settings.currency.trim() || 'None'}
+        chevron
+        onPress={() => setChanging('currency')}
+      />
       <Section title="Export">
         <ExportSummary />
         <ExportSheets />
@@ -102,7 +141,11 @@ export const SettingsScreen = observer(function SettingsScreen() {
           Sail Loft has no accounts, and sends nothing anywhere.
         </Text>
       </BelowTheFold>
-      {changing && <LengthSheet setting={changing} onClose={() => setChanging(null)} />}
+      {changing === 'currency' ? (
+        <CurrencySheet onClose={() => setChanging(null)} />
+      ) : (
+        changing && <LengthSheet setting={changing} onClose={() => setChanging(null)} />
+      )}
     </Screen>
   );
 });
