@@ -19,7 +19,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
 
   // Two lie side by side on the roll, so five take three lengths of 2.02 m.
   addPanels(app, 5, 'Mesh 150');
-  app.sees('0 / 5 sewn', '6.06 m reserved on');
+  app.sees('0 / 5 sewn', '6.06 m reserved');
   app.press('Plan the cut');
   app.press('Save plan');
   app.sees('Plan saved: 6.06 m on Mesh 150');

@@ -9,6 +9,7 @@ import { openShippedSqlite, phoneSqliteVersion } from '../../../test/shippedSqli
 import { mm } from '../../domain/lengths';
 import { seededRandom } from '../../planner/random';
 import { Transaction } from '../transaction';
+import { takeStockList } from './stockList';
 
 const MOST_STEPS = 600;
 const LEAST_STEPS = 150;
@@ -86,6 +87,10 @@ describe.each([
       await command(next, planId);
       await command('duplicateProject', projectId);
     }
+    const arriving = { ...rollDraft({ label: 'Listed' }), isOffcut: false, isArchived: true };
+    await thereAndBack('takeStockList', () =>
+      loft.database.run(takeStockList([arriving], [{ rollId, length: mm(9000) }])),
+    );
     const quoteId = await loft.addQuote();
     await loft.addPanels(quoteId, 2);
     for (const cents of [1850, null])

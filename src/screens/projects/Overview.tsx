@@ -33,22 +33,20 @@ function Facts({ project, pictured }: { project: ProjectDetail; pictured: boolea
   const { system } = useUnits();
   const today = useToday();
   const roomy = useTextScale() <= 1.3;
-  const { type, luff, foot, leech, dueDate, notes, status, isQuote } = project;
+  const { type, clientLabel, luff, foot, leech, dueDate, notes, status, isQuote } = project;
   const edge = (label: string, length: Length | null) =>
     length !== null && { label, value: formatEdge(length, system) };
   const late =
     dueDate && dueDate < today && status !== 'Sewn' && !isQuote ? formatDue(dueDate, today) : undefined;
   return (
     <>
-      {[luff, foot, leech, dueDate].some(Boolean) && (
+      {[clientLabel, luff, foot, leech, dueDate].some(Boolean) && (
         <View style={styles.facts}>
           {pictured && roomy && <Silhouette type={type} size={88} />}
           <View style={styles.figures}>
             <Figures
               facts={[
-                edge('Luff', luff),
-                edge('Foot', foot),
-                edge('Leech', leech),
+                !!clientLabel && { label: 'Client', value: clientLabel },
                 !!dueDate && {
                   label: 'Due',
                   value: formatDay(dueDate),
@@ -57,6 +55,7 @@ function Facts({ project, pictured }: { project: ProjectDetail; pictured: boolea
                 },
               ]}
             />
+            <Figures facts={[edge('Luff', luff), edge('Foot', foot), edge('Leech', leech)]} />
           </View>
         </View>
       )}
@@ -132,5 +131,5 @@ export const Overview = observer(function Overview({ project, assemblies = NONE,
 
 const useStyles = makeStyles(() => ({
   facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  figures: { flex: 1 },
+  figures: { flex: 1, gap: SPACE.sm },
 }));

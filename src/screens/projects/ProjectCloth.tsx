@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { chosenOf, totalCostOf } from '../../domain/estimates';
@@ -31,13 +32,15 @@ export function ProjectCloth({ project: { cloth, status, estimate } }: { project
       {claims.map((claim) => (
         <Touch key={claim.rollId} style={styles.roll} onPress={() => go.push('Roll', { id: claim.rollId })}>
           <Icon icon="cloth" color="secondary" />
-          <Text style={styles.words}>
-            <Text variant="strong">{formatNeed(claim.reserved, system)}</Text>
-            {` ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'} on ${claim.rollLabel}`}
-            {claim.short > 0 && (
-              <Text variant="strong" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
-            )}
-          </Text>
+          <View style={styles.words}>
+            <Text variant="strong">{claim.rollLabel}</Text>
+            <Text variant="detail">
+              {`${formatNeed(claim.reserved, system)} ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'}`}
+              {claim.short > 0 && (
+                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
+              )}
+            </Text>
+          </View>
           <Icon icon="forward" color="secondary" />
         </Touch>
       ))}

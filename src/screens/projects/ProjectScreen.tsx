@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
-import { joined } from '../../domain/text';
 import { commands } from '../../stores/commands';
 import { Selection } from '../../stores/selection';
 import { Button, EmptyState, Screen } from '../../ui';
@@ -62,7 +61,7 @@ export const ProjectScreen = observer(function ProjectScreen({ route }: ScreenPr
   return (
     <Screen
       title={project.name}
-      subtitle={joined([isQuote && 'Quote', project.type, project.clientLabel])}
+      subtitle={isQuote ? 'Quote' : project.type}
       back
       scroll={false}
       actions={[

@@ -7,6 +7,8 @@ import { chosenOf, costOf, totalCostOf } from '../../domain/estimates';
 import { mm, toMm } from '../../domain/lengths';
 import { makeCushion as cushion } from '../../patterns/cushion';
 
+const NO_SEARCH = { rectangles: 0, shapes: 0 };
+
 let loft, id;
 
 beforeEach(async () => {
@@ -74,7 +76,7 @@ test('two triangles lie head to foot unless the cloth is one-way, and open again
   expect(pricing.resultsOf(both)[0][0].length).toBe(mm(4000.8));
 
   await loft.database.run(pricing.saving([both[1]]));
-  const reopened = await openPricing(loft, id);
+  const reopened = await openPricing(loft, id, undefined, NO_SEARCH);
   const [[{ length }]] = await reopened.tryOn(reopened.cloths);
   expect(length).toBe(pricing.resultsOf(both)[1][0].length);
 });
@@ -111,7 +113,7 @@ test('an assembly is made again for the width that is chosen, and takes what it 
   await save(compared);
   expect(await loft.panelsOf(assemblyId)).toEqual(before);
 
-  const again = await openPricing(loft, id, cushion);
+  const again = await openPricing(loft, id, cushion, NO_SEARCH);
   const { undoToken } = await again.save([{ ...again.cloths[0], chosen: 1 }]);
   const after = await loft.panelsOf(assemblyId);
   // Each of the two plates is now two cloths.
@@ -120,7 +122,7 @@ test('an assembly is made again for the width that is chosen, and takes what it 
   const { cloths: kept, isStale } = await estimate();
   expect([isStale, chosenOf(kept[0]).length]).toEqual([false, narrow.length]);
 
-  const reopened = await openPricing(loft, id, cushion);
+  const reopened = await openPricing(loft, id, cushion, NO_SEARCH);
   expect(lengthsOf(await reopened.tryOn(reopened.cloths))).toEqual(lengthsOf([[wide, narrow]]));
   await loft.must('undo', undoToken);
   expect(await loft.panelsOf(assemblyId)).toEqual(before);

@@ -150,12 +150,10 @@ export class Pricing {
       cloth: laidOn,
       options: PLAIN,
     };
-    const saved = this.saved.get(key);
-    const search = yield* RollSearch.start(order, saved);
+    // The saved layout is the one to beat, if it still holds, so that pricing again never gives a longer figure.
+    const search = yield* RollSearch.start(order, this.saved.get(key));
     yield* this.showBest(key, search, remakes);
-    // A figure that was saved may have been given to the client, so it does not move when it is looked at again.
-    const stands = saved && this.quote.estimate?.pricedAs === this.quote.readAs;
-    const msLeft = stands ? 0 : this.searchMs[panels.some(({ shape }) => shape) ? 'shapes' : 'rectangles'];
+    const msLeft = this.searchMs[panels.some(({ shape }) => shape) ? 'shapes' : 'rectangles'];
     this.searches.set(key, { search, msLeft, remakes });
   }
 
