@@ -74,6 +74,15 @@ export const QUOTES = {
     await app.press('Mark as won');
     await expect(app.top().getByRole('radio', { name: 'Lofted' })).toBeChecked();
     await lookAt(/Quoted on/, 'quote-won');
+    await app.menu('Make panels');
+    await app.press('Box cushion');
+    await app.fill({ Length: '600 mm', Width: '500 mm', Thickness: '80 mm' });
+    await app.save();
+    await expect(app.top().getByRole('img', { name: /^Box cushion, assembled/ })).toBeVisible();
+    await clearToast(app);
+    await app.press('Shade sail');
+    await expect(app.top().getByRole('img', { name: /^Shade sail, assembled/ })).toBeVisible();
+    await look('project-two-assemblies');
 
     await app.home('Projects');
     const sort = () => list.getByRole('button', { name: 'Filter and sort' }).click();
