@@ -140,6 +140,7 @@ test('10. Panel filter and dashboard tile', async ({ page }) => {
   await app.addProject('Other job');
   await app.addProject('Sloop main');
   await app.addPanel('1000', '2000', { Quantity: 4 });
+  await app.press('Panel × 4');
   await app.press('Mark as cut, P2');
   await app.press('Mark as sewn, P2');
   await app.home('Panels');

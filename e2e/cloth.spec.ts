@@ -57,6 +57,7 @@ test('the ten panels that the yield tool promises are cut together, and come bac
 
   await app.home('Loft');
   await app.press('10 cut, Today');
+  await app.press('Panel × 10');
   await app.swipe('P1', 'left');
   await expect(app.button('Recut this one')).toBeVisible();
   await app.answer('Revert the whole batch');

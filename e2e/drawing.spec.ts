@@ -39,6 +39,8 @@ test('a finger scrolls a list of rows that swipe, which keeps its place beneath 
 }) => {
   const app = await withPanels(page, 40);
   await app.home('Panels');
+  await app.press('Panel × 40');
+  await expect(app.row('P1')).toBeInViewport();
   await app.drag([{ x: 150, y: 700 }], [{ x: 150, y: 250 }]);
   await expect(app.row('P1')).not.toBeInViewport();
 
@@ -115,6 +117,7 @@ test('a long press by touch ticks its own row, and presses nothing that moves in
 }) => {
   const app = await withPanels(page, 12);
   await app.home('Panels');
+  await app.press('Panel × 12');
   const session = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
 

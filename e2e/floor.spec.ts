@@ -12,6 +12,7 @@ import { FLAWS } from './floor/flaws';
 import { IMPORTS } from './floor/imports';
 import { OCCASIONAL } from './floor/occasional';
 import { OUTPUT } from './floor/output';
+import { PANELS } from './floor/panels';
 import { photograph } from './floor/pictures';
 import { PLANS } from './floor/plans';
 import { QUOTES } from './floor/quotes';
@@ -35,6 +36,7 @@ const CONDITIONS = [...PHONES, '820-dark-100', '1280-light-100'];
 /** The rarer states are built from the everyday parts, so an ordinary run holds them to the tightest fit alone. */
 const RARER = {
   ...OCCASIONAL,
+  ...PANELS,
   ...PLANS,
   ...OUTPUT,
   ...TABLE,

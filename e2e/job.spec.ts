@@ -77,7 +77,11 @@ test('a double tap cuts once, and neither sews the panel nor cuts the next', asy
   await app.choose('Marked');
   await app.button('Mark as cut, P2').dblclick({ delay: 80 });
   await app.choose('All');
-  await expect(page.getByRole('button', { name: /^P\d/ })).toHaveText([/^P1Cut/, /^P2Cut/, /^P3Marked/]);
+  await expect(page.getByRole('button', { name: /^P\d/ })).toHaveText([
+    /^P1.*Cut$/,
+    /^P2.*Cut$/,
+    /^P3.*Marked$/,
+  ]);
 });
 
 test('forms name each fault, keep what was typed, and ask before it is lost', async ({ page }) => {

@@ -74,6 +74,7 @@ export function randomCommand({ native }, random, undoTokens = []) {
     [10, () => ['addLikePanels', projectId, panel(), oneOf([1, 1, 2, 5])]],
     [1, () => ['addPanels', projectId, [panel(), panel()]]],
     [3, () => ['updatePanel', some()[0] ?? '', projectId, panel()]],
+    [2, () => ['updateLikePanels', some(oneOf(['Marked', 'Cut'])), projectId, panel()]],
     [3, () => ['assignRoll', some('Marked'), oneOf([roll.id, roll.id, null])]],
     [14, () => ['cutPanels', some('Marked'), random() < 0.2 ? { [roll.id]: lengthUpTo(5000, 1) } : {}]],
     [8, () => ['revertCuts', some('Cut')]],

@@ -38,7 +38,8 @@ export type Routes = {
   Panels: undefined;
   NewPanel: { projectId?: string; copyOf?: string } | undefined;
   Panel: { id: string };
-  EditPanel: { id: string };
+  /** `others` lists the rest of a fold, with commas between the ids. */
+  EditPanel: { id: string; others?: string };
   /** Without a `rollId`, the cloths are for the panel's own roll. */
   SplitPanel: { id: string; rollId?: string };
   Tools: undefined;

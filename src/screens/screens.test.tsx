@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { mm } from '../domain/lengths';
 import { EVERYTHING, openLoft } from '../../test/loft';
 import { fill, find, press, sees, showApp } from '../../test/screens';
-import * as shape from '../domain/shape';
+import * as calculators from '../domain/calculators';
 
 async function withPanels(count) {
   const loft = await openLoft();
@@ -70,14 +70,14 @@ test("a row's swipes are accessibility actions too, and each offers Undo", async
 });
 
 test('one cut draws only its own row again', async () => {
-  await withPanels(4);
-  await find('button', 'Mark as cut, P4');
-  // Each row asks for its panel's outline when it is drawn.
-  const outlineOf = jest.spyOn(shape, 'outlineOf');
+  await withPanels(3);
+  await find('button', 'Mark as cut, P3');
+  // Each row words its panel's size when it is drawn.
+  const describeSize = jest.spyOn(calculators, 'describeSize');
   await press('Mark as cut, P2');
   await find('button', 'Mark as sewn, P2');
-  expect(outlineOf.mock.calls.map(([panel]) => panel.code)).toEqual(['P2']);
-  outlineOf.mockRestore();
+  expect(describeSize.mock.calls.map(([panel]) => panel.code)).toEqual(['P2']);
+  describeSize.mockRestore();
 });
 
 test('a changed form asks before it is left', async () => {

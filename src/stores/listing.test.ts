@@ -1,11 +1,16 @@
 import { autorun, when } from 'mobx';
-import { openLoft } from '../../test/loft';
+import { openLoft, panelDraft } from '../../test/loft';
+import { mm } from '../domain/lengths';
 import { commands } from './commands';
 import { Loft } from './loft';
 
 async function withPanels(count) {
   const records = await openLoft();
-  const ids = await records.addPanels(await records.addProject(), count);
+  // They differ in length, so that each has a row.
+  const drafts = Array.from({ length: count }, (_, i) =>
+    panelDraft({ code: `P${i + 1}`, length: mm(900 + i) }),
+  );
+  const { value: ids } = await records.must('addPanels', await records.addProject(), drafts);
   const loft = new Loft(records.database);
   const stop = loft.panels.pages.watch();
   await when(() => !!loft.panels.pages.value);

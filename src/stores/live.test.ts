@@ -31,6 +31,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     dashboard: [TODAY],
     entriesBetween: [rollId, 1, 1000],
     everyPanel: [{ status: 'Cut' }],
+    foldedPanelPage: [{}, EVERYTHING],
     largestOffcut: [planId],
     lastBackup: [],
     lotsOf: [projectId],

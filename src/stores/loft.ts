@@ -90,8 +90,10 @@ export class Loft {
     return new Listing(this.liveQueries, queries.rollPage, {});
   }
 
-  listPanels(filter: PanelFilter) {
-    return new Listing(this.liveQueries, queries.panelPage, filter);
+  /** A roll's panels are listed in the order of their cuts, so they are not folded. */
+  listPanels(filter: PanelFilter): Listing<PanelRow, PanelFilter> {
+    const page = filter.cutFromRollId ? queries.panelPage : queries.foldedPanelPage;
+    return new Listing<PanelRow, PanelFilter>(this.liveQueries, page, filter);
   }
 
   listEntries(rollId: string) {

@@ -15,17 +15,23 @@ export class Selection {
     return [...this.chosen.keys()];
   }
 
-  has(id: string): boolean {
-    return this.chosen.has(id);
-  }
-
   withStatus(status: PanelStatus): string[] {
     return this.ids.filter((id) => this.chosen.get(id) === status);
   }
 
-  toggle({ id, status }: ChosenPanel): void {
+  /** How a row shows: a fold may have only some of its panels ticked. */
+  tickOf(ids: readonly string[]): boolean | 'mixed' {
+    const count = ids.filter((id) => this.chosen.has(id)).length;
+    return count === ids.length || (count > 0 && 'mixed');
+  }
+
+  /** Ticks all the panels of a row, or clears them if they were all ticked. */
+  toggle(ids: readonly string[], status: PanelStatus): void {
+    const clearing = this.tickOf(ids) === true;
     this.active = true;
-    if (!this.chosen.delete(id)) this.chosen.set(id, status);
+    for (const id of ids)
+      if (clearing) this.chosen.delete(id);
+      else this.chosen.set(id, status);
   }
 
   choose(panels: readonly ChosenPanel[]): void {

@@ -17,7 +17,7 @@ function openEveryTab(app) {
   addRoll(app, 'Spare', '150 cm', '30 m');
   addRoll(app, 'Dacron', '150 cm', '30 m');
   addProject(app, 'Jib');
-  addPanels(app, 4, 'Dacron');
+  addPanels(app, 3, 'Dacron');
   for (const tab of ['Projects', 'Tools', 'Loft', 'Panels']) app.home(tab);
 }
 
@@ -29,7 +29,7 @@ testOn(['android'], 'a cut draws again only what it changed, on show or covered'
   // The list of projects has not changed, so only the other two lists are drawn.
   assert.deepEqual(count('List', 'ProjectCounts', 'JobsToWatch', 'Screen'), [2, 0, 0, 0]);
   app.home('Loft');
-  app.button('Marked, 3');
+  app.button('Marked, 2');
 });
 
 testOn(['android'], 'the keyboard draws no screen again, nor the tabs or the calculators', (app, phone) => {
@@ -56,8 +56,8 @@ testOn(
   },
 );
 
-testOn(['android'], 'selecting panels leaves their drawings and chips alone', (app, phone) => {
+testOn(['android'], 'selecting panels draws each row once', (app, phone) => {
   openEveryTab(app);
   const count = rendersOf(phone, () => app.press('Select'));
-  assert.deepEqual(count('SwipeRow', 'OutlineThumb', 'StatusChip'), [4, 0, 0]);
+  assert.deepEqual(count('SwipeRow', 'Face'), [3, 3]);
 });

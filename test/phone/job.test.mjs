@@ -41,6 +41,7 @@ testOn(PLATFORMS, 'a job goes from a new roll to sewn, and is there after a rest
   app.press('Back');
 
   app.home('Panels');
+  app.press('Panel × 5');
   for (const code of ['P1', 'P2', 'P3', 'P4', 'P5']) app.swipe(code, 'right');
   app.swipe('P2', 'left');
   assert.deepEqual(statusesOn(phone), ['Sewn', 'Cut', 'Sewn', 'Sewn', 'Sewn']);
@@ -64,6 +65,7 @@ testOn(
     addPanels(app, 50, 'Mesh 150');
     addPanels(app, 50, 'Mesh 150');
     app.home('Panels');
+    app.press('Panel × 100');
 
     const seen = new Set();
     do {

@@ -2,7 +2,15 @@ export { deleteAssembly, saveAssembly } from './assemblies';
 export { cutPanels } from './cutting';
 export { addFlaw, removeFlaw } from './flaws';
 export { keepOffcut } from './offcuts';
-export { addLikePanels, addPanels, assignRoll, deletePanels, setSewn, updatePanel } from './panels';
+export {
+  addLikePanels,
+  addPanels,
+  assignRoll,
+  deletePanels,
+  setSewn,
+  updateLikePanels,
+  updatePanel,
+} from './panels';
 export { cutPiece, cutPlan } from './pieces';
 export { deletePlan } from './plans';
 export {

@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { isSameCut } from '../../domain/assemblies';
 import { cutLength, cutWidth, describeTooWide, fitsAcross, TOO_WIDE } from '../../domain/calculators';
-import { formatSize } from '../../domain/lengths';
+import { formatSize, NOTHING } from '../../domain/lengths';
 import { ROLL_LOCKED } from '../../domain/moves';
-import type { PanelDraft } from '../../domain/records';
+import type { PanelDraft, PanelSize } from '../../domain/records';
 import { codeKey, countOf, countUp, sortKey, tidied } from '../../domain/text';
 import { DUPLICATE_CODE, LIMITS, panelProblems, quantityProblem, textProblem } from '../../domain/validation';
 import { among, insertAll } from '../bulk';
@@ -75,19 +77,58 @@ export const addLikePanels =
     return ids;
   };
 
-/** Editing a cut panel moves no cloth, so a size that its cut could not have had is queried. */
-async function resizeCautions(tx: Transaction, stored: FoundPanel, edited: PanelDraft): Promise<Caution[]> {
-  if (stored.cutLength === null || !stored.rollId) return [];
-  const roll = await findRoll(tx, stored.rollId);
+/** Editing cut panels moves no cloth, so a size that their cut could not have had is queried. */
+async function resizeCautions(tx: Transaction, stored: FoundPanel[], edited: PanelSize): Promise<Caution[]> {
+  const [first] = stored;
+  if (!first?.rollId || first.cutLength === null) return [];
+  const roll = await findRoll(tx, first.rollId);
   const cautions: Caution[] = [];
-  if (cutWidth(edited) > cutWidth(stored) && !fitsAcross(edited, roll.width))
-    cautions.push({ title: TOO_WIDE, text: describeTooWide([edited], ({ code }) => code, roll, tx.system) });
-  if (cutLength(edited) > cutLength(stored) && cutLength(edited) > stored.cutLength) {
-    const text = `${edited.code} would take ${formatSize(cutLength(edited), tx.system, 'up')}, and ${formatSize(stored.cutLength, tx.system, 'down')} was booked for it.`;
+  if (cutWidth(edited) > cutWidth(first) && !fitsAcross(edited, roll.width)) {
+    const resized = stored.map(({ code }) => ({ ...edited, code }));
+    cautions.push({ title: TOO_WIDE, text: describeTooWide(resized, ({ code }) => code, roll, tx.system) });
+  }
+  const short = stored.find((panel) => cutLength(edited) > (panel.cutLength ?? NOTHING));
+  if (short && cutLength(edited) > cutLength(first)) {
+    const text = `${short.code} would take ${formatSize(cutLength(edited), tx.system, 'up')}, and ${formatSize(short.cutLength ?? NOTHING, tx.system, 'down')} was booked for it.`;
     cautions.push({ title: 'Panel longer than its cut', text });
   }
-  const advice = `It is already cut, so ${roll.label} stays as it is. To cut it again, choose Recut.`;
+  const [itIs, it] = stored.length > 1 ? ['They are', 'one'] : ['It is', 'it'];
+  const advice = `${itIs} already cut, so ${roll.label} stays as it is. To cut ${it} again, choose Recut.`;
   return cautions[0] ? [...cautions, { title: cautions[0].title, text: advice }] : [];
+}
+
+type Edit = Omit<ReturnType<typeof checked>, 'code' | 'sortKey' | 'notes'>;
+
+/** Makes one edit to panels that are alike, the first of which speaks for them all. They carry their new codes. */
+async function applyEdit(tx: Transaction, stored: FoundPanel[], projectId: string, edit: Edit) {
+  const first = stored[0] as FoundPanel;
+  const ids = stored.map(({ id }) => id);
+  const made = stored.find((panel) => panel.assemblyId);
+  if (made && !isSameCut(edit, made))
+    refuse(`${made.code} takes its size from its assembly`, { detail: 'Change the measurements there.' });
+  if (edit.rollId !== first.rollId) {
+    if (first.status !== 'Marked') refuse(ROLL_LOCKED, { field: 'rollId' });
+    if (edit.rollId) await findOpenRoll(tx, edit.rollId);
+  }
+  const keys = stored.map(({ code }) => sortKey(code));
+  const [twin] = await tx.db
+    .select({ code: panels.code })
+    .from(panels)
+    .where(and(eq(panels.projectId, projectId), among(panels.sortKey, keys), not(among(panels.id, ids))));
+  if (twin && ids.length > 1) refuse(`That project already has a ${twin.code}`, { field: 'projectId' });
+  if (twin) refuse(DUPLICATE_CODE, { field: 'code' });
+  confirmDespite(tx, await resizeCautions(tx, stored, edit), 'Save anyway');
+  const moves = projectId !== first.projectId;
+  if (moves) {
+    await findProject(tx, projectId);
+    await tx.db.update(cuts).set({ projectId }).where(among(cuts.panelId, ids));
+  }
+  await tx.db
+    .update(panels)
+    .set({ ...edit, projectId, ...(moves && { assemblyId: null, piece: null, remake: null }) })
+    .where(among(panels.id, ids));
+  const claimsAnew = moves || (edit.rollId && edit.rollId !== first.rollId);
+  if (first.status === 'Marked' && claimsAnew) await offerToReopen(tx, [{ projectId }]);
 }
 
 export const updatePanel =
@@ -95,32 +136,22 @@ export const updatePanel =
   async (tx) => {
     const stored = await findPanel(tx, id);
     const panel = checked(tx, draft);
-    if (stored.assemblyId && !isSameCut(panel, stored))
-      refuse(`${stored.code} takes its size from its assembly`, { detail: 'Change the measurements there.' });
-    if (panel.rollId !== stored.rollId) {
-      if (stored.status !== 'Marked') refuse(ROLL_LOCKED, { field: 'rollId' });
-      if (panel.rollId) await findOpenRoll(tx, panel.rollId);
-    }
-    const [twin] = await tx.db
-      .select({ id: panels.id })
-      .from(panels)
-      .where(and(eq(panels.projectId, projectId), eq(panels.sortKey, panel.sortKey)));
-    if (twin && twin.id !== id) refuse(DUPLICATE_CODE, { field: 'code' });
-    confirmDespite(tx, await resizeCautions(tx, stored, panel), 'Save anyway');
-    if (projectId !== stored.projectId) {
-      await findProject(tx, projectId);
-      await tx.db.update(cuts).set({ projectId }).where(eq(cuts.panelId, id));
-      await tx.db
-        .update(panels)
-        .set({ assemblyId: null, piece: null, remake: null })
-        .where(eq(panels.id, id));
-    }
-    await tx.db
-      .update(panels)
-      .set({ ...panel, projectId })
-      .where(eq(panels.id, id));
-    const claimsAnew = projectId !== stored.projectId || (panel.rollId && panel.rollId !== stored.rollId);
-    if (stored.status === 'Marked' && claimsAnew) await offerToReopen(tx, [{ projectId }]);
+    await applyEdit(tx, [{ ...stored, code: panel.code }], projectId, panel);
+  };
+
+/** One edit for all the panels of a fold. Each keeps its own code and notes. */
+export const updateLikePanels =
+  (panelIds: readonly string[], projectId: string, draft: PanelOnRoll): Command =>
+  async (tx) => {
+    const stored = await findPanels(tx, panelIds);
+    const first = stored[0] as FoundPanel;
+    const likeness = (panel: FoundPanel) => pick(panel, ['projectId', 'status', 'rollId', 'freeToTurn']);
+    const odd = stored.find(
+      (panel) => !isSameCut(panel, first) || !isEqual(likeness(panel), likeness(first)),
+    );
+    if (odd) refuse(`${first.code} and ${odd.code} are no longer alike`, { detail: 'Go back to the list.' });
+    await applyEdit(tx, stored, projectId, omit(checked(tx, draft), ['code', 'sortKey', 'notes']));
+    tx.offerUndo(`${namePanels(stored)} changed`);
   };
 
 export const assignRoll =

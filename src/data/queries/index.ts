@@ -2,7 +2,16 @@ export { assembliesOf, makerStart, rollsToMakeFrom } from './assemblies';
 export { lastBackup } from './backup';
 export { dashboard } from './dashboard';
 export { rollFlaws } from './flaws';
-export { everyPanel, nextPanel, panelDetail, panelPage, rowsToCut, statusesOf, widestPanel } from './panels';
+export {
+  everyPanel,
+  foldedPanelPage,
+  nextPanel,
+  panelDetail,
+  panelPage,
+  rowsToCut,
+  statusesOf,
+  widestPanel,
+} from './panels';
 export { freeLabel, largestOffcut, recentWaste } from './offcuts';
 export { panelsToPlan, planDetail, rollPlans, rollsToPlan } from './plans';
 export { lotsOf, projectById, projectDetail, projectPage } from './projects';

@@ -1,6 +1,7 @@
-import { and, desc, eq, getTableColumns, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { addDays, startOf } from '../../domain/days';
+import { LEAST_FOLD } from '../../domain/folds';
 import type { Day, PanelStatus } from '../../domain/records';
 import { layRows } from '../../domain/rows';
 import type { Shape } from '../../domain/shape';
@@ -11,6 +12,7 @@ import { prepared, type Param } from '../prepared';
 import { assemblies, cuts, panels, planPieces, plans, projects, rolls } from '../schema';
 import type { Query } from '../transaction';
 import { paged } from './page';
+import { searchFor } from './panelSearch';
 import { plansHolding } from './plans';
 
 export interface PanelFilter {
@@ -20,6 +22,8 @@ export interface PanelFilter {
   cutFromRollId?: string;
   /** Panels that were cut, or sewn, on this day. */
   worked?: { move: 'cut' | 'sewn'; day: Day };
+  /** Words from the code or the job's name. Within one project, from the code alone. */
+  search?: string;
 }
 
 const ROW = {
@@ -34,41 +38,102 @@ const ROW = {
     '$.pattern.edges', json('[]'))`.mapWith(panels.shape) as SQL<Shape | null>,
   projectId: panels.projectId,
   projectName: projects.name,
+  inQuote: projects.isQuote,
   rollId: panels.rollId,
   rollLabel: rolls.label,
   rollWidth: rolls.width,
 };
 
-function matching({ status, projectId, cutFromRollId, worked }: PanelFilter) {
+/** The filter, as a condition on the jobs and one on the panels of each. A quote is listed only by itself. */
+function matching({ status, projectId, cutFromRollId, worked, search }: PanelFilter) {
+  const found = searchFor(search);
   const moment = worked?.move === 'sewn' ? panels.sewnAt : panels.cutAt;
-  return and(
-    eq(panels.projectId, projects.id),
-    status && eq(panels.status, status),
-    projectId ? eq(projects.id, projectId) : undefined,
-    cutFromRollId ? and(eq(panels.rollId, cutFromRollId), isNotNull(panels.cutAt)) : undefined,
-    worked && and(gte(moment, +startOf(worked.day)), lt(moment, +startOf(addDays(worked.day, 1)))),
-  );
+  const onDay =
+    worked && and(gte(moment, +startOf(worked.day)), lt(moment, +startOf(addDays(worked.day, 1))));
+  return {
+    jobs: projectId
+      ? eq(projects.id, projectId)
+      : and(
+          not(projects.isQuote),
+          onDay && sql`+${projects.id} in (select project_id from ${panels} where ${onDay})`,
+          found?.jobs,
+        ),
+    within: and(
+      eq(panels.projectId, projects.id),
+      status && eq(panels.status, status),
+      cutFromRollId ? and(eq(panels.rollId, cutFromRollId), isNotNull(panels.cutAt)) : undefined,
+      onDay,
+      projectId ? found?.codes : found?.codesOrJob,
+    ),
+    // A panel that was searched for by its code must not be hidden in a fold.
+    mayFold: !found ? sql`true` : projectId ? sql`false` : found.wholeJob,
+  };
 }
 
 /** A cross join fixes the order of the loops, so that an index gives the rows already in order. */
 function listed<Fields extends Partial<typeof ROW>>(db: Db, fields: Fields, filter: PanelFilter) {
-  const byMoment = filter.cutFromRollId || filter.worked;
-  const [outer, inner] = byMoment ? [panels, projects] : [projects, panels];
+  const { jobs, within } = matching(filter);
+  const [outer, inner] = filter.cutFromRollId ? [panels, projects] : [projects, panels];
   const order = filter.cutFromRollId ? [desc(panels.cutAt)] : [desc(projects.createdAt), panels.sortKey];
   return db
     .select(fields as typeof ROW)
     .from(outer)
     .crossJoin(inner)
     .leftJoin(rolls, eq(rolls.id, panels.rollId))
-    .where(matching(filter))
+    .where(and(jobs, within))
     .orderBy(...order);
 }
 
+/** One row for each panel. */
 export const panelPage = paged((db, filter: PanelFilter, limit, offset) =>
   listed(db, ROW, filter).limit(limit).offset(offset),
 );
 
-export type PanelRow = Awaited<ReturnType<ReturnType<typeof panelPage>>>[number];
+type Member = { id: string; code: string };
+
+/** A fold's row is that of its first panel, with all of its panels as `members`. */
+export type PanelRow = Awaited<ReturnType<ReturnType<typeof panelPage>>>[number] & {
+  members?: Member[] | null;
+};
+
+/** The whole shape is compared, marks included. Panels that a maker sizes are edited differently from the rest. */
+const ALIKE = sql`status, roll_id, width_nm, length_nm, seam_allowance_nm, free_to_turn, assembly_id is null, shape`;
+
+/** One job's rows in the order of their codes, as a JSON list that holds the panels of each row. */
+const rowsOfJob = ({ within, mayFold }: ReturnType<typeof matching>) => sql`
+  select json_group_array(json(members) order by first_key) from (
+    select first_key, json_group_array(json_object('id', id, 'code', code) order by sort_key) as members from (
+      select id, code, sort_key,
+        iif(${mayFold} and count(*) over alike >= ${sql.raw(String(LEAST_FOLD))}, min(sort_key) over alike, sort_key) as first_key
+      from ${panels} where ${within} window alike as (partition by ${ALIKE})
+    ) group by first_key
+  )`;
+
+/**
+ * The same list with like panels folded. Jobs are folded one at a time as the page reaches them, so the work
+ * depends on the jobs on the page and not on the size of the loft.
+ */
+export const foldedPanelPage = paged((db, filter: PanelFilter, limit, offset) => {
+  const conditions = matching(filter);
+  const members = sql`iif(json_array_length(job_row.value) > 1, job_row.value, null)`;
+  return db
+    .select({ ...ROW, members: members.mapWith((json: string) => JSON.parse(json) as Member[] | null) })
+    .from(projects)
+    .crossJoin(sql`json_each((${rowsOfJob(conditions)})) as job_row`)
+    .crossJoin(panels)
+    .leftJoin(rolls, eq(rolls.id, panels.rollId))
+    .where(
+      and(
+        conditions.jobs,
+        // Passing over a job this way is far quicker than folding none of its panels.
+        sql`(select true from ${panels} where ${conditions.within})`,
+        eq(panels.id, sql`job_row.value ->> '$[0].id'`),
+      ),
+    )
+    .orderBy(desc(projects.createdAt))
+    .limit(limit)
+    .offset(offset);
+});
 
 export type ChosenPanel = Pick<PanelRow, 'id' | 'status'>;
 
@@ -83,7 +148,9 @@ const panelWithLinks = prepared((db, id: Param<string>) =>
     .select({
       ...getTableColumns(panels),
       projectName: projects.name,
+      inQuote: projects.isQuote,
       rollLabel: rolls.label,
+      rollColor: rolls.color,
       rollWidth: rolls.width,
       rollArchivedAt: rolls.archivedAt,
       batchId: cuts.batchId,
@@ -124,11 +191,12 @@ export const nextPanel =
   (
     projectId: string,
     after?: string,
-  ): Query<{ code: string; projectName: string; taken: Set<string> } | null> =>
+  ): Query<{ code: string; projectName: string; inQuote: boolean; taken: Set<string> } | null> =>
   async (db, settings) => {
     const [project] = await db
       .select({
         name: projects.name,
+        isQuote: projects.isQuote,
         latestCode: sql<string | null>`(select code from panels where project_id = projects.id
           order by panels.created_at desc, sort_key desc limit 1)`,
       })
@@ -137,10 +205,10 @@ export const nextPanel =
     if (!project) return null;
     const taken = await takenCodes(projectId)(db, settings);
     const [code = ''] = countUp(nextCode(after ?? project.latestCode ?? 'P0'), 1, taken);
-    return { code, projectName: project.name, taken };
+    return { code, projectName: project.name, inQuote: project.isQuote, taken };
   };
 
-/** The simple rows that these panels would be cut in, roll by roll. */
+/** The rows that these panels would be cut in, roll by roll. */
 export const rowsToCut = (panelIds: readonly string[]) => async (db: Db) => {
   const chosen = await db
     .select(ROW)

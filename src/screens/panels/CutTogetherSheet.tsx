@@ -70,7 +70,7 @@ function Rows({ batch, used, onSplit }: { batch: Batch; used?: Length; onSplit: 
 
 interface CutTogetherProps {
   panelIds: string[];
-  onCut: () => void;
+  onCut?: () => void;
   onClose: () => void;
 }
 
@@ -108,7 +108,7 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       onClose={onClose}
       onSaved={() => {
         feelCut();
-        onCut();
+        onCut?.();
       }}
     >
       {plans.map(({ id, length, pieceCount }) => (
@@ -142,7 +142,7 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       {withoutRoll > 0 && (
         <Banner
           message={`${countOf(withoutRoll, 'panel has', 'panels have')} no roll`}
-          detail="No cloth is deducted for those."
+          detail="Cutting those takes nothing from stock."
         />
       )}
     </FormSheet>

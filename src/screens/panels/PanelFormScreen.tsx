@@ -4,7 +4,7 @@ import type { PanelDetail } from '../../data/queries/panels';
 import { areaWithAllowance, describeSize } from '../../domain/calculators';
 import { formatArea } from '../../domain/lengths';
 import { trueArea } from '../../domain/shares';
-import { codeKey, countUp } from '../../domain/text';
+import { codeKey, countOf, countUp } from '../../domain/text';
 import { DUPLICATE_CODE } from '../../domain/validation';
 import { commands, type Command } from '../../stores/commands';
 import {
@@ -41,10 +41,12 @@ interface PanelFormProps {
   /** The panel being edited or copied. */
   from?: PanelDetail;
   editing?: boolean;
+  /** All the panels of a fold, when they are edited as one. */
+  foldIds?: string[];
   projectId?: string;
 }
 
-const PanelForm = observer(function PanelForm({ from, editing, ...given }: PanelFormProps) {
+const PanelForm = observer(function PanelForm({ from, editing, foldIds, ...given }: PanelFormProps) {
   const loft = useLoft();
   const go = useGo();
   const units = useUnits();
@@ -69,16 +71,20 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
     },
     suggestions: edited ? {} : { code: project?.code },
     read: (reader, values) =>
-      readPanel(reader, values, {
+      readPanel(reader, project?.inQuote ? { ...values, rollId: null } : values, {
         system,
         from,
         isTaken: (key) =>
-          !!project?.taken.has(key) && !(edited?.projectId === projectId && key === codeKey(edited.code)),
+          !foldIds &&
+          !!project?.taken.has(key) &&
+          !(edited?.projectId === projectId && key === codeKey(edited.code)),
       }),
     save: ({ panel, quantity }): Command<string[] | void> =>
-      edited
-        ? commands.updatePanel(edited.id, projectId, panel)
-        : commands.addLikePanels(projectId, panel, quantity),
+      foldIds
+        ? commands.updateLikePanels(foldIds, projectId, panel)
+        : edited
+          ? commands.updatePanel(edited.id, projectId, panel)
+          : commands.addLikePanels(projectId, panel, quantity),
   });
   const { values, problems } = form;
   const { panel, quantity } = form.draft;
@@ -87,6 +93,8 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   // A pattern sets its own sizes and allowances, and so does an assembly.
   const isSet = from?.shape?.kind === 'pattern' ? values.outline === 'pattern' : !!edited?.assemblyId;
   const locked = !!edited && edited.status !== 'Marked';
+  const several = quantity > 1 || !!foldIds;
+  const what = foldIds ? countOf(foldIds.length, 'panel') : 'panel';
   const codes = !problems.code && !problems.quantity && countUp(panel.code, quantity, project?.taken);
 
   function chooseProject(id: string) {
@@ -100,8 +108,9 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   useEffect(() => void chooseGiven(given.projectId), [given.projectId]);
 
   function revealSaved() {
-    const { status = 'Marked', projectId: shown = projectId, worked } = loft.panels.filter;
-    if (!edited && (status !== 'Marked' || shown !== projectId || worked)) loft.panels.clearFilter();
+    const { status = 'Marked', projectId: shown = projectId, worked, search } = loft.panels.filter;
+    if (!edited && (status !== 'Marked' || shown !== projectId || worked || search))
+      loft.panels.clearFilter();
   }
 
   async function saveAndAddAnother() {
@@ -125,7 +134,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
 
   return (
     <FormScreen
-      title={edited ? 'Edit panel' : 'New panel'}
+      title={edited ? `Edit ${what}` : 'New panel'}
       form={{ ...form, changed: form.changed && !toSplit }}
       onSaved={() => {
         revealSaved();
@@ -134,8 +143,9 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
       alternative={edited ? undefined : { label: 'Save and add another', onPress: saveAndAddAnother }}
       remove={
         edited && {
-          label: 'Delete panel',
-          run: async () => (await run(commands.deletePanels([edited.id]))) && (() => go.pop(2)),
+          label: `Delete ${what}`,
+          run: async () =>
+            (await run(commands.deletePanels(foldIds ?? [edited.id]))) && (() => go.pop(foldIds ? 1 : 2)),
         }
       }
     >
@@ -146,26 +156,28 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
         error={form.errorOf('projectId')}
         onPress={() => setPicking(true)}
       />
-      <Columns>
-        <TextField
-          {...form.field('code')}
-          error={problems.code === DUPLICATE_CODE ? problems.code : form.errorOf('code')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        {!edited && (
-          <NumberField
-            {...form.field('quantity')}
-            whole
-            hint={codes && quantity > 1 ? `${codes[0]} to ${codes.at(-1)}` : undefined}
+      {!foldIds && (
+        <Columns>
+          <TextField
+            {...form.field('code')}
+            error={problems.code === DUPLICATE_CODE ? problems.code : form.errorOf('code')}
+            autoCapitalize="characters"
+            autoCorrect={false}
           />
-        )}
-      </Columns>
+          {!edited && (
+            <NumberField
+              {...form.field('quantity')}
+              whole
+              hint={codes && quantity > 1 ? `${codes[0]} to ${codes.at(-1)}` : undefined}
+            />
+          )}
+        </Columns>
+      )}
       {isSet ? (
         <Fact
           label="Size"
           value={describeSize(panel, system)}
-          detail={`set by ${edited?.assemblyName ?? 'its pattern'}`}
+          detail={foldIds ? 'set by their patterns' : `set by ${edited?.assemblyName ?? 'its pattern'}`}
         />
       ) : (
         <>
@@ -180,17 +192,19 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
           />
         </>
       )}
-      <RollField
-        {...form.field('rollId')}
-        panel={sized ? panel : undefined}
-        several={quantity > 1}
-        projectId={projectId}
-        locked={locked}
-        split={
-          locked || quantity > 1 ? undefined : { label: 'Save and split into cloths', onPress: saveAndSplit }
-        }
-      />
-      <TextField {...form.field('notes')} multiline />
+      {!project?.inQuote && (
+        <RollField
+          {...form.field('rollId')}
+          panel={sized ? panel : undefined}
+          several={several}
+          projectId={projectId}
+          locked={locked}
+          split={
+            locked || several ? undefined : { label: 'Save and split into cloths', onPress: saveAndSplit }
+          }
+        />
+      )}
+      {!foldIds && <TextField {...form.field('notes')} multiline />}
       <More
         hint="Shape and grain"
         startOpen={!!from?.shape || from?.freeToTurn}
@@ -207,7 +221,7 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
           <Toggle {...form.field('square')} hint="One side runs straight along the roll" />
         )}
         {shaped && <OutlineThumb panel={panel} width={200} height={90} />}
-        {shaped && <Fact label="True area" value={formatArea(trueArea(panel), system)} />}
+        {shaped && <Fact label="Finished area" value={formatArea(trueArea(panel), system)} />}
         <Toggle {...form.field('freeToTurn')} hint="The planner may lay it across the grain" />
       </More>
       {picking && (
@@ -228,17 +242,28 @@ const PanelForm = observer(function PanelForm({ from, editing, ...given }: Panel
   );
 });
 
-const FromPanel = observer(function FromPanel({ id, editing }: { id: string; editing?: boolean }) {
+const FromPanel = observer(function FromPanel({
+  id,
+  editing,
+  foldIds,
+}: { id: string } & Pick<PanelFormProps, 'editing' | 'foldIds'>) {
   const live = useLive('panelDetail', id);
   const panel = live.value;
   if (!panel) return <NotLoaded live={live} what="Panel" />;
   // A copy is yet to be cut, so it takes the pattern that the assembly has now.
-  return <PanelForm from={editing ? panel : { ...panel, ...panel.remake?.as }} editing={editing} />;
+  return (
+    <PanelForm
+      from={editing ? panel : { ...panel, ...panel.remake?.as }}
+      editing={editing}
+      foldIds={foldIds}
+    />
+  );
 });
 
 export const NewPanelScreen = ({ route: { params } }: ScreenProps<'NewPanel'>) =>
   params?.copyOf ? <FromPanel id={params.copyOf} /> : <PanelForm projectId={params?.projectId} />;
 
-export const EditPanelScreen = ({ route }: ScreenProps<'EditPanel'>) => (
-  <FromPanel id={route.params.id} editing />
-);
+export function EditPanelScreen({ route }: ScreenProps<'EditPanel'>) {
+  const { id, others } = route.params;
+  return <FromPanel id={id} editing foldIds={others ? [id, ...others.split(',')] : undefined} />;
+}

@@ -1,137 +1,121 @@
+import { sumBy } from 'es-toolkit/math';
 import { observer } from 'mobx-react-lite';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { PanelFilter, PanelRow } from '../../data/queries/panels';
-import { describeSize, fitsAcross, SPLIT, TOO_WIDE } from '../../domain/calculators';
-import { ADVANCE, REVERT, type Move } from '../../domain/moves';
 import type { Listing } from '../../stores/listing';
+import { createLines, withFoldToggled, type Line } from '../../stores/panelLines';
 import type { Selection } from '../../stores/selection';
-import {
-  makeStyles,
-  OutlineThumb,
-  RADIUS,
-  Row,
-  SIZE,
-  SPACE,
-  StatusChip,
-  SwipeRow,
-  Tag,
-  Text,
-  Touch,
-  useTextScale,
-  useUnits,
-} from '../../ui';
-import { PagedList } from '../common/Loaded';
+import { Button, EmptyState, List, Text, useTextScale, useUnits } from '../../ui';
+import { ReadFailure } from '../common/Loaded';
+import { useWatched } from '../common/loft';
 import { useGo } from '../routes';
+import { CutTogetherSheet } from './CutTogetherSheet';
+import { useItemStyles } from './itemStyles';
 import { useMovePanels } from './moves';
+import { PanelItem, type Shared } from './PanelItem';
+import { PanelSearch } from './PanelSearch';
 
-interface PanelItemProps {
-  panel: PanelRow;
-  /** In its own project's list, a row names the roll instead. */
-  inProject?: boolean;
-  selection?: Selection;
-  onOpen: (id: string) => void;
-  onSplit: (id: string) => void;
-  onMove: (ids: string[], move: Move) => unknown;
-}
+/** A project with more panels than fill two screens offers a search. */
+const MANY_PANELS = 16;
+const ROOMY_WIDTH = 360;
 
-const PanelItem = observer(function PanelItem({
-  panel,
-  inProject,
-  selection,
-  onOpen,
-  onSplit,
-  onMove,
-}: PanelItemProps) {
-  const styles = useStyles();
-  const { system } = useUnits();
-  const sideBySide = useTextScale() > 1.3;
-  const { id, code, status, rollWidth } = panel;
-  const selecting = selection?.active;
+const NO_ROWS: PanelRow[] = [];
+const NO_MATCHES = <EmptyState icon="search" title="No matching panels" />;
+const keyOf = (line: Line) => line.key;
+const kindOf = (line: Line) => (line.kind === 'job' ? 'job' : 'row');
 
-  const action = (move?: Move) =>
-    move && !selecting ? { label: move.label, onPress: () => onMove([id], move) } : undefined;
-  const [advance, revert] = [action(ADVANCE[status]), action(REVERT[status])];
-  const tooWide = status === 'Marked' && rollWidth !== null && !fitsAcross(panel, rollWidth);
-  const split = tooWide ? { label: SPLIT, onPress: () => onSplit(id) } : undefined;
-
-  const buttons = (
-    <View style={sideBySide ? styles.beneath : styles.beside}>
-      {[advance, revert, split].map(
-        (move) =>
-          move && (
-            <Touch
-              // A press that began on another panel, before this row was reused, must not finish here.
-              key={`${id} ${move.label}`}
-              aria-label={`${move.label}, ${code}`}
-              onPress={move.onPress}
-              style={[styles.move, move === advance && styles.advance]}
-            >
-              <Text variant="caption" color={move === advance ? 'accent' : 'secondary'} center>
-                {move.label}
-              </Text>
-            </Touch>
-          ),
-      )}
-    </View>
-  );
-
-  return (
-    <SwipeRow
-      id={`${id} ${status}`}
-      advance={advance && { ...advance, icon: status === 'Marked' ? 'cut' : 'check' }}
-      revert={revert}
-    >
-      <Row
-        recordId={id}
-        title={code}
-        subtitle={inProject ? (panel.rollLabel ?? 'No roll') : panel.projectName}
-        badge={<StatusChip status={status} />}
-        checked={selecting ? selection.has(id) : undefined}
-        trailing={!selecting && buttons}
-        onPress={() => (selecting ? selection.toggle(panel) : onOpen(id))}
-        onLongPress={selection && (() => selection.toggle(panel))}
-      >
-        <View style={styles.size}>
-          <OutlineThumb panel={panel} width={30} height={24} />
-          <Text style={styles.words}>{describeSize(panel, system)}</Text>
-        </View>
-        {tooWide && <Tag tone="danger" label={TOO_WIDE} />}
-      </Row>
-    </SwipeRow>
-  );
-});
-
-interface PanelListProps extends Pick<PanelItemProps, 'inProject' | 'selection'> {
+interface PanelListProps extends Pick<Shared, 'inProject'> {
   listing: Listing<PanelRow, PanelFilter>;
+  selection?: Selection;
   header?: ReactNode;
+  /** Given the filter that found nothing. */
   empty: (filter: PanelFilter) => ReactElement;
 }
 
-export function PanelList({ inProject, selection, ...list }: PanelListProps) {
-  const go = useGo();
-  const onMove = useMovePanels();
-  const onOpen = useCallback((id: string) => go.push('Panel', { id }), [go]);
-  const onSplit = useCallback((id: string) => go.navigate('SplitPanel', { id }), [go]);
-  const renderItem = useCallback(
-    (panel: PanelRow) => <PanelItem {...{ panel, inProject, selection, onOpen, onSplit, onMove }} />,
-    [inProject, selection, onOpen, onSplit, onMove],
+/** A project's search takes the place of its overview, so that what is found shows above the keyboard. */
+const ProjectHeader = observer(function ProjectHeader({ listing, header }: PanelListProps) {
+  const searching = listing.filter.search !== undefined;
+  const count = sumBy(listing.pages.value?.rows ?? NO_ROWS, (row) => row.members?.length ?? 1);
+  return (
+    <>
+      {!searching && header}
+      {(searching || count > MANY_PANELS) && (
+        <PanelSearch listing={listing}>
+          {searching && (
+            <Button
+              variant="quiet"
+              compact
+              label="Cancel"
+              onPress={() => listing.narrow({ search: undefined })}
+            />
+          )}
+        </PanelSearch>
+      )}
+    </>
   );
-  return <PagedList {...list} renderItem={renderItem} />;
-}
+});
 
-const useStyles = makeStyles((colors) => ({
-  size: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  words: { flexShrink: 1 },
-  beside: { width: 84, gap: SPACE.xs, paddingVertical: SPACE.xs },
-  beneath: { flex: 1, gap: SPACE.sm },
-  move: {
-    minHeight: SIZE.target,
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS.control,
-  },
-  advance: { borderWidth: 1.5, borderColor: colors.accent, backgroundColor: colors.accentTint },
-}));
+export const PanelList = observer(function PanelList(props: PanelListProps) {
+  const { listing, inProject, selection, header, empty } = props;
+  const go = useGo();
+  const styles = useItemStyles();
+  const { system } = useUnits();
+  const [scale, { width }] = [useTextScale(), useWindowDimensions()];
+  const stacked = scale > 1.3;
+  const roomy = !stacked && width >= ROOMY_WIDTH * scale;
+  const movePanels = useMovePanels();
+  const [linesOf] = useState(createLines);
+  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
+  const [cutting, setCutting] = useState<string[]>();
+  const live = useWatched(listing.pages);
+  const pages = live.value;
+  const lines = useMemo(
+    () => linesOf(pages?.rows ?? NO_ROWS, opened, !pages?.filter.projectId),
+    [linesOf, pages, opened],
+  );
+
+  const shared = useMemo(
+    (): Shared => ({
+      ...{ styles, system, stacked, roomy, inProject, selection },
+      open: (line) =>
+        line.kind === 'fold'
+          ? setOpened((before) => withFoldToggled(before, line))
+          : go.push('Panel', { id: line.panel.id }),
+      editAll: ([id = '', ...others]) => go.navigate('EditPanel', { id, others: others.join() }),
+      split: (id) => go.navigate('SplitPanel', { id }),
+      move: (ids, move) =>
+        move.from === 'Marked' && ids.length > 1 ? setCutting(ids) : movePanels(ids, move),
+    }),
+    [styles, system, stacked, roomy, inProject, selection, go, movePanels],
+  );
+  const renderItem = useCallback(
+    (line: Line) =>
+      line.kind === 'job' ? (
+        <Text variant="strong" level={2} style={shared.styles.job}>
+          {line.name}
+        </Text>
+      ) : (
+        <PanelItem line={line} shared={shared} />
+      ),
+    [shared],
+  );
+
+  const nothing =
+    pages && (inProject && pages.filter.search !== undefined ? NO_MATCHES : empty(pages.filter));
+  return (
+    <>
+      <List
+        items={lines}
+        keyOf={keyOf}
+        kindOf={kindOf}
+        renderItem={renderItem}
+        header={inProject ? <ProjectHeader {...props} /> : header}
+        empty={live.failed ? <ReadFailure live={live} /> : nothing}
+        resetKey={JSON.stringify(pages?.filter ?? listing.filter)}
+        onEndReached={listing.more}
+      />
+      {cutting && <CutTogetherSheet panelIds={cutting} onClose={() => setCutting(undefined)} />}
+    </>
+  );
+});

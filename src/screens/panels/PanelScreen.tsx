@@ -28,6 +28,7 @@ import {
   Text,
   useUnits,
 } from '../../ui';
+import { Swatch } from '../../ui/drawings/Swatch';
 import { OffcutSheet } from '../cloth/OffcutSheet';
 import { NotLoaded } from '../common/Loaded';
 import { loadOnDemand } from '../common/loadOnDemand';
@@ -44,15 +45,14 @@ const PatternFacts = loadOnDemand('PatternFacts', () => import('./PatternFacts')
 function Facts({ panel }: { panel: PanelDetail }) {
   const { system } = useUnits();
   const { cutLength, batchSize, cutAt, sewnAt, notes } = panel;
-  const shared =
-    panel.pieceState === 'cut' ? 'what it added to its plan' : `its share of ${batchSize} cut together`;
+  const shared = panel.pieceState === 'cut' ? 'as part of its plan' : `one of ${batchSize} cut together`;
   const together = batchSize && batchSize > 1 ? shared : undefined;
   const isPattern = panel.shape?.kind === 'pattern';
   return (
     <Card style={{ gap: 6 }}>
       <Inline spread>
         <Text variant="heading">{describeSize(panel, system)}</Text>
-        <StatusChip status={panel.status} />
+        {!panel.inQuote && <StatusChip status={panel.status} />}
       </Inline>
       <PatternFacts panel={panel} />
       {!isPattern && <Fact label="Seam allowance" value={formatAllowance(panel.seamAllowance, system)} />}
@@ -60,9 +60,7 @@ function Facts({ panel }: { panel: PanelDetail }) {
         label="Area with allowance"
         value={formatArea((isPattern ? clothArea : areaWithAllowance)(panel), system)}
       />
-      {panel.shape && (
-        <Fact label={isPattern ? 'Finished area' : 'True area'} value={formatArea(trueArea(panel), system)} />
-      )}
+      {panel.shape && <Fact label="Finished area" value={formatArea(trueArea(panel), system)} />}
       {panel.freeToTurn && <Fact label="Grain" value="Free to turn 90°" />}
       {cutLength !== null && (
         <Fact label="Cloth used" value={formatSize(cutLength, system)} detail={together} />
@@ -129,12 +127,14 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
         { label: 'More actions', icon: 'more', onPress: openMenu },
       ]}
       footer={
-        <Columns least={130}>
-          {revert && (
-            <Button variant="secondary" label={revert.label} onPress={() => movePanels([id], revert)} />
-          )}
-          {advance && <Button label={advance.label} onPress={() => movePanels([id], advance)} />}
-        </Columns>
+        !panel.inQuote && (
+          <Columns least={130}>
+            {revert && (
+              <Button variant="secondary" label={revert.label} onPress={() => movePanels([id], revert)} />
+            )}
+            {advance && <Button label={advance.label} onPress={() => movePanels([id], advance)} />}
+          </Columns>
+        )
       }
     >
       {rollLabel &&
@@ -180,17 +180,27 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       )}
       <Row
         title={panel.projectName}
-        subtitle="Project"
+        subtitle={panel.inQuote ? 'Quote' : 'Project'}
         chevron
         onPress={() => go.navigate('Project', { id: projectId }, { pop: true })}
       />
       {rollId && rollLabel ? (
-        <Row title={rollLabel} subtitle="Roll" chevron onPress={() => go.push('Roll', { id: rollId })} />
-      ) : (
         <Row
-          title="No roll"
-          subtitle={panel.cutLength === null ? 'Cutting it deducts no cloth' : 'Its roll was deleted'}
+          title={rollLabel}
+          subtitle="Roll"
+          badge={<Swatch color={panel.rollColor} />}
+          chevron
+          onPress={() => go.push('Roll', { id: rollId })}
         />
+      ) : (
+        !panel.inQuote && (
+          <Row
+            title="No roll"
+            subtitle={
+              panel.cutLength === null ? 'Cutting it takes nothing from stock' : 'Its roll was deleted'
+            }
+          />
+        )
       )}
       {planId && (
         <Row

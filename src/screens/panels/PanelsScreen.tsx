@@ -4,12 +4,13 @@ import { useEffect, useState } from 'react';
 import { formatDay } from '../../domain/days';
 import { PANEL_STATUSES } from '../../domain/records';
 import { Selection } from '../../stores/selection';
-import { EmptyState, PickerField, Screen, Segmented } from '../../ui';
+import { Button, EmptyState, Screen, Segmented } from '../../ui';
 import { ActiveFilter, Filters, isFiltering, NoMatches, withAll } from '../common/Filters';
 import { useLive, useLoft } from '../common/loft';
 import { ProjectPicker } from '../common/ProjectPicker';
 import { useGo } from '../routes';
 import { PanelList } from './PanelList';
+import { PanelSearch } from './PanelSearch';
 import { SelectionBar } from './SelectionBar';
 
 const STATUSES = withAll(PANEL_STATUSES);
@@ -20,13 +21,22 @@ const PanelFilters = observer(function PanelFilters() {
   const { status, projectId, worked } = panels.filter;
   const project = useLive('projectById', projectId ?? '').value;
 
-  const gone = !!projectId && project === null;
+  const gone = !!projectId && (project === null || !!project?.isQuote);
   useEffect(() => {
     if (gone) panels.narrow({ projectId: undefined });
   }, [gone, panels]);
 
   return (
     <Filters>
+      <PanelSearch listing={panels}>
+        <Button
+          variant="secondary"
+          compact
+          label="Project"
+          name={`Project, ${project?.name ?? 'All projects'}`}
+          onPress={() => setPicking(true)}
+        />
+      </PanelSearch>
       <Segmented
         hideLabel
         label="Status"
@@ -34,14 +44,9 @@ const PanelFilters = observer(function PanelFilters() {
         value={status}
         onChange={(chosen) => panels.narrow({ status: chosen })}
       />
-      <PickerField
-        hideLabel
-        label="Project"
-        placeholder={projectId ? ' ' : 'All projects'}
-        value={project?.name ?? null}
-        onPress={() => setPicking(true)}
-        onClear={() => panels.narrow({ projectId: undefined })}
-      />
+      {project && (
+        <ActiveFilter label={project.name} onClear={() => panels.narrow({ projectId: undefined })} />
+      )}
       {worked && (
         <ActiveFilter
           label={`${worked.move === 'cut' ? 'Cut' : 'Sewn'} on ${formatDay(worked.day)}`}

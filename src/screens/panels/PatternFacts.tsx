@@ -1,15 +1,16 @@
-import { useMemo, useState } from 'react';
-import type { PanelCut } from '../../domain/assemblies';
+import { memo, useMemo, useState } from 'react';
+import { isSameCut, type PanelCut } from '../../domain/assemblies';
 import { markingOut } from '../../domain/marking';
 import { describeMarks, finishesOf } from '../../domain/patternWords';
 import { patternOf } from '../../domain/plans/cutLine';
+import { isDrawn } from '../../domain/shape';
 import { Button, Fact, Sheet, Text, useUnits } from '../../ui';
 import { PieceDrawing } from '../../ui/drawings/PieceDrawing';
 import { MarkingFigures } from '../plans/MarkingFigures';
 import { StayAwake } from '../plans/StayAwake';
 
 /** A panel's dimensioned drawing, with its allowances and marks, and the figures to mark it out from. */
-export function PatternFacts({ panel }: { panel: PanelCut }) {
+function Drawn({ panel }: { panel: PanelCut }) {
   const { system } = useUnits();
   const [markingNow, setMarkingNow] = useState(false);
   const pattern = useMemo(() => patternOf(panel), [panel]);
@@ -20,7 +21,7 @@ export function PatternFacts({ panel }: { panel: PanelCut }) {
   return (
     <>
       {drawing}
-      {marking.lines.length > 0 && (
+      {isDrawn(panel.shape) && marking.lines.length > 0 && (
         <Text variant="detail">Cut on the solid line. Dashes are for sewing.</Text>
       )}
       <Button variant="quiet" compact label="Figures for marking out" onPress={() => setMarkingNow(true)} />
@@ -39,3 +40,6 @@ export function PatternFacts({ panel }: { panel: PanelCut }) {
     </>
   );
 }
+
+/** Cutting, sewing or renaming a panel leaves its drawing as it is. */
+export const PatternFacts = memo(Drawn, (before, now) => isSameCut(before.panel, now.panel));

@@ -10,7 +10,7 @@ import { countOf } from '../../domain/text';
 import { commands } from '../../stores/commands';
 import type { Selection } from '../../stores/selection';
 import { Button, Inline, Text } from '../../ui';
-import { useLoft } from '../common/loft';
+import { useLive, useLoft } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { RollPicker } from '../common/RollPicker';
 import { useRunner } from '../common/run';
@@ -34,7 +34,9 @@ export const SelectionBar = observer(function SelectionBar(props: {
   const { run } = useRunner();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const { ids } = selection;
-  const marked = selection.withStatus('Marked');
+  const inQuote = useLive('projectById', filter.projectId ?? '').value?.isQuote;
+  // A quote's panels take no roll and make no move.
+  const marked = inQuote ? [] : selection.withStatus('Marked');
 
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => (selection.stop(), true));
@@ -51,7 +53,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
 
   function moveAction(move: Move) {
     const movable = selection.withStatus(move.from);
-    if (!movable.length) return false;
+    if (inQuote || !movable.length) return false;
     const together = move.from === 'Marked' && movable.length > 1;
     return {
       label: `${move.label} (${formatCount(movable.length)})`,
@@ -61,6 +63,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
 
   const assign = async (rollId: string | null) => finish(await run(commands.assignRoll(marked, rollId)));
   const [main, ...otherMoves] = MOVES.map(moveAction).filter((action) => action !== false);
+  const remove = async () => finish(await run(commands.deletePanels(ids)));
   const openMenu = () =>
     showMenu(countOf(ids.length, 'panel'), [
       ...otherMoves,
@@ -74,12 +77,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
         icon: 'cut',
         onPress: () => go.navigate('NewPlan', { panelIds: marked.join() }),
       },
-      {
-        label: 'Delete',
-        icon: 'delete',
-        tone: 'danger',
-        onPress: async () => finish(await run(commands.deletePanels(ids))),
-      },
+      { label: 'Delete', icon: 'delete', tone: 'danger', onPress: remove },
     ]);
 
   return (
@@ -102,6 +100,7 @@ export const SelectionBar = observer(function SelectionBar(props: {
           <Button {...main} style={{ flexGrow: 1 }} />
         </Inline>
       )}
+      {inQuote && ids.length > 0 && <Button variant="danger" label="Delete" onPress={remove} />}
       {sheet?.kind === 'cut' && (
         <CutTogetherSheet panelIds={marked} onCut={selection.stop} onClose={() => setSheet(null)} />
       )}
