@@ -8,9 +8,10 @@ import { ADVANCE, REVERT, type Move } from '../../domain/moves';
 import { joined } from '../../domain/text';
 import type { PanelLine } from '../../stores/panelLines';
 import type { Selection } from '../../stores/selection';
-import { BesideContext, Icon, OutlineThumb, StatusMark, SwipeRow, Text, Touch, type Action } from '../../ui';
+import { BesideContext, OutlineThumb, SwipeRow, Text, Touch, type Action } from '../../ui';
 import { SwipeActionsContext } from '../../ui/lists/SwipeRow';
 import type { ItemStyles } from './itemStyles';
+import { Arrow, Status } from './signs';
 
 /** What all the rows of a list share. The list reads it once, which spares every row those hooks. */
 export interface Shared {
@@ -28,8 +29,6 @@ export interface Shared {
   split: (id: string) => void;
   move: (ids: string[], move: Move) => unknown;
 }
-
-const STATUS_INKS = { Marked: 'secondary', Cut: 'accent', Sewn: 'success' } as const;
 
 interface FaceProps {
   line: PanelLine;
@@ -92,7 +91,7 @@ function Face({ line, shared, title, span, tooWide, tick, narrow }: FaceProps) {
       {isFold ? (
         <View style={styles.pictured}>
           <Text variant="strong">{title}</Text>
-          {tick === undefined && <Icon icon={line.open ? 'up' : 'down'} color="accent" size={20} />}
+          {tick === undefined && <Arrow way={line.open ? 'up' : 'down'} />}
         </View>
       ) : (
         <Text variant="detail">
@@ -114,14 +113,7 @@ function Face({ line, shared, title, span, tooWide, tick, narrow }: FaceProps) {
           {TOO_WIDE}
         </Text>
       )}
-      {!inQuote && (
-        <View style={stacked ? styles.pictured : styles.status}>
-          <StatusMark status={status} />
-          <Text variant="caption" color={STATUS_INKS[status]} fixed={!stacked}>
-            {status}
-          </Text>
-        </View>
-      )}
+      {!inQuote && <Status status={status} stacked={stacked} />}
     </Touch>
   );
 }
@@ -151,10 +143,10 @@ export const PanelItem = observer(function PanelItem({ line, shared }: { line: P
     selecting && members
       ? ({
           label: open ? 'Fold' : 'Unfold',
-          icon: open ? 'up' : 'down',
+          way: open ? 'up' : 'down',
           onPress: () => shared.open(line),
         } as const)
-      : advance && revert && ({ ...revert, icon: 'undo' } as const);
+      : advance && revert && ({ ...revert, way: 'back' } as const);
   const further: Action | false =
     !selecting &&
     (members
@@ -194,7 +186,7 @@ export const PanelItem = observer(function PanelItem({ line, shared }: { line: P
           )}
         {small &&
           (roomy
-            ? button(small, styles.small, <Icon icon={small.icon} color="secondary" size={20} />)
+            ? button(small, styles.small, <Arrow way={small.way} />)
             : button(small, beneath, words(small, 'secondary')))}
         {further && button(further, beneath, words(further, 'accent'))}
       </View>

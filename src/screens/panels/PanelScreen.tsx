@@ -22,6 +22,7 @@ import {
   Columns,
   Fact,
   Inline,
+  memoControl,
   Row,
   Screen,
   StatusChip,
@@ -41,6 +42,9 @@ import { useMovePanels } from './moves';
 
 // It brings clipper2 with it.
 const PatternFacts = loadOnDemand('PatternFacts', () => import('./PatternFacts'));
+
+/** An edit draws again only the links that it changed. */
+const Link = memoControl(Row);
 
 function Facts({ panel }: { panel: PanelDetail }) {
   const { system } = useUnits();
@@ -171,30 +175,30 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
       )}
       <Facts panel={panel} />
       {assemblyId && assemblyName && (
-        <Row
+        <Link
           title={assemblyName}
           subtitle="Change its measurements"
           chevron
           onPress={() => go.navigate('EditAssembly', { id: assemblyId })}
         />
       )}
-      <Row
+      <Link
         title={panel.projectName}
         subtitle={panel.inQuote ? 'Quote' : 'Project'}
         chevron
         onPress={() => go.navigate('Project', { id: projectId }, { pop: true })}
       />
       {rollId && rollLabel ? (
-        <Row
+        <Link
           title={rollLabel}
           subtitle="Roll"
-          badge={<Swatch color={panel.rollColor} />}
+          badge={panel.rollColor && <Swatch color={panel.rollColor} />}
           chevron
           onPress={() => go.push('Roll', { id: rollId })}
         />
       ) : (
         !panel.inQuote && (
-          <Row
+          <Link
             title="No roll"
             subtitle={
               panel.cutLength === null ? 'Cutting it takes nothing from stock' : 'Its roll was deleted'
@@ -203,7 +207,7 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
         )
       )}
       {planId && (
-        <Row
+        <Link
           title="Cut plan"
           subtitle={
             panel.pieceState === 'cut'
