@@ -22,7 +22,7 @@ function nameOf(codes: readonly string[]): string | null {
 }
 
 /** `P1 to P12`, or `P1, P3 and 4 more` if there is a gap. */
-export function spanOf(codes: readonly string[]): string {
+function spanOf(codes: readonly string[]): string {
   const unbroken = codes.slice(1).every((code, before) => code === nextCode(codes[before] ?? ''));
   return unbroken ? `${codes[0]} to ${codes.at(-1)}` : nameSome(codes);
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { mm } from '../domain/lengths';
 import { EVERYTHING, openLoft } from '../../test/loft';
 import { fill, find, press, sees, showApp } from '../../test/screens';
@@ -78,6 +79,23 @@ test('one cut draws only its own row again', async () => {
   await find('button', 'Mark as sewn, P2');
   expect(describeSize.mock.calls.map(([panel]) => panel.code)).toEqual(['P2']);
   describeSize.mockRestore();
+});
+
+test("a quote's panels offer no move and no roll, in its list, on their screen or in their form", async () => {
+  const loft = await openLoft();
+  const id = await loft.addQuote();
+  await loft.addPanel(id);
+  await showApp(loft);
+  await act(() => Linking.addEventListener.mock.lastCall[1]({ url: `sailloft://projects/${id}` }));
+  const offers = () => screen.queryAllByText(/^Mark as (cut|sewn)|No roll$/);
+  await find('button', /^P1/);
+  expect(offers()).toEqual([]);
+  await press(/^P1/);
+  await sees('Area with allowance');
+  expect(offers()).toEqual([]);
+  await press('Edit');
+  await find('button', 'Project, Sloop main');
+  expect(offers()).toEqual([]);
 });
 
 test('a changed form asks before it is left', async () => {
