@@ -49,7 +49,7 @@ test('a sail is imported, planned, reserved, printed and cut, and the ledger is 
   const app = drive(page);
   await importSail(page, app);
   await app.press('Plan the cut');
-  await expect(app.text(/^Saves .* against simple rows/)).toBeVisible();
+  await expect(app.text(/^Nesting saves/)).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   const lengthMm = await savePlan(app);
 
@@ -130,7 +130,7 @@ test('everything waiting on a roll is planned together, and the choices survive 
   await expect(app.button('Roll,')).toContainText('Spare');
   await expect(app.button('More')).toContainText(/Gap 25\smm/);
   await app.press('Save plan');
-  await expect(app.text('2 panels of Dodger and Bimini, from Spare')).toBeVisible();
+  await expect(app.text('2 panels from Spare')).toBeVisible();
   await expect(
     app
       .top()

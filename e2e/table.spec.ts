@@ -101,7 +101,7 @@ test('a radial sail is cut piece by piece over two restarts, and takes exactly i
   await cutPieces(page, [4, 7, 8]);
   await expect(app.heading('All cut')).toBeVisible();
   await app.press('Done');
-  await expect(app.text(/^All cut:/)).toBeVisible();
+  await expect(app.text(/^All cut$/)).toBeVisible();
   await expect(app.button('Print')).toBeEnabled();
 
   await app.press('Nylon');

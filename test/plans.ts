@@ -1,5 +1,5 @@
 import { PLAIN } from '../src/domain/plans/options';
-import { sameCloth } from '../src/domain/plans/split';
+import { spareRolls } from '../src/domain/plans/split';
 import { questionKey } from '../src/domain/outcome';
 import { Planning } from '../src/stores/plans/planning';
 
@@ -18,7 +18,7 @@ export async function layOut(records, scope, rollId, { split = false, turn = [],
   await planning.plan({
     panels,
     roll,
-    spare: split ? sameCloth(roll, rolls) : [],
+    spare: split ? spareRolls(roll, rolls, { panels, options: { ...PLAIN, ...options } }) : [],
     options: { ...PLAIN, ...options },
   });
   expect(planning.failed).toBe(false);

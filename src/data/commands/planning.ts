@@ -74,10 +74,9 @@ async function checkPart(tx: Transaction, part: PartDraft, options: PlanOptions)
   if (layingKey(roll) !== layingKey(part.roll)) changedSince(roll.label);
   if (tooWideFor(part.panels, roll, options).length) refuse(TOO_WIDE);
   const order = { panels: part.panels, cloth: roll, options };
-  const rows = rowsLayoutOf(order);
-  if (!checkLayout(problemOf(order), part.layout) || part.layout.length > (rows?.length ?? Infinity))
+  if (!checkLayout(problemOf(order), part.layout))
     refuse('This layout cannot be cut', { detail: 'Nothing was saved. Plan it again.' });
-  return { ...part, roll, length: lengthTaken(part.layout, rows) };
+  return { ...part, roll, length: lengthTaken(part.layout, rowsLayoutOf(order)) };
 }
 
 async function confirmShortfalls(

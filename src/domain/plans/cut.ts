@@ -32,6 +32,8 @@ export interface Cut {
   lengthMm: number;
   pieces: readonly LaidPiece[];
   flaws?: readonly Bounds[];
+  /** The roll's colour, as it was typed. */
+  color?: string | null;
   /** The piece to pick out, and the lines that it is measured from or cut loose by. */
   inHand?: { piece: LaidPiece; lines: readonly Outline[] };
 }

@@ -53,5 +53,7 @@ export function rowsLayoutOf({ panels, cloth, options }: CutOrder) {
 /** What a layout takes from the roll. A nested layout rounds up to a whole millimetre, and rows stay exact. */
 export function lengthTaken(layout: { length: number }, rows: { length: number } | null): Length {
   const nested = mm(Math.max(1, Math.ceil(layout.length - LAYOUT_TOLERANCE_MM)));
-  return rows ? shorter(nested, mm(rows.length)) : nested;
+  return rows && layout.length <= rows.length + LAYOUT_TOLERANCE_MM
+    ? shorter(nested, mm(rows.length))
+    : nested;
 }

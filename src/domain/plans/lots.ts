@@ -8,4 +8,4 @@ export const MIXED_LOTS = 'Different dye lots';
 export const lotsMixedBy = (parts: readonly { roll: RollDraft }[]) =>
   mixedLots(
     parts.flatMap(({ roll }) => (roll.dyeLot ? { clothKey: clothKey(roll), dyeLot: roll.dyeLot } : [])),
-  ).map((names) => `Lots ${nameSome(names)} may not match in colour.`);
+  ).map((names) => `Lots ${nameSome([...names].sort())} may not match in colour.`);

@@ -10,6 +10,7 @@ export interface PlanRoll extends RollDraft {
   /** The length that the plan may take. See `roomForPlan`. */
   room: Length;
   flaws?: readonly Flaw[];
+  isOffcut?: boolean;
 }
 
 /**

@@ -1,83 +1,98 @@
-import { minBy, partition, sortBy } from 'es-toolkit/array';
-import { boundsOf, placeBounds, TOLERANCE_MM, type Placement } from '../../geometry';
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import type { Placement } from '../../geometry';
+import { cutLength, cutWidth } from '../calculators';
 import { clothKey } from '../cloth';
 import { clearStart } from '../flaws';
 import { minus, mm, plus, times, toMm, type Length } from '../lengths';
-import { layRows, placesInRows } from '../rows';
 import { codeKey } from '../text';
-import { extentOf, type Cut, type PlacedPanel } from './cut';
+import { areaWithin, freeClothOf, placeIn, type Box } from './boxes';
 import type { CutOrder } from './cutOrder';
-import { tooWideFor, type PlanPanel } from './options';
+import { tooWideFor, type PlanCloth, type PlanOptions, type PlanPanel } from './options';
 import type { PlanRoll } from './room';
 
-/**
- * Divides a layout that is too long for its roll. It takes the pieces that end within `room`, and then as many
- * more as will fit in simple rows after them.
- */
-export function takeWhatFits<Panel extends PlanPanel>(
-  { order, laid }: { order: CutOrder<Panel>; laid: readonly PlacedPanel<Panel>[] },
-  room: Length,
+export const freeClothOn = (roll: PlanRoll, options: PlanOptions) =>
+  freeClothOf(roll, toMm(roll.room), options);
+
+function holds(roll: PlanRoll, options: PlanOptions) {
+  const cloth = freeClothOn(roll, options);
+  return (box: Box) => !!placeIn(box, cloth, cloth.flaws);
+}
+
+/** The other rolls of this cloth that are long and wide enough for at least one of the panels. */
+export function spareRolls<Roll extends PlanRoll>(
+  roll: PlanRoll,
+  rolls: readonly Roll[],
+  { panels, options }: Omit<CutOrder, 'cloth'>,
 ) {
-  const [width, gap, margin] = [toMm(order.cloth.width), toMm(order.options.gap), toMm(order.options.margin)];
-  const end = toMm(room) + TOLERANCE_MM;
-  const boxes = laid.map((each) => ({ ...each, ...placeBounds(boundsOf(each.outline), each.placement) }));
-  const [within, beyond] = partition(boxes, ({ maxX }) => maxX <= end);
-  const places = new Map<Panel, Placement>(within.map(({ panel, placement }) => [panel, placement]));
-  let length = within.reduce((furthest, { maxX }) => Math.max(furthest, maxX), 0);
-
-  const flaws = (order.cloth.flaws ?? []).map((flaw) => ({
-    ...flaw,
-    along: minus(flaw.along, order.options.gap),
-    length: plus(flaw.length, times(order.options.gap, 2)),
-  }));
-  let row = { x: 0, y: Infinity };
-  for (const { panel, placement, minX, maxX, minY, maxY } of sortBy(beyond, [
-    (each) => each.minX - each.maxX,
-  ])) {
-    const clearFrom = (from: number) => toMm(clearStart(flaws, mm(maxX - minX), mm(from)));
-    const besideLast =
-      row.y + maxY - minY <= width - margin + TOLERANCE_MM && clearFrom(row.x) <= row.x + TOLERANCE_MM;
-    const { x, y } = besideLast ? row : { x: clearFrom(length && length + gap), y: margin };
-    if (x + maxX - minX > end) continue;
-    places.set(panel, { ...placement, x: placement.x + x - minX, y: placement.y + y - minY });
-    row = { x, y: y + maxY - minY + gap };
-    length = Math.max(length, x + maxX - minX);
-  }
-
-  const [taken, left] = partition(order.panels, (panel) => places.has(panel));
-  return { taken, left, layout: { placements: taken.flatMap((panel) => places.get(panel) ?? []), length } };
-}
-
-/**
- * The length of new cloth that would hold the pieces which run past `room`. It can be more than the shortfall,
- * because a panel cannot be cut from two rolls.
- */
-export function lengthToOrder({ pieces, lengthMm }: Cut, room: Length): Length {
-  const over = pieces.map(extentOf).filter(({ maxX }) => maxX > toMm(room) + TOLERANCE_MM);
-  return mm(lengthMm - over.reduce((start, { minX }) => Math.min(start, minX), toMm(room)));
-}
-
-/** The other rolls of this cloth that have something free. */
-export function sameCloth<Roll extends PlanRoll>(roll: PlanRoll, rolls: readonly Roll[]) {
   const key = clothKey(roll);
-  return rolls.filter((other) => other.id !== roll.id && other.room > 0 && clothKey(other) === key);
+  const takes = ({ room, width }: Roll, along: Length, across: Length) =>
+    along <= room && across <= width - 2 * options.margin;
+  const takesOne = (other: Roll) =>
+    panels.some(
+      (panel) =>
+        takes(other, cutLength(panel), cutWidth(panel)) ||
+        (panel.freeToTurn && takes(other, cutWidth(panel), cutLength(panel))),
+    );
+  return rolls.filter((other) => other.id !== roll.id && clothKey(other) === key && takesOne(other));
 }
 
+const lotOf = ({ dyeLot }: PlanRoll) => `lot ${codeKey(dyeLot ?? '')}`;
+
+/** Offcuts come first, and then the rolls that have the least cloth free. */
+const inOrderOfUse = <Roll extends PlanRoll>(rolls: readonly Roll[]) =>
+  sortBy(rolls, [(roll) => Number(!roll.isOffcut), (roll) => toMm(roll.room) * toMm(roll.width)]);
+
 /**
- * Chooses the roll for the panels that are left over. It keeps to the first roll's dye lot if it can. It takes
- * the shortest roll that holds them in simple rows, or the longest roll if none does.
+ * The sets of rolls to try, best first and each in its order of use: every dye lot that might do by itself, led by
+ * the first roll's, and then all the rolls together. Rolls with no lot are not known to match any that has one.
  */
-export function nextRoll<Roll extends PlanRoll>(
-  first: PlanRoll,
-  spare: readonly Roll[],
-  rest: Omit<CutOrder, 'cloth'>,
-) {
-  const { panels, options } = rest;
-  const wide = spare.filter((roll) => !tooWideFor(panels, roll, options).length);
-  const sameLot = wide.filter((roll) => codeKey(roll.dyeLot ?? '') === codeKey(first.dyeLot ?? ''));
-  const choices = sameLot.length ? sameLot : wide;
-  const enough = choices.filter(
-    (roll) => placesInRows(layRows(panels, roll.width), roll.flaws).length <= roll.room,
-  );
-  return minBy(enough, (roll) => roll.room) ?? minBy(choices, (roll) => -roll.room);
+export function setsToTry<Roll extends PlanRoll>(
+  rolls: readonly Roll[],
+  boxes: readonly Box[],
+  options: PlanOptions,
+): Roll[][] {
+  const useful = rolls.filter((roll) => boxes.some(holds(roll, options)));
+  const lots = Object.values(groupBy(useful, lotOf));
+  const needed = sumBy(boxes, ({ area }) => area);
+  const mightDo = (lot: Roll[]) => {
+    const tests = lot.map((roll) => holds(roll, options));
+    const free = sumBy(lot, (roll) => areaWithin(freeClothOn(roll, options)));
+    return free >= needed * (1 - 1e-9) && boxes.every((box) => tests.some((test) => test(box)));
+  };
+  return [...(lots.length > 1 ? lots.filter(mightDo) : []), useful].map(inOrderOfUse);
+}
+
+/** Whether a split would use up an offcut or a shorter end of this roll's dye lot before it. */
+export const hasEndsToUse = (roll: PlanRoll, spare: readonly PlanRoll[]) =>
+  inOrderOfUse([roll, ...spare.filter((other) => lotOf(other) === lotOf(roll))])[0] !== roll;
+
+/** The roll that new cloth should be like. Offcuts are not sold, so it is one only if no roll is wide enough. */
+export const rollToOrder = <Roll extends PlanRoll>(
+  [first, ...spare]: readonly [Roll, ...Roll[]],
+  panels: readonly PlanPanel[],
+  options: PlanOptions,
+) => [first, ...spare].find((roll) => !roll.isOffcut && !tooWideFor(panels, roll, options).length) ?? first;
+
+interface Laid {
+  placements: readonly Placement[];
+  length: number;
+}
+
+/** One layout after another on a cloth. The second was laid without the cloth's flaws, so it starts clear of them. */
+export function endToEnd(
+  first: Laid | undefined,
+  second: Laid,
+  cloth: PlanCloth,
+  { gap }: PlanOptions,
+): Laid {
+  const flaws = (cloth.flaws ?? []).map((flaw) => ({
+    ...flaw,
+    along: minus(flaw.along, gap),
+    length: plus(flaw.length, times(gap, 2)),
+  }));
+  const from = first && plus(mm(first.length), gap);
+  const start = toMm(clearStart(flaws, mm(second.length), from));
+  const moved = second.placements.map((placement) => ({ ...placement, x: placement.x + start }));
+  return { placements: [...(first?.placements ?? []), ...moved], length: start + second.length };
 }

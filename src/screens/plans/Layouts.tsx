@@ -1,66 +1,52 @@
 import { observer } from 'mobx-react-lite';
-import { Fragment } from 'react';
+import { memo, useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { RollToPlan } from '../../data/queries/plans';
-import { formatNeed, formatStock, excess } from '../../domain/lengths';
-import { lotsMixedBy, MIXED_LOTS } from '../../domain/plans/lots';
-import { lengthToOrder } from '../../domain/plans/split';
+import { formatNeed, formatStock } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
-import type { Planning } from '../../stores/plans/planning';
-import { Banner, Fact, useTheme, useUnits } from '../../ui';
+import type { PlanDiagram } from '../../stores/plans/diagram';
+import type { Part } from '../../stores/plans/planning';
+import { Banner, Inline, SPACE, Text, useTheme, useUnits } from '../../ui';
+import { CutDiagram } from '../../ui/drawings/CutDiagram';
 import { CutViewer } from '../../ui/drawings/CutViewer';
+import { Fit, type FitProps } from './Fit';
 import { PieceList } from './PieceList';
 import { PlanFigures, useDiagramHeight } from './PlanFigures';
 
 /** The roll field and the progress bar, which a saved plan's screen does not have. */
 const SEARCH_CONTROLS = 110;
+/** Among several rolls, one with no more pieces than this gets a small picture that does not zoom. */
+const FEW = 6;
+const SMALL_HEIGHT = 130;
 
-interface LayoutsProps {
-  planning: Planning;
-  /** The other rolls of this cloth. */
-  spare: readonly RollToPlan[];
-  split: boolean;
-  onSplit: (split: boolean) => void;
-}
-
-const Fit = observer(function Fit({ planning, spare, split, onSplit }: LayoutsProps) {
+const OneOfSeveral = memo(function OneOfSeveral({ part, height }: { part: Part; height: number }) {
   const { system } = useUnits();
-  const { parts, searching, ready } = planning;
-  const last = parts.at(-1);
-  if (!last || !ready) return null;
-  const short = excess(last.length, last.roll.room);
-  const lots = lotsMixedBy(parts);
-  const oneRoll = split ? { label: 'Use one roll', onPress: () => onSplit(false) } : undefined;
-  const offer = spare.length ? { label: 'Split over rolls', onPress: () => onSplit(true) } : undefined;
-  const isOffcut = parts.every(({ roll }) => roll.isOffcut);
-  const why = split
-    ? 'The other rolls of this cloth cannot take the rest.'
-    : `${last.roll.label} has ${formatStock(last.roll.room, system)} free, ${formatNeed(short, system)} too little. ${isOffcut ? 'Choose another roll.' : 'The order holds whole panels.'}`;
-  const order = isOffcut
-    ? ' on this offcut'
-    : `: order ${formatNeed(lengthToOrder(last.diagram, last.roll.room), system)} more`;
+  const { roll, isNew, panels, length, diagram } = part;
+  const byCode = useMemo(() => diagram.pieces.map((piece) => ({ ...piece, number: undefined })), [diagram]);
   return (
     <>
-      {short > 0 && (
-        <Banner
-          tone="warning"
-          message={`Does not fit${searching ? ' yet' : ''}${order}`}
-          detail={why}
-          action={oneRoll ?? offer}
-        />
+      <Inline spread style={{ marginTop: SPACE.sm }}>
+        <Text variant="strong">{isNew ? `${countOf(panels.length, 'panel')} left over` : roll.label}</Text>
+        {!isNew && <Text>{`${formatNeed(length, system)} of ${formatStock(roll.room, system)}`}</Text>}
+      </Inline>
+      {panels.length <= FEW ? (
+        <CutDiagram {...diagram} pieces={byCode} maxHeight={SMALL_HEIGHT} />
+      ) : (
+        <Whole diagram={diagram} height={Math.max(180, height * 0.6)} />
       )}
-      {!short && split && <Banner message={`Fits on ${countOf(parts.length, 'roll')}`} action={oneRoll} />}
-      {lots.map((sentence) => (
-        <Banner key={sentence} tone="warning" message={MIXED_LOTS} detail={sentence} />
-      ))}
     </>
   );
 });
 
+const Whole = ({ diagram, height }: { diagram: PlanDiagram; height: number }) => (
+  <>
+    <CutViewer cut={diagram} height={height} />
+    <PieceList diagram={diagram} />
+  </>
+);
+
 /** The best layout so far, on each of its rolls. */
-export const Layouts = observer(function Layouts(props: LayoutsProps) {
+export const Layouts = observer(function Layouts(props: FitProps) {
   const { parts, ready, failed, search } = props.planning;
-  const { system } = useUnits();
   const { colors } = useTheme();
   const height = useDiagramHeight(SEARCH_CONTROLS);
   if (failed)
@@ -81,19 +67,13 @@ export const Layouts = observer(function Layouts(props: LayoutsProps) {
     <View aria-busy={!ready} style={{ gap: 8, opacity: ready ? 1 : 0.4 }}>
       <PlanFigures diagrams={parts.map((part) => part.diagram)} />
       <Fit {...props} />
-      {parts.map(({ roll, panels, length, diagram }) => (
-        <Fragment key={roll.id}>
-          {parts.length > 1 && (
-            <Fact
-              label={`${countOf(panels.length, 'panel')} on ${roll.label}`}
-              value={formatNeed(length, system)}
-              detail={`${formatStock(roll.room, system)} free`}
-            />
-          )}
-          <CutViewer cut={diagram} height={parts.length > 1 ? Math.max(180, height * 0.6) : height} />
-          <PieceList diagram={diagram} />
-        </Fragment>
-      ))}
+      {parts.map((part) =>
+        parts.length > 1 ? (
+          <OneOfSeveral key={part.isNew ? 'new' : part.roll.id} part={part} height={height} />
+        ) : (
+          <Whole key={part.roll.id} diagram={part.diagram} height={height} />
+        ),
+      )}
     </View>
   );
 });

@@ -27,6 +27,7 @@ import {
   useUnits,
 } from '../../ui';
 import { CutViewer } from '../../ui/drawings/CutViewer';
+import { Swatch } from '../../ui/drawings/Swatch';
 import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useMenu } from '../common/menu';
@@ -53,12 +54,13 @@ function whyStale(
     changed.length > 0 && `${nameSome(changed)} changed.`,
     gone > 0 && `${countOf(gone, 'panel has', 'panels have')} left the plan.`,
   ].filter(Boolean);
-  return `${causes.join(' ') || 'Its panels or roll changed.'} It cannot be cut, and its panels reserve simple rows.`;
+  return `${causes.join(' ') || 'Its panels or roll changed.'} It cannot be cut until it is planned again.`;
 }
 
-function progressOf({ state, pieces, pieceCount, charged }: PlanDetail, system: UnitSystem): string {
+function progressOf({ state, pieces, pieceCount, length, charged }: PlanDetail, system: UnitSystem): string {
   const count = `${pieces.filter((piece) => piece.state === 'cut').length} of ${pieceCount} cut`;
-  return `${state === 'cut' ? 'All cut' : count}${state === 'dropped' ? ', then dropped' : ''}: ${formatNeed(charged, system)} taken`;
+  const taken = charged === length && state === 'cut' ? '' : `: ${formatNeed(charged, system)} taken`;
+  return `${state === 'cut' ? 'All cut' : count}${state === 'dropped' ? ', then dropped' : ''}${taken}`;
 }
 
 const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
@@ -125,13 +127,16 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   );
 
   const jobs = nameSome(uniq(pieces.map((piece) => piece.projectName)), 2);
-  const facts = [...describeOptions(plan, plan.oneWay, system), `Planned ${formatMoment(plan.createdAt)}`];
+  const facts = [
+    ...describeOptions(plan, plan.oneWay, system),
+    `Planned ${formatMoment(plan.createdAt)} for ${jobs}`,
+  ];
   return (
     <Screen
       // Back to the top when it goes out of date, since the reason is shown there.
       key={String(stale)}
       title="Cut plan"
-      subtitle={`${countOf(plan.pieceCount, 'panel')} of ${jobs}, from ${roll.label}`}
+      subtitle={`${countOf(plan.pieceCount, 'panel')} from ${roll.label}`}
       back
       wide
       actions={stale ? [] : [{ label: 'More actions', icon: 'more', onPress: openMenu }]}
@@ -156,6 +161,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
       {diagram && <PieceList diagram={diagram} />}
       <Row
         title={roll.label}
+        leading={<Swatch color={roll.color} size={28} />}
         subtitle={describeRoll(roll, system)}
         badge={<Text variant="strong">{`${formatStock(roll.remainingLength, system)} left`}</Text>}
         chevron

@@ -8,8 +8,8 @@ import { codesOf } from '../../domain/codes';
 import { formatAllowance, formatStock } from '../../domain/lengths';
 import { likelyRoll } from '../../domain/plans/choices';
 import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
-import { sameCloth } from '../../domain/plans/split';
-import { countOf } from '../../domain/text';
+import { describeSaving } from '../../domain/plans/saving';
+import { hasEndsToUse, spareRolls } from '../../domain/plans/split';
 import { Planning } from '../../stores/plans/planning';
 import { Banner, Button, PickerField, Screen, Sheet, Text, useToast, useUnits } from '../../ui';
 import { Filters } from '../common/Filters';
@@ -35,15 +35,22 @@ interface PlannerProps {
 }
 
 /** What Save changes besides the reservation. */
-function consequences(panels: readonly PanelToPlan[], roll: RollToPlan): string {
-  const moving = panels.filter(({ rollId }) => rollId && rollId !== roll.id).length;
-  const planned = panels.some(({ planId }) => planId);
-  const changes = [
-    moving > 0 && `moves ${countOf(moving, 'panel')} from another roll`,
-    planned && 'replaces the earlier plan of these panels',
-  ].filter(Boolean);
-  return changes.length ? `Saving ${changes.join(' and ')}.` : '';
-}
+const Consequences = observer(function Consequences({ planning }: { planning: Planning }) {
+  const note = planning.ready && describeSaving(planning.parts);
+  return note ? <Text variant="detail">{note}</Text> : null;
+});
+
+const UseUpEnds = observer(function UseUpEnds({
+  planning,
+  onPress,
+}: {
+  planning: Planning;
+  onPress: () => void;
+}) {
+  // A job that does not fit has this offer in its banner.
+  if (planning.parts.some(({ isNew }) => isNew)) return null;
+  return <Button variant="quiet" compact label="Use up short ends first" onPress={onPress} />;
+});
 
 const RollSheet = observer(function RollSheet(
   props: Omit<Parameters<typeof RollChoices>[0], 'current'> & {
@@ -53,7 +60,8 @@ const RollSheet = observer(function RollSheet(
   },
 ) {
   const { roll, planning, onClose, ...choices } = props;
-  const length = planning.ready && planning.parts.length === 1 ? planning.parts[0]?.length : undefined;
+  const [part, second] = planning.ready ? planning.parts : [];
+  const length = !second && !part?.isNew && part?.roll.id === roll.id ? part.length : undefined;
   return (
     <Sheet title="Compare rolls" scroll={false} onClose={onClose}>
       <RollChoices {...choices} current={{ roll, length }} />
@@ -90,7 +98,10 @@ export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, c
     );
   }, [stored, switched]);
   const roll = rolls.find(({ id }) => id === rollId);
-  const spare = useMemo(() => (roll ? sameCloth(roll, rolls) : []), [roll, rolls]);
+  const spare = useMemo(
+    () => (roll ? spareRolls(roll, rolls, { panels, options }) : []),
+    [roll, rolls, panels, options],
+  );
   const tooWide = useMemo(() => (roll ? tooWideFor(panels, roll, options) : []), [panels, roll, options]);
 
   useFocusEffect(
@@ -143,7 +154,6 @@ export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, c
     ? ` Each edge also has a margin of ${formatAllowance(options.margin, system)}.`
     : '';
   const [firstTooWide] = tooWide;
-  const note = consequences(panels, roll);
   return (
     <Screen
       title={PLAN_THE_CUT}
@@ -167,7 +177,13 @@ export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, c
           action={{ label: 'Choose another roll', onPress: () => setComparing(true) }}
         />
       ) : (
-        <Layouts planning={planning} spare={spare} split={split} onSplit={setSplit} />
+        <>
+          <Layouts planning={planning} canSplit={spare.length > 0} split={split} onSplit={setSplit} />
+          {!split && hasEndsToUse(roll, spare) && (
+            <UseUpEnds planning={planning} onPress={() => setSplit(true)} />
+          )}
+          <Consequences planning={planning} />
+        </>
       )}
       {firstTooWide && (
         <Button
@@ -176,7 +192,6 @@ export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, c
           onPress={() => splitFor(firstTooWide.id, roll.id)}
         />
       )}
-      {note ? <Text variant="detail">{note}</Text> : null}
       <PlanOptionsFields
         form={form}
         roll={roll}

@@ -11,6 +11,7 @@ import { clothAreaOfAll } from '../../domain/shares';
 import { countOf, searchKey } from '../../domain/text';
 import { Estimates, type Estimate } from '../../stores/plans/estimates';
 import { Button, EmptyState, Inline, List, Row, SearchField, Tag, Text, useUnits } from '../../ui';
+import { Swatch } from '../../ui/drawings/Swatch';
 import { Filters, NoMatches } from '../common/Filters';
 
 const SEARCH_FROM = 8;
@@ -98,6 +99,7 @@ export const RollChoices = observer(function RollChoices(props: RollChoicesProps
         renderItem={(roll) => (
           <Row
             title={roll.label}
+            leading={<Swatch color={roll.color} size={28} />}
             subtitle={describeRoll(roll, system)}
             badge={<Text variant="strong">{`${formatStock(roll.room, system)} free`}</Text>}
             selected={roll.id === current?.roll.id}

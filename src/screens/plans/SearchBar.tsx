@@ -32,7 +32,7 @@ export const SearchBar = observer(function SearchBar(props: SearchBarProps) {
         <Button
           variant="secondary"
           compact
-          label={searching ? 'Stop' : finished ? 'Shortest there is' : 'Keep searching'}
+          label={searching ? 'Stop' : finished ? 'Best fit' : 'Keep searching'}
           disabled={!ready || finished || saving}
           onPress={searching ? planning.stop : () => void planning.search()}
           style={styles.half}

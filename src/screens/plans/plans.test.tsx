@@ -47,21 +47,27 @@ test('a plan with a gap is saved, and cut at the length actually used', async ()
   expect((await records.roll(rollIds[0])).remainingLength).toBe(mm(3850));
 });
 
-test('a job that does not fit says how much to order, and splits', async () => {
-  const { records, rollIds } = await open([
+test('a job that does not fit is split, and is told to order only what no roll can give', async () => {
+  const { records, loft, rollIds } = await open([
     { label: 'End', length: mm(5000) },
     { label: 'Stub', length: mm(2500) },
     { label: 'Tape', width: mm(100) },
   ]);
+  const otherJob = await records.addProject({ name: 'Jib' });
   await press('Plan the cut');
   await see('1 roll is too narrow');
   await press(/^End/);
-  await see('Does not fit: order 2.00 m more');
+  await see('Does not fit on this roll');
+  expect(screen.queryByText(/order/)).toBeNull();
   await press('Split over rolls');
+  await see('Fits on 2 rolls');
+  await act(() => loft.run(commands.setHold(rollIds[1], otherJob, mm(1000))));
+  await see('Does not fit: order 2.00 m more');
+  await act(() => loft.run(commands.setHold(rollIds[1], otherJob, mm(500))));
   await see('Fits on 2 rolls');
   await press('Save plan');
   await see('4.00 m of End');
-  expect((await records.roll(rollIds[1])).reserved).toBe(mm(2000));
+  expect((await records.roll(rollIds[1])).reserved).toBe(mm(2500));
 });
 
 test('a plan that goes stale says why, and cannot be cut or printed', async () => {

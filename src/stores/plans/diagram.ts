@@ -7,7 +7,7 @@ import { toMm, type Length } from '../../domain/lengths';
 import type { StraightCut } from '../../domain/marking/straightCuts';
 import type { PieceToMark } from '../../domain/marking/work';
 import { extentOf, type Cut, type PlacedPanel } from '../../domain/plans/cut';
-import { unplannedLengths, type Unplanned } from '../../domain/plans/figures';
+import { unplannedLength } from '../../domain/plans/figures';
 import type { PlanPanel } from '../../domain/plans/options';
 import { areaOf, placeOutline } from '../../geometry';
 import { PAUSE, type Steps } from '../../longWork';
@@ -26,7 +26,8 @@ export interface PlanCut extends Cut {
 export interface PlanDiagram extends PlanCut {
   length: Length;
   coveredMm2: number;
-  unplanned: Unplanned | null;
+  /** What its panels reserve without a plan. */
+  inRows: Length | null;
 }
 
 function pieceMaker(panels: readonly Named[]) {
@@ -48,19 +49,24 @@ function* withFigures(cut: PlanCut, rollWidth: Length, length: Length): Steps<Pl
   const useful = cut.pieces.filter(({ isSpoiled }) => !isSpoiled);
   const coveredMm2 = sumBy(useful, ({ cutLine }) => areaOf(cutLine));
   yield PAUSE;
-  const unplanned = unplannedLengths(
+  const inRows = unplannedLength(
     useful.map(({ panel }) => panel),
     rollWidth,
   );
   // Showing the diagram is a long stretch too.
   yield PAUSE;
-  return { ...cut, length, coveredMm2, unplanned };
+  return { ...cut, length, coveredMm2, inRows };
 }
 
 /** The diagram of a layout that is not saved yet. Its pieces have the numbers that saving will give them. */
 export function* diagramOf(
   laid: readonly PlacedPanel<Named>[],
-  { rollWidth, length, flaws = [] }: { rollWidth: Length; length: Length; flaws?: readonly Flaw[] },
+  {
+    rollWidth,
+    length,
+    flaws = [],
+    color,
+  }: { rollWidth: Length; length: Length; flaws?: readonly Flaw[]; color?: string | null },
 ): Steps<PlanDiagram> {
   const pieceOf = pieceMaker(laid.map(({ panel }) => panel));
   const pieces: PlanPiece[] = [];
@@ -78,6 +84,7 @@ export function* diagramOf(
     lengthMm: toMm(length),
     pieces,
     flaws: flaws.map(boundsOfFlaw),
+    color,
   };
   return yield* withFigures(cut, rollWidth, length);
 }
@@ -98,7 +105,14 @@ export function cutOfSaved(plan: PlanDetail): PlanCut {
       { width: rollWidthMm, pieces: pieces.map(({ cutLine }) => ({ outline: cutLine, rotations: [] })) },
       { length: lengthMm, placements: pieces.map(({ placement }) => placement) },
     );
-  return { rollWidthMm, lengthMm, pieces, flaws, straightCuts: straightCuts || undefined };
+  return {
+    rollWidthMm,
+    lengthMm,
+    pieces,
+    flaws,
+    color: plan.roll.color,
+    straightCuts: straightCuts || undefined,
+  };
 }
 
 export function* diagramOfSaved(plan: PlanDetail): Steps<PlanDiagram> {

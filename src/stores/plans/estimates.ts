@@ -1,10 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { observable, runInAction } from 'mobx';
-import { mm, type Length } from '../../domain/lengths';
+import type { Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
 import { layingKey, type PlanCloth } from '../../domain/plans/options';
-import { areaOf } from '../../geometry';
 import { inSlices, type Steps } from '../../longWork';
 import { RollSearch } from './rollSearch';
 
@@ -44,10 +42,7 @@ export class Estimates {
         const search = yield* RollSearch.start({ ...this.order, cloth });
         const until = performance.now() + searchMs;
         while (!search.finished && performance.now() < until) yield search.step();
-        const { length, problem, finished } = search;
-        const least = finished
-          ? length
-          : mm(sumBy(problem.pieces, ({ outline }) => areaOf(outline)) / problem.width);
+        const { length, least } = search;
         if (!known || length <= known.length)
           runInAction(() => this.found.set(layingKey(cloth), { length, least }));
       }

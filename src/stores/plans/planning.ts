@@ -1,14 +1,17 @@
+import { xor } from 'es-toolkit/array';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { savePlans } from '../../data/commands/planning';
 import type { PanelToPlan, RollToPlan } from '../../data/queries/plans';
 import type { Length } from '../../domain/lengths';
 import type { CutOrder } from '../../domain/plans/cutOrder';
-import { layingKey } from '../../domain/plans/options';
-import { nextRoll, takeWhatFits } from '../../domain/plans/split';
+import { layingKey, type PlanOptions } from '../../domain/plans/options';
+import { endToEnd } from '../../domain/plans/split';
 import type { Layout } from '../../planner';
 import { diagramOf, type PlanDiagram } from './diagram';
 import { inSlices, PAUSE, type Steps } from '../../longWork';
 import { RollSearch } from './rollSearch';
+import type { Share } from './setSearch';
+import { SplitSearch } from './splitSearch';
 
 /** How long one round of search lasts on each roll. Rectangles settle much sooner than shapes. */
 const ROUND_MS = { rectangles: 3000, shapes: 10_000 };
@@ -16,24 +19,41 @@ const REDRAW_MS = 300;
 
 export interface Request extends Omit<CutOrder<PanelToPlan>, 'cloth'> {
   roll: RollToPlan;
-  /** Rolls that may take what does not fit on the first. */
+  /** Other rolls of the cloth. If there are any, the panels are shared among them all. */
   spare: readonly RollToPlan[];
 }
 
-/** The best layout so far on one roll. */
+/** The best layout so far on one roll, or on new cloth like it. */
 export interface Part {
   roll: RollToPlan;
+  /** These are the panels that are left over, and `length` is what to order for them. */
+  isNew: boolean;
   panels: readonly PanelToPlan[];
   layout: Layout;
   length: Length;
   diagram: PlanDiagram;
 }
 
-type Search = RollSearch<PanelToPlan>;
+function* partOf({ roll, isNew, search }: Share<PanelToPlan, RollToPlan>): Steps<Part> {
+  const { order, best: layout, laid, length } = search;
+  const diagram = yield* diagramOf(laid, {
+    rollWidth: roll.width,
+    length,
+    flaws: order.cloth.flaws,
+    color: roll.color,
+  });
+  return { roll, isNew, panels: order.panels, layout, length, diagram };
+}
 
-function* partOf(roll: RollToPlan, { order, best: layout, laid, length }: Search): Steps<Part> {
-  const diagram = yield* diagramOf(laid, { rollWidth: roll.width, length, flaws: roll.flaws });
-  return { roll, panels: order.panels, layout, length, diagram };
+/** The panels that are left over wait at the end of their roll's plan, so that the roll shows as short. */
+function plansOf(parts: readonly Part[], options: PlanOptions) {
+  const over = parts.find(({ isNew }) => isNew);
+  if (!over) return parts;
+  const { roll } = over;
+  const start = parts.find((part) => part !== over && part.roll.id === roll.id);
+  const panels = [...(start?.panels ?? []), ...over.panels];
+  const layout = endToEnd(start?.layout, over.layout, roll, options);
+  return [...parts.filter((part) => part.roll.id !== roll.id), { roll, panels, layout }];
 }
 
 /** A search that is being watched: its best layout on each roll, and how far along it is. */
@@ -48,9 +68,9 @@ export class Planning {
   progress = 0;
 
   private request: Request | null = null;
-  /** The search that lays all the panels on the first roll. It is kept when only the spare rolls change. */
-  private whole: Search | null = null;
-  private spreadOver: { roll: RollToPlan; search: Search }[] | null = null;
+  /** The search that lays all the panels on the first roll. It is kept while only the spare rolls change. */
+  private whole: RollSearch<PanelToPlan> | null = null;
+  private split: SplitSearch<PanelToPlan, RollToPlan> | null = null;
   private running = new AbortController();
 
   constructor(private readonly roundMs = ROUND_MS) {
@@ -70,6 +90,7 @@ export class Planning {
     const same =
       before?.panels === panels && before.options === options && layingKey(before.cloth) === layingKey(roll);
     if (!same) this.whole = null;
+    this.split = null;
     this.request = request;
     this.show({ ready: false });
     return this.search();
@@ -84,7 +105,7 @@ export class Planning {
     try {
       await inSlices(this.round(this.request), signal);
     } catch {
-      this.whole = null;
+      this.whole = this.split = null;
       this.show({ failed: true });
     }
     if (!signal.aborted) this.show({ searching: false });
@@ -101,7 +122,7 @@ export class Planning {
     if (!this.request || !this.ready) return null;
     this.stop();
     const { options } = this.request;
-    return savePlans({ parts: this.parts, options, switched });
+    return savePlans({ parts: plansOf(this.parts, options), options, switched });
   }
 
   private show(
@@ -110,42 +131,35 @@ export class Planning {
     runInAction(() => Object.assign(this, state));
   }
 
-  /** Fills each roll in turn from the best layout of the panels that are left. The last may be overfilled. */
-  private *spread({ roll: first, spare, options }: Request, whole: Search) {
-    const parts: { roll: RollToPlan; search: Search }[] = [];
-    let [roll, search, unused] = [first, whole, spare];
-    while (unused.length && search.length > roll.room) {
-      const { taken, left, layout } = takeWhatFits(search, roll.room);
-      const next = left.length ? nextRoll(first, unused, { panels: left, options }) : undefined;
-      if (!next) break;
-      if (taken.length) {
-        const order = { panels: taken, cloth: roll, options };
-        parts.push({ roll, search: yield* RollSearch.start(order, layout) });
-      }
-      search = yield* RollSearch.start({ panels: left, cloth: next, options });
-      [roll, unused] = [next, unused.filter((other) => other !== next)];
-    }
-    return [...parts, { roll, search }];
+  /** The best way so far, and the searches that could still better it. */
+  private *state({ panels, roll, spare, options }: Request) {
+    const whole = spare.length
+      ? null
+      : (this.whole ??= yield* RollSearch.start({ panels, cloth: roll, options }));
+    if (whole && whole.length <= roll.room)
+      return { shares: [{ roll, isNew: false, search: whole }], searches: [whole] };
+    const split = (this.split ??= yield* SplitSearch.start(panels, [roll, ...spare], options));
+    const mightFit = whole && whole.least <= roll.room && !split.finished;
+    return { shares: split.shares, searches: mightFit ? [whole, whole, split] : [split] };
   }
 
   private *round(request: Request): Steps {
-    const { panels, roll, options } = request;
-    const whole = (this.whole ??= yield* RollSearch.start({ panels, cloth: roll, options }));
-    const kept = this.ready ? this.spreadOver : null;
-    const searches = (this.spreadOver = kept ?? (yield* this.spread(request, whole)));
+    const { panels, options } = request;
     const shaped = !options.straightCuts && panels.some(({ shape }) => shape);
     const roundMs = this.roundMs[shaped ? 'shapes' : 'rectangles'];
 
-    const started = performance.now();
+    let started: number | undefined;
     for (;;) {
+      const { shares, searches } = yield* this.state(request);
+      started ??= performance.now();
       const parts: Part[] = [];
-      for (const [index, { roll: on, search }] of searches.entries()) {
-        const shown = this.ready ? this.parts[index] : undefined;
-        parts.push(shown?.layout === search.best ? shown : yield* partOf(on, search));
+      for (const share of shares) {
+        const shown = this.ready && this.parts.find(({ layout }) => layout === share.search.best);
+        parts.push(shown || (yield* partOf(share)));
       }
-      const open = searches.map(({ search }) => search).filter((search) => !search.finished);
+      const open = searches.filter((search) => !search.finished);
       const progress = (performance.now() - started) / roundMs;
-      const changed = !this.ready || parts.some((part, index) => part !== this.parts[index]);
+      const changed = !this.ready || xor(parts, this.parts).length > 0;
       this.show({ ready: true, finished: !open.length, progress, ...(changed && { parts }) });
       if (!open.length || progress >= 1) return;
       yield PAUSE;

@@ -4,6 +4,7 @@ import { layOut, plan } from '../../../test/plans';
 import { checkRecords } from '../../data/queries/check';
 import { inches } from '../../../test/lengths';
 import { groupsOf } from '../../domain/plans/choices';
+import { describeSaving } from '../../domain/plans/saving';
 
 const TALL = { width: mm(700), length: mm(4000) };
 const SHORT = { width: mm(700), length: mm(2000) };
@@ -196,6 +197,38 @@ describe('a split', () => {
     for (const id of (await save()).value) await loft.must('cutPlan', id);
     for (const { roll } of parts) expect((await loft.roll(roll.id)).remainingLength).toBe(0);
     expect(await loft.database.read(checkRecords())).toEqual([]);
+  });
+
+  test('says how many panels it moves, and leaves cloth that another job has reserved', async () => {
+    const loft = await openLoft();
+    const [rollId, second] = [
+      await loft.addRoll({ length: mm(4000) }),
+      await loft.addRoll({ label: 'Second' }),
+    ];
+    await loft.addPanel(await loft.addProject({ name: 'Jib' }), { length: mm(3500), rollId: second });
+    const projectId = await loft.addProject();
+    await loft.addPanels(projectId, 6, { rollId });
+    const { parts, save } = await layOut(loft, { projectId }, rollId, { split: true });
+    expect(parts.map(({ roll, isNew, length }) => [roll.id, isNew, toMm(length)])).toEqual([
+      [rollId, false, 4000],
+      [second, false, 6000],
+      [rollId, true, 2000],
+    ]);
+    expect(describeSaving(parts)).toBe('Saving moves 3 panels from another roll.');
+    await save({ confirm: true });
+    const { panels } = await loft.read('panelsToPlan', { projectId });
+    expect(panels.filter((panel) => panel.rollId !== rollId)).toHaveLength(3);
+    expect((await loft.roll(rollId)).reserved).toBe(mm(6000));
+  });
+
+  test('saves the panels that are left over after those that fit, even where rows would be shorter', async () => {
+    const loft = await openLoft();
+    const [rollId, projectId] = [await loft.addRoll({ length: mm(3000) }), await loft.addProject()];
+    for (const lengthMm of [4000, 3000, 1000])
+      await loft.addPanel(projectId, { width: mm(700), length: mm(lengthMm) });
+    const { length, pieces } = await loft.read('planDetail', await plan(loft, { projectId }, rollId));
+    expect(pieces.at(-1)).toMatchObject({ length: mm(4000), reach: length });
+    expect(toMm(length)).toBe(pieces.at(-1).placement.x + 4000);
   });
 
   test('asks before it mixes dye lots', async () => {

@@ -1,7 +1,9 @@
-import type { Length } from '../../domain/lengths';
+import { sumBy } from 'es-toolkit/math';
+import { mm, type Length } from '../../domain/lengths';
 import { cutLineOf } from '../../domain/plans/cutLine';
 import { lengthTaken, problemOf, rowsLayoutOf, type CutOrder } from '../../domain/plans/cutOrder';
 import type { PlanPanel } from '../../domain/plans/options';
+import { areaOf } from '../../geometry';
 import { LayoutChecker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
 import { PAUSE, type Steps } from '../../longWork';
 
@@ -10,6 +12,8 @@ const SEED = 1;
 
 /** The search for a layout on one roll. It can be put down and taken up again. */
 export class RollSearch<Panel extends PlanPanel> {
+  private areaMm2?: number;
+
   private constructor(
     readonly order: CutOrder<Panel>,
     readonly problem: Problem,
@@ -49,6 +53,13 @@ export class RollSearch<Panel extends PlanPanel> {
 
   get length(): Length {
     return lengthTaken(this.best, this.rows);
+  }
+
+  /** No layout is shorter than this. */
+  get least(): Length {
+    const { pieces, width } = this.problem;
+    this.areaMm2 ??= sumBy(pieces, ({ outline }) => areaOf(outline));
+    return this.finished ? this.length : mm(this.areaMm2 / width);
   }
 
   get finished(): boolean {

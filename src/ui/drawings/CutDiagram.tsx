@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { formatSize, formatStock, mm } from '../../domain/lengths';
 import type { Cut } from '../../domain/plans/cut';
+import { swatchOf } from '../../domain/swatch';
 import { countOf, nameSome } from '../../domain/text';
 import { LAYERS, type Drawing, type Ink, type Lettering } from '../../files/diagram/drawing';
 import { drawWhole, type Frame } from '../../files/diagram/views';
@@ -33,6 +34,9 @@ const LARGE = 18;
 /** A diagram this wide is on a tablet or a bench, and is read from further off. */
 const WIDE = 600;
 
+/** The cloth's colour shows this far round the layout, so that it is seen even where nothing is wasted. */
+const SELVEDGE = 3;
+
 /** Taller frames that are tried, in turn, for the sake of the labels. */
 const STRETCHES = [1.5, 2];
 
@@ -48,31 +52,39 @@ export function useCutName({ pieces, lengthMm, rollWidthMm }: Cut) {
   return `Cutting diagram: ${countOf(pieces.length, 'piece')} on ${cloth}`;
 }
 
-/** A job's pieces share one path, so thousands cost little more than a few. */
-export const CutPicture = memo(function CutPicture({
-  drawing,
-  faded,
-}: {
+interface CutPictureProps {
   drawing: Drawing;
   faded?: boolean;
-}) {
+  /** The roll's colour. Pieces keep their tints, like patterns laid on the cloth, so that their labels stay clear. */
+  color?: string | null;
+}
+
+/** A job's pieces share one path, so thousands cost little more than a few. */
+export const CutPicture = memo(function CutPicture({ drawing, faded, color }: CutPictureProps) {
   const { colors } = useTheme();
+  const swatch = swatchOf(color);
+  const layers = LAYERS.filter(({ name }) => drawing.paths[name]).map(
+    ({ name, fill, stroke, width, dashes }) => ({
+      d: drawing.paths[name],
+      fill: fill ? colors[INKS[fill]] : 'none',
+      stroke: colors[INKS[stroke]],
+      strokeWidth: width,
+      strokeDasharray: dashes,
+    }),
+  );
+  const [cloth] = layers;
+  if (swatch && cloth)
+    layers.splice(
+      0,
+      1,
+      { ...cloth, strokeWidth: 2 * (SELVEDGE + cloth.strokeWidth) },
+      { ...cloth, fill: swatch, stroke: swatch, strokeWidth: 2 * SELVEDGE },
+    );
   return (
     <Svg aria-hidden width={drawing.width} height={drawing.height}>
-      {LAYERS.filter(({ name }) => drawing.paths[name]).map(
-        ({ name, fill, stroke, width, dashes }, index) => (
-          <Path
-            key={index}
-            d={drawing.paths[name]}
-            fill={fill ? colors[INKS[fill]] : 'none'}
-            stroke={colors[INKS[stroke]]}
-            strokeWidth={width}
-            strokeDasharray={dashes}
-            opacity={faded ? 0.4 : 1}
-            strokeLinejoin="round"
-          />
-        ),
-      )}
+      {layers.map((layer, index) => (
+        <Path key={index} {...layer} opacity={faded ? 0.4 : 1} strokeLinejoin="round" />
+      ))}
       {drawing.words.map(({ text, x, y, size, anchor, turned, ink }, index) => (
         <SvgText
           key={index}
@@ -101,15 +113,15 @@ function drawLegibly(cut: Cut, { width, height }: Frame, lettering: Lettering): 
 
 /** The whole of a cut, as wide as its parent. It outgrows `maxHeight` only if that labels every piece. */
 export const CutDiagram = memo(function CutDiagram(props: Cut & { maxHeight?: number }) {
-  const { rollWidthMm, lengthMm, pieces, maxHeight = 320 } = props;
+  const { rollWidthMm, lengthMm, pieces, flaws, maxHeight = 320 } = props;
   const [width, setWidth] = useState(0);
   const lettering = useLettering(width);
   const drawing = useMemo(
     () =>
       width && lengthMm
-        ? drawLegibly({ rollWidthMm, lengthMm, pieces }, { width, height: maxHeight }, lettering)
+        ? drawLegibly({ rollWidthMm, lengthMm, pieces, flaws }, { width, height: maxHeight }, lettering)
         : null,
-    [rollWidthMm, lengthMm, pieces, width, maxHeight, lettering],
+    [rollWidthMm, lengthMm, pieces, flaws, width, maxHeight, lettering],
   );
   const unlabelled = drawing?.unlabelled.map(({ label }) => label) ?? [];
   return (
@@ -121,7 +133,7 @@ export const CutDiagram = memo(function CutDiagram(props: Cut & { maxHeight?: nu
         style={{ height: drawing?.height ?? maxHeight }}
         onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
       >
-        {drawing && <CutPicture drawing={drawing} />}
+        {drawing && <CutPicture drawing={drawing} color={props.color} />}
       </View>
       {unlabelled.length > 0 && <Text variant="detail">{`Too small to label: ${nameSome(unlabelled)}`}</Text>}
     </>

@@ -74,7 +74,7 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
           style={[styles.frame, { height }]}
           onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
         >
-          {drawing && <CutPicture drawing={drawing} faded={faded} />}
+          {drawing && <CutPicture drawing={drawing} faded={faded} color={cut.color} />}
         </View>
       </Pinchable>
       <View style={styles.buttons}>
@@ -98,15 +98,9 @@ export const CutViewer = memo(function CutViewer({ cut, height, faded }: CutView
               {...pager(1)}
             />
             <IconButton outlined label="Show it all" icon={Maximize} onPress={() => setZoom(null)} />
+            <IconButton outlined label="Zoom out" icon={ZoomOut} onPress={() => scale(1 / STEP)} />
           </>
         )}
-        <IconButton
-          outlined
-          label="Zoom out"
-          icon={ZoomOut}
-          disabled={!zoom}
-          onPress={() => scale(1 / STEP)}
-        />
         <IconButton
           outlined
           label="Zoom in"
