@@ -36,6 +36,25 @@ async function withOffcut() {
   return it;
 }
 
+test('an offcut that is typed by hand must be clear of the flaws in the waste', async () => {
+  const it = await planned(THREE_IN_FILE);
+  await it.must('addFlaw', it.rollId, {
+    along: mm(2500),
+    length: mm(100),
+    across: mm(1100),
+    width: mm(100),
+    note: null,
+  });
+  await it.cut(1, 2, 3);
+  const { batchId } = await it.detail();
+  const keep = (width, length) =>
+    it.run('keepOffcut', it.rollId, { label: 'Strip', width: mm(width), length: mm(length), batchId });
+  expect((await keep(700, 3500)).message).toMatch(/has a flaw in it/);
+  expect((await keep(700, 3400)).kind).toBe('done');
+  expect((await keep(700, 2600)).message).toMatch(/has a flaw in it/);
+  expect((await keep(700, 2500)).kind).toBe('done');
+});
+
 test('an offcut is held back once, however many pieces go back', async () => {
   const { answering, id, figures } = await withOffcut();
   for (const [number, left] of [

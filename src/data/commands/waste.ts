@@ -1,7 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
+import { flawsIn, outlineOfFlaw } from '../../domain/flaws';
 import { areaOfRectangle, formatArea, formatSize, squareMm, toSquareMm } from '../../domain/lengths';
 import { hasAreaFor, wasteHolds, type Size } from '../../domain/waste';
+import type { Outline } from '../../geometry';
+import { flawsFrom } from '../queries/flaws';
 import { layoutCut, offcutsFrom, recentWaste } from '../queries/offcuts';
 import { cuts, plans, rolls, type Roll } from '../schema';
 import { Halt, refuse, type Transaction } from '../transaction';
@@ -25,8 +28,13 @@ export async function checkWaste(tx: Transaction, roll: Roll, batchId: string, d
   if (plan && pieces) {
     // A spoiled piece is waste too.
     const outlines = pieces.filter(({ state }) => state !== 'spoiled').map(({ outline }) => outline);
-    if (!wasteHolds({ width: plan.rollWidth, length, outlines }, [...earlier, draft]))
-      refuse('That cut left no waste this wide at this length', { field: 'width' });
+    const holds = (taken: Outline[]) =>
+      wasteHolds({ width: plan.rollWidth, length, outlines: taken }, [...earlier, draft]);
+    if (!holds(outlines)) refuse('That cut left no waste this wide at this length', { field: 'width' });
+    // Where in the waste an offcut lay is not known, so it cannot be given a flaw and must be clear of them all.
+    const flawed = flawsIn(await flawsFrom(tx.db, plan), length).map(outlineOfFlaw);
+    if (flawed.length && !holds([...outlines, ...flawed]))
+      refuse('Waste of this size has a flaw in it. Keep a smaller piece that is clear', { field: 'length' });
     return waste.cutId;
   }
   const leftMm2 =
