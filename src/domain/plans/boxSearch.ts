@@ -8,7 +8,7 @@ import { inSingleFile, MOST_IN_FILE } from './singleFile';
 export type Fills<Panel> = readonly (readonly PlacedBox<Panel>[])[];
 
 export const IN_ROWS: Habit = { snug: false, lengthwise: false, cut: 'across' };
-const CUTS = ['across', 'along', 'larger', 'larger'] as const;
+export const CUTS = ['across', 'along', 'larger', 'larger'] as const;
 const SIZES = ['length', 'length', 'width', 'area'] as const;
 
 /** Whether the first lengths take less from the latest cloth on which the two differ. */

@@ -13,6 +13,8 @@ type Cloth = Pick<Cut, 'rollWidthMm' | 'lengthMm'>;
 /** The space around a drawing, which stops its outermost lines from being clipped. */
 export const INSET = 1;
 const MOST_RUNS = 12;
+/** In widths of the cloth. Shorter runs would make one panel look like two. */
+const SHORTEST_RUN = 1.5;
 
 /** The roll is folded into one more run only if that makes the drawing this many times larger. */
 const BREAK_COST = 1.12;
@@ -20,8 +22,9 @@ const BREAK_COST = 1.12;
 /** Folds a long roll into runs, as text wraps into lines. They go across or down, whichever is drawn larger. */
 export function foldInto({ rollWidthMm, lengthMm }: Cloth, frame: Frame, lettering: Lettering) {
   const tape = tapeRoom(lettering);
+  const mostRuns = clamp(Math.floor(lengthMm / (SHORTEST_RUN * rollWidthMm)), 1, MOST_RUNS);
   const ways = [false, true].flatMap((upright) =>
-    Array.from({ length: MOST_RUNS }, (_, index) => {
+    Array.from({ length: mostRuns }, (_, index) => {
       const count = index + 1;
       const [long, wide] = upright ? [frame.height, frame.width] : [frame.width, frame.height];
       const room = long - 2 * INSET;

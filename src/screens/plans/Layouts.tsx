@@ -40,7 +40,7 @@ const OneOfSeveral = memo(function OneOfSeveral({ part, height }: { part: Part; 
 const Whole = ({ diagram, height }: { diagram: PlanDiagram; height: number }) => (
   <>
     <CutViewer cut={diagram} height={height} />
-    <PieceList diagram={diagram} />
+    <PieceList diagram={diagram} onlyKey />
   </>
 );
 

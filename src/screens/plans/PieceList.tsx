@@ -12,12 +12,18 @@ import { useFills } from '../../ui/theme';
 /** A longer list is shown on request. */
 const MOST_LISTED = 60;
 
+interface PieceListProps {
+  diagram: PlanDiagram;
+  /** Leaves the pieces out, for a layout whose numbers still change. */
+  onlyKey?: boolean;
+}
+
 /** The key to a diagram: each job's tint, and which panel each number is. */
-export const PieceList = memo(function PieceList({ diagram }: { diagram: PlanDiagram }) {
+export const PieceList = memo(function PieceList({ diagram, onlyKey }: PieceListProps) {
   const [styles, fills] = [useStyles(), useFills()];
   const [showsAll, setShowsAll] = useState(false);
   const { pieces, flaws = [], lengthMm } = diagram;
-  const listed = sortBy(pieces, ['number']).slice(0, showsAll ? undefined : MOST_LISTED);
+  const listed = sortBy(pieces, ['number']).slice(0, showsAll || onlyKey ? undefined : MOST_LISTED);
   const jobs = Object.values(groupBy(listed, ({ jobIndex = 0 }) => jobIndex));
   const hasSeveralJobs = pieces.some(({ jobIndex }) => jobIndex);
   return (
@@ -25,7 +31,8 @@ export const PieceList = memo(function PieceList({ diagram }: { diagram: PlanDia
       {flaws.some(({ minX }) => minX < lengthMm) && <Text variant="detail">A crossed box is a flaw.</Text>}
       {jobs.map(
         ([first, ...rest]) =>
-          first && (
+          first &&
+          (hasSeveralJobs || !onlyKey) && (
             <View key={first.panel.projectId}>
               {hasSeveralJobs && (
                 <Inline style={styles.job}>
@@ -33,14 +40,16 @@ export const PieceList = memo(function PieceList({ diagram }: { diagram: PlanDia
                   <Text variant="strong">{first.panel.projectName}</Text>
                 </Inline>
               )}
-              <Text variant="detail">
-                {[first, ...rest].map((piece) => (
-                  <Span key={piece.number}>
-                    <Span style={styles.number}>{`${piece.number}:`}</Span>
-                    {`\u00a0${piece.panel.code}\u00a0${signOf(piece)}\u2003 `}
-                  </Span>
-                ))}
-              </Text>
+              {!onlyKey && (
+                <Text variant="detail">
+                  {[first, ...rest].map((piece) => (
+                    <Span key={piece.number}>
+                      <Span style={styles.number}>{`${piece.number}:`}</Span>
+                      {`\u00a0${piece.panel.code}\u00a0${signOf(piece)}\u2003 `}
+                    </Span>
+                  ))}
+                </Text>
+              )}
             </View>
           ),
       )}

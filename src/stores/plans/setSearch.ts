@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { toMm } from '../../domain/lengths';
 import { areaWithin, fillWith, freeClothOf, placeIn, placementOfBox } from '../../domain/plans/boxes';
 import type { Box, FreeCloth, PlacedBox } from '../../domain/plans/boxes';
-import { BoxSearch, IN_ROWS, takesLess, type Fills } from '../../domain/plans/boxSearch';
+import { BoxSearch, CUTS, IN_ROWS, takesLess, type Fills } from '../../domain/plans/boxSearch';
 import type { PlanCloth, PlanOptions, PlanPanel } from '../../domain/plans/options';
 import type { PlanRoll } from '../../domain/plans/room';
 import { freeClothOn } from '../../domain/plans/split';
@@ -13,12 +13,14 @@ import { RollSearch } from './rollSearch';
 
 /** The boxes' work, in microseconds or so, that takes as long as one step of the planner. */
 const STEP_WORK = 1500;
-/** The steps that each way of searching gets before the next has its turn. */
+/** Each way of searching gets a multiple of this many steps before the next has its turn. */
 const TURN = 60;
 /** How much of a cloth the first try at nesting sets out to cover. */
 const FIRST_DENSITY = { rectangles: 0.97, shapes: 0.85 };
 /** The planner's steps for each panel in that try. */
-const FIRST_EFFORT = { rectangles: 1, shapes: 12 };
+const FIRST_EFFORT = { rectangles: 0.3, shapes: 3 };
+/** On a cloth that holds no more pieces than this, it matters more which they are than how they are nested. */
+const FEW = 8;
 
 /** Some of the panels, on one roll or on new cloth like it. */
 export interface Share<Panel extends PlanPanel, Roll> {
@@ -123,7 +125,7 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
     // Boxes waste too much round shapes to be worth more than a short turn.
     yield* inSteps(this.moveBoxes(this.shaped ? TURN / 6 : TURN));
     yield* this.offerBoxes();
-    for (let step = 0; step < TURN; step++) yield this.nesting.next().value;
+    for (let step = 0; step < 3 * TURN; step++) yield this.nesting.next().value;
     // The last layout is the one that decides how much is ordered, or taken from the longest roll.
     const open = this.shares.map(({ search }) => search).filter(({ finished }) => !finished);
     for (let step = 0; step < TURN / 2 && open.length; step++)
@@ -202,7 +204,7 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
     }
   }
 
-  /** The fuller of two layouts on one roll: what it has so far, and a new one of as many panels as it aims at. */
+  /** The fullest of these on one roll: what it has so far, a nest of as many panels as it aims at, and some boxes. */
   private *fill(
     source: Source<Roll>,
     left: Box<Panel>[],
@@ -240,6 +242,11 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
       Math.max(source.aim, areaOfAll(laid) * (1.01 + 0.1 * this.random() ** 3)),
     );
 
+    for (const cut of laid.length > FEW ? [] : CUTS) {
+      const some = left.filter(() => this.random() < 0.6);
+      const { placed } = yield* inSteps(fillWith(free, some, { snug: true, lengthwise: false, cut }));
+      if (areaOfAll(placed) > areaOfAll(laid)) laid = placed.map(asLaid);
+    }
     const used = new Set(laid.map(({ box }) => box));
     const tail = { ...free, minX: furthest(laid) };
     const { placed } = yield* inSteps(
