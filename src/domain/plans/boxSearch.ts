@@ -17,6 +17,20 @@ export function takesLess(lengths: readonly number[], others: readonly number[])
   return (lengths[at] ?? 0) < (others[at] ?? 0);
 }
 
+/** The boxes' work, in microseconds or so, that takes as long as one step of the planner. */
+export const STEP_WORK = 1500;
+
+/** Gathers small amounts of work into steps. */
+export function* inSteps<Result>(work: Generator<number, Result, void>): Generator<void, Result, void> {
+  for (let done = 0; ;) {
+    const next = work.next();
+    if (next.done) return next.value;
+    if ((done += next.value) < STEP_WORK) continue;
+    done = 0;
+    yield;
+  }
+}
+
 const lastOf = (fills: Fills<unknown>) => fills.findLastIndex((placed) => placed.length > 0);
 const areaOn = (placed: readonly PlacedBox<unknown>[] = []) => sumBy(placed, ({ box }) => box.area);
 

@@ -136,7 +136,9 @@ export class Planning {
     const whole = spare.length
       ? null
       : (this.whole ??= yield* RollSearch.start({ panels, cloth: roll, options }));
-    if (whole && whole.length <= roll.room)
+    // While the panels seemed too many, the split may have found a shorter way to lay them all on this roll.
+    const found = this.split?.shares.at(-1);
+    if (whole && whole.length <= (found && !found.isNew ? found.search.length : roll.room))
       return { shares: [{ roll, isNew: false, search: whole }], searches: [whole] };
     const split = (this.split ??= yield* SplitSearch.start(panels, [roll, ...spare], options));
     const mightFit = whole && whole.least <= roll.room && !split.finished;

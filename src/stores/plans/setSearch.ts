@@ -1,8 +1,17 @@
+import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { toMm } from '../../domain/lengths';
 import { areaWithin, fillWith, freeClothOf, placeIn, placementOfBox } from '../../domain/plans/boxes';
 import type { Box, FreeCloth, PlacedBox } from '../../domain/plans/boxes';
-import { BoxSearch, CUTS, IN_ROWS, takesLess, type Fills } from '../../domain/plans/boxSearch';
+import {
+  BoxSearch,
+  CUTS,
+  IN_ROWS,
+  inSteps,
+  STEP_WORK,
+  takesLess,
+  type Fills,
+} from '../../domain/plans/boxSearch';
 import type { PlanCloth, PlanOptions, PlanPanel } from '../../domain/plans/options';
 import type { PlanRoll } from '../../domain/plans/room';
 import { freeClothOn } from '../../domain/plans/split';
@@ -11,8 +20,6 @@ import type { Steps } from '../../longWork';
 import { seededRandom } from '../../planner/random';
 import { RollSearch } from './rollSearch';
 
-/** The boxes' work, in microseconds or so, that takes as long as one step of the planner. */
-const STEP_WORK = 1500;
 /** Each way of searching gets a multiple of this many steps before the next has its turn. */
 const TURN = 60;
 /** How much of a cloth the first try at nesting sets out to cover. */
@@ -53,20 +60,10 @@ const asLaid = <Panel extends PlanPanel>(placed: PlacedBox<Panel>): Laid<Panel> 
 const areaOfAll = (laid: readonly { box: Box }[]) => sumBy(laid, ({ box }) => box.area);
 const furthest = (laid: readonly { end: number }[]) => laid.reduce((most, { end }) => Math.max(most, end), 0);
 
-/** Gathers small amounts of work into steps. */
-function* inSteps<Result>(work: Generator<number, Result, void>): Steps<Result> {
-  for (let done = 0; ;) {
-    const next = work.next();
-    if (next.done) return next.value;
-    if ((done += next.value) < STEP_WORK) continue;
-    done = 0;
-    yield;
-  }
-}
-
 /**
- * The search over one set of rolls, which are used in their order, with new cloth last. Three ways of searching take
- * turns: moving boxes between the rolls, nesting each roll fuller, and shortening the best layouts as they stand.
+ * The search over one set of rolls, which are used in their order, with new cloth last. Four ways of searching take
+ * turns: moving boxes between the rolls, nesting each roll fuller, squeezing the last panels onto another roll, and
+ * shortening the best layouts as they stand.
  */
 export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
   /** For each source, its panels and their layout. */
@@ -77,6 +74,7 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
   private readonly random = seededRandom(1);
   private readonly shaped: boolean;
   private readonly nesting = this.nest();
+  private squeezing = this.squeeze();
   private mustStart = true;
   private offered: Fills<Panel> = [];
   private readonly settled = new WeakMap<object, RollSearch<Panel>>();
@@ -126,6 +124,13 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
     yield* inSteps(this.moveBoxes(this.shaped ? TURN / 6 : TURN));
     yield* this.offerBoxes();
     for (let step = 0; step < 3 * TURN; step++) yield this.nesting.next().value;
+    for (let step = 0; step < 2 * TURN; step++) {
+      const { done, value } = this.squeezing.next();
+      yield value;
+      if (!done) continue;
+      this.squeezing = this.squeeze();
+      break;
+    }
     // The last layout is the one that decides how much is ordered, or taken from the longest roll.
     const open = this.shares.map(({ search }) => search).filter(({ finished }) => !finished);
     for (let step = 0; step < TURN / 2 && open.length; step++)
@@ -186,6 +191,36 @@ export class SetSearch<Panel extends PlanPanel, Roll extends PlanRoll> {
         ? { box, placement, end: placeBounds(box.bounds, placement).maxX + toMm(this.options.gap) }
         : [];
     });
+  }
+
+  /** Tries to do without the last cloth in use, by laying its panels with those of the roll that has most to spare. */
+  private *squeeze(): Steps {
+    for (let steps = 2 * TURN; ;) {
+      yield;
+      const searches = [...this.best];
+      const last = searches.findLastIndex(Boolean);
+      const extra = this.laidBy(searches[last]);
+      const needed = areaOfAll(extra);
+      const hosts = this.sources.slice(0, last).flatMap((source, at) => {
+        const laid = this.laidBy(searches[at]);
+        const spare = areaWithin(source.free) - areaOfAll(laid) - needed;
+        const mayHold = spare > 0 && extra.every(({ box }) => placeIn(box, source.free, source.free.flaws));
+        return mayHold ? { source, at, laid, spare } : [];
+      });
+      const host = maxBy(hosts, ({ spare }) => spare * (1 + this.random()));
+      if (!host) return;
+      const { roll, cloth } = host.source;
+      const search = yield* RollSearch.start({
+        panels: [...host.laid, ...extra].map(({ box }) => box.panel),
+        cloth,
+        options: this.options,
+      });
+      for (let step = 0; step < steps && !search.finished && search.length > roll.room; step++)
+        yield search.step();
+      [searches[host.at], searches[last]] = [search, undefined];
+      if (search.length <= roll.room) this.offer(searches);
+      else steps *= 1.5;
+    }
   }
 
   /** Goes through the rolls in order, again and again, with more steps for each panel every time. */
