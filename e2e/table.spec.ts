@@ -57,7 +57,7 @@ test('a radial sail is cut piece by piece over two restarts, and takes exactly i
   await app.pick('Roll', 'Nylon');
   await app.press('Add 8 panels');
   await app.press('Plan the cut');
-  await expect(app.text(/^Saves /)).toBeVisible();
+  await expect(app.text(/^Nesting saves/)).toBeVisible();
   await app.press('Save plan');
   await expect(app.button('Print')).toBeEnabled();
   const planned = millimetres(await app.text(/^[\d,]+\smm$/).innerText());

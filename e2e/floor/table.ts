@@ -26,7 +26,7 @@ export const TABLE = {
     await chooseFile(app, 'spinnaker.dxf', dxf(GORES));
     await app.press('Add 3 panels');
     await app.press('Plan the cut');
-    await expect(app.text(/^Saves /)).toBeVisible();
+    await expect(app.text(/^Nesting saves/)).toBeVisible();
     await app.press('Save plan');
     await app.press('Start cutting');
     await expect(app.button('Cut, next')).toBeVisible();
