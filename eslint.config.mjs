@@ -106,7 +106,7 @@ export default defineConfig(
   },
   // Their numeric loops index arrays whose bounds they have just set.
   {
-    files: ['src/planner/**', 'src/patterns/shade/**', 'src/geometry/bounds.ts'],
+    files: ['src/planner/**', 'src/patterns/shade/**', 'src/geometry/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
 

@@ -44,7 +44,8 @@ test('a pasted stock list gives a roll, and a tilted Sailcut sail fits it', asyn
   await choose(page, 'main.dxf', sail.slice(0, -500));
   await expect(page.getByRole('alert')).toContainText('stops before its end');
   await choose(page, 'main.dxf', sail);
-  await expect(unit(page, 'Unit of the drawing', 'mm')).toBeChecked();
+  await expect(app.button('Add 2 panels')).toBeEnabled();
+  await expect(shown(page, 'Unit of the drawing')).toHaveCount(0);
   await app.pick('Roll', 'D90');
   await expect(shown(page, '90 × 250 cm')).toHaveCount(2);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);

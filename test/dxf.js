@@ -90,3 +90,25 @@ export const CROSS_CUT = [
   [2400, 900],
   [2500, 0],
 ];
+
+export const line = ([x0, y0], [x1, y1], layer = '0') =>
+  record('LINE', 8, layer, 10, x0, 20, y0, 11, x1, 21, y1);
+
+/** A closed outline as separate lines. */
+export const lines = (points, layer) =>
+  points.map((point, i) => line(point, points[(i + 1) % points.length], layer));
+
+export const circle = (x, y, radius, layer = '0') => record('CIRCLE', 8, layer, 10, x, 20, y, 40, radius);
+
+export const text = (words, x = 0, y = 0) => record('TEXT', 8, 1, 10, x, 20, y, 1, words);
+
+/** An AAMA file. Each piece is a list of entities, and becomes a block at the origin. */
+export const patternDxf = (pieces, texts = ['Units: METRIC']) =>
+  dxf([pieces.map((_, i) => record('INSERT', 8, 1, 2, `B${i}`)), texts.map((words) => text(words))], {
+    units: 0,
+    blocks: pieces.map((entities, i) => block(`B${i}`, entities)),
+  });
+
+/** An SVG in which one unit is a millimetre. */
+export const svg = (content, root = 'width="3000mm" height="1000mm" viewBox="0 0 3000 1000"') =>
+  `<svg xmlns="http://www.w3.org/2000/svg" ${root}>${content}</svg>`;

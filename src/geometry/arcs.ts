@@ -5,6 +5,9 @@ import type { Point } from './outline';
 const SAG_MM = 0.1;
 const MOST_CHORDS = 512;
 
+/** A closer limit for curves of a small radius or length, so that a small piece keeps its area. */
+export const fineSag = (sizeMm: number) => Math.min(SAG_MM, Math.max(SAG_MM / 10, sizeMm / 500));
+
 /** `bulge` is the tangent of a quarter of the arc to the next vertex, positive anticlockwise. */
 export interface Vertex {
   x: number;
@@ -21,7 +24,12 @@ export const unitArc = (start: number, sweep: number): Vertex[] =>
   }));
 
 /** Replaces a path's arcs with short straight chords. `toMm` converts the path's own units to millimetres. */
-export function flatten(vertices: readonly Vertex[], closed: boolean, toMm: Matrix): Point[] {
+export function flatten(
+  vertices: readonly Vertex[],
+  closed: boolean,
+  toMm: Matrix,
+  sagFor: (radiusMm: number) => number = () => SAG_MM,
+): Point[] {
   const scale = Math.max(Math.hypot(toMm[0], toMm[1]), Math.hypot(toMm[2], toMm[3]));
   const points: Point[] = [];
   vertices.forEach(({ x, y, bulge }, index) => {
@@ -31,14 +39,15 @@ export function flatten(vertices: readonly Vertex[], closed: boolean, toMm: Matr
 
     const [dx, dy] = [next.x - x, next.y - y];
     const sagMm = (Math.abs(bulge) * Math.hypot(dx, dy) * scale) / 2;
-    if (!(sagMm > SAG_MM)) return;
     const sweep = 4 * Math.atan(bulge);
     const offset = (1 / bulge - bulge) / 4;
     const [centreX, centreY] = [x + dx / 2 - dy * offset, y + dy / 2 + dx * offset];
     const radius = Math.hypot(x - centreX, y - centreY);
+    const mostSag = sagFor(radius * scale);
+    if (!(sagMm > mostSag)) return;
     const start = Math.atan2(y - centreY, x - centreX);
     // An even count puts a point on the crown, which is often the panel's widest.
-    const pairs = Math.ceil(Math.abs(sweep) * Math.sqrt((radius * scale) / (32 * SAG_MM)));
+    const pairs = Math.ceil(Math.abs(sweep) * Math.sqrt((radius * scale) / (32 * mostSag)));
     const chords = Math.min(2 * pairs, MOST_CHORDS);
     for (let chord = 1; chord < chords; chord++) {
       const angle = start + (sweep * chord) / chords;

@@ -23,6 +23,14 @@ export function boundsOf(outline: Outline): Bounds {
   return { minX, minY, maxX, maxY };
 }
 
+/** The length of the diagonal. */
+export const sizeOf = ({ minX, minY, maxX, maxY }: Bounds) => Math.hypot(maxX - minX, maxY - minY);
+
+export const cornersOf = ({ minX, minY, maxX, maxY }: Bounds): Outline => [
+  [minX, minY],
+  [maxX, maxY],
+];
+
 /** True when the outline fills its bounds. */
 export function isRectangle(outline: Outline): boolean {
   const { minX, minY, maxX, maxY } = boundsOf(outline);

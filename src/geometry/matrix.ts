@@ -17,6 +17,9 @@ export const apply = (m: Matrix, x: number, y: number): Point => [
   m[1] * x + m[3] * y + m[5],
 ];
 
+export const applyToAll = (matrix: Matrix, points: readonly Point[]) =>
+  points.map((point) => apply(matrix, point[0], point[1]));
+
 /** Joins transforms into one, in which the last acts first. */
 export const compose = (...matrices: Matrix[]) =>
   matrices.reduce((m, n) => [

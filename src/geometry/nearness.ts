@@ -4,14 +4,20 @@ import { between, dot, fromTo } from './vectors';
 
 // For finding what a finger is on. These need no clipper2, so a screen can use them without loading it.
 
-export function distanceToLine(point: Point, line: readonly Point[]): number {
-  return line.reduce((least, to, index) => {
+const NOWHERE: Point = [Infinity, Infinity];
+
+/** The point of a line that is nearest to another point. */
+export function nearestOn(point: Point, line: readonly Point[]): Point {
+  return line.reduce((nearest, to, index) => {
     const from = line[index - 1] ?? to;
     const step = fromTo(from, to);
-    const share = clamp(dot(fromTo(from, point), step) / (dot(step, step) || 1), 0, 1);
-    return Math.min(least, distance(point, between(from, to, share)));
-  }, Infinity);
+    const foot = between(from, to, clamp(dot(fromTo(from, point), step) / (dot(step, step) || 1), 0, 1));
+    return distance(point, foot) < distance(point, nearest) ? foot : nearest;
+  }, NOWHERE);
 }
+
+export const distanceToLine = (point: Point, line: readonly Point[]) =>
+  distance(point, nearestOn(point, line));
 
 /** It indexes its points, since destructuring them is slow on a phone and a drawing asks this thousands of times. */
 export function isInside([x, y]: Point, outline: Outline): boolean {

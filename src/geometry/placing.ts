@@ -1,4 +1,4 @@
-import { boundsOf, type Bounds } from './bounds';
+import { boundsOf, cornersOf, type Bounds } from './bounds';
 import type { Outline, Point } from './outline';
 
 /** Degrees anticlockwise about the outline's own origin. Pieces are never mirrored. */
@@ -19,10 +19,5 @@ export function placeOutline(outline: Outline, { rotation, x, y }: Placement): O
 }
 
 /** The bounds of an outline once it is placed, from its bounds before. */
-export function placeBounds({ minX, minY, maxX, maxY }: Bounds, placement: Placement): Bounds {
-  const corners: Outline = [
-    [minX, minY],
-    [maxX, maxY],
-  ];
-  return boundsOf(placeOutline(corners, placement));
-}
+export const placeBounds = (bounds: Bounds, placement: Placement): Bounds =>
+  boundsOf(placeOutline(cornersOf(bounds), placement));

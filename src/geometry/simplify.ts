@@ -25,6 +25,10 @@ function simplifyLine(line: Outline, tolerance: number): Point[] {
     .map(({ x, y }) => [x, y]);
 }
 
+/** Like `simplify`, for a line with two ends, which are both kept. */
+export const simplifyOpen = (line: Outline, tolerance: number): Point[] =>
+  line.length < 3 ? [...line] : [...simplifyLine(line, tolerance), pointAt(line, line.length - 1)];
+
 /**
  * Drops the points that change the outline by no more than `tolerance`, by the Douglas–Peucker method. No point
  * moves, so the outline never grows wider or longer.

@@ -1,191 +1,109 @@
-import { maxBy, uniq } from 'es-toolkit/array';
-import { mmPer, type Unit } from '../../domain/lengths';
-import { codeKey, countOf, nameSome, tidyLine } from '../../domain/text';
-import { LIMITS, textProblem } from '../../domain/validation';
-import { areaOf, boundsOf, distance, pointAt, type Bounds, type Outline } from '../../geometry';
-import { flatten } from '../../geometry/arcs';
-import { containsAll } from '../../geometry/containment';
-import { compose, scaling } from '../../geometry/matrix';
-import { distanceToLine } from '../../geometry/nearness';
-import { numbered } from '../codes';
-import { isGarbled, Refusal } from '../input';
-import { checkCount, type Cutout, damaged, tooDetailed } from './design';
-import type { Drawing, Stroke } from './drawing';
+import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { countOf, nameSome } from '../../domain/text';
+import { areaOf, boundsOf, sizeOf, type Outline } from '../../geometry';
+import { loopsAtCrossing } from '../../geometry/crossings';
+import { joinLines, type Loop } from '../../geometry/joining';
+import { sourceOf, type Strand } from '../../geometry/network';
+import { inStages, inTurn, stage } from '../../geometry/steps';
+import type { Steps } from '../../longWork';
+import { contourOf, nest, ownerFinder, probeOf, touches, type Contour } from './contours';
+import { tooDetailed, TOUCHING_MM, type Tracing } from './design';
+import { figuresOf, markOn, type Holdings } from './figures';
+import { roleOf, type Role } from './layerRoles';
+import { labelsInMm, linesOf, type Drawing, type Line } from './strokes';
+import { unclosedOutlines } from './unclosed';
 
-/** Points that are within this many millimetres of each other count as the same point. */
-const TOUCHING_MM = 0.5;
-/** If the gap between a line's ends is less than this share of its size, it was meant to be closed. */
-const NEARLY_CLOSED = 0.05;
-const MOST_POINTS = 1_000_000;
-/** Arithmetic on coordinates much larger than this would overflow. */
-const FURTHEST_MM = 1e30;
-/** One line counts as inside another when this many of its points are. */
-const POINTS_TRIED = 16;
-/** A seam line is no further from its cut line than the widest hem, and encloses at least this share of it. */
-const SEAM_LINE = { furthestMm: 300, leastShare: 1 / 3 };
+const MOST_CONTOURS = 50_000;
+const LEAST_AREA_MM2 = 1;
 
-interface Placed extends Bounds {
-  outline: Outline;
-}
+type RoleOf = (joined: { sources: Line[] }) => Role | undefined;
 
-interface Figure extends Placed {
-  stroke: Stroke;
-  order: number;
-  closed: boolean;
-  /** The distance between its ends as a share of its size. */
-  gap: number;
-}
-
-function figuresOf(strokes: readonly Stroke[], mmPerUnit: number): Figure[] {
-  let budget = MOST_POINTS;
-  return strokes.flatMap((stroke, order) => {
-    const outline = flatten(stroke.vertices, stroke.closed, compose(scaling(mmPerUnit), stroke.matrix));
-    budget -= outline.length;
-    if (budget < 0) throw tooDetailed();
-    if (outline.length === 0 && stroke.spline) throw notAPolyline(stroke);
-    if (outline.length === 0) return [];
-    if (!outline.every((point) => Math.abs(point[0]) + Math.abs(point[1]) < FURTHEST_MM))
-      throw damaged('a point is incomplete or out of range');
-
-    const bounds = boundsOf(outline);
-    const size = Math.hypot(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-    const gap = distance(pointAt(outline, 0), pointAt(outline, outline.length - 1));
-    const closed =
-      outline.length > 2 && (stroke.closed || (gap <= TOUCHING_MM && gap < NEARLY_CLOSED * size));
-    return { ...bounds, stroke, order, outline, closed, gap: gap / size };
-  });
-}
-
-const notAPolyline = ({ layer }: Stroke) =>
-  new Refusal(
-    `An outline on layer “${layer}” is a spline or a region. Convert it to a polyline and export again.`,
-  );
-
-function somePointsOf(outline: Outline) {
-  const stride = Math.ceil(outline.length / POINTS_TRIED);
-  return outline.filter((_, index) => index % stride === 0);
-}
-
-const holds = (panel: Figure, figure: Placed) => {
-  if (figure.minX < panel.minX - TOUCHING_MM || figure.maxX > panel.maxX + TOUCHING_MM) return false;
-  if (figure.minY < panel.minY - TOUCHING_MM || figure.maxY > panel.maxY + TOUCHING_MM) return false;
-  return containsAll(panel.outline, somePointsOf(figure.outline), TOUCHING_MM);
-};
-
-/** Of the closed lines inside a panel, the one that runs round it. A hole does not, nor a copy of the cut line. */
-function seamLineOf({ outline: cutLine }: Figure, inner: readonly Figure[]): Outline | undefined {
-  const [whole, ring] = [areaOf(cutLine), [...cutLine, ...cutLine.slice(0, 1)]];
-  const lines = inner.flatMap(({ stroke, outline }) => (stroke.spline ? [] : [outline]));
-  const largest = maxBy(
-    lines.filter((line) => areaOf(line) < 0.9999 * whole),
-    areaOf,
-  );
-  if (!largest || areaOf(largest) < SEAM_LINE.leastShare * whole) return undefined;
-  const isNear = somePointsOf(largest).every((point) => distanceToLine(point, ring) <= SEAM_LINE.furthestMm);
-  return isNear ? largest : undefined;
-}
-
-/**
- * Makes a function that finds the panel around a figure. Drawings list their marks panel by panel, so each
- * search starts at the panel that was found last.
- */
-function panelFinder(panels: readonly Figure[]) {
-  let last = 0;
-  return (figure: Placed): Figure | undefined => {
-    for (let step = 0; step < panels.length; step++) {
-      const index = (last + step) % panels.length;
-      const panel = panels[index];
-      if (!panel || !holds(panel, figure)) continue;
-      last = index;
-      return panel;
+/** Joins the lines of each pen, and then whatever is left of those that could be cut lines. */
+function* joinByPen(lines: readonly Line[], role: RoleOf) {
+  const loops: Loop<Line>[] = [];
+  const pens = new Map<string, Strand<Line>[]>();
+  yield* inTurn(lines, (line) => {
+    const { points, closed, pen } = line;
+    if (closed) loops.push({ outline: points, sources: [line], parts: [] });
+    else if (points.length > 1) {
+      const [key, strand] = [`${pen.layer} ${pen.style}`, { points, sources: [line] }];
+      if (!pens.get(key)?.push(strand)) pens.set(key, [strand]);
     }
-    return undefined;
+  });
+  const byPen = yield* inStages([...pens.values()], (strands) => joinLines(strands, TOUCHING_MM));
+  const left = byPen.flatMap(({ rest }) => rest);
+  const mixes = (strand: Strand<Line>) => pens.size > 1 && !role(strand);
+  const mixed = yield* joinLines(left.filter(mixes), TOUCHING_MM);
+  return {
+    loops: [loops, ...byPen.map((joined) => joined.loops), mixed.loops].flat(),
+    open: [...mixed.rest, ...left.filter((strand) => !mixes(strand))],
   };
 }
 
-/** Before 2007, a DXF writes a letter outside its code page as `\U+00E9`. */
-const unescaped = (text: string) =>
-  text.replace(/\\U\+([\da-f]{4})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-
-/**
- * Names the panels by the text inside them, by their blocks or by their layers. It uses the first of these that
- * gives every panel a different name.
- */
-function codesOf(
-  panels: readonly Figure[],
-  labels: Drawing['labels'],
-  mmPerUnit: number,
-): string[] | undefined {
-  const panelAround = panelFinder(panels);
-  const texts = new Map<Figure, string>();
-  for (const { text, at } of labels) {
-    const outline: Outline = [[at[0] * mmPerUnit, at[1] * mmPerUnit]];
-    const panel = panelAround({ ...boundsOf(outline), outline });
-    if (panel && !texts.has(panel)) texts.set(panel, text);
-  }
-  // These are not names: 0 is the default layer, a star starts an unnamed block, and a backslash or %% is formatting.
-  const isName = (name: string) =>
-    !/^0?$|^\*|\\|%%/.test(name) && !isGarbled(name) && !textProblem(name, LIMITS.code);
-  const namings = [
-    panels.map((panel) => texts.get(panel)),
-    panels.map(({ stroke }) => stroke.block),
-    panels.map(({ stroke }) => stroke.layer),
-  ].map((names) => names.map((name) => tidyLine(unescaped(name ?? ''))));
-  return namings.find((names) => names.every(isName) && new Set(names.map(codeKey)).size === names.length);
-}
-
-const layersOf = (figures: readonly Figure[]) => uniq(figures.map(({ stroke }) => stroke.layer));
+/** The two halves of a bow tie cancel each other's area, but it must be kept to be refused. */
+const encloses = (outline: Outline) =>
+  areaOf(outline) >= LEAST_AREA_MM2 ||
+  loopsAtCrossing(outline)?.some((loop) => areaOf(loop) >= LEAST_AREA_MM2);
 
 const onLayers = (layers: readonly string[]) =>
   `on ${layers.length === 1 ? 'layer' : 'layers'} ${nameSome(layers.map((layer) => `“${layer}”`))}`;
 
-/** Each outermost closed line is a panel. Any other line that might be a panel causes a refusal or a notice. */
-export function cadCutouts(drawing: Drawing, unit: Unit): { cutouts: Cutout[]; notices: string[] } {
-  const figures = figuresOf(drawing.strokes, mmPer(unit));
-  const extent = ({ minX, minY, maxX, maxY }: Figure) => (maxX - minX) * (maxY - minY);
-  const panels: Figure[] = [];
-  const inner = new Map<Figure, Figure[]>();
-  const panelAround = panelFinder(panels);
-  for (const figure of figures.filter(({ closed }) => closed).sort((a, b) => extent(b) - extent(a))) {
-    const panel = panelAround(figure);
-    if (panel) inner.get(panel)?.push(figure);
-    else if (figure.stroke.spline) throw notAPolyline(figure.stroke);
-    else {
-      checkCount(panels.push(figure));
-      inner.set(figure, []);
-    }
+/** Finds the outlines in a drawing of bare lines, and what lies in each. */
+export function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracing[]> {
+  const roleOfLayer = memoize(roleOf);
+  const role: RoleOf = (joined) => roleOfLayer(sourceOf(joined).pen.layer);
+  const lines = yield* stage(0, 0.15, linesOf(drawing.strokes, mmPerUnit));
+  const { loops, open } = yield* stage(0.15, 0.6, joinByPen(lines, role));
+  if (loops.length > MOST_CONTOURS) throw tooDetailed();
+
+  const closed: Contour[] = [];
+  const keep = (loop: Loop<Line>) => encloses(loop.outline) && closed.push(contourOf(loop, role(loop)));
+  yield* stage(0.6, 0.62, inTurn(loops, keep));
+  let contours = yield* stage(0.62, 0.68, nest(closed));
+
+  let ownerOf = ownerFinder(contours);
+  const holdingsOf = memoize((_: Contour): Holdings => ({ marks: [], labels: [] }));
+  /** Marks each line on the contour that it lies in, and returns those that lie in none. */
+  function* mark(strands: readonly Strand<Line>[]): Steps<Strand<Line>[]> {
+    const outside: Strand<Line>[] = [];
+    yield* inTurn(strands, (strand) => {
+      const [probe, own] = [probeOf(strand.points), role(strand)];
+      const owner = own === 'note' ? undefined : ownerOf(probe);
+      if (!owner) outside.push(strand);
+      // What runs along the edge is the edge itself, drawn again or left over from closing it.
+      else if (!probe.samples.every((point) => touches(owner, point)))
+        holdingsOf(owner).marks.push(markOn(owner, strand.points, probe, own, false));
+    });
+    return outside;
   }
-  panels.sort((a, b) => a.order - b.order);
 
-  const loose = figures.filter((figure) => !figure.closed && !panelAround(figure));
-  const unclosed = loose.filter(({ gap }) => gap < NEARLY_CLOSED);
-  if (unclosed.length > 0)
-    throw new Refusal(`An outline ${onLayers(layersOf(unclosed))} is not closed. Close it and export again.`);
+  const isPlain = (strand: Strand<Line>) => !role(strand);
+  let loose = yield* stage(0.68, 0.85, mark(open));
+  const outermost = contours.filter(({ outer }) => !outer);
+  const unclosed = yield* stage(0.85, 0.9, unclosedOutlines(loose.filter(isPlain), outermost));
+  if (unclosed.length > 0) {
+    contours = yield* stage(0.9, 0.92, nest([...contours, ...unclosed]));
+    ownerOf = ownerFinder(contours);
+    loose = yield* stage(0.92, 0.96, mark(loose));
+  }
+  yield* inTurn(labelsInMm(drawing.labels, mmPerUnit), (label) => {
+    const owner = ownerOf(probeOf([label.at]));
+    if (owner) holdingsOf(owner).labels.push(label);
+  });
 
-  const seamLines = panels.map((panel) => seamLineOf(panel, inner.get(panel) ?? []));
-  const kept = seamLines.filter(Boolean).length;
-  const holes = [...inner.values()].flat().length - kept;
-  const joinThem = 'join each panel’s lines into one closed polyline and export again';
+  const unexplained = loose.filter(isPlain);
+  const largestMm = [
+    ...contours.map(({ bounds }) => bounds),
+    ...unexplained.map(({ points }) => boundsOf(points)),
+  ].reduce((most, bounds) => Math.max(most, sizeOf(bounds)), 0);
+  const figures = yield* stage(0.96, 1, figuresOf(contours, holdingsOf, largestMm));
+  const layers = uniq(unexplained.map((strand) => sourceOf(strand).pen.layer));
   const notices = [
-    kept + holes > 0 &&
-      (kept ? `Kept as seam lines: ${countOf(kept, 'outline')} just inside the panels. ` : '') +
-        (holes ? `Left out: ${countOf(holes, 'outline')} inside the panels, such as holes. ` : '') +
-        'If the outer line is only a border, delete it and export again.',
-    loose.length > 0 &&
-      `Left out: ${countOf(loose.length, 'open line')} outside the panels, ${onLayers(layersOf(loose))}. If a panel is missing, ${joinThem}.`,
+    unexplained.length > 0 &&
+      `Left out: ${countOf(unexplained.length, 'open line')} outside the panels, ${onLayers(layers)}. If a panel is missing, close its outline and export again.`,
     drawing.hiddenLayers.size > 0 &&
       `Left out: everything ${onLayers([...drawing.hiddenLayers])}, which the drawing hides.`,
   ].filter((notice) => notice !== false);
-  if (panels.length === 0)
-    throw new Refusal(`This drawing shows no closed outlines. Turn their layers on, ${joinThem}.`);
-
-  const codes = codesOf(panels, drawing.labels, mmPer(unit));
-  return {
-    cutouts: panels.map(({ outline }, index) => ({
-      code: codes?.[index] ?? numbered(index),
-      outline,
-      seamLine: seamLines[index],
-    })),
-    notices,
-  };
+  return [{ figures, loose: loose.map(({ points }) => points), notices }];
 }

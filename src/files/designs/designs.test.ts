@@ -1,4 +1,4 @@
-import { mm, toMm } from '../../domain/lengths';
+import { toMm } from '../../domain/lengths';
 import {
   block,
   box,
@@ -14,14 +14,9 @@ import {
 import { panelProblems } from '../../domain/validation';
 import { areaOf } from '../../geometry';
 import { checkSize } from '../input';
-import { designPanels, isDesign, openDesign } from '.';
+import { isDesign } from '.';
+import { file, pointsOf, read, sizes } from '../../../test/drawings';
 import { inches } from '../../../test/lengths';
-
-const file = (text, name = 'sail.dxf') => ({ name, bytes: Buffer.from(text) });
-const read = (text, { name, unit } = {}) => designPanels([openDesign(file(text, name))], unit, 'metric');
-const sizes = (text, options) =>
-  read(text, options).drafts.map((p) => `${p.code} ${toMm(p.width)}×${toMm(p.length)}`);
-const pointsOf = (text) => read(text).drafts[0].shape.points;
 
 const SQUARE = lwpolyline(box(0, 0, 1000, 500));
 const WEDGE = [
@@ -63,6 +58,10 @@ describe('Sailcut', () => {
     expect(shape.marks).toEqual([{ kind: 'seam line', points: [...corners(10, 10, 2010, 885), [10, 10]] }]);
   });
 
+  test('its unit is beyond doubt, whatever is chosen for other files', () => {
+    expect(sizes(sailcutDxf([CROSS_CUT]), { unit: 'in' })).toEqual(['P1 900×2500']);
+  });
+
   test('a split file takes its code from its name', () => {
     expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main-split-3.dxf' })).toEqual(['P4 900×2500']);
     expect(sizes(sailcutDxf([CROSS_CUT]), { name: 'main 2027.dxf' })).toEqual(['P1 900×2500']);
@@ -93,7 +92,7 @@ describe('CAD', () => {
   });
 
   test('an undeclared unit is asked for', () => {
-    expect(() => read(dxf([SQUARE], { units: 0 }))).toThrow('Choose the unit');
+    expect(() => read(dxf([SQUARE], { units: 0 }))).toThrow('which unit');
     expect(sizes(dxf([SQUARE], { units: 0 }), { unit: 'cm' })).toEqual(['P1 5000×10000']);
   });
 
@@ -178,8 +177,7 @@ describe('CAD', () => {
   test('a closed line that runs round just inside a panel is kept as its seam line', () => {
     const seamLine = box(0.5, 0.5, 70, 35);
     const hole = box(10, 10, 2, 2);
-    const window = box(120, 15, 60, 50);
-    const lines = [hole, seamLine, box(0, 0, 72, 36), box(0, 0, 72, 36), box(100, 0, 100, 80), window];
+    const lines = [hole, seamLine, box(0, 0, 72, 36), box(0, 0, 72, 36)];
     const { drafts, notices } = read(
       dxf(
         lines.map((line) => lwpolyline(line)),
@@ -193,12 +191,33 @@ describe('CAD', () => {
       [12.7, 901.7],
       [12.7, 12.7],
     ];
-    expect(drafts.map(({ shape }) => shape.marks)).toEqual([
-      [{ kind: 'seam line', points: kept }],
-      undefined,
-    ]);
-    expect(drafts[0]).toMatchObject({ width: inches(36), length: inches(72), seamAllowance: 0 });
-    expect(notices).toEqual([expect.stringMatching(/^Kept as seam lines: 1 outline.* Left out: 3 outlines/)]);
+    expect(drafts[0].shape.marks).toMatchObject([{ kind: 'seam line', points: kept }, { kind: 'hole' }]);
+    expect(drafts).toMatchObject([{ width: inches(36), length: inches(72), seamAllowance: 0 }]);
+    expect(notices).toEqual([]);
+  });
+
+  test('a layer that is only frozen in new viewports shows', () => {
+    const inLayer = (flags) =>
+      dxf([SQUARE, lwpolyline(box(2000, 0, 900, 500), { layer: 'side' })], {
+        layers: [record('LAYER', 2, 'SIDE', 70, flags)],
+      });
+    expect([0, 1, 2].map((flags) => sizes(inLayer(flags)).length)).toEqual([2, 1, 2]);
+  });
+
+  test.each([
+    ['no SEQEND', dxf([polyline(WEDGE, 70, 1).slice(0, 2)])],
+    ['no EOF', dxf([lwpolyline(WEDGE)]).replace('0\nEOF\n', '')],
+    ['old Mac line ends', dxf([lwpolyline(WEDGE)]).replaceAll('\n', '\r')],
+    ['padding after its end', `${dxf([lwpolyline(WEDGE)])}\n\x1a`],
+  ])('a file with %s', (_, text) => expect(sizes(text)).toEqual(['P1 500×1000']));
+
+  test('a name is read in the code page that the file states', () => {
+    const text = dxf([lwpolyline(WEDGE, { layer: 'Tête' })]).replace(
+      'HEADER',
+      'HEADER\n9\n$DWGCODEPAGE\n3\nANSI_1252',
+    );
+    for (const encoding of ['latin1', 'utf8'])
+      expect(sizes(Buffer.from(text, encoding))).toEqual(['Tête 500×1000']);
   });
 
   test('whatever is left out is pointed out', () => {
@@ -207,6 +226,7 @@ describe('CAD', () => {
         [
           lwpolyline(box(10, 10, 98, 48)),
           SQUARE,
+          lwpolyline(box(0, -30, 8, 10)),
           record('LINE', 8, 'Grain', 10, 100, 20, 100, 11, 900, 21, 100),
           record('LINE', 8, 'Gore', 10, 2000, 20, 0, 11, 3000, 21, 0),
           lwpolyline(box(5000, 0, 90, 50), { layer: 'Old' }),
@@ -214,9 +234,9 @@ describe('CAD', () => {
         { layers: [record('LAYER', 2, 'Old', 62, -7)] },
       ),
     );
-    expect(drafts).toMatchObject([{ width: mm(500), length: mm(1000) }]);
+    expect(drafts).toMatchObject([{ code: 'P1' }]);
     expect(notices).toEqual([
-      expect.stringContaining('1 outline inside'),
+      expect.stringContaining('1 outline unlikely to be cut'),
       expect.stringContaining('1 open line outside the panels, on layer “Gore”'),
       expect.stringContaining('“Old”, which the drawing hides'),
     ]);
@@ -256,31 +276,39 @@ describe('refusals', () => {
       dxf([SQUARE, lwpolyline([...box(2000, 0, 900, 500), [2000, 5]], { closed: false })]),
       'not closed',
     ],
-    ['loose lines alone', dxf([record('LINE', 10, 0, 20, 0, 11, 9, 21, 0)]), 'closed polyline'],
+    ['loose lines alone', dxf([record('LINE', 10, 0, 20, 0, 11, 9, 21, 0)]), 'no closed outlines'],
     [
-      'a spline',
+      'a spline that lacks knots',
       dxf([
         record(
           'SPLINE',
-          70,
-          1,
+          71,
+          2,
+          40,
+          0,
           WEDGE.map(([x, y]) => [10, x, 20, y]),
         ),
       ]),
-      'Convert it',
+      'knots',
     ],
-    ['a region', dxf([SQUARE, record('REGION')]), 'Convert it'],
+    ['a wire frame', dxf([SQUARE, record('LINE', 10, 0, 20, 0, 30, 0, 11, 0, 21, 0, 31, 90)]), '3D shape'],
+    ['a region', dxf([SQUARE, record('REGION')]), 'Explode it'],
+    [
+      'two blocks of one name, placed once',
+      dxf([record('INSERT', 2, 'A')], { blocks: [block('A', SQUARE), block('A', lwpolyline(WEDGE))] }),
+      'several blocks',
+    ],
+    ['a lost line', dxf([SQUARE]).replace('LWPOLYLINE\n8\n', 'LWPOLYLINE\n'), 'not a DXF group code'],
     ['a missing block', dxf([record('INSERT', 2, 'Gore')]), 'not in the file'],
     [
       'a block within itself',
       dxf([record('INSERT', 2, 'A')], { blocks: [block('A', record('INSERT', 2, 'A'))] }),
       'contains itself',
     ],
-    ['a missing SEQEND', dxf([polyline(WEDGE).slice(0, 2), SQUARE]), 'not finished'],
     ['a wrong vertex count', dxf([SQUARE]).replace('90\n4', '90\n999999999'), 'miscounts'],
     ['a decimal comma', dxf([SQUARE]).replace('1000', '1000,5'), 'not a number'],
     ['a point too far away to work with', dxf([lwpolyline(box(0, 0, 1e306, 500)), SQUARE]), 'out of range'],
-    ['an outline that is one point', dxf([lwpolyline(box(5, 5, 0, 0))]), 'Check the unit'],
+    ['an outline that is one point', dxf([lwpolyline(box(5, 5, 0, 0))]), 'no closed outlines'],
     ['a wrong unit', dxf([SQUARE], { units: 6 }), 'Check the unit'],
     ['2,001 panels', dxf(many), 'more than 2,000 panels'],
   ])('%s', (_, text, message) => expect(() => read(text)).toThrow(message));
@@ -293,5 +321,6 @@ describe('refusals', () => {
 
 test('a design is known without its extension', () => {
   expect(isDesign(file(dxf([SQUARE]), 'download'))).toBe(true);
+  expect(isDesign(file('<?xml version="1.0"?>\n<!-- Made here -->\n<svg>', 'download'))).toBe(true);
   expect(isDesign(file('Code,Width,Length', 'download'))).toBe(false);
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { LAYOUT, LINES, pointsOf } from '../../../test/plots/layout';
-import { designPanels, openDesign } from '../designs';
+import { read } from '../../../test/drawings';
 import { plotFiles } from '.';
 import { plotOf, tableLengthsOf } from './plot';
 
@@ -16,10 +16,9 @@ const named = (...labels) => ({
   pieces: LAYOUT.pieces.map((piece, at) => ({ ...piece, label: labels[at] })),
 });
 
-test('our own import reads the DXF back as the same panels', async () => {
-  const [dxf] = await plotFiles(named('Luff; "1"', 'P2', 'Tête Ł'), 'dxf');
-  const design = openDesign({ name: 'plan.dxf', bytes: new TextEncoder().encode(dxf) });
-  const { drafts } = designPanels([design], undefined, 'metric');
+test.each(['dxf', 'svg'])('our own import reads the %s back as the same panels', async (format) => {
+  const [plot] = await plotFiles(named('Luff; "1"', 'P2', 'Tête Ł'), format);
+  const { drafts } = read(plot, { name: `plan.${format}` });
   expect(drafts.map(({ code }) => code)).toEqual(['Luff; "1"', 'P2', 'Tête Ł']);
   const near = (text) => pointsOf(text).map((point) => point.map((value) => expect.closeTo(value, 1)));
   const inOrder = (points) => [...points].sort((a, b) => a[0] - b[0] || a[1] - b[1]);

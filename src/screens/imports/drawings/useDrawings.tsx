@@ -1,10 +1,15 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import type { Unit } from '../../../domain/lengths';
 import type { PanelDraft } from '../../../domain/records';
-import { designPanels, openDesign } from '../../../files/designs';
+import { choicesFor, noOutlines, openDesigns, panelsOf, select, traceDesigns } from '../../../files/designs';
+import type { Figure, Picks } from '../../../files/designs';
 import type { InputFile, Refusal } from '../../../files/input';
-import { Button, Segmented, useUnits } from '../../../ui';
-import { asRefusal } from '../useReading';
+import { stage } from '../../../geometry/steps';
+import { Button, Card, Inline, ProgressBar, Text, useUnits } from '../../../ui';
+import { DrawingPicture } from './DrawingPicture';
+import { OutlineList } from './OutlineList';
+import { pictureOf } from './picture';
+import { DoubtQuestion, FileQuestions, type Choices } from './Questions';
+import { useSteps } from './useSteps';
 
 export interface DrawingActions {
   addFile: () => void;
@@ -26,35 +31,115 @@ export interface Drawings {
 }
 
 const NO_PANELS = { drafts: [], notices: [], badRows: [] };
+const NO_CHOICES: Choices = {};
+const NO_PICKS: Picks = new Map();
+
+/** State that starts afresh whenever what it is about changes. */
+function useStateAbout<State>(subject: unknown, initial: State) {
+  const [held, setHeld] = useState({ subject, state: initial });
+  return [
+    held.subject === subject ? held.state : initial,
+    (state: State) => setHeld({ subject, state }),
+  ] as const;
+}
+
+/** Parses the files, traces them in the unit and size that are chosen, and makes panels of the outlines picked. */
+function useReadingOf(files: InputFile[] | undefined) {
+  const { system } = useUnits();
+  const opening = useSteps(useMemo(() => (files ? () => openDesigns(files) : null), [files]));
+  const designs = opening.value;
+  const offered = useMemo(() => designs && choicesFor(designs), [designs]);
+  const [choices, setChoices] = useStateAbout(designs, NO_CHOICES);
+  const needsUnit = !!offered?.lacksUnit && !choices.unit;
+
+  const tracing = useSteps(
+    useMemo(() => {
+      if (!designs || needsUnit) return null;
+      return function* () {
+        const tracings = yield* stage(0, 0.9, traceDesigns(designs, choices));
+        return { tracings, picture: yield* stage(0.9, 1, pictureOf(tracings)) };
+      };
+    }, [designs, needsUnit, choices]),
+  );
+  const { tracings, picture } = tracing.value ?? {};
+  const [picks, setPicks] = useStateAbout(tracings, NO_PICKS);
+  const selection = useMemo(() => tracings && select(tracings, picks), [tracings, picks]);
+  const drafting = useSteps(
+    useMemo(
+      () => (tracings && selection ? () => panelsOf(tracings, selection, system) : null),
+      [tracings, selection, system],
+    ),
+  );
+
+  // After a tap the panels stay as they were until the new ones are ready, so that the screen does not jump.
+  const panels = selection && (drafting.busy ? drafting.last : drafting.value);
+  const stages = [opening, tracing, drafting];
+  const current = stages.findIndex(({ busy }) => busy);
+  const [fault] = panels?.faults.values() ?? [];
+  const isEmpty = selection?.candidates.length === 0;
+  return {
+    ...{ offered, choices, setChoices, needsUnit, picture, picks, setPicks, selection, panels, fault },
+    busy: current >= 0,
+    share: (current + (stages[current]?.share ?? 0)) / stages.length,
+    refusal: stages.find(({ refusal }) => refusal)?.refusal ?? (isEmpty ? noOutlines() : fault),
+  };
+}
 
 /** Reads the drawings that were picked. It gives nothing while `files` is undefined. */
 export function useDrawings(files: InputFile[] | undefined, actions: DrawingActions): Drawings | undefined {
-  const { system } = useUnits();
-  const [chosen, choose] = useState<{ files?: InputFile[]; unit?: Unit }>({});
-  const unit = chosen.files === files ? chosen.unit : undefined;
-  const read = useMemo(() => {
-    try {
-      const designs = files?.map(openDesign) ?? [];
-      if (!unit && designs.some((design) => !design.unit)) return { lacksUnit: true };
-      return { value: { ...designPanels(designs, unit, system), badRows: [] }, unit: designs[0]?.unit };
-    } catch (error) {
-      return { refusal: asRefusal(error) };
-    }
-  }, [files, unit, system]);
+  const read = useReadingOf(files);
+  const { offered, choices, picture, picks, selection, panels, busy, refusal } = read;
+  const value = useMemo(() => (panels ? { ...panels, badRows: [] } : NO_PANELS), [panels]);
   if (!files) return undefined;
+
+  const pick = (figures: readonly Figure[], isPanel: boolean) =>
+    read.setPicks(new Map([...picks, ...figures.map((figure) => [figure, isPanel] as const)]));
+  const onToggle = (figure: Figure) => pick([figure], !selection?.panels.includes(figure));
+  const isReading = busy && !panels;
+  const waits = [
+    isReading && 'Reading…',
+    read.needsUnit && 'Choose the unit first',
+    selection?.questions.some(({ isOpen }) => isOpen) && 'Answer the question first',
+    read.fault && 'Leave out what cannot be cut',
+  ];
+
   return {
-    reading: { value: read.value ?? NO_PANELS, refusal: read.refusal, busy: false },
-    waitsFor: read.lacksUnit ? 'Choose the unit first' : undefined,
+    reading: { value, refusal, busy },
+    waitsFor: waits.find((words) => typeof words === 'string'),
     preview: (
       <>
-        <Button variant="quiet" compact icon="file" label="Add another file" onPress={actions.addFile} />
-        <Segmented<Unit>
-          label="Unit of the drawing"
-          hint={read.lacksUnit ? 'The drawing does not say.' : 'Check the sizes.'}
-          options={['mm', 'cm', 'm', 'in', 'ft']}
-          value={unit ?? read.unit ?? null}
-          onChange={(next) => choose({ files, unit: next })}
-        />
+        {offered && (
+          <FileQuestions
+            {...{ offered, choices }}
+            choose={(change) => read.setChoices({ ...choices, ...change })}
+          />
+        )}
+        {isReading && (
+          <Card>
+            <Text variant="strong">Reading the drawing</Text>
+            <ProgressBar value={read.share} label="Reading the drawing" color="accent" />
+            <Button variant="quiet" label="Cancel" name="Cancel the reading" onPress={actions.cancel} />
+          </Card>
+        )}
+        {!isReading && picture && selection && (
+          <>
+            <DrawingPicture {...{ picture, selection, panels, onToggle }} />
+            {selection.questions.map((question) => (
+              <DoubtQuestion key={question.kind} {...{ question, picks, pick }} />
+            ))}
+            {selection.candidates.length > 0 && (
+              <Text variant="detail">Tap an outline to include it or leave it out.</Text>
+            )}
+          </>
+        )}
+        {!isReading && (
+          <Inline>
+            {selection && selection.candidates.length > 0 && (
+              <OutlineList {...{ selection, panels, onToggle }} />
+            )}
+            <Button variant="quiet" compact icon="file" label="Add another file" onPress={actions.addFile} />
+          </Inline>
+        )}
       </>
     ),
   };

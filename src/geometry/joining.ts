@@ -1,0 +1,187 @@
+import { clamp } from 'es-toolkit/math';
+import type { Steps } from '../longWork';
+import { boundsOf } from './bounds';
+import { chainsOf, endOf, networkOf, startOf, strandAlong } from './network';
+import type { Junction, Strand, Way } from './network';
+import { distance, pointAt, signedAreaOf, type Outline, type Point } from './outline';
+import { indexOf, spot } from './region';
+import { inTurn, stage } from './steps';
+import { between, dot, fromTo, lengthAlong } from './vectors';
+
+/** Ends this close were drawn on one point. They are joined first, so that short strokes keep their shape. */
+const SAME_POINT_MM = 0.005;
+/** Only this many of the longest strands are searched for ends that stop on the side of another. */
+const MOST_SEARCHED = 2500;
+
+export interface Loop<Source> {
+  outline: Outline;
+  sources: Source[];
+  /** The spaces that lines across the loop divide it into. An undivided loop has none. */
+  parts: Outline[];
+}
+
+export interface Joined<Source> {
+  loops: Loop<Source>[];
+  /** What is not on the outside of any loop. */
+  rest: Strand<Source>[];
+}
+
+const isLoop = (strand: Strand<unknown>) => startOf(strand) === endOf(strand);
+
+export function longestOf<Line extends Strand<unknown>>(strands: readonly Line[]): readonly Line[] {
+  if (strands.length <= MOST_SEARCHED) return strands;
+  const lengths = strands.map(({ points }) => lengthAlong(points));
+  const least = Float64Array.from(lengths).sort()[strands.length - MOST_SEARCHED]!;
+  const longer = strands.filter((_, index) => lengths[index]! > least);
+  return [...longer, ...strands.filter((_, index) => lengths[index] === least)].slice(0, MOST_SEARCHED);
+}
+
+/** A place on a strand: the index of a point, plus the share of the way to the next. */
+function pointOn({ points }: Strand<unknown>, place: number): Point {
+  const index = Math.min(Math.floor(place), points.length - 2);
+  return between(pointAt(points, index), pointAt(points, index + 1), place - index);
+}
+
+/** Cuts each strand where an end stops on its side. */
+function* cutAtTees<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Strand<Source>[]> {
+  const searched = longestOf(strands);
+  const ends = searched.flatMap((strand) =>
+    isLoop(strand)
+      ? []
+      : [startOf(strand), endOf(strand)].map((at, index) => ({ strand, at, isStart: index === 0 })),
+  );
+  if (ends.length === 0) return [...strands];
+  const endsNear = indexOf(ends, ({ at }) => spot(at));
+  const cut = new Map<Strand<Source>, Strand<Source>[]>();
+
+  for (const strand of searched) {
+    const { points, sources } = strand;
+    const length = lengthAlong(points);
+    const nearest = new Map<Point, { place: number; along: number; gap: number }>();
+    let walked = 0;
+    yield* inTurn(points.slice(1), (to, index) => {
+      const from = pointAt(points, index);
+      const step = fromTo(from, to);
+      for (const end of endsNear(boundsOf([from, to]), reach)) {
+        const share = clamp(dot(fromTo(from, end.at), step) / (dot(step, step) || 1), 0, 1);
+        const gap = distance(end.at, between(from, to, share));
+        const along = walked + share * distance(from, to);
+        const isOwnEnd = end.strand === strand && (end.isStart ? along : length - along) < 4 * reach;
+        if (!isOwnEnd && gap <= (nearest.get(end.at)?.gap ?? reach))
+          nearest.set(end.at, { place: index + share, along, gap });
+      }
+      walked += distance(from, to);
+    });
+    yield;
+    const places = [...nearest.values()].flatMap(({ place, along }) =>
+      isLoop(strand) || Math.min(along, length - along) > reach ? place : [],
+    );
+    if (places.length === 0) continue;
+    const stops = [0, ...places.sort((a, b) => a - b), points.length - 1];
+    const pieceBefore = (to: number, index: number): Strand<Source> => {
+      const from = stops[index]!;
+      const middle = points.slice(Math.floor(from) + 1, Math.ceil(to));
+      return {
+        points: [pointOn(strand, from), ...middle, pointOn(strand, to)],
+        sources: sources.slice(0, 1),
+      };
+    };
+    cut.set(strand, stops.slice(1).map(pieceBefore));
+  }
+  return strands.flatMap((strand) => cut.get(strand) ?? strand);
+}
+
+/** The direction in which a way leaves its junction, taken far enough out that a gap does not sway it. */
+function bearingOf({ strand: { points }, isForwards, from }: Way<unknown>, reach: number): number {
+  let to = from.at;
+  for (let step = 1; step < points.length && distance(from.at, to) <= 2 * reach; step++)
+    to = pointAt(points, isForwards ? step : points.length - 1 - step);
+  return Math.atan2(to[1] - from.at[1], to[0] - from.at[0]);
+}
+
+/** Parts a closed walk wherever it comes back to a junction. A dead end, walked out and back, is dropped. */
+function simpleLoopsOf<Source>(walk: readonly Way<Source>[]): Way<Source>[][] {
+  const loops: Way<Source>[][] = [];
+  const path: Way<Source>[] = [];
+  const left = new Map<Junction<Source>, number>();
+  for (const way of walk) {
+    left.set(way.from, path.push(way) - 1);
+    const since = left.get(way.back.from);
+    if (since === undefined) continue;
+    const loop = path.splice(since);
+    for (const { from } of loop) left.delete(from);
+    if (loop[0] !== way.back) loops.push(loop);
+  }
+  return loops;
+}
+
+interface Face<Source> extends Strand<Source> {
+  ways: Way<Source>[];
+  isOutside: boolean;
+}
+
+/** Walks round each space of the network with that space on the left, so only an outside runs clockwise. */
+function* facesOf<Source>(junctions: readonly Junction<Source>[], reach: number): Steps<Face<Source>[]> {
+  const onward = new Map<Way<Source>, Way<Source>>();
+  yield* inTurn(junctions, ({ ways }) => {
+    if (ways.length > 2) {
+      const bearings = new Map(ways.map((way) => [way, bearingOf(way, reach)]));
+      ways.sort((a, b) => bearings.get(a)! - bearings.get(b)!);
+    }
+    ways.forEach((way, index) => onward.set(way.back, ways.at(index - 1)!));
+  });
+
+  const faces: Face<Source>[] = [];
+  yield* inTurn([...onward.keys()], (first) => {
+    const walk: Way<Source>[] = [];
+    for (let way = first, next = onward.get(way); next; way = next, next = onward.get(way)) {
+      walk.push(way);
+      onward.delete(way);
+    }
+    const loops = simpleLoopsOf(walk).map((ways) => ({ ways, ...strandAlong(ways) }));
+    const isOutside = loops.reduce((sum, { points }) => sum + signedAreaOf(points), 0) < 0;
+    for (const loop of loops) faces.push({ ...loop, isOutside });
+  });
+  return faces;
+}
+
+function* loopsIn<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Joined<Source>> {
+  const network = yield* stage(0, 0.5, networkOf(strands, reach));
+  // A strand with a free end bounds nothing, and most drawings of loose lines have little else.
+  const isFree = ({ from, back }: Way<Source>) => from.ways.length === 1 || back.from.ways.length === 1;
+  const kept = network.map(({ ways }) => ways.filter((way) => !isFree(way)));
+  const rest = new Set<Strand<Source>>();
+  yield* inTurn(network, (junction) => {
+    for (const { strand } of junction.ways) rest.add(strand);
+    junction.ways = kept[junction.id]!;
+  });
+
+  const faces = yield* stage(0.5, 0.9, facesOf(network, reach));
+  const insides = new Map<Way<Source>, Face<Source>>();
+  for (const face of faces) if (!face.isOutside) for (const way of face.ways) insides.set(way, face);
+
+  const loops: Loop<Source>[] = [];
+  yield* inTurn(faces, ({ isOutside, ways, points, sources }) => {
+    if (!isOutside) return;
+    const parts = new Set<Face<Source>>();
+    const enter = ({ back }: Way<Source>) => insides.has(back) && parts.add(insides.get(back)!);
+    ways.forEach(enter);
+    for (const part of parts) part.ways.forEach(enter);
+    for (const { strand } of ways) rest.delete(strand);
+    const outlines = [...parts].map((part) => part.points.slice(1));
+    loops.push({ outline: points.slice(1).reverse(), sources, parts: outlines.length > 1 ? outlines : [] });
+  });
+  return { loops, rest: [...rest] };
+}
+
+/** Joins lines into the loops that run round the outside of them, across gaps of up to `reach`. */
+export function* joinLines<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Joined<Source>> {
+  const network = yield* stage(0, 0.3, networkOf(strands, SAME_POINT_MM));
+  const chains = yield* stage(0.3, 0.4, chainsOf(network));
+  const pieces = yield* stage(0.4, 0.5, cutAtTees(chains, reach));
+  const open = pieces.filter((piece) => !isLoop(piece));
+  const { loops, rest } = yield* stage(0.5, 1, loopsIn(open, reach));
+  for (const { points, sources } of pieces.filter(isLoop))
+    loops.push({ outline: points.slice(1), sources, parts: [] });
+  return { loops, rest };
+}
