@@ -16,6 +16,7 @@ const TRANSFORMED = [
   'pure-rand',
   'react-native',
   'standard-navigation',
+  'svg-pathdata',
 ];
 
 const shared = {

@@ -6,6 +6,7 @@ import { drive } from './app';
 import { expect, test } from './fixtures';
 import { ASSEMBLIES } from './floor/assemblies';
 import { misfitsOn, violationsOn } from './floor/checks';
+import { DRAWINGS } from './floor/drawings';
 import { EVERYDAY } from './floor/everyday';
 import { FLAT_MAKERS } from './floor/flatMakers';
 import { FLAWS } from './floor/flaws';
@@ -47,6 +48,7 @@ const RARER = {
   ...SHADE,
   ...QUOTES,
   ...IMPORTS,
+  ...DRAWINGS,
   ...RECORDS,
 };
 const USUAL = { [ROOMY]: EVERYDAY, [TIGHTEST]: { ...EVERYDAY, ...RARER } };

@@ -6,7 +6,7 @@ const SAG_MM = 0.1;
 const MOST_CHORDS = 512;
 
 /** A closer limit for curves of a small radius or length, so that a small piece keeps its area. */
-export const fineSag = (sizeMm: number) => Math.min(SAG_MM, Math.max(SAG_MM / 10, sizeMm / 500));
+export const fineSag = (sizeMm: number) => Math.min(SAG_MM, Math.max(SAG_MM / 10, sizeMm / 300));
 
 /** `bulge` is the tangent of a quarter of the arc to the next vertex, positive anticlockwise. */
 export interface Vertex {

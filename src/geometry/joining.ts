@@ -62,15 +62,19 @@ function* cutAtTees<Source>(strands: readonly Strand<Source>[], reach: number): 
     yield* inTurn(points.slice(1), (to, index) => {
       const from = pointAt(points, index);
       const step = fromTo(from, to);
+      const stepLength = distance(from, to);
       for (const end of endsNear(boundsOf([from, to]), reach)) {
+        // The bounds of a long slanting step hold many ends, so this rules most of them out cheaply.
+        const across = step[0] * (end.at[1] - from[1]) - step[1] * (end.at[0] - from[0]);
+        if (Math.abs(across) > reach * stepLength) continue;
         const share = clamp(dot(fromTo(from, end.at), step) / (dot(step, step) || 1), 0, 1);
         const gap = distance(end.at, between(from, to, share));
-        const along = walked + share * distance(from, to);
+        const along = walked + share * stepLength;
         const isOwnEnd = end.strand === strand && (end.isStart ? along : length - along) < 4 * reach;
         if (!isOwnEnd && gap <= (nearest.get(end.at)?.gap ?? reach))
           nearest.set(end.at, { place: index + share, along, gap });
       }
-      walked += distance(from, to);
+      walked += stepLength;
     });
     yield;
     const places = [...nearest.values()].flatMap(({ place, along }) =>

@@ -1,12 +1,13 @@
 import { mmPer } from '../../domain/lengths';
 import { apply, compose, scaling, shift, type Matrix } from '../../geometry/matrix';
+import { stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
 import { traceDrawing } from './cad';
 import { budgetOf, damaged, type Design, type DrawingUnit } from './design';
 import { roleOf } from './layerRoles';
 import type { Drawing } from './strokes';
-import { lengthIn, matrixOf, pixelsIn, shapesOf } from './svgShapes';
+import { lengthIn, matrixOf, pixelsIn, shapesOf, type Shape } from './svgShapes';
 import { styleFinder, type Style } from './svgStyles';
 import type { XmlElement } from './xml';
 
@@ -77,14 +78,15 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
   );
   const styleOf = styleFinder(all.flatMap(({ name, text }) => (name === 'style' ? text : [])).join('\n'));
   const spend = budgetOf(MOST_ELEMENTS);
-  const shapes = new Map<XmlElement, ReturnType<typeof shapesOf>>();
+  const shapes = new Map<XmlElement, Shape[]>();
   let visited = 0;
+  const done = (more = 0) => Math.min(1, (visited - 1 + more) / all.length);
 
-  function draw(element: XmlElement, { matrix, style, layer, name }: Place): void {
+  function* draw(element: XmlElement, { matrix, style, layer, name }: Place): Steps {
     const isFilled = isPaint(style.fill ?? 'black');
     if (style.visibility === 'hidden' || isBackground(element, style, root)) return;
     if (style.stroke === 'none' && !isFilled) return;
-    const drawn = shapes.get(element) ?? shapesOf(element);
+    const drawn = shapes.get(element) ?? (yield* stage(done(), done(1), shapesOf(element)));
     shapes.set(element, drawn);
     spend(drawn.length);
     // A fill shows as a closed shape, even where its path is left open.
@@ -96,7 +98,7 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
 
   function* visit(element: XmlElement, outer: Place, usedBy?: XmlElement): Steps {
     spend(1);
-    if (visited++ % 8 === 0) yield Math.min(1, visited / all.length);
+    if (visited++ % 8 === 0) yield done();
     if (outer.depth > DEEPEST) throw damaged('a group contains itself');
     const { name: tag, attributes, children } = element;
     const style = { ...outer.style, ...styleOf(element) };
@@ -125,7 +127,7 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
       const anchor = attributes.x === undefined ? (children[0] ?? element) : element;
       const at = apply(matrix, pixelsIn(anchor, 'x'), pixelsIn(anchor, 'y'));
       drawing.labels.push({ text: textOf(element), at });
-    } else draw(element, place);
+    } else yield* draw(element, place);
   }
 
   // An SVG's y runs down the page, so it is turned over to keep each piece the way that it is seen.

@@ -1,9 +1,16 @@
-import { chunk } from 'es-toolkit/array';
+import {
+  SVGPathData,
+  SVGPathDataParser,
+  SVGPathDataTransformer,
+  type CommandA,
+  type SVGCommand,
+} from 'svg-pathdata';
 import svgPath from 'svgpath';
 import { pointAt, type Point } from '../../geometry';
 import { fineSag, flatten } from '../../geometry/arcs';
 import { apply, applyToAll, compose, scaling, turning, type Matrix } from '../../geometry/matrix';
 import { bezier } from '../../geometry/splines';
+import type { Steps } from '../../longWork';
 import { damaged } from './design';
 import type { Stroke } from './strokes';
 import type { XmlElement } from './xml';
@@ -18,6 +25,7 @@ const PIXELS: Record<string, number> = {
   mm: 96 / 25.4,
 };
 const STEPS_A_RUN = 50;
+const CHARACTERS_A_STEP = 2000;
 
 /** A length in pixels, and whether it was given in a unit of the real world. A percentage gives nothing. */
 export function lengthIn(text: string | undefined) {
@@ -68,6 +76,7 @@ function pathOf(element: XmlElement): string {
     case 'circle':
     case 'ellipse': {
       const [rx, ry] = [pixelsIn(element, 'rx', at('r')), pixelsIn(element, 'ry', at('r'))];
+      if (!(rx > 0 && ry > 0)) return '';
       const half = (way: number) => `a${rx} ${ry} 0 0 1 ${2 * way * rx} 0`;
       return `M${at('cx') - rx} ${at('cy')}${half(1)}${half(-1)}Z`;
     }
@@ -79,17 +88,15 @@ function pathOf(element: XmlElement): string {
 type Step = (toMm: Matrix) => Point[];
 
 /** An elliptical arc is a circular one, seen through the matrix that stretches the unit circle to its ellipse. */
-function arcStep(
-  from: Point,
-  [rx = 0, ry = 0, degrees = 0, isLarge, isPositive, x = 0, y = 0]: number[],
-): Step {
+function arcStep(from: Point, arc: CommandA): Step {
+  const { rX: rx, rY: ry, xRot: degrees, lArcFlag: isLarge, sweepFlag: isPositive, x, y } = arc;
   if (!rx || !ry) return (toMm) => [apply(toMm, x, y)];
   const angle = (degrees * Math.PI) / 180;
-  const toCircle = compose(scaling(1 / Math.abs(rx), 1 / Math.abs(ry)), turning(-angle));
+  const toCircle = compose(scaling(1 / rx, 1 / ry), turning(-angle));
   const [[x0, y0], [x1, y1]] = [apply(toCircle, ...from), apply(toCircle, x, y)];
   const half = Math.asin(Math.min(1, Math.hypot(x1 - x0, y1 - y0) / 2));
   const bulge = Math.tan((isLarge ? Math.PI - half : half) / 2) * (isPositive ? 1 : -1);
-  const stretch = compose(turning(angle), scaling(Math.abs(rx), Math.abs(ry)));
+  const stretch = compose(turning(angle), scaling(rx, ry));
   const ends = [
     { x: x0, y: y0, bulge },
     { x: x1, y: y1 },
@@ -97,35 +104,55 @@ function arcStep(
   return (toMm) => [...flatten(ends, false, compose(toMm, stretch), fineSag).slice(1, -1), apply(toMm, x, y)];
 }
 
-function stepOf(command: string, values: number[], from: Point): Step {
-  if (command === 'A') return arcStep(from, values);
-  const pairs = command === 'H' ? [...values, from[1]] : command === 'V' ? [from[0], ...values] : values;
-  const points = chunk(pairs, 2).map(([x = 0, y = 0]): Point => [x, y]);
-  return points.length > 1
-    ? (toMm) => bezier(applyToAll(toMm, [from, ...points]))
-    : (toMm) => applyToAll(toMm, points);
+const straightTo =
+  (to: Point): Step =>
+  (toMm) => [apply(toMm, to[0], to[1])];
+
+function stepOf(command: SVGCommand, from: Point, to: Point): Step {
+  if (command.type === SVGPathData.ARC) return arcStep(from, command);
+  if (!('x1' in command)) return straightTo(to);
+  const controls: Point[] = [from, [command.x1, command.y1]];
+  if ('x2' in command) controls.push([command.x2, command.y2]);
+  return (toMm) => bezier(applyToAll(toMm, [...controls, to]));
 }
 
+export type Shape = Pick<Stroke, 'curve' | 'closed'>;
+
 /** The lines that an element draws, one for each subpath. */
-export function shapesOf(element: XmlElement): Pick<Stroke, 'curve' | 'closed'>[] {
-  const path = svgPath(pathOf(element));
-  if (path.err) throw damaged(`the points of a ${element.name} cannot be read`);
-  const subpaths: { steps: Step[]; closed: boolean }[] = [];
-  path
-    .abs()
-    .unshort()
-    .iterate(([command, ...values], _, x, y) => {
-      const last = subpaths.at(-1);
-      if (command === 'M') subpaths.push({ steps: [stepOf(command, values, [x, y])], closed: false });
-      else if (command === 'Z' && last) last.closed = true;
-      else if (last && !last.closed) last.steps.push(stepOf(command, values, [x, y]));
+export function* shapesOf(element: XmlElement): Steps<Shape[]> {
+  const subpaths: { start: Point; steps: Step[]; closed: boolean }[] = [];
+  let at: Point = [0, 0];
+  const begin = (start: Point) => subpaths.push({ start, steps: [straightTo(start)], closed: false });
+  const [absolute, spelledOut] = [SVGPathDataTransformer.TO_ABS(), SVGPathDataTransformer.NORMALIZE_ST()];
+  function take(given: SVGCommand): void {
+    const command = spelledOut(absolute(given) as SVGCommand) as SVGCommand;
+    const last = subpaths[subpaths.length - 1];
+    const to: Point = ['x' in command ? command.x : at[0], 'y' in command ? command.y : at[1]];
+    if (command.type === SVGPathData.CLOSE_PATH && last) {
+      last.closed = true;
+      at = last.start;
+      return;
+    }
+    if (command.type === SVGPathData.MOVE_TO) begin(to);
+    else {
       // A line that follows a closed subpath starts where that one did.
-      else
-        subpaths.push({
-          steps: [stepOf('M', [x, y], [x, y]), stepOf(command, values, [x, y])],
-          closed: false,
-        });
-    });
+      if (last?.closed !== false) begin(at);
+      subpaths[subpaths.length - 1]?.steps.push(stepOf(command, at, to));
+    }
+    at = to;
+  }
+
+  const path = pathOf(element);
+  const parser = new SVGPathDataParser();
+  try {
+    for (let from = 0; from < path.length; from += CHARACTERS_A_STEP) {
+      if (from > 0) yield from / path.length;
+      parser.parse(path.slice(from, from + CHARACTERS_A_STEP)).forEach(take);
+    }
+    parser.finish().forEach(take);
+  } catch {
+    throw damaged(`the points of a ${element.name} cannot be read`);
+  }
   return subpaths.map(({ steps, closed }) => ({
     closed,
     *curve(toMm) {
