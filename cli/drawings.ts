@@ -62,9 +62,10 @@ function answered(tracings: readonly Tracing[], values: Values): Selection {
 export function readDrawings(files: InputFile[], values: Values) {
   const [unit, { size }] = [unitIn(values.unit), values];
   const designs = atOnce(openDesigns(files));
-  const { lacksUnit, units, sizes, samples } = choicesFor(designs);
+  const { lacksUnit, lacksSize, units, sizes, samples } = choicesFor(designs);
   if (lacksUnit && !unit)
     throw new Error(`This drawing does not say which unit it uses. Add ${optionFor('unit', units)}.`);
+  if (lacksSize && !size) throw new Error(`This drawing has several sizes. Add ${optionFor('size', sizes)}.`);
   if (size !== undefined && !sizes.includes(size))
     throw new Error(`This drawing has no size “${size}”. Its sizes are: ${sizes.join(', ') || 'none'}.`);
 

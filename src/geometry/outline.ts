@@ -23,6 +23,19 @@ export function areaOf(outline: Outline): number {
   return Math.abs(signedAreaOf(outline));
 }
 
+/** The centre of the outline's area. */
+export function centroidOf(outline: Outline): Point {
+  let [along, across] = [0, 0];
+  outline.forEach((a, index) => {
+    const b = pointAt(outline, index + 1);
+    const cross = a[0] * b[1] - b[0] * a[1];
+    along += (a[0] + b[0]) * cross;
+    across += (a[1] + b[1]) * cross;
+  });
+  const weight = 6 * signedAreaOf(outline);
+  return [along / weight, across / weight];
+}
+
 export function rectangle(along: number, across: number): Outline {
   return [
     [0, 0],

@@ -121,6 +121,7 @@ test('a graded file comes in its sample size, or the one chosen, with the sample
   );
   expect(sizes(file)).toEqual(['Leg-1 300×1000', 'Leg-2 300×1000', 'Tab 40×90']);
   expect(sizes(file, { size: 'L' })).toEqual(['Leg-1 300×1100', 'Leg-2 300×1100', 'Tab 40×90']);
+  expect(() => read(file.replace('Sample Size: M', ''))).toThrow('--size S|M|L');
   expect(() => read(file, { size: 'XL' })).toThrow('Its sizes are: S, M, L');
 });
 

@@ -40,6 +40,8 @@ function valueIn(labels: readonly Label[], key: string): string | undefined {
 
 const hasCutLine = ({ strokes }: Placed) => strokes.some(({ layer }) => layer === CUT_LINE);
 
+const hasQuantity = ({ labels }: Placed) => valueIn(labels, 'quantity') !== undefined;
+
 export function isPattern({ placed, strokes, labels }: DxfDrawing): boolean {
   if (!placed.some(hasCutLine)) return false;
   if (valueIn(labels, 'piece name|style name|sample size')) return true;
@@ -156,14 +158,17 @@ export function patternDesign(drawing: DxfDrawing, declared: Pick<Design, 'unit'
   const graded = gradings.filter((grading) => grading.some(({ size }) => size !== grading[0]?.size));
   const sizes = uniq(graded.flat().flatMap(({ size }) => size ?? []));
   const named = codeKey(valueIn(drawing.labels, 'sample size') ?? '');
-  const sample = sizes.find((size) => codeKey(size) === named) ?? sizes[0];
+  const sample = sizes.find((size) => codeKey(size) === named);
 
   function* trace(mmPerUnit: number, size = sample): Steps<Tracing[]> {
     const inSize = (grading: Piece[], wanted: string | undefined) =>
       graded.includes(grading) ? grading.filter((piece) => piece.size === wanted) : grading;
     checkCount(gradings.length);
     const chosen = gradings.flatMap((grading) =>
-      inSize(grading, size).map((piece) => ({ piece, sample: inSize(grading, sample)[0] ?? piece })),
+      inSize(grading, size).map((piece) => ({
+        piece,
+        sample: (graded.includes(grading) && grading.find(hasQuantity)) || piece,
+      })),
     );
     checkCount(chosen.length);
     const spend = pointBudget();
@@ -186,7 +191,7 @@ export function patternDesign(drawing: DxfDrawing, declared: Pick<Design, 'unit'
   return {
     units: declared.units,
     unit: units === 'ENGLISH' ? 'in' : units === 'METRIC' ? 'mm' : declared.unit,
-    grading: sample === undefined ? undefined : { sizes, sample },
+    grading: sizes.length > 0 ? { sizes, sample } : undefined,
     trace,
   };
 }

@@ -8,9 +8,9 @@ import { sourceOf, type Strand } from '../../geometry/network';
 import { inStages, inTurn, stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { contourOf, nest, ownerFinder, probeOf, touches, type Contour } from './contours';
-import { tooDetailed, TOUCHING_MM, type Tracing } from './design';
+import { tooDetailed, TOUCHING_MM, type Design, type Tracing } from './design';
 import { figuresOf, markOn, type Holdings } from './figures';
-import { roleOf, type Role } from './layerRoles';
+import { roleOf, sizesAmong, type Role } from './layerRoles';
 import { labelsInMm, linesOf, type Drawing, type Line } from './strokes';
 import { unclosedOutlines } from './unclosed';
 
@@ -50,7 +50,7 @@ const onLayers = (layers: readonly string[]) =>
   `on ${layers.length === 1 ? 'layer' : 'layers'} ${nameSome(layers.map((layer) => `“${layer}”`))}`;
 
 /** Finds the outlines in a drawing of bare lines, and what lies in each. */
-export function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracing[]> {
+function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracing[]> {
   const roleOfLayer = memoize(roleOf);
   const role: RoleOf = (joined) => roleOfLayer(sourceOf(joined).pen.layer);
   const lines = yield* stage(0, 0.15, linesOf(drawing.strokes, mmPerUnit));
@@ -95,7 +95,7 @@ export function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracin
   const unexplained = loose.filter(isPlain);
   const largestMm = [
     ...contours.map(({ bounds }) => bounds),
-    ...unexplained.map(({ points }) => boundsOf(points)),
+    ...loose.map(({ points }) => boundsOf(points)),
   ].reduce((most, bounds) => Math.max(most, sizeOf(bounds)), 0);
   const figures = yield* stage(0.96, 1, figuresOf(contours, holdingsOf, largestMm));
   const layers = uniq(unexplained.map((strand) => sourceOf(strand).pen.layer));
@@ -106,4 +106,21 @@ export function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracin
       `Left out: everything ${onLayers([...drawing.hiddenLayers])}, which the drawing hides.`,
   ].filter((notice) => notice !== false);
   return [{ figures, loose: loose.map(({ points }) => points), notices }];
+}
+
+/** A graded drawing has a layer for each size, and its other layers belong to them all. */
+export function cadDesign(drawing: Drawing, { unit, units }: Pick<Design, 'unit' | 'units'>): Design {
+  const sizes = sizesAmong(uniq(drawing.strokes.map(({ layer }) => layer)));
+  return {
+    unit,
+    units,
+    grading: sizes.length > 0 ? { sizes } : undefined,
+    trace(mmPerUnit, size) {
+      const others = new Set(sizes.filter((each) => each !== size));
+      return traceDrawing(
+        { ...drawing, strokes: drawing.strokes.filter(({ layer }) => !others.has(layer)) },
+        mmPerUnit,
+      );
+    },
+  };
 }

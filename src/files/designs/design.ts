@@ -57,8 +57,8 @@ export interface Design {
   unit: DrawingUnit | undefined;
   /** The units that it might be in. There are none where its own unit is beyond doubt. */
   units: DrawingUnit[];
-  /** The sizes of a graded pattern, and the one that it was drawn in. */
-  grading?: { sizes: string[]; sample: string };
+  /** The sizes of a graded pattern, and the one that it was drawn in, if it says. */
+  grading?: { sizes: string[]; sample?: string };
   trace(mmPerUnit: number, size: string | undefined): Steps<Tracing[]>;
 }
 

@@ -1,6 +1,8 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { sizeOf, type Point } from '../../geometry';
+import { pointAt, sizeOf, type Point } from '../../geometry';
+import { indexOf } from '../../geometry/region';
+import { fromTo } from '../../geometry/vectors';
 import { contourOf, NOTCH_MM, touches, type Contour } from './contours';
 import { TOUCHING_MM } from './design';
 
@@ -12,9 +14,12 @@ const SEAM_LINE = { furthestMm: 300, leastShare: 1 / 3, leastFollowed: 0.45 };
 const SUREST_HEM_MM = 100;
 /** What lies in a rectangle could be a panel if it is this large both ways, or if several cover this share of it. */
 const PANEL_LIKE = { sideMm: 150, share: 0.4 };
-/** A border has no holes of its own, but its title has several texts. */
+/** A border has no round holes of its own, but its title has several texts. */
 const ENOUGH_HOLES = 3;
 const ENOUGH_TEXTS = 3;
+/** A border's second line encloses at least this share of its first. */
+const FRAME_SHARE = 0.85;
+const TITLE_BOX_MM = { across: 150, size: 330 };
 /** A part of a divided outline that is less than this share of the largest is only a detail. */
 const LEAST_PART = 0.02;
 
@@ -23,6 +28,17 @@ const sidesOf = ({ bounds }: Contour) => [bounds.maxX - bounds.minX, bounds.maxY
 function isRectangle(contour: Contour): boolean {
   const [along, across] = sidesOf(contour);
   return contour.area > 0.995 * along * across;
+}
+
+function isRound(contour: Contour): boolean {
+  const [along, across] = sidesOf(contour);
+  return Math.abs(contour.area / (along * across) - Math.PI / 4) < 0.02;
+}
+
+/** Has the shape of the A sizes, at any scale. */
+function isPaper(contour: Contour): boolean {
+  const sides = sidesOf(contour);
+  return Math.abs(Math.max(...sides) / Math.min(...sides) - Math.SQRT2) < 0.003;
 }
 
 function runsRound(outer: Contour, inner: Contour): boolean {
@@ -41,29 +57,53 @@ export function seamLineOf(contour: Contour): Contour | undefined {
   return largest && (largest.role === 'seam line' || runsRound(contour, largest)) ? largest : undefined;
 }
 
-/** What a border would hold. Its line may be doubled, and the boxes of its title stand against it. */
-export function contentsOf(border: Contour): Contour[] {
-  const second = seamLineOf(border);
-  const frame = second && !second.role && isRectangle(second) ? second : border;
-  const isBox = (inner: Contour) =>
-    isRectangle(inner) &&
-    inner.area < 0.2 * frame.area &&
-    inner.samples.filter((point) => touches(frame, point)).length > inner.samples.length / 2;
-  return frame.inner.filter((inner) => !inner.role && !isBox(inner));
+/** The innermost line of a border that is drawn double. */
+function frameOf(border: Contour): Contour {
+  const largest = maxBy(border.inner, ({ area }) => area);
+  if (!largest || (largest.role && largest.role !== 'border')) return border;
+  const holdsPieces = largest.inner.some(({ bounds }) => sizeOf(bounds) > NOTCH_MM);
+  const isDouble = runsRound(border, largest) || (holdsPieces && largest.area > FRAME_SHARE * border.area);
+  return isDouble ? frameOf(largest) : border;
+}
+
+/** What a border would hold: the boxes of its title, which are small, square and stand together, and the rest. */
+export function contentsOf(border: Contour): { frame: Contour; boxes: Contour[]; rest: Contour[] } {
+  const frame = frameOf(border);
+  const near = indexOf(frame.inner, ({ bounds }) => bounds);
+  function isBox(inner: Contour): boolean {
+    const { outline, bounds, samples, parts } = inner;
+    if (Math.min(...sidesOf(inner)) > TITLE_BOX_MM.across || sizeOf(bounds) > TITLE_BOX_MM.size) return false;
+    const isSquare = outline.every((point, index) =>
+      fromTo(point, pointAt(outline, index + 1)).some((step) => Math.abs(step) < TOUCHING_MM),
+    );
+    return (
+      isSquare &&
+      (parts.length > 0 ||
+        near(bounds, TOUCHING_MM).length > 1 ||
+        samples.some((point) => touches(frame, point)))
+    );
+  }
+  const [boxes, rest] = partition(
+    frame.inner.filter(({ role }) => !role),
+    isBox,
+  );
+  return { frame, boxes, rest };
 }
 
 /** Whether a contour could be a border round panels as well as a panel with windows. */
 export function mayBeBorder(contour: Contour, textsIn: (contour: Contour) => number): boolean {
-  if (contour.role === 'border') return contour.inner.length > 0;
-  if (!isRectangle(contour)) return false;
-  const contents = contentsOf(contour);
-  const pieces = contents.filter(({ bounds }) => sizeOf(bounds) > NOTCH_MM);
-  const frame = pieces[0]?.outer;
-  if (!frame) return false;
-  if (textsIn(frame) >= ENOUGH_TEXTS) return true;
-  if (contents.length - pieces.length >= ENOUGH_HOLES) return false;
+  const isNamed = contour.role === 'border';
+  if (!isNamed && !isRectangle(contour)) return false;
+  const { frame, rest } = contentsOf(contour);
+  const [pieces, details] = partition(rest, ({ bounds }) => sizeOf(bounds) > NOTCH_MM);
+  if (pieces.length === 0) return false;
+  const large = pieces.filter((piece) => Math.min(...sidesOf(piece)) >= PANEL_LIKE.sideMm);
+  const isTitled = textsIn(frame) >= ENOUGH_TEXTS;
+  if (isNamed || frame.role || isPaper(contour) || isTitled || large.length > 1) return true;
+  if (details.filter(isRound).length >= Math.max(ENOUGH_HOLES, details.length / 2)) return false;
   return (
-    pieces.some((piece) => piece.inner.length > 0 || Math.min(...sidesOf(piece)) >= PANEL_LIKE.sideMm) ||
+    large.length > 0 ||
+    pieces.some(({ inner }) => inner.length > 0) ||
     (pieces.length > 1 && sumBy(pieces, ({ area }) => area) >= PANEL_LIKE.share * contour.area)
   );
 }

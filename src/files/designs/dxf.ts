@@ -3,7 +3,7 @@ import { stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
 import { isPattern, patternDesign } from './aama';
-import { traceDrawing } from './cad';
+import { cadDesign } from './cad';
 import type { Design } from './design';
 import { drawingOf } from './dxfDrawing';
 import { DxfRecord, parseDxf, type Dxf } from './dxfRecords';
@@ -46,5 +46,5 @@ export function* readDxf(fileName: string, text: string): Steps<Design> {
   const unit = DECLARED.get(dxf.units);
   const units = unit === 'yd' ? [...UNITS, unit] : UNITS;
   if (isPattern(drawing)) return patternDesign(drawing, { unit, units });
-  return { unit, units, trace: (mmPerUnit) => traceDrawing(drawing, mmPerUnit) };
+  return cadDesign(drawing, { unit, units });
 }

@@ -93,10 +93,13 @@ export function* figuresOf(
     const { gapMm, inner, role } = contour;
     if (gapMm) return { kind: 'gap', gapMm, instead: figuresFor(inner) };
     // A gap of nothing means that open lines close on the side of another outline, which is no border.
-    if (gapMm === undefined && mayBeBorder(contour, textsIn))
-      return { kind: 'border', instead: figuresFor(contentsOf(contour)) };
+    if (gapMm === undefined && mayBeBorder(contour, textsIn)) {
+      const { boxes, rest } = contentsOf(contour);
+      for (const box of figuresFor(boxes)) Object.assign(box, { isLikely: false, doubt: undefined });
+      return { kind: 'border', instead: figuresFor([...rest, ...boxes]) };
+    }
     // A line on a layer for notes is no panel, but it may have been drawn round some.
-    if (role && hasPlainLines) return { kind: 'border', instead: figuresFor(inner) };
+    if (role && role !== 'border' && hasPlainLines) return { kind: 'border', instead: figuresFor(inner) };
     const instead = partsOf(contour).map((part) => partFigureOf(contour, part));
     return instead.length > 0 ? { kind: 'divided', instead } : undefined;
   }

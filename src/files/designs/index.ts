@@ -79,6 +79,7 @@ export function choicesFor(designs: readonly Design[]) {
     /** The units that those designs state. It is empty if the person must say. */
     stated: uniq(unsure.flatMap(({ unit }) => unit ?? [])),
     lacksUnit: designs.some(({ unit }) => !unit),
+    lacksSize: designs.some(({ grading }) => grading && !grading.sample),
     sizes: uniq(designs.flatMap(({ grading }) => grading?.sizes ?? [])),
     samples: uniq(designs.flatMap(({ grading }) => grading?.sample ?? [])),
   };

@@ -158,6 +158,11 @@ describe('what is in doubt is asked', () => {
       [line(A, C), open([A, B, C]), open([C, D, [0, 800]]), line([0, 797], A)],
       'gap of 3 mm',
     ],
+    [
+      'an allowance that just misses its seam line',
+      [lwpolyline(box(0, 0, 1950, 900)), open([[1950, 0], B, C, [1952, 900]])],
+      'gap of 2 mm',
+    ],
     ['a missing side', [open([A, D, C, B]), lwpolyline(box(300, 300, 400, 300))], 'gap of 2000 mm'],
   ])('%s', (_, entities, words) => {
     expect(() => read(dxf(entities))).toThrow(words);
@@ -177,8 +182,27 @@ describe('what is in doubt is asked', () => {
 
   test.each([
     ['a border', lwpolyline(FRAME)],
+    ['a border with rings in it', [lwpolyline(FRAME), [0, 90, 180].map((x) => circle(x, 1200, 5))]],
+    [
+      'a border on two layers, with a margin',
+      [
+        lines(FRAME),
+        lwpolyline(
+          [
+            [-480, -480],
+            [4980, -480],
+            [4980, 1480],
+            [-470, 1480],
+          ],
+          { layer: 'Frame' },
+        ),
+      ],
+    ],
     ['a double border', [lines(FRAME), lines(box(-480, -480, 5460, 1960))]],
-    ['a border with a title box', [lwpolyline(FRAME), lwpolyline(box(4200, -500, 800, 300))]],
+    [
+      'a border with a title box',
+      [lwpolyline(FRAME), lwpolyline(box(4820, -500, 180, 60)), lwpolyline(box(4850, -440, 90, 30))],
+    ],
     [
       'a border with a ruled title',
       [
@@ -195,6 +219,11 @@ describe('what is in doubt is asked', () => {
     expect(() => read(drawing)).toThrow('a border, or a panel with windows');
     expect(sizes(drawing, { border: 'skip' })).toEqual([...ONE, 'P2 700×1500']);
     expect(sizes(drawing, { border: 'panel' })).toEqual(['P1 2000×5500']);
+  });
+
+  test('panels that are nested against the edge of their cloth', () => {
+    const nested = [box(0, 0, 9000, 900), PANEL, box(2000, 0, 700, 400)].map((points) => lwpolyline(points));
+    expect(sizes(dxf(nested), { border: 'skip' })).toEqual([...ONE, 'P2 400×700']);
   });
 
   test('a small part on a titled sheet', () => {

@@ -17,3 +17,10 @@ const NAMES = ROLES.map(([role, words]) => ({ role, name: new RegExp(`^(${words}
 
 export const roleOf = (layer: string): Role | undefined =>
   NAMES.find(({ name }) => name.test(layer.replace(/[_-]/g, ' ')))?.role;
+
+/** The layers that are sizes. Two letters alone are not enough, since S and M may be for seams and marks. */
+export function sizesAmong(layers: readonly string[]): string[] {
+  const named = layers.filter((layer) => /^size[ _:-]*\S{1,8}$/i.test(layer));
+  const lettered = layers.filter((layer) => /^(x{0,3}[sl]|m|[2-6]xl)$/i.test(layer));
+  return named.length > 1 ? named : lettered.length > 2 ? lettered : [];
+}

@@ -65,6 +65,14 @@ test.each([
   expect(areas(svg(content)).map((each) => each / area)).toEqual([expect.closeTo(1, 2)]),
 );
 
+test('sizes on layers are asked about, and not taken for each other’s seam lines', () => {
+  const layer = (name, by) =>
+    `<g id="${name}"><rect x="${-by}" y="${-by}" width="${900 + 2 * by}" height="${500 + 2 * by}"/></g>`;
+  const file = svg(layer('S', 0) + layer('M', 10) + layer('L', 20));
+  expect(() => read(file)).toThrow('--size S|M|L');
+  expect([sizes(file, { size: 'M' }), kindsOf(file, { size: 'M' })]).toEqual([['M 520×920'], []]);
+});
+
 test('a subpath inside another is a hole', () => {
   expect(kindsOf(svg('<path d="M0 0h900v500h-900zm50 50h20v20h-20z"/>'))).toEqual(['hole']);
 });

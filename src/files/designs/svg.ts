@@ -3,7 +3,7 @@ import { apply, compose, scaling, shift, type Matrix } from '../../geometry/matr
 import { stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
-import { traceDrawing } from './cad';
+import { cadDesign } from './cad';
 import { budgetOf, damaged, type Design, type DrawingUnit } from './design';
 import { roleOf } from './layerRoles';
 import type { Drawing } from './strokes';
@@ -152,5 +152,5 @@ export function* svgDesign(root: XmlElement, start: string): Steps<Design> {
   const drawing = yield* drawingOf(root, scale);
   if (drawing.strokes.length === 0 && drawing.hiddenLayers.size === 0)
     throw new Refusal('This drawing has no outlines. If it holds a picture, trace that and export again.');
-  return { unit, units, trace: (mmPerUnit) => traceDrawing(drawing, mmPerUnit) };
+  return cadDesign(drawing, { unit, units });
 }

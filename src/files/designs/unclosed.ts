@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit/array';
-import { boundsOf, distance, sizeOf } from '../../geometry';
+import { boundsOf, distance, sizeOf, type Bounds } from '../../geometry';
+import { nearestOn } from '../../geometry/nearness';
 import { joinLines, longestOf } from '../../geometry/joining';
 import { chainsOf, endOf, networkOf, sourceOf, startOf, type Strand } from '../../geometry/network';
 import { indexOf, spot } from '../../geometry/region';
@@ -13,20 +14,30 @@ import type { Line } from './strokes';
 /** A gap of less than this share of a line's size, and of the width that it encloses, was meant to be closed. */
 const NEARLY_CLOSED = 0.05;
 
-/** A straight line from each free end to the nearest other, if that is near. Each has its own source. */
-function* bridgesBetween(chains: readonly Strand<Line>[]): Steps<Strand<Line>[]> {
+/** An allowance that is drawn onto the side of a seam line may miss it by this much. */
+const NEARLY_ON_MM = 5;
+
+/** A straight line from each free end to the nearest other end or contour, if that is near. Each has its own source. */
+function* bridgesFrom(
+  chains: readonly Strand<Line>[],
+  contoursNear: (bounds: Bounds, reach: number) => Contour[],
+): Steps<Strand<Line>[]> {
   const ends = chains.flatMap((chain) => {
     const reach = NEARLY_CLOSED * sizeOf(boundsOf(chain.points));
-    return [startOf(chain), endOf(chain)].map((at) => ({ at, reach, line: sourceOf(chain) }));
+    return [startOf(chain), endOf(chain)].map((at) => ({ at, reach, chain }));
   });
   const endsNear = indexOf(ends, ({ at }) => spot(at));
   const bridges: Strand<Line>[] = [];
   yield* inTurn(ends, (end) => {
-    const others = endsNear(spot(end.at), end.reach).filter((other) => other !== end);
-    const nearest = minBy(others, ({ at }) => distance(at, end.at));
-    if (!nearest || distance(nearest.at, end.at) <= TOUCHING_MM) return;
-    const points = [end.at, nearest.at];
-    bridges.push({ points, sources: [{ ...end.line, points }] });
+    const { at, reach, chain } = end;
+    const targets = endsNear(spot(at), reach).flatMap((other) => (other === end ? [] : [other.at]));
+    // A straight line that stops just short of an outline belongs to a dimension.
+    for (const { region, outline } of chain.points.length > 2 ? contoursNear(spot(at), NEARLY_ON_MM) : [])
+      if (region.passesWithin(NEARLY_ON_MM, at)) targets.push(nearestOn(at, closedLine(outline)));
+    const nearest = minBy(targets, (target) => distance(target, at));
+    if (!nearest || distance(nearest, at) <= TOUCHING_MM) return;
+    const points = [at, nearest];
+    bridges.push({ points, sources: [{ ...sourceOf(chain), points }] });
   });
   return bridges;
 }
@@ -42,11 +53,11 @@ export function* unclosedOutlines(
 ): Steps<Contour[]> {
   if (loose.length === 0) return [];
   const chains = yield* chainsOf(yield* networkOf(longestOf(loose), TOUCHING_MM));
-  const bridges = yield* bridgesBetween(chains);
   const contoursNear = indexOf(outermost, ({ bounds }) => bounds);
+  const bridges = yield* bridgesFrom(chains, contoursNear);
   const met = new Set(
     chains.flatMap((chain) =>
-      [startOf(chain), endOf(chain)].flatMap((end) => contoursNear(spot(end), TOUCHING_MM)),
+      [startOf(chain), endOf(chain)].flatMap((end) => contoursNear(spot(end), NEARLY_ON_MM)),
     ),
   );
   const sides = [...met].map(({ outline, line }) => ({ points: closedLine(outline), sources: [line] }));

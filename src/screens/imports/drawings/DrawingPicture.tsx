@@ -3,7 +3,7 @@ import { Platform, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { countOf } from '../../../domain/text';
 import type { Figure, Panels, Selection } from '../../../files/designs';
-import { distance, type Point } from '../../../geometry';
+import { centroidOf, distance, type Point } from '../../../geometry';
 import { isInside } from '../../../geometry/nearness';
 import { makeStyles, memoControl, RADIUS, SIZE, SPACE, useTheme } from '../../../ui';
 import { figureAt, shapeOf, type Picture } from './picture';
@@ -68,10 +68,11 @@ export const DrawingPicture = memoControl(function DrawingPicture(
   const labels = selection.panels.flatMap((figure) => {
     const code = panels?.codes.get(figure);
     const { outline, bounds } = shapeOf(picture, figure);
-    const [x, y] = [(bounds.minX + bounds.maxX) / 2, (bounds.minY + bounds.maxY) / 2];
     const fits = code && (bounds.maxY - bounds.minY) * scale > 1.3 * TYPE_SIZE;
-    const half = (0.33 * TYPE_SIZE * (code?.length ?? 0)) / scale;
-    return fits && [-half, half].every((by) => isInside([x + by, y], outline)) ? { code, x, y } : [];
+    if (!fits) return [];
+    const [x, y] = centroidOf(outline);
+    const half = (0.33 * TYPE_SIZE * code.length) / scale;
+    return [-half, half].every((by) => isInside([x + by, y], outline)) ? { code, x, y } : [];
   });
 
   function release(event: GestureResponderEvent) {

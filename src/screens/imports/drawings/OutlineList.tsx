@@ -13,8 +13,8 @@ const DOUBTS: Record<Doubt, string> = {
   gap: 'Not closed',
 };
 
-const placeOf = ({ doubt, asMark }: Figure) =>
-  doubt ? DOUBTS[doubt.kind] : asMark && (asMark.kind === 'seam line' ? 'Seam line' : 'Inside another');
+const remarkOn = ({ doubt, asMark }: Figure) =>
+  doubt ? DOUBTS[doubt.kind] : asMark?.kind === 'seam line' && 'Seam line';
 
 function Rows({ selection, panels, onToggle }: OutlinesProps) {
   const { system } = useUnits();
@@ -29,8 +29,8 @@ function Rows({ selection, panels, onToggle }: OutlinesProps) {
         const fault = panels?.faults.get(figure);
         return (
           <Row
-            title={figure.code ?? `Outline ${number}`}
-            subtitle={joined([!figure.code && panels?.codes.get(figure), size, placeOf(figure)])}
+            title={panels?.codes.get(figure) ?? (figure.code || figure.names?.[0] || `Outline ${number}`)}
+            subtitle={joined([size, remarkOn(figure)])}
             checked={taken.has(figure)}
             onPress={() => onToggle(figure)}
           >

@@ -23,7 +23,7 @@ const sole = <Value,>(values: readonly Value[]) => (values.length === 1 ? values
 
 /** The unit and the size, which come before any outline is known. */
 export function FileQuestions({ offered, choices, choose }: FileQuestionsProps) {
-  const { units, stated, lacksUnit, sizes, samples } = offered;
+  const { units, stated, lacksUnit, lacksSize, sizes, samples } = offered;
   const source = lacksUnit ? 'The drawing does not say.' : `Drawn in ${stated.join(' and ')}.`;
   return (
     <>
@@ -39,9 +39,9 @@ export function FileQuestions({ offered, choices, choose }: FileQuestionsProps) 
       {sizes.length > 0 && (
         <ChoiceChips
           label="Size"
-          hint={`The pattern was drawn in ${samples.join(' and ')}.`}
+          hint={lacksSize ? undefined : `The pattern was drawn in ${samples.join(' and ')}.`}
           options={sizes}
-          value={choices.size ?? sole(samples) ?? null}
+          value={choices.size ?? (lacksSize ? undefined : sole(samples)) ?? null}
           onChange={(size) => choose({ size })}
         />
       )}

@@ -50,16 +50,17 @@ function useReadingOf(files: InputFile[] | undefined) {
   const designs = opening.value;
   const offered = useMemo(() => designs && choicesFor(designs), [designs]);
   const [choices, setChoices] = useStateAbout(designs, NO_CHOICES);
-  const needsUnit = !!offered?.lacksUnit && !choices.unit;
+  const lacking =
+    offered?.lacksUnit && !choices.unit ? 'unit' : offered?.lacksSize && !choices.size ? 'size' : null;
 
   const tracing = useSteps(
     useMemo(() => {
-      if (!designs || needsUnit) return null;
+      if (!designs || lacking) return null;
       return function* () {
         const tracings = yield* stage(0, 0.9, traceDesigns(designs, choices));
         return { tracings, picture: yield* stage(0.9, 1, pictureOf(tracings)) };
       };
-    }, [designs, needsUnit, choices]),
+    }, [designs, lacking, choices]),
   );
   const { tracings, picture } = tracing.value ?? {};
   const [picks, setPicks] = useStateAbout(tracings, NO_PICKS);
@@ -78,7 +79,7 @@ function useReadingOf(files: InputFile[] | undefined) {
   const [fault] = panels?.faults.values() ?? [];
   const isEmpty = selection?.candidates.length === 0;
   return {
-    ...{ offered, choices, setChoices, needsUnit, picture, picks, setPicks, selection, panels, fault },
+    ...{ offered, choices, setChoices, lacking, picture, picks, setPicks, selection, panels, fault },
     busy: current >= 0,
     share: (current + (stages[current]?.share ?? 0)) / stages.length,
     refusal: stages.find(({ refusal }) => refusal)?.refusal ?? (isEmpty ? noOutlines() : fault),
@@ -98,7 +99,7 @@ export function useDrawings(files: InputFile[] | undefined, actions: DrawingActi
   const isReading = busy && !panels;
   const waits = [
     isReading && 'Reading…',
-    read.needsUnit && 'Choose the unit first',
+    read.lacking && `Choose the ${read.lacking} first`,
     selection?.questions.some(({ isOpen }) => isOpen) && 'Answer the question first',
     read.fault && 'Leave out what cannot be cut',
   ];
