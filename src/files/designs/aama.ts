@@ -155,6 +155,7 @@ export function patternDesign(drawing: DxfDrawing, declared: Pick<Design, 'unit'
   }));
   const gradings = Object.values(groupBy(pieces, ({ name }) => `piece ${name}`));
   // Pieces that each come in one size are not graded, even if their sizes have different names.
+  checkCount(gradings.length);
   const graded = gradings.filter((grading) => grading.some(({ size }) => size !== grading[0]?.size));
   const sizes = uniq(graded.flat().flatMap(({ size }) => size ?? []));
   const named = codeKey(valueIn(drawing.labels, 'sample size') ?? '');
@@ -163,7 +164,6 @@ export function patternDesign(drawing: DxfDrawing, declared: Pick<Design, 'unit'
   function* trace(mmPerUnit: number, size = sample): Steps<Tracing[]> {
     const inSize = (grading: Piece[], wanted: string | undefined) =>
       graded.includes(grading) ? grading.filter((piece) => piece.size === wanted) : grading;
-    checkCount(gradings.length);
     const chosen = gradings.flatMap((grading) =>
       inSize(grading, size).map((piece) => ({
         piece,

@@ -90,6 +90,11 @@ test.each([
   ['one that is cut short', svg(RECT + RECT).slice(0, -20), 'stops before its end'],
   ['a broken path', svg('<path d="M0 0H900V Z"/>'), 'cannot be read'],
   ['a clone of itself', svg('<g id="a"><use href="#a"/></g>'), 'contains itself'],
+  [
+    'one that entities would swell',
+    `<!DOCTYPE svg [<!ENTITY a "${'x'.repeat(500)}">]>${svg('&a;'.repeat(60_000))}`,
+    'too much detail',
+  ],
   ['a picture', svg('<image href="sail.png"/>'), 'trace that'],
   ['a web page', '<html><body/></html>', 'not a DXF, an SVG'],
 ])('%s is refused', (_, text, message) => expect(() => read(text)).toThrow(message));

@@ -1,11 +1,13 @@
 import { SaxesParser } from 'saxes';
 import type { Steps } from '../../longWork';
-import { cutShort, damaged } from './design';
+import { cutShort, damaged, tooDetailed } from './design';
 
 const CHARACTERS_A_STEP = 8000;
 const DEEPEST = 200;
-/** Illustrator declares its namespaces and styles as entities. Only short ones are taken, so none can swell a file. */
+/** Illustrator declares its namespaces and styles as entities. */
 const ENTITY = /<!ENTITY\s+([\w.-]+)\s+"([^"]{0,500})"/g;
+/** With entities of at most 500 characters, this keeps a file from swelling past 25 MB more. */
+const MOST_REFERENCES = 50_000;
 
 export interface XmlElement {
   name: string;
@@ -25,6 +27,7 @@ export function* parseXml(given: string): Steps<XmlElement> {
 
   const parser = new SaxesParser();
   parser.on('doctype', (doctype) => {
+    if (doctype.includes('<!ENTITY') && text.split('&').length > MOST_REFERENCES) throw tooDetailed();
     for (const [, name = '', value = ''] of doctype.matchAll(ENTITY)) parser.ENTITIES[name] = value;
   });
   parser.on('opentag', ({ name, attributes }) => {
