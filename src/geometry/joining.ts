@@ -180,6 +180,8 @@ function* loopsIn<Source>(strands: readonly Strand<Source>[], reach: number): St
 
 /** Joins lines into the loops that run round the outside of them, across gaps of up to `reach`. */
 export function* joinLines<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Joined<Source>> {
+  // A drawing may have thousands of blocks that are one stroke each.
+  if (strands.length === 1 && strands[0]!.points.length < 4) return { loops: [], rest: [...strands] };
   const network = yield* stage(0, 0.3, networkOf(strands, SAME_POINT_MM));
   const chains = yield* stage(0.3, 0.4, chainsOf(network));
   const pieces = yield* stage(0.4, 0.5, cutAtTees(chains, reach));

@@ -2,13 +2,15 @@ import type { Steps } from '../longWork';
 
 // Steps that yield a number report the share of their work that is done, from 0 to 1.
 
-const ITEMS_A_STEP = 32;
-
 /** Visits the items a few at a time. */
-export function* inTurn<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Steps {
+export function* inTurn<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+  itemsAStep = 32,
+): Steps {
   for (let index = 0; index < items.length; index++) {
     visit(items[index]!, index);
-    if (index % ITEMS_A_STEP === ITEMS_A_STEP - 1) yield index / items.length;
+    if ((index + 1) % itemsAStep === 0) yield index / items.length;
   }
 }
 

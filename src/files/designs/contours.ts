@@ -89,13 +89,14 @@ export function* nest(contours: readonly Contour[]): Steps<Contour[]> {
   const largestFirst = [...contours].sort((a, b) => weight(b) - weight(a));
   const ownerOf = ownerFinder(contours);
   const kept = new Set<Contour>();
-  yield* inTurn(largestFirst, (contour) => {
+  function place(contour: Contour): void {
     const outer = ownerOf(contour, (other) => kept.has(other));
     if (outer && isCopyOf(outer, contour)) return;
     contour.inner = [];
     contour.outer = outer;
     kept.add(contour);
-  });
+  }
+  yield* inTurn(largestFirst, place, 1);
   const inOrder = [...kept].sort((a, b) => a.line.order - b.line.order);
   for (const contour of inOrder) contour.outer?.inner.push(contour);
   return inOrder;

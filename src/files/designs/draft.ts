@@ -11,12 +11,13 @@ import { inTurn } from '../../geometry/steps';
 import { fromTo } from '../../geometry/vectors';
 import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
-import { closedLine, type Figure } from './design';
+import { closedLine, TOUCHING_MM, type Figure } from './design';
 
 /** A point is dropped if that changes the outline by no more than the first of these that leaves few enough. */
 const COLLINEAR_MM = [0.02, 0.1] as const;
 const MOST_POINTS = 4000;
 const MOST_MARK_POINTS = 8000;
+const MOST_SEAMS = 200;
 /** A cut line may overshoot in a small loop where two hems meet. Loops under this share of the area are dropped. */
 const STRAY_LOOP = 0.002;
 const MOST_STRAY_LOOPS = 64;
@@ -48,6 +49,9 @@ function* withoutStrayLoops(outline: Outline, code: string): Steps<Outline> {
 /** Rounds to 1/80 mm, which keeps both tenths of a millimetre and sixteenths of an inch exact. */
 const onGrid = (distance: number) => Math.round(distance * 80) / 80;
 
+const isLoop = (line: Outline) =>
+  line.length > 3 && distance(pointAt(line, 0), pointAt(line, line.length - 1)) === 0;
+
 /** A line that runs round inside a hole is another hole, and no seam line of the panel's. */
 function marksIn({ marks, inner }: Figure, isPanel = true): Mark[] {
   const own = inner.flatMap(({ asMark }) => asMark ?? []);
@@ -56,6 +60,19 @@ function marksIn({ marks, inner }: Figure, isPanel = true): Mark[] {
     ...own.map((mark): Mark => (mark.kind === 'seam line' && !isPanel ? { ...mark, kind: 'hole' } : mark)),
     ...inner.flatMap((each) => marksIn(each, false)),
   ];
+}
+
+/** The cut sheet measures every side to the seam line, so one that does not go all the way round is only a guide. */
+function withWholeSeams(marks: Mark[]): Mark[] {
+  const seams = marks.filter(({ kind }) => kind === 'seam line');
+  const ends = seams
+    .slice(0, MOST_SEAMS)
+    .flatMap(({ points }) => [pointAt(points, 0), pointAt(points, points.length - 1)]);
+  const isMet = (end: Point) => ends.filter((other) => distance(end, other) <= TOUCHING_MM).length > 1;
+  if (ends.every(isMet)) return marks;
+  return marks.map((mark) =>
+    mark.kind === 'seam line' && !isLoop(mark.points) ? { ...mark, kind: 'guide' } : mark,
+  );
 }
 
 /** The turn that lays the grain along the roll. A grain line may have arrowheads, so its longest step counts. */
@@ -68,16 +85,15 @@ function turnFor(marks: readonly Mark[]): number {
 }
 
 function simplifyMark({ kind, points }: Mark): Outline {
-  const isLoop = points.length > 3 && distance(pointAt(points, 0), pointAt(points, points.length - 1)) === 0;
   const tolerance = COLLINEAR_MM[kind === 'seam line' ? 0 : 1];
-  return isLoop ? closedLine(simplify(points.slice(1), tolerance)) : simplifyOpen(points, tolerance);
+  return isLoop(points) ? closedLine(simplify(points.slice(1), tolerance)) : simplifyOpen(points, tolerance);
 }
 
 const KEPT_FIRST: Mark['kind'][] = ['seam line', 'grain line', 'notch', 'hole', 'guide'];
 
 /** The outline's bounds give the panel's width and length. `code` names it in a refusal. */
 export function* cutoutOf(figure: Figure, code: string, system: UnitSystem): Steps<Cutout> {
-  const given = marksIn(figure);
+  const given = withWholeSeams(marksIn(figure));
   const turn = turning(turnFor(given));
   const outline = yield* withoutStrayLoops(applyToAll(turn, figure.outline), code);
   const bounds = boundsOf(outline);

@@ -110,7 +110,8 @@ describe('what lies in a panel is a mark', () => {
       [lines(SEAM), PANEL.map((corner, i) => line(corner, SEAM[i]))],
       [...Array(4).fill('notch'), ...Array(4).fill('guide')],
     ],
-    ['one seam, on its layer', line([0, 15], [2000, 15], 'SEAM'), ['seam line']],
+    ['a seam along one side only', line([0, 15], [2000, 15], 'SEAM'), ['guide']],
+    ['a seam line far in, on its layer', lines(box(400, 300, 900, 300), 'Seam'), ['seam line']],
     ['a fold on its layer', line([900, 0], [900, 900], 'Fold'), ['guide']],
     ['a hole that is a block', record('INSERT', 2, 'Eye', 10, 50, 20, 50), ['hole']],
   ])('%s', (_, inside, kinds) => {

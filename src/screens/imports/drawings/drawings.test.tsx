@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { file } from '../../../../test/drawings';
 import { box, dxf, lines, lwpolyline } from '../../../../test/dxf';
-import { Text, UiProvider } from '../../../ui';
+import { Text, UiProvider, UnitsProvider } from '../../../ui';
 import { useDrawings } from './useDrawings';
 
 const PATIENCE = { timeout: 20_000 };
@@ -30,7 +30,9 @@ test('nothing is added until the border is answered, and what cannot be cut is t
   ];
   await render(
     <UiProvider>
-      <Preview files={files} />
+      <UnitsProvider value={{ system: 'metric' }}>
+        <Preview files={files} />
+      </UnitsProvider>
     </UiProvider>,
   );
   await see('Answer the question first');
