@@ -40,5 +40,5 @@ test('a long reading can be cancelled, and a tap leaves out an outline of severa
   await expect(picture).toHaveAccessibleName('Drawing: 1 of 2 outlines included');
   await expect(app.text('150 × 90 cm')).toBeVisible();
   await app.press('Add 1 panel');
-  await expect(app.toast()).toContainText('1 panel added');
+  await expect(app.toast()).toContainText('P1 added');
 });
