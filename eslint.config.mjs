@@ -41,6 +41,13 @@ const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   message: `From src/${layer}, import only: ${[layer, ...allowed].join(', ')}.`,
 }));
 
+// A loft's pages and files leave through its outlet, which marks those of the sample.
+zones.push({
+  target: ['src/screens/**', 'src/stores/!(outlet.ts)', 'src/stores/*/**'],
+  from: 'src/platform/{print,shareText}{,.web}.ts',
+  message: 'Print and share through src/stores/outlet.ts.',
+});
+
 const NODE = { regex: `^(node:.*|${builtinModules.join('|')})$`, message: 'A phone has no Node modules.' };
 const REACT = { regex: '^(@react|react|mobx-react|formik)', message: 'This layer knows no React.' };
 const EXPO = { regex: '^(@?expo|mobx)', message: 'This layer is plain TypeScript.' };

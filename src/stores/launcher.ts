@@ -82,7 +82,7 @@ export class Launcher {
     });
     if (this.launch !== launch) return sample.close();
     forgetAddress();
-    this.show({ ...launch, sample: new Loft(sample) });
+    this.show({ ...launch, sample: new Loft(sample, true) });
   }
 
   leaveSample = (): void => {

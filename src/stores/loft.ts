@@ -44,7 +44,10 @@ export class Loft {
   /** Kept here, so that the launcher can ask for it before there is a screen to show it. */
   readonly dashboard = memoize((today: Day) => this.live('dashboard', today));
 
-  constructor(readonly database: Database) {
+  constructor(
+    readonly database: Database,
+    readonly isSample = false,
+  ) {
     this.settings = database.settings;
     this.liveQueries = new LiveQueries(database);
     this.projects = this.listProjects();

@@ -3,8 +3,8 @@ import { buildSummary } from '../files/summary';
 import { partsOf, type SummaryPart } from '../files/summary/parts';
 import type { Scope } from '../files/summary/source';
 import { between, type Progress } from '../longWork';
-import { printHtml } from '../platform/print';
 import type { Loft } from './loft';
+import { outletOf } from './outlet';
 
 export interface Summary {
   parts: SummaryPart[];
@@ -16,11 +16,8 @@ export interface Summary {
  * Divides the records into parts. Each is read only when it is printed, so the database is free between parts.
  * Import this module only when it is wanted, because it brings marked and the print code with it.
  */
-export async function openSummary(
-  { database }: Loft,
-  scope: Scope,
-  currencySymbol: string,
-): Promise<Summary> {
+export async function openSummary(loft: Loft, scope: Scope, currencySymbol: string): Promise<Summary> {
+  const { database } = loft;
   const now = database.environment.now();
   const { source, readAt } = await database.read(async (db, settings) => ({
     source: await summarySource(scope)(db, settings),
@@ -36,7 +33,7 @@ export async function openSummary(
     );
     if (!page) return 'changed';
     // Progress stops short of 1, so that Cancel stays on offer for as long as the system is busy.
-    await printHtml(page.html, page.name, between(progress, 0.8, 0.95));
+    await outletOf(loft).print(page.html, page.name, between(progress, 0.8, 0.95));
     return 'printed';
   }
 

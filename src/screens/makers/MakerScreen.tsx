@@ -5,7 +5,7 @@ import { splitLabel } from '../../domain/calculators';
 import { formatNeed, formatSize, totalOf } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
 import type { Impossible } from '../../patterns/assembly';
-import { printHtml } from '../../platform/print';
+import { outletOf } from '../../stores/outlet';
 import { commands, type Command } from '../../stores/commands';
 import { Banner, Button, Card, EmptyState, Fact, Screen, Section, useToast, useUnits } from '../../ui';
 import type { FieldReader } from '../common/fieldReader';
@@ -27,7 +27,8 @@ type Values = Record<string, unknown>;
 
 function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecords }) {
   const { project, stored, latest, panel, panels } = records;
-  const [go, units, toast, { run }, { settings }] = [useGo(), useUnits(), useToast(), useRunner(), useLoft()];
+  const [go, units, toast, { run }, loft] = [useGo(), useUnits(), useToast(), useRunner(), useLoft()];
+  const { settings } = loft;
   const { system } = units;
   const [edge, chooseEdge] = useState<string | null>(null);
   const start: MakerStart<unknown> = {
@@ -113,9 +114,9 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
     const page =
       now.ok && maker.page?.({ inputs, setting, assembly: now }, { project: { ...project, name }, codeOf });
     if (page)
-      await printHtml(page.html, page.name).catch(() =>
-        toast.show({ message: "Couldn't print, try again", tone: 'danger' }),
-      );
+      await outletOf(loft)
+        .print(page.html, page.name)
+        .catch(() => toast.show({ message: "Couldn't print, try again", tone: 'danger' }));
   }
 
   function showProject() {

@@ -5,7 +5,7 @@ import type { ProjectDetail } from '../../data/queries/projects';
 import type { Roll } from '../../data/schema';
 import { nameSome } from '../../domain/text';
 import { jobTicket } from '../../files/labels/ticket';
-import { printHtml } from '../../platform/print';
+import { outletOf } from '../../stores/outlet';
 import { labelsOf, readTicket, tagOf } from '../../stores/output/labels';
 import { inOrder, layoutOfPanel, layoutOfPlan } from '../../stores/output/layouts';
 import type { PlanDiagram } from '../../stores/plans/diagram';
@@ -65,7 +65,7 @@ function ProjectOutput({ project, onClose }: Closing & { project: ProjectDetail 
       ticket={async (progress) => {
         const job = await readTicket(loft, project);
         const { name, html } = jobTicket({ ...job, pictures: ticketPictures(job) });
-        await printHtml(html, name, progress);
+        await outletOf(loft).print(html, name, progress);
       }}
       onClose={onClose}
     />

@@ -20,6 +20,7 @@ import {
   useUnits,
 } from '../../ui';
 import { ExportButton } from '../common/ExportButton';
+import { useLoft } from '../common/loft';
 import type { LongWork } from '../common/useProgress';
 
 const FORMATS = { DXF: 'dxf', 'HP-GL': 'plt', SVG: 'svg' } as const;
@@ -59,6 +60,7 @@ interface Offer {
 }
 
 function usePlot(kind: Kind, { name, layout }: OutputSheetProps): Offer | null {
+  const loft = useLoft();
   const { system, decimalMark, entryFor } = useUnits();
   const [table, setTable] = useState(() => entryFor('edge'));
   const [paper, setPaper] = useState<Paper>(system === 'metric' ? 'A4' : 'Letter');
@@ -69,7 +71,7 @@ function usePlot(kind: Kind, { name, layout }: OutputSheetProps): Offer | null {
     const fits = count <= MOST_TILES;
     return {
       action: 'Export PDF',
-      work: fits ? (progress) => sharePlotPdf({ name, layout, system }, paper, progress) : undefined,
+      work: fits ? (progress) => sharePlotPdf(loft, { name, layout, system }, paper, progress) : undefined,
       fields: (
         <>
           <Segmented<Paper> label="Paper" options={['A4', 'Letter']} value={paper} onChange={setPaper} />
@@ -99,8 +101,8 @@ function usePlot(kind: Kind, { name, layout }: OutputSheetProps): Offer | null {
   const plotting = { name, layout, system, tableMm: reading?.ok ? toMm(reading.length) : undefined };
   const work: LongWork = (progress) =>
     kind === 'PDF'
-      ? sharePlotPdf(plotting, undefined, progress)
-      : sharePlot(plotting, FORMATS[kind], progress);
+      ? sharePlotPdf(loft, plotting, undefined, progress)
+      : sharePlot(loft, plotting, FORMATS[kind], progress);
   return {
     action,
     work: tooShort || reading?.ok === false ? undefined : work,
@@ -118,6 +120,7 @@ function usePlot(kind: Kind, { name, layout }: OutputSheetProps): Offer | null {
 }
 
 function useLabels(kind: Kind, { name, labels }: OutputSheetProps): Offer {
+  const loft = useLoft();
   const [paper, setPaper] = useState<Paper | typeof PLAIN>(PLAIN);
   const [used, setUsed] = useState('');
   const stock = paper === PLAIN ? null : LABEL_SHEETS[paper];
@@ -128,7 +131,7 @@ function useLabels(kind: Kind, { name, labels }: OutputSheetProps): Offer {
     action: stock ? 'Export PDF' : 'Print',
     work: isWrong
       ? undefined
-      : async (progress) => printLabels(await labels(), `${kind} for ${name}`, sheet, progress),
+      : async (progress) => printLabels(loft, await labels(), `${kind} for ${name}`, sheet, progress),
     fields: (
       <>
         <ChoiceChips<typeof paper>

@@ -29,7 +29,7 @@ import {
 import { CutViewer } from '../../ui/drawings/CutViewer';
 import { Swatch } from '../../ui/drawings/Swatch';
 import { NotLoaded } from '../common/Loaded';
-import { useLive } from '../common/loft';
+import { useLive, useLoft } from '../common/loft';
 import { useMenu } from '../common/menu';
 import { useRunner } from '../common/run';
 import { Output } from '../output';
@@ -72,6 +72,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
   const height = useDiagramHeight(stale ? 40 : short ? 90 : plan.state === 'waiting' ? 0 : 60);
   const [cutting, setCutting] = useState(false);
   const [plotting, setPlotting] = useState(false);
+  const loft = useLoft();
   const [printing, setPrinting] = useState(false);
   const saved = useMemo(() => new SavedPlan(plan, system), [plan, system]);
   useEffect(() => saved.draw(), [saved]);
@@ -83,7 +84,7 @@ const Plan = observer(function Plan({ plan }: { plan: PlanDetail }) {
 
   async function print() {
     setPrinting(true);
-    await saved.print().catch(() => toast.show({ message: "Couldn't print, try again", tone: 'danger' }));
+    await saved.print(loft).catch(() => toast.show({ message: "Couldn't print, try again", tone: 'danger' }));
     setPrinting(false);
   }
 

@@ -8,10 +8,9 @@ import { pieceLabels, rollTag, type Label, type Labelled } from '../../files/lab
 import { plainLabelsPage } from '../../files/labels/plainPaper';
 import type { Paper } from '../../files/paper';
 import { between, type Progress } from '../../longWork';
-import { shareFile } from '../../platform/files';
-import { printHtml } from '../../platform/print';
 import { linkTo } from '../../platform/printLink';
 import type { Loft } from '../loft';
+import { outletOf } from '../outlet';
 
 /** Labels for those panels of these jobs that are wanted, or else for all of them. */
 export async function labelsOf({ database, settings }: Loft, projectIds: string[], wanted?: Labelled[]) {
@@ -24,18 +23,21 @@ export const tagOf = ({ database, settings }: Loft, roll: Roll) =>
 
 /** With no sheet they are printed on plain paper. */
 export async function printLabels(
-  labels: Label[],
+  loft: Loft,
+  wanted: Label[],
   title: string,
   sheet: { paper: Paper; used: number } | null,
   progress?: Progress,
 ) {
+  const outlet = outletOf(loft);
+  const labels = outlet.labels(wanted);
   const making = between(progress, 0, 0.8);
   if (!sheet)
-    return printHtml(await plainLabelsPage(labels, title, making), title, between(progress, 0.8, 0.95));
+    return outlet.print(await plainLabelsPage(labels, title, making), title, between(progress, 0.8, 0.95));
   const { labelSheetPdf } = await import('./pdfs');
   const bytes = await labelSheetPdf(labels, { title, ...sheet }, making);
   await progress?.(1);
-  await shareFile(`${title}.pdf`, bytes, 'application/pdf');
+  await outlet.shareFile(`${title}.pdf`, bytes, 'application/pdf');
 }
 
 /** All that a job's ticket shows. */

@@ -5,7 +5,8 @@ import { PLOT_FORMATS, plotFiles, type PlotFormat } from '../../files/plots';
 import type { PlotLayout } from '../../files/plots/plot';
 import { between, type Progress } from '../../longWork';
 import { safeFileName } from '../../platform/fileName';
-import { shareFile } from '../../platform/files';
+import type { Loft } from '../loft';
+import { outletOf } from '../outlet';
 
 export interface Plotting {
   name: string;
@@ -16,33 +17,42 @@ export interface Plotting {
 
 /** Several table lengths go in one ZIP, since a share sheet takes one file. */
 export async function sharePlot(
+  loft: Loft,
   { name, layout, tableMm }: Plotting,
   format: PlotFormat,
   progress?: Progress,
 ) {
-  const files = await plotFiles(layout, format, tableMm, between(progress, 0, 0.9));
+  const outlet = outletOf(loft);
+  const files = await plotFiles(outlet.layout(layout), format, tableMm, between(progress, 0, 0.9));
   await progress?.(1);
   const [only] = files;
-  if (only && files.length === 1) return shareFile(`${name}.${format}`, only, PLOT_FORMATS[format].mimeType);
+  if (only && files.length === 1)
+    return outlet.shareFile(`${name}.${format}`, only, PLOT_FORMATS[format].mimeType);
   const digits = String(files.length).length;
   const entries = files.map((text, index) => {
     const place = `${String(index + 1).padStart(digits, '0')} of ${files.length}`;
     return [safeFileName(`${place} ${name}.${format}`), strToU8(text)] as const;
   });
-  await shareFile(`${name}.zip`, zipSync(Object.fromEntries(entries), { level: 0 }), 'application/zip');
+  await outlet.shareFile(
+    `${name}.zip`,
+    zipSync(Object.fromEntries(entries), { level: 0 }),
+    'application/zip',
+  );
 }
 
 /** With a paper it is tiled, and otherwise its pages are as large as the layout. */
 export async function sharePlotPdf(
+  loft: Loft,
   { name, layout, ...options }: Plotting,
   paper?: Paper,
   progress?: Progress,
 ) {
   const { fullSizePdf, tiledPdf } = await import('./pdfs');
+  const outlet = outletOf(loft);
   const [printing, drawing] = [{ ...options, title: name }, between(progress, 0, 0.9)];
   const bytes = await (paper
-    ? tiledPdf(layout, { ...printing, paper }, drawing)
-    : fullSizePdf(layout, printing, drawing));
+    ? tiledPdf(outlet.layout(layout), { ...printing, paper }, drawing)
+    : fullSizePdf(outlet.layout(layout), printing, drawing));
   await progress?.(1);
-  await shareFile(`${name}.pdf`, bytes, 'application/pdf');
+  await outlet.shareFile(`${name}.pdf`, bytes, 'application/pdf');
 }

@@ -2,7 +2,8 @@ import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { PlanDetail } from '../../data/queries/plans';
 import type { UnitSystem } from '../../domain/lengths';
 import { cutSheet } from '../../files/cutSheet';
-import { printHtml } from '../../platform/print';
+import type { Loft } from '../loft';
+import { outletOf } from '../outlet';
 import { diagramOfSaved, type PlanDiagram } from './diagram';
 import { inSlices } from '../../longWork';
 
@@ -28,7 +29,7 @@ export class SavedPlan {
     return () => running.abort();
   };
 
-  async print(): Promise<void> {
+  async print(loft: Loft): Promise<void> {
     const { diagram: cut, plan, system } = this;
     if (!cut) return;
     const { name, html } = cutSheet({
@@ -38,6 +39,6 @@ export class SavedPlan {
       system,
       plannedAt: plan.createdAt,
     });
-    await printHtml(html, name);
+    await outletOf(loft).print(html, name);
   }
 }

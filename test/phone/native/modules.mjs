@@ -88,6 +88,11 @@ export function nativeModules(phone) {
     ...Object.fromEntries(SILENT.map((name) => [name, withConstants({})])),
     ...runtimeModules(phone),
     ...workletModules(engine),
+    ShareModule: { share: () => engine.async(() => ({ action: 'sharedAction' })) },
+    ActionSheetManager: withConstants(
+      {},
+      { showShareActionSheetWithOptions: (_options, _fail, done) => done(true) },
+    ),
     IntentAndroid: linking,
     LinkingManager: linking,
     DeviceEventManager: { invokeDefaultBackPressHandler: () => (phone.hasLeftApp = true) },
