@@ -56,6 +56,8 @@ test('the ten panels that the yield tool promises are cut together, and come bac
   await expect(app.toast()).toContainText('0.00 m left on Canvas');
 
   await app.home('Loft');
+  await app.press('This week');
+  await app.press('Day by day');
   await app.press('10 cut, Today');
   await app.press('Panel × 10');
   await app.swipe('P1', 'left');

@@ -299,7 +299,7 @@ test('the sample loft says what it is on every screen, and leaves no trace', asy
   await app.start();
   const before = await app.database();
   await app.press('Explore a sample loft');
-  await expect(app.text('Short of cloth')).toBeVisible();
+  await expect(app.text('short of cloth')).toBeVisible();
   await app.press('Settings');
   await expect(app.heading('Settings')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Backup' })).toBeHidden();

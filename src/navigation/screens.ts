@@ -65,12 +65,16 @@ const PriceQuoteScreen = loadOnDemand(
 const NewPlanScreen = loadOnDemand('NewPlanScreen', () => import('../screens/plans/NewPlanScreen'), 'screen');
 const PlanScreen = loadOnDemand('PlanScreen', () => import('../screens/plans/PlanScreen'), 'screen');
 const CuttingScreen = loadOnDemand('CuttingScreen', () => import('../screens/plans/CuttingScreen'), 'screen');
+const WeekScreen = loadOnDemand('WeekScreen', () => import('../screens/loft/WeekScreen'), 'screen');
+const OrdersScreen = loadOnDemand('OrdersScreen', () => import('../screens/loft/OrdersScreen'), 'screen');
 const NotesScreen = loadOnDemand('NotesScreen', () => import('../screens/tools/NotesScreen'), 'screen');
 const NoteScreen = loadOnDemand('NoteScreen', () => import('../screens/tools/NoteScreen'), 'screen');
 
 export const SCREENS: { [Name in keyof Routes]: Place<Name> } = {
   Loft: { getComponent: () => LoftScreen, path: '', home: 'Loft' },
   Settings: { getComponent: () => SettingsScreen, path: 'settings', home: 'Loft' },
+  Week: { getComponent: () => WeekScreen, path: 'week', home: 'Loft' },
+  Orders: { getComponent: () => OrdersScreen, path: 'order', home: 'Loft' },
 
   Projects: { getComponent: () => ProjectsScreen, path: 'projects', home: 'Projects' },
   NewProject: { getComponent: () => NewProjectScreen, path: 'projects/new', home: 'Projects', task: true },

@@ -10,6 +10,8 @@ export type PlanChoices = Partial<
 export type Routes = {
   Loft: undefined;
   Settings: undefined;
+  Week: undefined;
+  Orders: undefined;
   Projects: undefined;
   /** `thenBack` returns to the form that needed the project. */
   NewProject: { thenBack?: boolean } | undefined;

@@ -25,9 +25,9 @@ testOn(['android'], 'a cut draws again only what it changed, on show or covered'
   openEveryTab(app);
   const count = rendersOf(phone, () => app.press('Mark as cut, P1'));
   // One row of the panels, the Marked tile, and the one roll on the dashboard and in the cloth list.
-  assert.deepEqual(count('SwipeRow', 'Tile', 'RollItem'), [1, 1, 2]);
+  assert.deepEqual(count('SwipeRow', 'Tile', 'LowRoll', 'RollItem'), [1, 1, 1, 1]);
   // The list of projects has not changed, so only the other two lists are drawn.
-  assert.deepEqual(count('List', 'ProjectCounts', 'JobsToWatch', 'Screen'), [2, 0, 0, 0]);
+  assert.deepEqual(count('List', 'ProjectCounts', 'Trouble', 'Screen'), [2, 0, 0, 0]);
   app.home('Loft');
   app.button('Marked, 2');
 });

@@ -1,17 +1,14 @@
-import { and, count, eq, isNull, lte, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array';
+import { and, count, eq, isNull, lt, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { addDays, startOf, weekOf } from '../../domain/days';
 import { nm } from '../../domain/lengths';
 import type { Day, Settings } from '../../domain/records';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { panelTally, projects, rolls } from '../schema';
+import { IS_JOB, panelTally, projects, rolls } from '../schema';
 import { linesWhere, overbooked } from './lines';
 import { withAvailability } from './rolls';
-
-const DUE_SOON_DAYS = 7;
-const MOST_DUE = 50;
 
 const panelsByStatus = prepared((db) => db.select().from(panelTally));
 
@@ -24,6 +21,7 @@ const jobsByStatus = prepared((db) =>
       luffTotal: sql<number>`total(${projects.luff})`,
     })
     .from(projects)
+    .where(IS_JOB)
     .groupBy(projects.status),
 );
 
@@ -41,29 +39,20 @@ export const loftTotals = () => async (db: Db) => {
   };
 };
 
-async function workByDay(db: Db, today: Day) {
-  const days = weekOf(today);
-  const bounds = days.map((day) => [+startOf(day), +startOf(addDays(day, 1))]);
+/** How many panels were cut, and how many sewn, in each run of days. */
+export async function panelsWorked(db: Db, runs: [first: Day, last: Day][]) {
+  const bounds = runs.map(([first, last]) => [+startOf(first), +startOf(addDays(last, 1))]);
   const counted = (column: string) =>
     sql.raw(`(select count(*) from panels where ${column} >= value ->> 0 and ${column} < value ->> 1)`);
   const counts = await db.all<[number, number]>(
     sql`select ${counted('cut_at')}, ${counted('sewn_at')} from json_each(${JSON.stringify(bounds)}) order by key`,
   );
-  return days.map((day, index) => ({ day, cut: counts[index]?.[0] ?? 0, sewn: counts[index]?.[1] ?? 0 }));
+  return counts.map(([cut, sewn]) => ({ cut, sewn }));
 }
 
 const overbookedLines = linesWhere(
   () => sql`${rolls.id} in (select roll_id from reservations) and ${overbooked}`,
 );
-
-async function jobsShortOfCloth(db: Db) {
-  const short = (await overbookedLines(db)).filter((claim) => claim.short);
-  return Object.entries(groupBy(short, (claim) => claim.projectId)).map(([id, claims]) => ({
-    id,
-    name: claims[0]?.projectName ?? '',
-    shortfalls: claims.map(({ rollLabel, short, isOffcut }) => ({ rollLabel, short, isOffcut })),
-  }));
-}
 
 const leastCloth = prepared((db) =>
   db
@@ -74,30 +63,31 @@ const leastCloth = prepared((db) =>
     .limit(3),
 );
 
-const jobsDueBy = prepared((db, day: Param<Day>) =>
+const jobsDueBefore = prepared((db, day: Param<Day>) =>
   db
-    .select({
-      id: projects.id,
-      name: projects.name,
-      type: projects.type,
-      dueDate: sql<Day>`${projects.dueDate}`,
-    })
+    .select({ count: count() })
     .from(projects)
-    .where(and(sql`status <> 'Sewn'`, lte(projects.dueDate, day)))
-    .orderBy(projects.dueDate)
-    .limit(MOST_DUE),
+    .where(and(IS_JOB, sql`status <> 'Sewn'`, lt(projects.dueDate, day))),
 );
 
 export const dashboard = (today: Day) => async (db: Db, settings: Settings) => {
+  const [monday = today] = weekOf(today);
   // Sent together, since each statement is several trips to the database's thread.
-  const [lowestRolls, totals, week, due, short] = await Promise.all([
+  const [lowestRolls, totals, [week], [late], claims] = await Promise.all([
     leastCloth(db).then((lowest) => withAvailability(db, lowest, settings)),
     loftTotals()(db),
-    workByDay(db, today),
-    jobsDueBy(db, addDays(today, DUE_SOON_DAYS)),
-    jobsShortOfCloth(db),
+    panelsWorked(db, [[monday, addDays(monday, 6)]]),
+    jobsDueBefore(db, today),
+    overbookedLines(db),
   ]);
-  return { today, ...totals, lowestRolls, week, due, short };
+  const lacking = claims.filter(({ short }) => short);
+  return {
+    ...totals,
+    lowestRolls,
+    week: { cut: 0, sewn: 0, ...week },
+    lateJobs: late?.count ?? 0,
+    shortJobs: uniqBy(lacking, ({ projectId }) => projectId).length,
+  };
 };
 
 export type Dashboard = Awaited<ReturnType<ReturnType<typeof dashboard>>>;

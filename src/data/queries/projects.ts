@@ -134,7 +134,7 @@ export const lotsOf = (projectId: string) => async (db: Db) => {
 };
 
 /** Cloth from the waste of a job's own cut was counted with that cut. */
-const NOT_COUNTED_YET = sql`(cuts.within_batches is null or not exists (
+export const NOT_COUNTED_YET = sql`(cuts.within_batches is null or not exists (
   select 1 from json_each(cuts.within_batches) cross join cuts as earlier on earlier.batch_id = value
   where earlier.project_id = cuts.project_id))`;
 

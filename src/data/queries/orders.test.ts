@@ -1,0 +1,144 @@
+import { sum } from 'es-toolkit';
+import { openLoft, projectDraft } from '../../../test/loft';
+import { plan } from '../../../test/plans';
+import { lengthOf, mm, toMm } from '../../domain/lengths';
+import { orderText } from '../../files/orderText';
+import { seededRandom } from '../../planner/random';
+import { orderList } from './orders';
+
+const STAMOID = { material: 'Other', product: 'Stamoid Top', color: 'White' };
+
+async function start(unitSystem = 'metric') {
+  const loft = await openLoft({ unitSystem });
+  const job = await loft.addProject({ name: 'Bimini' });
+  const list = () => loft.database.read(orderList());
+  return {
+    ...loft,
+    job,
+    list,
+    stock: (label, length, changes = {}) =>
+      loft.addRoll({ ...STAMOID, label, length: mm(length), ...changes }),
+    async need(rollId, lengths, projectId = job) {
+      for (const length of lengths) await loft.addPanel(projectId, { rollId, length: mm(length) });
+    },
+    ordered: async () =>
+      (await list()).orders.map(({ name, width, length }) => [toMm(length), name, toMm(width)]),
+  };
+}
+
+test('the list reads as an order, with its jobs, the low cloths and what it leaves out', async () => {
+  const loft = await start('imperial');
+  const yards = (amount) => toMm(lengthOf(amount, 'yd'));
+  const width = lengthOf(59, 'in');
+  const [one, other] = [
+    await loft.stock('A', yards(1), { width, dyeLot: '77' }),
+    await loft.stock('B', yards(1), { width }),
+  ];
+  const dodger = await loft.addProject({ name: 'Dodger' });
+  await loft.need(one, [yards(3)]);
+  await loft.need(other, [yards(2.01)], dodger);
+  await loft.addRoll({ color: 'Tanbark', width, length: lengthOf(4, 'yd') });
+  await loft.need(null, [500, 500], dodger);
+  await loft.need(null, [500], (await loft.must('addProject', projectDraft(), { isQuote: true })).value);
+  expect(orderText(await loft.list(), '2027-01-06', 'imperial')).toBe(`Cloth to order, 6 Jan 2027
+
+6 yd of Stamoid Top, white
+59 in wide · To match lot 77
+For Bimini: 3 yd
+For Dodger: 2.01 yd
+
+Running low
+- Dacron, tanbark: 59 in wide · 4 yd free
+
+Not counted
+- Dodger: 2 Marked panels have no roll`);
+});
+
+test('a roll that is a little short needs a whole panel, and a shorter panel still uses its end', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 5500);
+  await loft.need(rollId, [3000, 3000]);
+  await loft.need(rollId, [2000], await loft.addProject({ name: 'Later' }));
+  expect((await loft.list()).orders).toMatchObject([{ length: mm(3000), jobs: [{ projectName: 'Bimini' }] }]);
+});
+
+test('free cloth on another roll covers a panel only if it is the same cloth, and holds it whole', async () => {
+  const loft = await start();
+  await loft.need(await loft.stock('Short', 1000, { dyeLot: 'A' }), [3000]);
+  await loft.stock('Two ends', 2000);
+  await loft.stock('Make four', 2000);
+  await loft.stock('Narrow', 9000, { width: mm(1300) });
+  await loft.stock('Navy', 9000, { color: 'Navy' });
+  await loft.stock('Light', 9000, { product: 'Stamoid Light' });
+  await loft.must('setArchived', await loft.stock('Archived', 9000), true);
+  await loft.need(await loft.stock('Spoken for', 9000), [6500], await loft.addProject());
+  const flaw = { along: mm(2500), length: mm(100), across: 0, width: mm(100), note: null };
+  await loft.must('addFlaw', await loft.stock('Flawed', 5000), flaw);
+  expect(await loft.ordered()).toEqual([[3000, 'Stamoid Top, white', 1500]]);
+
+  await loft.stock('Wider', 3000, { width: mm(2000), dyeLot: 'B' });
+  const move = { projectName: 'Bimini', shortRoll: 'Short', length: mm(3000) };
+  expect(await loft.list()).toMatchObject({
+    orders: [],
+    moves: [{ ...move, spareRoll: 'Wider', isOtherLot: true }],
+  });
+  await loft.stock('Own lot', 30_000, { dyeLot: 'a' });
+  expect((await loft.list()).moves).toMatchObject([{ ...move, spareRoll: 'Own lot', isOtherLot: false }]);
+});
+
+test('rolls that say nothing of their cloth are not taken for one another', async () => {
+  const loft = await start();
+  await loft.need(await loft.addRoll({ label: 'Old end', length: mm(1000) }), [2000]);
+  await loft.addRoll({ label: 'New', length: mm(50_000) });
+  expect(await loft.ordered()).toEqual([[2000, 'the cloth on Old end', 1500]]);
+});
+
+test('a short offcut is ordered at the width of its roll, and a hold needs only what it lacks', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 5000);
+  const offcut = { label: 'End', width: mm(600), length: mm(1000), batchId: null };
+  const { value: offcutId } = await loft.must('keepOffcut', rollId, offcut);
+  await loft.must('setHold', rollId, await loft.addProject(), mm(4400));
+  await loft.addPanel(loft.job, { rollId: offcutId, width: mm(500), length: mm(1500) });
+  expect(await loft.ordered()).toEqual([[2000, 'Stamoid Top, white', 1500]]);
+});
+
+test('a plan that runs off its roll needs enough for the pieces that cross the end', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 8900);
+  await loft.need(rollId, [3000, 3000, 3000]);
+  await plan(loft, { projectId: loft.job }, rollId);
+  expect((await loft.list()).orders[0].jobs).toMatchObject([{ length: mm(3100) }]);
+});
+
+test('a low roll is listed until the loft has a fuller one of its cloth', async () => {
+  const loft = await start();
+  await loft.stock('End', 2000);
+  await loft.need(await loft.stock('Mostly reserved', 9000), [8000]);
+  expect((await loft.list()).low).toMatchObject([{ name: 'Stamoid Top, white', free: mm(3000) }]);
+  await loft.stock('Full', 30_000);
+  expect((await loft.list()).low).toEqual([]);
+});
+
+test('what is ordered and what is in stock always hold every panel', async () => {
+  const random = seededRandom(3);
+  const upTo = (most) => 1 + Math.floor(random() * most);
+  const canCut = ([panel, ...rest], rolls) =>
+    !panel || rolls.some((left, at) => left >= panel && canCut(rest, rolls.with(at, left - panel)));
+  const outcomes = new Set();
+  for (let round = 0; round < 25; round++) {
+    const loft = await start();
+    const jobs = [loft.job, await loft.addProject()];
+    const [rolls, panels, ids] = [[upTo(9000), upTo(9000), upTo(9000)].map((each) => each + 50), [], []];
+    for (const length of rolls) ids.push(await loft.stock(`Roll ${ids.length}`, length));
+    for (let count = 0; count < 6; count++) {
+      panels.push(50 + upTo(4000));
+      await loft.need(ids[upTo(2) - 1], panels.slice(-1), jobs[upTo(2) - 1]);
+    }
+    const { orders, moves } = await loft.list();
+    const ordered = sum(orders.map(({ length }) => toMm(length)));
+    expect([round, canCut(panels, [...rolls, ordered])]).toEqual([round, true]);
+    outcomes.add(`${orders.length > 0} ${moves.length > 0}`);
+  }
+  expect(outcomes.size).toBeGreaterThan(2);
+});

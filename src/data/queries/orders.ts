@@ -1,0 +1,83 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import { groupBy, uniq } from 'es-toolkit/array';
+import type { Length } from '../../domain/lengths';
+import { ordersFor } from '../../domain/orders';
+import type { Settings } from '../../domain/records';
+import { among } from '../bulk';
+import type { Db } from '../connection';
+import { prepared, type Param } from '../prepared';
+import { IS_JOB, panels, planPieces, plans, projects, rolls } from '../schema';
+import { flawsOnRolls } from './flaws';
+import { linesOnRolls } from './lines';
+
+const parents = alias(rolls, 'parent');
+
+/** The rolls with little or nothing free, and every other roll of their materials. */
+const rollsInQuestion = prepared((db, threshold: Param<Length>) =>
+  db
+    .select({ roll: rolls, parent: { id: parents.id, label: parents.label, width: parents.width } })
+    .from(rolls)
+    .leftJoin(parents, eq(parents.id, rolls.parentRollId))
+    .where(
+      and(
+        isNull(rolls.archivedAt),
+        sql`${rolls.material} in (select material from rolls as wanting
+          where archived_at is null and remaining_length_nm
+            - (select total(reserved_nm) from reservations where roll_id = wanting.id) < iif(is_offcut, 0, ${threshold}))`,
+      ),
+    )
+    .orderBy(rolls.material, rolls.isOffcut, rolls.sortKey),
+);
+
+const panelsWaitingOn = prepared((db, rollIds: Param<readonly string[]>) =>
+  db
+    .select({
+      rollId: sql<string>`${panels.rollId}`,
+      projectId: panels.projectId,
+      width: panels.width,
+      length: panels.length,
+      seamAllowance: panels.seamAllowance,
+      freeToTurn: panels.freeToTurn,
+      share: sql<Length | null>`iif(not ${plans.stale}, ${planPieces.share}, null)`,
+    })
+    .from(panels)
+    .leftJoin(planPieces, eq(planPieces.id, panels.id))
+    .leftJoin(plans, eq(plans.id, planPieces.planId))
+    .where(and(among(panels.rollId, rollIds), isNull(panels.cutAt))),
+);
+
+const jobsWithoutRoll = prepared((db) => {
+  const uncounted = sql`from panels indexed by panels_by_status
+    where project_id = projects.id and panels.status = 'Marked' and roll_id is null`;
+  return db
+    .select({ id: projects.id, name: projects.name, panelCount: sql<number>`(select count(*) ${uncounted})` })
+    .from(projects)
+    .where(and(IS_JOB, sql`projects.status in ('Lofted', 'Measured')`, sql`exists (select 1 ${uncounted})`))
+    .orderBy(sql`due_date is null`, projects.dueDate, projects.createdAt);
+});
+
+export const orderList = () => async (db: Db, settings: Settings) => {
+  const [found, withoutRoll] = await Promise.all([
+    rollsInQuestion(db, settings.lowThreshold),
+    jobsWithoutRoll(db),
+  ]);
+  const ids = found.map(({ roll }) => roll.id);
+  const [claims, flaws] = await Promise.all([linesOnRolls(db, ids), flawsOnRolls(db, ids)]);
+  const waiting = await panelsWaitingOn(
+    db,
+    uniq(claims.flatMap(({ rollId, short }) => (short ? rollId : []))),
+  );
+  const byRoll = <Row extends { rollId: string }>(rows: Row[]) => groupBy(rows, ({ rollId }) => rollId);
+  const [lineOn, flawsOn, waitingOn] = [byRoll(claims), byRoll(flaws), byRoll(waiting)];
+  const stock = found.map(({ roll, parent }) => ({
+    ...roll,
+    parent,
+    line: lineOn[roll.id] ?? [],
+    flaws: flawsOn[roll.id] ?? [],
+    waiting: waitingOn[roll.id] ?? [],
+  }));
+  return { ...ordersFor(stock, settings), withoutRoll };
+};
+
+export type OrderList = Awaited<ReturnType<ReturnType<typeof orderList>>>;

@@ -1,0 +1,183 @@
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
+import { cutLength, cutWidth } from './calculators';
+import { clothKey, nameCloth } from './cloth';
+import { clearStart, type Flaw } from './flaws';
+import { excess, lengthOf, longer, NM_PER, NOTHING, plus, shorter, totalOf } from './lengths';
+import type { Length, UnitSystem } from './lengths';
+import type { PanelSize, RollDraft, Settings } from './records';
+import { layRows, lengthOfRows } from './rows';
+import type { Claim } from './stock';
+import { codeKey } from './text';
+
+/** A Marked panel. `share` is its part of what its plan reserves, or null if it is in no plan that can be cut. */
+export interface WaitingPanel extends PanelSize {
+  projectId: string;
+  freeToTurn: boolean;
+  share: Length | null;
+}
+
+export interface StockRoll extends RollDraft {
+  id: string;
+  isOffcut: boolean;
+  /** The roll that an offcut came from, which says how wide its cloth is sold. */
+  parent: { id: string; label: string; width: Length } | null;
+  /** In the order that they are served. */
+  line: readonly Claim[];
+  flaws: readonly Flaw[];
+  /** Needed only on a roll that is short. */
+  waiting: readonly WaitingPanel[];
+}
+
+/** Cloth that must be in one piece. */
+interface Piece {
+  width: Length;
+  length: Length;
+}
+
+interface Lack extends Piece, Omit<Claim, 'reserved'> {
+  roll: StockRoll;
+}
+
+/** How much of each roll is spoken for, measured from its free end. */
+class Shelves {
+  private readonly taken = new Map<StockRoll, Length>();
+
+  freeOn = (roll: StockRoll) => excess(roll.remainingLength, this.taken.get(roll) ?? NOTHING);
+
+  /** Takes as much of the length as there is, and gives what is lacking. */
+  takeUpTo(roll: StockRoll, length: Length): Length {
+    const lacking = excess(length, this.freeOn(roll));
+    this.taken.set(roll, plus(this.taken.get(roll) ?? NOTHING, length));
+    return lacking;
+  }
+
+  /** Takes the piece if the roll holds it whole, clear of flaws. */
+  takeWhole(roll: StockRoll, { width, length }: Piece): boolean {
+    const inTheWay = roll.flaws.filter(({ across }) => across < width);
+    const end = plus(clearStart(inTheWay, length, this.taken.get(roll)), length);
+    if (end > roll.remainingLength) return false;
+    this.taken.set(roll, end);
+    return true;
+  }
+}
+
+const longestOf = (panels: readonly WaitingPanel[]) =>
+  panels
+    .map((panel) => longer(cutLength(panel), panel.freeToTurn ? cutWidth(panel) : NOTHING))
+    .reduce(longer, NOTHING);
+
+/** What a roll cannot give its jobs. The end of a roll is no use to a longer panel, so whole panels are lacking. */
+function lacksOn(roll: StockRoll, shelves: Shelves): Lack[] {
+  const planned = roll.waiting.filter(({ share }) => share !== null);
+  const sharesOf = (panels: readonly WaitingPanel[]) => totalOf(panels, ({ share }) => share ?? NOTHING);
+  // The pieces that run off the roll's end start no more than the longest piece before it.
+  let overhang = longestOf(planned);
+
+  return roll.line.flatMap(({ projectId, projectName, reserved }) => {
+    if (reserved <= shelves.freeOn(roll)) {
+      shelves.takeUpTo(roll, reserved);
+      return [];
+    }
+    const isOwn = (panel: WaitingPanel) => panel.projectId === projectId;
+    const lacking: Piece[] = [];
+
+    const inPlan = sharesOf(planned.filter(isOwn));
+    const beyond = shelves.takeUpTo(roll, inPlan);
+    if (beyond) {
+      const rest = shorter(plus(beyond, overhang), sharesOf(planned));
+      lacking.push({ width: roll.width, length: longer(rest, longestOf(planned.filter(isOwn))) });
+      overhang = NOTHING;
+    }
+    const loose = roll.waiting.filter((panel) => isOwn(panel) && panel.share === null);
+    const rows = layRows(loose, roll.width);
+    lacking.push(...rows.filter((row) => !shelves.takeWhole(roll, row)));
+    const held = shelves.takeUpTo(roll, excess(reserved, plus(inPlan, lengthOfRows(rows))));
+    if (held) lacking.push({ width: roll.width, length: held });
+
+    return lacking.map(({ width, length }) => ({ roll, projectId, projectName, width, length }));
+  });
+}
+
+/** Without a product name, or a material and a colour, nothing shows that two rolls hold the same cloth. */
+const isNamed = ({ product, color, material }: StockRoll) => !!product || (!!color && material !== 'Other');
+const clothOf = (roll: StockRoll) => (isNamed(roll) ? clothKey(roll) : (roll.parent ?? roll).id);
+const soldWidthOf = (roll: StockRoll) => (roll.parent ?? roll).width;
+const itemOf = (roll: StockRoll) => `${clothOf(roll)}/${soldWidthOf(roll)}`;
+
+const describe = (roll: StockRoll) => ({
+  id: itemOf(roll),
+  rollId: roll.id,
+  name: isNamed(roll) ? nameCloth(roll) : `the cloth on ${(roll.parent ?? roll).label}`,
+  color: roll.color,
+  width: soldWidthOf(roll),
+});
+
+const isSameLot = (one: StockRoll, other: StockRoll) =>
+  !one.dyeLot || !other.dyeLot || codeKey(one.dyeLot) === codeKey(other.dyeLot);
+
+/** Each group with its first member, in the order that they first appear. */
+const grouped = <Item>(items: readonly Item[], keyOf: (item: Item) => string) =>
+  Object.values(groupBy(items, (item) => `:${keyOf(item)}`)).map((all) => ({ first: all[0] as Item, all }));
+
+const lengthOfAll = (pieces: readonly Piece[]) => totalOf(pieces, ({ length }) => length);
+
+/** Cloth is sold by the yard or the metre. */
+function roundUp(length: Length, system: UnitSystem): Length {
+  const unit = system === 'metric' ? 'm' : 'yd';
+  return lengthOf(Math.ceil(length / NM_PER[unit]), unit);
+}
+
+/** What to order, what another roll in the loft can give instead, and which cloths are running out. */
+export function ordersFor(rolls: readonly StockRoll[], { unitSystem, lowThreshold }: Settings) {
+  const shelves = new Shelves();
+  const lacks = rolls.flatMap((roll) => lacksOn(roll, shelves));
+  const rollsOfCloth = groupBy(rolls, clothOf);
+  const alike = (roll: StockRoll) => rollsOfCloth[clothOf(roll)] ?? [];
+
+  // The longest pieces choose first. Each tries its own dye lot first, then the shortest roll, which uses up ends.
+  const found = sortBy(lacks, [({ length }) => -length]).map((lack) => {
+    const others = alike(lack.roll).filter((other) => other !== lack.roll && other.width >= lack.width);
+    const inOrder = sortBy(others, [(other) => +!isSameLot(other, lack.roll), shelves.freeOn]);
+    return { ...lack, from: inOrder.find((other) => shelves.takeWhole(other, lack)) };
+  });
+
+  const orders = grouped(
+    found.filter(({ from }) => !from),
+    ({ roll }) => itemOf(roll),
+  ).map(({ first, all }) => ({
+    ...describe(first.roll),
+    length: roundUp(lengthOfAll(all), unitSystem),
+    dyeLots: uniq(all.flatMap(({ roll }) => roll.dyeLot ?? [])),
+    jobs: grouped(all, ({ projectId }) => projectId).map(({ first: { projectId, projectName }, all }) => ({
+      projectId,
+      projectName,
+      length: lengthOfAll(all),
+    })),
+  }));
+
+  const moves = grouped(
+    found.flatMap(({ from, ...lack }) => (from ? { ...lack, from } : [])),
+    ({ projectId, roll, from }) => `${projectId}/${roll.id}/${from.id}`,
+  ).map(({ first: { projectId, projectName, roll, from }, all }) => ({
+    id: `${projectId}/${roll.id}/${from.id}`,
+    projectId,
+    projectName,
+    shortRoll: roll.label,
+    spareRoll: from.label,
+    length: lengthOfAll(all),
+    isOtherLot: !isSameLot(roll, from),
+  }));
+
+  const isAmple = (roll: StockRoll) => !roll.isOffcut && shelves.freeOn(roll) >= lowThreshold;
+  const low = grouped(
+    rolls.filter((roll) => !roll.isOffcut),
+    itemOf,
+  )
+    .filter(({ first }) => !alike(first).some((other) => other.width >= first.width && isAmple(other)))
+    .map(({ first, all }) => ({ ...describe(first), free: totalOf(all, shelves.freeOn) }))
+    .filter(({ id }) => !orders.some((order) => order.id === id));
+
+  return { orders: sortBy(orders, ['name', 'width']), moves, low: sortBy(low, ['free']) };
+}
+
+export type Orders = ReturnType<typeof ordersFor>;

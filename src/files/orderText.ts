@@ -1,0 +1,51 @@
+import { formatDay } from '../domain/days';
+import { formatNeed, formatSize, formatStock, NM_PER, type UnitSystem } from '../domain/lengths';
+import type { Orders } from '../domain/orders';
+import type { Day } from '../domain/records';
+import { countOf, joined, nameSome } from '../domain/text';
+
+type Order = Orders['orders'][number];
+
+/** `6 yd of Stamoid Top, white`. */
+export function orderTitle({ length, name }: Order, system: UnitSystem): string {
+  const unit = system === 'metric' ? 'm' : 'yd';
+  return `${length / NM_PER[unit]} ${unit} of ${name}`;
+}
+
+export const orderDetail = ({ width, dyeLots }: Order, system: UnitSystem) =>
+  joined([
+    `${formatSize(width, system)} wide`,
+    dyeLots.length > 0 && `To match ${dyeLots.length > 1 ? 'lots' : 'lot'} ${nameSome(dyeLots, Infinity)}`,
+  ]);
+
+export const lowDetail = ({ width, free }: Orders['low'][number], system: UnitSystem) =>
+  joined([`${formatSize(width, system)} wide`, free ? `${formatStock(free, system)} free` : 'None free']);
+
+export const withoutRollDetail = (panelCount: number) =>
+  `${countOf(panelCount, 'Marked panel has', 'Marked panels have')} no roll`;
+
+/** The list as plain text, for a message. */
+export function orderText(
+  { orders, low, withoutRoll }: Orders & { withoutRoll: { name: string; panelCount: number }[] },
+  today: Day,
+  system: UnitSystem,
+): string {
+  const section = (title: string, lines: string[]) => (lines.length ? [[title, ...lines].join('\n')] : []);
+  return [
+    `Cloth to order, ${formatDay(today)}`,
+    ...orders.flatMap((order) =>
+      section(orderTitle(order, system), [
+        orderDetail(order, system),
+        ...order.jobs.map((job) => `For ${job.projectName}: ${formatNeed(job.length, system)}`),
+      ]),
+    ),
+    ...section(
+      'Running low',
+      low.map((cloth) => `- ${cloth.name}: ${lowDetail(cloth, system)}`),
+    ),
+    ...section(
+      'Not counted',
+      withoutRoll.map(({ name, panelCount }) => `- ${name}: ${withoutRollDetail(panelCount)}`),
+    ),
+  ].join('\n\n');
+}
