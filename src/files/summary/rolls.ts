@@ -2,12 +2,13 @@ import { formatWeight } from '../../domain/cloth';
 import { describeDistance, describeExtent } from '../../domain/flaws';
 import { formatChange, formatCount, formatSize, plus, type Length } from '../../domain/lengths';
 import { joined } from '../../domain/text';
-import { facts, heading, table } from './markdown';
+import { facts, heading, remark, table } from './markdown';
 import type { SummaryClaim, SummaryEntry, SummaryFlaw, SummaryPlan, SummaryRoll } from './source';
 import type { Wording } from './wording';
 
 const rollFacts = (roll: SummaryRoll, { system, stock, money, day }: Wording) =>
   facts({
+    Product: roll.product ?? null,
     Material: roll.material,
     Color: roll.color,
     Weight: roll.weightOz !== null && formatWeight(roll.weightOz, roll.weightUnit),
@@ -32,6 +33,7 @@ const rollFacts = (roll: SummaryRoll, { system, stock, money, day }: Wording) =>
 export const rollHead = (roll: SummaryRoll, wording: Wording) => [
   heading(3, roll.label),
   rollFacts(roll, wording),
+  remark('Notes', roll.notes ?? null),
   table<SummaryClaim>(
     [
       ['Reserved for', 'text', (claim) => claim.projectName],
