@@ -22,6 +22,7 @@ import { SHADE } from './floor/shade';
 import { enterSample } from './floor/steps';
 import { STOCK } from './floor/stock';
 import { TABLE } from './floor/table';
+import { WEEK } from './floor/week';
 
 const SHOTS = process.env.SHOTS;
 
@@ -50,6 +51,7 @@ const RARER = {
   ...IMPORTS,
   ...DRAWINGS,
   ...RECORDS,
+  ...WEEK,
 };
 const USUAL = { [ROOMY]: EVERYDAY, [TIGHTEST]: { ...EVERYDAY, ...RARER } };
 
