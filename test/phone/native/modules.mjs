@@ -88,10 +88,15 @@ export function nativeModules(phone) {
     ...Object.fromEntries(SILENT.map((name) => [name, withConstants({})])),
     ...runtimeModules(phone),
     ...workletModules(engine),
-    ShareModule: { share: () => engine.async(() => ({ action: 'sharedAction' })) },
+    ShareModule: { share: ({ message }) => engine.async(() => void (phone.sharedText = message)) },
     ActionSheetManager: withConstants(
       {},
-      { showShareActionSheetWithOptions: (_options, _fail, done) => done(true) },
+      {
+        showShareActionSheetWithOptions({ message }, _fail, done) {
+          phone.sharedText = message;
+          done(true);
+        },
+      },
     ),
     IntentAndroid: linking,
     LinkingManager: linking,
