@@ -131,6 +131,28 @@ test.each([
   }
 });
 
+test.each([
+  ['America/New_York', '2027-11-07T23:30-05:00', '2027-11-07', '2027-11-08'],
+  ['America/New_York', '2027-03-15T00:30-04:00', '2027-03-15', '2027-03-14'],
+  ['America/Santiago', '2027-09-06T00:30-03:00', '2027-09-06', '2027-09-05'],
+])(
+  'in %s, work at %s stays in its own week when the clocks change',
+  async (timeZone, moment, day, beside) => {
+    env.TZ = timeZone;
+    const loft = await openLoft();
+    loft.clock.now = Date.parse(moment);
+    const job = await loft.addProject();
+    await loft.must('cutPanels', [await loft.addPanel(job, { rollId: await loft.addRoll() })]);
+    await loft.must('setProjectStatus', job, 'Sewn');
+    async function figures(of) {
+      const { days, cloth, finished } = await read(loft, 'Week', of);
+      return [days.filter(({ cut }) => cut), cloth.used, finished.map(({ finishedOn }) => finishedOn)];
+    }
+    expect(await figures(day)).toEqual([[{ day, cut: 1, sewn: 0 }], mm(2000), [day]]);
+    expect(await figures(beside)).toEqual([[], 0, []]);
+  },
+);
+
 test('the weeks add up to the jobs among every other command, offcuts and deletions included', async () => {
   const random = seededRandom(7);
   const loft = await openLoft();
