@@ -1,6 +1,6 @@
 // The week's report and the order list.
 import { expect } from '../fixtures';
-import { enterSample } from './steps';
+import { addProject, chooseFile, enterSample } from './steps';
 
 export const WEEK = {
   async 'the week and the order list'(app, look, page) {
@@ -31,5 +31,24 @@ export const WEEK = {
     expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
       /^Sample - Cloth to order[^]*For Harbour office awning/,
     );
+  },
+
+  async 'a shortfall that another roll covers'(app, look, page) {
+    await page.goto('/cloth/import');
+    const rolls = [
+      'Label,Material,Color,Width,Length,Dye lot',
+      'End,Dacron,White,54 in,1 m,7',
+      'Full,Dacron,White,54 in,50 m,8',
+    ];
+    await chooseFile(app, 'rolls.csv', rolls.join('\n'));
+    await app.press('Add 2 rolls');
+    await expect(app.toast()).toContainText('2 rolls');
+    await addProject(app, 'Sloop main');
+    await app.addPanel('1 m', '2 m');
+    await app.addPanel('1 m', '2 m', { roll: 'End' });
+    await page.goto('/order');
+    await expect(app.text(/^Short on End. Take .* from Full/)).toBeVisible();
+    await expect(app.text('another dye lot')).toBeVisible();
+    await look('order-covered');
   },
 };

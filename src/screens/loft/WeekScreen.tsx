@@ -125,6 +125,7 @@ export const WeekScreen = observer(function WeekScreen() {
 
   const titled = (!live.failed && shown?.period) || period;
   const isCurrent = holdsDay(titled, today);
+  const stepTo = (day: Day) => setChosen(holdsDay(periodOf(span, day), today) ? null : day);
   const unit = span.toLowerCase();
   const footer = (
     <View style={styles.stepper}>
@@ -132,7 +133,7 @@ export const WeekScreen = observer(function WeekScreen() {
         outlined
         icon="back"
         label={`Previous ${unit}`}
-        onPress={() => setChosen(addDays(period.first, -1))}
+        onPress={() => stepTo(addDays(period.first, -1))}
       />
       <View style={styles.spans}>
         <Segmented hideLabel label="Period" options={SPANS} value={span} onChange={setSpan} />
@@ -141,7 +142,7 @@ export const WeekScreen = observer(function WeekScreen() {
         outlined
         icon={ArrowRight}
         label={`Next ${unit}`}
-        onPress={() => setChosen(addDays(period.last, 1))}
+        onPress={() => stepTo(addDays(period.last, 1))}
       />
     </View>
   );

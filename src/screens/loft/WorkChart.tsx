@@ -31,22 +31,24 @@ function DayByDay({ days, today }: { days: Report['days']; today: Day }) {
         <Text variant="label" style={styles.dayName}>
           {name}
         </Text>
-        {MOVES.map(({ move }) => (
-          <View key={move} style={styles.count}>
-            {counts[move] > 0 && (
-              <Button
-                variant="quiet"
-                compact
-                label={`${formatCount(counts[move])} ${move}`}
-                name={`${formatCount(counts[move])} ${move}, ${name}`}
-                onPress={() => {
-                  loft.panels.show({ worked: { move, day } });
-                  openTab('Panels');
-                }}
-              />
-            )}
-          </View>
-        ))}
+        <Inline>
+          {MOVES.map(({ move }) => (
+            <View key={move} style={styles.count}>
+              {counts[move] > 0 && (
+                <Button
+                  variant="quiet"
+                  compact
+                  label={`${formatCount(counts[move])} ${move}`}
+                  name={`${formatCount(counts[move])} ${move}, ${name}`}
+                  onPress={() => {
+                    loft.panels.show({ worked: { move, day } });
+                    openTab('Panels');
+                  }}
+                />
+              )}
+            </View>
+          ))}
+        </Inline>
       </Inline>
     );
   });
