@@ -5,7 +5,7 @@ import { printedPage } from '../printedPage';
 import { heading, MARKDOWN_STYLE, paragraph, render } from './markdown';
 import { overview } from './overview';
 import type { SummaryPart } from './parts';
-import { panelTable, projectHead } from './projects';
+import { panelTable, projectHead, titleOf } from './projects';
 import { ledgerTable, rollHead } from './rolls';
 import { readSections, type Section } from './sections';
 import type { Owner, ReadRows, RowReader, Scope, SummarySource } from './source';
@@ -74,7 +74,7 @@ export async function buildSummary(
     });
   }
 
-  await addChapter('Projects', projects, reader.panels, ({ name }) => name, projectHead, panelTable);
+  await addChapter('Projects', projects, reader.panels, titleOf, projectHead, panelTable);
   await addChapter('Cloth', rolls, reader.entries, ({ label }) => label, rollHead, ledgerTable);
 
   const name = `Sail Loft summary${inName} ${dayOf(now)}${place}`;

@@ -18,8 +18,10 @@ function clothFacts({ cloth }: SummaryProject, { stock, money }: Wording) {
   };
 }
 
+export const titleOf = ({ name, isQuote }: SummaryProject) => (isQuote ? `Quote: ${name}` : name);
+
 export const projectHead = (project: SummaryProject, wording: Wording) => [
-  heading(3, project.name),
+  heading(3, titleOf(project)),
   facts({
     Type: project.type,
     Status: project.status,

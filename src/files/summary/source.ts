@@ -38,6 +38,7 @@ export interface SummaryProject extends ProjectDraft, Omit<Owner, 'notes'> {
   status: ProjectStatus | 'Quote';
   createdAt: number;
   updatedAt: number;
+  isQuote: boolean;
   /** This is null until cloth has been cut for the project. */
   cloth: { used: Length; spoiled: Length; unpriced: Length; costCents: number | null } | null;
 }

@@ -1,5 +1,5 @@
 import { mm } from '../../domain/lengths';
-import { openLoft, panelDraft } from '../../../test/loft';
+import { openLoft, panelDraft, projectDraft } from '../../../test/loft';
 import { rowReader, summarySource } from '../../data/queries/summary';
 import { buildSummary } from '.';
 import { partsOf } from './parts';
@@ -59,6 +59,24 @@ it('summarises an empty loft', async () => {
   expect(text).toContain('Average luff —');
   expect(text).toContain('Projects None yet Cloth None yet');
   expect((await summarise(loft)).name).toBe('Sail Loft summary 2027-01-08');
+});
+
+it('heads a quote as one and counts none of it, and names a roll by its product', async () => {
+  const loft = await openLoft();
+  await loft.addPanel(
+    (await loft.must('addProject', projectDraft({ luff: mm(9000) }), { isQuote: true })).value,
+  );
+  await loft.addRoll({ product: 'Stamoid Top', notes: 'Keep rolled' });
+  const text = await textOf(loft);
+  for (const part of [
+    'Quote: Sloop main',
+    'Total panels 0',
+    'Total projects 0',
+    'Average luff —',
+    'Product Stamoid Top',
+    'Notes Keep rolled',
+  ])
+    expect(text).toContain(part);
 });
 
 it('holds the figures, the settings, and every project and roll in full', async () => {
