@@ -125,6 +125,9 @@ test.describe('on a bench computer', () => {
     await app.tab('Projects');
     await list.getByRole('button', { name: /^Curlew jib/ }).click();
     await list.getByRole('button', { name: /^Kittiwake main/ }).click();
+    // The list draws only the rows that are near the view.
+    await app.text(/^Cross-cut/).hover();
+    await page.mouse.wheel(0, 600);
     await app.press('Mark as sewn');
     await expect(list.getByRole('button', { name: /^Kittiwake main/ })).toContainText('4 / 8 sewn');
     expect([...(await violationsOn(page)), ...(await misfitsOn(page))]).toEqual([]);
