@@ -142,7 +142,7 @@ export function Screen(props: ScreenProps) {
               </Text>
             ) : null}
             {subtitle ? (
-              <Text variant="detail" fixed numberOfLines={1}>
+              <Text variant="detail" fixed numberOfLines={2}>
                 {subtitle}
               </Text>
             ) : null}
