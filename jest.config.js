@@ -30,6 +30,17 @@ const shared = {
 
 const text = { '\\.(sql|md)$': '<rootDir>/test/textTransformer.js' };
 
+/** Node needs none of the phone's rewriting, and runs the code much quicker without it. */
+const PLAIN_TYPESCRIPT = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-modules-commonjs',
+    '@babel/plugin-transform-dynamic-import',
+  ],
+};
+
 const screens = (platform) => ({
   ...shared,
   displayName: platform,
@@ -49,7 +60,9 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['**/*.test.ts'],
       moduleNameMapper: { ...shared.moduleNameMapper, '/logStorage$': '<rootDir>/test/logStorage.ts' },
-      transform: { ...text, '\\.[cm]?[jt]sx?$': 'babel-jest' },
+      transform: { ...text, '\\.[cm]?[jt]sx?$': ['babel-jest', PLAIN_TYPESCRIPT] },
+      // Reaching a global through Jest's sandbox is slow.
+      sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number', 'Symbol', 'Infinity', 'Promise'],
     },
     screens('ios'),
     screens('android'),
