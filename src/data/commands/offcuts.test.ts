@@ -81,6 +81,29 @@ test.each([
   expect(await loft.keep(800, 2000)).toBe('done');
 });
 
+test.each([
+  ['its cut was reverted', ({ ids }) => ['revertCuts', ids], 'keep'],
+  ['a job that shared its cut was deleted', ({ otherJob }) => ['deleteProject', otherJob], 'yes'],
+])('deleting an offcut can be undone after %s', async (_, change, answer) => {
+  const loft = await openLoft();
+  const rollId = await loft.addRoll();
+  const jobs = [await loft.addProject(), await loft.addProject({ name: 'Other' })];
+  const ids = [];
+  for (const job of jobs) ids.push(...(await loft.addPanels(job, 1, { width: mm(800), rollId })));
+  await loft.must('cutPanels', ids);
+  const { batchId } = await loft.panel(ids[0]);
+  const draft = { label: 'Strip', width: mm(700), length: mm(3000), batchId };
+  const { value: offcutId } = await loft.must('keepOffcut', rollId, draft);
+  await loft.must('recordUse', offcutId, mm(500), 'Repair');
+  const { fromCutId } = await loft.roll(offcutId);
+  const otherJob = loft.dump().cuts.find(({ id }) => id !== fromCutId).project_id;
+  expect((await loft.answering([answer], ...change({ ids, otherJob }))).kind).toBe('done');
+
+  const { undoToken } = await loft.must('deleteRoll', offcutId);
+  await loft.must('undo', undoToken);
+  expect((await loft.roll(offcutId)).remainingLength).toBe(mm(2500));
+});
+
 test('nor are panels that cannot have fitted the length used', async () => {
   const { keep } = await afterCutting(like(2, 800, 1000), { used: mm(1900) });
   expect(await keep(700, 1000)).toBe('done');

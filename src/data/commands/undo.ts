@@ -68,8 +68,9 @@ export const undo =
       if (breaksRule(error)) movedOn();
       throw error;
     });
-    // Its waste may have been kept again since it was deleted.
-    const offcutsBack = sql`id in (select id from journal where ${inStep(token, 'rolls')} and now is null and was ->> 'from_cut_id' is not null)`;
+    // A deleted offcut's waste may have been kept again. If not, it comes back whatever has become of its cut.
+    const offcutsBack = sql`id in (select id from journal where ${inStep(token, 'rolls')} and now is null and was ->> 'from_cut_id' is not null)
+      and exists (select 1 from journal where step > ${token} and tbl = 'rolls' and now ->> 'from_cut_id' is not null)`;
     for (const offcut of await tx.db.select().from(rolls).where(offcutsBack))
       await refuseOutgrown(tx, offcut, { width: offcut.width, length: offcut.originalLength });
     await reverseEntries(tx, sql`select id from journal where ${inStep(token, LEDGER)} and was is null`);
