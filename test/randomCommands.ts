@@ -56,6 +56,7 @@ export function randomCommand({ native }, random, undoTokens = []) {
     assemblyDraft({ projectId, pieces: pieces(), rollId: oneOf([roll.id, roll.id, null]), ...changes }),
   ];
 
+  const quoteId = oneOf(ids('select id from projects where is_quote order by id'));
   const flawId = oneOf(ids('select id from flaws order by id'));
   const flaw = () => ({
     along: lengthUpTo(roll.remaining_length_mm),
@@ -85,6 +86,8 @@ export function randomCommand({ native }, random, undoTokens = []) {
     [1, () => ['updateProject', projectId, projectDraft({ name: `Job ${upTo(1000)}` })]],
     [3, () => ['setProjectStatus', projectId, oneOf(PROJECT_STATUSES)]],
     [1, () => ['duplicateProject', projectId]],
+    [quoteId ? 0 : 2, () => ['addProject', projectDraft({ name: `Quote ${upTo(1000)}` }), { isQuote: true }]],
+    [quoteId ? 3 : 0, () => ['winQuote', quoteId]],
     [2, () => ['deleteProject', projectId]],
     [
       3,
