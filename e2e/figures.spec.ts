@@ -166,7 +166,9 @@ test('offcuts are told apart, and one that is too short is neither wide enough n
   await app.press('Canvas offcut 2');
   await app.save();
   await app.home('Loft');
-  await expect(app.text('Canvas offcut 2 is 1.13 m too short. Use another roll')).toBeVisible();
+  await app.press('1 job short of cloth');
+  await expect(app.text('Nothing to order for the jobs')).toBeVisible();
+  await expect(app.text('Short on Canvas offcut 2. Take 2.03 m from Canvas.')).toBeVisible();
 });
 
 test('a Sewn job offers to reopen for a copied panel, which does not take an archived roll', async ({

@@ -88,7 +88,7 @@ export const EVERYDAY = {
     await app.press('Dacron 5.4');
     await app.save();
     await app.press('Plan the cut');
-    await expect(app.text(/^Saves/)).toBeVisible();
+    await expect(app.text(/^Nesting saves/)).toBeVisible();
     await clearToast(app);
     await look('new-plan');
     await app.press('Save plan');

@@ -16,12 +16,7 @@ export const OUTPUT = {
     await look('output-labels');
     await app.press('Close');
 
-    await app.home('Panels');
-    await app
-      .top()
-      .getByRole('button', { name: /^\w+\d/ })
-      .first()
-      .click();
+    await app.open('Panels', 'Valance');
     await app.menu('Plot or label');
     await app.fill({ 'Table length': '10 cm' });
     await expect(app.button('Export DXF')).toBeDisabled();
