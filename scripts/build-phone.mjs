@@ -1,7 +1,8 @@
 // Builds the release bundles into dist/phone: the JavaScript, which test/phone runs, and Hermes bytecode from it.
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { expo } from './expo.mjs';
 import { bundleOf, phoneDir, root } from './paths.mjs';
@@ -23,10 +24,9 @@ if (process.platform === 'linux' && process.arch.startsWith('arm')) {
   console.error('There is no Hermes compiler for Linux on Arm, so the bundles stay JavaScript.');
 } else {
   const compiler = join(root, 'node_modules/hermes-compiler/hermesc', COMPILERS[process.platform]);
-  for (const platform of PLATFORMS) {
+  const compile = (platform) => {
     const bytecode = join(phoneDir, `${platform}.hbc`);
-    execFileSync(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, bundleOf(platform)], {
-      stdio: 'inherit',
-    });
-  }
+    return promisify(execFile)(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, bundleOf(platform)]);
+  };
+  await Promise.all(PLATFORMS.map(compile));
 }

@@ -1,7 +1,7 @@
 // Runs every check, or those named: `npm test -- lint types`.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, constants, setPriority } from 'node:os';
 
 import { limitAsync } from 'es-toolkit';
 
@@ -53,6 +53,8 @@ async function run(name) {
     env: { NODE_OPTIONS: '--disable-warning=ExperimentalWarning', ...process.env },
     stdio: name in ONE_BY_ONE ? 'inherit' : 'pipe',
   });
+  // The phone's build ends in a long step on two cores, so it goes ahead and the others fill in behind it.
+  if (name in SIDE_BY_SIDE && name !== 'phone') setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
   const [status] = await once(child, 'close');
