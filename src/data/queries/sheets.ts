@@ -2,13 +2,10 @@ import { codeKey } from '../../domain/text';
 import type { Db } from '../connection';
 import { rolls } from '../schema';
 
-/** Archived rolls count, so that an old stock list does not bring a finished roll back. */
-export const takenLabels = () => async (db: Db) => {
-  const labels = await db.select({ label: rolls.label }).from(rolls);
-  return new Set(labels.map(({ label }) => codeKey(label)));
-};
-
-/** Every roll as a stock list needs it, by the key of its label. Those in stock come first. */
+/**
+ * Every roll by the key of its label, with those in stock first. Archived rolls count, so that an old stock list does
+ * not bring a finished roll back.
+ */
 export const rollsByLabel = () => async (db: Db) => {
   const { id, label, width, originalLength, remainingLength, archivedAt } = rolls;
   const found = await db

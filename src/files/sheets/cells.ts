@@ -108,7 +108,7 @@ export class Cells<Field extends string> {
 
   /** The names of the row's copies: itself, or `P1-1`, `P1-2` and so on. */
   copies(name: string, longest: number, text = this.raw('quantity')): string[] {
-    const count = text ? countIn(text) : 1;
+    const count = countIn(text || '1', /\bpairs\b/i.test(this.column('quantity')?.text ?? ''));
     if (count === 1) return [name];
     const problem = quantityProblem(count);
     if (problem) this.fail('quantity', spreadsheetFault(text) ?? problem);

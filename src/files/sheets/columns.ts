@@ -152,25 +152,33 @@ export const QUANTITY: FieldRule = {
 /** `24 x 36`, as its two figures. */
 export const pairIn = (cell: string) => cell.slice(0, 100).split(/\s*(?:[x×*]|by)\s*(?=[~≈.,]?\s?\p{N})/iu);
 
-/** How many a cell asks for: `2`, `x2`, `2 off` or `2.00`. */
-export const countIn = (cell: string) =>
-  Number(
-    /^[x×]? ?(\d+)(?:[.,]00?|\.0+)? ?(?:[x×]|pcs?\.?|pieces?|off|ea\.?|each|stk\.?|rolls?)?$/i.exec(
-      cell,
-    )?.[1],
-  );
+const COUNT =
+  /^(?:[x×]|cut)? ?(\d+)(?:[.,]00?|\.0+)? ?(?:[x×]|pcs?\.?|pieces?|off|ea\.?|each|stk\.?|rolls?|(pairs?|prs?))?$/i;
 
-/** Whether a column only numbers its rows. Two rows could be 1 and 2 by chance. */
-export const isNumbering = ({ name, values }: Column<string>) =>
-  values.length > (/^(#|n|no|nr|number|pos|position|row|line|item)$/.test(name) ? 0 : 2) &&
-  values.every((value, index) => Number(value) === index + 1);
+/** How many a cell asks for: `2`, `x2`, `2 off`, `2.00` or `1 pair`. */
+export function countIn(cell: string, inPairs = false): number {
+  const [, count, pairs] = COUNT.exec(cell) ?? [];
+  return Number(count) * (pairs || inPairs ? 2 : 1);
+}
+
+/** Whether a column only numbers its rows. A few quantities could be 1, 2 and 3 by chance. */
+export const isNumbering = ({ name, index, values }: Column<string>) =>
+  values.length > (/^(#|n|no|nr|number|pos|position|row|line|item)$/.test(name) ? 0 : index === 0 ? 2 : 4) &&
+  values.every((value, at) => Number(value) === at + 1);
 
 /** Headings of numbers that are plainly neither a quantity nor a length of cloth. */
 const OTHER_FIGURES =
-  /\b(area|weight|price|cost|value|sku|id|ref|code|po|order|invoice|job|date|year|week|page|phone|reorder|min|minimum|reserved|angle|time|hours|minutes|priority|thickness|perimeter|layer|rev|revision|version|pos|position|row|line|barcode)\b/;
+  /\b(area|weight|price|cost|value|sku|id|ref|code|page|phone|reorder|on order|min|minimum|reserved|angle|time|hours|minutes|priority|thickness|perimeter|layer|rev|revision|version|pos|position|barcode)\b/;
+/** These say nothing once the heading names an amount: `Order` is a number, and `Order qty` a quantity. */
+const OCCASIONS = /\b(po|order|invoice|job|date|year|week|row|line)\b/;
+const AMOUNTS = /\b(qty|quantity|count|pcs|pieces|left|remaining|used|stock|balance)\b/;
 
-/** Whether a column that is taken for nothing could change what the list means. Most of its cells have to pass. */
+/** Whether a column that is taken for nothing could change what the list means. Half of its cells have to pass. */
 export const isUnexplained = (column: Column<string>, couldBe: (cell: string) => boolean) =>
   !OTHER_FIGURES.test(column.name) &&
+  (!OCCASIONS.test(column.name) || AMOUNTS.test(column.name)) &&
   !isNumbering(column) &&
-  column.values.filter(couldBe).length > column.values.length / 2;
+  column.values.filter(couldBe).length >= Math.max(1, column.values.length / 2);
+
+/** Gives the column that is taken for a field. */
+export type Holding<Field extends string> = (field: Field) => Column<Field> | undefined;

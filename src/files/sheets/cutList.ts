@@ -70,8 +70,8 @@ function chosenRows(all: Row<PanelField>[], choices: CutListChoices) {
   return { rows, parts };
 }
 
-/** `2 x Side` or `Side (x2)`. */
-const COUNTED_NAME = /^(?:(\d+) ?[x×] +(\p{L}.*)|(.*\p{L}) \(?[x×] ?(\d+)\)?)$/u;
+/** `2 x Side`, `Side (x2)` or `Side (cut 2)`. */
+const COUNTED_NAME = /^(?:(\d+) ?[x×] +(\p{L}.*)|(.*\p{L}) \(?(?:[x×]|[Cc]ut(?= \d+\))) ?(\d+)\)?)$/u;
 
 const SOURCES = {
   code: 'code',

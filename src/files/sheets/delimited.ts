@@ -28,7 +28,7 @@ export function listText(bytes: Uint8Array, encoding?: string): string {
  */
 function withDittos(text: string, separator: string): string {
   const end = `[${separator}\\n]`;
-  const lone = `"(?= *(?:${end}|$))(?!${end}[^"\\n${separator}]*[^"\\n\\d${separator}]"(?:${end}|$))`;
+  const lone = `"(?= *(?:${end}|$))(?!${end}[^"\\n${separator}]*[^"\\n\\d¼-¾⅛-⅞${separator}]"(?:${end}|$))`;
   const cell = new RegExp(`(^|${end}) *(?:${lone}|("[^"]*(?:""[^"]*)*"))`, 'g');
   return text.replace(cell, (_, before: string, quoted = '〃') => `${before}${quoted}`);
 }

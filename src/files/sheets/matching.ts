@@ -82,7 +82,8 @@ export async function columnsOf<Field extends string>(
   }
   const columns = claims.map(({ column }) => column);
   joinParts(columns, kind);
-  kind.review(columns);
+  const holding = (field: Field) => columns.find((column) => column.field === field);
+  kind.review(columns, holding);
   // Where the headings say little, a first column of words names the rows.
   const [first] = columns;
   const isNames = first && !first.field && first.values.some((cell) => /\p{L}{3}|^\p{L}/u.test(cell));
@@ -91,11 +92,11 @@ export async function columnsOf<Field extends string>(
   applyChoices(columns, choices);
 
   // Until the sizes are found, any column of numbers may be one of them.
-  if (kind.missing((field) => columns.some((column) => column.field === field)).length > 0) return columns;
+  if (kind.missing((field) => !!holding(field)).length > 0) return columns;
   for (const column of unknown) {
     await giveWay();
     const doubt = kind.doubtsOf(column, (field) =>
-      columns.some((other) => other !== column && other.field === field),
+      columns.find((other) => other !== column && other.field === field),
     );
     // An answered doubt stays in view, so that the answer can be changed.
     if (column.field ? doubt.includes(column.field) : doubt.length > 0) column.doubt = doubt;

@@ -3,19 +3,23 @@ import { hasFigures, isFigure, type Line } from './grid';
 import { measureIn } from './measures';
 
 const SUM =
-  '(?:(?:grand|sub)[ -]?)?(?:totals?|totaal|totale|totaux|sum|summe|gesamt|gesamtsumme|summa|average)';
+  '(?:(?:grand|sub|sous|zwischen)[ -]?)?(?:totals?|totaal|totale|totaux|sum|summe|gesamt|gesamtsumme|summa|average)';
 const COUNTED =
   '(?:of |all )?(?:panels?|pieces|parts|items|rolls?|qty|quantity|count|length|area|cloth|fabric|stock|yards?|yardage|met(?:re|er)s|value)';
-const TOTAL = new RegExp(`^(?:${SUM}(?: ${COUNTED})*(?: ?\\(.*\\))?|.+ (?:sub-?)?total) ?[:=]?$`, 'i');
+const TOTAL = new RegExp(
+  `^(?:${SUM}(?: ${COUNTED})*(?: ?\\(.*\\))?|${SUM}(?: for| -|:) .+|sub-?total .+|.+ (?:sub-?)?total) ?[:=]?$`,
+  'i',
+);
 const STARTS_AS_TOTAL = new RegExp(`^${SUM}\\b`, 'i');
 
-/** A row of sums has no other words. As the last row, anything that starts with "Total" is one. */
+/** A row of sums has no other words, but for one remark. As the last row, anything that starts with "Total" is one. */
 export function isTotal(cells: readonly string[], isLast: boolean): boolean {
   const [first, ...others] = cells.filter((cell) => /^\p{L}/u.test(cell));
   if (!first || !(TOTAL.test(first.slice(0, 80)) || (isLast && STARTS_AS_TOTAL.test(first)))) return false;
   // A box of totals may stand beside the list's rows.
   if (hasFigures(cells.slice(0, cells.indexOf(first)))) return false;
-  return others.every((cell) => measureIn(cell) ?? STARTS_AS_TOTAL.test(cell));
+  const remarks = others.filter((cell) => !(measureIn(cell) ?? STARTS_AS_TOTAL.test(cell)));
+  return remarks.length <= Number(STARTS_AS_TOTAL.test(first) && TOTAL.test(first.slice(0, 80)));
 }
 
 /** Whether the last line has no name, and each of its numbers adds up its column. */

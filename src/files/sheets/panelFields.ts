@@ -6,6 +6,7 @@ import {
   countIn,
   type FieldRule,
   headingReader,
+  type Holding,
   isNumbering,
   isUnexplained,
   LENGTH_NAMES,
@@ -19,13 +20,20 @@ import type { ListKind } from './sections';
 
 export const WIDEST_HEM = mm(300);
 
+/** Matches a heading such as `Width incl. seams` or `W + SA`. */
+const withSeams = (names: string) =>
+  `^(${names})\\b.*(\\b(inc|incl|including|with|plus)\\b|\\bw/(?!o)|\\+).*(seam|allow|hem|\\bsa\\b)`;
+
 export const PANEL_FIELDS = {
   code: {
     title: 'Code',
     names:
       'panel code, label, name, panel, panel name, panel no, panel number, panel #, panel id, part, part name, part no, part number, part #, piece, piece name, designation, mark, id, ref, reference, item, nom, bezeichnung, teil, repere, nome, naam, pieza, codigo, nombre',
   },
-  quantity: { ...QUANTITY, names: `${QUANTITY.names}, no panels, number panels, no pieces, number pieces` },
+  quantity: {
+    ...QUANTITY,
+    names: `${QUANTITY.names}, no panels, number panels, no pieces, number pieces, pairs`,
+  },
   width: {
     title: 'Width',
     names: `finished width, finish width, panel width, finished w, net width, ${WIDTH_NAMES}`,
@@ -41,26 +49,30 @@ export const PANEL_FIELDS = {
   size: COMMON_FIELDS.size,
   cutWidth: {
     title: 'Cut width',
-    pattern: /^(w|width)\b.*\b(inc|incl|including|with)\b.*(seam|allow|hem)/i,
-    names: 'cutting width, cut w, blank width, gross width, raw width, zuschnittbreite, largeur de coupe',
+    pattern: new RegExp(withSeams('w|width'), 'i'),
+    names:
+      'cutting width, width to cut, cut w, blank width, gross width, raw width, zuschnittbreite, largeur de coupe',
     kind: 'size',
     most: LIMITS.width,
   },
   cutLength: {
     title: 'Cut length',
-    pattern: /^(l|length)\b.*\b(inc|incl|including|with)\b.*(seam|allow|hem)/i,
+    pattern: new RegExp(withSeams('l|length'), 'i'),
     names:
-      'cutting length, cut l, blank length, gross length, raw length, cut height, cut drop, zuschnittlange, longueur de coupe',
+      'cutting length, length to cut, cut l, blank length, gross length, raw length, cut height, cut drop, zuschnittlange, longueur de coupe',
     kind: 'size',
     most: LIMITS.length,
   },
   cutSize: {
     title: 'Cut width × length',
-    pattern: /^(cut|cutting|blank) (size|dimensions?|dims)\W*(\(.*\)|\w\w?)?$/i,
+    pattern: new RegExp(
+      `^(cut|cutting|blank) (size|dimensions?|dims)\\W*(\\(.*\\)|\\w\\w?)?$|${withSeams('size(?!.*(width|length))')}`,
+      'i',
+    ),
   },
   allowance: {
     title: 'Seam allowance',
-    names: 'allowance, seam, seams, sa, seam allow, nahtzugabe, zugabe, couture, naadtoeslag',
+    names: 'allowance, seam, seams, sa, s/a, seam allow, nahtzugabe, zugabe, couture, naadtoeslag',
     kind: 'allowance',
     most: LIMITS.allowance,
   },
@@ -89,16 +101,17 @@ export type PanelField = keyof typeof PANEL_FIELDS;
 const isCount = (cell: string) => countIn(cell) <= LIMITS.quantity;
 const isPair = (cell: string) => isFigure(cell) && pairIn(cell).length > 1;
 
-function review(columns: Column<PanelField>[]): void {
-  const holding = (field: PanelField) => columns.find((column) => column.field === field);
+const hasDigits = (cell: string) => /\p{N}/u.test(cell);
+
+function review(columns: Column<PanelField>[], holding: Holding<PanelField>): void {
   for (const column of columns) {
     const { field, name, values } = column;
-    // A Hem column may only say Yes, and a Size column may say Large.
-    if (field === 'hem' && !values.some(isFigure)) column.field = null;
+    // A Hem column may only say Yes, a Seam column Felled, and a Size column Large.
+    if ((field === 'hem' || name === 'seam') && !values.some(hasDigits)) column.field = null;
     if (field === 'size' && holding('width') && holding('length')) column.field = null;
     if (field === 'code' && isNumbering(column) && holding('description')) column.field = null;
-    // An Amount may be money.
-    if (field === 'quantity' && name === 'amount' && (column.measure ?? !values.some(isCount)))
+    // An Amount may be money, and a Qty in yards is the cloth that the row needs.
+    if (field === 'quantity' && (column.measure?.unit ?? (name === 'amount' && !values.some(isCount))))
       column.field = null;
   }
 
@@ -118,13 +131,22 @@ function review(columns: Column<PanelField>[]): void {
   }
 }
 
-function doubtsOf(column: Column<PanelField>, has: (field: PanelField) => boolean): PanelField[] {
+function doubtsOf(column: Column<PanelField>, holding: Holding<PanelField>): PanelField[] {
   const { name, measure, values } = column;
-  // Passing over a hem or a pocket would have the cloth cut too small.
-  if (/\b(hems?|pockets?|seams?|allowances?)\b/.test(name) && values.some(isFigure))
-    return has('cutSize') || (has('cutWidth') && has('cutLength')) ? [] : ['hem', 'allowance'];
-  const isCounts = !measure?.unit && name !== 'roll' && isUnexplained(column, isCount);
-  return isCounts && !has('quantity') && values.some((cell) => countIn(cell) !== 1) ? ['quantity'] : [];
+  if (!values.some(isFigure) && !values.some(isCount)) return [];
+  const quantity = holding('quantity');
+  const lacks = (field: PanelField) => !holding('cutSize') && !holding(field);
+  // Passing over a hem, a pocket or a greater size would have the cloth cut too small.
+  if (/\b(hems?|pockets?|seams?|allowances?|overlap)\b/.test(name))
+    return lacks('cutWidth') || lacks('cutLength') ? ['hem', 'allowance'] : [];
+  const isTotal = /\btotal\b/.test(name);
+  if (isTotal ? !quantity : /\b(overall|max|maximum|top|bottom|2)\b/.test(name)) {
+    if (/\bwidth\b/.test(name) && lacks('cutWidth')) return ['cutWidth', 'width'];
+    if (/\blength\b/.test(name) && lacks('cutLength')) return ['cutLength', 'length'];
+  }
+  if (quantity && !(isTotal && /\b(qty|quantity|pcs|pieces)\b/.test(name))) return [];
+  const differs = values.some((cell, at) => countIn(cell) !== countIn(quantity?.values[at] ?? '1'));
+  return differs && !measure?.unit && name !== 'roll' && isUnexplained(column, isCount) ? ['quantity'] : [];
 }
 
 function missing(has: (field: PanelField) => boolean): PanelField[] {

@@ -6,12 +6,14 @@ import {
   countIn,
   type FieldRule,
   headingReader,
+  type Holding,
   isUnexplained,
   LENGTH_NAMES,
   MATERIAL_NAMES,
   QUANTITY,
   WIDTH_NAMES,
 } from './columns';
+import { plainFigure } from './figures';
 import { isFigure } from './grid';
 import { measureIn } from './measures';
 import type { ListKind } from './sections';
@@ -73,7 +75,7 @@ export const ROLL_FIELDS = {
     title: 'Price',
     names: 'unit price, cost, unit cost, preis, prix, precio, prezzo, prijs, pris',
     pattern:
-      /^(?!.*(total|value|sell|sale|retail))(.*\b(price|cost|preis|prix)\b(?! ?(per|unit)$)|\W*([$€£¥]|eur|usd|gbp|chf) ?(\/|per))/i,
+      /^(?!.*(total|value|sell|sale|retail))(.*\b(price|cost|preis|prix)\b(?! ?(per|unit)$)|\W*([a-z]{0,2}[$€£¥]|eur|usd|gbp|chf|kr) ?(\/|per|m\b|yd\b)|(per |\/ ?)(sq )?(m\b|met|yd|yard))/i,
   },
   priceUnit: { title: 'Price per', names: 'per, price unit, priced per' },
   currency: { title: 'Currency', names: 'wahrung, devise' },
@@ -91,13 +93,22 @@ const USUAL_MOST_ALIKE = 5;
 const isCountOfRolls = ({ name }: Column<RollField>) =>
   ROLL_COUNTS.split(', ').some((count) => count.split(' ').sort().join(' ') === name);
 
-function review(columns: Column<RollField>[]): void {
-  const holding = (field: RollField) => columns.find((column) => column.field === field);
+/** `Yards` or `Qty (m)` does not say whether it is what came or what is left. */
+const isSomeLength = ({ name, measure }: Column<RollField>) =>
+  /^(yardage|meterage|metrage)$/.test(name) ||
+  (!!measure?.unit && /^(|qty|quantity|amount|menge|stock)$/.test(name));
+
+/** A heading of `in` or `cm` alone. */
+const isWidthAgain = ({ name, measure }: Column<RollField>) =>
+  !name && /^(in|cm|mm)$/.test(measure?.unit ?? '');
+
+function review(columns: Column<RollField>[], holding: Holding<RollField>): void {
   for (const column of columns) {
     const { field, measure, values } = column;
     if (field === 'size' && holding('width')) column.field = null;
-    // A Used column may only say Yes.
-    if (field === 'used' && !values.some(isFigure)) column.field = null;
+    // A Used column may only say Yes, which matters unless the list says what remains.
+    if (field === 'used' && holding('remaining') && !values.some(isFigure)) column.field = null;
+    if (field === 'remaining' && isWidthAgain(column)) column.field = null;
     if (field === 'remaining' && measure && !measure.unit && measure.of === 'roll')
       column.field = holding('quantity') ? null : 'quantity';
     // This is the weight of the whole roll.
@@ -110,6 +121,14 @@ function review(columns: Column<RollField>[]): void {
   const inLengths = holding('unit')?.values.some((cell) => measureIn(cell)?.unit);
   const ask = (column: Column<RollField>, ...doubt: RollField[]) =>
     Object.assign(column, { field: null, doubt });
+  if (remaining && !original) {
+    const whole = columns.find(
+      (column) => !column.field && column.index < remaining.index && isSomeLength(column),
+    );
+    if (isSomeLength(remaining)) {
+      if (holding('used')) ask(remaining, 'original', 'remaining');
+    } else if (whole && !isWidthAgain(whole)) whole.field = 'original';
+  }
   if (!quantity) {
     // Beside a Length, `In stock: 3` may be three such rolls.
     const isVague =
@@ -126,20 +145,22 @@ function review(columns: Column<RollField>[]): void {
   }
 }
 
-function doubtsOf(column: Column<RollField>, has: (field: RollField) => boolean): RollField[] {
-  const isAmount = (cell: string) =>
-    /^[\d.,]{1,8} ?[a-z%]*$/i.test(cell) && parseFloat(cell) < (column.measure ? Infinity : 1000);
+function doubtsOf(column: Column<RollField>, holding: Holding<RollField>): RollField[] {
+  if (isWidthAgain(column)) return [];
+  // In yards or metres, four digits are a year or a code.
+  const most = (column.measure ?? /^[cm]m$/.test(holding('original')?.measure?.unit ?? '')) ? Infinity : 1000;
+  function isAmount(cell: string): boolean {
+    const figure = plainFigure(cell);
+    return /^[\d,]*\.?\d+( \d+\/\d+| ?[¼-¾])? ?[a-z%]*$/i.test(figure) && parseFloat(figure) < most;
+  }
   const isCount = (cell: string) => countIn(cell) <= LIMITS.quantity;
-  const couldRemain = !has('remaining') && !has('used') && isUnexplained(column, isAmount);
-  const couldCount =
-    !has('quantity') &&
-    !column.measure?.unit &&
-    isUnexplained(column, isCount) &&
-    column.values.some((cell) => countIn(cell) !== 1);
-  return [
-    ...(couldRemain ? (['remaining', 'used'] as const) : []),
-    ...(couldCount ? (['quantity'] as const) : []),
-  ];
+  const remaining = holding('remaining');
+  const doubts: RollField[] = [];
+  if (!holding('used') && (!remaining || isSomeLength(remaining)) && isUnexplained(column, isAmount))
+    doubts.push(...(remaining ? (['remaining'] as const) : (['remaining', 'used'] as const)));
+  const isCounts = !holding('quantity') && !column.measure?.unit && isUnexplained(column, isCount);
+  if (isCounts && column.values.some((cell) => countIn(cell) !== 1)) doubts.push('quantity');
+  return doubts;
 }
 
 /** A count sheet needs no widths, since the loft has those of the rolls that it names. */

@@ -15,7 +15,7 @@ function clothIn(
   whole: Length | null,
   cell = cells.raw(field),
 ) {
-  if (!cell || (field === 'used' && isBlank(cell))) return null;
+  if (!cell || (field === 'used' && (isBlank(cell) || /^(no?|false)$/i.test(cell)))) return null;
   if (field === 'remaining' && /^empty$/i.test(cell)) return NOTHING;
   if (field === 'remaining' && whole && /^(full|new)( roll)?$/i.test(cell)) return whole;
   const text = plainFigure(cell);
@@ -29,11 +29,15 @@ function clothIn(
   // A Unit of `roll` says how the cloth is sold, and not what its Length is in.
   const isRollsUnit = field === 'original' && stated && !stated.unit && !cells.column(field)?.measure;
   const measure = own ?? (isRollsUnit ? beside : (stated ?? beside));
+  if (whole && !stated && /^(\d\/\d|[¼-¾])$/.test(text))
+    cells.fail(field, 'Give this a unit, or write a share of the roll as a percentage');
   if (!measure || (measure.unit && !measure.square)) return cells.length(field, cell, measure);
   const amount = cells.number(field, own ? figure : text);
   if (measure.unit) return width && nm((amount * NM_PER[measure.unit] ** 2) / width);
   if (measure.of !== 'percent')
     cells.fail(field, `Give this as a length, not ${measure.of === 'roll' ? 'in rolls' : 'a weight'}`);
+  // A spreadsheet stores 25% as 0.25.
+  if (!own && amount > 0 && amount <= 1) cells.fail(field, 'Write this with its sign, such as 25%');
   return times(whole ?? cells.fail(field, 'A percentage needs the roll’s original length'), amount / 100);
 }
 

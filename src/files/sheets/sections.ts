@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/validation';
 import { checkpoint, type Progress } from '../../longWork';
 import { Refusal } from '../input';
-import type { Claim, Column, FieldRule } from './columns';
+import type { Claim, Column, FieldRule, Holding } from './columns';
 import { type Grid, hasFigures, isFigure, type Line } from './grid';
 import { measureIn } from './measures';
 
@@ -19,9 +19,9 @@ export interface ListKind<Field extends string> {
   /** What these fields lack to make a list. */
   missing(has: (field: Field) => boolean): Field[];
   /** Corrects what the headings suggest by what the columns hold. */
-  review(columns: Column<Field>[]): void;
-  /** The fields that a column which is taken for nothing could be, beside those that the list `has`. */
-  doubtsOf(column: Column<Field>, has: (field: Field) => boolean): Field[];
+  review(columns: Column<Field>[], holding: Holding<Field>): void;
+  /** The fields that a column which is taken for nothing could be, beside those that the others hold. */
+  doubtsOf(column: Column<Field>, holding: Holding<Field>): Field[];
 }
 
 /** The lines under one header. A sheet may hold several tables. */
@@ -65,7 +65,10 @@ function isUnits<Field extends string>(cells: string[], header: string[], kind: 
     const { field } = kind.claimOf(header[index] ?? '');
     return cell && field && (kind.rules[field].kind || field === 'size');
   });
-  return underLengths.length > 0 && underLengths.every(measureIn);
+  // One unit beside a name is a row whose figure is missing.
+  const name = cells.find((_, index) => kind.claimOf(header[index] ?? '').field === kind.naming) ?? '';
+  const isNamed = /^[\p{L}\d]/u.test(name) && kind.claimOf(name).field !== 'unit';
+  return underLengths.length > Number(isNamed) && underLengths.every(measureIn);
 }
 
 /** Where the rows start in a list whose headings are not known, and whether a header stands over them. */

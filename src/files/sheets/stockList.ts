@@ -95,6 +95,8 @@ export async function readStockList(
   function draftsOf(cells: Cells<RollField>) {
     const status = cells.raw('status');
     if (/^(on |back ?)order|^ordered/i.test(status)) return 'as still on order';
+    if (/^(empty|used up|finished|out of stock|sold( out)?|gone)$/i.test(status) && !cells.raw('remaining'))
+      return 'as empty';
     const [given, cloth, color] = [cells.line('label'), cells.line('material'), cells.line('color')];
     const material =
       materialIn(cloth) ?? materialIn(cells.line('product')) ?? (cloth ? undefined : materialIn(given));

@@ -104,7 +104,9 @@ export async function readTable<Field extends string>(
     const used: Row<Field>['columns'] = {};
     for (const column of columns) if (column.field && !column.isPart) used[column.field] = column;
     allColumns.push(...columns);
-    for (const field of kind.missing((each) => each in used)) missing.add(field);
+    const isAsked = (field: Field) =>
+      columns.some(({ doubt, key }) => doubt?.includes(field) && !choices.columns[key]);
+    for (const field of kind.missing((each) => each in used || isAsked(each))) missing.add(field);
     if (endsInSums(lines, used[kind.naming]?.index ?? -1)) totals.push(...lines.splice(-1));
 
     for (const [at, given] of lines.entries()) {
