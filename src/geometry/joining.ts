@@ -1,4 +1,5 @@
-import { clamp } from 'es-toolkit/math';
+import { uniq } from 'es-toolkit/array';
+import { clamp, sumBy } from 'es-toolkit/math';
 import type { Steps } from '../longWork';
 import { boundsOf } from './bounds';
 import { chainsOf, endOf, networkOf, startOf, strandAlong } from './network';
@@ -6,12 +7,14 @@ import type { Junction, Strand, Way } from './network';
 import { distance, pointAt, signedAreaOf, type Outline, type Point } from './outline';
 import { indexOf, spot } from './region';
 import { inTurn, stage } from './steps';
-import { between, dot, fromTo, lengthAlong } from './vectors';
+import { between, cross, dot, fromTo, lengthAlong } from './vectors';
 
 /** Ends this close were drawn on one point. They are joined first, so that short strokes keep their shape. */
 const SAME_POINT_MM = 0.005;
 /** Only this many of the longest strands are searched for ends that stop on the side of another. */
 const MOST_SEARCHED = 2500;
+/** Lines that cross in a loop are hatching, and divide nothing, if they have more steps or crossings than this. */
+const MOST_CROSSED = 2000;
 
 export interface Loop<Source> {
   outline: Outline;
@@ -42,6 +45,41 @@ function pointOn({ points }: Strand<unknown>, place: number): Point {
   return between(pointAt(points, index), pointAt(points, index + 1), place - index);
 }
 
+function cutAt<Source>(strand: Strand<Source>, places: number[]): Strand<Source>[] {
+  const { points, sources } = strand;
+  const stops = [0, ...places.sort((a, b) => a - b), points.length - 1];
+  return stops.slice(1).map((to, index) => {
+    const from = stops[index]!;
+    const middle = points.slice(Math.floor(from) + 1, Math.ceil(to));
+    return { points: [pointOn(strand, from), ...middle, pointOn(strand, to)], sources: sources.slice(0, 1) };
+  });
+}
+
+/** Cuts the strands where they cross each other. It gives none if there are too many. */
+function* cutAtCrossings<Source>(strands: readonly Strand<Source>[]): Steps<Strand<Source>[]> {
+  const cuts = strands.map((strand) => ({ strand, places: [] as number[] }));
+  const steps = cuts.flatMap(({ strand: { points }, places }) =>
+    points.slice(1).map((to, index) => ({ from: pointAt(points, index), to, index, places })),
+  );
+  if (steps.length > MOST_CROSSED) return [];
+  const stepsNear = indexOf(steps, ({ from, to }) => boundsOf([from, to]));
+  let count = 0;
+  for (const { from, to, index, places } of steps) {
+    for (const other of stepsNear(boundsOf([from, to]))) {
+      const [own, across, apart] = [fromTo(from, to), fromTo(other.from, other.to), fromTo(from, other.from)];
+      const [share, theirs] = [
+        cross(apart, across) / cross(own, across),
+        cross(apart, own) / cross(own, across),
+      ];
+      if (other.places === places || !(share >= 0 && share <= 1 && theirs >= 0 && theirs <= 1)) continue;
+      places.push(index + share);
+      if (++count > 2 * MOST_CROSSED) return [];
+    }
+    yield;
+  }
+  return cuts.flatMap(({ strand, places }) => cutAt(strand, places));
+}
+
 /** Cuts each strand where an end stops on its side. */
 function* cutAtTees<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Strand<Source>[]> {
   const searched = longestOf(strands);
@@ -55,7 +93,7 @@ function* cutAtTees<Source>(strands: readonly Strand<Source>[], reach: number): 
   const cut = new Map<Strand<Source>, Strand<Source>[]>();
 
   for (const strand of searched) {
-    const { points, sources } = strand;
+    const { points } = strand;
     const length = lengthAlong(points);
     const nearest = new Map<Point, { place: number; along: number; gap: number }>();
     let walked = 0;
@@ -80,17 +118,7 @@ function* cutAtTees<Source>(strands: readonly Strand<Source>[], reach: number): 
     const places = [...nearest.values()].flatMap(({ place, along }) =>
       isLoop(strand) || Math.min(along, length - along) > reach ? place : [],
     );
-    if (places.length === 0) continue;
-    const stops = [0, ...places.sort((a, b) => a - b), points.length - 1];
-    const pieceBefore = (to: number, index: number): Strand<Source> => {
-      const from = stops[index]!;
-      const middle = points.slice(Math.floor(from) + 1, Math.ceil(to));
-      return {
-        points: [pointOn(strand, from), ...middle, pointOn(strand, to)],
-        sources: sources.slice(0, 1),
-      };
-    };
-    cut.set(strand, stops.slice(1).map(pieceBefore));
+    if (places.length > 0) cut.set(strand, cutAt(strand, places));
   }
   return strands.flatMap((strand) => cut.get(strand) ?? strand);
 }
@@ -119,13 +147,20 @@ function simpleLoopsOf<Source>(walk: readonly Way<Source>[]): Way<Source>[][] {
   return loops;
 }
 
-interface Face<Source> extends Strand<Source> {
+interface Walk<Source> {
   ways: Way<Source>[];
+}
+
+/** One simple loop of a walk. */
+interface Face<Source> extends Strand<Source>, Walk<Source> {
+  walk: Walk<Source>;
+  /** It is negative where the walk runs clockwise. */
+  area: number;
   isOutside: boolean;
 }
 
 /** Walks round each space of the network with that space on the left, so only an outside runs clockwise. */
-function* facesOf<Source>(junctions: readonly Junction<Source>[], reach: number): Steps<Face<Source>[]> {
+function* facesOf<Source>(junctions: readonly Junction<Source>[], reach: number) {
   const onward = new Map<Way<Source>, Way<Source>>();
   yield* inTurn(junctions, ({ ways }) => {
     if (ways.length > 2) {
@@ -136,20 +171,39 @@ function* facesOf<Source>(junctions: readonly Junction<Source>[], reach: number)
   });
 
   const faces: Face<Source>[] = [];
+  const walkOf = new Map<Way<Source>, Walk<Source>>();
   yield* inTurn([...onward.keys()], (first) => {
-    const walk: Way<Source>[] = [];
+    const walk: Walk<Source> = { ways: [] };
     for (let way = first, next = onward.get(way); next; way = next, next = onward.get(way)) {
-      walk.push(way);
+      walk.ways.push(way);
+      walkOf.set(way, walk);
       onward.delete(way);
     }
-    const loops = simpleLoopsOf(walk).map((ways) => ({ ways, ...strandAlong(ways) }));
-    const isOutside = loops.reduce((sum, { points }) => sum + signedAreaOf(points), 0) < 0;
-    for (const loop of loops) faces.push({ ...loop, isOutside });
+    const loops = simpleLoopsOf(walk.ways).map((ways) => {
+      const strand = strandAlong(ways);
+      return { ways, area: signedAreaOf(strand.points), ...strand };
+    });
+    const isOutside = sumBy(loops, ({ area }) => area) < 0;
+    for (const loop of loops) faces.push({ ...loop, walk, isOutside });
   });
-  return faces;
+  return { faces, walkOf };
 }
 
-function* loopsIn<Source>(strands: readonly Strand<Source>[], reach: number): Steps<Joined<Source>> {
+/** All that can be reached from `first` by stepping over its ways, but for `first` itself. */
+function beyond<Source, Side extends { ways: Way<Source>[] }>(
+  first: Side,
+  sideOf: (way: Way<Source>) => Side | undefined,
+): Side[] {
+  const reached = new Set([first]);
+  for (const { ways } of reached) for (const { back } of ways) reached.add(sideOf(back) ?? first);
+  return [...reached].slice(1);
+}
+
+function* loopsIn<Source>(
+  strands: readonly Strand<Source>[],
+  reach: number,
+  mayCross = true,
+): Steps<Joined<Source>> {
   const network = yield* stage(0, 0.5, networkOf(strands, reach));
   // A strand with a free end bounds nothing, and most drawings of loose lines have little else.
   const isFree = ({ from, back }: Way<Source>) => from.ways.length === 1 || back.from.ways.length === 1;
@@ -160,21 +214,40 @@ function* loopsIn<Source>(strands: readonly Strand<Source>[], reach: number): St
     junction.ways = kept[junction.id]!;
   });
 
-  const faces = yield* stage(0.5, 0.9, facesOf(network, reach));
-  const insides = new Map<Way<Source>, Face<Source>>();
-  for (const face of faces) if (!face.isOutside) for (const way of face.ways) insides.set(way, face);
+  const { faces, walkOf } = yield* stage(0.5, 0.9, facesOf(network, reach));
+  const faceOf = new Map<Way<Source>, Face<Source>>();
+  for (const face of faces) for (const way of face.ways) faceOf.set(way, face);
 
+  // Lines that cross inside a loop can make a walk run clockwise too, but round less than the loop does.
+  const outsides = faces.filter(({ isOutside }) => isOutside).sort((a, b) => a.area - b.area);
+  const entered = new Set<Walk<Source>>();
   const loops: Loop<Source>[] = [];
-  yield* inTurn(faces, ({ isOutside, ways, points, sources }) => {
-    if (!isOutside) return;
-    const parts = new Set<Face<Source>>();
-    const enter = ({ back }: Way<Source>) => insides.has(back) && parts.add(insides.get(back)!);
-    ways.forEach(enter);
-    for (const part of parts) part.ways.forEach(enter);
-    for (const { strand } of ways) rest.delete(strand);
-    const outlines = [...parts].map((part) => part.points.slice(1));
-    loops.push({ outline: points.slice(1).reverse(), sources, parts: outlines.length > 1 ? outlines : [] });
-  });
+  for (const outside of outsides) {
+    if (entered.has(outside.walk)) continue;
+    const rim = new Set(outside.ways.map(({ strand }) => strand));
+    const walks = beyond<Source, Walk<Source>>(outside, (way) =>
+      faceOf.get(way) === outside ? outside : walkOf.get(way),
+    );
+    for (const walk of walks) entered.add(walk);
+    for (const strand of rim) rest.delete(strand);
+
+    const ways = walks.flatMap((walk) => walk.ways);
+    const inner = uniq(ways.map(({ strand }) => strand)).filter((strand) => !rim.has(strand));
+    let parts = beyond(outside, (way: Way<Source>) => faceOf.get(way)).map(({ points }): Outline =>
+      points.slice(1),
+    );
+    // Euler's formula fails where inner lines cross, and the faces are then not the loop's parts.
+    if (
+      mayCross &&
+      uniq(ways.map(({ from }) => from)).length + walks.length !== rim.size + inner.length + 1
+    ) {
+      const cut = [...rim, ...(yield* cutAtCrossings(inner))];
+      parts = (yield* loopsIn(cut, reach, false)).loops[0]?.parts ?? [];
+    }
+    const { points, sources } = outside;
+    loops.push({ outline: points.slice(1).reverse(), sources, parts: parts.length > 1 ? parts : [] });
+    yield;
+  }
   return { loops, rest: [...rest] };
 }
 

@@ -83,6 +83,12 @@ describe('a fold', () => {
     expect(marksOf(file).map(({ points }) => points)).toEqual([[[0, 800]], [[0, 200]]]);
   });
 
+  test('on each of two sides opens out a quarter', () => {
+    expect(areas(patternDxf([piece('Back', on(1, WEDGE), fold, line([0, 0], [0, 500], 6))]))).toEqual([
+      1_000_000,
+    ]);
+  });
+
   test('down the middle of a whole piece changes nothing', () => {
     expect(sizes(patternDxf([piece('Back', on(1, box(0, -450, 2000, 900)), fold)]))).toEqual([
       'Back 900×2000',
@@ -123,6 +129,21 @@ test('a graded file comes in its sample size, or the one chosen, with the sample
   expect(sizes(file, { size: 'L' })).toEqual(['Leg-1 300×1100', 'Leg-2 300×1100', 'Tab 40×90']);
   expect(() => read(file.replace('Sample Size: M', ''))).toThrow('--size S|M|L');
   expect(() => read(file, { size: 'XL' })).toThrow('Its sizes are: S, M, L');
+});
+
+test.each([
+  [(size) => `Leg_${size}`, 'Leg_M'],
+  [() => 'Leg L', 'Leg L'],
+])('a size at the end of a name makes no other piece: %#', (nameIn, name) => {
+  const pieces = ['S', 'M', 'L'].map((size, i) =>
+    piece(nameIn(size), text(`Size Name: ${size}`), on(1, box(0, 0, 900 + i, 300))),
+  );
+  expect(sizes(patternDxf(pieces, ['Units: METRIC', 'Sample Size: M']))).toEqual([`${name} 300×901`]);
+});
+
+test('the outer of its two lines is cut, whichever layer has it', () => {
+  const file = patternDxf([piece('Top', on(14, PANEL), on(1, box(10, 10, 1980, 880)))]);
+  expect([sizes(file), kindsOf(file)]).toEqual([['Top 900×2000'], ['seam line']]);
 });
 
 test('a cut line with a gap is asked about, and its sew line is not taken for it', () => {

@@ -8,7 +8,7 @@ import { chainsOf, endOf, networkOf, startOf } from '../../geometry/network';
 import { inStages } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { isGarbled, Refusal } from '../input';
-import { contourOf, holds, isCopyOf } from './contours';
+import { contourOf, holds, isCopyOf, type Contour } from './contours';
 import { checkCount, closedLine, TOUCHING_MM, type Design, type Figure, type Tracing } from './design';
 import type { DxfDrawing, Placed } from './dxfDrawing';
 import { linesOf, pointBudget, type Label, type Line } from './strokes';
@@ -108,16 +108,28 @@ function* cutLinesIn(lines: readonly Line[], fold: Line | undefined) {
   };
 }
 
+/** A piece that was drawn at its finished size has its two lines the other way round. The outer one is cut. */
+function outermost(drawn: Contour, marks: Mark[]): Pick<Figure, 'outline' | 'marks'> {
+  const outer = marks.find(
+    ({ kind, points }) =>
+      kind === 'seam line' &&
+      areaOf(points) > 1.001 * drawn.area &&
+      holds(contourOf({ outline: points, sources: [drawn.line], parts: [] }), drawn),
+  );
+  const swapped = (mark: Mark) => (mark === outer ? { ...mark, points: closedLine(drawn.outline) } : mark);
+  return { outline: outer?.points ?? drawn.outline, marks: marks.map(swapped) };
+}
+
 /** `sample` is the same piece in the sample size, which may be the only one that gives the quantity. */
 function* tracePiece(piece: Piece, sample: Piece, lines: readonly Line[]): Steps<Tracing> {
   const { name } = piece;
   const value = (key: string) => valueIn([...piece.labels, ...sample.labels], key);
-  const fold = lines.find(({ pen, points }) => pen.layer === FOLD && points.length > 1);
+  const [fold, secondFold] = lines.filter(({ pen, points }) => pen.layer === FOLD && points.length > 1);
   const cut = yield* cutLinesIn(lines, fold);
   if (!cut) throw new Refusal(`The cut line of ${name} encloses no cloth. Close it and export again.`);
 
   const holes = cut.holes.map((hole): Mark => ({ kind: 'hole', points: closedLine(hole) }));
-  const half = { outline: cut.largest.outline, marks: [...(yield* marksIn(lines)), ...holes] };
+  const half = outermost(cut.largest, [...(yield* marksIn(lines)), ...holes]);
   const whole = fold ? unfolded(half, fold.points) : half;
   if (!whole) throw new Refusal(`The fold of ${name} is not on its edge. Unfold it and export again.`);
 
@@ -125,7 +137,8 @@ function* tracePiece(piece: Piece, sample: Piece, lines: readonly Line[]): Steps
   const copies = copiesIn(value('quantity'), name);
   const material = value('material|fabric');
   const figure: Figure = {
-    ...whole,
+    // A quarter has two folds.
+    ...((secondFold && unfolded(whole, secondFold.points)) ?? whole),
     inner: [],
     isLikely: true,
     doubt: gapMm ? { kind: 'gap', gapMm, instead: [] } : undefined,
@@ -147,16 +160,34 @@ function* tracePiece(piece: Piece, sample: Piece, lines: readonly Line[]): Steps
   };
 }
 
+const hasSizes = (pieces: readonly Piece[]) => pieces.some(({ size }) => size !== pieces[0]?.size);
+
+/** Gathers the sizes of each piece. They share a name, or each adds its size to it, as `Back_M` does. */
+function gradingsOf(pieces: readonly Piece[]): Piece[][] {
+  const by = (nameOf: (piece: Piece) => string) =>
+    Object.values(groupBy(pieces, (piece) => `piece ${nameOf(piece)}`));
+  const sharing = new Set(
+    by(({ name }) => name)
+      .filter(hasSizes)
+      .flat(),
+  );
+  return by((piece) => {
+    const { name, size = '' } = piece;
+    const hasSuffix = !sharing.has(piece) && [...' _-'].some((mark) => name.endsWith(mark + size));
+    return hasSuffix ? name.slice(0, -size.length - 1) : name;
+  });
+}
+
 export function patternDesign(drawing: DxfDrawing, declared: Pick<Design, 'unit' | 'units'>): Design {
   const pieces = drawing.placed.filter(hasCutLine).map((placed): Piece => ({
     ...placed,
     name: valueIn(placed.labels, 'piece name') ?? placed.name,
-    size: valueIn(placed.labels, 'size'),
+    size: valueIn(placed.labels, 'size|size name'),
   }));
-  const gradings = Object.values(groupBy(pieces, ({ name }) => `piece ${name}`));
-  // Pieces that each come in one size are not graded, even if their sizes have different names.
+  const gradings = gradingsOf(pieces);
   checkCount(gradings.length);
-  const graded = gradings.filter((grading) => grading.some(({ size }) => size !== grading[0]?.size));
+  // Pieces that each come in one size are not graded, even if their sizes have different names.
+  const graded = gradings.filter(hasSizes);
   const sizes = uniq(graded.flat().flatMap(({ size }) => size ?? []));
   const named = codeKey(valueIn(drawing.labels, 'sample size') ?? '');
   const sample = sizes.find((size) => codeKey(size) === named);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { areaOf, boundsOf, pointAt, sizeOf, type Bounds, type Outline, type Point } from '../../geometry';
 import type { Loop } from '../../geometry/joining';
 import { indexOf, Region, spot } from '../../geometry/region';
@@ -13,6 +14,10 @@ const POINTS_TRIED = 12;
 const MOST_COMPARISONS = 3_000_000;
 /** The largest that a notch is drawn, from corner to corner. */
 export const NOTCH_MM = 30;
+/** What lies across an edge cannot be a panel nested against it, so it may be as large as a corner ring. */
+const RING_MM = 120;
+/** A seam line may stray over its cut line by this much, and by this share of its size. */
+const STRAY = { mm: 5, share: 0.005 };
 
 /** A line, open or closed, made ready for asking what it lies in. */
 export interface Probe {
@@ -50,18 +55,23 @@ export function contourOf({ outline, parts, sources }: Loop<Line>, role?: Role):
 
 export const touches = ({ region }: Contour, point: Point) => region.passesWithin(TOUCHING_MM, point);
 
-export function holds(contour: Contour, { bounds, samples }: Probe): boolean {
-  const outer = contour.bounds;
-  if (bounds.minX < outer.minX - TOUCHING_MM || bounds.maxX > outer.maxX + TOUCHING_MM) return false;
-  if (bounds.minY < outer.minY - TOUCHING_MM || bounds.maxY > outer.maxY + TOUCHING_MM) return false;
-  return samples.every((point) => contour.region.surrounds(point) || touches(contour, point));
+export function holds(
+  { bounds: outer, region }: Contour,
+  { bounds, samples }: Probe,
+  slack = TOUCHING_MM,
+): boolean {
+  if (bounds.minX < outer.minX - slack || bounds.maxX > outer.maxX + slack) return false;
+  if (bounds.minY < outer.minY - slack || bounds.maxY > outer.maxY + slack) return false;
+  return samples.every((point) => region.surrounds(point) || region.passesWithin(slack, point));
 }
 
 /** Whether something small lies on the contour's edge or across it. */
 export function isNotchOn(contour: Contour, { bounds, samples }: Probe): boolean {
-  if (sizeOf(bounds) > Math.min(NOTCH_MM, sizeOf(contour.bounds) / 10)) return false;
-  const inside = samples.filter((point) => contour.region.surrounds(point)).length;
-  return (inside > 0 && inside < samples.length) || samples.some((point) => touches(contour, point));
+  const size = sizeOf(bounds);
+  if (size > Math.min(RING_MM, sizeOf(contour.bounds) / 10)) return false;
+  const clear = samples.filter((point) => !touches(contour, point));
+  const inside = clear.filter((point) => contour.region.surrounds(point)).length;
+  return (inside > 0 && inside < clear.length) || (size <= NOTCH_MM && clear.length < samples.length);
 }
 
 export const isCopyOf = (outer: Contour, inner: Contour) =>
@@ -71,14 +81,18 @@ export const isCopyOf = (outer: Contour, inner: Contour) =>
 export function ownerFinder(contours: readonly Contour[]) {
   const near = indexOf(contours, ({ bounds }) => bounds);
   const spend = budgetOf(MOST_COMPARISONS);
-  return (probe: Probe, mayOwn: (contour: Contour) => boolean = () => true): Contour | undefined => {
-    const isSmall = sizeOf(probe.bounds) <= NOTCH_MM;
-    const found = near(isSmall ? probe.bounds : spot(pointAt(probe.samples, 0)), TOUCHING_MM);
+  return (
+    probe: Probe,
+    mayOwn: (contour: Contour) => boolean = () => true,
+    slack = TOUCHING_MM,
+  ): Contour | undefined => {
+    const isSmall = sizeOf(probe.bounds) <= RING_MM;
+    const found = near(isSmall ? probe.bounds : spot(pointAt(probe.samples, 0)), slack);
     spend(found.length);
     return found
       .filter(mayOwn)
       .sort((a, b) => a.area - b.area)
-      .find((contour) => holds(contour, probe) || isNotchOn(contour, probe));
+      .find((contour) => holds(contour, probe, slack) || isNotchOn(contour, probe));
   };
 }
 
@@ -90,7 +104,8 @@ export function* nest(contours: readonly Contour[]): Steps<Contour[]> {
   const ownerOf = ownerFinder(contours);
   const kept = new Set<Contour>();
   function place(contour: Contour): void {
-    const outer = ownerOf(contour, (other) => kept.has(other));
+    const slack = clamp(STRAY.share * sizeOf(contour.bounds), TOUCHING_MM, STRAY.mm);
+    const outer = ownerOf(contour, (other) => kept.has(other), slack);
     if (outer && isCopyOf(outer, contour)) return;
     contour.inner = [];
     contour.outer = outer;

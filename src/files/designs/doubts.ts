@@ -62,6 +62,7 @@ function frameOf(border: Contour): Contour {
   const largest = maxBy(border.inner, ({ area }) => area);
   if (!largest || (largest.role && largest.role !== 'border')) return border;
   const holdsPieces = largest.inner.some(({ bounds }) => sizeOf(bounds) > NOTCH_MM);
+  if (border.role === 'border' && !largest.role && !holdsPieces) return border;
   const isDouble = runsRound(border, largest) || (holdsPieces && largest.area > FRAME_SHARE * border.area);
   return isDouble ? frameOf(largest) : border;
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 import { areas, kindsOf, marksOf, pointsOf, read, sizes } from '../../../test/drawings';
 import { block, box, circle, dxf, line, lines, lwpolyline, record, text } from '../../../test/dxf';
@@ -104,11 +105,18 @@ describe('what lies in a panel is a mark', () => {
     ['a grommet', circle(100, 100, 6), ['hole']],
     ['a grommet’s two rings', [circle(100, 100, 6), circle(100, 100, 8)], ['hole', 'hole']],
     ['a closed seam line', lwpolyline(SEAM), ['seam line']],
+    ['a seam line that strays over the edge', lwpolyline([[-2, 15], ...SEAM.slice(1)]), ['seam line']],
+    ['a ring round a corner', circle(0, 0, 25), ['notch']],
     ['a seam line in pieces', lines(SEAM), ['seam line']],
     [
       'a seam line tied to the corners',
       [lines(SEAM), PANEL.map((corner, i) => line(corner, SEAM[i]))],
       [...Array(4).fill('notch'), ...Array(4).fill('guide')],
+    ],
+    [
+      'seam lines that run on to the edges',
+      [[15, 885].map((y) => line([0, y], [2000, y])), [15, 1985].map((x) => line([x, 0], [x, 900]))],
+      Array(4).fill('guide'),
     ],
     ['a seam along one side only', line([0, 15], [2000, 15], 'SEAM'), ['guide']],
     ['a seam line far in, on its layer', lines(box(400, 300, 900, 300), 'Seam'), ['seam line']],
@@ -163,6 +171,25 @@ describe('what is in doubt is asked', () => {
       'an allowance that just misses its seam line',
       [lwpolyline(box(0, 0, 1950, 900)), open([[1950, 0], B, C, [1952, 900]])],
       'gap of 2 mm',
+    ],
+    [
+      'sides that stop short of the corners, round a seam line',
+      [
+        lwpolyline(box(60, 60, 1880, 780)),
+        [0, 900].map((y) => line([60, y], [1940, y])),
+        [0, 2000].map((x) => line([x, 60], [x, 840])),
+      ],
+      'gap of 84.9 mm',
+    ],
+    [
+      'a side in dashes, round a seam line',
+      [
+        lwpolyline(box(15, 15, 1970, 870)),
+        open([A, D, [980, 900]]),
+        open([B, C, [1000, 900]]),
+        Array.from({ length: 19 }, (_, i) => line([100 * i + 80, 0], [100 * i + 120, 0])),
+      ],
+      'gap of 80 mm',
     ],
     ['a missing side', [open([A, D, C, B]), lwpolyline(box(300, 300, 400, 300))], 'gap of 2000 mm'],
   ])('%s', (_, entities, words) => {
@@ -225,6 +252,19 @@ describe('what is in doubt is asked', () => {
   test('panels that are nested against the edge of their cloth', () => {
     const nested = [box(0, 0, 9000, 900), PANEL, box(2000, 0, 700, 400)].map((points) => lwpolyline(points));
     expect(sizes(dxf(nested), { border: 'skip' })).toEqual([...ONE, 'P2 400×700']);
+  });
+
+  test('lines that cross in a grid divide it into its cells', () => {
+    for (let columns = 2; columns <= 5; columns++)
+      for (let rows = 2; rows <= 6; rows++) {
+        const grid = [
+          lines(box(0, 0, 400 * columns, 300 * rows)),
+          range(1, columns).map((i) => line([400 * i, 0], [400 * i, 300 * rows])),
+          range(1, rows).map((i) => line([0, 300 * i], [400 * columns, 300 * i])),
+        ];
+        expect(areas(dxf(grid), { divided: 'several' })).toEqual(Array(columns * rows).fill(120_000));
+        expect(kindsOf(dxf(grid), { divided: 'one' })).toEqual(Array(columns + rows - 2).fill('guide'));
+      }
   });
 
   test('a small part on a titled sheet', () => {

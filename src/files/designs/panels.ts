@@ -85,7 +85,7 @@ export function wordsOf({ kind, figures }: Question, system: UnitSystem) {
 
 /** These are not names: default layers, unnamed blocks, which start with a star, and text with format codes. */
 const isName = (name: string) =>
-  !/^0?$|^\*|\\|%%|^(layer|cut|default)[\d _-]*$/i.test(name) &&
+  !/^0?$|^\*|\\|%%|^(layer|cut|default|page)[\d _-]*$/i.test(name) &&
   !isGarbled(name) &&
   !textProblem(name, LIMITS.code);
 

@@ -73,6 +73,32 @@ test('sizes on layers are asked about, and not taken for each other’s seam lin
   expect([sizes(file, { size: 'M' }), kindsOf(file, { size: 'M' })]).toEqual([['M 520×920'], []]);
 });
 
+describe('behind a panel', () => {
+  const behind = (shape) =>
+    svg(
+      `${shape}<rect x="20" y="20" width="720" height="360" stroke="red"/>`,
+      'width="76cm" height="40cm" viewBox="0 0 760 400"',
+    );
+
+  test.each([
+    '<path d="M0 0h760v400H0z" fill="#fff"/>',
+    '<rect x="-76" y="-40" width="912" height="480" fill="rgb(100%, 100%, 100%)"/>',
+    '<rect width="750" height="390" opacity="0"/>',
+  ])('%s is not its cut line', (shape) => expect(sizes(behind(shape))).toEqual(['P1 360×720']));
+
+  test.each(['none', 'ivory'])('an artboard with a fill of %s is asked about', (fill) => {
+    const file = behind(`<rect width="760" height="400" fill="${fill}"/>`);
+    expect(() => read(file)).toThrow('a border');
+    expect(sizes(file, { border: 'skip' })).toEqual(['P1 360×720']);
+  });
+});
+
+test('a transform in a style, and an escape in a name', () => {
+  expect(sizes(svg(`<g id="Side_x20_A" style="transform: rotate(90deg) scale(2)">${RECT}</g>`))).toEqual([
+    'Side A 1440×720',
+  ]);
+});
+
 test('a subpath inside another is a hole', () => {
   expect(kindsOf(svg('<path d="M0 0h900v500h-900zm50 50h20v20h-20z"/>'))).toEqual(['hole']);
 });

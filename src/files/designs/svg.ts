@@ -1,4 +1,6 @@
+import { inRange } from 'es-toolkit/math';
 import { mmPer } from '../../domain/lengths';
+import { areaOf } from '../../geometry';
 import { apply, compose, scaling, shift, type Matrix } from '../../geometry/matrix';
 import { stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
@@ -59,13 +61,26 @@ function viewOf(element: XmlElement, sized = element): Matrix {
   );
 }
 
-/** A white rectangle with no line, behind the whole page. */
-function isBackground(element: XmlElement, { fill, stroke }: Style, root: XmlElement): boolean {
-  const page = viewBoxOf(root) ?? { width: pixelsIn(root, 'width'), height: pixelsIn(root, 'height') };
-  const covers = (side: 'width' | 'height') => pixelsIn(element, side) >= 0.99 * page[side];
-  const isWhite = /^(white|#fff|#ffffff)$/.test(fill ?? '');
-  return element.name === 'rect' && isWhite && !isPaint(stroke) && covers('width') && covers('height');
+const WHITE = /^(white|#fff|#ffffff|rgb\(((255|100%)[, ]*){3}\))$/;
+const FEW_STRAIGHT_STEPS = /^[^acqst]{1,200}$/i;
+
+/** In square pixels. It is 0 for a page of no stated size. */
+function areaOfPage(root: XmlElement): number {
+  const { width, height } = viewBoxOf(root) ?? {
+    width: pixelsIn(root, 'width'),
+    height: pixelsIn(root, 'height'),
+  };
+  const [x, , , y] = viewOf(root);
+  return width * x * height * y;
 }
+
+/** Illustrator writes a space in an id as `_x20_`. */
+const unescaped = (id: string) =>
+  id.replace(/_x([\dA-F]{2,4})_/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+
+/** A transform in a style outranks the attribute, and has units. */
+const transformOf = ({ attributes: { style, transform } }: XmlElement) =>
+  /(?:^|;)\s*transform\s*:([^;]*)/.exec(style ?? '')?.[1]?.replace(/px|deg/g, '') ?? transform;
 
 function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
   const drawing: Drawing = { strokes: [], labels: [], hiddenLayers: new Set() };
@@ -82,9 +97,12 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
   let visited = 0;
   const done = (more = 0) => Math.min(1, (visited - 1 + more) / all.length);
 
-  function* draw(element: XmlElement, { matrix, style, layer, name }: Place): Steps {
+  const page = areaOfPage(root) * scale ** 2;
+
+  function* draw(element: XmlElement, place: Place): Steps {
+    const { matrix, style, name } = place;
     const isFilled = isPaint(style.fill ?? 'black');
-    if (style.visibility === 'hidden' || isBackground(element, style, root)) return;
+    if (style.visibility === 'hidden') return;
     if (style.stroke === 'none' && !isFilled) return;
     const drawn = shapes.get(element) ?? (yield* stage(done(), done(1), shapesOf(element)));
     shapes.set(element, drawn);
@@ -92,8 +110,16 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
     // A fill shows as a closed shape, even where its path is left open.
     const isPatch = isPaint(style.fill) && !isPaint(style.stroke);
     const pen = `${style.stroke} ${style['stroke-dasharray'] ?? 'none'}`;
-    for (const { curve, closed } of drawn)
+    const { d = '', points = '' } = element.attributes;
+    const mayBeBackground =
+      !isPaint(style.stroke) && (element.name === 'rect' || FEW_STRAIGHT_STEPS.test(d + points));
+    for (const { curve, closed } of drawn) {
+      // What fills the page and has no line is the paper if it is white. Otherwise it is asked about, as a border is.
+      const isBackground = mayBeBackground && inRange(areaOf([...curve(matrix)].flat()) / page, 0.98, 1.5);
+      if (isBackground && WHITE.test(style.fill ?? '')) continue;
+      const layer = isBackground ? 'Page' : place.layer;
       drawing.strokes.push({ curve, closed: closed || isPatch, matrix, layer, name, style: pen });
+    }
   }
 
   function* visit(element: XmlElement, outer: Place, usedBy?: XmlElement): Steps {
@@ -102,17 +128,16 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
     if (outer.depth > DEEPEST) throw damaged('a group contains itself');
     const { name: tag, attributes, children } = element;
     const style = { ...outer.style, ...styleOf(element) };
-    const given = attributes['inkscape:label'] ?? attributes['data-name'] ?? attributes.id;
+    const given = attributes['inkscape:label'] ?? attributes['data-name'] ?? unescaped(attributes.id ?? '');
     const isLayer = tag === 'g' && (attributes['inkscape:groupmode'] === 'layer' || outer.depth === 1);
     const layer = given && (isLayer || roleOf(given)) ? given : outer.layer;
-    if (style.display === 'none') {
+    if (style.display === 'none' || Number(style.opacity) === 0) {
       if (isLayer && children.length > 0) drawing.hiddenLayers.add(layer);
       return;
     }
     const isName = given && element !== root && !MADE_UP.test(given) && !roleOf(given);
-    const matrix = attributes.transform
-      ? compose(outer.matrix, matrixOf(attributes.transform))
-      : outer.matrix;
+    const transform = transformOf(element);
+    const matrix = transform ? compose(outer.matrix, matrixOf(transform)) : outer.matrix;
     const place = { matrix, style, layer, name: isName ? given : outer.name, depth: outer.depth + 1 };
     const moved = () => compose(matrix, shift(pixelsIn(element, 'x'), pixelsIn(element, 'y')));
 

@@ -1,7 +1,7 @@
 import type { XmlElement } from './xml';
 
 /** The properties that say whether a line shows, and which lines belong together. */
-const PROPERTIES = ['display', 'visibility', 'fill', 'stroke', 'stroke-dasharray'] as const;
+const PROPERTIES = ['display', 'visibility', 'opacity', 'fill', 'stroke', 'stroke-dasharray'] as const;
 
 export type Style = Partial<Record<(typeof PROPERTIES)[number], string>>;
 

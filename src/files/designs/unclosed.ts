@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit/array';
-import { boundsOf, distance, sizeOf, type Bounds } from '../../geometry';
+import { boundsOf, distance, sizeOf, type Bounds, type Point } from '../../geometry';
 import { nearestOn } from '../../geometry/nearness';
-import { joinLines, longestOf } from '../../geometry/joining';
+import { joinLines, longestOf, type Loop } from '../../geometry/joining';
 import { chainsOf, endOf, networkOf, sourceOf, startOf, type Strand } from '../../geometry/network';
 import { indexOf, spot } from '../../geometry/region';
 import { inTurn } from '../../geometry/steps';
@@ -17,20 +17,28 @@ const NEARLY_CLOSED = 0.05;
 /** An allowance that is drawn onto the side of a seam line may miss it by this much. */
 const NEARLY_ON_MM = 5;
 
-/** A straight line from each free end to the nearest other end or contour, if that is near. Each has its own source. */
+/** The corners of a cut line that was offset side by side are open by more than the widest usual hem. */
+const OPEN_CORNER_MM = 250;
+
+/**
+ * A straight line from each free end to the nearest other end within its chain's reach, or to a contour that it just
+ * misses. Each has its own source.
+ */
 function* bridgesFrom(
   chains: readonly Strand<Line>[],
-  contoursNear: (bounds: Bounds, reach: number) => Contour[],
+  reachOf: (chain: Strand<Line>) => number,
+  contoursNear: (bounds: Bounds, reach: number) => Contour[] = () => [],
 ): Steps<Strand<Line>[]> {
-  const ends = chains.flatMap((chain) => {
-    const reach = NEARLY_CLOSED * sizeOf(boundsOf(chain.points));
-    return [startOf(chain), endOf(chain)].map((at) => ({ at, reach, chain }));
-  });
+  const ends = chains.flatMap((chain) => [startOf(chain), endOf(chain)].map((at) => ({ at, chain })));
   const endsNear = indexOf(ends, ({ at }) => spot(at));
   const bridges: Strand<Line>[] = [];
   yield* inTurn(ends, (end) => {
-    const { at, reach, chain } = end;
-    const targets = endsNear(spot(at), reach).flatMap((other) => (other === end ? [] : [other.at]));
+    const { at, chain } = end;
+    const [reach, targets]: [number, Point[]] = [reachOf(chain), []];
+    // The search widens in steps, since a crowded drawing has thousands of ends within reach.
+    for (let share = 1 / 64; share <= 1 && targets.length === 0; share *= 4)
+      for (const other of endsNear(spot(at), share * reach))
+        if (other !== end && (other.chain !== chain || chain.points.length > 2)) targets.push(other.at);
     // A straight line that stops just short of an outline belongs to a dimension.
     for (const { region, outline } of chain.points.length > 2 ? contoursNear(spot(at), NEARLY_ON_MM) : [])
       if (region.passesWithin(NEARLY_ON_MM, at)) targets.push(nearestOn(at, closedLine(outline)));
@@ -40,6 +48,15 @@ function* bridgesFrom(
     bridges.push({ points, sources: [{ ...sourceOf(chain), points }] });
   });
   return bridges;
+}
+
+/** The loops that the lines make with their bridges, each with its widest gap. */
+function* bridged(lines: readonly Strand<Line>[], bridges: readonly Strand<Line>[]) {
+  const { loops, rest } = yield* joinLines([...lines, ...bridges], TOUCHING_MM);
+  const isBridge = new Set(bridges.map(sourceOf));
+  const gapIn = ({ sources }: Loop<Line>) =>
+    Math.max(0, ...sources.flatMap((line) => (isBridge.has(line) ? lengthAlong(line.points) : [])));
+  return { loops: loops.map((loop) => ({ loop, gapMm: gapIn(loop) })), rest };
 }
 
 /**
@@ -54,33 +71,51 @@ export function* unclosedOutlines(
   if (loose.length === 0) return [];
   const chains = yield* chainsOf(yield* networkOf(longestOf(loose), TOUCHING_MM));
   const contoursNear = indexOf(outermost, ({ bounds }) => bounds);
-  const bridges = yield* bridgesFrom(chains, contoursNear);
+  const bridges = yield* bridgesFrom(
+    chains,
+    ({ points }) => NEARLY_CLOSED * sizeOf(boundsOf(points)),
+    contoursNear,
+  );
   const met = new Set(
     chains.flatMap((chain) =>
       [startOf(chain), endOf(chain)].flatMap((end) => contoursNear(spot(end), NEARLY_ON_MM)),
     ),
   );
   const sides = [...met].map(({ outline, line }) => ({ points: closedLine(outline), sources: [line] }));
-  const { loops, rest } = yield* joinLines([...chains, ...bridges, ...sides], TOUCHING_MM);
+  const { loops, rest } = yield* bridged([...chains, ...sides], bridges);
 
   const isLoose = new Set(chains.flatMap(({ sources }) => sources));
-  const isBridge = new Set(bridges.flatMap(({ sources }) => sources));
+  const hasLoose = ({ sources }: { sources: Line[] }) => sources.some((line) => isLoose.has(line));
   const found: Contour[] = [];
-  yield* inTurn(loops, (loop) => {
-    if (!loop.sources.some((line) => isLoose.has(line))) return;
+  const bare = new Set(outermost);
+  const heldBy = (contour: Contour) =>
+    contoursNear(contour.bounds).filter((inner) => bare.has(inner) && holds(contour, inner));
+  function keep(contour: Contour, gapMm: number): void {
+    found.push({ ...contour, gapMm });
+    for (const inner of heldBy(contour)) bare.delete(inner);
+  }
+  function keepIfRound(loop: Loop<Line>, gapMm: number): void {
     const contour = contourOf(loop);
-    const gaps = loop.sources.flatMap((line) => (isBridge.has(line) ? lengthAlong(line.points) : []));
-    const gapMm = Math.max(0, ...gaps);
+    if (heldBy(contour).length > 0) keep(contour, gapMm);
+  }
+
+  yield* inTurn(loops, ({ loop, gapMm }) => {
+    if (!hasLoose(loop)) return;
+    const contour = contourOf(loop);
     const width = (4 * contour.area) / lengthAlong(closedLine(loop.outline));
-    if (gapMm < NEARLY_CLOSED * width) found.push({ ...contour, gapMm });
+    if (gapMm < NEARLY_CLOSED * width) keep(contour, gapMm);
   });
 
-  const open = rest.filter(({ sources }) => sources.some((line) => isLoose.has(line)));
-  yield* inTurn(yield* chainsOf(yield* networkOf(open, TOUCHING_MM)), (chain) => {
-    if (chain.points.length < 3) return;
-    const contour = contourOf({ outline: chain.points, sources: chain.sources, parts: [] });
-    if (contoursNear(contour.bounds).some((inner) => holds(contour, inner)))
-      found.push({ ...contour, gapMm: distance(startOf(chain), endOf(chain)) });
+  // A cut line may be in dashes, or in sides that do not meet.
+  const beside = chains.filter(({ points }) =>
+    contoursNear(boundsOf(points), OPEN_CORNER_MM).some((contour) => bare.has(contour)),
+  );
+  const ringed = yield* bridged(beside, yield* bridgesFrom(beside, () => OPEN_CORNER_MM));
+  yield* inTurn(ringed.loops, ({ loop, gapMm }) => keepIfRound(loop, gapMm));
+
+  yield* inTurn(yield* chainsOf(yield* networkOf(rest.filter(hasLoose), TOUCHING_MM)), (chain) => {
+    const loop = { outline: chain.points, sources: chain.sources, parts: [] };
+    if (chain.points.length > 2) keepIfRound(loop, distance(startOf(chain), endOf(chain)));
   });
   return found;
 }
