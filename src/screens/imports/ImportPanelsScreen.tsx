@@ -109,7 +109,7 @@ export const ImportPanelsScreen = observer(function ImportPanelsScreen({
 
   const intake = useIntake(openPanels);
   const { list, drawings: drawingFiles } = intake.opened ?? {};
-  const [choices, choose] = useChoices(intake.input, FIRST_CHOICES);
+  const [choices, choose] = useChoices(intake.source, FIRST_CHOICES);
   const listReading = usePanelReading(list, choices);
   const drawings = useDrawings(drawingFiles, {
     addFile: intake.addFile,

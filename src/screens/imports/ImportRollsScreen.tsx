@@ -122,8 +122,8 @@ export const ImportRollsScreen = observer(function ImportRollsScreen({
 
   const intake = useIntake(openRolls);
   const list = intake.opened;
-  const [choices, choose] = useChoices(intake.input, FIRST_CHOICES);
-  const [{ forKnown }, chooseForKnown] = useChoices<{ forKnown: ForKnown }>(intake.input, {
+  const [choices, choose] = useChoices(intake.source, FIRST_CHOICES);
+  const [{ forKnown }, chooseForKnown] = useChoices<{ forKnown: ForKnown }>(intake.source, {
     forKnown: 'Skip',
   });
   const reading = useReading(

@@ -62,6 +62,8 @@ export function useIntake<Opened>(open: (input: Input, progress: Progress) => Pr
 
   return {
     input,
+    /** It stays the same while a list is mended, as pasted cells or as a file of the same name. */
+    source: input.files[0]?.name,
     given,
     busy: busy || loading,
     share,
@@ -78,9 +80,8 @@ export function useIntake<Opened>(open: (input: Input, progress: Progress) => Pr
   };
 }
 
-/** Choices that hold while a list is mended, as pasted cells or a file of the same name, and start afresh with another. */
-export function useChoices<Choices extends object>({ files }: Input, initial: Choices) {
-  const source = files[0]?.name;
+/** Choices that start afresh when their `source` changes. */
+export function useChoices<Choices extends object>(source: unknown, initial: Choices) {
   const [held, setHeld] = useState({ source, choices: initial });
   const choices = held.source === source ? held.choices : initial;
   return [

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Refusal } from '../../files/input';
 import { giveWay, type Progress } from '../../longWork';
+import { logError } from '../../platform/log';
 
 /** What has been read from a file, or the reason that it could not be read. */
 export interface Reading<Value> {
@@ -14,10 +15,11 @@ export interface Reading<Value> {
 
 const MS_BETWEEN_REPORTS = 250;
 
-export const asRefusal = (error: unknown) =>
-  error instanceof Refusal
-    ? error
-    : new Refusal('This file could not be read. Save it again and choose the new copy.');
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  logError('Reading a file', error);
+  return new Refusal('This file could not be read. Save it again and choose the new copy.');
+}
 
 /** Calls `read`, and cancels it and calls it again whenever it changes. Pass null while there is no file. */
 export function useReading<Value>(read: ((progress: Progress) => Promise<Value>) | null): Reading<Value> {

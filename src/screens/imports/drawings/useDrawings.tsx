@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { PanelDraft } from '../../../domain/records';
 import { choicesFor, noOutlines, openDesigns, panelsOf, select, traceDesigns } from '../../../files/designs';
 import type { Figure, Picks } from '../../../files/designs';
 import type { InputFile, Refusal } from '../../../files/input';
 import { stage } from '../../../geometry/steps';
 import { Button, Card, Inline, ProgressBar, Text, useUnits } from '../../../ui';
+import { useChoices } from '../intake';
 import { DrawingPicture } from './DrawingPicture';
 import { OutlineList } from './OutlineList';
 import { pictureOf } from './picture';
@@ -32,16 +33,7 @@ export interface Drawings {
 
 const NO_PANELS = { drafts: [], notices: [], badRows: [] };
 const NO_CHOICES: Choices = {};
-const NO_PICKS: Picks = new Map();
-
-/** State that starts afresh whenever what it is about changes. */
-function useStateAbout<State>(subject: unknown, initial: State) {
-  const [held, setHeld] = useState({ subject, state: initial });
-  return [
-    held.subject === subject ? held.state : initial,
-    (state: State) => setHeld({ subject, state }),
-  ] as const;
-}
+const NO_PICKS: { picks: Picks } = { picks: new Map() };
 
 /** Parses the files, traces them in the unit and size that are chosen, and makes panels of the outlines picked. */
 function useReadingOf(files: InputFile[] | undefined) {
@@ -49,7 +41,7 @@ function useReadingOf(files: InputFile[] | undefined) {
   const opening = useSteps(useMemo(() => (files ? () => openDesigns(files) : null), [files]));
   const designs = opening.value;
   const offered = useMemo(() => designs && choicesFor(designs), [designs]);
-  const [choices, setChoices] = useStateAbout(designs, NO_CHOICES);
+  const [choices, choose] = useChoices(designs, NO_CHOICES);
   const lacking =
     offered?.lacksUnit && !choices.unit ? 'unit' : offered?.lacksSize && !choices.size ? 'size' : null;
 
@@ -63,7 +55,7 @@ function useReadingOf(files: InputFile[] | undefined) {
     }, [designs, lacking, choices]),
   );
   const { tracings, picture } = tracing.value ?? {};
-  const [picks, setPicks] = useStateAbout(tracings, NO_PICKS);
+  const [{ picks }, setPicks] = useChoices(tracings, NO_PICKS);
   const selection = useMemo(() => tracings && select(tracings, picks), [tracings, picks]);
   const drafting = useSteps(
     useMemo(
@@ -79,7 +71,7 @@ function useReadingOf(files: InputFile[] | undefined) {
   const [fault] = panels?.faults.values() ?? [];
   const isEmpty = selection?.candidates.length === 0;
   return {
-    ...{ offered, choices, setChoices, lacking, picture, picks, setPicks, selection, panels, fault },
+    ...{ offered, choices, choose, lacking, picture, picks, setPicks, selection, panels, fault },
     busy: current >= 0,
     share: (current + (stages[current]?.share ?? 0)) / stages.length,
     refusal: stages.find(({ refusal }) => refusal)?.refusal ?? (isEmpty ? noOutlines() : fault),
@@ -94,7 +86,7 @@ export function useDrawings(files: InputFile[] | undefined, actions: DrawingActi
   if (!files) return undefined;
 
   const pick = (figures: readonly Figure[], isPanel: boolean) =>
-    read.setPicks(new Map([...picks, ...figures.map((figure) => [figure, isPanel] as const)]));
+    read.setPicks({ picks: new Map([...picks, ...figures.map((figure) => [figure, isPanel] as const)]) });
   const onToggle = (figure: Figure) => pick([figure], !selection?.panels.includes(figure));
   const isReading = busy && !panels;
   const waits = [
@@ -109,12 +101,7 @@ export function useDrawings(files: InputFile[] | undefined, actions: DrawingActi
     waitsFor: waits.find((words) => typeof words === 'string'),
     preview: (
       <>
-        {offered && (
-          <FileQuestions
-            {...{ offered, choices }}
-            choose={(change) => read.setChoices({ ...choices, ...change })}
-          />
-        )}
+        {offered && <FileQuestions {...{ offered, choices }} choose={read.choose} />}
         {isReading && (
           <Card>
             <Text variant="strong">Reading the drawing</Text>

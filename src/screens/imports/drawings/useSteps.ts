@@ -1,54 +1,24 @@
-import { useEffect, useState } from 'react';
-import { Refusal } from '../../../files/input';
-import { inSlices, type Steps } from '../../../longWork';
-import { logError } from '../../../platform/log';
+import { useMemo } from 'react';
+import { inSlices, type Progress, type Steps } from '../../../longWork';
+import { useReading } from '../useReading';
 
-/** Progress is drawn in steps of this share, since each one draws the screen again. */
-const SHOWN_STEP = 0.05;
-
-interface Outcome<Value> {
-  value?: Value;
-  refusal?: Refusal;
+function* reported<Value>(steps: Steps<Value>, progress: Progress): Steps<Value> {
+  for (let share = 0; ;) {
+    const next = steps.next();
+    if (next.done) return next.value;
+    if (typeof next.value === 'number') share = next.value;
+    yield progress(share);
+  }
 }
 
-function asRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  logError('Reading a drawing', error);
-  return new Refusal('This drawing could not be read. Export it again and choose the new copy.');
-}
+/** The steps are cancelled by their progress, which throws. */
+const NEVER = new AbortController().signal;
 
-/** Runs `work` in slices, and abandons it when it changes or the screen closes. Pass null while there is none. */
+/** One stage of a reading. It has no `value` while it is busy, so that the next stage waits, but it keeps its `last`. */
 export function useSteps<Value>(work: (() => Steps<Value>) | null) {
-  const [ended, setEnded] = useState<Outcome<Value> & { work?: unknown }>({});
-  const [progress, setProgress] = useState({ work, share: 0 });
-  if (!work && ended.work) setEnded({});
-
-  useEffect(() => {
-    if (!work) return;
-    const running = new AbortController();
-    function* reported(steps: Steps<Value>): Steps<Value> {
-      for (let shown = 0; ;) {
-        const next = steps.next();
-        if (next.done) return next.value;
-        if (typeof next.value === 'number' && next.value > shown + SHOWN_STEP)
-          setProgress({ work, share: (shown = next.value) });
-        yield;
-      }
-    }
-    inSlices(reported(work()), running.signal).then(
-      (value) => value !== null && setEnded({ work, value }),
-      (error: unknown) => setEnded({ work, refusal: asRefusal(error) }),
-    );
-    return () => running.abort();
-  }, [work]);
-
-  const { value, refusal }: Outcome<Value> = ended.work === work ? ended : {};
-  return {
-    value,
-    refusal,
-    /** The value before this one, for as long as there is work. */
-    last: ended.value,
-    busy: work !== null && ended.work !== work,
-    share: progress.work === work ? progress.share : 0,
-  };
+  const { value, refusal, busy, share } = useReading(
+    useMemo(() => work && ((progress: Progress) => inSlices(reported(work(), progress), NEVER)), [work]),
+  );
+  const last = value ?? undefined;
+  return { busy, share, last, ...(!busy && { value: last, refusal }) };
 }
