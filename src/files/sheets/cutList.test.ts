@@ -234,6 +234,7 @@ test('takes one project, or one material of it', async () => {
   ]);
   expect(await panelsIn(text, { project: 'Jib' })).toEqual(['A 1×1+13', 'C 1×1+13']);
   expect(await panelsIn(text, { project: 'Jib', material: 'Nylon' })).toEqual(['C 1×1+13']);
+  expect(await panelsIn(`${MM}\nD,1,1`, { project: 'Jib' })).toEqual(['D 1×1+13']);
 });
 
 test('a long list is read in steps that lose no row, and can be cancelled at any of them', async () => {

@@ -60,11 +60,13 @@ function holdingOutline(size: Length, shape: Shape | null | undefined, axis: 0 |
 /** The rows of the chosen project and material. */
 function chosenRows(all: Row<PanelField>[], choices: CutListChoices) {
   const parts = { project: new Map<string, number>(), material: new Map<string, number>() };
+  // A choice may be left over from other cells that were pasted before.
+  const parted = PARTINGS.filter((parting) => all.some(({ columns }) => columns[parting]));
   const rows = all.filter(({ cells, columns }) =>
     PARTINGS.every((parting) => {
       const name = cells[columns[parting]?.index ?? -1] ?? '';
       parts[parting].set(name, (parts[parting].get(name) ?? 0) + 1);
-      return (choices[parting] ?? name) === name;
+      return !parted.includes(parting) || (choices[parting] ?? name) === name;
     }),
   );
   return { rows, parts };

@@ -112,7 +112,7 @@ test('a price in another currency is kept as a note, and never as the price', as
     ['Price per m\tCurrency', '12.50\tGBP'],
   ])
     expect(await priced(heading, cell, { currency: '€' })).toMatchObject({
-      drafts: [{ priceCents: null, notes: expect.stringContaining('12') }],
+      drafts: [{ priceCents: null, notes: expect.stringMatching(/^Price.*m.*12/) }],
       notices: [expect.stringContaining('prices are in €')],
     });
   for (const [currency, cell] of [

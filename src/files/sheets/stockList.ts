@@ -126,7 +126,7 @@ export async function readStockList(
       notes: cells.notes(
         label !== name && name,
         shortProduct !== product && given !== null && product,
-        foreign ? `Listed at ${cells.raw('price')} (${foreign})` : null,
+        foreign ? `${cells.column('price')?.text}: ${cells.raw('price')} (${foreign})` : null,
       ),
       isOffcut: /off-?cut|remnant/i.test(status),
       isArchived: /archiv/i.test(status),

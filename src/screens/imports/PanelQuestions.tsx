@@ -37,7 +37,8 @@ export const PanelQuestions = observer(function PanelQuestions(props: PanelQuest
         const [parts, chosen] = [[...(reading?.parts[parting] ?? [])], choices[parting]];
         const shown = (name: string) => name || `No ${parting}`;
         return (
-          (parts.length > 1 || chosen !== undefined) && (
+          (parts.length > 1 ||
+            (chosen !== undefined && reading?.layout.columns.some(({ field }) => field === parting))) && (
             <PickOne
               key={parting}
               {...PARTING_WORDS[parting]}

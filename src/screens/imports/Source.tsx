@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { countOf, nameSome } from '../../domain/text';
 import { type InputFile, UnknownEncoding } from '../../files/input';
 import { ENCODINGS, samplesOf } from '../../files/sheets/encodings';
 import {
@@ -8,6 +9,7 @@ import {
   IconButton,
   List,
   makeStyles,
+  More,
   PickerField,
   Row,
   Sheet,
@@ -17,6 +19,9 @@ import {
   type IconSource,
 } from '../../ui';
 import type { Intake } from './intake';
+
+/** A sail may come as a file for each of forty panels, which would push the preview out of sight. */
+const MOST_FILES_SHOWN = 3;
 
 function EncodingSheet({ intake, file, onClose }: { intake: Intake; file: InputFile; onClose: () => void }) {
   const samples = useMemo(() => samplesOf(file.bytes), [file]);
@@ -76,13 +81,20 @@ function Origin({ name, icon, children }: { name: string; icon: IconSource; chil
 export function Source({ intake, onEdit }: { intake: Intake; onEdit: () => void }) {
   const { files, pasted, encoding } = intake.input;
   const [first] = files;
+  const origins = files.map((file) => (
+    <Origin key={file.name} name={file.name} icon="file">
+      <IconButton icon="close" label={`Remove ${file.name}`} onPress={() => intake.removeFile(file)} />
+    </Origin>
+  ));
   return (
     <>
-      {files.map((file) => (
-        <Origin key={file.name} name={file.name} icon="file">
-          <IconButton icon="close" label={`Remove ${file.name}`} onPress={() => intake.removeFile(file)} />
-        </Origin>
-      ))}
+      {files.length > MOST_FILES_SHOWN ? (
+        <More label={countOf(files.length, 'file')} hint={nameSome(files.map(({ name }) => name))}>
+          {origins}
+        </More>
+      ) : (
+        origins
+      )}
       {pasted !== '' && (
         <Origin name="Pasted cells" icon="copy">
           <IconButton icon="edit" label="Edit the pasted cells" onPress={onEdit} />
