@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { PlanDetail } from '../../data/queries/plans';
 import { shortCodesOf, type JobPanel } from '../../domain/codes';
@@ -32,7 +32,11 @@ export interface PlanDiagram extends PlanCut {
 
 function pieceMaker(panels: readonly Named[]) {
   const labelOf = shortCodesOf(panels);
-  const jobs = uniq(panels.map(({ projectId }) => projectId));
+  // By name, so that a job keeps its tint when saving puts the pieces in another order.
+  const jobs = sortBy(
+    uniqBy(panels, ({ projectId }) => projectId),
+    ['projectName', 'projectId'],
+  ).map(({ projectId }) => projectId);
   return ({ panel, outline, placement }: PlacedPanel<Named>, number: number): PlanPiece => ({
     panel,
     number,
