@@ -11,7 +11,7 @@ export { DateField, PickerField } from './fields/pickers';
 export { NumberField, SearchField, TextField } from './fields/TextField';
 export { Icon, type IconSource } from './Icon';
 export { BelowTheFold } from './layout/BelowTheFold';
-export { BesideContext, useRoomBeside } from './layout/beside';
+export { BesideContext, useRoomBeside, useRoomToPin } from './layout/beside';
 export { Card, Columns, Fact, Figures, Inline, Rows, Section } from './layout/blocks';
 export { Screen, ScreenNoticeProvider } from './layout/Screen';
 export { TabBar } from './layout/TabBar';

@@ -6,12 +6,14 @@ import { countOf } from '../../domain/text';
 import { distanceToLine } from '../../geometry/nearness';
 import type { AssemblyDrawing } from '../../patterns/assembly';
 import { useKeyboardHeight } from '../../platform/keyboard';
-import { Button, FixedContext, makeStyles, memoControl, SIZE, SPACE, Text } from '../../ui';
+import { Button, FixedContext, makeStyles, memoControl, SIZE, SPACE, Text, useRoomToPin } from '../../ui';
 import { AssemblyPicture } from '../../ui/drawings/AssemblyPicture';
 import type { AnyMaker, Making } from './maker';
 
 /** The header, the footer and the key strip, in points. The drawing shares what is left with the fields. */
 const FRAME_ROOM = 260;
+/** Beside the fields, it leaves room only for the system's bars, the header and its caption. */
+const CAPTION_ROOM = 180;
 const HEIGHT = { share: 0.42, least: 72, most: 340 };
 
 interface LiveDrawingProps {
@@ -32,8 +34,10 @@ export const LiveDrawing = memoControl(function LiveDrawing(props: LiveDrawingPr
   const [width, setWidth] = useState(0);
   const [viewNo, setViewNo] = useState(0);
   const keyboard = useKeyboardHeight();
-  const room = useWindowDimensions().height - keyboard - FRAME_ROOM;
-  const height = Math.round(Math.min(HEIGHT.most, HEIGHT.share * room));
+  const room = useWindowDimensions().height - keyboard;
+  const height = Math.round(
+    useRoomToPin() ? room - CAPTION_ROOM : Math.min(HEIGHT.most, HEIGHT.share * (room - FRAME_ROOM)),
+  );
 
   const pieces = useMemo(
     () =>
@@ -96,6 +100,7 @@ export const LiveDrawing = memoControl(function LiveDrawing(props: LiveDrawingPr
 
 const useStyles = makeStyles((colors) => ({
   frame: {
+    flexGrow: 1,
     paddingHorizontal: SPACE.lg,
     marginBottom: SPACE.xs,
     borderTopWidth: 1,

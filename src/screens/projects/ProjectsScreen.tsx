@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useContext, useMemo, useState } from 'react';
 import type { ProjectFilter, ProjectRow } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { formatDay, formatDue } from '../../domain/days';
@@ -9,7 +9,18 @@ import { chosenOf, totalCostOf } from '../../domain/estimates';
 import { formatCount, formatNeed, totalOf } from '../../domain/lengths';
 import type { Day } from '../../domain/records';
 import { joined } from '../../domain/text';
-import { EmptyState, Inline, ProgressBar, Row, Screen, StatusChip, Tag, Text, useUnits } from '../../ui';
+import {
+  BesideContext,
+  EmptyState,
+  Inline,
+  ProgressBar,
+  Row,
+  Screen,
+  StatusChip,
+  Tag,
+  Text,
+  useUnits,
+} from '../../ui';
 import { NoMatches } from '../common/Filters';
 import { PagedList } from '../common/Loaded';
 import { useLoft } from '../common/loft';
@@ -109,6 +120,7 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
   const { projects } = useLoft();
   const go = useGo();
   const today = useToday();
+  const beside = useContext(BesideContext) !== null;
   const [sorting, setSorting] = useState(false);
   // Computed, so that typing a search does not draw the whole screen again.
   const quotes = useMemo(() => computed(() => !!projects.filter.quotes), [projects]).get();
@@ -125,6 +137,8 @@ export const ProjectsScreen = observer(function ProjectsScreen() {
       add={{
         label: quotes ? 'Add quote' : 'Add project',
         onPress: () => go.navigate(quotes ? 'NewQuote' : 'NewProject'),
+        // The project beside the list has an add button too.
+        worded: beside,
       }}
     >
       <ProjectFilters />

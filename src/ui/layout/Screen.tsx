@@ -10,13 +10,18 @@ import { Toasts } from '../overlays/toast';
 import { Text } from '../Text';
 import { FLOATING, makeStyles, SIZE, SPACE } from '../theme';
 import { Touch } from '../Touch';
-import { BesideContext } from './beside';
+import { BesideContext, useRoomToPin } from './beside';
 import { Body } from './Body';
 
 const NoticeContext = createContext<ReactNode>(null);
 
 /** Its value is shown above the header of every screen. */
 export const ScreenNoticeProvider = NoticeContext.Provider;
+
+interface AddAction extends Action {
+  /** Shows the label as well as the sign. */
+  worded?: boolean;
+}
 
 interface ScreenProps {
   /** Left out only while the records open, and for the prompt beside a list. */
@@ -31,10 +36,10 @@ interface ScreenProps {
   typing?: boolean;
   /** Uses more of a wide window than one column. */
   wide?: boolean;
-  /** Stays under the header while the rest scrolls. */
+  /** Stays in view while the rest scrolls: under the header, or at the side of a very wide window. */
   pinned?: ReactNode;
   footer?: ReactNode;
-  add?: Action;
+  add?: AddAction;
   children?: ReactNode;
 }
 
@@ -76,16 +81,32 @@ function Page({ role, children }: Pick<ViewProps, 'role' | 'children'>) {
   );
 }
 
-const AddButton = memoControl(function AddButton({ label, onPress }: Action) {
+const AddButton = memoControl(function AddButton({ label, worded, onPress }: AddAction) {
   const styles = useStyles();
   const [keyboardUp, isOnTop] = [useKeyboardUp(), useIsOnTop()];
   if (keyboardUp && isOnTop) return null;
   return (
-    <Touch filled aria-label={label} onPress={() => onPress()} style={styles.add}>
+    <Touch filled aria-label={label} onPress={() => onPress()} style={[styles.add, worded && styles.worded]}>
       <Icon icon="add" size={32} color="onAdd" />
+      {worded && (
+        <Text variant="strong" color="onAdd">
+          {label}
+        </Text>
+      )}
     </Touch>
   );
 });
+
+function WithPinned({ pinned, children }: Pick<ScreenProps, 'pinned' | 'children'>) {
+  const styles = useStyles();
+  const atSide = useRoomToPin();
+  return (
+    <View style={[styles.fill, atSide && styles.sideBySide]}>
+      <View style={atSide && styles.fill}>{pinned}</View>
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+}
 
 export function Screen(props: ScreenProps) {
   const {
@@ -118,9 +139,15 @@ export function Screen(props: ScreenProps) {
     </>
   );
 
+  const body = (
+    <Body fill scroll={scroll} typing={typing} endRoom={END_ROOM} floating={floating} footer={footer}>
+      {children}
+    </Body>
+  );
+
   return (
     <Page role={beside ? 'complementary' : 'main'}>
-      <View style={[styles.column, wide && styles.wide]}>
+      <View style={[styles.column, (wide || !!pinned) && styles.wide]}>
         {!beside && notice && <WhileOnTop>{notice}</WhileOnTop>}
         <View style={[styles.header, back ? styles.afterBack : null]}>
           {back && (
@@ -151,10 +178,7 @@ export function Screen(props: ScreenProps) {
             <IconButton key={action.label} {...action} />
           ))}
         </View>
-        {pinned}
-        <Body fill scroll={scroll} typing={typing} endRoom={END_ROOM} floating={floating} footer={footer}>
-          {children}
-        </Body>
+        {pinned ? <WithPinned pinned={pinned}>{body}</WithPinned> : body}
       </View>
     </Page>
   );
@@ -169,6 +193,8 @@ const useStyles = makeStyles((colors) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column },
   wide: { maxWidth: SIZE.wide },
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   header: {
     minHeight: 64,
     flexDirection: 'row',
@@ -184,11 +210,12 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     right: SPACE.lg,
     bottom: SPACE.md,
-    width: SIZE.add,
+    minWidth: SIZE.add,
     height: SIZE.add,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SIZE.add / 2,
     backgroundColor: colors.add,
   },
+  worded: { flexDirection: 'row', gap: SPACE.xs, paddingLeft: SPACE.lg, paddingRight: SPACE.xl },
 }));
