@@ -4,7 +4,7 @@ import { directionOf, dot } from '../geometry/vectors';
 /** A sketch is drawn on a square of this side. */
 export const SKETCH_SIDE = 192;
 const MARGIN = 6;
-/** Anything smaller would be a speck in a list's row. */
+/** Anything narrower would be a speck or a smear in a list's row. */
 const SMALLEST = 8;
 
 const STEP = 10;
@@ -32,7 +32,7 @@ export function sketchOf(places: readonly { outline: Outline }[]): string | null
   const paths = places.flatMap(({ outline }) => {
     const points = outline.map(onGrid);
     const box = boundsOf(points);
-    if (Math.max(box.maxX - box.minX, box.maxY - box.minY) < SMALLEST) return [];
+    if (Math.min(box.maxX - box.minX, box.maxY - box.minY) < SMALLEST) return [];
     const corners = thinned(points).map(([x, y]) => `${Math.round(x)} ${Math.round(y)}`);
     return `M${corners.join(' ')}z`;
   });

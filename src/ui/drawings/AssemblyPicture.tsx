@@ -12,7 +12,9 @@ import { layOut, pathOf, TYPE_SIZE, type DrawnPiece } from './assemblyLayout';
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 
 const INKS: Record<PanelStatus, ColorName> = { Marked: 'secondary', Cut: 'accent', Sewn: 'success' };
-const WASH: Record<PanelStatus, number> = { Marked: 0.04, Cut: 0.24, Sewn: 0.3 };
+/** A panel is plain cloth until it is cut. */
+const FILLS: Record<PanelStatus, ColorName> = { ...INKS, Marked: 'card' };
+const WASH: Record<PanelStatus, number> = { Marked: 0.85, Cut: 0.24, Sewn: 0.3 };
 
 const ring = (x: number, y: number, r = 5) =>
   `M${x} ${y - r}a${r} ${r} 0 0 0 0 ${2 * r}a${r} ${r} 0 0 0 0 ${-2 * r}z`;
@@ -92,7 +94,7 @@ export const AssemblyPicture = memoControl(function AssemblyPicture(props: Assem
               <Path
                 key={index}
                 d={pathOf(outline, true)}
-                fill={colors[status ? INKS[status] : 'accent']}
+                fill={colors[status ? FILLS[status] : 'accent']}
                 fillOpacity={status ? WASH[status] : 0.12}
                 stroke={colors[status ? INKS[status] : 'accent']}
                 strokeWidth={1.25}

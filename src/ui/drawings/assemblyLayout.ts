@@ -27,6 +27,8 @@ const LETTER_WIDTH = 0.56 * TYPE_SIZE;
 const MARGIN = 28;
 const DIMENSION_OFFSET = { line: 6, words: 16 };
 const ASIDE = 10;
+/** A name stands no further than this from the drawing, however large that is. */
+const FURTHEST = 48;
 const MOST_LABELLED = 80;
 
 export const pathOf = (line: readonly Point[], closed = false) =>
@@ -100,12 +102,14 @@ export function layOut(
   }
   const keep = (word?: Word) => word && words.push(word);
 
-  const lines = [...drawing.guides, ...pieces.map(({ outline }) => outline)];
+  const lines = [...drawing.guides, ...pieces.map(({ outline }) => [...outline, ...outline.slice(0, 1)])];
   for (const { text, at } of drawing.labels) {
-    const point = toFrame(at);
+    const clearance = scale * Math.min(...lines.map((line) => distanceToLine(at, line)));
+    const tooFar = text.length > 1 && lines.length ? Math.max(0, clearance - FURTHEST) : 0;
+    const point = moved(toFrame(at), [Math.sign(midX - at[0]), 0], tooFar);
     const inward = directionOf(point, [width / 2, height / 2]);
     // A label that is given on a line stands just off it: a corner's letter outwards, and anything else above.
-    const isOnLine = lines.some((line) => distanceToLine(at, line) * scale < TYPE_SIZE / 2);
+    const isOnLine = clearance < TYPE_SIZE / 2;
     const aside = text.length > 1 ? moved(point, [0, -1], ASIDE) : moved(point, inward, -1.5 * ASIDE);
     const places = [
       isOnLine ? aside : point,
