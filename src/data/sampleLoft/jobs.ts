@@ -5,7 +5,7 @@ import { PLAIN } from '../../domain/plans/options';
 import type { Shape } from '../../domain/shape';
 import { boundsOf, placeOutline } from '../../geometry';
 import { makeCushion } from '../../patterns/cushion';
-import { makeCrossCut, makeFinishing } from '../../patterns/sail';
+import { makeCrossCut } from '../../patterns/sail';
 import { sailOf } from '../../patterns/sail/outline';
 import { makeShadeSail } from '../../patterns/shade/sail';
 import { addFlaw, addPanels, setHold } from '../commands';
@@ -91,23 +91,23 @@ export async function shadeSail(shop: Workshop, { mesh }: Shelves) {
     corners: 4,
     level: false,
     distances: {
-      AB: taped(6.4),
-      BC: taped(5),
-      CD: taped(6.8),
-      AD: taped(5.2),
-      AC: taped(8.1),
-      BD: taped(8.23),
+      AB: taped(7.5),
+      BC: taped(4.1),
+      CD: taped(8.45),
+      AD: taped(5.08),
+      AC: taped(8.9),
+      BD: taped(9.13),
     },
     heights: { A: taped(2.4), B: taped(3.6), C: taped(2.5), D: taped(3.7) },
     takeOffs: { A: takeOff, B: takeOff, C: takeOff, D: takeOff },
-    hollowPercent: 6,
+    hollowPercent: 5,
     stretchAlongPercent: 1,
     stretchAcrossPercent: 2,
     hem: shop.allowance(1.5),
     seam: shop.allowance(0.75),
-    seamsAlong: 'AB',
+    seamsAlong: 'BC',
     spacing: 'equal' as const,
-    patchReach: shop.size(12),
+    patchReach: shop.size(16),
     patchLayers: 1,
   };
   await shop.make(id, { kind: 'shade-sail', title: 'Shade sail', make: makeShadeSail }, inputs, mesh);
@@ -115,7 +115,7 @@ export async function shadeSail(shop: Workshop, { mesh }: Shelves) {
 }
 
 /** Its panels are as a design program would give them, and its plan goes round a flaw. */
-export async function radialGenoa(shop: Workshop, { laminate, dacron }: Shelves) {
+export async function radialGenoa(shop: Workshop, { laminate }: Shelves) {
   const size = edges(shop, 360, 168, 342);
   const id = await shop.addJob({
     name: 'Petrel radial genoa',
@@ -155,15 +155,6 @@ export async function radialGenoa(shop: Workshop, { laminate, dacron }: Shelves)
   };
   const [planId = ''] = await shop.run(
     savePlans({ parts: [{ roll, panels, layout }], options: PLAIN, switched: [] }),
-  );
-
-  const finishing = { reefs: [], reefRise: NOTHING, pockets: null, tapes: null, seam: shop.allowance(0.75) };
-  const inputs = { ...flat, ...finishing, patches: { layers: 1, reach: shop.size(24) } };
-  await shop.make(
-    id,
-    { kind: 'sail-finishing', title: 'Sail finishing', make: makeFinishing },
-    inputs,
-    dacron,
   );
   return { id, planId, pieceCount: panels.length };
 }
