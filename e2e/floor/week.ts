@@ -8,7 +8,7 @@ export const WEEK = {
     await expect(app.text('Nothing to order')).toBeVisible();
     await look('order-empty');
     await page.goto('/week');
-    await expect(app.text('None cut or sewn')).toBeVisible();
+    await expect(app.text('Nothing cut or sewn')).toBeVisible();
     await look('week-empty');
     await app.press('Back');
 

@@ -18,6 +18,7 @@ export function linesWhere<Values extends unknown[]>(whichRolls: (...params: Par
         id: reservations.id,
         rollId: rolls.id,
         rollLabel: rolls.label,
+        rollColor: rolls.color,
         remainingLength: rolls.remainingLength,
         isOffcut: rolls.isOffcut,
         projectId: projects.id,

@@ -3,7 +3,7 @@ import type { Snapshot, SnapshotKind } from '../../data/backup/snapshots';
 import { formatMoment } from '../../domain/days';
 import { logError } from '../../platform/log';
 import type { Launcher } from '../../stores/launcher';
-import { IconButton, Row, Text, useAsk, useToast } from '../../ui';
+import { IconButton, Row, Rows, Text, useAsk, useToast } from '../../ui';
 import { RestoreSheet } from './RestoreSheet';
 
 const KINDS: Record<SnapshotKind, string> = {
@@ -64,25 +64,27 @@ export function Snapshots({ launcher, none }: { launcher: Launcher; none: string
   return (
     <>
       <Text variant="detail">Tap one to see what it holds before you restore it.</Text>
-      {snapshots.map((snapshot) => {
-        const moment = formatMoment(snapshot.madeAt);
-        return (
-          <Row
-            key={snapshot.name}
-            title={moment}
-            subtitle={KINDS[snapshot.kind]}
-            onPress={() => setChosen(snapshot)}
-            trailing={
-              <IconButton
-                icon="export"
-                outlined
-                label={`Save a copy of ${moment}`}
-                onPress={() => void share(snapshot)}
-              />
-            }
-          />
-        );
-      })}
+      <Rows>
+        {snapshots.map((snapshot) => {
+          const moment = formatMoment(snapshot.madeAt);
+          return (
+            <Row
+              key={snapshot.name}
+              title={moment}
+              subtitle={KINDS[snapshot.kind]}
+              onPress={() => setChosen(snapshot)}
+              trailing={
+                <IconButton
+                  icon="export"
+                  outlined
+                  label={`Save a copy of ${moment}`}
+                  onPress={() => void share(snapshot)}
+                />
+              }
+            />
+          );
+        })}
+      </Rows>
       {chosen && (
         <RestoreSheet
           launcher={launcher}

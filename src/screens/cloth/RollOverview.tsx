@@ -6,7 +6,7 @@ import { describeCloth, formatMoney } from '../../domain/cloth';
 import { formatSize, formatStockInFull, totalOf, type Length } from '../../domain/lengths';
 import { isOpen } from '../../domain/plans/pieces';
 import { claimsAsShown } from '../../domain/stock';
-import { nameSome } from '../../domain/text';
+import { joined, nameSome } from '../../domain/text';
 import {
   Button,
   Card,
@@ -26,6 +26,7 @@ import {
 import { useGo } from '../routes';
 
 const GROW = { flexGrow: 1 };
+const SHRINK = { flexShrink: 1 };
 const KEY = { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%' } as const;
 const KEYS = { columnGap: SPACE.lg };
 
@@ -35,6 +36,11 @@ export function RollFigures({ roll }: { roll: RollRow }) {
   const stock = (length: Length) => formatStockInFull(length, system);
   const { remainingLength, originalLength, reserved, color, priceCents, dyeLot, shelf, line } = roll;
   const { parentLabel, parentRollId } = roll;
+  const tag = joined([
+    shelf && `Shelf\u00a0${shelf}`,
+    dyeLot && `Lot\u00a0${dyeLot}`,
+    roll.oneWay && 'One-way',
+  ]);
   // One job's figure is in its own row, just below.
   const allReserved =
     line.length > 1 && totalOf(claimsAsShown(line, remainingLength, system), ({ shown }) => shown);
@@ -43,7 +49,10 @@ export function RollFigures({ roll }: { roll: RollRow }) {
       <Card>
         <View style={KEY}>
           <Swatch color={color} size={28} />
-          <Text variant="strong">{describeCloth(roll)}</Text>
+          <View style={SHRINK}>
+            <Text variant="strong">{describeCloth(roll)}</Text>
+            {tag ? <Text variant="detail">{tag}</Text> : null}
+          </View>
         </View>
         <Inline>
           <Text variant="figure" style={GROW}>
@@ -73,13 +82,10 @@ export function RollFigures({ roll }: { roll: RollRow }) {
           facts={[
             { label: 'Original length', value: stock(originalLength) },
             { label: 'Width', value: formatSize(roll.width, system) },
-            !!shelf && { label: 'Shelf', value: shelf },
-            !!dyeLot && { label: 'Dye lot', value: dyeLot },
             !!priceCents && {
               label: 'Price',
               value: `${formatMoney(priceCents, currencySymbol)}/${roll.priceUnit}`,
             },
-            roll.oneWay && { label: 'Direction', value: 'One-way' },
           ]}
         />
         {roll.notes ? <Text>{roll.notes}</Text> : null}

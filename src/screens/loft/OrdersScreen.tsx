@@ -46,9 +46,7 @@ function Contents({ orders, moves, low, withoutRoll }: OrderList) {
         )}
       </Few>
       {orders.length > 0 && (
-        <Text variant="detail">
-          Each amount holds whole panels and is rounded up, so it can be more than the roll is short.
-        </Text>
+        <Text variant="detail">Rounded up, and enough to cut each panel with no join.</Text>
       )}
       <Few title="Move to another roll" items={moves}>
         {({ projectId, projectName, shortRoll, spareRoll, length, isOtherLot }) => (

@@ -12,6 +12,7 @@ import { liveReport } from '../../stores/week';
 import {
   Card,
   DateField,
+  EmptyState,
   Figures,
   IconButton,
   makeStyles,
@@ -97,17 +98,19 @@ function Cloth({ used, waste, wasteShare, recut, recutCount }: Report['cloth']) 
 }
 
 function Contents({ days, cloth, finished, open, today }: Report & { today: Day }) {
+  const worked = days.some(({ cut, sewn }) => cut + sewn);
+  const tookCloth = cloth.used > 0 || cloth.recutCount > 0;
+  if (!worked && !tookCloth && !finished.length && !open.length)
+    return (
+      <EmptyState icon="panels" title="Nothing cut or sewn" message="No job was finished or late, either." />
+    );
   return (
     <>
       <Jobs {...{ finished, open, today }} />
       <Section title="Panels">
-        {days.some(({ cut, sewn }) => cut + sewn) ? (
-          <WorkChart {...{ days, today }} />
-        ) : (
-          <Text color="secondary">None cut or sewn.</Text>
-        )}
+        {worked ? <WorkChart {...{ days, today }} /> : <Text color="secondary">None cut or sewn.</Text>}
       </Section>
-      {(cloth.used > 0 || cloth.recutCount > 0) && <Cloth {...cloth} />}
+      {tookCloth && <Cloth {...cloth} />}
     </>
   );
 }

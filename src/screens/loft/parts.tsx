@@ -53,6 +53,20 @@ export const Trouble = memo(function Trouble({ late, short }: { late: number; sh
 
 const useIsStacked = () => useTextScale() > 1.15;
 
+const SHORT_FIGURE = 8;
+
+/** Feet and inches fit a tile at full size only if their units, and any fraction, are set small. */
+const withSmallUnits = (figure: string) =>
+  figure.split(/((?: \d+\/\d+)? [a-z]+ ?)/).map((part, index) =>
+    index % 2 ? (
+      <Text key={index} variant="label">
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+
 interface TileProps {
   label: string;
   figure: string;
@@ -76,7 +90,7 @@ const Tile = memo(function Tile({ label, figure, status }: TileProps) {
           {label}
         </Text>
       </Inline>
-      <Text variant={figure.length > 8 ? 'heading' : 'figure'}>{figure}</Text>
+      <Text variant="figure">{figure.length > SHORT_FIGURE ? withSmallUnits(figure) : figure}</Text>
     </Card>
   );
 });
@@ -106,7 +120,6 @@ export const WeekLine = memo(function WeekLine({ cut, sewn }: Dashboard['week'])
     <Row
       chevron
       title="This week"
-
       badge={<Text variant="detail">{`${formatCount(cut)} cut · ${formatCount(sewn)} sewn`}</Text>}
       onPress={() => go.navigate('Week')}
     />

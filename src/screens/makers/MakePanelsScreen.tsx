@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
-import { Row, Screen, Section } from '../../ui';
+import { Row, Rows, Screen, Section } from '../../ui';
 import { NotLoaded } from '../common/Loaded';
 import { useLive } from '../common/loft';
 import { useGo, type ScreenProps } from '../routes';
@@ -26,9 +26,12 @@ export const MakePanelsScreen = observer(function MakePanelsScreen({ route }: Sc
   );
   return (
     <Screen title="Make panels" subtitle={project.name} back typing={false}>
-      {suited.map(rowOf)}
-      {suited.length && others.length ? <Section title="Something else" /> : null}
-      {others.map(rowOf)}
+      <Rows>{(suited.length ? suited : others).map(rowOf)}</Rows>
+      {suited.length > 0 && others.length > 0 && (
+        <Section title="Something else">
+          <Rows>{others.map(rowOf)}</Rows>
+        </Section>
+      )}
     </Screen>
   );
 });

@@ -41,7 +41,15 @@ function piecesOf({ roll, rows }: Batch) {
   });
 }
 
-function Rows({ batch, used, onSplit }: { batch: Batch; used?: Length; onSplit: (id: string) => void }) {
+function FromOneRoll({
+  batch,
+  used,
+  onSplit,
+}: {
+  batch: Batch;
+  used?: Length;
+  onSplit: (id: string) => void;
+}) {
   const { system } = useUnits();
   const { roll, rows } = batch;
   const pieces = useMemo(() => piecesOf(batch), [batch]);
@@ -61,7 +69,13 @@ function Rows({ batch, used, onSplit }: { batch: Batch; used?: Length; onSplit: 
         />
       )}
       {pieces.length > 0 && (
-        <CutDiagram rollWidthMm={toMm(roll.width)} lengthMm={toMm(laid)} pieces={pieces} maxHeight={220} />
+        <CutDiagram
+          rollWidthMm={toMm(roll.width)}
+          lengthMm={toMm(laid)}
+          pieces={pieces}
+          color={roll.color}
+          maxHeight={220}
+        />
       )}
       <Taking roll={roll} length={used || laid} />
     </>
@@ -128,7 +142,7 @@ function CutTogetherForm({ layout, panelIds, onCut, onClose }: CutTogetherProps 
       ))}
       {batches.map((batch) => (
         <Fragment key={batch.roll.id}>
-          <Rows
+          <FromOneRoll
             batch={batch}
             used={form.draft[batch.roll.id]}
             onSplit={(id) => {

@@ -24,6 +24,7 @@ import {
   Inline,
   memoControl,
   Row,
+  Rows,
   Screen,
   StatusChip,
   Text,
@@ -173,53 +174,55 @@ export const PanelScreen = observer(function PanelScreen({ route }: ScreenProps<
           }
         />
       )}
-      <Facts panel={panel} />
-      {assemblyId && assemblyName && (
-        <Link
-          title={assemblyName}
-          subtitle="Change its measurements"
-          chevron
-          onPress={() => go.navigate('EditAssembly', { id: assemblyId })}
-        />
-      )}
-      <Link
-        title={panel.projectName}
-        subtitle={panel.inQuote ? 'Quote' : 'Project'}
-        chevron
-        onPress={() => go.navigate('Project', { id: projectId }, { pop: true })}
-      />
-      {rollId && rollLabel ? (
-        <Link
-          title={rollLabel}
-          subtitle="Roll"
-          badge={panel.rollColor && <Swatch color={panel.rollColor} />}
-          chevron
-          onPress={() => go.push('Roll', { id: rollId })}
-        />
-      ) : (
-        !panel.inQuote && (
+      <Rows>
+        <Facts panel={panel} />
+        {assemblyId && assemblyName && (
           <Link
-            title="No roll"
-            subtitle={
-              panel.cutLength === null ? 'Cutting it takes nothing from stock' : 'Its roll was deleted'
-            }
+            title={assemblyName}
+            subtitle="Change its measurements"
+            chevron
+            onPress={() => go.navigate('EditAssembly', { id: assemblyId })}
           />
-        )
-      )}
-      {planId && (
+        )}
         <Link
-          title="Cut plan"
-          subtitle={
-            panel.pieceState === 'cut'
-              ? `Cut as piece ${panel.pieceNumber}`
-              : panel.planStale
-                ? 'Out of date'
-                : 'Cut it with the plan to save cloth'
-          }
+          title={panel.projectName}
+          subtitle={panel.inQuote ? 'Quote' : 'Project'}
           chevron
-          onPress={() => go.push('Plan', { id: planId })}
+          onPress={() => go.navigate('Project', { id: projectId }, { pop: true })}
         />
-      )}
+        {rollId && rollLabel ? (
+          <Link
+            title={rollLabel}
+            subtitle="Roll"
+            leading={panel.rollColor && <Swatch color={panel.rollColor} size={28} />}
+            chevron
+            onPress={() => go.push('Roll', { id: rollId })}
+          />
+        ) : (
+          !panel.inQuote && (
+            <Link
+              title="No roll"
+              subtitle={
+                panel.cutLength === null ? 'Cutting it takes nothing from stock' : 'Its roll was deleted'
+              }
+            />
+          )
+        )}
+        {planId && (
+          <Link
+            title="Cut plan"
+            subtitle={
+              panel.pieceState === 'cut'
+                ? `Cut as piece ${panel.pieceNumber}`
+                : panel.planStale
+                  ? 'Out of date'
+                  : 'Cut it with the plan to save cloth'
+            }
+            chevron
+            onPress={() => go.push('Plan', { id: planId })}
+          />
+        )}
+      </Rows>
       {keepingOffcut && rollId && rollLabel && (
         <OffcutSheet
           roll={{ id: rollId, label: rollLabel }}

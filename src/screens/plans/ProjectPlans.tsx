@@ -1,5 +1,5 @@
 import type { ProjectDetail } from '../../data/queries/projects';
-import { Button, Section } from '../../ui';
+import { Button, Rows, Section } from '../../ui';
 import { useGo } from '../routes';
 import { PlanListRow } from './PlanListRow';
 
@@ -8,7 +8,8 @@ export function ProjectPlans({ project }: { project: ProjectDetail }) {
   const go = useGo();
   const button = counts.Marked > 0 && (
     <Button
-      variant="secondary"
+      variant={plans.length ? 'quiet' : 'secondary'}
+      compact
       icon="cut"
       label="Plan the cut"
       onPress={() => go.navigate('NewPlan', { projectId })}
@@ -18,9 +19,11 @@ export function ProjectPlans({ project }: { project: ProjectDetail }) {
   if (!plans.length) return assemblyCount === 1 && markedInAssemblies === counts.Marked ? null : button;
   return (
     <Section title="Cut plans">
-      {plans.map((plan) => (
-        <PlanListRow key={plan.id} plan={plan} name={`of ${plan.rollLabel}`} />
-      ))}
+      <Rows>
+        {plans.map((plan) => (
+          <PlanListRow key={plan.id} plan={plan} name={`of ${plan.rollLabel}`} />
+        ))}
+      </Rows>
       {button}
     </Section>
   );

@@ -104,7 +104,7 @@ export const Overview = observer(function Overview({ project, assemblies = NONE,
         <>
           <QuoteCloth project={project} />
           <Button
-            variant={estimate && !estimate.isStale ? 'primary' : 'secondary'}
+            variant={estimate && !estimate.isStale ? 'primary' : 'quiet'}
             icon="check"
             label="Mark as won"
             onPress={win}

@@ -1,16 +1,14 @@
-import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { chosenOf, totalCostOf } from '../../domain/estimates';
 import { formatNeed, formatStock, type Length } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
-import { Banner, Figures, Icon, makeStyles, SIZE, SPACE, Text, Touch, useUnits } from '../../ui';
+import { Banner, Figures, Row, Rows, Swatch, Text, useUnits } from '../../ui';
 import { useGo } from '../routes';
 import { describeOption } from './QuoteCloth';
 
 /** The rolls that the job is waiting on, and what it has used. */
 export function ProjectCloth({ project: { cloth, status, estimate } }: { project: ProjectDetail }) {
-  const styles = useStyles();
   const units = useUnits();
   const { system, currencySymbol } = units;
   const go = useGo();
@@ -29,21 +27,26 @@ export function ProjectCloth({ project: { cloth, status, estimate } }: { project
   ].filter(Boolean);
   return (
     <>
-      {claims.map((claim) => (
-        <Touch key={claim.rollId} style={styles.roll} onPress={() => go.push('Roll', { id: claim.rollId })}>
-          <Icon icon="cloth" color="secondary" />
-          <View style={styles.words}>
-            <Text variant="strong">{claim.rollLabel}</Text>
-            <Text variant="detail">
-              {`${formatNeed(claim.reserved, system)} ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'}`}
-              {claim.short > 0 && (
-                <Text variant="label" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
-              )}
-            </Text>
-          </View>
-          <Icon icon="forward" color="secondary" />
-        </Touch>
-      ))}
+      {claims.length > 0 && (
+        <Rows>
+          {claims.map((claim) => (
+            <Row
+              key={claim.rollId}
+              title={claim.rollLabel}
+              leading={<Swatch color={claim.rollColor} size={28} />}
+              chevron
+              onPress={() => go.push('Roll', { id: claim.rollId })}
+            >
+              <Text variant="detail">
+                {`${formatNeed(claim.reserved, system)} ${claim.holdLeft === claim.reserved ? 'held' : 'reserved'}`}
+                {claim.short > 0 && (
+                  <Text variant="label" color="danger">{` · Short ${formatNeed(claim.short, system)}`}</Text>
+                )}
+              </Text>
+            </Row>
+          ))}
+        </Rows>
+      )}
       <Figures
         facts={[
           used > 0 && { label: 'Cloth used', value: stock(used) },
@@ -63,8 +66,3 @@ export function ProjectCloth({ project: { cloth, status, estimate } }: { project
     </>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  roll: { minHeight: SIZE.target, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
-}));

@@ -8,6 +8,7 @@ import {
   BelowTheFold,
   LengthField,
   Row,
+  Rows,
   Screen,
   Section,
   Segmented,
@@ -115,21 +116,23 @@ export const SettingsScreen = observer(function SettingsScreen() {
         value={settings.unitSystem}
         onChange={(unitSystem) => run(commands.changeSettings({ unitSystem }))}
       />
-      {LENGTHS.map((setting) => (
+      <Rows>
+        {LENGTHS.map((setting) => (
+          <Row
+            key={setting.field}
+            title={setting.label}
+            subtitle={formatLength(settings[setting.field], setting.kind, settings.unitSystem)}
+            chevron
+            onPress={() => setChanging(setting)}
+          />
+        ))}
         <Row
-          key={setting.field}
-          title={setting.label}
-          subtitle={formatLength(settings[setting.field], setting.kind, settings.unitSystem)}
+          title="Currency"
+          subtitle={settings.currency.trim() || 'None'}
           chevron
-          onPress={() => setChanging(setting)}
+          onPress={() => setChanging('currency')}
         />
-      ))}
-      <Row
-        title="Currency"
-        subtitle={settings.currency.trim() || 'None'}
-        chevron
-        onPress={() => setChanging('currency')}
-      />
+      </Rows>
       <Section title="Export">
         <ExportSummary />
         <ExportSheets />

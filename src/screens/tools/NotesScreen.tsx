@@ -1,5 +1,5 @@
 import { NOTE_SECTIONS, NOTES } from '../../notes';
-import { Row, Screen, Section } from '../../ui';
+import { Row, Rows, Screen, Section } from '../../ui';
 import { useGo } from '../routes';
 
 export function NotesScreen() {
@@ -8,15 +8,17 @@ export function NotesScreen() {
     <Screen title="Reference notes" back>
       {NOTE_SECTIONS.map((section) => (
         <Section key={section} title={section}>
-          {NOTES.filter((note) => note.section === section).map(({ id, title, summary }) => (
-            <Row
-              key={id}
-              title={title}
-              subtitle={summary}
-              chevron
-              onPress={() => go.navigate('Note', { id })}
-            />
-          ))}
+          <Rows>
+            {NOTES.filter((note) => note.section === section).map(({ id, title, summary }) => (
+              <Row
+                key={id}
+                title={title}
+                subtitle={summary}
+                chevron
+                onPress={() => go.navigate('Note', { id })}
+              />
+            ))}
+          </Rows>
         </Section>
       ))}
     </Screen>

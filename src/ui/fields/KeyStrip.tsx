@@ -62,7 +62,13 @@ export function KeyStrip({ shownKeys }: { shownKeys: ExternalState<Keys | null> 
           ))}
         </View>
       </Sideways>
-      <Button variant="quiet" compact label="Done" onPress={Keyboard.dismiss} style={styles.done} />
+      <Button
+        variant="quiet"
+        compact
+        label="Done"
+        onPress={Keyboard.dismiss}
+        style={keys.length > 0 && styles.done}
+      />
     </View>
   );
 }

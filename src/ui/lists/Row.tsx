@@ -32,6 +32,9 @@ interface RowProps {
   onLongPress?: () => void;
 }
 
+/** A longer title wraps beside its badge, so that the badges of a list stay in one column. */
+const SHORT_TITLE = 16;
+
 export function Row(props: RowProps) {
   const { title, subtitle, children, leading, badge, trailing, chevron, checked, selected } = props;
   const { name, onPress, onLongPress } = props;
@@ -56,7 +59,9 @@ export function Row(props: RowProps) {
       <View style={styles.lines}>
         {badge ? (
           <View style={styles.titleLine}>
-            <Text variant="strong">{title}</Text>
+            <Text variant="strong" style={!largeText && title.length > SHORT_TITLE && styles.longTitle}>
+              {title}
+            </Text>
             {badge}
           </View>
         ) : (
@@ -123,6 +128,7 @@ const useStyles = makeStyles((colors) => ({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
+  longTitle: { flexGrow: 1, flexBasis: 140 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: SPACE.md },
   beneath: { flexWrap: 'wrap', paddingLeft: SPACE.md, paddingBottom: SPACE.md },
   box: {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import type { RollToCount } from '../../../data/queries/rolls';
-import { describeRoll } from '../../../domain/cloth';
 import { dayOf } from '../../../domain/days';
-import { formatStock, type Length } from '../../../domain/lengths';
+import { formatSize, formatStock, type Length } from '../../../domain/lengths';
 import { formatRecount } from '../../../domain/stocktake';
+import { joined } from '../../../domain/text';
 import { Button, IconButton, Inline, Row, Swatch, Tag, Text, useUnits } from '../../../ui';
 import { markOf, type Mark } from './mark';
 
@@ -28,7 +28,11 @@ export const CountRow = memo(function CountRow({ roll, mark, today, onMark, onTy
   return (
     <Row
       title={label}
-      subtitle={describeRoll(roll, system)}
+      subtitle={joined([
+        roll.color ?? roll.material,
+        formatSize(roll.width, system),
+        roll.dyeLot && `Lot\u00a0${roll.dyeLot}`,
+      ])}
       onPress={() => onType(id)}
       trailing={
         differs ? (
