@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Placement } from '../geometry';
 import { costInCents } from './cloth';
-import { nm, NM_PER, type Length } from './lengths';
+import { formatNeed, formatSize, nm, NM_PER, type Length, type UnitSystem } from './lengths';
 import type { PriceUnit } from './records';
 import { nameSome } from './text';
 
@@ -25,10 +25,14 @@ export type PricedOption = ClothOption & { length: Length };
 
 export type PricedCloth = QuoteCloth<PricedOption>;
 
-/** For each option of each cloth, where its panels lie, in millimetres. */
-export type QuoteLayouts = { placements: readonly Placement[]; length: number }[][];
+/** For each option of each cloth, where its panels lie, in millimetres. `codes` says whose each placement is. */
+export type QuoteLayouts = { placements: readonly Placement[]; length: number; codes?: string[] }[][];
 
 export const chosenOf = <Option>({ options, chosen }: QuoteCloth<Option>) => options[chosen] as Option;
+
+/** `12.40 m, 300 cm wide`. */
+export const describeLength = ({ length, width }: PricedOption, system: UnitSystem) =>
+  `${formatNeed(length, system)}, ${formatSize(width, system)} wide`;
 
 /** The length is rounded up as it is shown, so that the cost is what anyone gets by multiplying the two figures. */
 export function costOf({ length, priceCents, priceUnit }: PricedOption): number | null {
@@ -62,3 +66,27 @@ export function clothName({ parts }: { parts: readonly string[] }): string {
   const goesWithBody = (key: string) => !isBody(key) && parts.includes(key.replace(/\/\w+$/, '/body'));
   return nameSome(parts.filter((key) => !goesWithBody(key)).map(partName));
 }
+
+/** Where a panel lay in one of its quote's layouts. */
+export interface QuotedPlace {
+  code: string;
+  cloth: string;
+  width: Length;
+  lengthMm: number;
+  placement: Placement;
+}
+
+export const quotedPlacesOf = ({ cloths, layouts }: { cloths: PricedCloth[]; layouts: QuoteLayouts }) =>
+  cloths.flatMap((priced, index) =>
+    priced.options.flatMap(({ width }, option): QuotedPlace[] => {
+      const { placements = [], length: lengthMm = 0, codes = [] } = layouts[index]?.[option] ?? {};
+      const cloth = clothName(priced);
+      return placements.map((placement, at) => ({
+        code: codes[at] ?? '',
+        cloth,
+        width,
+        lengthMm,
+        placement,
+      }));
+    }),
+  );

@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit/array';
 import { excess, NOTHING, totalOf, type Length } from '../../domain/lengths';
+import { quotedPlacesOf } from '../../domain/estimates';
 import { flawInMm, flawsIn } from '../../domain/flaws';
 import { MOST_PLANNED } from '../../domain/plans/options';
 import { placementOf } from '../../domain/plans/pieces';
@@ -9,7 +10,7 @@ import type { Settings } from '../../domain/records';
 import type { Shape } from '../../domain/shape';
 import { among } from '../bulk';
 import type { Db } from '../connection';
-import { panels, planPieces, plans, projects, rolls, type Roll } from '../schema';
+import { estimates, panels, planPieces, plans, projects, rolls, type Roll } from '../schema';
 import { needsOf } from '../settle';
 import { IS_OPEN, PLANNED_AS } from '../settlePlans';
 import { flawsFrom, flawsOnRolls } from './flaws';
@@ -105,7 +106,15 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
     .select()
     .from(rolls)
     .where(among(rolls.id, uniq(found.flatMap(({ rollId }) => rollId ?? []))));
-  return { panels: found, earlier, assigned };
+  const priced = await db
+    .select()
+    .from(estimates)
+    .where(among(estimates.id, uniq(found.map(({ projectId }) => projectId))));
+  const places = new Map(
+    priced.map((each) => [each.id, groupBy(quotedPlacesOf(each), ({ code }) => `:${code}`)]),
+  );
+  const quotedAt = ({ projectId, code }: (typeof found)[number]) => places.get(projectId)?.[`:${code}`];
+  return { panels: found.map((panel) => ({ ...panel, quoted: quotedAt(panel) })), earlier, assigned };
 };
 
 export type ToPlan = Awaited<ReturnType<ReturnType<typeof panelsToPlan>>>;

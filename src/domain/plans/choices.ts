@@ -1,4 +1,4 @@
-import { countBy, groupBy, maxBy, sortBy, uniq } from 'es-toolkit/array';
+import { compact, countBy, groupBy, maxBy, sortBy, uniq } from 'es-toolkit/array';
 import { clothKey, describeCloth } from '../cloth';
 import { areaOfRectangle, formatCount, type Area } from '../lengths';
 import type { RollDraft } from '../records';
@@ -27,13 +27,16 @@ interface ToGroup<Panel> {
  * The sets of panels that may be planned, with the likeliest first. A job's sail cloth and its sun strip are
  * planned apart, unless the person asks for all of them.
  */
-export function groupsOf<Panel extends Assigned & { planId: string | null }>({
+export function groupsOf<Panel extends PlanPanel & Assigned & { planId: string | null }>({
   panels,
   assigned,
   earlier,
 }: ToGroup<Panel>): [Group<Panel>, ...Group<Panel>[]] {
   const rolls = new Map(assigned.map((roll) => [roll.id, roll]));
   const rollOf = (panel?: Panel) => rolls.get(panel?.rollId ?? '');
+  const quotedAs = (panel?: Panel) => panel?.quoted?.[0]?.cloth;
+  const isQuotedApart = uniq(compact(panels.map(quotedAs))).length > 1;
+  const quotedOn = (panel?: Panel) => (isQuotedApart ? quotedAs(panel) : undefined);
   const named = (key: string, name: string, some: Panel[]) => ({
     key,
     label: `${name} (${formatCount(some.length)})`,
@@ -41,13 +44,13 @@ export function groupsOf<Panel extends Assigned & { planId: string | null }>({
   });
   const byCloth = groupBy(panels, (panel) => {
     const roll = rollOf(panel);
-    return roll ? clothKey(roll) : 'none';
+    return roll ? clothKey(roll) : `none${quotedOn(panel) ?? ''}`;
   });
   const current = new Set(earlier.flatMap((plan) => (plan.stale ? [] : plan.id)));
   const cloths = sortBy(
     Object.entries(byCloth).map(([key, some]) => {
       const roll = rollOf(some[0]);
-      return named(key, roll ? describeCloth(roll) : 'No roll', some);
+      return named(key, roll ? describeCloth(roll) : (quotedOn(some[0]) ?? 'No roll'), some);
     }),
     [
       (group) => Number(group.panels.every((panel) => current.has(panel.planId ?? ''))),
@@ -57,7 +60,7 @@ export function groupsOf<Panel extends Assigned & { planId: string | null }>({
   const all = named('all', 'All', panels);
   const [first, ...rest] = cloths;
   if (!first || !rest.length) return [all];
-  return uniq(assigned.map(clothKey)).length > 1 ? [first, ...rest, all] : [all, ...cloths];
+  return isQuotedApart || uniq(assigned.map(clothKey)).length > 1 ? [first, ...rest, all] : [all, ...cloths];
 }
 
 /** The roll that most of the panels are on, or else the only one that is wide enough. */

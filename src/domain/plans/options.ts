@@ -1,4 +1,5 @@
 import { cutLength, cutWidth } from '../calculators';
+import type { QuotedPlace } from '../estimates';
 import { flawInMm, type Flaw } from '../flaws';
 import { formatAllowance, mm, NOTHING, type Length, type UnitSystem } from '../lengths';
 import type { PanelDraft, RollDraft } from '../records';
@@ -17,7 +18,7 @@ export interface PlanOptions {
 
 export const PLAIN: PlanOptions = { gap: NOTHING, margin: NOTHING, straightCuts: false };
 
-export type PlanPanel = Omit<PanelDraft, 'notes'>;
+export type PlanPanel = Omit<PanelDraft, 'notes'> & { quoted?: QuotedPlace[] };
 export type PlanCloth = Pick<RollDraft, 'width' | 'oneWay'> & { flaws?: readonly Flaw[] };
 
 /** A layout that suits one cloth suits any other with the same key. */

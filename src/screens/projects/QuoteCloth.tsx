@@ -1,16 +1,24 @@
 import { View } from 'react-native';
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
-import { chosenOf, clothName, costOf, totalCostOf, type PricedOption } from '../../domain/estimates';
-import { formatNeed, formatSize } from '../../domain/lengths';
+import {
+  chosenOf,
+  clothName,
+  costOf,
+  describeLength,
+  totalCostOf,
+  type PricedOption,
+} from '../../domain/estimates';
 import { joined } from '../../domain/text';
 import { Banner, Button, Inline, Section, SPACE, Text, useUnits, type Units } from '../../ui';
 import { useGo } from '../routes';
 
 /** `12.40 m, 300 cm wide, at €18.50/m`. */
-export const describeOption = ({ length, width, priceCents, priceUnit }: PricedOption, units: Units) =>
-  `${formatNeed(length, units.system)}, ${formatSize(width, units.system)} wide` +
-  (priceCents === null ? '' : `, at ${formatMoney(priceCents, units.currencySymbol)}/${priceUnit}`);
+export const describeOption = (option: PricedOption, { system, currencySymbol }: Units) =>
+  describeLength(option, system) +
+  (option.priceCents === null
+    ? ''
+    : `, at ${formatMoney(option.priceCents, currencySymbol)}/${option.priceUnit}`);
 
 /** What a quote's cloth was priced at, and the way to price it. */
 export function QuoteCloth({ project: { id, estimate, counts } }: { project: ProjectDetail }) {

@@ -1,7 +1,13 @@
 import { sumBy } from 'es-toolkit/math';
 import { mm, type Length } from '../../domain/lengths';
 import { cutLineOf } from '../../domain/plans/cutLine';
-import { lengthTaken, problemOf, rowsLayoutOf, type CutOrder } from '../../domain/plans/cutOrder';
+import {
+  lengthTaken,
+  problemOf,
+  quotedLayoutOf,
+  rowsLayoutOf,
+  type CutOrder,
+} from '../../domain/plans/cutOrder';
 import type { PlanPanel } from '../../domain/plans/options';
 import { areaOf } from '../../geometry';
 import { LayoutChecker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
@@ -23,7 +29,10 @@ export class RollSearch<Panel extends PlanPanel> {
   ) {}
 
   /** `given` is a layout to beat, which counts only if it is valid. */
-  static *start<Panel extends PlanPanel>(order: CutOrder<Panel>, given?: Layout): Steps<RollSearch<Panel>> {
+  static *start<Panel extends PlanPanel>(
+    order: CutOrder<Panel>,
+    given: Layout | undefined = quotedLayoutOf(order),
+  ): Steps<RollSearch<Panel>> {
     const rows = rowsLayoutOf(order);
     yield PAUSE;
     // Each cut line is remembered, so this spreads the slow part of `problemOf` over several frames.

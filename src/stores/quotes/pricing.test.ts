@@ -1,10 +1,12 @@
 import { when } from 'mobx';
 import { inches } from '../../../test/lengths';
 import { assemblyDraft, EVERYTHING, openLoft, panelDraft } from '../../../test/loft';
+import { layOut } from '../../../test/plans';
 import { openPricing, option, price } from '../../../test/quotes';
 import { checkRecords } from '../../data/queries/check';
 import { chosenOf, costOf, totalCostOf } from '../../domain/estimates';
 import { mm, toMm } from '../../domain/lengths';
+import { groupsOf } from '../../domain/plans/choices';
 import { makeCushion as cushion } from '../../patterns/cushion';
 
 const NO_SEARCH = { rectangles: 0, shapes: 0 };
@@ -154,4 +156,39 @@ test('a quote that was won in the meantime is not priced', async () => {
   const { cloths, save } = await openPricing(loft, id);
   await loft.must('winQuote', id);
   expect(await save(cloths)).toMatchObject({ message: 'Sloop main is no longer a quote' });
+});
+
+test('a won quote is planned from the layout that it was priced on, if that suits the roll and the options', async () => {
+  for (const length of [2000, 1700, 1400, 1100, 800])
+    await loft.addPanel(id, {
+      width: mm(900),
+      length: mm(length),
+      shape: { kind: 'triangle', square: true },
+    });
+  const rollId = await loft.addRoll({ width: mm(1000) });
+  const planned = async (options) => (await layOut(loft, { projectId: id }, rollId, options)).parts[0].length;
+  const unsearched = await planned();
+  const { cloths, pricing } = await openPricing(loft, id, undefined, { shapes: Infinity });
+  const tried = [withOptions(cloths[0], option(1000))];
+  const priced = () => pricing.resultsOf(tried)[0][0]?.length;
+  void pricing.layOut(tried);
+  await when(() => priced() < unsearched);
+  pricing.stop();
+  await loft.database.run(pricing.saving(tried));
+  await loft.must('winQuote', id);
+  expect(await planned()).toBe(priced());
+  expect(await planned({ straightCuts: true })).toBe(mm(7000));
+
+  await loft.must('addFlaw', rollId, { along: 0, length: mm(2000), across: 0, width: mm(1000), note: null });
+  expect(await planned()).toBeGreaterThan(priced());
+});
+
+test('a won quote offers its cloths to be planned apart, as they were priced', async () => {
+  const draft = assemblyDraft({ projectId: id, pieces: { C1: 2000, C2: 2000, Tape: 950 } });
+  await loft.must('saveAssembly', draft);
+  const { cloths, save } = await openPricing(loft, id, () => draft.made);
+  await save(cloths[0].parts.map((part) => ({ ...cloths[0], parts: [part] })));
+  await loft.must('winQuote', id);
+  const groups = groupsOf(await loft.read('panelsToPlan', { projectId: id }));
+  expect(groups.map(({ label }) => label)).toEqual(['Awning (2)', 'Awning tapes (1)', 'All (3)']);
 });

@@ -17,7 +17,7 @@ const TURN_MS = 300;
 
 export interface Laid {
   length: Length;
-  layout: Layout;
+  layout: Layout & { codes: string[] };
   diagram: PlanDiagram;
   /** Whether an assembly has other panels on this width than it has now. */
   remakes: boolean;
@@ -125,7 +125,8 @@ export class Pricing {
     const [{ best: layout, laid, length, order }, shown] = [search, this.trials.get(key)];
     if (isLaid(shown) && shown.length <= length) return;
     const diagram = yield* diagramOf(laid, { rollWidth: order.cloth.width, length });
-    this.show(key, { length, layout, diagram, remakes });
+    const codes = order.panels.map(({ code }) => code);
+    this.show(key, { length, layout: { ...layout, codes }, diagram, remakes });
   }
 
   private *start({ key, cloth, cloths, width, remakes }: ReturnType<Pricing['trialsOf']>[number]): Steps {
