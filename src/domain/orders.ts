@@ -2,18 +2,18 @@ import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 import { cutLength, cutWidth } from './calculators';
 import { clothKey, nameCloth } from './cloth';
 import { clearStart, type Flaw } from './flaws';
-import { excess, lengthOf, longer, NM_PER, NOTHING, plus, shorter, totalOf } from './lengths';
+import { excess, lengthOf, longer, minus, NM_PER, NOTHING, plus, shorter, totalOf } from './lengths';
 import type { Length, UnitSystem } from './lengths';
 import type { PanelSize, RollDraft, Settings } from './records';
 import { layRows, lengthOfRows } from './rows';
 import type { Claim } from './stock';
-import { codeKey } from './text';
+import { codeKey, nameSome } from './text';
 
-/** A Marked panel. `share` is its part of what its plan reserves, or null if it is in no plan that can be cut. */
+/** A Marked panel. It has a `piece` if it is in a plan that can be cut. */
 export interface WaitingPanel extends PanelSize {
   projectId: string;
-  freeToTurn: boolean;
-  share: Length | null;
+  isShaped: boolean;
+  piece: { planId: string; share: Length; reach: Length; rotation: number } | null;
 }
 
 export interface StockRoll extends RollDraft {
@@ -61,41 +61,61 @@ class Shelves {
   }
 }
 
-const longestOf = (panels: readonly WaitingPanel[]) =>
-  panels
-    .map((panel) => longer(cutLength(panel), panel.freeToTurn ? cutWidth(panel) : NOTHING))
-    .reduce(longer, NOTHING);
+/** Each group with its first member, in the order that they first appear. */
+const grouped = <Item>(items: readonly Item[], keyOf: (item: Item) => string) =>
+  Object.values(groupBy(items, (item) => `:${keyOf(item)}`)).map((all) => ({ first: all[0] as Item, all }));
+
+const lengthOfAll = (pieces: readonly { length: Length }[]) => totalOf(pieces, ({ length }) => length);
+
+const sharesOf = (pieces: readonly { share: Length }[]) => totalOf(pieces, ({ share }) => share);
+
+/** What a plan's last pieces take from new cloth, when its roll is too short by so much. */
+function lengthOffTheEnd(pieces: readonly { length: Length; reach: Length }[], short: Length): Length {
+  const end = pieces.map(({ reach }) => reach).reduce(longer);
+  const off = pieces.filter(({ reach }) => reach > end - short);
+  const start = off.map(({ reach, length }) => minus(reach, length)).reduce(shorter);
+  return shorter(minus(end, start), lengthOfAll(off));
+}
 
 /** What a roll cannot give its jobs. The end of a roll is no use to a longer panel, so whole panels are lacking. */
 function lacksOn(roll: StockRoll, shelves: Shelves): Lack[] {
-  const planned = roll.waiting.filter(({ share }) => share !== null);
-  const sharesOf = (panels: readonly WaitingPanel[]) => totalOf(panels, ({ share }) => share ?? NOTHING);
-  // The pieces that run off the roll's end start no more than the longest piece before it.
-  let overhang = longestOf(planned);
+  const planned = roll.waiting.flatMap(({ piece, projectId, ...size }) =>
+    piece ? { ...piece, projectId, length: piece.rotation % 180 ? cutWidth(size) : cutLength(size) } : [],
+  );
+  const lacks: Lack[] = [];
+  const inPlans: (Lack & { planId: string })[] = [];
 
-  return roll.line.flatMap(({ projectId, projectName, reserved }) => {
+  for (const { projectId, projectName, reserved } of roll.line) {
     if (reserved <= shelves.freeOn(roll)) {
       shelves.takeUpTo(roll, reserved);
-      return [];
+      continue;
     }
-    const isOwn = (panel: WaitingPanel) => panel.projectId === projectId;
-    const lacking: Piece[] = [];
-
-    const inPlan = sharesOf(planned.filter(isOwn));
-    const beyond = shelves.takeUpTo(roll, inPlan);
-    if (beyond) {
-      const rest = shorter(plus(beyond, overhang), sharesOf(planned));
-      lacking.push({ width: roll.width, length: longer(rest, longestOf(planned.filter(isOwn))) });
-      overhang = NOTHING;
+    const lack = { roll, projectId, projectName, width: roll.width };
+    const own = planned.filter((piece) => piece.projectId === projectId);
+    for (const { first, all } of grouped(own, ({ planId }) => planId)) {
+      const length = shelves.takeUpTo(roll, sharesOf(all));
+      if (length) inPlans.push({ ...lack, length, planId: first.planId });
     }
-    const loose = roll.waiting.filter((panel) => isOwn(panel) && panel.share === null);
+    const loose = roll.waiting.filter((panel) => panel.projectId === projectId && !panel.piece);
     const rows = layRows(loose, roll.width);
-    lacking.push(...rows.filter((row) => !shelves.takeWhole(roll, row)));
-    const held = shelves.takeUpTo(roll, excess(reserved, plus(inPlan, lengthOfRows(rows))));
-    if (held) lacking.push({ width: roll.width, length: held });
+    for (const { width, length } of rows)
+      if (!shelves.takeWhole(roll, { width, length })) lacks.push({ ...lack, width, length });
+    const held = shelves.takeUpTo(roll, excess(reserved, plus(sharesOf(own), lengthOfRows(rows))));
+    if (held) lacks.push({ ...lack, length: held });
+  }
 
-    return lacking.map(({ width, length }) => ({ roll, projectId, projectName, width, length }));
-  });
+  for (const { first, all } of grouped(inPlans, ({ planId }) => planId)) {
+    const pieces = planned.filter(({ planId }) => planId === first.planId);
+    const projectName = nameSome(all.map((lack) => lack.projectName));
+    lacks.push({ ...first, projectName, length: lengthOffTheEnd(pieces, lengthOfAll(all)) });
+  }
+  return lacks;
+}
+
+/** Whether a plan might lay the roll's panels closer than their rows do. */
+function mayNest({ waiting, width }: StockRoll): boolean {
+  const leavesRoom = (panel: WaitingPanel) => panel.isShaped || 2 * cutWidth(panel) <= width;
+  return waiting.length > 1 && waiting.some(({ piece }) => !piece) && waiting.some(leavesRoom);
 }
 
 /** Without a product name, or a material and a colour, nothing shows that two rolls hold the same cloth. */
@@ -103,6 +123,8 @@ const isNamed = ({ product, color, material }: StockRoll) => !!product || (!!col
 const clothOf = (roll: StockRoll) => (isNamed(roll) ? clothKey(roll) : (roll.parent ?? roll).id);
 const soldWidthOf = (roll: StockRoll) => (roll.parent ?? roll).width;
 const itemOf = (roll: StockRoll) => `${clothOf(roll)}/${soldWidthOf(roll)}`;
+
+const jobOf = ({ projectId, projectName }: Lack) => `${projectId}/${projectName}`;
 
 const describe = (roll: StockRoll) => ({
   id: itemOf(roll),
@@ -114,12 +136,6 @@ const describe = (roll: StockRoll) => ({
 
 const isSameLot = (one: StockRoll, other: StockRoll) =>
   !one.dyeLot || !other.dyeLot || codeKey(one.dyeLot) === codeKey(other.dyeLot);
-
-/** Each group with its first member, in the order that they first appear. */
-const grouped = <Item>(items: readonly Item[], keyOf: (item: Item) => string) =>
-  Object.values(groupBy(items, (item) => `:${keyOf(item)}`)).map((all) => ({ first: all[0] as Item, all }));
-
-const lengthOfAll = (pieces: readonly Piece[]) => totalOf(pieces, ({ length }) => length);
 
 /** Cloth is sold by the yard or the metre. */
 function roundUp(length: Length, system: UnitSystem): Length {
@@ -148,9 +164,10 @@ export function ordersFor(rolls: readonly StockRoll[], { unitSystem, lowThreshol
     ...describe(first.roll),
     length: roundUp(lengthOfAll(all), unitSystem),
     dyeLots: uniq(all.flatMap(({ roll }) => roll.dyeLot ?? [])),
-    jobs: grouped(all, ({ projectId }) => projectId).map(({ first: { projectId, projectName }, all }) => ({
-      projectId,
-      projectName,
+    mayNest: uniq(all.map(({ roll }) => roll)).some(mayNest),
+    jobs: grouped(all, jobOf).map(({ first, all }) => ({
+      id: jobOf(first),
+      projectName: first.projectName,
       length: lengthOfAll(all),
     })),
   }));

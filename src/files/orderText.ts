@@ -1,4 +1,5 @@
 import { formatDay } from '../domain/days';
+import { chosenOf, describeLength, type PricedCloth } from '../domain/estimates';
 import { formatNeed, formatSize, formatStock, NM_PER, type UnitSystem } from '../domain/lengths';
 import type { Orders } from '../domain/orders';
 import type { Day } from '../domain/records';
@@ -21,12 +22,21 @@ export const orderDetail = ({ width, dyeLots }: Order, system: UnitSystem) =>
 export const lowDetail = ({ width, free }: Orders['low'][number], system: UnitSystem) =>
   joined([`${formatSize(width, system)} wide`, free ? `${formatStock(free, system)} free` : 'None free']);
 
-export const withoutRollDetail = (panelCount: number) =>
-  `${countOf(panelCount, 'Marked panel has', 'Marked panels have')} no roll`;
+interface JobWithoutRoll {
+  name: string;
+  panelCount: number;
+  quoted: PricedCloth[] | null;
+}
+
+export const withoutRollDetail = ({ panelCount, quoted }: JobWithoutRoll, system: UnitSystem) =>
+  joined([
+    countOf(panelCount, 'panel'),
+    quoted && `Quoted on ${quoted.map((cloth) => describeLength(chosenOf(cloth), system)).join('; ')}`,
+  ]);
 
 /** The list as plain text, for a message. */
 export function orderText(
-  { orders, low, withoutRoll }: Orders & { withoutRoll: { name: string; panelCount: number }[] },
+  { orders, low, withoutRoll }: Orders & { withoutRoll: JobWithoutRoll[] },
   today: Day,
   system: UnitSystem,
 ): string {
@@ -44,8 +54,8 @@ export function orderText(
       low.map((cloth) => `- ${cloth.name}: ${lowDetail(cloth, system)}`),
     ),
     ...section(
-      'Not counted',
-      withoutRoll.map(({ name, panelCount }) => `- ${name}: ${withoutRollDetail(panelCount)}`),
+      'No roll yet',
+      withoutRoll.map((job) => `- ${job.name}: ${withoutRollDetail(job, system)}`),
     ),
   ].join('\n\n');
 }

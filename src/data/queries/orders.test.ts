@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit';
 import { openLoft, projectDraft } from '../../../test/loft';
-import { plan } from '../../../test/plans';
+import { layOut, plan } from '../../../test/plans';
+import { option, price } from '../../../test/quotes';
 import { lengthOf, mm, toMm } from '../../domain/lengths';
 import { orderText } from '../../files/orderText';
 import { seededRandom } from '../../planner/random';
@@ -50,8 +51,8 @@ For Dodger: 2.01 yd
 Running low
 - Dacron, tanbark: 59 in wide · 4 yd free
 
-Not counted
-- Dodger: 2 Marked panels have no roll`);
+No roll yet
+- Dodger: 2 panels`);
 });
 
 test('a roll that is a little short needs a whole panel, and a shorter panel still uses its end', async () => {
@@ -108,7 +109,46 @@ test('a plan that runs off its roll needs enough for the pieces that cross the e
   const rollId = await loft.stock('A', 8900);
   await loft.need(rollId, [3000, 3000, 3000]);
   await plan(loft, { projectId: loft.job }, rollId);
-  expect((await loft.list()).orders[0].jobs).toMatchObject([{ length: mm(3100) }]);
+  expect((await loft.list()).orders[0].jobs).toMatchObject([{ length: mm(3000) }]);
+  await loft.must('adjustYardage', rollId, mm(5900), 'Count');
+  expect((await loft.list()).orders[0].jobs).toMatchObject([{ length: mm(6000) }]);
+});
+
+test('a job that is split over rolls orders what the planner said, before and after it is saved', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 8000);
+  await loft.stock('B', 4000);
+  await loft.need(rollId, [3000, 3000, 3000, 3000]);
+  const { parts, save } = await layOut(loft, { projectId: loft.job }, rollId, { split: true });
+  expect(parts.at(-1)).toMatchObject({ isNew: true, length: mm(3000) });
+  expect((await loft.list()).orders).toMatchObject([{ length: mm(3000) }]);
+  await save({ confirm: true });
+  expect((await loft.list()).orders).toMatchObject([{ length: mm(3000) }]);
+});
+
+test('a shared plan orders its last pieces once, for the jobs that are short', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 1000);
+  for (const job of [loft.job, await loft.addProject({ name: 'Dodger' })])
+    await loft.addPanel(job, { rollId, width: mm(700), length: mm(3000) });
+  expect((await loft.list()).orders).toMatchObject([{ length: mm(6000), mayNest: true }]);
+  await plan(loft, { rollId }, rollId);
+  expect((await loft.list()).orders).toMatchObject([
+    { mayNest: false, jobs: [{ projectName: 'Bimini and Dodger', length: mm(3000) }] },
+  ]);
+});
+
+test('a quote that was won says what it was priced on, until it has a roll', async () => {
+  const loft = await start();
+  const id = await loft.addQuote();
+  await loft.need(null, [2000, 2000], id);
+  await price(loft, id, [option(1500)]);
+  await loft.must('winQuote', id);
+  expect(orderText(await loft.list(), '2027-01-06', 'metric')).toMatch(
+    /No roll yet\n- Sloop main: 2 panels · Quoted on 4.00\sm, 150\scm wide$/,
+  );
+  await plan(loft, { projectId: id }, await loft.stock('A', 30_000));
+  expect((await loft.list()).withoutRoll).toEqual([]);
 });
 
 test('a low roll is listed until the loft has a fuller one of its cloth', async () => {

@@ -1,13 +1,14 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { groupBy, uniq } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import type { Length } from '../../domain/lengths';
 import { ordersFor } from '../../domain/orders';
 import type { Settings } from '../../domain/records';
 import { among } from '../bulk';
 import type { Db } from '../connection';
 import { prepared, type Param } from '../prepared';
-import { IS_JOB, panels, planPieces, plans, projects, rolls } from '../schema';
+import { estimates, IS_JOB, panels, planPieces, projects, rolls } from '../schema';
 import { flawsOnRolls } from './flaws';
 import { linesOnRolls } from './lines';
 
@@ -38,12 +39,14 @@ const panelsWaitingOn = prepared((db, rollIds: Param<readonly string[]>) =>
       width: panels.width,
       length: panels.length,
       seamAllowance: panels.seamAllowance,
-      freeToTurn: panels.freeToTurn,
-      share: sql<Length | null>`iif(not ${plans.stale}, ${planPieces.share}, null)`,
+      isShaped: sql`${panels.shape} is not null`.mapWith(Boolean),
+      piece: pick(planPieces, ['planId', 'share', 'reach', 'rotation']),
     })
     .from(panels)
-    .leftJoin(planPieces, eq(planPieces.id, panels.id))
-    .leftJoin(plans, eq(plans.id, planPieces.planId))
+    .leftJoin(
+      planPieces,
+      and(eq(planPieces.id, panels.id), sql`not (select stale from plans where plans.id = plan_id)`),
+    )
     .where(and(among(panels.rollId, rollIds), isNull(panels.cutAt))),
 );
 
@@ -51,8 +54,14 @@ const jobsWithoutRoll = prepared((db) => {
   const uncounted = sql`from panels indexed by panels_by_status
     where project_id = projects.id and panels.status = 'Marked' and roll_id is null`;
   return db
-    .select({ id: projects.id, name: projects.name, panelCount: sql<number>`(select count(*) ${uncounted})` })
+    .select({
+      id: projects.id,
+      name: projects.name,
+      panelCount: sql<number>`(select count(*) ${uncounted})`,
+      quoted: estimates.cloths,
+    })
     .from(projects)
+    .leftJoin(estimates, eq(estimates.id, projects.id))
     .where(and(IS_JOB, sql`projects.status in ('Lofted', 'Measured')`, sql`exists (select 1 ${uncounted})`))
     .orderBy(sql`due_date is null`, projects.dueDate, projects.createdAt);
 });

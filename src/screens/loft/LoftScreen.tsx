@@ -70,6 +70,7 @@ const Contents = observer(function Contents({ live }: { live: Live<Dashboard> })
                 </Rows>
               </Section>
             )}
+            {!loft.lowestRolls.length && loft.panels.Marked > 0 && <OrdersLine />}
             <BelowTheFold>
               <BackupReminder />
             </BelowTheFold>

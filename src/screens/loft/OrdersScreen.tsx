@@ -21,11 +21,11 @@ function Contents({ orders, moves, low, withoutRoll }: OrderList) {
   const openRoll = (id: string) => go.navigate('Roll', { id });
   return (
     <>
-      {!orders.length && (
+      {!orders.length && !withoutRoll.length && (
         <EmptyState
           icon="cloth"
           title="Nothing to order for the jobs"
-          message={`The loft has the cloth for every panel${withoutRoll.length ? ' that has a roll' : ''}.`}
+          message="The loft has the cloth for every panel."
         />
       )}
       <Few items={orders} most={Infinity}>
@@ -37,17 +37,25 @@ function Contents({ orders, moves, low, withoutRoll }: OrderList) {
             onPress={() => openRoll(order.rollId)}
           >
             <Text variant="detail">{orderDetail(order, system)}</Text>
-            {order.jobs.map(({ projectId, projectName, length }) => (
-              <Text key={projectId} variant="detail" color="text">
+            {order.jobs.map(({ id, projectName, length }) => (
+              <Text key={id} variant="detail" color="text">
                 {`For ${projectName}: ${formatNeed(length, system)}`}
               </Text>
             ))}
+            {order.mayNest && <Text variant="detail">Plan the cut first: it may take less.</Text>}
           </Row>
         )}
       </Few>
       {orders.length > 0 && (
         <Text variant="detail">Rounded up, and enough to cut each panel with no join.</Text>
       )}
+      <Few title="No roll yet" items={withoutRoll}>
+        {(job) => (
+          <Row chevron title={job.name} onPress={() => openProject(job.id)}>
+            <Text variant="detail">{withoutRollDetail(job, system)}</Text>
+          </Row>
+        )}
+      </Few>
       <Few title="Move to another roll" items={moves}>
         {({ projectId, projectName, shortRoll, spareRoll, length, isOtherLot }) => (
           <Row chevron title={projectName} onPress={() => openProject(projectId)}>
@@ -74,13 +82,6 @@ function Contents({ orders, moves, low, withoutRoll }: OrderList) {
           </Row>
         )}
       </Few>
-      <Few title="Not counted" items={withoutRoll}>
-        {({ id, name, panelCount }) => (
-          <Row chevron title={name} onPress={() => openProject(id)}>
-            <Text variant="detail">{withoutRollDetail(panelCount)}</Text>
-          </Row>
-        )}
-      </Few>
     </>
   );
 }
@@ -102,7 +103,9 @@ export const OrdersScreen = observer(function OrdersScreen() {
   const loft = useLoft();
   const live = useWatched(useMemo(() => liveOrderList(loft), [loft]));
   const list = live.value;
-  const footer = list && list.orders.length + list.low.length > 0 && <ShareButton list={list} />;
+  const footer = list && list.orders.length + list.low.length + list.withoutRoll.length > 0 && (
+    <ShareButton list={list} />
+  );
   return (
     <Screen title="Cloth to order" back typing={false} footer={footer}>
       {live.failed ? <ReadFailure live={live} /> : list && <Contents {...list} />}
