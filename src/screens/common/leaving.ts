@@ -18,18 +18,20 @@ export const askToDiscard = async (ask: Ask) =>
   })) ?? false;
 
 /** Returns a function that asks about a move that was held back, and then makes it or stays. */
-function useAskToLeave() {
+function useAskToLeave(onDiscard?: () => void) {
   const [navigation, path, ask] = [useNavigation(), useRoutePath(), useAsk()];
   return async (move: NavigationAction) => {
-    if (await askToDiscard(ask)) navigation.dispatch(move);
-    else if (path && navigation.isFocused()) restoreAddress(path);
+    if (await askToDiscard(ask)) {
+      onDiscard?.();
+      navigation.dispatch(move);
+    } else if (path && navigation.isFocused()) restoreAddress(path);
   };
 }
 
 /** Asks before a screen with unsaved work is left. Returns `leave`, for moving on once the work is saved. */
-export function useLeaveGuard(unsaved: boolean) {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
-  const askToLeave = useAskToLeave();
+  const askToLeave = useAskToLeave(onDiscard);
   const allowed = useRef(false);
   usePreventRemove(unsaved, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);

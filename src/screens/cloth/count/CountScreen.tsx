@@ -1,6 +1,6 @@
 import { differenceBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Recount } from '../../../data/commands/yardage';
 import type { RollToCount } from '../../../data/queries/rolls';
 import { formatCount } from '../../../domain/lengths';
@@ -12,13 +12,14 @@ import { Banner, Button, EmptyState, List, Screen, SearchField, Section, Text } 
 import { Filters, NoMatches } from '../../common/Filters';
 import { useLeaveGuard } from '../../common/leaving';
 import { ReadFailure } from '../../common/Loaded';
-import { useLive } from '../../common/loft';
+import { useLive, useLoft } from '../../common/loft';
 import { useRunner } from '../../common/run';
 import { useToday } from '../../common/useToday';
 import { CountAccount } from './CountAccount';
 import { CountRow } from './CountRow';
 import { FigureSheet } from './FigureSheet';
 import type { Mark } from './mark';
+import { keepUnsaved, readUnsaved } from './unsaved';
 
 /** Fewer rolls than this are found sooner by eye. */
 const SEARCH_FROM = 12;
@@ -44,7 +45,8 @@ export const CountScreen = observer(function CountScreen() {
   const rolls = live.value ?? NO_ROLLS;
   const today = useToday();
   const { run } = useRunner();
-  const [marks, setMarks] = useState<ReadonlyMap<string, Mark>>(new Map());
+  const { isSample } = useLoft();
+  const [marks, setMarks] = useState(() => (isSample ? new Map<string, Mark>() : readUnsaved()));
   const [search, setSearch] = useState('');
   const [typingId, setTypingId] = useState('');
   const [refusal, setRefusal] = useState<Refused | null>(null);
@@ -57,7 +59,11 @@ export const CountScreen = observer(function CountScreen() {
   const isSaved = !!saved?.before.every(
     ({ id, countedAtEntry }) => byId.get(id)?.countedAtEntry !== countedAtEntry,
   );
-  useLeaveGuard(marks.size > 0 && !isSaved);
+  const unsaved = isSaved ? [] : [...marks.values()].filter(({ rollId }) => byId.has(rollId));
+  useLeaveGuard(unsaved.length > 0, isSample ? undefined : () => keepUnsaved([]));
+  useEffect(() => {
+    if (!isSample) keepUnsaved(isSaved ? [] : marks.values());
+  }, [marks, isSaved, isSample]);
 
   const mark = useCallback((rollId: string, counted: Mark | null) => {
     setRefusal(null);
@@ -83,10 +89,7 @@ export const CountScreen = observer(function CountScreen() {
   const counted = onShelves.filter((roll) => marks.get(roll.id)?.onRecord === roll.remainingLength);
 
   async function save() {
-    const done = await run(
-      commands.recountRolls([...marks.values()].filter(({ rollId }) => byId.has(rollId))),
-      setRefusal,
-    );
+    const done = await run(commands.recountRolls(unsaved), setRefusal);
     if (done)
       setSaved({
         recount: done.value,

@@ -18,7 +18,7 @@ interface FigureSheetProps {
   onClose: () => void;
 }
 
-/** Takes one roll's figure. Nothing is stored until the whole count is saved. */
+/** Takes one roll's figure. No roll changes until the whole count is saved. */
 export const FigureSheet = observer(function FigureSheet({ roll, mark, onMark, onClose }: FigureSheetProps) {
   const { settings } = useLoft();
   const { system, decimalMark, entryFor } = useUnits();
