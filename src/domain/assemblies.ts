@@ -23,6 +23,8 @@ export const isSameCut = (a: PanelCut, b: PanelCut) => isEqual(cutOf(a), cutOf(b
 export interface PartCloth {
   rollId: string | null;
   width: Length;
+  /** Left clear along each edge, so that a plan with that edge margin holds the cloths. */
+  margin?: Length;
 }
 
 /**

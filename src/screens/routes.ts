@@ -43,7 +43,8 @@ export type Routes = {
   /** `others` lists the rest of a fold, with commas between the ids. */
   EditPanel: { id: string; others?: string };
   /** Without a `rollId`, the cloths are for the panel's own roll. */
-  SplitPanel: { id: string; rollId?: string };
+  /** `pricedOn` is the width, in millimetres, that a quote is being priced on. Saving returns to that form. */
+  SplitPanel: { id: string; rollId?: string; pricedOn?: string } & Pick<PlanChoices, 'margin'>;
   Tools: undefined;
   Notes: undefined;
   Note: { id: string };

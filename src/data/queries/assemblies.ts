@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { compact, groupBy } from 'es-toolkit/array';
+import type { Length } from '../../domain/lengths';
 import type { Settings } from '../../domain/records';
 import { among } from '../bulk';
 import type { Db } from '../connection';
@@ -62,7 +63,7 @@ export const rollWidths = (db: Db, rollIds: string[]) =>
 export type MakerSource =
   | { assemblyId: string }
   | { kind: string; projectId: string }
-  | { kind: string; panelId: string; rollId?: string };
+  | { kind: string; panelId: string; rollId?: string; margin?: Length; pricedOn?: Length };
 
 /** What a maker's form opens with. Null if any of it has been deleted. */
 export const makerStart = (source: MakerSource) => async (db: Db) => {
@@ -99,7 +100,9 @@ export const makerStart = (source: MakerSource) => async (db: Db) => {
     .orderBy(panels.sortKey);
   const onRolls = [...Object.values(stored?.cloths ?? {}), ...own];
   const inUse = await rollWidths(db, compact([narrowRollId, ...onRolls.map(({ rollId }) => rollId)]));
-  return { kind, project, stored, panel, latest, panels: own, rolls: inUse, narrowRollId };
+  const pricedOn = 'panelId' in source ? source.pricedOn : undefined;
+  const margin = ('panelId' in source && source.margin) || stored?.cloths.body.margin;
+  return { kind, project, stored, panel, latest, panels: own, rolls: inUse, narrowRollId, margin, pricedOn };
 };
 
 export type MakerSourceRecords = NonNullable<Awaited<ReturnType<ReturnType<typeof makerStart>>>>;

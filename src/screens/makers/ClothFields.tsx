@@ -85,6 +85,9 @@ export const ClothFields = observer(function ClothFields({
   return (
     <>
       {shown.map(fieldsFor)}
+      {records.margin ? (
+        <LengthField {...form.field('clothMargin')} kind="allowance" hint="Left clear along both edges" />
+      ) : null}
       {needs.map(figuresFor)}
       {picking && (
         <RollPicker

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import type { MakerSource, MakerSourceRecords } from '../../data/queries/assemblies';
 import { splitLabel } from '../../domain/calculators';
-import { formatNeed, formatSize, totalOf } from '../../domain/lengths';
+import { formatNeed, formatSize, mm, totalOf } from '../../domain/lengths';
+import { PLAIN } from '../../domain/plans/options';
 import { countOf, nameSome } from '../../domain/text';
 import type { Impossible } from '../../patterns/assembly';
 import { outletOf } from '../../stores/outlet';
@@ -14,9 +15,18 @@ import { FormScreen } from '../common/FormFrames';
 import { NotLoaded } from '../common/Loaded';
 import { useLive, useLoft } from '../common/loft';
 import { useRunner } from '../common/run';
+import { optionsFrom } from '../plans/kept';
 import { useGo, type ScreenProps } from '../routes';
 import { ClothFields } from './ClothFields';
-import { CLOTH_LABELS, clothValuesOf, forEachPart, needsOf, readCloths, type ClothValues } from './cloths';
+import {
+  CLOTH_LABELS,
+  clothValuesOf,
+  forEachPart,
+  needsOf,
+  readCloths,
+  usableWidthOf,
+  type ClothValues,
+} from './cloths';
 import { flatMaker } from './flat';
 import { LiveDrawing } from './LiveDrawing';
 import type { AnyMaker, FieldsProps, MakerStart } from './maker';
@@ -69,7 +79,7 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
   const { cloths } = form.draft;
   const [unread] = Object.keys(form.problems);
   const inputs = unread ? null : form.draft.inputs;
-  const setting = { system, clothWidths: forEachPart((part) => cloths[part].width) };
+  const setting = { system, clothWidths: forEachPart((part) => usableWidthOf(cloths[part])) };
   const sketch = maker.sketch?.(form.values);
   const { made, making, makeNow } = useMaking(maker, inputs, setting, sketch);
 
@@ -130,7 +140,7 @@ function Maker({ maker, records }: { maker: AnyMaker; records: MakerSourceRecord
     <FormScreen
       title={stored?.name ?? (panel ? splitLabel(panel) : maker.title)}
       form={form}
-      onSaved={showProject}
+      onSaved={records.pricedOn ? () => go.goBack() : showProject}
       remove={
         stored && {
           label: 'Delete assembly',
@@ -208,5 +218,14 @@ export const EditAssemblyScreen = ({ route: { params } }: ScreenProps<'EditAssem
 );
 
 export const SplitPanelScreen = ({ route: { params } }: ScreenProps<'SplitPanel'>) => (
-  <MakerScreen key={params.id} source={{ kind: flatMaker.kind, panelId: params.id, rollId: params.rollId }} />
+  <MakerScreen
+    key={params.id}
+    source={{
+      kind: flatMaker.kind,
+      panelId: params.id,
+      rollId: params.rollId,
+      margin: optionsFrom(params, PLAIN).margin,
+      pricedOn: Number(params.pricedOn) > 0 ? mm(Number(params.pricedOn)) : undefined,
+    }}
+  />
 );

@@ -1,7 +1,17 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { MakerSourceRecords } from '../../data/queries/assemblies';
 import { clothFor, panelCutOf, type PartCloth } from '../../domain/assemblies';
-import { lengthOf, mm, type Length, type LengthEntry, type UnitSystem } from '../../domain/lengths';
+import {
+  excess,
+  lengthOf,
+  mm,
+  NOTHING,
+  times,
+  type Length,
+  type LengthEntry,
+  type UnitSystem,
+} from '../../domain/lengths';
+import { spacingProblem } from '../../domain/plans/options';
 import { widthProblem } from '../../domain/validation';
 import type { Part, Piece } from '../../patterns/assembly';
 import { clothNeedsOf } from '../../patterns/clothNeeds';
@@ -18,7 +28,8 @@ export const forEachPart = <Value>(valueOf: (part: Part) => Value) =>
 /** `body` follows whatever the body is cut from. */
 export type RollChoice = { id: string; width: Length } | null | 'body';
 
-export type ClothValues = Record<`clothRoll_${Part}`, RollChoice> & Record<`clothWidth_${Part}`, LengthEntry>;
+export type ClothValues = Record<`clothRoll_${Part}`, RollChoice> &
+  Record<`clothWidth_${Part}`, LengthEntry> & { clothMargin: LengthEntry };
 
 const fieldsOf = <Roll, Width>(valuesOf: (part: Part) => [Roll, Width]) =>
   Object.fromEntries(
@@ -31,30 +42,34 @@ const fieldsOf = <Roll, Width>(valuesOf: (part: Part) => [Roll, Width]) =>
     }),
   ) as Record<`clothRoll_${Part}`, Roll> & Record<`clothWidth_${Part}`, Width>;
 
-export const CLOTH_LABELS = fieldsOf((part) =>
-  part === 'body' ? ['Roll', 'Cloth width'] : [`Roll for ${part}`, `Cloth width for ${part}`],
-);
+export const CLOTH_LABELS = {
+  ...fieldsOf((part) =>
+    part === 'body' ? ['Roll', 'Cloth width'] : [`Roll for ${part}`, `Cloth width for ${part}`],
+  ),
+  clothMargin: 'Edge margin',
+};
 
 export const USUAL_WIDTH = { metric: mm(1370), imperial: lengthOf(54, 'in') };
 
 export function clothValuesOf(
-  { stored, latest, rolls, narrowRollId }: MakerSourceRecords,
+  { stored, latest, rolls, narrowRollId, margin, pricedOn }: MakerSourceRecords,
   units: Units,
   usualWidth = USUAL_WIDTH,
 ): ClothValues {
   const body = stored?.cloths.body ?? {
     rollId: null,
-    width: latest?.cloths.body.width ?? usualWidth[units.system],
+    width: pricedOn ?? latest?.cloths.body.width ?? usualWidth[units.system],
   };
   const clothOf = (part: Part) => stored?.cloths[part] ?? body;
   const isLikeBody = (part: Part) => isEqual(clothOf(part), body);
   // If the parts come from several cloths, only the person knows which of them the narrow roll is for.
   const givenRollId = PARTS.every(isLikeBody) ? narrowRollId : null;
-  return fieldsOf((part): [RollChoice, LengthEntry] => {
+  const parts = fieldsOf((part): [RollChoice, LengthEntry] => {
     const { rollId, width } = clothOf(part);
     const roll = rolls.find(({ id }) => id === (givenRollId ?? rollId)) ?? null;
     return [part !== 'body' && isLikeBody(part) ? 'body' : roll, units.entryFor('size', width)];
   });
+  return { ...parts, clothMargin: units.entryFor('allowance', margin) };
 }
 
 export function readCloths(reader: FieldReader<ClothValues>, values: ClothValues, system: UnitSystem) {
@@ -66,8 +81,12 @@ export function readCloths(reader: FieldReader<ClothValues>, values: ClothValues
     reader.check({ [`clothWidth_${part}`]: widthProblem(width, system) });
     return { rollId: null, width };
   }
-  return forEachPart(clothOf);
+  const margin = reader.optionalLength('clothMargin');
+  if (margin) reader.check({ clothMargin: spacingProblem(margin, system) });
+  return forEachPart((part): PartCloth => (margin ? { ...clothOf(part), margin } : clothOf(part)));
 }
+
+export const usableWidthOf = ({ width, margin = NOTHING }: PartCloth) => excess(width, times(margin, 2));
 
 /** What the pieces that are still to be cut will reserve once they are saved. */
 export function needsOf(

@@ -153,6 +153,18 @@ describe('a panel wider than its roll is split into cloths', () => {
     ]);
   });
 
+  test('which keep clear of the edge margin that the planner was given, when they are changed too', async () => {
+    const loft = await withWidePanel();
+    await pressing('Plan the cut', /^More/)();
+    await fill({ 'Edge margin': '100' });
+    await press('Split P1 into cloths');
+    await fill({ 'Overlap of cloths': '10' });
+    await pressing('Save', 'Change P1')();
+    // Two cloths of 1,015 mm would fit the roll, but not the 1,000 mm between its margins.
+    expect((await loft.panels()).map(({ width }) => width)).toEqual([680, 680, 680].map(mm));
+    await sees(/^3 panels · /);
+  });
+
   test.each([
     ['its row', pressing('Split into cloths, P1')],
     ['its screen', pressing(/^P1/, 'Split into cloths')],
@@ -181,4 +193,22 @@ describe('a panel wider than its roll is split into cloths', () => {
       { code: 'P1-2', ...cloth },
     ]);
   });
+});
+
+test('a panel is split for the width that is being priced, and the price that was typed is kept', async () => {
+  const loft = await openLoft();
+  await loft.addPanel(await loft.addQuote(), { width: mm(2000), length: mm(3000) });
+  await showApp(loft);
+  await press(/^Projects/, 'tab');
+  await press('Quotes', 'radio');
+  await press(/^Sloop main/);
+  await press('Price the cloth');
+  await fill({ Width: '900', Price: '10' });
+  await sees(/^Cloth 90.cm wide is too narrow/);
+  await press('Split into cloths');
+  await sees(/^3 panels · .* 90.cm wide$/);
+  await press('Save');
+  await sees('€90.00');
+  await press('Save');
+  await sees(/^9.00.m, 90.cm wide, at €10.00/);
 });

@@ -7,7 +7,7 @@ import { describeTooWide, splitLabel, TOO_WIDE } from '../../domain/calculators'
 import { codesOf } from '../../domain/codes';
 import { formatAllowance, formatStock } from '../../domain/lengths';
 import { likelyRoll } from '../../domain/plans/choices';
-import { tooWideFor, type PlanOptions } from '../../domain/plans/options';
+import { PLAIN, tooWideFor, type PlanOptions } from '../../domain/plans/options';
 import { describeSaving } from '../../domain/plans/saving';
 import { hasEndsToUse, spareRolls } from '../../domain/plans/split';
 import { Planning } from '../../stores/plans/planning';
@@ -133,7 +133,7 @@ export function Planner({ subtitle, panels: stored, rolls, usualOptions, kept, c
 
   function splitFor(id: string, rollId: string) {
     setComparing(false);
-    go.navigate('SplitPanel', { id, rollId });
+    go.navigate('SplitPanel', { id, rollId, margin: keptOptions(options, PLAIN).margin });
   }
 
   const choices = { panels, rolls, options, onPick: pick, onSplit: splitFor };

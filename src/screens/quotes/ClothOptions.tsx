@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatMoney } from '../../domain/cloth';
 import { costOf, type QuoteCloth } from '../../domain/estimates';
-import { formatNeed, formatSize } from '../../domain/lengths';
+import { formatNeed, formatSize, NOTHING, toMm } from '../../domain/lengths';
 import { countOf } from '../../domain/text';
 import { isLaid, type Trial } from '../../stores/quotes/pricing';
 import {
@@ -185,6 +185,7 @@ export function ClothOptions({ values, read, trials, tried, onChange }: ClothOpt
       {trials.map((trial, index) => {
         if (!trial || isLaid(trial)) return null;
         const { problem, splitId: id } = trial;
+        const pricedOn = String(toMm(read.options[index]?.width ?? NOTHING));
         return (
           <Banner
             key={index}
@@ -192,7 +193,7 @@ export function ClothOptions({ values, read, trials, tried, onChange }: ClothOpt
             message={problem}
             action={
               id
-                ? { label: 'Split into cloths', onPress: () => go.navigate('SplitPanel', { id }) }
+                ? { label: 'Split into cloths', onPress: () => go.navigate('SplitPanel', { id, pricedOn }) }
                 : undefined
             }
           />

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { observer } from 'mobx-react-lite';
-import { Fragment, useEffect, useEffectEvent, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { QuoteToPrice } from '../../data/queries/quotes';
 import { formatMoney } from '../../domain/cloth';
 import { chosenOf, clothName, partName, totalCostOf } from '../../domain/estimates';
@@ -25,18 +25,16 @@ const makerOf = (kind: string) => MAKERS.find((maker) => maker.kind === kind)?.m
 
 const PriceQuote = observer(function PriceQuote({ quote }: { quote: QuoteToPrice }) {
   const [go, units, { run }] = [useGo(), useUnits(), useRunner()];
-  const [{ pricing, initial }] = useState(() => {
-    const parts = new QuoteParts(quote, makerOf, units.system);
-    const cloths = parts.startingCloths(USUAL_WIDTH[units.system], priceUnitOf(units));
-    return {
-      pricing: new Pricing(quote, parts),
-      initial: cloths.map((cloth) => ({
-        ...cloth,
-        options: cloth.options.map((option) => optionValuesOf(option, units)),
-      })),
-    };
-  });
-  const [values, setValues] = useState<ClothValues[]>(initial);
+  const parts = useMemo(() => new QuoteParts(quote, makerOf, units.system), [quote, units.system]);
+  const pricing = useMemo(() => new Pricing(quote, parts), [quote, parts]);
+  const [initial] = useState(() =>
+    parts.startingCloths(USUAL_WIDTH[units.system], priceUnitOf(units)).map((cloth) => ({
+      ...cloth,
+      options: cloth.options.map((option) => optionValuesOf(option, units)),
+    })),
+  );
+  const [typed, setValues] = useState<ClothValues[]>(initial);
+  const values = parts.withSplitPanels(typed);
   const [refusal, setRefusal] = useState<Pick<Refused, 'message' | 'detail'> | null>(null);
   const [tried, setTried] = useState(false);
   const leave = useLeaveGuard(!isEqual(values, initial));
@@ -53,7 +51,7 @@ const PriceQuote = observer(function PriceQuote({ quote }: { quote: QuoteToPrice
   useEffect(() => {
     const timer = setTimeout(layOut, toLay === openedWith ? 0 : PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [toLay, openedWith]);
+  }, [toLay, openedWith, pricing]);
   useEffect(() => pricing.stop, [pricing]);
 
   const results = pricing.resultsOf(cloths);
@@ -161,7 +159,8 @@ export const PriceQuoteScreen = observer(function PriceQuoteScreen({ route }: Sc
   const live = useLive('quoteToPrice', route.params.id);
   // Saving changes the records, and the form must outlast that in order to leave.
   const [quote, setQuote] = useState(live.value);
-  if (!quote && live.value) setQuote(live.value);
+  // Only splitting a panel adds an assembly, and the form goes on with its cloths.
+  if (live.value && live.value.assemblies.length > (quote?.assemblies.length ?? -1)) setQuote(live.value);
   if (!quote) return <NotLoaded live={live} what="Project" />;
   if (quote.project.isQuote && quote.panels.length) return <PriceQuote quote={quote} />;
   return (

@@ -124,6 +124,16 @@ export class QuoteParts {
     });
   }
 
+  /** A single panel that has since been split into cloths is a part of its own, and stays in the cloth that it was in. */
+  withSplitPanels<Cloth extends { parts: string[] }>(cloths: readonly Cloth[]): Cloth[] {
+    const others = cloths.flatMap(({ parts }) => parts).filter((key) => key !== SINGLE_PANELS);
+    const single = this.all.map(({ key }) => key).filter((key) => !others.includes(key));
+    return cloths.map((cloth) => ({
+      ...cloth,
+      parts: cloth.parts.flatMap((key) => (key === SINGLE_PANELS ? single : key)),
+    }));
+  }
+
   /**
    * The cloths to start from: those that it was last priced on, with each new part in a cloth of its own width.
    * A part that has since been made for another width leaves its cloth, and takes the price of that width if it had one.
