@@ -1,5 +1,5 @@
 import { mm } from '../../domain/lengths';
-import { EVERYTHING, openLoft, panelDraft, rectangularPattern } from '../../../test/loft';
+import { assemblyDraft, EVERYTHING, openLoft, panelDraft, rectangularPattern } from '../../../test/loft';
 import { seedLoft, USUAL } from '../../../test/seededLoft';
 
 let loft;
@@ -181,4 +181,10 @@ test('a page folds its jobs one at a time, and reaches panels only by a job, a d
     // Sorting the whole list would fold every job before the first row was given.
     expect(steps.filter(({ parent, detail }) => !parent && detail.includes('TEMP B-TREE'))).toEqual([]);
   }
+});
+
+test('a new panel counts on from those that were added singly, and not from a maker’s pieces', async () => {
+  const projectId = await loft.addProject();
+  await loft.must('saveAssembly', assemblyDraft({ projectId }));
+  expect((await loft.read('nextPanel', projectId)).code).toBe('P1');
 });

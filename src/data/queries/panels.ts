@@ -198,7 +198,7 @@ export const nextPanel =
         name: projects.name,
         isQuote: projects.isQuote,
         latestCode: sql<string | null>`(select code from panels where project_id = projects.id
-          order by panels.created_at desc, sort_key desc limit 1)`,
+          and +assembly_id is null order by panels.created_at desc, sort_key desc limit 1)`,
       })
       .from(projects)
       .where(eq(projects.id, projectId));
