@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { upperFirst } from 'es-toolkit/string';
 import { formatCount } from './lengths';
 import { codeKey, nameSome, nextCode } from './text';
 
@@ -17,7 +18,13 @@ const stemOf = (code: string) =>
 
 /** The one or two words that the codes share, if they do. */
 function nameOf(codes: readonly string[]): string | null {
-  const stems = uniqBy(codes.map(stemOf), codeKey);
+  const whole = uniqBy(codes.map(stemOf), codeKey);
+  // Top zip and Bottom zip are both zips.
+  const endings = uniqBy(
+    whole.map((stem) => upperFirst(stem.replace(/.* /, ''))),
+    codeKey,
+  );
+  const stems = whole.length > 1 && endings.length === 1 ? endings : whole;
   return stems.length <= 2 && stems.every((stem) => stem.length >= SHORTEST_NAME) ? nameSome(stems) : null;
 }
 

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { mm } from '../domain/lengths';
 import { EVERYTHING, openLoft } from '../../test/loft';
 import { fill, find, press, sees, showApp } from '../../test/screens';
-import * as calculators from '../domain/calculators';
+import * as format from '../domain/lengths/format';
 
 async function withPanels(count) {
   const loft = await openLoft();
@@ -35,6 +35,22 @@ test('a roll, a project and a panel are added, and the cut comes off the roll', 
   await press('Save');
   await press('Mark as cut, P1');
   await sees('P1 cut. 9.3 yd left on Dacron 54');
+});
+
+test('the cloth that a job used reads as it did when it was reserved, and so does its week', async () => {
+  const loft = await openLoft({ unitSystem: 'imperial' });
+  await loft.addPanel(await loft.addProject(), { rollId: await loft.addRoll(), length: mm(3048) });
+  await showApp(loft);
+  await press(/^Projects/, 'tab');
+  await press(/^Sloop main/);
+  await sees('3.34 yd reserved');
+  await press('Mark as cut, P1');
+  await sees('Cloth used');
+  expect(screen.getByText('3.34 yd')).toBeOnTheScreen();
+  await press(/^Loft/, 'tab');
+  await press(/^This week/);
+  await sees('Used');
+  expect(screen.getByText('3.34 yd')).toBeOnTheScreen();
 });
 
 test('a full database keeps the form and changes nothing, and the save goes through once there is room', async () => {
@@ -71,14 +87,18 @@ test("a row's swipes are accessibility actions too, and each offers Undo", async
 });
 
 test('one cut draws only its own row again', async () => {
-  await withPanels(3);
+  const loft = await openLoft();
+  const [projectId, rollId] = [await loft.addProject(), await loft.addRoll()];
+  for (const width of [1001, 1002, 1003]) await loft.addPanel(projectId, { rollId, width: mm(width) });
+  await showApp(loft);
+  await press('Panels', 'tab');
   await find('button', 'Mark as cut, P3');
   // Each row words its panel's size when it is drawn.
-  const describeSize = jest.spyOn(calculators, 'describeSize');
+  const formatSizes = jest.spyOn(format, 'formatSizes');
   await press('Mark as cut, P2');
   await find('button', 'Mark as sewn, P2');
-  expect(describeSize.mock.calls.map(([panel]) => panel.code)).toEqual(['P2']);
-  describeSize.mockRestore();
+  expect(formatSizes.mock.calls.map(([width]) => width)).toEqual([mm(1002)]);
+  formatSizes.mockRestore();
 });
 
 test("a quote's panels offer no move and no roll, in its list, on their screen or in their form", async () => {

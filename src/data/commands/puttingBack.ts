@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { formatStock, minus, NOTHING, shorter, totalOf, type Length } from '../../domain/lengths';
+import { formatNeed, minus, NOTHING, shorter, totalOf, type Length } from '../../domain/lengths';
 import type { Choice } from '../../domain/outcome';
 import { apportion } from '../../domain/shares';
 import { spanOfOffcuts, usedOf } from '../../domain/stock';
@@ -64,7 +64,7 @@ async function keptAsOffcuts(
   const byBatch = groupBy(offcuts, (offcut) => offcut.batchId);
   const spanIn = ({ id, length }: Batch) => spanOfOffcuts(byBatch[id] ?? [], { width: roll.width, length });
   const withheld = totalOf(batches, (batch) => (counted.has(batch) ? NOTHING : spanIn(batch)));
-  const less = `${formatStock(withheld, tx.system, 'nearest')} less`;
+  const less = `${formatNeed(withheld, tx.system)} less`;
   const [unused, gone] = (['unused', 'deleted'] as const).map((state) =>
     offcuts.every((offcut) => offcut.state === state),
   );
@@ -103,7 +103,7 @@ function inRecount(tx: Transaction, roll: Roll, batches: Batch[]): Batch[] {
   if (!length) return [];
   const answer = tx.ask({
     title: `${roll.label} was recounted after this cut`,
-    message: `Did that count already include these ${formatStock(length, tx.system, 'nearest')}?`,
+    message: `Did that count already include these ${formatNeed(length, tx.system)}?`,
     choices: [
       { label: 'Yes, leave the length as it is', value: 'included' },
       { label: 'No, put the cloth back', value: 'missing' },
@@ -152,7 +152,7 @@ export async function putBack(tx: Transaction, roll: Roll, taken: Share[]) {
     await tx.db.update(rolls).set({ archivedAt: null }).where(eq(rolls.id, roll.id));
     tx.warnings.push(`${roll.label} is no longer archived`);
   }
-  const amount = restored ? formatStock(restored, tx.system, 'nearest') : 'Nothing';
+  const amount = restored ? formatNeed(restored, tx.system) : 'Nothing';
   const said = `${amount} put back on ${roll.label}${isFull ? ', which is now at its original length' : ''}`;
   return { said, returned };
 }

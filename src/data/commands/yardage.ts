@@ -129,7 +129,7 @@ export const recordUse =
     refuseProblems({ reason: reasonProblem(reason) });
     const after = await takeOff(tx, await findRoll(tx, rollId), length, tidyLine(reason));
     const left = tx.warnings.length ? '' : `. ${leftOn(after, tx)}`;
-    tx.offerUndo(`Used ${formatStock(length, tx.system, 'nearest')}${left}`);
+    tx.offerUndo(`Used ${formatStock(length, tx.system, 'up')}${left}`);
   };
 
 /** `length` is what the job is to have held from now on. 0 releases the hold. */

@@ -12,8 +12,8 @@ function clothFacts({ cloth }: SummaryProject, { stock, money }: Wording) {
   if (!cloth) return null;
   const cost = money(cloth.costCents);
   return {
-    'Cloth used': stock(cloth.used, 'nearest'),
-    'Of which spoiled': stock(cloth.spoiled || null, 'nearest'),
+    'Cloth used': stock(cloth.used, 'up'),
+    'Of which spoiled': stock(cloth.spoiled || null, 'up'),
     'Cloth cost': cost && (cloth.unpriced ? `${cost}, and some with no price` : cost),
   };
 }
@@ -50,7 +50,7 @@ export const panelTable = (panels: SummaryPanel[], { system, stock, day }: Wordi
       ],
       ['Status', 'word', (panel) => panel.status],
       ['Roll', 'text', (panel) => panel.rollLabel],
-      ['Used', 'figure', (panel) => stock(panel.cutLength, 'nearest')],
+      ['Used', 'figure', (panel) => stock(panel.cutLength, 'up')],
       ['Cut', 'word', (panel) => day(panel.cutAt)],
       ['Sewn', 'word', (panel) => day(panel.sewnAt)],
       [

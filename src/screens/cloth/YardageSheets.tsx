@@ -74,7 +74,7 @@ export function UseSheet({ roll, onClose }: SheetProps) {
   const form = useForm({
     labels: { length: 'Length used', reason: 'Reason' },
     initial: {
-      length: entryFor('stock', null, { plausible: [NOTHING, roll.remainingLength], rounding: 'nearest' }),
+      length: entryFor('stock', null, { plausible: [NOTHING, roll.remainingLength], rounding: 'up' }),
       reason: 'Repair',
     },
     read(reader, { reason }) {

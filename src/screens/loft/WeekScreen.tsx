@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { Report } from '../../data/queries/report';
 import { addDays, daysBetween, formatDue } from '../../domain/days';
-import { formatArea, formatCount, formatStock } from '../../domain/lengths';
+import { formatArea, formatCount, formatNeed } from '../../domain/lengths';
 import { formatPeriod, holdsDay, periodOf, SPANS, type Span } from '../../domain/periods';
 import type { Day } from '../../domain/records';
 import { countOf, joined } from '../../domain/text';
@@ -79,14 +79,14 @@ function Cloth({ used, waste, wasteShare, recut, recutCount }: Report['cloth']) 
       <Card style={styles.cloth}>
         <Figures
           facts={[
-            { label: 'Used', value: formatStock(used, system, 'nearest') },
+            { label: 'Used', value: formatNeed(used, system) },
             wasteShare === null
               ? { label: 'Wasted', value: area }
               : { label: 'Wasted', value: `${Math.round(100 * wasteShare)}%`, detail: area },
             recutCount
               ? {
                   label: 'Recut',
-                  value: formatStock(recut, system, 'nearest'),
+                  value: formatNeed(recut, system),
                   detail: countOf(recutCount, 'panel'),
                 }
               : { label: 'Recut', value: 'None' },

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useContext, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { describeSize, fitsAcross, SPLIT, TOO_WIDE } from '../../domain/calculators';
+import { fitsAcross, SPLIT, TOO_WIDE } from '../../domain/calculators';
 import { describeFold } from '../../domain/folds';
-import { formatCount, type UnitSystem } from '../../domain/lengths';
+import { formatCount, formatSizes, type UnitSystem } from '../../domain/lengths';
 import { ADVANCE, REVERT, type Move } from '../../domain/moves';
 import { joined } from '../../domain/text';
 import type { PanelLine } from '../../stores/panelLines';
@@ -39,7 +39,7 @@ interface FaceProps {
   tooWide: boolean;
   /** Undefined unless panels are being selected. */
   tick?: boolean | 'mixed';
-  /** Leaves room for the small button before the status. */
+  /** Leaves room for the small button before the status, and so none for the outline. */
   narrow: boolean;
 }
 
@@ -59,7 +59,7 @@ function Face({ line, shared, title, span, tooWide, tick, narrow }: FaceProps) {
   // Two folds of one job may differ only in their rolls.
   const where = inProject || isFold ? !inQuote && (panel.rollLabel ?? 'No roll') : panel.projectName;
   const detail = joined([span, where]);
-  const size = describeSize(panel, system);
+  const size = formatSizes(panel.width, panel.length, system);
 
   return (
     <Touch
@@ -99,7 +99,7 @@ function Face({ line, shared, title, span, tooWide, tick, narrow }: FaceProps) {
           {detail && ` · ${detail}`}
         </Text>
       )}
-      {panel.shape ? (
+      {panel.shape && !narrow ? (
         <View style={styles.pictured}>
           <Text>{size}</Text>
           <OutlineThumb panel={panel} width={30} height={22} />

@@ -45,7 +45,7 @@ export const PieceList = memo(function PieceList({ diagram, onlyKey }: PieceList
                   {[first, ...rest].map((piece) => (
                     <Span key={piece.number}>
                       <Span style={styles.number}>{`${piece.number}:`}</Span>
-                      {`\u00a0${piece.panel.code}\u00a0${signOf(piece)}\u2003 `}
+                      {` ${piece.panel.code} ${signOf(piece)}`.replaceAll(' ', '\u00a0') + '\u2003 '}
                     </Span>
                   ))}
                 </Text>

@@ -1,7 +1,7 @@
 import type { ProjectDetail } from '../../data/queries/projects';
 import { formatMoney } from '../../domain/cloth';
 import { chosenOf, totalCostOf } from '../../domain/estimates';
-import { formatNeed, formatStock, type Length } from '../../domain/lengths';
+import { formatNeed, type Length } from '../../domain/lengths';
 import { countOf, nameSome } from '../../domain/text';
 import { Banner, Figures, Row, Rows, Swatch, Text, useUnits } from '../../ui';
 import { useGo } from '../routes';
@@ -14,7 +14,7 @@ export function ProjectCloth({ project: { cloth, status, estimate } }: { project
   const go = useGo();
   const { claims, used, spoiled, unpriced, costCents, mixedLots } = cloth;
   const withoutRoll = status === 'Sewn' ? 0 : cloth.withoutRoll;
-  const stock = (length: Length) => formatStock(length, system, 'nearest');
+  const stock = (length: Length) => formatNeed(length, system);
   const quoted = estimate?.cloths.map(chosenOf);
   const quotedCents = quoted ? totalCostOf(quoted) : null;
   const remarks = [

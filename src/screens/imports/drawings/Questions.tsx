@@ -24,7 +24,9 @@ const sole = <Value,>(values: readonly Value[]) => (values.length === 1 ? values
 /** The unit and the size, which come before any outline is known. */
 export function FileQuestions({ offered, choices, choose }: FileQuestionsProps) {
   const { units, stated, lacksUnit, lacksSize, sizes, samples } = offered;
-  const source = lacksUnit ? 'The drawing does not say.' : `Drawn in ${stated.join(' and ')}.`;
+  const source = lacksUnit
+    ? 'The drawing does not say.'
+    : `Drawn in ${stated.map((unit) => (unit === 'in' ? 'inches' : unit)).join(' and ')}.`;
   return (
     <>
       {units.length > 0 && (
