@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { nameSome, tidyLine } from '../../domain/text';
 import type { Column, ColumnChoices, FieldRule } from '../../files/sheets/columns';
 import type { Layout } from '../../files/sheets/table';
-import { Banner, ChoiceChips, More, Row, Segmented, Sheet, Text } from '../../ui';
+import { Banner, ChoiceChips, More, Row, Rows, Segmented, Sheet, Text } from '../../ui';
 import { unitsFor } from './UnitQuestions';
 
 interface ColumnsProps<Field extends string> {
@@ -121,20 +121,22 @@ export function ColumnList<Field extends string>(props: ColumnsProps<Field>) {
         />
       )}
       <More label="Columns" hint={summaryOf(layout)} forceOpen={missing.length > 0}>
-        {layout.columns.map((column) => (
-          <Row
-            key={column.key}
-            title={column.text}
-            subtitle={samplesOf(column)}
-            badge={
-              <Text variant="label" color={column.field ? 'accent' : 'secondary'}>
-                {titleOf(layout, column)}
-              </Text>
-            }
-            chevron
-            onPress={() => setKey(column.key)}
-          />
-        ))}
+        <Rows>
+          {layout.columns.map((column) => (
+            <Row
+              key={column.key}
+              title={column.text}
+              subtitle={samplesOf(column)}
+              badge={
+                <Text variant="label" color={column.field ? 'accent' : 'secondary'}>
+                  {titleOf(layout, column)}
+                </Text>
+              }
+              chevron
+              onPress={() => setKey(column.key)}
+            />
+          ))}
+        </Rows>
       </More>
       {editing && <ColumnSheet {...props} column={editing} onClose={() => setKey(undefined)} />}
     </>

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { formatSize, formatStock, mm } from '../../domain/lengths';
 import type { Cut } from '../../domain/plans/cut';
-import { swatchOf } from '../../domain/swatch';
+import { swatchOf, visibleOn } from '../../domain/swatch';
 import { countOf, nameSome } from '../../domain/text';
 import { LAYERS, type Drawing, type Ink, type Lettering } from '../../files/diagram/drawing';
 import { drawWhole, type Frame } from '../../files/diagram/views';
@@ -61,8 +61,10 @@ interface CutPictureProps {
 
 /** A job's pieces share one path, so thousands cost little more than a few. */
 export const CutPicture = memo(function CutPicture({ drawing, faded, color }: CutPictureProps) {
-  const { colors } = useTheme();
-  const swatch = swatchOf(color);
+  const { colors, scheme } = useTheme();
+  const shade = swatchOf(color);
+  // Navy or black waste would be lost on a dark page.
+  const swatch = shade && scheme === 'dark' ? visibleOn(scheme, shade) : shade;
   const layers = LAYERS.filter(({ name }) => drawing.paths[name]).map(
     ({ name, fill, stroke, width, dashes }) => ({
       d: drawing.paths[name],

@@ -16,7 +16,7 @@ const DOUBTS: Record<Doubt, string> = {
 const remarkOn = ({ doubt, asMark }: Figure) =>
   doubt ? DOUBTS[doubt.kind] : asMark?.kind === 'seam line' && 'Seam line';
 
-function Rows({ selection, panels, onToggle }: OutlinesProps) {
+function Ticks({ selection, panels, onToggle }: OutlinesProps) {
   const { system } = useUnits();
   const taken = new Set(selection.panels);
   return (
@@ -60,7 +60,7 @@ export function OutlineList(props: OutlinesProps) {
           onClose={close}
           footer={<Button label="Done" onPress={close} />}
         >
-          <Rows {...props} />
+          <Ticks {...props} />
         </Sheet>
       )}
     </>
