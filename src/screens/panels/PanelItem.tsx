@@ -89,7 +89,7 @@ function Face({ line, shared, title, span, tooWide, tick, narrow }: FaceProps) {
         </View>
       )}
       {isFold ? (
-        <View style={styles.pictured}>
+        <View style={styles.arrowed}>
           <Text variant="strong">{title}</Text>
           {tick === undefined && <Arrow way={line.open ? 'up' : 'down'} />}
         </View>

@@ -30,6 +30,7 @@ export const useItemStyles = makeStyles((colors) => ({
   besideBoth: { paddingLeft: LEFT, paddingRight: RIGHT + SIZE.target - SPACE.sm },
   afterTick: { paddingLeft: BOX + 2 * SPACE.md },
   chosen: { backgroundColor: colors.accentTint },
+  arrowed: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   pictured: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   status: { ...centred, position: 'absolute', top: 0, right: 0, width: RIGHT, height: HEIGHT, gap: 2 },
   main: { ...button, ...onRow, left: SPACE.sm, width: BUTTON_WIDTH, paddingHorizontal: 2 },
