@@ -8,7 +8,7 @@ import { sourceOf, type Strand } from '../../geometry/network';
 import { inStages, inTurn, stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { contourOf, nest, ownerFinder, probeOf, touches, type Contour } from './contours';
-import { tooDetailed, TOUCHING_MM, type Design, type Tracing } from './design';
+import { halfDrawn, tooDetailed, TOUCHING_MM, type Design, type Tracing } from './design';
 import { figuresOf, markOn, type Holdings } from './figures';
 import { roleOf, sizesAmong, type Role } from './layerRoles';
 import { labelsInMm, linesOf, type Drawing, type Line } from './strokes';
@@ -16,6 +16,9 @@ import { unclosedOutlines } from './unclosed';
 
 const MOST_CONTOURS = 50_000;
 const LEAST_AREA_MM2 = 1;
+/** What pattern programs write on a piece: `Cut 1 of Fabric on fold`, or `Fabric, Cut 2`. */
+const ON_FOLD = /\b(cut|place).{0,40}on ?(the )?fold\b(?! ?line)/i;
+const CUT_SEVERAL = /\bcut [2-9](?=$| (of|from|mirrored)\b)/i;
 
 type RoleOf = (joined: { sources: Line[] }) => Role | undefined;
 
@@ -99,7 +102,9 @@ function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracing[]> {
   ].reduce((most, bounds) => Math.max(most, sizeOf(bounds)), 0);
   const figures = yield* stage(0.96, 1, figuresOf(contours, holdingsOf, largestMm));
   const layers = uniq(unexplained.map((strand) => sourceOf(strand).pen.layer));
+  const [several] = drawing.labels.flatMap(({ text }) => CUT_SEVERAL.exec(text)?.[0] ?? []);
   const notices = [
+    several !== undefined && `The drawing says “${several}”, but each outline gives one panel.`,
     unexplained.length > 0 &&
       `Left out: ${countOf(unexplained.length, 'open line')} outside the panels, ${onLayers(layers)}. If a panel is missing, close its outline and export again.`,
     drawing.hiddenLayers.size > 0 &&
@@ -110,6 +115,7 @@ function* traceDrawing(drawing: Drawing, mmPerUnit: number): Steps<Tracing[]> {
 
 /** A graded drawing has a layer for each size, and its other layers belong to them all. */
 export function cadDesign(drawing: Drawing, { unit, units }: Pick<Design, 'unit' | 'units'>): Design {
+  if (drawing.labels.some(({ text }) => ON_FOLD.test(text))) throw halfDrawn();
   const sizes = sizesAmong(uniq(drawing.strokes.map(({ layer }) => layer)));
   return {
     unit,

@@ -83,6 +83,11 @@ export const notFlat = () =>
     'This is a 3D shape, which cannot be cut from flat cloth. In Sailcut use File > Export development; in CAD, flatten the panels onto the XY plane and export again.',
   );
 
+export const halfDrawn = () =>
+  new Refusal(
+    'A piece is marked “cut on fold”, so only half of it is drawn. Draw it whole, remove that mark, and export again.',
+  );
+
 export const cutShort = () =>
   new Refusal('This file stops before its end, so panels may be missing. Copy or export it again.');
 

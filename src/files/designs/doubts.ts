@@ -1,15 +1,18 @@
 import { maxBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { pointAt, sizeOf, type Point } from '../../geometry';
+import { distanceToLine } from '../../geometry/nearness';
 import { indexOf } from '../../geometry/region';
-import { fromTo } from '../../geometry/vectors';
+import { between, fromTo } from '../../geometry/vectors';
 import { contourOf, NOTCH_MM, touches, type Contour } from './contours';
-import { TOUCHING_MM } from './design';
+import { closedLine, TOUCHING_MM } from './design';
 
 // The judgements that a drawing of bare lines leaves to its reader.
 
 /** A seam line is no further from its cut line than the widest hem, and encloses at least this share of it. */
 const SEAM_LINE = { furthestMm: 300, leastShare: 1 / 3, leastFollowed: 0.45 };
+/** The least share of its bounds that a rectangle fills. */
+const RECTANGLE_FILLS = { square: 0.995, rounded: 0.85 };
 /** Between two rectangles, a margin wider than this could as well be a border's. */
 const SUREST_HEM_MM = 100;
 /** What lies in a rectangle could be a panel if it is this large both ways, or if several cover this share of it. */
@@ -25,9 +28,25 @@ const LEAST_PART = 0.02;
 
 const sidesOf = ({ bounds }: Contour) => [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY] as const;
 
+/** Its corners may be rounded or cut off, if all four are alike. */
 function isRectangle(contour: Contour): boolean {
   const [along, across] = sidesOf(contour);
-  return contour.area > 0.995 * along * across;
+  const filled = contour.area / (along * across);
+  if (filled > RECTANGLE_FILLS.square) return true;
+  if (filled < RECTANGLE_FILLS.rounded) return false;
+  const { minX, minY, maxX, maxY } = contour.bounds;
+  const corners: Point[] = [
+    [minX, minY],
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+  ];
+  const hasSides = corners.every((corner, index) =>
+    [0.4, 0.6].every((share) => touches(contour, between(corner, pointAt(corners, index + 1), share))),
+  );
+  if (!hasSides) return false;
+  const setBack = corners.map((corner) => distanceToLine(corner, closedLine(contour.outline)));
+  return Math.max(...setBack) - Math.min(...setBack) < TOUCHING_MM;
 }
 
 function isRound(contour: Contour): boolean {
@@ -57,14 +76,24 @@ export function seamLineOf(contour: Contour): Contour | undefined {
   return largest && (largest.role === 'seam line' || runsRound(contour, largest)) ? largest : undefined;
 }
 
-/** The innermost line of a border that is drawn double. */
+const holdsPieces = ({ inner }: Contour) => inner.some(({ bounds }) => sizeOf(bounds) > NOTCH_MM);
+
+/** A line, and each that runs round just inside the one before. */
+function ringsOf(outer: Contour): Contour[] {
+  const largest = maxBy(outer.inner, ({ area }) => area);
+  if (!largest || (largest.role && largest.role !== 'border')) return [outer];
+  const isDouble =
+    runsRound(outer, largest) || (holdsPieces(largest) && largest.area > FRAME_SHARE * outer.area);
+  return isDouble ? [outer, ...ringsOf(largest)] : [outer];
+}
+
+/** The innermost line of a border, which may be drawn double. */
 function frameOf(border: Contour): Contour {
-  const largest = maxBy(border.inner, ({ area }) => area);
-  if (!largest || (largest.role && largest.role !== 'border')) return border;
-  const holdsPieces = largest.inner.some(({ bounds }) => sizeOf(bounds) > NOTCH_MM);
-  if (border.role === 'border' && !largest.role && !holdsPieces) return border;
-  const isDouble = runsRound(border, largest) || (holdsPieces && largest.area > FRAME_SHARE * border.area);
-  return isDouble ? frameOf(largest) : border;
+  const rings = ringsOf(border);
+  const last = rings.at(-1) ?? border;
+  if (holdsPieces(last)) return last;
+  // The last two are then a cut line and its seam line, unless there are only two and the first is like a sheet.
+  return rings.at(-3) ?? (border.role === 'border' || isPaper(border) ? border : last);
 }
 
 /** What a border would hold: the boxes of its title, which are small, square and stand together, and the rest. */
@@ -85,7 +114,7 @@ export function contentsOf(border: Contour): { frame: Contour; boxes: Contour[];
     );
   }
   const [boxes, rest] = partition(
-    frame.inner.filter(({ role }) => !role),
+    frame.inner.filter(({ role, inner }) => !role || inner.some((each) => !each.role)),
     isBox,
   );
   return { frame, boxes, rest };

@@ -3,7 +3,7 @@ import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
 import { budgetOf, damaged } from './design';
 import type { Dxf, DxfRecord } from './dxfRecords';
-import { facingOf, radians, shapeOf } from './dxfShapes';
+import { facingOf, radians, shapesOf, type Shape } from './dxfShapes';
 import type { Drawing, Label, Stroke } from './strokes';
 
 const MOST_ENTITIES = 300_000;
@@ -58,7 +58,7 @@ export function* drawingOf({ blocks, layers, entities: modelSpace }: Dxf): Steps
   const { strokes, labels, placed } = drawing;
   const spend = budgetOf(MOST_ENTITIES);
   // A block that is placed many times is worked out once.
-  const shapes = new Map<DxfRecord, ReturnType<typeof shapeOf>>();
+  const shapes = new Map<DxfRecord, Shape[]>();
   const placings = new Map<DxfRecord[], number>();
 
   function* insert(entity: DxfRecord, { matrix, layer, depth }: Place): Steps {
@@ -86,19 +86,23 @@ export function* drawingOf({ blocks, layers, entities: modelSpace }: Dxf): Steps
       labels.push({ text: unescaped(entity.text(1) ?? ''), at: apply(matrix, ...entity.point(10)) });
       return;
     }
-    const shape = shapes.get(entity) ?? shapeOf(entity);
-    if (!shape) return;
-    if (depth > 0) shapes.set(entity, shape);
-    const colour = entity.number(62, BY_LAYER);
-    strokes.push({
-      curve: shape.curve,
-      closed: shape.closed,
-      matrix: depth > 0 ? compose(matrix, shape.matrix) : shape.matrix,
-      layer,
-      colour,
-      name: block,
-      style: `${depth > 0 ? placed.length : ''} ${colour} ${entity.text(6)?.toUpperCase() ?? 'BYLAYER'}`,
-    });
+    const drawn = shapes.get(entity) ?? shapesOf(entity);
+    if (depth > 0) shapes.set(entity, drawn);
+    // Hatching counts as a note on any layer, so its boundary is offered only where no line was drawn there.
+    const isHatch = entity.type === 'HATCH';
+    for (const shape of drawn) {
+      const colour = entity.number(62, BY_LAYER);
+      const lineType = isHatch ? entity.line : (entity.text(6)?.toUpperCase() ?? 'BYLAYER');
+      strokes.push({
+        curve: shape.curve,
+        closed: shape.closed,
+        matrix: depth > 0 ? compose(matrix, shape.matrix) : shape.matrix,
+        layer: isHatch ? 'Hatching' : layer,
+        colour,
+        name: block,
+        style: `${depth > 0 ? placed.length : ''} ${colour} ${lineType}`,
+      });
+    }
   }
 
   function* visit(entities: readonly DxfRecord[], place: Place): Steps {

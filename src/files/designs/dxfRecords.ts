@@ -6,7 +6,7 @@ import { cutShort, damaged } from './design';
 
 const LINES_A_STEP = 1000;
 /** Names, text, coordinates, flags and the extrusion. */
-const WANTED = [...range(1, 4), ...range(6, 76), 90, 210, 220, 230];
+const WANTED = [...range(1, 4), ...range(6, 76), 90, 92, 94, 210, 220, 230];
 /** What follows this group belongs to an object inside the record, and repeats the record's codes. */
 const EMBEDDED = 101;
 

@@ -4,7 +4,7 @@ import { applyToAll, compose, scaling, type Matrix } from '../../geometry/matrix
 import { bezier, clampedKnots, spansOf, splineThrough } from '../../geometry/splines';
 import { Refusal } from '../input';
 import { damaged, notFlat } from './design';
-import type { DxfRecord } from './dxfRecords';
+import { DxfRecord } from './dxfRecords';
 import type { Curve, Stroke } from './strokes';
 
 const FULL_TURN = 2 * Math.PI;
@@ -19,7 +19,12 @@ const VERTICES_A_RUN = 2000;
 const POLYLINE = { closed: 1, inSpace: 8, mesh: 16 | 64 };
 const SPLINE_FRAME_VERTEX = 16;
 
-type Shape = Pick<Stroke, 'curve' | 'closed' | 'matrix'>;
+const HATCH = { path: 92, isPolyline: 2, edge: 72, pattern: 75 };
+const HATCH_EDGES = ['LWPOLYLINE', 'LINE', 'ARC', 'ELLIPSE', 'SPLINE'];
+/** In a hatch, a spline has other codes for its degree and its weights. */
+const AS_SPLINE: Record<number, number> = { 94: 71, 42: 41 };
+
+export type Shape = Pick<Stroke, 'curve' | 'closed' | 'matrix'>;
 
 export const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -59,7 +64,7 @@ function arc(start: number, end: number, matrix: Matrix): Shape {
   return { ...through(unitArc(start, isWhole ? FULL_TURN : sweep), false, matrix), closed: isWhole };
 }
 
-function lightPolyline(line: DxfRecord): Shape {
+function lightPolyline(line: DxfRecord, closed = line.hasFlag(POLYLINE.closed)): Shape {
   const vertices: Vertex[] = [];
   line.codes.forEach((code, index) => {
     const last = vertices[vertices.length - 1];
@@ -70,7 +75,7 @@ function lightPolyline(line: DxfRecord): Shape {
   // Some programs count the first point of a closed line twice.
   if (line.number(90) > vertices.length + 1)
     throw damaged(`the polyline at line ${line.line} miscounts its points`);
-  return through(vertices, line.hasFlag(POLYLINE.closed), facingOf(line));
+  return through(vertices, closed, facingOf(line));
 }
 
 function polyline(line: DxfRecord): Shape {
@@ -124,8 +129,7 @@ function spline(entity: DxfRecord): Shape {
   };
 }
 
-/** The line that an entity draws. Text, dimensions and hatching draw none. */
-export function shapeOf(entity: DxfRecord): Shape | undefined {
+function shapeOf(entity: DxfRecord): Shape | undefined {
   switch (entity.type) {
     case 'POINT':
       return straight(entity.point(10));
@@ -162,4 +166,44 @@ export function shapeOf(entity: DxfRecord): Shape | undefined {
     default:
       return undefined;
   }
+}
+
+/** The edges of a hatch's boundary, each as a record of its own. */
+function edgesOf(hatch: DxfRecord): DxfRecord[] {
+  const edges: DxfRecord[] = [];
+  let isPolyline = false;
+  for (const [index, code] of hatch.codes.entries()) {
+    if (code === HATCH.pattern) break;
+    if (code === HATCH.path) isPolyline = (hatch.numberAt(index) & HATCH.isPolyline) !== 0;
+    if (code === (isPolyline ? HATCH.path : HATCH.edge))
+      edges.push(new DxfRecord(HATCH_EDGES[isPolyline ? 0 : hatch.numberAt(index)] ?? '', hatch.line));
+    const edge = edges.at(-1);
+    edge?.codes.push(edge.type === 'SPLINE' ? (AS_SPLINE[code] ?? code) : code);
+    edge?.values.push(hatch.values[index] ?? '');
+  }
+  return edges;
+}
+
+function shapeOfEdge(edge: DxfRecord): Shape | undefined {
+  if (edge.type === 'LWPOLYLINE') return lightPolyline(edge, true);
+  if (edge.type !== 'ARC' && edge.type !== 'ELLIPSE') return shapeOf(edge);
+  const [x, y, ratio] = edge.type === 'ARC' ? [edge.number(40), 0, 1] : [...edge.point(11), edge.number(40)];
+  // Its ends are true angles, measured the way that it runs, and not those of the circle before it is squashed.
+  function onCircle(code: number): number {
+    const angle = radians(edge.number(code));
+    const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+    return angle + Math.atan2((1 - ratio) * sin * cos, ratio * cos ** 2 + sin ** 2);
+  }
+  const across = edge.number(73, 1) ? ratio : -ratio;
+  return arc(onCircle(50), onCircle(51), [x, y, -y * across, x * across, ...edge.point(10)]);
+}
+
+/** The lines that an entity draws. Hatching gives its boundary, and text and dimensions give none. */
+export function shapesOf(entity: DxfRecord): Shape[] {
+  if (entity.type === 'HATCH')
+    return edgesOf(entity)
+      .flatMap((edge) => shapeOfEdge(edge) ?? [])
+      .map((shape) => ({ ...shape, matrix: compose(facingOf(entity), shape.matrix) }));
+  const shape = shapeOf(entity);
+  return shape ? [shape] : [];
 }

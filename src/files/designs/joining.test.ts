@@ -152,6 +152,46 @@ describe('what lies in a panel is a mark', () => {
   });
 });
 
+describe('hatching', () => {
+  /** Its first point is only its height, and its last is where it was clicked. */
+  const hatch = (...boundary) =>
+    record('HATCH', 10, 0, 20, 0, 70, 1, 71, 0, boundary, 75, 0, 10, 5, 20, -900);
+  const over = (points) => hatch(92, 3, 72, 0, 73, 1, coordinates(points, 10));
+  const SEAM = lwpolyline(box(15, 15, 1970, 870));
+
+  test('round a seam line is asked about', () => {
+    const drawing = dxf([over(PANEL), SEAM]);
+    expect(() => read(drawing)).toThrow('a border, or a panel');
+    expect([sizes(drawing, { border: 'panel' }), kindsOf(drawing, { border: 'panel' })]).toEqual([
+      ONE,
+      ['seam line'],
+    ]);
+  });
+
+  test('does not hide a panel from its border', () => {
+    expect(() => read(dxf([lwpolyline(box(-500, -500, 5500, 2000)), over(PANEL), SEAM]))).toThrow('a border');
+  });
+
+  test('over a panel or a part of it changes nothing', () => {
+    const drawing = dxf([over(PANEL), over(box(0, 0, 300, 900)), lines(PANEL), SEAM]);
+    expect([sizes(drawing), kindsOf(drawing)]).toEqual([ONE, ['seam line']]);
+  });
+
+  const QUARTER = [
+    [0, 0, 0, 1, 1, 1].map((knot) => [40, knot]),
+    coordinates(box(0, 0, 1000, 1000).slice(1), 10),
+  ];
+  test.each([
+    ['an arc', [2, 40, 1000, 50, 0, 51, 90, 73, 1], [0, 1000], Math.PI / 4],
+    ['a clockwise arc', [2, 40, 1000, 50, 270, 51, 360, 73, 0], [0, 1000], Math.PI / 4],
+    ['an ellipse', [3, 11, 1000, 21, 0, 40, 0.75, 50, 0, 51, 45, 73, 1], [600, 600], 0.375 * Math.acos(0.6)],
+    ['a spline', [4, 94, 2, QUARTER, 42, 1, 42, Math.SQRT1_2, 42, 1], [0, 1000], Math.PI / 4],
+  ])('alone, bounded by two lines and %s, is the panel', (_, curve, end, squareMetres) => {
+    const radii = [[1000, 0], end].map((to) => [72, 1, coordinates([A], 10), coordinates([to], 11)]);
+    expect(areas(dxf([hatch(92, 1, 72, curve, radii)]))[0] / 1e6).toBeCloseTo(squareMetres, 3);
+  });
+});
+
 describe('what is in doubt is asked', () => {
   const GROMMET = circle(100, 100, 6);
 
@@ -226,6 +266,17 @@ describe('what is in doubt is asked', () => {
         ),
       ],
     ],
+    [
+      'a border with large round corners',
+      lwpolyline(
+        FRAME.flatMap((corner, i) =>
+          [FRAME.at(i - 1), FRAME[(i + 1) % 4]].map((other, isAfter) => [
+            ...corner.map((value, axis) => value + 500 * Math.sign(other[axis] - value)),
+            isAfter ? 0 : Math.SQRT2 - 1,
+          ]),
+        ),
+      ),
+    ],
     ['a double border', [lines(FRAME), lines(box(-480, -480, 5460, 1960))]],
     [
       'a border with a title box',
@@ -247,6 +298,21 @@ describe('what is in doubt is asked', () => {
     expect(() => read(drawing)).toThrow('a border, or a panel with windows');
     expect(sizes(drawing, { border: 'skip' })).toEqual([...ONE, 'P2 700×1500']);
     expect(sizes(drawing, { border: 'panel' })).toEqual(['P1 2000×5500']);
+  });
+
+  test.each(['0', 'Border'])('a border on layer %s, close round a cut line and its seam line', (layer) => {
+    const drawing = dxf([
+      lines(box(-50, -50, 2100, 1000), layer),
+      lines(PANEL),
+      lines(box(15, 15, 1970, 870)),
+    ]);
+    expect(() => read(drawing)).toThrow('a border');
+    expect(sizes(drawing, { border: 'skip' })).toEqual(ONE);
+  });
+
+  test('a sheet of A1, close round one rectangle', () => {
+    const drawing = dxf([lines(box(0, 0, 841, 594)), lines(box(50, 50, 700, 500))]);
+    expect(sizes(drawing, { border: 'skip' })).toEqual(['P1 500×700']);
   });
 
   test('panels that are nested against the edge of their cloth', () => {

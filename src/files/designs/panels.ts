@@ -83,9 +83,11 @@ export function wordsOf({ kind, figures }: Question, system: UnitSystem) {
   };
 }
 
-/** These are not names: default layers, unnamed blocks, which start with a star, and text with format codes. */
+/** These are not names: default layers and groups, unnamed blocks, which start with a star, and text with format codes. */
 const isName = (name: string) =>
-  !/^0?$|^\*|\\|%%|^(layer|cut|default|page)[\d _-]*$/i.test(name) &&
+  !/^0?$|^(g|surface)\d+$|^fs-|^\*|\\|%%|^(layer|ebene|calque|capa|cut|default|page|hatching)[\d _-]*$/i.test(
+    name,
+  ) &&
   !isGarbled(name) &&
   !textProblem(name, LIMITS.code);
 

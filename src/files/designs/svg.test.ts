@@ -17,8 +17,11 @@ test.each([
   ['Illustrator’s points', 'data-name="Layer 1" viewBox="0 0 720 360"', '127×254'],
 ])('true size from %s', (_, root, size) => expect(sizes(svg(RECT, root))).toEqual([`P1 ${size}`]));
 
-test('bare pixels are asked about', () => {
-  const file = svg(RECT, 'viewBox="0 0 720 360"');
+test.each([
+  ['no program', ''],
+  ['both Inkscape and Illustrator', 'inkscape:version="0.92.1" data-name="Layer 1"'],
+])('the pixels of a file that names %s are asked about', (_, names) => {
+  const file = svg(RECT, `viewBox="0 0 720 360" ${names}`);
   expect(() => read(file)).toThrow('--unit px|pt|mm');
   expect(sizes(file, { unit: 'pt' })).toEqual(['P1 127×254']);
 });
@@ -99,6 +102,30 @@ test('a transform in a style, and an escape in a name', () => {
   ]);
 });
 
+test('a cut line in percentages is a share of the view that it lies in', () => {
+  const lines =
+    '<rect x="10%" y="10%" width="50%" height="80%"/><rect x="315" y="115" width="1470" height="770"/>';
+  expect([sizes(svg(lines)), kindsOf(svg(lines))]).toEqual([['P1 800×1500'], ['seam line']]);
+  expect(sizes(svg('<svg width="50%" height="400"><rect width="50%" height="50%"/></svg>'))).toEqual([
+    'P1 200×750',
+  ]);
+});
+
+test.each(['Ebene_x0020_1', 'g8', 'fs-container'])(
+  'the ids that programs make up, such as %s, are not codes',
+  (id) => {
+    expect(sizes(svg(`<g id="${id}"><g id="_2054417730">${RECT}</g></g>`))).toEqual(['P1 360×720']);
+  },
+);
+
+test('a pattern’s grain arrow turns its piece, and its count is pointed out', () => {
+  const file = svg(
+    `${RECT}<path marker-start="url(#grainlineFrom)" d="M90 50V300"/><text y="-50">Fabric, Cut 2</text>`,
+  );
+  expect(sizes(file)).toEqual(['P1 720×360']);
+  expect(read(file).notices).toEqual([expect.stringContaining('says “Cut 2”')]);
+});
+
 test('a subpath inside another is a hole', () => {
   expect(kindsOf(svg('<path d="M0 0h900v500h-900zm50 50h20v20h-20z"/>'))).toEqual(['hole']);
 });
@@ -120,6 +147,13 @@ test.each([
     'one that entities would swell',
     `<!DOCTYPE svg [<!ENTITY a "${'x'.repeat(500)}">]>${svg('&a;'.repeat(60_000))}`,
     'too much detail',
+  ],
+  ['a percentage of no page', svg(`<rect width="90%" height="90%" stroke="red"/>${RECT}`, ''), 'has no size'],
+  ['half a piece, by its words', svg(`${RECT}<text>Cut 1 of Fabric on fold</text>`), 'only half'],
+  [
+    'half a piece, by its arrows',
+    svg(`${RECT}<path marker-start="url(#cutonfoldFrom)" d="M0 9H15V300H0"/>`),
+    'only half',
   ],
   ['a picture', svg('<image href="sail.png"/>'), 'trace that'],
   ['a web page', '<html><body/></html>', 'not a DXF, an SVG'],

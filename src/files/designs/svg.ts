@@ -6,10 +6,18 @@ import { stage } from '../../geometry/steps';
 import type { Steps } from '../../longWork';
 import { Refusal } from '../input';
 import { cadDesign } from './cad';
-import { budgetOf, damaged, type Design, type DrawingUnit } from './design';
+import { budgetOf, damaged, halfDrawn, type Design, type DrawingUnit } from './design';
 import { roleOf } from './layerRoles';
 import type { Drawing } from './strokes';
-import { lengthIn, matrixOf, pixelsIn, shapesOf, type Shape } from './svgShapes';
+import {
+  lengthIn,
+  matrixOf,
+  pixelsIn,
+  resolvePercentages,
+  shapesOf,
+  type Shape,
+  type View,
+} from './svgShapes';
 import { styleFinder, type Style } from './svgStyles';
 import type { XmlElement } from './xml';
 
@@ -17,8 +25,9 @@ const MOST_ELEMENTS = 300_000;
 const DEEPEST = 220;
 const UNITS: DrawingUnit[] = ['px', 'pt', 'mm', 'cm', 'in'];
 const GROUPS = ['svg', 'g', 'a', 'switch'];
-/** The ids that programs make up, such as `path1234` and `Layer_1`. */
-const MADE_UP = /^(path|rect|circle|ellipse|polygon|polyline|line|use|g|svg|layer|xmlid|svgid|fs)[\d _-]*$/i;
+/** The ids that programs make up, such as `path1234`, `Layer_1` and CorelDRAW's `_1922961280`. */
+const MADE_UP =
+  /^(path|rect|circle|ellipse|polygon|polyline|line|use|g|svg|layer|xmlid|svgid|fs|_\d{6})[\d _-]*$/i;
 
 interface Place {
   matrix: Matrix;
@@ -26,6 +35,7 @@ interface Place {
   layer: string;
   name?: string;
   depth: number;
+  view: View;
 }
 
 const isPaint = (paint: string | undefined) =>
@@ -64,12 +74,12 @@ function viewOf(element: XmlElement, sized = element): Matrix {
 const WHITE = /^(white|#fff|#ffffff|rgb\(((255|100%)[, ]*){3}\))$/;
 const FEW_STRAIGHT_STEPS = /^[^acqst]{1,200}$/i;
 
+const sizeOfView = (element: XmlElement): View =>
+  viewBoxOf(element) ?? { width: pixelsIn(element, 'width'), height: pixelsIn(element, 'height') };
+
 /** In square pixels. It is 0 for a page of no stated size. */
 function areaOfPage(root: XmlElement): number {
-  const { width, height } = viewBoxOf(root) ?? {
-    width: pixelsIn(root, 'width'),
-    height: pixelsIn(root, 'height'),
-  };
+  const { width, height } = sizeOfView(root);
   const [x, , , y] = viewOf(root);
   return width * x * height * y;
 }
@@ -104,6 +114,10 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
     const isFilled = isPaint(style.fill ?? 'black');
     if (style.visibility === 'hidden') return;
     if (style.stroke === 'none' && !isFilled) return;
+    if (isPaint(style.stroke) && [element.attributes.width, element.attributes.height].join().includes('%'))
+      throw new Refusal(
+        'An outline is a percentage of a page that has no size. Set the page’s size and export again.',
+      );
     const drawn = shapes.get(element) ?? (yield* stage(done(), done(1), shapesOf(element)));
     shapes.set(element, drawn);
     spend(drawn.length);
@@ -127,6 +141,7 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
     if (visited++ % 8 === 0) yield done();
     if (outer.depth > DEEPEST) throw damaged('a group contains itself');
     const { name: tag, attributes, children } = element;
+    resolvePercentages(element, outer.view);
     const style = { ...outer.style, ...styleOf(element) };
     const given = attributes['inkscape:label'] ?? attributes['data-name'] ?? unescaped(attributes.id ?? '');
     const isLayer = tag === 'g' && (attributes['inkscape:groupmode'] === 'layer' || outer.depth === 1);
@@ -135,10 +150,21 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
       if (isLayer && children.length > 0) drawing.hiddenLayers.add(layer);
       return;
     }
+    // FreeSewing says what a line is only by the name of its arrowhead.
+    const arrow = attributes['marker-start'] ?? '';
+    if (arrow.includes('cutonfold')) throw halfDrawn();
     const isName = given && element !== root && !MADE_UP.test(given) && !roleOf(given);
     const transform = transformOf(element);
     const matrix = transform ? compose(outer.matrix, matrixOf(transform)) : outer.matrix;
-    const place = { matrix, style, layer, name: isName ? given : outer.name, depth: outer.depth + 1 };
+    const place = {
+      ...outer,
+      matrix,
+      style,
+      layer,
+      name: isName ? given : outer.name,
+      depth: outer.depth + 1,
+    };
+    if (arrow.includes('grainline')) place.layer = 'Grain';
     const moved = () => compose(matrix, shift(pixelsIn(element, 'x'), pixelsIn(element, 'y')));
 
     if (tag === 'use') {
@@ -147,6 +173,7 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
     } else if (GROUPS.includes(tag) || (tag === 'symbol' && usedBy)) {
       if (tag === 'svg') place.matrix = compose(moved(), viewOf(element));
       if (tag === 'symbol') place.matrix = compose(matrix, viewOf(element, usedBy));
+      if (tag === 'svg' || tag === 'symbol') place.view = sizeOfView(element);
       for (const child of children) yield* visit(child, place);
     } else if (tag === 'text') {
       const anchor = attributes.x === undefined ? (children[0] ?? element) : element;
@@ -156,7 +183,13 @@ function* drawingOf(root: XmlElement, scale: number): Steps<Drawing> {
   }
 
   // An SVG's y runs down the page, so it is turned over to keep each piece the way that it is seen.
-  yield* visit(root, { matrix: scaling(scale, -scale), style: {}, layer: 'Layer 1', depth: 0 });
+  yield* visit(root, {
+    matrix: scaling(scale, -scale),
+    style: {},
+    layer: 'Layer 1',
+    depth: 0,
+    view: { width: 0, height: 0 },
+  });
   return drawing;
 }
 
@@ -166,9 +199,10 @@ function scaleOf(root: XmlElement, start: string): Pick<Design, 'unit' | 'units'
   const isReal = (lengthIn(width) ?? lengthIn(height))?.isReal;
   const pixel = /^0\.(4|91)/.test(inkscape ?? '') && !(isReal && viewBoxOf(root)) ? 96 / 90 : 1;
   if (isReal) return { unit: 'mm', units: [], scale: (pixel * mmPer('in')) / 96 };
-  if (inkscape) return { unit: 'px', units: UNITS, scale: pixel };
   const isIllustrator = layerName !== undefined || start.includes('Adobe Illustrator');
-  return { unit: isIllustrator ? 'pt' : undefined, units: UNITS, scale: 1 };
+  if (inkscape && !isIllustrator) return { unit: 'px', units: UNITS, scale: pixel };
+  // Each keeps the other's name in a file, so one that has been through both could be in either's pixels.
+  return { unit: isIllustrator && !inkscape ? 'pt' : undefined, units: UNITS, scale: 1 };
 }
 
 /** `start` is the beginning of the file's text, where a comment may name the program that wrote it. */

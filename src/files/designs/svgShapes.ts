@@ -38,6 +38,19 @@ export function lengthIn(text: string | undefined) {
 export const pixelsIn = ({ attributes }: XmlElement, name: string, otherwise = 0) =>
   lengthIn(attributes[name])?.pixels ?? otherwise;
 
+export type View = Record<'width' | 'height', number>;
+
+/** Rewrites an element's percentages as lengths, where the view that it lies in has a size. */
+export function resolvePercentages({ attributes }: XmlElement, { width, height }: View): void {
+  for (const name in attributes) {
+    const value = attributes[name];
+    if (!value?.endsWith('%') || !/^([cr]?[xy][12]?|r|width|height)$/.test(name)) continue;
+    const whole =
+      name === 'r' ? Math.hypot(width, height) / Math.SQRT2 : /x|width/.test(name) ? width : height;
+    if (whole > 0) attributes[name] = String((parseFloat(value) * whole) / 100);
+  }
+}
+
 /** The matrix of a `transform` attribute, found from where it takes three points. */
 export function matrixOf(transform: string): Matrix {
   const points: Point[] = [];
