@@ -26,10 +26,11 @@ export function FileQuestions({ offered, choices, choose }: FileQuestionsProps) 
   const { units, stated, lacksUnit, lacksSize, sizes, samples } = offered;
   const source = lacksUnit
     ? 'The drawing does not say.'
-    : `Drawn in ${stated.map((unit) => (unit === 'in' ? 'inches' : unit)).join(' and ')}.`;
+    : `Drawn in ${stated[0] === 'in' ? 'inches' : stated[0]}.`;
   return (
     <>
-      {units.length > 0 && (
+      {/* No one choice is right for files that state different units. */}
+      {units.length > 0 && stated.length < 2 && (
         <Segmented
           label="Unit of the drawing"
           hint={lacksUnit && !choices.unit ? source : `${source} Check the sizes.`}
@@ -41,7 +42,7 @@ export function FileQuestions({ offered, choices, choose }: FileQuestionsProps) 
       {sizes.length > 0 && (
         <ChoiceChips
           label="Size"
-          hint={lacksSize ? undefined : `The pattern was drawn in ${samples.join(' and ')}.`}
+          hint={lacksSize ? undefined : `The pattern was drawn in size ${samples.join(' and ')}.`}
           options={sizes}
           value={choices.size ?? (lacksSize ? undefined : sole(samples)) ?? null}
           onChange={(size) => choose({ size })}
