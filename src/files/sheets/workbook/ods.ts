@@ -1,11 +1,15 @@
 import { type Grid, MOST_COLUMNS, UNCALCULATED } from '../grid';
 import type { Archive, Attributes } from './archive';
+import { Scales } from './odsScales';
 import { figureOf, SheetBuilder } from './sheetBuilder';
 
 /** Comments, drawings and the record of changes hold text that is in no cell. */
 const ASIDE = new Set(['annotation', 'frame', 'custom-shape', 'shapes', 'tracked-changes', 'dde-links']);
+const USUAL_STYLE = 'table:default-cell-style-name';
 const SPACES = new Map(Object.entries({ s: ' ', tab: ' ', 'line-break': '\n', p: '\n' }));
 
+/** A number that is shown as `007` or `P-007`. */
+const CODE = /^(?:[a-z]\D*)?(\d+)$/i;
 const AROUND_NUMBER = /^([^\d-]*?)[-.,]?\d(?:[\d.,'’\s/]*\d)?(?:E[+-]?\d+)?[.,]?(.*)$/;
 
 const countIn = (attribute: string | undefined) => Math.max(1, Math.floor(Number(attribute)) || 1);
@@ -13,9 +17,9 @@ const isHidden = (attributes: Attributes) => (attributes['table:visibility'] ?? 
 
 /**
  * A number is read at its stored value, between the words that its format shows, such as a unit or a currency.
- * Where the workbook `scales` what it shows, those words may not belong to the stored value, so the cell is read as shown.
+ * Where the format divides it by a `scale`, the unit belongs to the result.
  */
-function cellText(attributes: Attributes, shown: string, scales: boolean): string {
+function cellText(attributes: Attributes, shown: string, scale: number): string {
   const type = attributes['office:value-type'];
   const value = Number(attributes['office:value']);
   if (attributes['calcext:value-type'] === 'error') return shown;
@@ -23,9 +27,9 @@ function cellText(attributes: Attributes, shown: string, scales: boolean): strin
   if (type === 'boolean') return attributes['office:boolean-value'] === 'true' ? 'TRUE' : 'FALSE';
   if (type === 'date') return attributes['office:date-value']?.slice(0, 10) ?? shown;
   if (type === 'currency' || type === 'float') {
-    if (/^0\d+$/.test(shown) && Number(shown) === value) return shown;
+    if (Number(CODE.exec(shown)?.[1]) === value) return shown;
     const [, before = '', after = ''] = AROUND_NUMBER.exec(shown.slice(0, 80)) ?? [];
-    return scales && after.trim() ? shown : `${before}${figureOf(value)}${after}`.trim();
+    return `${before}${figureOf(after.trim() ? value / scale : value)}${after}`.trim();
   }
   return shown || (attributes['office:string-value'] ?? '');
 }
@@ -37,12 +41,19 @@ export async function readOds(archive: Archive): Promise<Grid[] | null> {
   let [table, style, line, cell]: [Attributes, Attributes, Attributes, Attributes] = [{}, {}, {}, {}];
   let cells: string[] = [];
   let [row, column, asideDepth, paragraphDepth, shown] = [1, 0, 0, 0, ''];
-  let [isSpreadsheet, scales] = [false, false];
+  let isSpreadsheet = false;
+  const columnStyles = Array<string | undefined>(MOST_COLUMNS);
+  const scales = new Scales();
 
   function endCell(covered: boolean) {
     // A formula whose result is empty still has its paragraph.
     const isUncalculated = cell['table:formula'] && !cell['office:value-type'] && !shown;
-    const text = covered ? '' : isUncalculated ? UNCALCULATED : cellText(cell, shown.trim(), scales);
+    const styleName = cell['table:style-name'] ?? line[USUAL_STYLE] ?? columnStyles[column];
+    const text = covered
+      ? ''
+      : isUncalculated
+        ? UNCALCULATED
+        : cellText(cell, shown.trim(), scales.of(styleName));
     const end = column + countIn(cell['table:number-columns-repeated']);
     for (let at = column; text && at < Math.min(end, MOST_COLUMNS); at++) {
       cells[at] = text;
@@ -51,9 +62,12 @@ export async function readOds(archive: Archive): Promise<Grid[] | null> {
     column = end;
   }
 
+  if (archive.has('styles.xml'))
+    await archive.read('styles.xml', { open: (name, attributes) => scales.open(name, attributes) });
   await archive.read('content.xml', {
     open(name, attributes) {
       if (asideDepth > 0 || ASIDE.has(name)) return void asideDepth++;
+      if (!isSpreadsheet) scales.open(name, attributes);
       if (name === 'p') paragraphDepth++;
       if (paragraphDepth > 0) shown += SPACES.get(name) ?? '';
       else if (name === 'table-cell' || name === 'covered-table-cell') [cell, shown] = [attributes, ''];
@@ -61,11 +75,11 @@ export async function readOds(archive: Archive): Promise<Grid[] | null> {
       else if (name === 'table-column') {
         const count = countIn(attributes['table:number-columns-repeated']);
         if (isHidden(attributes)) builder.hideColumns(column, count);
+        columnStyles.fill(attributes[USUAL_STYLE], column, column + count);
         column += count;
       } else if (name === 'table') [table, row, column] = [attributes, 1, 0];
       else if (name === 'style') style = attributes;
       else if (attributes['table:display'] === 'false') hiddenStyles.add(style['style:name']);
-      else if (attributes['number:display-factor']) scales = true;
       else if (name === 'spreadsheet') isSpreadsheet = true;
     },
     text(text) {

@@ -147,6 +147,28 @@ test('an .ods sheet gives stored values, with repeats, merges and units, and wit
   });
 });
 
+test('an .ods format that shows thousands scales only its own cells, and a code keeps its form', async () => {
+  const row = [
+    odsNumber('float', 2549, '2,5 m'),
+    odsNumber('float', 137.25, '137 cm'),
+    odsNumber('float', 1250, '1,3 m', 'table:style-name="ce1"'),
+    odsNumber('float', 9, 'P-009'),
+  ];
+  const content = odsParts([row])
+    ['content.xml'].replace(
+      '<office:spreadsheet>',
+      '<style:style style:name="ce1" style:data-style-name="N1"/>$&',
+    )
+    .replace('<table:table-row', '<table:table-column table:default-cell-style-name="ce1"/>$&');
+  const styles = `<office:styles>
+    <number:number-style style:name="N1P0"><number:number number:display-factor="1000"/></number:number-style>
+    <number:number-style style:name="N1"><number:number/><style:map style:apply-style-name="N1P0"/></number:number-style>
+  </office:styles>`;
+  expect(await cellsOf(zipped({ 'content.xml': content, 'styles.xml': styles }))).toEqual([
+    ['2.5490 m', '137.25 cm', '1.25 m', 'P-009'],
+  ]);
+});
+
 /** The archive with its index saying that its last part unpacks to `size`. */
 function claiming(archive, size) {
   const bytes = Buffer.from(archive);
