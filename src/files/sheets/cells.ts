@@ -6,6 +6,7 @@ import {
   lengthOf,
   namesUnit,
   NOTHING,
+  plus,
   type Unit,
 } from '../../domain/lengths';
 import { searchKey, tidyLine, tidyNotes, withSuffix } from '../../domain/text';
@@ -107,12 +108,22 @@ export class Cells<Field extends string> {
   }
 
   /** The names of the row's copies: itself, or `P1-1`, `P1-2` and so on. */
-  copies(name: string, longest: number, text = this.raw('quantity')): string[] {
-    const count = countIn(text || '1', /\bpairs\b/i.test(this.column('quantity')?.text ?? ''));
+  copies(name: string, longest: number, text = this.raw('quantity'), sets = 1): string[] {
+    const count = sets * countIn(text || '1', /\bpairs\b/i.test(this.column('quantity')?.text ?? ''));
     if (count === 1) return [name];
     const problem = quantityProblem(count);
     if (problem) this.fail('quantity', spreadsheetFault(text) ?? problem);
     return Array.from({ length: count }, (_, i) => withSuffix(name, `-${i + 1}`, longest));
+  }
+
+  /** Adds up what `read` gives for each of the field's columns. Null where they are all empty. */
+  sum(field: Field, read = () => this.length(field)): Length | null {
+    const [{ row }, own, before] = [this, read(), this.column(field)?.addsTo];
+    if (!before) return own;
+    this.row = { ...row, columns: { ...row.columns, [field]: before } };
+    const rest = this.sum(field, read);
+    this.row = row;
+    return own === null ? rest : plus(own, rest ?? NOTHING);
   }
 
   /** The measure that the heading or the row's Unit cell gives to the field's bare numbers. */

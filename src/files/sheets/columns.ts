@@ -14,6 +14,8 @@ export interface FieldRule {
   most?: Length;
   /** A Unit column does not speak for this length. */
   ignoresRowUnit?: boolean;
+  /** Several columns may be taken for it, and are added together. */
+  isSum?: boolean;
   /** What taking a doubtful column for this field does, where that is not plain. */
   effect?: string;
   /** Only our own exports have it, so it is not offered for other columns. */
@@ -39,6 +41,8 @@ export interface Column<Field extends string> {
   unitAt?: number;
   inchesAt?: number;
   isPart?: boolean;
+  /** The column before it that is taken for the same sum. */
+  addsTo?: Column<Field>;
 }
 
 /** What the person has said of each column, by its key. A null field leaves it unused. */
@@ -153,7 +157,7 @@ export const QUANTITY: FieldRule = {
 export const pairIn = (cell: string) => cell.slice(0, 100).split(/\s*(?:[x×*]|by)\s*(?=[~≈.,]?\s?\p{N})/iu);
 
 const COUNT =
-  /^(?:[x×]|cut)? ?(\d+)(?:[.,]00?|\.0+)? ?(?:[x×]|pcs?\.?|pieces?|off|ea\.?|each|stk\.?|rolls?|(pairs?|prs?))?$/i;
+  /^(?:[x×]|cut)? ?(\d+)(?:[.,]00?|\.0+)? ?(?:[x×]|pcs?\.?|pieces?|off|ea\.?|each|stk?\.?|st(?:ü|ue?)ck|pièces?|roll(?:s|en?)?|(pairs?|prs?))?$/i;
 
 /** How many a cell asks for: `2`, `x2`, `2 off`, `2.00` or `1 pair`. */
 export function countIn(cell: string, inPairs = false): number {
@@ -169,14 +173,14 @@ export const isNumbering = ({ name, index, values }: Column<string>) =>
 /** Headings of numbers that are plainly neither a quantity nor a length of cloth. */
 const OTHER_FIGURES =
   /\b(area|weight|price|cost|value|sku|id|ref|code|page|phone|reorder|on order|min|minimum|reserved|angle|time|hours|minutes|priority|thickness|perimeter|layer|rev|revision|version|pos|position|barcode)\b/;
-/** These say nothing once the heading names an amount: `Order` is a number, and `Order qty` a quantity. */
+/** These say nothing once the heading names an amount or a unit: `Order` is a number, and `Order qty` a quantity. */
 const OCCASIONS = /\b(po|order|invoice|job|date|year|week|row|line)\b/;
 const AMOUNTS = /\b(qty|quantity|count|pcs|pieces|left|remaining|used|stock|balance)\b/;
 
 /** Whether a column that is taken for nothing could change what the list means. Half of its cells have to pass. */
 export const isUnexplained = (column: Column<string>, couldBe: (cell: string) => boolean) =>
   !OTHER_FIGURES.test(column.name) &&
-  (!OCCASIONS.test(column.name) || AMOUNTS.test(column.name)) &&
+  (!OCCASIONS.test(column.name) || AMOUNTS.test(column.name) || !!column.measure?.unit) &&
   !isNumbering(column) &&
   column.values.filter(couldBe).length >= Math.max(1, column.values.length / 2);
 

@@ -125,6 +125,8 @@ test.each([
     MM + rest,
     ['A-1 5×9+13', 'A-2 5×9+13'],
   ]),
+  [`${MM},Qty,Sets\nA,50,90,2,3`, ['Is Sets sets?']],
+  [`${MM},Qty,Sets\nA,50,90,1 Stück,1`, ['A 50×90+13']],
   [`${MM},Qty (yd)\nA,50,90,2`, ['A 50×90+13']],
   [`${MM},Width to cut (mm),Length + SA (mm)\nA,500,900,580,940`, ['A 580×940+0']],
   ['Code,Size (mm),Size w/ seams (mm)\nA,500x900,580x940', ['A 580×940+0']],
@@ -137,6 +139,24 @@ test.each([
   [`${MM},Notes\nTotal for top,5,9\nSubtotal Navy,5,9\nTotal,5,9,checked\nA,5,9`, ['A 5×9+13']],
   ['A,900,2000\nB,800,1000', ['Which is width?', 'Which is length?']],
 ])('%j', async (text, expected) => expect(await panelsIn(text)).toEqual(expected));
+
+test('sets multiply the quantity', async () => {
+  const list = `${MM},Qty,Sets\nA,5,9,2,3\nB,5,9,1,\nC,5,9,2,0\nD,5,9,2,1.5`;
+  expect(await panelsIn(list, { columns: { ':sets': { field: 'sets' } } })).toEqual([
+    ...[1, 2, 3, 4, 5, 6].map((copy) => `A-${copy} 5×9+13`),
+    'B 5×9+13',
+    expect.stringMatching(/^Row 5: Sets: Enter a whole number/),
+  ]);
+});
+
+test('a pocket that is taken as a hem is added to the hem', async () => {
+  const list = `${MM},Hem mm,Pocket cm\nA,500,900,20,6\nB,500,900,20,\nC,500,900,,6`;
+  expect(await panelsIn(list, { columns: { ':pocket cm': { field: 'hem' } } })).toEqual([
+    'A 500×900+80',
+    'B 500×900+20',
+    'C 500×900+60',
+  ]);
+});
 
 test('a long name gives a short code, and goes in the notes with the material', async () => {
   const { drafts } = await cutList(`${MM},Material,Notes\nBimini top centre panel,10,20,Sunbrella,Zip`);

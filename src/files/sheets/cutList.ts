@@ -2,9 +2,10 @@ import { type DecimalMark, type Length, longer, mm, NOTHING } from '../../domain
 import type { PanelDraft, Settings } from '../../domain/records';
 import { isDrawn, outlineOf, type Shape } from '../../domain/shape';
 import { countOf, nameSome, searchKey } from '../../domain/text';
-import { LIMITS, panelProblems, sizeProblems } from '../../domain/validation';
+import { LIMITS, panelProblems, quantityProblem, sizeProblems } from '../../domain/validation';
 import { between, type Progress } from '../../longWork';
 import type { Cells } from './cells';
+import { countIn } from './columns';
 import type { Grid } from './grid';
 import { CUT_LIST, type PanelField } from './panelFields';
 import { hemmed, type HemPlace, sizeAsCut, sizesIn } from './panelSizes';
@@ -118,6 +119,10 @@ export async function readCutList(
 
   function draftsOf(cells: Cells<PanelField>) {
     if (cells.raw('enabled') && !cells.flag('enabled')) return 'as not enabled';
+    const sets = countIn(cells.raw('sets') || '1');
+    if (sets === 0) return 'with a quantity of 0';
+    const problem = quantityProblem(sets);
+    if (problem) cells.fail('sets', problem);
     const [given, description, material] = [
       cells.line('code'),
       cells.line('description'),
@@ -139,7 +144,7 @@ export async function readCutList(
       freeToTurn: cells.flag('freeToTurn'),
       notes: null,
     };
-    const codes = cells.copies(code, LIMITS.code, counted?.[1] ?? counted?.[4]);
+    const codes = cells.copies(code, LIMITS.code, counted?.[1] ?? counted?.[4], sets);
     const isCutShort = !codes.at(-1)?.startsWith(name);
     draft.notes = cells.notes(isCutShort && name, given && description, material && `Material: ${material}`);
     cells.check(panelProblems(draft, unitSystem), {

@@ -34,12 +34,16 @@ function joinParts<Field extends string>(columns: Column<Field>[], { rules }: Li
   }
 }
 
-function applyChoices<Field extends string>(columns: Column<Field>[], choices: ColumnChoices<Field>): void {
+function applyChoices<Field extends string>(
+  columns: Column<Field>[],
+  choices: ColumnChoices<Field>,
+  { rules }: ListKind<Field>,
+): void {
   for (const column of columns) {
     const { field, unit } = choices[column.key] ?? {};
     if (field === undefined) continue;
     for (const other of columns) {
-      if (other.field === field && !other.isPart) other.field = null;
+      if (field && other.field === field && !other.isPart && !rules[field].isSum) other.field = null;
       if (other.unitAt === column.index) other.unitAt = undefined;
       if (other.inchesAt === column.index) other.inchesAt = undefined;
     }
@@ -89,7 +93,7 @@ export async function columnsOf<Field extends string>(
   const isNames = first && !first.field && first.values.some((cell) => /\p{L}{3}|^\p{L}/u.test(cell));
   if (isNames && !best.has(kind.naming) && (!first.name || best.size < 2)) first.field = kind.naming;
   const unknown = columns.filter(({ field, doubt }) => !field && !doubt);
-  applyChoices(columns, choices);
+  applyChoices(columns, choices, kind);
 
   // Until the sizes are found, any column of numbers may be one of them.
   if (kind.missing((field) => !!holding(field)).length > 0) return columns;

@@ -34,6 +34,10 @@ export const PANEL_FIELDS = {
     ...QUANTITY,
     names: `${QUANTITY.names}, no panels, number panels, no pieces, number pieces, pairs`,
   },
+  sets: {
+    title: 'Quantity multiplier',
+    effect: 'As a multiplier, 3 sets with a quantity of 2 are 6 panels.',
+  },
   width: {
     title: 'Width',
     names: `finished width, finish width, panel width, finished w, net width, ${WIDTH_NAMES}`,
@@ -78,7 +82,9 @@ export const PANEL_FIELDS = {
   },
   hem: {
     title: 'Hem',
-    effect: 'One column can be the hem. With several, choose the deepest.',
+    isSum: true,
+    effect:
+      'All the columns taken as Hem are added together. Of hems on different edges, take only the deepest.',
     names: 'hem allowance, hems, hem width, hem depth, saum, saumzugabe, ourlet, zoom, dobladillo',
     kind: 'allowance',
     most: WIDEST_HEM,
@@ -97,6 +103,8 @@ export const PANEL_FIELDS = {
 } satisfies Record<string, FieldRule>;
 
 export type PanelField = keyof typeof PANEL_FIELDS;
+
+const SETS = /\b(sets?|kits?|batches|repeats|times|multiplier|plies|satze?|jeux)\b/;
 
 const isCount = (cell: string) => countIn(cell) <= LIMITS.quantity;
 const isPair = (cell: string) => isFigure(cell) && pairIn(cell).length > 1;
@@ -144,6 +152,8 @@ function doubtsOf(column: Column<PanelField>, holding: Holding<PanelField>): Pan
     if (/\bwidth\b/.test(name) && lacks('cutWidth')) return ['cutWidth', 'width'];
     if (/\blength\b/.test(name) && lacks('cutLength')) return ['cutLength', 'length'];
   }
+  // The quantity may be for one set, or for them all.
+  if (quantity && SETS.test(name)) return values.some((cell) => countIn(cell) !== 1) ? ['sets'] : [];
   if (quantity && !(isTotal && /\b(qty|quantity|pcs|pieces)\b/.test(name))) return [];
   const differs = values.some((cell, at) => countIn(cell) !== countIn(quantity?.values[at] ?? '1'));
   return differs && !measure?.unit && name !== 'roll' && isUnexplained(column, isCount) ? ['quantity'] : [];

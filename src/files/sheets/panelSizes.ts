@@ -22,7 +22,7 @@ export function sizesIn(cells: Cells<PanelField>) {
     cutWidth: cells.length('cutWidth', cutSize[0], inCutSize),
     cutLength: cells.length('cutLength', cutSize[1], inCutSize),
     allowance: cells.length('allowance'),
-    hem: cells.length('hem'),
+    hem: cells.sum('hem'),
   };
 }
 

@@ -48,6 +48,8 @@ export const ROLL_FIELDS = {
   },
   used: {
     title: 'Used',
+    isSum: true,
+    effect: 'All the columns taken as Used are added together.',
     names: 'length used, qty used, amount used, consumed, issued, verbraucht, utilise',
     ...STOCK,
   },
@@ -156,8 +158,10 @@ function doubtsOf(column: Column<RollField>, holding: Holding<RollField>): RollF
   const isCount = (cell: string) => countIn(cell) <= LIMITS.quantity;
   const remaining = holding('remaining');
   const doubts: RollField[] = [];
-  if (!holding('used') && (!remaining || isSomeLength(remaining)) && isUnexplained(column, isAmount))
-    doubts.push(...(remaining ? (['remaining'] as const) : (['remaining', 'used'] as const)));
+  if (isUnexplained(column, isAmount)) {
+    if (!remaining?.values.length) doubts.push('remaining', 'used');
+    else if (isSomeLength(remaining) && !holding('used')) doubts.push('remaining');
+  }
   const isCounts = !holding('quantity') && !column.measure?.unit && isUnexplained(column, isCount);
   if (isCounts && column.values.some((cell) => countIn(cell) !== 1)) doubts.push('quantity');
   return doubts;

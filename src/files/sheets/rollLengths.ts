@@ -50,7 +50,8 @@ export function lengthsOf(
   const width = cells.length('width', widthHalf) ?? stored?.width ?? null;
   const original = clothIn(cells, 'original', width, null, lengthHalf);
   const whole = original ?? stored?.originalLength ?? null;
-  const [remaining, used] = [clothIn(cells, 'remaining', width, whole), clothIn(cells, 'used', width, whole)];
+  const remaining = clothIn(cells, 'remaining', width, whole);
+  const used = cells.sum('used', () => clothIn(cells, 'used', width, whole));
   if (width === null) return cells.fail('width', 'Enter a width');
 
   if (remaining === null) {

@@ -26,6 +26,10 @@ test.each([
   ['Label,Width (in),Length,Quantity,Unit\nA,72,50,12,yd', ['Is Quantity remaining or quantity?']],
   [`${ROLL},Qty\nA,72,50,38`, ['Is Qty remaining or quantity?']],
   [`${ROLL},Now\nA,72,50,12.5`, ['Is Now remaining or used?']],
+  ...['Used 2', 'Consumed', 'Job 2 (yd)'].map((name) => [
+    `${ROLL},Used,${name}\nA,72,50,30,8.5`,
+    [`Is ${name} remaining or used?`],
+  ]),
   [`${ROLL},SKU,Reorder at\nA,72,50,120,5`, [FULL]],
   ...['Qty', 'Rolls', 'On hand (rolls)'].map((name) => [
     `${ROLL},${name}\nA,72,50,2`,
@@ -184,5 +188,15 @@ test('a row recounts a roll only where it plainly means that roll', async () => 
     'no length was counted',
     'added 5',
     'added 6',
+  ]);
+});
+
+test('the columns that are taken as Used are added together, each in its own unit', async () => {
+  const list = `${ROLL},Used,Bimini (ft),Dodger\nB,72,50,some,3,1\nA,72,50,30,15,3\nC,72,50,30,,21`;
+  const columns = { ':bimini (ft)': { field: 'used' }, ':dodger': { field: 'used' } };
+  expect(await rollsIn(list, { columns })).toEqual([
+    TWELVE_LEFT,
+    'Row 2: Used: “some” is not a length',
+    'Row 4: Dodger: More than the roll’s length',
   ]);
 });

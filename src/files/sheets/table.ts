@@ -102,7 +102,8 @@ export async function readTable<Field extends string>(
       count(0),
     );
     const used: Row<Field>['columns'] = {};
-    for (const column of columns) if (column.field && !column.isPart) used[column.field] = column;
+    for (const column of columns)
+      if (column.field && !column.isPart) used[column.field] = { ...column, addsTo: used[column.field] };
     allColumns.push(...columns);
     const isAsked = (field: Field) =>
       columns.some(({ doubt, key }) => doubt?.includes(field) && !choices.columns[key]);

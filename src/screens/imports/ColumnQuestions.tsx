@@ -40,13 +40,16 @@ function summaryOf<Field extends string>(layout: Layout<Field>): string {
     .join('\n');
 }
 
-/** The choices once `column` is taken for `field`, which any other column then gives up. */
+/** The choices once `column` is taken for `field`, which any other column then gives up unless it is a sum. */
 function taking<Field extends string>(
+  { rules }: Layout<Field>,
   choices: ColumnChoices<Field>,
   { key }: Column<Field>,
   field: Field | '',
 ): ColumnChoices<Field> {
-  const others = Object.entries(choices).filter(([, choice]) => !field || choice?.field !== field);
+  const others = Object.entries(choices).filter(
+    ([, choice]) => !field || rules[field].isSum || choice?.field !== field,
+  );
   return { ...Object.fromEntries(others), [key]: { field: field || null } };
 }
 
@@ -79,7 +82,7 @@ function ColumnSheet<Field extends string>(
         value={field ?? ''}
         onChange={(chosen) => {
           onClose();
-          onChange(taking(choices, column, chosen));
+          onChange(taking(layout, choices, column, chosen));
         }}
       />
     </Sheet>
@@ -100,7 +103,7 @@ export const Doubts = <Field extends string>({ layout, choices, onChange }: Colu
           ].join('\n')}
           options={[...column.doubt.map((value) => ({ value, label: layout.rules[value].title })), NOT_USED]}
           value={choices[column.key] ? (column.field ?? '') : null}
-          onChange={(chosen) => onChange(taking(choices, column, chosen))}
+          onChange={(chosen) => onChange(taking(layout, choices, column, chosen))}
         />
       ),
   );

@@ -147,6 +147,16 @@ test('a stock list recounts the rolls that it names, and adds the others as they
   ]);
 });
 
+test('several columns can be taken as Used', async () => {
+  const records = await open('ImportRolls');
+  await choose('stock.csv', 'Label,Width mm,Length m,Bimini,Dodger\nA,900,50,12.5,7.25');
+  for (const option of await screen.findAllByRole('radio', { name: 'Used' }, PATIENCE))
+    await fireEvent.press(option);
+  await press('Add 1 roll');
+  await see('Done');
+  expect(await records.read('rollPage', {}, EVERYTHING)).toMatchObject([{ remainingLength: mm(30_250) }]);
+});
+
 test('the reading of a long workbook can be cancelled', async () => {
   await open('ImportPanels');
   const rows = [['Code', 'Width mm', 'Length mm'], ...Array(20_000).fill(['A', 1, 2])];
