@@ -61,3 +61,12 @@ testOn(['android'], 'selecting panels draws each row once', (app, phone) => {
   const count = rendersOf(phone, () => app.press('Select'));
   assert.deepEqual(count('SwipeRow', 'Face'), [3, 3]);
 });
+
+testOn(['android'], 'a form is not drawn again while it is being saved', (app, phone) => {
+  openEveryTab(app);
+  app.press('P1');
+  app.press('Edit');
+  app.fill({ Length: '210 cm' });
+  app.lowerKeyboard();
+  assert.deepEqual(rendersOf(phone, () => app.save())('RollField', 'PanelScreen'), [0, 1]);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Banner, Button, Columns, Screen, Sheet, useAsk, type Action } from '../../ui';
 import type { Savable } from './form';
 import { askToDiscard, useLeaveGuard, useSheetGuard } from './leaving';
@@ -14,6 +14,14 @@ const GROW = { flexGrow: 1 };
 
 const Notice = ({ notice }: Pick<Savable<unknown>, 'notice'>) =>
   notice && <Banner tone="danger" message={notice.message} detail={notice.detail} />;
+
+/** Formik's state changes twice as a save begins. Nothing on the screen does, so the form is not drawn again. */
+const StillWhileSaving = memo(
+  function StillWhileSaving({ children }: { saving: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_, { saving }) => saving,
+);
 
 interface FormScreenProps<Saved> extends FrameProps<Saved> {
   /** Stays in view above the fields. */
@@ -55,10 +63,12 @@ export function FormScreen<Saved>({
     </>
   );
   return (
-    <Screen title={title} back pinned={pinned} footer={footer}>
-      {children}
-      {remove && <Button variant="danger" icon="delete" label={remove.label} onPress={removeAndLeave} />}
-    </Screen>
+    <StillWhileSaving saving={form.saving}>
+      <Screen title={title} back pinned={pinned} footer={footer}>
+        {children}
+        {remove && <Button variant="danger" icon="delete" label={remove.label} onPress={removeAndLeave} />}
+      </Screen>
+    </StillWhileSaving>
   );
 }
 
@@ -97,8 +107,10 @@ export function FormSheet<Saved>({
     </>
   );
   return (
-    <Sheet title={title} onClose={close} footer={footer}>
-      {children}
-    </Sheet>
+    <StillWhileSaving saving={form.saving}>
+      <Sheet title={title} onClose={close} footer={footer}>
+        {children}
+      </Sheet>
+    </StillWhileSaving>
   );
 }

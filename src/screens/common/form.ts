@@ -94,6 +94,7 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
     /** Why the last Save did not go through, unless a field says so. */
     notice: refusal && !(refusal.field && refusal.field in labels) ? refusal : null,
     changed: formik.dirty,
+    saving: formik.isSubmitting,
     set,
     errorOf,
     read,
@@ -114,5 +115,6 @@ export function useForm<Values extends object, Draft, Saved>(options: FormOption
 export interface Savable<Saved> {
   notice: Refused | null;
   changed: boolean;
+  saving: boolean;
   submit: () => Promise<Done<Saved> | null>;
 }
