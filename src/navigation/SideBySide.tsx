@@ -74,7 +74,7 @@ export function SideBySide({ tab, state, navigation, children }: SideBySideProps
 
 const useStyles = makeStyles((colors) => ({
   both: { flex: 1, flexDirection: 'row' },
-  list: { width: '40%', minWidth: 360, maxWidth: 480, borderRightWidth: 1, borderColor: colors.line },
+  list: { width: '40%', minWidth: 400, maxWidth: 480, borderRightWidth: 1, borderColor: colors.line },
   away: { display: 'none' },
   stack: { flex: 1 },
 }));
