@@ -7,20 +7,8 @@ import { sortKey } from './text';
 const yd = (amount) => lengthOf(amount, 'yd');
 
 test('a count walks the shelves as people number them, and ends with the rolls that have none', () => {
-  const roll = (label, shelf, more) => ({
-    label,
-    shelf,
-    sortKey: sortKey(label),
-    remainingLength: 1,
-    ...more,
-  });
-  const rolls = [
-    roll('Loose', null),
-    roll('Top', 'A10'),
-    roll('R10', 'A2'),
-    roll('R9', 'a2'),
-    roll('Gone', 'B', { isOffcut: true, remainingLength: 0 }),
-  ];
+  const roll = (label, shelf) => ({ label, shelf, sortKey: sortKey(label) });
+  const rolls = [roll('Loose', null), roll('Top', 'A10'), roll('R10', 'A2'), roll('R9', 'a2')];
   expect(inShelfOrder(rolls).map((each) => [each.shelf, ...each.rolls.map(({ label }) => label)])).toEqual([
     ['A2', 'R9', 'R10'],
     ['A10', 'Top'],

@@ -6,14 +6,11 @@ import { codeKey, sortKey } from './text';
 interface ShelvedRoll {
   shelf: string | null;
   sortKey: string;
-  isOffcut: boolean;
-  remainingLength: Length;
 }
 
-/** Shelves as people count them, A2 before A10, and then the rolls that have none. A used-up offcut is on no shelf. */
+/** Shelves as people count them, A2 before A10, and then the rolls that have none. */
 export function inShelfOrder<Roll extends ShelvedRoll>(rolls: readonly Roll[]) {
-  const present = rolls.filter((roll) => !roll.isOffcut || roll.remainingLength > 0);
-  const shelves = Object.values(groupBy(present, ({ shelf }) => `shelf ${codeKey(shelf ?? '')}`)).map(
+  const shelves = Object.values(groupBy(rolls, ({ shelf }) => `shelf ${codeKey(shelf ?? '')}`)).map(
     (same) => {
       const shelf = same[0]?.shelf ?? null;
       return { shelf, key: sortKey(shelf ?? ''), rolls: sortBy(same, ['sortKey']) };

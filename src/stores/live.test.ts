@@ -53,6 +53,7 @@ function argumentsFor({ projects, rolls, panels, plans }) {
     rollPlans: [rollId],
     rollPage: [{}, EVERYTHING],
     rollsToCount: [],
+    rollsAfterCount: [[rollId]],
     rollsToMakeFrom: [[rollId], projectId, []],
     rollsToPlan: [marked],
     rowsToCut: [marked],

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import type { Length } from '../../domain/lengths';
 import type { Material, Settings } from '../../domain/records';
@@ -91,18 +91,3 @@ export const rollDetail = (id: string) => async (db: Db, settings: Settings) => 
   const [roll] = await withAvailability(db, await rollsById(db, id), settings);
   return roll ?? null;
 };
-
-/** Every roll in use, with the time of its latest recount. */
-export const rollsToCount = () => async (db: Db, settings: Settings) => {
-  const found = await db
-    .select({
-      ...getTableColumns(rolls),
-      countedAt: sql<number | null>`(select created_at from yardage_adjustments
-        where roll_id = rolls.id and entry_no = rolls.counted_at_entry)`,
-    })
-    .from(rolls)
-    .where(isNull(rolls.archivedAt));
-  return withAvailability(db, found, settings);
-};
-
-export type RollToCount = Awaited<ReturnType<ReturnType<typeof rollsToCount>>>[number];

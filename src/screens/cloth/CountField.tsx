@@ -12,10 +12,12 @@ import { LengthField, useUnits } from '../../ui';
 import { useRaiseLongestRoll } from './longerRolls';
 
 /** A roll may measure more than its label, though hardly twice as much. */
-export const expectedOf = (roll: Roll): Expected => ({ plausible: [NOTHING, times(roll.originalLength, 2)] });
+export const expectedOf = (roll: Pick<Roll, 'originalLength'>): Expected => ({
+  plausible: [NOTHING, times(roll.originalLength, 2)],
+});
 
 interface CountFieldProps {
-  roll: Roll;
+  roll: Pick<Roll, 'originalLength'>;
   label: string;
   value: LengthEntry;
   error?: string;

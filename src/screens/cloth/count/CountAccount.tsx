@@ -1,15 +1,17 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import type { Recount } from '../../../data/commands/yardage';
-import type { RollToCount } from '../../../data/queries/rolls';
+import type { RollRow } from '../../../data/queries/rolls';
 import { formatCount, formatNeed, type UnitSystem } from '../../../domain/lengths';
 import { formatRecount } from '../../../domain/stocktake';
 import { countOf } from '../../../domain/text';
 import { Button, Columns, List, Row, Screen, Section, Tag, Text, useUnits } from '../../../ui';
+import { ReadFailure } from '../../common/Loaded';
+import { useLive } from '../../common/loft';
 import { useGo } from '../../routes';
 
 interface CountAccountProps {
   recount: Recount;
-  rolls: ReadonlyMap<string, RollToCount>;
   /** Given while there are rolls left to count. */
   onCarryOn?: () => void;
 }
@@ -22,8 +24,9 @@ const summaryOf = ({ same, changed }: Recount) =>
 const under = (title: string, rows: ReactElement[]) =>
   rows.length ? [<Section key={title} title={title} />, ...rows] : [];
 
-function linesOf({ changed, outOfDate }: Recount, rolls: CountAccountProps['rolls'], system: UnitSystem) {
-  const short = [...rolls.values()].flatMap((roll) => roll.line.filter((claim) => claim.short > 0));
+function linesOf({ changed, outOfDate }: Recount, found: RollRow[], system: UnitSystem) {
+  const rolls = new Map(found.map((roll) => [roll.id, roll]));
+  const short = found.flatMap((roll) => roll.line.filter((claim) => claim.short > 0));
   const again = outOfDate.flatMap((id) => rolls.get(id) ?? []);
   return [
     ...under(
@@ -65,7 +68,8 @@ const keyOf = (line: ReactElement) => line.key ?? '';
 const itself = (line: ReactElement) => line;
 
 /** What a saved count changed, and who is short of cloth after it. */
-export function CountAccount({ recount, rolls, onCarryOn }: CountAccountProps) {
+export const CountAccount = observer(function CountAccount({ recount, onCarryOn }: CountAccountProps) {
+  const live = useLive('rollsAfterCount', [...recount.changed.map(({ id }) => id), ...recount.outOfDate]);
   const { system } = useUnits();
   const go = useGo();
   const footer = (
@@ -83,11 +87,12 @@ export function CountAccount({ recount, rolls, onCarryOn }: CountAccountProps) {
       footer={footer}
     >
       <List
-        items={linesOf(recount, rolls, system)}
+        items={live.value ? linesOf(recount, live.value, system) : []}
+        empty={live.failed ? <ReadFailure live={live} /> : null}
         keyOf={keyOf}
         renderItem={itself}
         header={<Text>{summaryOf(recount)}</Text>}
       />
     </Screen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import type { RollToCount } from '../../../data/queries/rolls';
+import type { RollToCount } from '../../../data/queries/count';
 import { dayOf } from '../../../domain/days';
 import { formatSize, formatStock, type Length } from '../../../domain/lengths';
 import { formatRecount } from '../../../domain/stocktake';

@@ -2,7 +2,7 @@ import { differenceBy } from 'es-toolkit/array';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Recount } from '../../../data/commands/yardage';
-import type { RollToCount } from '../../../data/queries/rolls';
+import type { RollToCount } from '../../../data/queries/count';
 import { formatCount } from '../../../domain/lengths';
 import type { Refused } from '../../../domain/outcome';
 import { inShelfOrder } from '../../../domain/stocktake';
@@ -85,8 +85,7 @@ export const CountScreen = observer(function CountScreen() {
     [marks, today, mark],
   );
 
-  const onShelves = shelves.flatMap((shelf) => shelf.rolls);
-  const counted = onShelves.filter((roll) => marks.get(roll.id)?.onRecord === roll.remainingLength);
+  const counted = rolls.filter((roll) => marks.get(roll.id)?.onRecord === roll.remainingLength);
 
   async function save() {
     const done = await run(commands.recountRolls(unsaved), setRefusal);
@@ -102,13 +101,13 @@ export const CountScreen = observer(function CountScreen() {
       setMarks(new Map([...marks].filter(([id]) => saved.recount.outOfDate.includes(id))));
       setSaved(null);
     };
-    const left = differenceBy(onShelves, saved.before, ({ id }) => id).length > 0;
-    return <CountAccount recount={saved.recount} rolls={byId} onCarryOn={left ? carryOn : undefined} />;
+    const left = differenceBy(rolls, saved.before, ({ id }) => id).length > 0;
+    return <CountAccount recount={saved.recount} onCarryOn={left ? carryOn : undefined} />;
   }
 
   const typing = byId.get(typingId);
   const typed = marks.get(typingId);
-  const footer = onShelves.length > 0 && (
+  const footer = rolls.length > 0 && (
     <>
       {refusal && <Banner tone="danger" message={refusal.message} detail={refusal.detail} />}
       <Button label="Save the count" disabled={!counted.length} onPress={save} />
@@ -123,15 +122,13 @@ export const CountScreen = observer(function CountScreen() {
     <Screen
       title="Count stock"
       subtitle={
-        onShelves.length
-          ? `${formatCount(counted.length)} of ${formatCount(onShelves.length)} counted`
-          : undefined
+        rolls.length ? `${formatCount(counted.length)} of ${formatCount(rolls.length)} counted` : undefined
       }
       back
       scroll={false}
       footer={footer}
     >
-      {onShelves.length >= SEARCH_FROM && (
+      {rolls.length >= SEARCH_FROM && (
         <Filters>
           <SearchField label="Search rolls and shelves" value={search} onChange={setSearch} />
         </Filters>

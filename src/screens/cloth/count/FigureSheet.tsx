@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import type { Roll } from '../../../data/schema';
+import type { RollToCount } from '../../../data/queries/count';
 import { formatStockInFull, isUntouched, nm, readEntry } from '../../../domain/lengths';
 import { lengthCounted } from '../../../domain/stocktake';
 import { countProblem } from '../../../domain/validation';
@@ -11,7 +11,7 @@ import { CountField, expectedOf } from '../CountField';
 import { markOf, type Mark } from './mark';
 
 interface FigureSheetProps {
-  roll: Roll;
+  roll: RollToCount;
   /** The figure that was typed for it before. */
   mark?: Mark;
   onMark: (mark: Mark | null) => void;

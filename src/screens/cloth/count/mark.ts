@@ -1,5 +1,5 @@
 import type { RollCount } from '../../../data/commands/yardage';
-import type { Roll } from '../../../data/schema';
+import type { RollToCount } from '../../../data/queries/count';
 import type { Length } from '../../../domain/lengths';
 
 /** One roll's count, until it is saved. */
@@ -7,7 +7,7 @@ export interface Mark extends RollCount {
   onRecord: Length;
 }
 
-export const markOf = (roll: Roll, length = roll.remainingLength, raiseOriginal = false): Mark => ({
+export const markOf = (roll: RollToCount, length = roll.remainingLength, raiseOriginal = false): Mark => ({
   rollId: roll.id,
   length,
   raiseOriginal,
