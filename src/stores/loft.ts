@@ -14,6 +14,9 @@ import { Listing } from './listing';
 import { Live, LiveQueries } from './live';
 import type { Selection } from './selection';
 
+// To a live query, `undefined` means that it has not been read, so no query may answer with that.
+queries satisfies Record<string, (...args: never[]) => Query<NonNullable<unknown> | null>>;
+
 type Queries = typeof queries;
 
 export type QueryName = keyof Queries;

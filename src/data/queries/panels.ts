@@ -239,7 +239,7 @@ export const widestPanel = (panelIds: readonly string[]) => async (db: Db) => {
     .where(among(panels.id, panelIds))
     .orderBy(sql`width_nm + 2 * seam_allowance_nm desc`)
     .limit(1);
-  return widest;
+  return widest ?? null;
 };
 
 export const statusesOf = (panelIds: readonly string[]) => (db: Db) =>

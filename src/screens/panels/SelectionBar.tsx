@@ -70,7 +70,8 @@ export const SelectionBar = observer(function SelectionBar(props: {
       marked.length > 0 && {
         label: `Assign a roll (${formatCount(marked.length)})`,
         icon: 'cloth',
-        onPress: async () => setSheet({ kind: 'assign', widest: await loft.read('widestPanel', marked) }),
+        onPress: async () =>
+          setSheet({ kind: 'assign', widest: (await loft.read('widestPanel', marked)) ?? undefined }),
       },
       marked.length > 0 && {
         label: 'Plan the cut',
