@@ -175,11 +175,16 @@ export const RASTER = {
 
 /** Filling the strip from its free end. Lengths are multiples of a typical piece's. */
 export const FILL = {
-  /** The beam is multiplied by this on each turn, up to `maxWidth`. More wastes less on the early turns. */
+  /** The effort is multiplied by this on each turn, up to `maxEffort`. More wastes less on the early turns. */
   growth: 2.5,
-  maxWidth: 256,
-  /** Places tried on each draft. More finds better fits, but delays the first layout. */
-  tries: 120,
+  maxEffort: 256,
+  /** The effort of the rough fill that comes before the first turn. More is shorter, but is shown later. */
+  roughEffort: 0.15,
+  /** A turn follows this many recipes, if they came within this share of the best. More shares the work thinly. */
+  contenders: 3,
+  contendWithin: 0.035,
+  /** Places tried on each draft. More finds better fits, but delays every turn. */
+  fullTries: 120,
   /** Each profile is tried against at least this many valley sides. More leaves tries for fewer kinds. */
   minSpots: 2,
   /** Extra moves that are measured exactly, as a share of the beam's width. More corrects more estimates. */
@@ -222,14 +227,24 @@ export const FILL = {
   longLead: 1.5,
 };
 
+/** Tucking small pieces into the holes between larger ones. */
+export const HOLES = {
+  /** A piece of under this share of a typical piece's area is held back for the holes. More holds back more. */
+  smallShare: 0.25,
+  /** Lines tried to a piece's width. More finds tighter holes, and takes longer. */
+  linesPerPiece: 16,
+  /** After a piece finds no hole, lone pieces of over this share of its area are not tried. More is slower. */
+  retryShare: 0.8,
+};
+
 /** Lattices of one repeated piece. */
 export const LATTICE = {
   /** A kind needs this many pieces, and enough to cross the cloth this many times. Less tries more kinds. */
   minPieces: 6,
   minCourses: 1.2,
-  /** The work of a kind's first search is `minWork` and this for each piece, up to `maxWork`. */
-  workPerPiece: 400,
-  minWork: 20_000,
+  /** The work of a kind's first search is this for each piece and its part of `sharedWork`, up to `maxWork`. */
+  workPerPiece: 300,
+  sharedWork: 60_000,
   maxWork: 200_000,
   /** This share of the work draws patterns, and the rest improves the `finalists`. */
   drawShare: 0.4,

@@ -1,24 +1,26 @@
 import { clamp } from 'es-toolkit/math';
 
-import type { Placement } from '../../geometry';
 import { FILL, SCHEDULE } from '../config';
 import type { Coroutine } from '../work';
 import { advance, copyOf, passLongFlaws, pastFlaws, restOf, type Front } from './front';
 import { queueOf, without, type Waiting } from './queue';
-import { placementAt, type Lot, type Profile, type Raster } from './raster';
+import type { Lot, Profile, Raster } from './raster';
 import { Survey } from './survey';
 
 const { beamPauseWork } = SCHEDULE;
-const { tries, minSpots, spareMoves, firstWaste, wasteReward, baseReward, urgency, overshoot } = FILL;
+const { fullTries, minSpots, spareMoves, firstWaste, wasteReward, baseReward, urgency, overshoot } = FILL;
 
 /** Places this near across the roll, in rows, count as the same. */
 const SAME_PLACE_ROWS = 8;
 /** Long pieces are looked for among this many at the head of the queue. */
 const QUEUE_HEAD = 8;
 
-interface Laid {
+export interface Laid {
   piece: number;
-  placement: Placement;
+  profile: Profile;
+  /** Its first cell and its first row. */
+  x: number;
+  y: number;
   previous: Laid | undefined;
 }
 
@@ -87,6 +89,7 @@ function* expand(
   node: Node,
   rate: number,
   likelyEnd: number,
+  tries: number,
   moves: Moves,
 ): Coroutine {
   const { spots } = survey;
@@ -129,7 +132,7 @@ function nodeAfter(raster: Raster, { node, waiting, profile, x, y, hash, cost }:
   passLongFlaws(front, raster);
   return {
     front,
-    laid: { piece: waiting.piece, placement: placementAt(raster, profile, x, y), previous: node.laid },
+    laid: { piece: waiting.piece, profile, x, y, previous: node.laid },
     end: Math.max(node.end, x + profile.length),
     queue: without(node.queue, waiting),
     area: node.area + waiting.area,
@@ -138,17 +141,21 @@ function nodeAfter(raster: Raster, { node, waiting, profile, x, y, hash, cost }:
   };
 }
 
-/** Adds pieces to a draft, one at a time and each against the front, keeping the `width` cheapest drafts. */
+/**
+ * Adds pieces to a draft, one at a time and each against the front, keeping only the cheapest drafts. More `effort`
+ * keeps more drafts, and less than 1 tries fewer places.
+ */
 export function* fill(
   raster: Raster,
   lots: Lot[],
   start: Draft,
-  width: number,
+  effort: number,
   random: () => number,
 ): Coroutine<Draft> {
+  const width = Math.max(1, Math.round(effort));
+  const tries = fullTries * Math.min(1, effort);
   const survey = new Survey(raster);
   const { queue, total } = yield* queueOf(raster, lots, random);
-  if (queue.length === 0) return start;
   const front = copyOf(start.front);
   passLongFlaws(front, raster);
   let nodes: Node[] = [{ ...start, front, queue, area: 0, cost: 0, hash: 0 }];
@@ -164,7 +171,7 @@ export function* fill(
       const wasted = survey.used - usedBefore - node.area + firstWaste * stretch;
       if (node === nodes[0]) waste = clamp(wasted / (node.area + stretch), 0, 1);
       const likelyEnd = (survey.used + (total - node.area) * (1 + waste)) / raster.rows;
-      yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, likelyEnd, moves);
+      yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, likelyEnd, tries, moves);
     }
     for (const move of moves.list) {
       const { node, waiting, profile, y } = move;

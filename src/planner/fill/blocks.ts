@@ -6,11 +6,11 @@ import { gridOf, type Grid } from '../shapes/grid';
 import { TableSpace } from '../shapes/noFit';
 import type { Coroutine } from '../work';
 import type { Draft } from './beam';
-import { advance, copyOf, pastFlaws, restOf, type Front } from './front';
+import { advance, copyOf, medianOf, pastFlaws, restOf, type Front } from './front';
 import { findLattice, type Lattice } from './lattice';
-import { halfTurns, placementAt, type Lot, type Profile, type Raster } from './raster';
+import { halfTurns, type Lot, type Profile, type Raster } from './raster';
 
-const { tableEntries, wallLengths, minWork, workPerPiece, maxWork } = LATTICE;
+const { tableEntries, wallLengths, sharedWork, workPerPiece, maxWork } = LATTICE;
 
 /** Floating-point error, in cells. */
 const SLACK = 1e-7;
@@ -37,7 +37,7 @@ function* closestShift(course: Lane[], period: number): Coroutine<number> {
   return best.shift;
 }
 
-/** Lays all the pieces of one kind as a block of lattice. */
+/** Lays the pieces of one kind as a block of lattice. */
 export class Block {
   /** The best lattice so far for each width, in rows, and the effort of its last search. */
   private readonly lattices = new Map<number, { lattice: Lattice | undefined; effort: number }>();
@@ -62,22 +62,22 @@ export class Block {
     const known = this.lattices.get(rows);
     if (known && known.effort >= effort) return known.lattice;
     const room = Math.floor((rows * raster.row + TOLERANCE_MM) / grid.across.cell);
-    const work = Math.min(maxWork, minWork + workPerPiece * lot.pieces.length) * Math.sqrt(effort);
+    const work = Math.min(maxWork, sharedWork / raster.lots.length + workPerPiece * lot.pieces.length) * Math.sqrt(effort);
     const lattice = yield* findLattice(grid, room, lot.pieces.length, work, random, known?.lattice);
     this.lattices.set(rows, { lattice, effort });
     return lattice;
   }
 
   /** The share of the cloth that a long run of its best lattice covers. */
-  *density(effort: number): Coroutine<number> {
-    const { period, sites } = (yield* this.latticeOn(this.raster.rows, effort))!;
+  *density(): Coroutine<number> {
+    const { period, sites } = (yield* this.latticeOn(this.raster.rows, 1))!;
     return (sites.length * this.lot.kind.area) / (period * this.grid.along.cell * this.raster.problem.width);
   }
 
   /** The widest run of rows that no long piece lies in, and the cell at which the first such piece ends. */
-  private openRows({ reach }: Front) {
-    const median = Int32Array.from(reach).sort()[reach.length >> 1]!;
-    const wall = median + wallLengths * Math.max(this.raster.length, this.lot.profiles[0]!.length);
+  private openRows(front: Front) {
+    const { reach } = front;
+    const wall = medianOf(front) + wallLengths * Math.max(this.raster.length, this.lot.profiles[0]!.length);
     let open = { low: 0, high: 0 };
     let until = Infinity;
     for (let row = 0, low = 0; row < reach.length; row++) {
@@ -113,10 +113,9 @@ export class Block {
     return course;
   }
 
-  /** Lays the pieces after a draft. It leaves empty any site that meets a flaw or an earlier piece. */
-  *after(start: Draft, effort: number): Coroutine<Draft> {
+  /** Lays pieces of its kind after a draft. It leaves empty any site that meets a flaw or an earlier piece. */
+  *after(start: Draft, pieces: number[], effort: number): Coroutine<Draft> {
     const { raster, grid } = this;
-    const { pieces } = this.lot;
     let { front, laid, end } = start;
     for (let next = 0; next < pieces.length;) {
       const open = this.openRows(front);
@@ -137,7 +136,7 @@ export class Block {
         const cells = [Math.floor(x), Math.ceil(x)] as const;
         if (x < rest - SLACK || cells.some((at) => pastFlaws(raster.flaws, profile, at, y) > at)) continue;
         advance(front, profile, cells[1], y);
-        laid = { piece: pieces[next++]!, placement: placementAt(raster, profile, x, y), previous: laid };
+        laid = { piece: pieces[next++]!, profile, x, y, previous: laid };
         end = Math.max(end, cells[1] + profile.length);
       }
     }

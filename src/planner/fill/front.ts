@@ -3,7 +3,7 @@ import { Corner, type Profile, type Raster } from './raster';
 
 const { flawLengths } = FILL;
 
-/** How far the pieces laid so far reach along each row. The cloth behind it is never used again. */
+/** How far the pieces laid so far reach along each row. Only `Holes` uses the cloth behind it. */
 export interface Front {
   reach: number[];
   /** The corners of laid pieces that jut out from it. */
@@ -19,6 +19,9 @@ export const emptyFront = ({ rows }: Raster): Front => ({
 });
 
 export const copyOf = (front: Front): Front => ({ ...front, reach: front.reach.slice() });
+
+/** How far most of a front has come, whatever long pieces stick out of it. */
+export const medianOf = ({ reach }: Front) => Int32Array.from(reach).sort()[reach.length >> 1]!;
 
 /** The first place from `x` onwards where a profile whose first row is `y` misses the flaws. */
 export function pastFlaws(flaws: Raster['flaws'], profile: Profile, x: number, y: number): number {

@@ -1,5 +1,6 @@
 import { TURNS } from '../config';
 import { Filler } from '../fill';
+import { rasterOf } from '../fill/raster';
 import type { Layout, Problem } from '../types';
 import type { Coroutine } from '../work';
 import { endOf, nestEnd } from './end';
@@ -27,7 +28,7 @@ export function* takeTurns(
     shortest = layout.length;
     offerShorter(layout);
   };
-  const filler = yield* Filler.of(problem, kinds, random, offer);
+  const filler = new Filler(yield* rasterOf(problem, kinds), kinds, random, offer);
   const rival = () => (filler.best.length < byBoxes().length ? filler.best : byBoxes());
   const spaces: NestingContext['spaces'] = [new TableSpace(), new TableSpace()];
   const context: NestingContext = { problem, kinds, fixed: [], spaces, random, offer, rival };
