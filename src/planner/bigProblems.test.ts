@@ -70,7 +70,37 @@ describe('a repeated piece', () => {
   });
 });
 
+describe('small pieces among large ones', () => {
+  // Ten of these in single file take 10,000 mm.
+  const large = copies(
+    10,
+    disc.map(([x, y]) => [10 * x, 10 * y]),
+  );
+  const small = copies(
+    200,
+    disc.map(([x, y]) => [x / 2, y / 2]),
+  );
+
+  it('take no cloth of their own when they fit in the holes', () => {
+    expect(lengthAfter(300, { width: 1000, pieces: [...small, ...large] })).toBeLessThan(10_001);
+  });
+
+  it('keep the gap, the margins and clear of a flaw in a hole', () => {
+    const cloth = { width: 1020, gap: 4, margin: 10, flaws: [{ x: 950, y: 20, l: 100, w: 100 }] };
+    expect(lengthAfter(400, { ...cloth, pieces: [...small, ...large] })).toBeLessThan(10_010 + 9 * 4);
+  });
+
+  it('run along the strip that a lattice leaves at the selvedge', () => {
+    const pieces = [...copies(40, points(0, 0, 1000, 0, 0, 450)), ...copies(150, rectangle(60, 90))];
+    expect(lengthAfter(300, { width: 1000, pieces })).toBeLessThan(10_010);
+  });
+});
+
 describe('pieces that all differ', () => {
+  it('are nested roughly long before the first full fill ends', () => {
+    expect(usedAfter(400, { width: 1400, pieces: gores(600) })).toBeGreaterThan(0.8);
+  });
+
   it.each([65, 161, 500])('use most of the cloth at once when there are %i', (count) => {
     expect(usedAfter(50 + 1.5 * count, { width: 1400, pieces: gores(count) })).toBeGreaterThan(0.82);
   });

@@ -74,25 +74,21 @@ export const SHRINK = {
   usualWaste: 0.12,
   /** Each failure multiplies the shrink by this. Less gives up a deep shrink sooner. */
   shrinkDecay: 0.62,
-  /** Below this shrink, one end of the layout is turned round. More disrupts the layout sooner. */
-  minShrink: 0.0015,
+  /** Below this shrink, two large pieces are exchanged. More disrupts the layout sooner. */
+  minShrink: 0.001,
   /** Compression halves its shrink from the first to the last. A wider range gains a little, slowly. */
   firstCompression: 0.003,
   lastCompression: 0.0003,
-  /** Exploration gives up after this many rounds without progress. More succeeds more, in fewer tries. */
-  maxPatience: 160,
-  /** Small problems wait only this many rounds per piece, because they gain more from restarts. */
-  patiencePerPiece: 6,
+  /** Exploration gives up after this many moves without progress. More succeeds more, in fewer tries. */
+  maxPatience: 2400,
+  /** Small problems wait only this many moves per piece, because they gain more from restarts. */
+  patiencePerPiece: 50,
   /** The same limit for compression, and for taking over a layout. */
-  shortPatience: 25,
+  shortPatience: 200,
   /** A round is progress if it leaves under this share of the least overlap. More gives up later. */
   progressRatio: 0.98,
   /** The search starts afresh after this many failures in a row. More stays longer with one layout. */
   failuresBeforeRestart: 30,
-  /** This many places are tried for splitting off the end to turn. More disturbs fewer pieces. */
-  splitsTried: 12,
-  /** The split keeps this share of the length from either end. More turns larger parts. */
-  splitMargin: 0.1,
 };
 
 /** The penalty weights of guided local search. Faster growth leaves dead ends sooner, but settles less. */
@@ -109,6 +105,8 @@ export const PENALTIES = {
   roundsPerDecay: 8,
   /** A base weight grows with this power of each piece's area. More separates large pieces first. */
   areaPower: 0.28,
+  /** Each overlap counts as deeper by this share of a mean piece's size. More gathers overlap in fewer pairs. */
+  extraDepth: 0.025,
 };
 
 /** Moving one overlapping piece. Larger counts and chances find better moves, but make fewer of them. */
@@ -125,18 +123,20 @@ export const MOVES = {
   /** The chance that another rotation is tried. */
   turnChance: 0.2,
   /** A far search tries this many lines over the whole strip. */
-  farLines: 4,
+  farLines: 3,
   /** This share of those lines runs along the roll, and the rest run across it. */
   farAlongShare: 0.8,
-  /** A piece searches far once it costs this share of its usual far place. More searches less often. */
-  farThreshold: 0.75,
+  /** A piece searches far once it costs this multiple of its usual far place. More searches less often. */
+  farThreshold: 1.5,
   /** How fast that usual cost falls and rises. Falling faster makes it follow the better finds. */
   farCostFall: 0.5,
   farCostRise: 0.1,
   /** A piece tries swaps once it costs this share of its usual far place. More swaps less often. */
   swapThreshold: 0.12,
   /** The mean number of swaps tried. */
-  swaps: 1.7,
+  swaps: 1.3,
+  /** The larger piece of a swap may cost this share of what both did. More gives up on fewer swaps. */
+  largerShare: 0.7,
   /** Above 1, swaps favour partners of a similar size. */
   similarSizeBias: 2.4,
   /** Up to this many partners are drawn. More favours those that overlap too, and so also stand to gain. */
@@ -178,11 +178,9 @@ export const FILL = {
   /** The effort is multiplied by this on each turn, up to `maxEffort`. More wastes less on the early turns. */
   growth: 2.5,
   maxEffort: 256,
-  /** The effort of the rough fill that comes before the first turn. More is shorter, but is shown later. */
+  /** Past `roughKinds`, a fill of this effort comes before the first turn. More is shorter, but is shown later. */
   roughEffort: 0.15,
-  /** A turn follows this many recipes, if they came within this share of the best. More shares the work thinly. */
-  contenders: 3,
-  contendWithin: 0.035,
+  roughKinds: 12,
   /** Places tried on each draft. More finds better fits, but delays every turn. */
   fullTries: 120,
   /** Each profile is tried against at least this many valley sides. More leaves tries for fewer kinds. */
@@ -211,15 +209,13 @@ export const FILL = {
   tallLengths: 2.3,
   /** The reward for a piece's area is 1, plus this, plus `wasteReward` times the waste so far. More favours large pieces. */
   baseReward: 0.03,
-  wasteReward: 2.3,
+  wasteReward: 1.8,
   /** The waste that is assumed at the start, for each unit of a piece's area. */
   firstWaste: 0.136,
   /** The reward grows by this for each length that a piece is late. More keeps the mix even, but fits worse. */
-  urgency: 0.025,
+  urgency: 0.012,
   /** At 0 every kind is spread over the strip, and at 1 the kinds are due strictly in order of size. */
   sizeOrder: 0.36,
-  /** The share of the cloth past the likely end that is charged. More levels the end. */
-  overshoot: 0.22,
   /** A flaw that is longer than this joins the front once the front is this near to it. */
   flawLengths: 1.5,
   /** A piece of over `longLengths` must start `longLead` times its own length before the end. */
@@ -239,9 +235,8 @@ export const HOLES = {
 
 /** Lattices of one repeated piece. */
 export const LATTICE = {
-  /** A kind needs this many pieces, and enough to cross the cloth this many times. Less tries more kinds. */
+  /** A kind needs this many pieces. Less tries more kinds. */
   minPieces: 6,
-  minCourses: 1.2,
   /** The work of a kind's first search is this for each piece and its part of `sharedWork`, up to `maxWork`. */
   workPerPiece: 300,
   sharedWork: 60_000,

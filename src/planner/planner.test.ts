@@ -4,6 +4,7 @@ import { boundsOf, placeOutline, rectangle } from '../geometry';
 import { layoutFault } from './check';
 import { SCHEDULE } from './config';
 import { Filler } from './fill';
+import { rasterOf } from './fill/raster';
 import { layAmong, prepareSearch, startSearch, tooWide } from './index';
 import { seededRandom } from './random';
 import { searchRectangles } from './rectangles';
@@ -114,7 +115,8 @@ describe('any problem', () => {
       const problem = { ...few, pieces: Array(times).fill(few.pieces.slice(0, 7)).flat() };
       const filling = function* () {
         const valid = (layout) => expect(layoutFault(problem, layout)).toBeNull();
-        const filler = yield* Filler.of(problem, yield* kindsOf(problem), seededRandom(times), valid);
+        const kinds = yield* kindsOf(problem);
+        const filler = new Filler(yield* rasterOf(problem, kinds), kinds, seededRandom(times), valid);
         yield* filler.takeTurn();
       };
       runToEnd(filling());

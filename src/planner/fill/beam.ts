@@ -8,7 +8,7 @@ import type { Lot, Profile, Raster } from './raster';
 import { Survey } from './survey';
 
 const { beamPauseWork } = SCHEDULE;
-const { fullTries, minSpots, spareMoves, firstWaste, wasteReward, baseReward, urgency, overshoot } = FILL;
+const { fullTries, minSpots, spareMoves, firstWaste, wasteReward, baseReward, urgency } = FILL;
 
 /** Places this near across the roll, in rows, count as the same. */
 const SAME_PLACE_ROWS = 8;
@@ -50,8 +50,6 @@ interface Move {
   y: number;
   hash: number;
   cost: number;
-  /** The cost with a charge for passing the likely end, which later moves do not inherit. */
-  rank: number;
 }
 
 /** The cheapest moves from the nodes of one depth. */
@@ -66,15 +64,15 @@ class Moves {
     const { list, seen, size } = this;
     if (seen.has(move.hash)) {
       const twin = list.findIndex(({ hash }) => hash === move.hash);
-      if (twin >= 0 && list[twin]!.rank <= move.rank) return;
+      if (twin >= 0 && list[twin]!.cost <= move.cost) return;
       if (twin >= 0) list.splice(twin, 1);
     }
     seen.add(move.hash);
     let at = list.length;
-    while (at > 0 && list[at - 1]!.rank > move.rank) at--;
+    while (at > 0 && list[at - 1]!.cost > move.cost) at--;
     list.splice(at, 0, move);
     if (list.length > size) list.pop();
-    if (list.length === size) this.cutoff = list[size - 1]!.rank;
+    if (list.length === size) this.cutoff = list[size - 1]!.cost;
   }
 }
 
@@ -88,7 +86,6 @@ function* expand(
   survey: Survey,
   node: Node,
   rate: number,
-  likelyEnd: number,
   tries: number,
   moves: Moves,
 ): Coroutine {
@@ -109,13 +106,11 @@ function* expand(
         if (x < survey.ceiling) left--;
         if (y === lastY) continue;
         lastY = y;
-        const end = x + profile.length > node.end ? x + profile.length : node.end;
-        const charge = end > likelyEnd ? overshoot * raster.rows * (end - likelyEnd) : 0;
-        const cost = rewarded + survey.costAt(profile, x, y, moves.cutoff - rewarded - charge);
-        if (cost + charge >= moves.cutoff) continue;
+        const cost = rewarded + survey.costAt(profile, x, y, moves.cutoff - rewarded);
+        if (cost >= moves.cutoff) continue;
         const place = Math.imul(waiting.piece * 4 + p + 1, 0x9e3779b1) ^ (y / SAME_PLACE_ROWS);
         const hash = (node.hash + (Math.imul(place, place >> 7) >> 2)) % 2 ** 29;
-        moves.offer({ node, waiting, profile, x, y, hash, cost, rank: cost + charge });
+        moves.offer({ node, waiting, profile, x, y, hash, cost });
         survey.work += 3;
       }
     }
@@ -155,7 +150,7 @@ export function* fill(
   const width = Math.max(1, Math.round(effort));
   const tries = fullTries * Math.min(1, effort);
   const survey = new Survey(raster);
-  const { queue, total } = yield* queueOf(raster, lots, random);
+  const queue = yield* queueOf(raster, lots, random);
   const front = copyOf(start.front);
   passLongFlaws(front, raster);
   let nodes: Node[] = [{ ...start, front, queue, area: 0, cost: 0, hash: 0 }];
@@ -170,8 +165,7 @@ export function* fill(
       // This is the waste for each cell of piece so far, counting one stretch of cloth at a first guess.
       const wasted = survey.used - usedBefore - node.area + firstWaste * stretch;
       if (node === nodes[0]) waste = clamp(wasted / (node.area + stretch), 0, 1);
-      const likelyEnd = (survey.used + (total - node.area) * (1 + waste)) / raster.rows;
-      yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, likelyEnd, tries, moves);
+      yield* expand(raster, survey, node, 1 + baseReward + wasteReward * waste, tries, moves);
     }
     for (const move of moves.list) {
       const { node, waiting, profile, y } = move;
@@ -179,12 +173,11 @@ export function* fill(
       const added = (x - move.x) * profile.rows;
       const isLast = node.queue.length === 1 && !waiting.next;
       move.x = x;
-      move.cost += added;
-      move.rank = isLast ? Math.max(node.end, x + profile.length) : move.rank + added;
+      move.cost = isLast ? Math.max(node.end, x + profile.length) : move.cost + added;
       yield 3 + profile.rows / 16;
     }
     nodes = [];
-    for (const move of moves.list.sort((a, b) => a.rank - b.rank).slice(0, width)) {
+    for (const move of moves.list.sort((a, b) => a.cost - b.cost).slice(0, width)) {
       nodes.push(nodeAfter(raster, move));
       yield 15 + move.profile.rows / 8;
     }

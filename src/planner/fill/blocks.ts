@@ -62,7 +62,9 @@ export class Block {
     const known = this.lattices.get(rows);
     if (known && known.effort >= effort) return known.lattice;
     const room = Math.floor((rows * raster.row + TOLERANCE_MM) / grid.across.cell);
-    const work = Math.min(maxWork, sharedWork / raster.lots.length + workPerPiece * lot.pieces.length) * Math.sqrt(effort);
+    const work =
+      Math.min(maxWork, sharedWork / raster.lots.length + workPerPiece * lot.pieces.length) *
+      Math.sqrt(effort);
     const lattice = yield* findLattice(grid, room, lot.pieces.length, work, random, known?.lattice);
     this.lattices.set(rows, { lattice, effort });
     return lattice;

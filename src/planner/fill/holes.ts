@@ -12,12 +12,20 @@ const ENDLESS = 2 ** 30 - 1;
 /** The index of the first of a row's bare stretches that ends at `end` or later. */
 function stretchTo(row: number[], end: number): number {
   let low = 0;
-  for (let high = (row.length >> 1) - 1; low < high; ) {
+  for (let high = (row.length >> 1) - 1; low < high;) {
     const middle = (low + high) >> 1;
     if (row[2 * middle + 1]! < end) low = middle + 1;
     else high = middle;
   }
   return 2 * low;
+}
+
+/** A profile on its way along one line of the cloth. Its `spine` is its longest row. */
+interface Probe {
+  profile: Profile;
+  spine: number;
+  x: number;
+  y: number;
 }
 
 /** The cloth that one draft has left bare behind its front, into which smaller pieces can be tucked. */
@@ -53,34 +61,57 @@ export class Holes {
     return { draft, rest };
   }
 
-  /** Works across the roll, and moves pieces to the draft wherever their longest row fits before `limit`. */
+  /** Works across the roll, and moves pieces to the draft wherever they fit before `limit`. */
   private *sweep(draft: Draft, profiles: Profile[], pieces: number[], limit: number): Coroutine {
+    const { rows } = this.raster;
     const spines = profiles.map(({ starts, ends }) =>
       ends.reduce((most, end, r) => (end - starts[r]! > ends[most]! - starts[most]! ? r : most), 0),
     );
     const stride = Math.ceil(profiles[0]!.rows / linesPerPiece) | 0;
-    for (let line = 0; line < this.raster.rows; line += stride) {
-      for (const [p, profile] of profiles.entries()) {
-        const y = Math.min(line, this.raster.rows - profile.rows);
-        if (y <= line - stride) continue;
-        const row = this.bare[y + spines[p]!]!;
-        const start = profile.starts[spines[p]!]!;
-        const end = profile.ends[spines[p]!]!;
-        for (let k = 0; k < row.length; k += 2) {
-          if (row[k + 1]! - row[k]! < end - start) continue;
-          const last = Math.min(row[k + 1]!, limit) - end;
-          const x = this.firstFit(profile, Math.max(0, row[k]! - start), last, y);
-          if (x > last) continue;
-          draft.laid = { piece: pieces.pop()!, profile, x, y, previous: draft.laid };
-          draft.end = Math.max(draft.end, x + profile.length);
-          advance(draft.front, profile, x, y);
-          yield 10 + this.note(draft.laid);
-          if (pieces.length === 0) return;
-        }
-        yield 2 + row.length / 30 + this.work;
-        this.work = 0;
+    for (let line = 0; line < rows; line += stride) {
+      let probes = profiles
+        .map((profile, p): Probe => ({
+          profile,
+          spine: spines[p]!,
+          x: 0,
+          y: Math.min(line, rows - profile.rows),
+        }))
+        .filter(({ y }) => y > line - stride);
+      // The rotation that fits soonest goes next, so that pieces can lie head to tail.
+      while ((probes = probes.filter((probe) => this.findsHole(probe, limit))).length > 0) {
+        const { profile, x, y } = probes.reduce((a, b) => (b.x < a.x ? b : a));
+        draft.laid = { piece: pieces.pop()!, profile, x, y, previous: draft.laid };
+        draft.end = Math.max(draft.end, x + profile.length);
+        advance(draft.front, profile, x, y);
+        yield 10 + this.note(draft.laid) + this.takeWork();
+        if (pieces.length === 0) return;
       }
+      yield 4 + this.takeWork();
     }
+  }
+
+  private takeWork(): number {
+    const { work } = this;
+    this.work = 0;
+    return work;
+  }
+
+  /** Moves a probe on to the next place where it fits, if there is one before `limit`. */
+  private findsHole(probe: Probe, limit: number): boolean {
+    const { profile, spine, y } = probe;
+    const row = this.bare[y + spine]!;
+    const start = profile.starts[spine]!;
+    const end = profile.ends[spine]!;
+    const first = stretchTo(row, probe.x + end);
+    let k = first;
+    for (; k < row.length; k += 2) {
+      if (row[k + 1]! - row[k]! < end - start) continue;
+      const last = Math.min(row[k + 1]!, limit) - end;
+      probe.x = this.firstFit(profile, Math.max(probe.x, row[k]! - start), last, y);
+      if (probe.x <= last) break;
+    }
+    this.work += 1 + (k - first) / 30;
+    return k < row.length;
   }
 
   /** The first place from `x` onwards where a profile lies on bare cloth. It gives up once it passes `last`. */

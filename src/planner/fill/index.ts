@@ -12,22 +12,18 @@ import { emptyFront } from './front';
 import { Holes } from './holes';
 import { placementAt, type Lot, type Raster } from './raster';
 
-const { minPieces, minCourses } = LATTICE;
-const { growth, maxEffort, roughEffort, contenders, contendWithin } = FILL;
+const { minPieces } = LATTICE;
+const { growth, maxEffort, roughEffort, roughKinds } = FILL;
 const { smallShare } = HOLES;
 
-/** Which kinds are laid as lattices, and whether they come before the other pieces or after. */
-interface Recipe {
-  blocks: Block[];
-  blocksFirst: boolean;
-  /** The shortest layout that it has given. */
-  length: number;
-}
+/** The kinds that are laid as lattices. The beam lays the rest. */
+type Recipe = readonly Block[];
+const NO_LATTICES: Recipe = [];
 
 /** Lays a whole problem from the free end onwards, again and again, with more effort each time. */
 export class Filler {
   best: Layout = { placements: [], length: Infinity };
-  private readonly recipes: Recipe[] = [];
+  private winner = NO_LATTICES;
   private turns = 0;
 
   constructor(
@@ -37,42 +33,27 @@ export class Filler {
     private readonly offer: (layout: Layout) => void,
   ) {}
 
-  /** The first turn tries every recipe. Each later one tries those that came near the best. */
+  /** The first turn tries every recipe. Later ones try the best, and the beam alone, which gains most from effort. */
   *takeTurn(): Coroutine {
     const effort = Math.min(maxEffort, growth ** this.turns++);
     if (effort === 1) return yield* this.tryRecipes();
-    const leading = this.recipes.sort((a, b) => a.length - b.length).slice(0, contenders);
-    const near = leading[0]!.length * (1 + contendWithin);
-    for (const recipe of leading) if (recipe.length <= near) yield* this.follow(recipe, effort);
+    for (const recipe of new Set([this.winner, NO_LATTICES])) yield* this.follow(recipe, effort);
   }
 
+  /** Lays every repeated kind as a lattice, then none, then those whose lattices are denser than the best layout. */
   private *tryRecipes(): Coroutine {
     const { raster, kinds, random } = this;
-    const { width } = raster.problem;
-    yield* this.follow({ blocks: [], blocksFirst: true, length: Infinity }, roughEffort);
+    if (raster.lots.length > roughKinds) yield* this.follow(NO_LATTICES, roughEffort);
     const blocks: Block[] = [];
     for (const lot of raster.lots) {
-      const { kind, pieces } = lot;
-      const courses = (pieces.length * kind.area) / (kind.length * width);
-      if (pieces.length >= minPieces && (courses >= minCourses || raster.lots.length === 1))
-        blocks.push(yield* Block.of(raster, lot, random));
+      if (lot.pieces.length >= minPieces) blocks.push(yield* Block.of(raster, lot, random));
     }
-    yield* this.tryWith(blocks);
-    yield* this.tryWith([]);
-    const usual = sumBy(kinds, (kind) => kind.area) / (this.best.length * width);
+    if (blocks.length > 0) yield* this.follow(blocks, 1);
+    yield* this.follow(NO_LATTICES, 1);
+    const usual = sumBy(kinds, (kind) => kind.area) / (this.best.length * raster.problem.width);
     const dense: Block[] = [];
     for (const block of blocks) if ((yield* block.density()) > usual) dense.push(block);
-    yield* this.tryWith(dense);
-  }
-
-  private *tryWith(blocks: Block[]): Coroutine {
-    if (this.recipes.some((recipe) => recipe.blocks.length === blocks.length)) return;
-    const mixed = blocks.length > 0 && blocks.length < this.raster.lots.length;
-    for (const blocksFirst of mixed ? [true, false] : [true]) {
-      const recipe = { blocks, blocksFirst, length: Infinity };
-      this.recipes.push(recipe);
-      yield* this.follow(recipe, 1);
-    }
+    if (dense.length > 0 && dense.length < blocks.length) yield* this.follow(dense, 1);
   }
 
   private *follow(recipe: Recipe, effort: number): Coroutine {
@@ -94,19 +75,25 @@ export class Filler {
       length = Math.max(length, placeBounds(kinds[laid.piece]!.bounds, placement).maxX);
       yield 4;
     }
-    recipe.length = Math.min(recipe.length, length);
-    if (length < this.best.length) this.offer((this.best = { placements, length }));
+    if (length >= this.best.length) return;
+    this.winner = recipe;
+    this.offer((this.best = { placements, length }));
   }
 
-  /** Small pieces come after all the large ones, because those that fit in a hole take no cloth. */
-  private stagesOf({ blocks, blocksFirst }: Recipe): { lots: Lot[]; block?: Block }[] {
+  /**
+   * Small pieces come after all the large ones, because those that fit in a hole take no cloth. Lattices come last
+   * in each group, so that they can run beside a long piece.
+   */
+  private stagesOf(recipe: Recipe): { lots: Lot[]; block?: Block }[] {
     const { lots, thickness, row, length, cell } = this.raster;
     const small = smallShare * thickness * row * length * cell;
-    return partition(lots, ({ kind }) => kind.area > small || kind.length > length * cell).flatMap((group) => {
-      const own = blocks.filter(({ lot }) => group.includes(lot));
-      const latticed = own.map((block) => ({ lots: [block.lot], block }));
-      const others = { lots: group.filter((lot) => own.every((block) => block.lot !== lot)) };
-      return blocksFirst ? [...latticed, others] : [others, ...latticed];
-    });
+    return partition(lots, ({ kind }) => kind.area > small || kind.length > length * cell).flatMap(
+      (group) => {
+        const own = recipe.filter(({ lot }) => group.includes(lot));
+        const latticed = own.map((block) => ({ lots: [block.lot], block }));
+        const others = { lots: group.filter((lot) => own.every((block) => block.lot !== lot)) };
+        return [others, ...latticed];
+      },
+    );
   }
 }

@@ -21,14 +21,10 @@ export interface Waiting {
 }
 
 /**
- * Returns the first piece of each kind, soonest due first, and the area of all the pieces. Each kind is spread
- * over the strip, but large kinds are brought forward so that small ones are left to level the end.
+ * Returns the first piece of each kind, soonest due first. Each kind is spread over the strip, but large kinds
+ * are brought forward so that small ones are left to level the end.
  */
-export function* queueOf(
-  raster: Raster,
-  lots: Lot[],
-  random: () => number,
-): Coroutine<{ queue: Waiting[]; total: number }> {
+export function* queueOf(raster: Raster, lots: Lot[], random: () => number): Coroutine<Waiting[]> {
   const sized = [];
   for (const { kind, pieces, profiles } of lots) {
     const { starts, endSums, rows } = profiles[0]!;
@@ -60,7 +56,7 @@ export function* queueOf(
     before += waiting.area;
   }
   yield 2 * all.length;
-  return { queue: queue.sort((a, b) => a.due - b.due), total };
+  return queue.sort((a, b) => a.due - b.due);
 }
 
 /** A queue without one of its pieces, and with the next of that kind. */

@@ -1,3 +1,6 @@
+import { mean } from 'es-toolkit/math';
+
+import { PENALTIES } from '../config';
 import type { Coroutine } from '../work';
 import type { Arrangement, Grid, GridAxis } from './grid';
 import { BIAS } from './noFit';
@@ -70,6 +73,8 @@ export class Board {
   readonly overlapping: number[][];
   /** For each pair that overlaps, its penetration depth: the shortest move along or across that parts it. */
   readonly depths: Int32Array;
+  /** Every depth has this added, so that one deep overlap costs less than several shallow ones. */
+  readonly extraDepth: number;
   overlaps = 0;
   /** The work of one `put`. */
   readonly putWork: number;
@@ -85,6 +90,8 @@ export class Board {
     });
     this.overlapping = Array.from({ length: count }, () => []);
     this.depths = new Int32Array(count * count);
+    const meanSize = Math.sqrt(mean(grid.areas) / (grid.along.cell * grid.across.cell));
+    this.extraDepth = (PENALTIES.extraDepth * meanSize) | 0;
     this.putWork = 4 + count / 20;
     grid.fixed.forEach(({ pose, x, y }, k) => this.show(this.movable + k, pose, x, y));
   }
@@ -148,7 +155,7 @@ export class Board {
       const depth = Math.min(up, down, onward, back) - bias;
       if (depth <= 0) continue;
       const other = span.piece;
-      depths[piece * count + other] = depths[other * count + piece] = depth;
+      depths[piece * count + other] = depths[other * count + piece] = depth + this.extraDepth;
       overlapping[piece]!.push(other);
       overlapping[other]!.push(piece);
       this.overlaps++;

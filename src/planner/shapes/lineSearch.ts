@@ -105,9 +105,10 @@ export class LineSearch {
     const { cells, origins } = axis;
     const { cells: crossCells, origins: crossOrigins, poseLow } = cross;
     const penalties = this.penalties.ofPair;
+    const { count, extraDepth } = this.board;
     const bias = BIAS;
     const poses = poseLow.length;
-    const ownPairs = piece * this.board.count;
+    const ownPairs = piece * count;
     const ownTables = pose * poses;
     const bottom = line + poseLow[pose]!;
     const top = line + cross.poseHigh[pose]!;
@@ -157,7 +158,7 @@ export class LineSearch {
           if (depth <= 0) continue;
           if (back < depth) depth = back;
           if (onward < depth) depth = onward;
-          cost += depth * other.weight;
+          cost += (depth + extraDepth) * other.weight;
           if (cost >= bound) break;
         }
         if (other === null) {

@@ -5,7 +5,7 @@ import { MAX_COST, type Penalties } from './penalties';
 
 const { maxSlides, firstSlideCutoff, laterSlideCutoff, turnChance, farLines, farAlongShare, farThreshold } =
   MOVES;
-const { swaps, similarSizeBias, partnerDraws, swapThreshold, farCostFall, farCostRise } = MOVES;
+const { swaps, largerShare, similarSizeBias, partnerDraws, swapThreshold, farCostFall, farCostRise } = MOVES;
 
 /** Moves one overlapping piece to where it costs less. That may be near by, far off, or another's place. */
 export class Mover {
@@ -141,7 +141,7 @@ export class Mover {
   private fitsNear(piece: number, x: number, y: number, bound: number): boolean {
     const poses = this.board.grid.choices[piece]!;
     this.cost = bound;
-    for (let k = 0; k < poses.length; k++) this.tryAt(piece, poses[k]!, x, y, false);
+    for (let k = 0; k < poses.length; k++) this.tryAt(piece, poses[k]!, x, y, this.random() < 0.5);
     return this.cost < bound;
   }
 
@@ -168,7 +168,7 @@ export class Mover {
     board.hide(a);
     board.hide(b);
     line.work += 6;
-    if (this.fitsNear(a, xB, yB, before)) {
+    if (this.fitsNear(a, xB, yB, Math.min(MAX_COST, before * largerShare) | 0)) {
       const { pose, x, y } = this;
       board.show(a, pose, x, y);
       if (this.fitsNear(b, xA, yA, before - this.cost)) {

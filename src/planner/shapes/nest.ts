@@ -10,7 +10,6 @@ import { type Arrangement, arrangementOf, type Grid, gridOf, layoutOf } from './
 import type { Kind } from './kinds';
 import type { TableSpace } from './noFit';
 import { Separator } from './separator';
-import { turnEnd } from './turnEnd';
 
 const { entriesPerPair, minEntries, maxEntries } = NO_FIT;
 const { maxShrink, minShrink, shrinkDecay, firstCompression, lastCompression } = SHRINK;
@@ -28,6 +27,22 @@ export interface NestingContext {
   offer: (layout: Layout) => void;
   /** Returns the best layout made in other ways. Nesting starts from it, and returns to it if it is overtaken. */
   rival: () => Layout;
+}
+
+/** Exchanges two pieces, most likely large ones. Separating rarely does that, because it adds overlap at first. */
+function disrupted({ areas }: Grid, from: Arrangement, random: () => number): Arrangement {
+  const draw = (chances: number[]) => {
+    let left = random() * sum(chances);
+    return Math.max(
+      0,
+      chances.findIndex((chance) => (left -= chance) < 0),
+    );
+  };
+  const a = draw(areas);
+  const b = draw(areas.map((area) => (area === areas[a] ? 0 : area)));
+  const swapped = (places: Int32Array) =>
+    places.map((at, k) => (k === a ? places[b]! : k === b ? places[a]! : at));
+  return { ...from, x: swapped(from.x), y: swapped(from.y) };
 }
 
 /**
@@ -68,8 +83,8 @@ class Shrinker {
     yield 3 * layout.placements.length + this.separator.resetPenalties();
     for (let extra = 0; ; extra = 2 * extra + minShrink) {
       const length = Math.max(this.grid.shortest, Math.ceil(from.length * (1 + extra)));
-      const { arrangement, loss } = yield* this.separator.separate(from, length, shortPatience);
-      if (loss === 0) return yield* this.keep(arrangement);
+      const { arrangement, isClear } = yield* this.separator.separate(from, length, shortPatience);
+      if (isClear) return yield* this.keep(arrangement);
       from = arrangement;
     }
   }
@@ -78,12 +93,12 @@ class Shrinker {
   *compress(firstShrink: number, lastShrink: number): Coroutine {
     for (let shrink = firstShrink; shrink >= lastShrink && !this.finished;) {
       yield this.separator.resetPenalties();
-      const { arrangement, loss } = yield* this.separator.separate(
+      const { arrangement, isClear } = yield* this.separator.separate(
         this.best,
         this.lengthAfter(shrink),
         shortPatience,
       );
-      if (loss === 0) yield* this.keep(arrangement);
+      if (isClear) yield* this.keep(arrangement);
       else shrink /= 2;
     }
   }
@@ -100,24 +115,28 @@ class Shrinker {
     let compressed = false;
     for (let failures = 0; failures < failuresBeforeRestart && !this.finished;) {
       const patience = shrink < maxShrink ? fullPatience / 2 : fullPatience;
-      const { arrangement, loss } = yield* this.separator.separate(from, this.lengthAfter(shrink), patience);
+      const { arrangement, isClear } = yield* this.separator.separate(
+        from,
+        this.lengthAfter(shrink),
+        patience,
+      );
       from = arrangement;
-      if (loss === 0) {
+      if (isClear) {
         yield* this.keep(arrangement);
         shrink = Math.min(maxShrink, 2 * shrink);
         failures = 0;
         compressed = false;
         continue;
       }
-      if (!compressed) yield* this.compress(firstCompression, lastCompression);
       if (overtaken()) return;
-      compressed = true;
       failures++;
       shrink *= shrinkDecay;
       if (shrink < minShrink) {
+        if (!compressed) yield* this.compress(firstCompression, lastCompression);
+        compressed = true;
         shrink = maxShrink;
-        from = turnEnd(this.grid, from, this.random);
-        yield 4 * from.pose.length;
+        from = disrupted(this.grid, from, this.random);
+        yield from.pose.length;
       }
     }
   }
@@ -138,8 +157,8 @@ class Shrinker {
 }
 
 /**
- * Nests a problem. It ends only when the strip is as short as the
- * longest piece. Flaws beyond the rival layout are left out, since only shorter layouts are offered.
+ * Nests a problem. It ends only when the strip is as short as the longest piece. Flaws beyond the rival
+ * layout are left out, since only shorter layouts are offered.
  */
 export function* nest({ problem, kinds, fixed, spaces, random, offer, rival }: NestingContext): Coroutine {
   let adopted: Layout | undefined;

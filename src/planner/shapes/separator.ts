@@ -10,10 +10,10 @@ import { Penalties } from './penalties';
 const { separatorPauseWork } = SCHEDULE;
 const { progressRatio } = SHRINK;
 
-/** The arrangement with the least overlap that a separation reached. Its `loss` is 0 on success. */
+/** Where a separation ended, and whether that is clear of overlap. */
 export interface Separation {
   arrangement: Arrangement;
-  loss: number;
+  isClear: boolean;
 }
 
 /**
@@ -52,14 +52,14 @@ export class Separator {
     return this.penalties.lower(0);
   }
 
-  /** Fits an arrangement to another length, giving up after `patience` rounds without progress. */
+  /** Fits an arrangement to another length, giving up after `patience` moves without progress. */
   *separate(from: Arrangement, length: number, patience: number): Coroutine<Separation> {
     const { board, penalties, mover, queue } = this;
     yield* board.restore(from, length, this.random() * from.length);
-    let least: Separation = { arrangement: from, loss: Infinity };
+    let least = Infinity;
     this.enqueue();
-    for (let idle = 0; board.overlaps > 0; idle++) {
-      if (idle >= patience) return least;
+    for (let idle = 0; board.overlaps > 0; idle += queue.length) {
+      if (idle >= patience) return { arrangement: board.snapshot(), isClear: false };
       let work = 3 + board.count / 10;
       for (let k = 0; k < queue.length; k++) {
         if (board.overlapping[queue[k]!]!.length > 0) work += mover.move(queue[k]!);
@@ -71,14 +71,12 @@ export class Separator {
       }
       this.enqueue();
       work += penalties.raise(queue);
-      if (penalties.loss < least.loss) {
-        if (penalties.loss < least.loss * progressRatio) idle = 0;
-        least = { arrangement: board.snapshot(), loss: penalties.loss };
-      }
+      if (penalties.loss < least * progressRatio) idle = 0;
+      if (penalties.loss < least) least = penalties.loss;
       yield work;
     }
     board.trim();
-    return { arrangement: board.snapshot(), loss: 0 };
+    return { arrangement: board.snapshot(), isClear: true };
   }
 
   private enqueue(): void {
