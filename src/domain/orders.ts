@@ -19,12 +19,12 @@ export interface WaitingPanel extends PanelSize {
 export interface StockRoll extends RollDraft {
   id: string;
   isOffcut: boolean;
-  /** The roll that an offcut came from, which says how wide its cloth is sold. */
+  /** The roll that an offcut first came from, which says how wide its cloth is sold. */
   parent: { id: string; label: string; width: Length } | null;
   /** In the order that they are served. */
   line: readonly Claim[];
   flaws: readonly Flaw[];
-  /** Needed only on a roll that is short. */
+  /** Needed only on a roll that is short or flawed. */
   waiting: readonly WaitingPanel[];
 }
 
@@ -41,6 +41,8 @@ interface Lack extends Piece, Omit<Claim, 'reserved'> {
 /** How much of each roll is spoken for, measured from its free end. */
 class Shelves {
   private readonly taken = new Map<StockRoll, Length>();
+  /** The cloth that was passed over to clear a flaw. A shorter piece may still fit there. */
+  private readonly skipped = new Map<StockRoll, { from: Length; to: Length }[]>();
 
   freeOn = (roll: StockRoll) => excess(roll.remainingLength, this.taken.get(roll) ?? NOTHING);
 
@@ -54,8 +56,17 @@ class Shelves {
   /** Takes the piece if the roll holds it whole, clear of flaws. */
   takeWhole(roll: StockRoll, { width, length }: Piece): boolean {
     const inTheWay = roll.flaws.filter(({ across }) => across < width);
-    const end = plus(clearStart(inTheWay, length, this.taken.get(roll)), length);
+    const endFrom = (from: Length) => plus(clearStart(inTheWay, length, from), length);
+    const skipped = this.skipped.get(roll) ?? [];
+    const gap = skipped.find(({ from, to }) => endFrom(from) <= to);
+    if (gap) {
+      gap.from = endFrom(gap.from);
+      return true;
+    }
+    const from = this.taken.get(roll) ?? NOTHING;
+    const end = endFrom(from);
     if (end > roll.remainingLength) return false;
+    if (end > from + length) this.skipped.set(roll, [...skipped, { from, to: minus(end, length) }]);
     this.taken.set(roll, end);
     return true;
   }
@@ -86,7 +97,7 @@ function lacksOn(roll: StockRoll, shelves: Shelves): Lack[] {
   const inPlans: (Lack & { planId: string })[] = [];
 
   for (const { projectId, projectName, reserved } of roll.line) {
-    if (reserved <= shelves.freeOn(roll)) {
+    if (!roll.flaws.length && reserved <= shelves.freeOn(roll)) {
       shelves.takeUpTo(roll, reserved);
       continue;
     }
@@ -113,9 +124,11 @@ function lacksOn(roll: StockRoll, shelves: Shelves): Lack[] {
 }
 
 /** Whether a plan might lay the roll's panels closer than their rows do. */
-function mayNest({ waiting, width }: StockRoll): boolean {
+function mayNest({ waiting, width, flaws }: StockRoll): boolean {
   const leavesRoom = (panel: WaitingPanel) => panel.isShaped || 2 * cutWidth(panel) <= width;
-  return waiting.length > 1 && waiting.some(({ piece }) => !piece) && waiting.some(leavesRoom);
+  const hasRoom =
+    flaws.some((flaw) => flaw.width < width) || (waiting.length > 1 && waiting.some(leavesRoom));
+  return hasRoom && waiting.some(({ piece }) => !piece);
 }
 
 /** Without a product name, or a material and a colour, nothing shows that two rolls hold the same cloth. */

@@ -104,6 +104,55 @@ test('a short offcut is ordered at the width of its roll, and a hold needs only 
   expect(await loft.ordered()).toEqual([[2000, 'Stamoid Top, white', 1500]]);
 });
 
+test('an offcut of an offcut is ordered at the width of the first roll', async () => {
+  const loft = await start();
+  let rollId = await loft.stock('A', 3000);
+  for (const size of [1200, 600])
+    rollId = (
+      await loft.must('keepOffcut', rollId, {
+        label: 'End',
+        width: mm(size),
+        length: mm(size),
+        batchId: null,
+      })
+    ).value;
+  await loft.addPanel(loft.job, { rollId, width: mm(500), length: mm(2000) });
+  expect(await loft.ordered()).toEqual([[2000, 'Stamoid Top, white', 1500]]);
+});
+
+test('a roll that is long enough lacks a panel that its flaws leave no room for', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 20_000);
+  for (const along of [4000, 12_000])
+    await loft.must('addFlaw', rollId, {
+      along: mm(along),
+      length: mm(100),
+      across: 0,
+      width: mm(1500),
+      note: null,
+    });
+  await loft.need(rollId, [8000]);
+  expect(await loft.ordered()).toEqual([[8000, 'Stamoid Top, white', 1500]]);
+  // These fill the three clear lengths, the shortest of which comes first.
+  await loft.need(rollId, [7900, 7900, 4000]);
+  expect(await loft.ordered()).toEqual([[8000, 'Stamoid Top, white', 1500]]);
+});
+
+test('cloth that a job needs in order to pass a flaw is not offered to another', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('Flawed', 7000);
+  await loft.must('addFlaw', rollId, {
+    along: mm(2000),
+    length: mm(100),
+    across: 0,
+    width: mm(1500),
+    note: null,
+  });
+  await loft.need(rollId, [3000], await loft.addProject());
+  await loft.need(await loft.stock('Short', 1000), [3000]);
+  expect(await loft.list()).toMatchObject({ orders: [{ length: mm(3000) }], moves: [] });
+});
+
 test('a plan that runs off its roll needs enough for the pieces that cross the end', async () => {
   const loft = await start();
   const rollId = await loft.stock('A', 8900);

@@ -14,18 +14,27 @@ import { linesOnRolls } from './lines';
 
 const parents = alias(rolls, 'parent');
 
-/** The rolls with little or nothing free, and every other roll of their materials. */
+/** An offcut may have been kept from another offcut. */
+const FIRST_PARENT = sql`(with recursive lineage(id, next) as (
+    select null, rolls.parent_roll_id
+    union all select up.id, up.parent_roll_id from lineage join rolls as up on up.id = next
+  ) select id from lineage where next is null)`;
+
+const RESERVED = sql`(select total(reserved_nm) from reservations where roll_id = wanting.id)`;
+
+/** The rolls with little or nothing free or with a flaw in what is reserved, and every other roll of their materials. */
 const rollsInQuestion = prepared((db, threshold: Param<Length>) =>
   db
     .select({ roll: rolls, parent: { id: parents.id, label: parents.label, width: parents.width } })
     .from(rolls)
-    .leftJoin(parents, eq(parents.id, rolls.parentRollId))
+    .leftJoin(parents, eq(parents.id, FIRST_PARENT))
     .where(
       and(
         isNull(rolls.archivedAt),
         sql`${rolls.material} in (select material from rolls as wanting
-          where archived_at is null and remaining_length_nm
-            - (select total(reserved_nm) from reservations where roll_id = wanting.id) < iif(is_offcut, 0, ${threshold}))`,
+          where archived_at is null and (remaining_length_nm - ${RESERVED} < iif(is_offcut, 0, ${threshold})
+            or exists (select 1 from flaws where roll_id = wanting.id and along_nm + length_nm > free_end_nm
+              and max(0, along_nm - free_end_nm) < ${RESERVED})))`,
       ),
     )
     .orderBy(rolls.material, rolls.isOffcut, rolls.sortKey),
@@ -73,12 +82,10 @@ export const orderList = () => async (db: Db, settings: Settings) => {
   ]);
   const ids = found.map(({ roll }) => roll.id);
   const [claims, flaws] = await Promise.all([linesOnRolls(db, ids), flawsOnRolls(db, ids)]);
-  const waiting = await panelsWaitingOn(
-    db,
-    uniq(claims.flatMap(({ rollId, short }) => (short ? rollId : []))),
-  );
   const byRoll = <Row extends { rollId: string }>(rows: Row[]) => groupBy(rows, ({ rollId }) => rollId);
-  const [lineOn, flawsOn, waitingOn] = [byRoll(claims), byRoll(flaws), byRoll(waiting)];
+  const [lineOn, flawsOn] = [byRoll(claims), byRoll(flaws)];
+  const inDoubt = uniq(claims.flatMap(({ rollId, short }) => (short || flawsOn[rollId] ? rollId : [])));
+  const waitingOn = byRoll(await panelsWaitingOn(db, inDoubt));
   const stock = found.map(({ roll, parent }) => ({
     ...roll,
     parent,
