@@ -46,7 +46,7 @@ export const CountScreen = observer(function CountScreen() {
   const today = useToday();
   const { run } = useRunner();
   const { isSample } = useLoft();
-  const [marks, setMarks] = useState(() => (isSample ? new Map<string, Mark>() : readUnsaved()));
+  const [allMarks, setMarks] = useState(() => (isSample ? new Map<string, Mark>() : readUnsaved()));
   const [search, setSearch] = useState('');
   const [typingId, setTypingId] = useState('');
   const [refusal, setRefusal] = useState<Refused | null>(null);
@@ -55,7 +55,14 @@ export const CountScreen = observer(function CountScreen() {
   const shelves = useMemo(() => inShelfOrder(rolls), [rolls]);
   const items = useMemo(() => itemsOf(shelves, search), [shelves, search]);
 
-  // The marks are kept behind the account, so that Undo returns to the count as it was typed.
+  // A mark is only hidden once its roll has been recounted, so that Undo returns to the count as it was typed.
+  const marks = useMemo(
+    () =>
+      new Map(
+        [...allMarks].filter(([id, mark]) => (byId.get(id) ?? mark).countedAtEntry === mark.countedAtEntry),
+      ),
+    [allMarks, byId],
+  );
   const isSaved = !!saved?.before.every(
     ({ id, countedAtEntry }) => byId.get(id)?.countedAtEntry !== countedAtEntry,
   );
@@ -97,12 +104,8 @@ export const CountScreen = observer(function CountScreen() {
   }
 
   if (saved && isSaved) {
-    const carryOn = () => {
-      setMarks(new Map([...marks].filter(([id]) => saved.recount.outOfDate.includes(id))));
-      setSaved(null);
-    };
     const left = differenceBy(rolls, saved.before, ({ id }) => id).length > 0;
-    return <CountAccount recount={saved.recount} onCarryOn={left ? carryOn : undefined} />;
+    return <CountAccount recount={saved.recount} onCarryOn={left ? () => setSaved(null) : undefined} />;
   }
 
   const typing = byId.get(typingId);

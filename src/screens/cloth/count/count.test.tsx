@@ -36,3 +36,22 @@ test('a count outlasts the closing of the app, until it is saved or discarded', 
   await find('button', 'Count stock');
   await startAgain(0);
 });
+
+test('Undo returns to the figures as they were typed, also after Count more', async () => {
+  const loft = await openLoft();
+  const rollId = await loft.addRoll({ label: 'Mesh' });
+  await loft.addRoll({ label: 'Navy' });
+  await showApp(loft);
+  await press(/^Cloth/, 'tab');
+  await press('Count stock');
+  await find('button', /^Same, Navy/);
+  await press(/^Mesh/);
+  await fill({ 'Length on the roll': '8.5 m' });
+  await press('OK');
+  await press('Save the count');
+  await press('Count more');
+  await sees('0 of 2 counted');
+  await press('Undo');
+  await sees('1 of 2 counted');
+  expect((await loft.roll(rollId)).remainingLength).toBe(mm(10_000));
+});

@@ -5,6 +5,8 @@ import type { Length } from '../../../domain/lengths';
 /** One roll's count, until it is saved. */
 export interface Mark extends RollCount {
   onRecord: Length;
+  /** The roll's latest recount when it was marked. */
+  countedAtEntry: RollToCount['countedAtEntry'];
 }
 
 export const markOf = (roll: RollToCount, length = roll.remainingLength, raiseOriginal = false): Mark => ({
@@ -12,4 +14,5 @@ export const markOf = (roll: RollToCount, length = roll.remainingLength, raiseOr
   length,
   raiseOriginal,
   onRecord: roll.remainingLength,
+  countedAtEntry: roll.countedAtEntry,
 });
