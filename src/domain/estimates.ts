@@ -1,8 +1,9 @@
+import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Placement } from '../geometry';
 import { costInCents } from './cloth';
 import { formatNeed, formatSize, nm, NM_PER, type Length, type UnitSystem } from './lengths';
-import type { PriceUnit } from './records';
+import type { PanelSize, PriceUnit } from './records';
 import { nameSome } from './text';
 
 /** A width and a price that a quote is tried on. The loft need not have such a roll. */
@@ -25,8 +26,18 @@ export type PricedOption = ClothOption & { length: Length };
 
 export type PricedCloth = QuoteCloth<PricedOption>;
 
-/** For each option of each cloth, where its panels lie, in millimetres. `codes` says whose each placement is. */
-export type QuoteLayouts = { placements: readonly Placement[]; length: number; codes?: string[] }[][];
+/** Where panels lie, in millimetres. `codes` says whose each placement is, and `sizes` its `sizeKey` at the time. */
+export interface QuoteLayout {
+  placements: readonly Placement[];
+  length: number;
+  codes?: string[];
+  sizes?: string[];
+}
+
+/** One for each option of each cloth. */
+export type QuoteLayouts = QuoteLayout[][];
+
+export const sizeKey = ({ width, length, seamAllowance }: PanelSize) => [width, length, seamAllowance].join();
 
 export const chosenOf = <Option>({ options, chosen }: QuoteCloth<Option>) => options[chosen] as Option;
 
@@ -71,22 +82,28 @@ export function clothName({ parts }: { parts: readonly string[] }): string {
 export interface QuotedPlace {
   code: string;
   cloth: string;
+  option: number;
   width: Length;
-  lengthMm: number;
+  size?: string;
   placement: Placement;
 }
 
-export const quotedPlacesOf = ({ cloths, layouts }: { cloths: PricedCloth[]; layouts: QuoteLayouts }) =>
-  cloths.flatMap((priced, index) =>
+/** Gives the places that the panel with a code had. */
+export function quotedPlacesOf({ cloths, layouts }: { cloths: PricedCloth[]; layouts: QuoteLayouts }) {
+  const places = cloths.flatMap((priced, index) =>
     priced.options.flatMap(({ width }, option): QuotedPlace[] => {
-      const { placements = [], length: lengthMm = 0, codes = [] } = layouts[index]?.[option] ?? {};
+      const { placements = [], codes = [], sizes = [] } = layouts[index]?.[option] ?? {};
       const cloth = clothName(priced);
       return placements.map((placement, at) => ({
         code: codes[at] ?? '',
         cloth,
+        option,
         width,
-        lengthMm,
+        size: sizes[at],
         placement,
       }));
     }),
   );
+  const byCode = groupBy(places, ({ code }) => `:${code}`);
+  return (code: string) => byCode[`:${code}`];
+}

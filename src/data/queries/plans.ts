@@ -110,10 +110,8 @@ export const panelsToPlan = (scope: PlanScope) => async (db: Db) => {
     .select()
     .from(estimates)
     .where(among(estimates.id, uniq(found.map(({ projectId }) => projectId))));
-  const places = new Map(
-    priced.map((each) => [each.id, groupBy(quotedPlacesOf(each), ({ code }) => `:${code}`)]),
-  );
-  const quotedAt = ({ projectId, code }: (typeof found)[number]) => places.get(projectId)?.[`:${code}`];
+  const places = new Map(priced.map((each) => [each.id, quotedPlacesOf(each)]));
+  const quotedAt = ({ projectId, code }: (typeof found)[number]) => places.get(projectId)?.(code);
   return { panels: found.map((panel) => ({ ...panel, quoted: quotedAt(panel) })), earlier, assigned };
 };
 

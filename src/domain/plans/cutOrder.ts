@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit/array';
 import { LAYOUT_TOLERANCE_MM } from '../../geometry';
 import { fitsAcross } from '../calculators';
 import { flawInMm } from '../flaws';
@@ -49,18 +48,6 @@ export function rowsLayoutOf({ panels, cloth, options }: CutOrder) {
     return place ? { rotation: 0 as const, x: toMm(place.along), y: toMm(place.across) } : [];
   });
   return { placements, length: toMm(length) };
-}
-
-/** The shortest layout that all the panels were quoted on, of those no wider than the cloth. It has no straight cuts. */
-export function quotedLayoutOf({ panels, cloth, options }: CutOrder) {
-  const fitting = panels[0]?.quoted?.filter(({ width }) => width <= cloth.width) ?? [];
-  const best = minBy(fitting, ({ lengthMm }) => lengthMm);
-  if (!best || options.straightCuts) return undefined;
-  const placements = panels.flatMap(
-    ({ quoted }) =>
-      quoted?.find((each) => each.cloth === best.cloth && each.width === best.width)?.placement ?? [],
-  );
-  return placements.length === panels.length ? { placements, length: best.lengthMm } : undefined;
 }
 
 /** What a layout takes from the roll. A nested layout rounds up to a whole millimetre, and rows stay exact. */

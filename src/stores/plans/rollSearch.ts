@@ -1,14 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { mm, type Length } from '../../domain/lengths';
 import { cutLineOf } from '../../domain/plans/cutLine';
-import {
-  lengthTaken,
-  problemOf,
-  quotedLayoutOf,
-  rowsLayoutOf,
-  type CutOrder,
-} from '../../domain/plans/cutOrder';
+import { lengthTaken, problemOf, rowsLayoutOf, type CutOrder } from '../../domain/plans/cutOrder';
 import type { PlanPanel } from '../../domain/plans/options';
+import { quotedLayoutsOf } from '../../domain/plans/quoted';
 import { areaOf } from '../../geometry';
 import { LayoutChecker, prepareSearch, type Problem, type Layout, type Search } from '../../planner';
 import { PAUSE, type Steps } from '../../longWork';
@@ -28,11 +23,8 @@ export class RollSearch<Panel extends PlanPanel> {
     private readonly toBeat: Layout | null,
   ) {}
 
-  /** `given` is a layout to beat, which counts only if it is valid. */
-  static *start<Panel extends PlanPanel>(
-    order: CutOrder<Panel>,
-    given: Layout | undefined = quotedLayoutOf(order),
-  ): Steps<RollSearch<Panel>> {
+  /** `given` is a layout to beat, in place of the quoted ones. Each counts only if it is valid. */
+  static *start<Panel extends PlanPanel>(order: CutOrder<Panel>, given?: Layout): Steps<RollSearch<Panel>> {
     const rows = rowsLayoutOf(order);
     yield PAUSE;
     // Each cut line is remembered, so this spreads the slow part of `problemOf` over several frames.
@@ -40,7 +32,9 @@ export class RollSearch<Panel extends PlanPanel> {
     const problem = problemOf(order);
     yield PAUSE;
     const search = yield* prepareSearch(problem, SEED);
-    const known = given && !(yield* new LayoutChecker(problem).faultOf(given)) ? given : null;
+    let known: Layout | undefined;
+    for (const layout of given ? [given] : quotedLayoutsOf(order))
+      if (!known && !(yield* new LayoutChecker(problem).faultOf(layout))) known = layout;
     const toBeat = known && (!rows || known.length < rows.length) ? known : rows;
     return new RollSearch(order, problem, search, rows, toBeat);
   }

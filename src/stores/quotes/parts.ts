@@ -94,7 +94,11 @@ export class QuoteParts {
       }
       const made = this.madeOn(assembly)(width);
       if (!made.ok) return made.message;
-      const pieces = made.pieces.filter((piece) => piece.part === part);
+      // Making it again brings back a part that was deleted whole, which then goes with the first that is left.
+      const left = this.all.filter((each) => each.assembly === assembly).map((each) => each.part);
+      const pieces = made.pieces.filter(
+        (piece) => (left.includes(piece.part) ? piece.part : left[0]) === part,
+      );
       for (const { code, pattern } of inOrderOfPiece(pieces, ({ code }) => code)) {
         const stored = this.quote.panels.find(
           ({ assemblyId, piece }) => assemblyId === assembly.id && piece === code,

@@ -151,6 +151,38 @@ test('parts in different cloths are laid and priced apart, and the assembly keep
   expect((await openPricing(loft, id, make)).cloths).toEqual((await estimate()).cloths);
 });
 
+test('a part that was deleted whole is in the price of a width that brings it back', async () => {
+  const draft = assemblyDraft({ projectId: id, pieces: { C1: 2000, C2: 2000, Tape: 950 } });
+  const assemblyId = (await loft.must('saveAssembly', draft)).value;
+  await loft.must('deletePanels', [(await loft.panelsOf(assemblyId))[2].id]);
+  await price(loft, id, [option(1400), option(1500)], () => draft.made);
+  expect(await loft.panelsOf(assemblyId)).toHaveLength(3);
+  expect((await estimate()).cloths[0].options.map(({ length }) => toMm(length))).toEqual([5100, 4100]);
+});
+
+test('pricing again keeps the layout of the panels that have not changed', async () => {
+  const triangle = { width: mm(900), shape: { kind: 'triangle', square: true } };
+  for (const length of [2000, 1700, 1400, 1100, 800])
+    await loft.addPanel(id, { ...triangle, length: mm(length) });
+  const { cloths, pricing } = await openPricing(loft, id, undefined, { shapes: Infinity });
+  const tried = [withOptions(cloths[0], option(1000))];
+  const atOnce = async () =>
+    (await (await openPricing(loft, id, undefined, NO_SEARCH)).tryOn(tried))[0][0].length;
+  const [rough, priced] = [await atOnce(), () => pricing.resultsOf(tried)[0][0]?.length];
+  void pricing.layOut(tried);
+  await when(() => priced() < rough - mm(100));
+  pricing.stop();
+  await loft.database.run(pricing.saving(tried));
+
+  const added = await loft.addPanel(id, { code: 'A', width: mm(1000), length: mm(30) });
+  expect(await atOnce()).toBeLessThanOrEqual(priced() + mm(30));
+  await (await openPricing(loft, id, undefined, NO_SEARCH)).save(tried);
+  await loft.must('updatePanel', added, id, panelDraft({ code: 'A', width: mm(1000), length: mm(50) }));
+  expect(await atOnce()).toBeLessThanOrEqual(priced() + mm(50));
+  await loft.must('deletePanels', [added]);
+  expect(await atOnce()).toBeLessThanOrEqual(priced());
+});
+
 test('a quote that was won in the meantime is not priced', async () => {
   await loft.addPanel(id, { width: mm(700) });
   const { cloths, save } = await openPricing(loft, id);

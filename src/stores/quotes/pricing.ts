@@ -1,12 +1,12 @@
 import { makeObservable, observable, runInAction } from 'mobx';
 import { saveEstimate } from '../../data/commands/estimates';
 import type { QuoteToPrice } from '../../data/queries/quotes';
-import { isBody, type PricedOption, type QuoteCloth } from '../../domain/estimates';
+import { isBody, quotedPlacesOf, sizeKey } from '../../domain/estimates';
+import type { PricedOption, QuoteCloth, QuoteLayout } from '../../domain/estimates';
 import { formatCount, formatSize, type Length } from '../../domain/lengths';
 import { MOST_PLANNED, PLAIN, tooWideFor } from '../../domain/plans/options';
 import { nameSome } from '../../domain/text';
 import { inSlices, PAUSE, type Steps } from '../../longWork';
-import type { Layout } from '../../planner';
 import { diagramOf, type PlanDiagram } from '../plans/diagram';
 import { RollSearch } from '../plans/rollSearch';
 import type { QuotedPanel, QuoteParts } from './parts';
@@ -17,7 +17,7 @@ const TURN_MS = 300;
 
 export interface Laid {
   length: Length;
-  layout: Layout & { codes: string[] };
+  layout: QuoteLayout;
   diagram: PlanDiagram;
   /** Whether an assembly has other panels on this width than it has now. */
   remakes: boolean;
@@ -36,7 +36,6 @@ export class Pricing {
 
   private readonly trials = observable.map<string, Trial>({}, { deep: false });
   private readonly searches = new Map<string, { search: Search; msLeft: number; remakes: boolean }>();
-  private readonly saved = new Map<string, Layout>();
   private running = new AbortController();
 
   constructor(
@@ -45,11 +44,6 @@ export class Pricing {
     private readonly searchMs = SEARCH_MS,
   ) {
     makeObservable(this, { searching: observable });
-    const { cloths = [], layouts = [] } = quote.estimate ?? {};
-    for (const { key, index, option } of this.trialsOf(cloths)) {
-      const layout = layouts[index]?.[option];
-      if (layout) this.saved.set(key, layout);
-    }
   }
 
   /** Each option that has a width, with the quote's cloths as they would be if it were chosen. */
@@ -125,8 +119,8 @@ export class Pricing {
     const [{ best: layout, laid, length, order }, shown] = [search, this.trials.get(key)];
     if (isLaid(shown) && shown.length <= length) return;
     const diagram = yield* diagramOf(laid, { rollWidth: order.cloth.width, length });
-    const codes = order.panels.map(({ code }) => code);
-    this.show(key, { length, layout: { ...layout, codes }, diagram, remakes });
+    const [codes, sizes] = [order.panels.map(({ code }) => code), order.panels.map(sizeKey)];
+    this.show(key, { length, layout: { ...layout, codes, sizes }, diagram, remakes });
   }
 
   private *start({ key, cloth, cloths, width, remakes }: ReturnType<Pricing['trialsOf']>[number]): Steps {
@@ -146,13 +140,14 @@ export class Pricing {
       });
 
     const { id: projectId, name: projectName } = this.quote.project;
+    // The saved layout is the one to beat, so that pricing again adds no more than the panels that have changed.
+    const placesOf = this.quote.estimate && quotedPlacesOf(this.quote.estimate);
     const order = {
-      panels: panels.map((panel) => ({ ...panel, projectId, projectName })),
+      panels: panels.map((panel) => ({ ...panel, projectId, projectName, quoted: placesOf?.(panel.code) })),
       cloth: laidOn,
       options: PLAIN,
     };
-    // The saved layout is the one to beat, if it still holds, so that pricing again never gives a longer figure.
-    const search = yield* RollSearch.start(order, this.saved.get(key));
+    const search = yield* RollSearch.start(order);
     yield* this.showBest(key, search, remakes);
     const msLeft = this.searchMs[panels.some(({ shape }) => shape) ? 'shapes' : 'rectangles'];
     this.searches.set(key, { search, msLeft, remakes });
