@@ -1,6 +1,6 @@
 import { formatDay } from '../domain/days';
 import { chosenOf, describeLength, type PricedCloth } from '../domain/estimates';
-import { formatNeed, formatSize, formatStock, NM_PER, type UnitSystem } from '../domain/lengths';
+import { formatCount, formatNeed, formatSize, formatStock, NM_PER, type UnitSystem } from '../domain/lengths';
 import type { Orders } from '../domain/orders';
 import type { Day } from '../domain/records';
 import { countOf, joined, nameSome } from '../domain/text';
@@ -25,12 +25,15 @@ export const lowDetail = ({ width, free }: Orders['low'][number], system: UnitSy
 interface JobWithoutRoll {
   name: string;
   panelCount: number;
+  /** How many of those have a roll that is too narrow for them. */
+  tooWide: number;
   quoted: PricedCloth[] | null;
 }
 
-export const withoutRollDetail = ({ panelCount, quoted }: JobWithoutRoll, system: UnitSystem) =>
+export const withoutRollDetail = ({ panelCount, tooWide, quoted }: JobWithoutRoll, system: UnitSystem) =>
   joined([
     countOf(panelCount, 'panel'),
+    tooWide > 0 && `${formatCount(tooWide)} too wide for the roll`,
     quoted && `Quoted on ${quoted.map((cloth) => describeLength(chosenOf(cloth), system)).join('; ')}`,
   ]);
 

@@ -231,3 +231,14 @@ test('what is ordered and what is in stock always hold every panel', async () =>
   }
   expect(outcomes.size).toBeGreaterThan(2);
 });
+
+test('a panel that is too wide for its roll still needs one', async () => {
+  const loft = await start();
+  const rollId = await loft.stock('A', 30_000);
+  for (const width of [1500, 1501]) await loft.addPanel(loft.job, { rollId, width: mm(width) });
+  await loft.addPanel(loft.job, { rollId, width: mm(2000), length: mm(1500), freeToTurn: true });
+  await loft.need(null, [500]);
+  expect(orderText(await loft.list(), '2027-01-06', 'metric')).toContain(
+    'No roll yet\n- Bimini: 2 panels · 1 too wide for the roll',
+  );
+});

@@ -59,14 +59,18 @@ const panelsWaitingOn = prepared((db, rollIds: Param<readonly string[]>) =>
     .where(and(among(panels.rollId, rollIds), isNull(panels.cutAt))),
 );
 
+const TOO_WIDE = sql`iif(free_to_turn, min(panels.width_nm, panels.length_nm), panels.width_nm) + 2 * seam_allowance_nm
+  > (select rolls.width_nm from rolls where rolls.id = roll_id)`;
+
 const jobsWithoutRoll = prepared((db) => {
   const uncounted = sql`from panels indexed by panels_by_status
-    where project_id = projects.id and panels.status = 'Marked' and roll_id is null`;
+    where project_id = projects.id and panels.status = 'Marked' and (roll_id is null or ${TOO_WIDE})`;
   return db
     .select({
       id: projects.id,
       name: projects.name,
       panelCount: sql<number>`(select count(*) ${uncounted})`,
+      tooWide: sql<number>`(select count(roll_id) ${uncounted})`,
       quoted: estimates.cloths,
     })
     .from(projects)
