@@ -134,7 +134,7 @@ export const MOVES = {
   /** A piece tries swaps once it costs this share of its usual far place. More swaps less often. */
   swapThreshold: 0.12,
   /** The mean number of swaps tried. */
-  swaps: 1.3,
+  swaps: 1.8,
   /** The larger piece of a swap may cost this share of what both did. More gives up on fewer swaps. */
   largerShare: 0.7,
   /** Above 1, swaps favour partners of a similar size. */
