@@ -75,7 +75,7 @@ export const SHRINK = {
   /** Each failure multiplies the shrink by this. Less gives up a deep shrink sooner. */
   shrinkDecay: 0.62,
   /** Below this shrink, two large pieces are exchanged. More disrupts the layout sooner. */
-  minShrink: 0.001,
+  minShrink: 0.0025,
   /** Compression halves its shrink from the first to the last. A wider range gains a little, slowly. */
   firstCompression: 0.003,
   lastCompression: 0.0003,
@@ -94,19 +94,21 @@ export const SHRINK = {
 /** The penalty weights of guided local search. Faster growth leaves dead ends sooner, but settles less. */
 export const PENALTIES = {
   /** Each round, an overlapping pair's weight gains this share of its base weight. */
-  baseIncrease: 0.1,
+  baseIncrease: 0.25,
   /** It also gains this share of itself. */
-  growth: 0.12,
+  growth: 0.15,
   /** The worst overlap gains this further share, and the others gain in proportion. */
-  worstGrowth: 0.2,
+  worstGrowth: 0.15,
   /** Every weight loses this share each round. More forgets old overlaps sooner. */
-  decay: 0.035,
+  decay: 0.06,
   /** Decay is applied once in this many rounds. More is faster, but less smooth. */
   roundsPerDecay: 8,
   /** A base weight grows with this power of each piece's area. More separates large pieces first. */
   areaPower: 0.28,
   /** Each overlap counts as deeper by this share of a mean piece's size. More gathers overlap in fewer pairs. */
-  extraDepth: 0.025,
+  extraDepth: 0.02,
+  /** Depth across is multiplied by this power of the pieces' slenderness. More parts more pairs along the roll. */
+  slendernessPower: 1.2,
 };
 
 /** Moving one overlapping piece. Larger counts and chances find better moves, but make fewer of them. */
@@ -127,7 +129,7 @@ export const MOVES = {
   /** This share of those lines runs along the roll, and the rest run across it. */
   farAlongShare: 0.8,
   /** A piece searches far once it costs this multiple of its usual far place. More searches less often. */
-  farThreshold: 1.5,
+  farThreshold: 1.3,
   /** How fast that usual cost falls and rises. Falling faster makes it follow the better finds. */
   farCostFall: 0.5,
   farCostRise: 0.1,

@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit/math';
+import { mean, meanBy } from 'es-toolkit/math';
 
 import { PENALTIES } from '../config';
 import type { Coroutine } from '../work';
@@ -47,12 +47,21 @@ export interface Axis extends Omit<GridAxis, 'exact'> {
   spans: Span[];
   /** The size of the strip. */
   limit: number;
+  /** The depth that one cell of overlap counts as. */
+  scale: number;
 }
 
-function axisOn({ cells, origins, cell, poseLow, poseHigh }: GridAxis, count: number, limit: number): Axis {
+/** This leaves room for the scale across to be a whole number too. */
+const SCALE_ALONG = 4;
+
+const meanExtent = ({ cell, poseLow, poseHigh }: GridAxis, { choices }: Grid) =>
+  cell * meanBy(choices, ([pose]) => poseHigh[pose!]! - poseLow[pose!]!);
+
+function axisOn(axis: GridAxis, count: number, limit: number, scale: number): Axis {
+  const { cells, origins, cell, poseLow, poseHigh } = axis;
   const spans: Span[] = [];
   for (let piece = count - 1; piece >= 0; piece--) spans.push(new Span(piece, spans.at(-1) ?? null));
-  return { cells, origins, cell, poseLow, poseHigh, limit, spans: spans.reverse() };
+  return { cells, origins, cell, poseLow, poseHigh, limit, scale, spans: spans.reverse() };
 }
 
 /** The nearest anchor at which a pose lies within the strip. */
@@ -82,8 +91,11 @@ export class Board {
   constructor(readonly grid: Grid) {
     this.movable = grid.choices.length;
     const count = (this.count = this.movable + grid.fixed.length);
-    this.along = axisOn(grid.along, count, 0);
-    this.across = axisOn(grid.across, count, grid.width);
+    const slenderness = meanExtent(grid.along, grid) / meanExtent(grid.across, grid);
+    const ratio = (slenderness ** PENALTIES.slendernessPower * grid.across.cell) / grid.along.cell;
+    const scaleAcross = Math.max(1, Math.round(SCALE_ALONG * ratio));
+    this.along = axisOn(grid.along, count, 0, SCALE_ALONG);
+    this.across = axisOn(grid.across, count, grid.width, scaleAcross);
     this.along.spans.forEach((span, piece) => {
       span.cross = this.across.spans[piece]!;
       span.cross.cross = span;
@@ -91,7 +103,7 @@ export class Board {
     this.overlapping = Array.from({ length: count }, () => []);
     this.depths = new Int32Array(count * count);
     const meanSize = Math.sqrt(mean(grid.areas) / (grid.along.cell * grid.across.cell));
-    this.extraDepth = (PENALTIES.extraDepth * meanSize) | 0;
+    this.extraDepth = (PENALTIES.extraDepth * meanSize * Math.sqrt(SCALE_ALONG * scaleAcross)) | 0;
     this.putWork = 4 + count / 20;
     grid.fixed.forEach(({ pose, x, y }, k) => this.show(this.movable + k, pose, x, y));
   }
@@ -152,7 +164,10 @@ export class Board {
       if (down <= bias) continue;
       const onward = along.cells[along.origins[ahead]! + dy]! - dx;
       const back = along.cells[along.origins[behind]! - dy]! + dx;
-      const depth = Math.min(up, down, onward, back) - bias;
+      const depth = Math.min(
+        ((up < down ? up : down) - bias) * across.scale,
+        ((onward < back ? onward : back) - bias) * along.scale,
+      );
       if (depth <= 0) continue;
       const other = span.piece;
       depths[piece * count + other] = depths[other * count + piece] = depth + this.extraDepth;

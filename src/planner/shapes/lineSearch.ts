@@ -36,8 +36,7 @@ export class LineSearch {
   /** Whether slides consider all the pieces, or only the near ones. */
   private everywhere = false;
   private otherCount = 0;
-  /** The first of the pieces that the last slide met. */
-  private met: Span | null = null;
+  private metCount = 0;
 
   constructor(
     private readonly board: Board,
@@ -57,8 +56,8 @@ export class LineSearch {
     this.otherCount = this.board.count;
   }
 
-  /** Keeps the next slides of a pose near to (x, y), where few pieces matter. */
-  lookNear(pose: number, x: number, y: number): void {
+  /** Keeps the next slides of a pose near to (x, y), where few pieces matter. They may be `known` already. */
+  lookNear(pose: number, x: number, y: number, known = false): void {
     const { along, across } = this;
     const { spans, poseLow: toLeft, poseHigh: toRight, limit: length } = along.axis;
     const { poseLow: toBottom, poseHigh: toTop, limit: width } = across.axis;
@@ -74,6 +73,7 @@ export class LineSearch {
     along.last = right - toRight[pose]!;
     across.first = bottom - toBottom[pose]!;
     across.last = top - toTop[pose]!;
+    if (known) return;
 
     let found = 0;
     let nearAlong: Span | null = null;
@@ -95,17 +95,14 @@ export class LineSearch {
     this.work += 1 + spans.length / 20;
   }
 
-  /**
-   * Slides a piece on a track, with its anchor at `line` on the other axis. Returns the place that costs
-   * least, or `start` if none costs less than `bound`.
-   */
-  slide(piece: number, pose: number, track: Track, line: number, start: number, bound: number): number {
+  /** Lists the pieces that one may overlap on a track, with its anchor at `line` on the other axis. */
+  private meet(piece: number, pose: number, track: Track, line: number): Span | null {
     const { everywhere } = this;
     const { axis, cross, first, last } = track;
     const { cells, origins } = axis;
-    const { cells: crossCells, origins: crossOrigins, poseLow } = cross;
+    const { origins: crossOrigins, poseLow } = cross;
     const penalties = this.penalties.ofPair;
-    const { count, extraDepth } = this.board;
+    const { count } = this.board;
     const bias = BIAS;
     const poses = poseLow.length;
     const ownPairs = piece * count;
@@ -136,10 +133,19 @@ export class LineSearch {
       met = other;
       metCount++;
     }
-    this.met = met;
+    this.metCount = metCount;
+    return met;
+  }
 
+  /** Slides a piece on a line. Returns the place that costs least, or `best` if none costs less than `bound`. */
+  slide(piece: number, pose: number, track: Track, line: number, best: number, bound: number): number {
+    const met = this.meet(piece, pose, track, line);
+    const { first, last } = track;
+    const { scale } = track.axis;
+    const { cells: crossCells, scale: crossScale } = track.cross;
+    const { extraDepth } = this.board;
+    const bias = BIAS;
     // The places tried are the two ends of the track, and then the two ends of each stretch.
-    let best = start;
     let stops = 0;
     for (let place = first, end = last, next = met, atEnd = false; bound > 0; atEnd = !atEnd) {
       if (place >= first && place <= last) {
@@ -154,11 +160,10 @@ export class LineSearch {
           const offset = other.offset;
           const up = crossCells[other.ahead + place]! - offset;
           const down = crossCells[other.behind - place]! + offset;
-          let depth = (up < down ? up : down) - bias;
-          if (depth <= 0) continue;
-          if (back < depth) depth = back;
-          if (onward < depth) depth = onward;
-          cost += (depth + extraDepth) * other.weight;
+          const offLine = ((up < down ? up : down) - bias) * crossScale;
+          if (offLine <= 0) continue;
+          const onLine = (back < onward ? back : onward) * scale;
+          cost += ((onLine < offLine ? onLine : offLine) + extraDepth) * other.weight;
           if (cost >= bound) break;
         }
         if (other === null) {
@@ -175,6 +180,7 @@ export class LineSearch {
       }
     }
     this.cost = bound;
+    const { metCount } = this;
     this.work += (60 + 2 * this.otherCount + 14 * metCount + stops * (14 + metCount)) / 50;
     return best;
   }
@@ -182,10 +188,10 @@ export class LineSearch {
   /** The first place from `from` onwards where a pose at `y` overlaps nothing. */
   firstClear(piece: number, pose: number, y: number, from: number): number {
     this.lookEverywhere(pose, this.along);
-    this.slide(piece, pose, this.along, y, 0, 0);
     const met: Span[] = [];
-    for (let other = this.met; other !== null; other = other.nextMet) met.push(other);
-    this.work += met.length;
+    for (let other = this.meet(piece, pose, this.along, y); other !== null; other = other.nextMet)
+      met.push(other);
+    this.work += 1 + this.otherCount / 25 + 1.3 * met.length;
     let x = Math.max(from, this.along.first);
     for (const other of met.sort((a, b) => a.from - b.from)) if (other.from < x && other.to > x) x = other.to;
     return x;

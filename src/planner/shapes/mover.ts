@@ -36,6 +36,7 @@ export class Mover {
     this.x = board.along.spans[piece]!.at;
     this.y = board.across.spans[piece]!.at;
     this.cost = MAX_COST;
+    line.lookNear(this.pose, this.x, this.y);
     this.descend(piece, this.pose, this.x, this.y, before, random() < 0.5, false);
     if (this.cost > 0 && random() < turnChance) this.turn(piece);
     const usual = this.usualFarCost[piece]!;
@@ -67,13 +68,13 @@ export class Mover {
     settled: boolean,
   ): number {
     const { line, cost: toBeat } = this;
-    line.lookNear(pose, x, y);
     for (let slide = 0; slide < maxSlides && cost > 0; slide++) {
-      if (along) x = line.slide(piece, pose, line.along, y, x, cost);
-      else y = line.slide(piece, pose, line.across, x, y, cost);
-      if (settled && line.cost >= cost) break;
+      const cutoff = toBeat * (settled ? laterSlideCutoff : firstSlideCutoff);
+      const bound = cost < cutoff ? cost : cutoff;
+      if (along) x = line.slide(piece, pose, line.along, y, x, bound);
+      else y = line.slide(piece, pose, line.across, x, y, bound);
+      if (line.cost >= (settled ? bound : cutoff)) break;
       cost = line.cost;
-      if (cost > toBeat * (settled ? laterSlideCutoff : firstSlideCutoff)) break;
       settled = true;
       along = !along;
     }
@@ -86,18 +87,13 @@ export class Mover {
     return cost;
   }
 
-  private tryAt(piece: number, pose: number, x: number, y: number, along: boolean): void {
+  private tryAt(piece: number, pose: number, x: number, y: number, sameBox: boolean): void {
     const { board } = this;
     if (!board.holds(pose)) return;
-    this.descend(
-      piece,
-      pose,
-      clamp(board.along, pose, x),
-      clamp(board.across, pose, y),
-      MAX_COST,
-      along,
-      false,
-    );
+    x = clamp(board.along, pose, x);
+    y = clamp(board.across, pose, y);
+    this.line.lookNear(pose, x, y, sameBox);
+    this.descend(piece, pose, x, y, MAX_COST, this.random() < 0.5, false);
   }
 
   private turn(piece: number): void {
@@ -105,7 +101,7 @@ export class Mover {
     if (poses.length === 1) return;
     const skip = 1 + ((this.random() * (poses.length - 1)) | 0);
     const pose = poses[(poses.indexOf(this.pose) + skip) % poses.length]!;
-    this.tryAt(piece, pose, this.x, this.y, this.random() < 0.5);
+    this.tryAt(piece, pose, this.x, this.y, false);
   }
 
   /** Searches a few random lines from end to end, and descends from the best place on them. */
@@ -133,6 +129,7 @@ export class Mover {
       wasAlong = along;
     }
     if (least === MAX_COST) return;
+    line.lookNear(bestPose, x, y);
     const difference = this.descend(piece, bestPose, x, y, least, !wasAlong, true) - usualFarCost[piece]!;
     usualFarCost[piece]! += difference * (difference < 0 ? farCostFall : farCostRise);
   }
@@ -141,7 +138,10 @@ export class Mover {
   private fitsNear(piece: number, x: number, y: number, bound: number): boolean {
     const poses = this.board.grid.choices[piece]!;
     this.cost = bound;
-    for (let k = 0; k < poses.length; k++) this.tryAt(piece, poses[k]!, x, y, this.random() < 0.5);
+    // A pose and its half turn fill the same box, so the same pieces are near both.
+    for (let k = 0; k < poses.length; k++) {
+      this.tryAt(piece, poses[k]!, x, y, k > 0 && poses[k] === (poses[k - 1]! ^ 1));
+    }
     return this.cost < bound;
   }
 

@@ -9,7 +9,7 @@ const MAX_WEIGHT = 2 ** 23;
 const LARGEST_SIZE = 20;
 
 /**
- * The penalty weights of guided local search, which say what a cell of overlap costs each pair of pieces. An
+ * The penalty weights of guided local search, which say what a unit of depth costs each pair of pieces. An
  * overlap that persists gains weight until a piece would rather overlap something else, and so the search
  * leaves a dead end. As in sparrow (`update_weights` in src/quantify/tracker.rs), a weight grows with its
  * overlap's share of the worst, and decays towards its base.
