@@ -65,14 +65,11 @@ async function run(name) {
   console.log(`${status === 0 ? 'ok' : 'FAILED'} ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
 }
 
-const inTurn = limitAsync(run, availableParallelism());
-const started = new Map(chosen({ ...SIDE_BY_SIDE, ...ON_REQUEST }).map((name) => [name, inTurn(name)]));
+await Promise.all(chosen({ ...SIDE_BY_SIDE, ...ON_REQUEST }).map(limitAsync(run, availableParallelism())));
 for (const name of chosen(ONE_BY_ONE)) {
-  await started.get(BUILDS[name]);
   if (failed.includes(BUILDS[name])) failed.push(`${name} (no build to test)`);
   else await run(name);
 }
-await Promise.all(started.values());
 
 if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
 console.log(`\nchecks: ${chosen(CHECKS).length - failed.length} passed, ${failed.length} failed`);
